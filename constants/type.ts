@@ -1,0 +1,22 @@
+export const FONTS = {
+  regular: 'Inter_400Regular',
+  strong: 'Inter_600SemiBold',
+  display: 'RobotoCondensed_800ExtraBold_Italic',
+} as const;
+
+export const TYPE = {
+  display: { fontFamily: FONTS.display, fontSize: 30 },
+  title: { fontFamily: FONTS.display, fontSize: 23 },
+  section: { fontFamily: FONTS.display, fontSize: 15, letterSpacing: 0.6 },
+  score: { fontFamily: FONTS.display, fontSize: 24 },
+  heading: { fontFamily: FONTS.strong, fontSize: 17 },
+  strong: { fontFamily: FONTS.strong, fontSize: 15 },
+  body: { fontFamily: FONTS.regular, fontSize: 15, lineHeight: 21 },
+  label: { fontFamily: FONTS.strong, fontSize: 13 },
+  caption: { fontFamily: FONTS.regular, fontSize: 13, lineHeight: 18 },
+};
+
+/** An ordinary capital of the display face, as a share of its font size. */
+export const CAPITAL_WIDTH = 0.56;
+
+export type TextVariant = keyof typeof TYPE;

@@ -1,0 +1,32 @@
+/** Libraries that ship only ES modules or untranspiled source, besides those that jest-expo knows. */
+const UNTRANSPILED = [
+  '@gorhom',
+  '@noble',
+  '@scure',
+  '@shopify',
+  '@vvo',
+  'make-plural',
+  'p-limit',
+  'uuid',
+  'yocto-queue',
+];
+
+const SOURCE_FILES = '\\.[jt]sx?$';
+
+function projectFor(platform) {
+  const { transform, transformIgnorePatterns } = require(`jest-expo/${platform}/jest-preset`);
+  const [babel, options] = transform[SOURCE_FILES];
+  return {
+    preset: `jest-expo/${platform}`,
+    testMatch: ['<rootDir>/test/native/*.test.tsx'],
+    resolver: 'react-native-worklets/jest/resolver.js',
+    setupFilesAfterEnv: ['<rootDir>/test/native/phone.ts'],
+    transform: { [SOURCE_FILES]: [babel, { ...options, presets: ['babel-preset-expo'] }] },
+    transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
+      pattern.replace('.pnpm', UNTRANSPILED.join('|')),
+    ),
+  };
+}
+
+// The first test of a cold run waits for Babel to compile the whole app.
+module.exports = { projects: ['ios', 'android'].map(projectFor), testTimeout: 600_000 };
