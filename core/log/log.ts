@@ -1,0 +1,55 @@
+import type { MatchEvent, MatchLog } from '@/core/schemas/event';
+
+/** What the caller knows and `core` does not. */
+export interface Stamp extends Pick<MatchEvent, 'id' | 'matchId' | 'deviceId'> {
+  /** Milliseconds since 1970. */
+  now: number;
+}
+
+export type EventContent = Pick<MatchEvent, 'type' | 'set' | 'team' | 'payload'>;
+
+function inLogOrder(a: MatchEvent, b: MatchEvent): number {
+  if (a.createdAt !== b.createdAt) return a.createdAt < b.createdAt ? -1 : 1;
+  return a.id < b.id ? -1 : 1;
+}
+
+/** Adds the events that the log lacks. Where there are none, the same log comes back. */
+export function mergeEvents(log: MatchLog, events: readonly MatchEvent[]): MatchLog {
+  const byId = new Map([...events, ...log].map((event) => [event.id, event]));
+  return byId.size === log.length ? log : [...byId.values()].sort(inLogOrder);
+}
+
+/** The new event comes last whatever the clock says, so a wrong clock cannot reorder play. */
+export function appendEvent(
+  log: MatchLog,
+  content: EventContent,
+  { now, ...ids }: Stamp,
+): MatchLog {
+  const last = log.at(-1);
+  const createdAt = new Date(
+    last ? Math.max(now, Date.parse(last.createdAt) + 1) : now,
+  ).toISOString();
+  const seq = log.reduce((highest, event) => Math.max(highest, event.seq), 0) + 1;
+  return [...log, { ...ids, ...content, seq, createdAt }];
+}
+
+/** Logs never change in place, so what is derived from one is worked out once. */
+export function perLog<T extends object>(derive: (log: MatchLog) => T): (log: MatchLog) => T {
+  const derived = new WeakMap<MatchLog, T>();
+  return (log) => {
+    const value = derived.get(log) ?? derive(log);
+    derived.set(log, value);
+    return value;
+  };
+}
+
+export const isStart = (event: MatchEvent) => event.type === 'matchStart';
+
+export const isUndo = (event: MatchEvent) => event.type === 'undo';
+
+/** The two corrections that concern the log itself, in a match and a heat alike. */
+export const isLogCorrection = ({ type, payload }: EventContent, kind: 'reset' | 'conflict') =>
+  type === 'correction' && payload.kind === kind;
+
+export const undoneIds = (events: MatchLog) =>
+  new Set(events.filter(isUndo).map(({ payload }) => payload.targetId));

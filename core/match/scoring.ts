@@ -1,0 +1,66 @@
+import type { Refusal } from '@/core/log/refusal';
+import type { CorrectionOf } from '@/core/schemas/action';
+import { serverOf } from './court';
+import { awaitedReplacement } from './eligibility';
+import { closeSet } from './endings';
+import { keepLiberoInBackRow, noteLiberoServe } from './libero';
+import { isSideSwitchDue, isTechnicalTimeoutDue, winsSet } from './setRules';
+import { opponentOf, plusOne, withSide, type Side } from './sides';
+import { updated, withCourt, withEffect, type Effect, type MatchState } from './state';
+
+export const swapSides = (state: MatchState): MatchState =>
+  updated(state, { left: opponentOf(state.left) });
+
+function takeNextTurn(state: MatchState, team: Side): MatchState {
+  const next = withCourt(state, team, { turn: state.courts[team].turn + 1 });
+  return keepLiberoInBackRow(next, team);
+}
+
+function addPoint(state: MatchState, point: Extract<Effect, { kind: 'point' }>): MatchState {
+  const { team } = point;
+  const score = plusOne(state.score, team);
+  let next = updated(state, {
+    score,
+    serving: team,
+    rallies: state.rallies + 1,
+    effects: [...state.effects, point],
+  });
+  if (winsSet(state, score, team)) return closeSet(next, team);
+
+  if (team !== state.serving) next = takeNextTurn(next, team);
+  if (isSideSwitchDue(next)) {
+    next = withEffect(updated(swapSides(next), { switchedAt: score.A + score.B }), {
+      kind: 'sideSwitch',
+    });
+  }
+  if (isTechnicalTimeoutDue(next)) {
+    next = withEffect(updated(next, { technicalTimeoutTaken: true }), { kind: 'technicalTimeout' });
+  }
+  return next;
+}
+
+export function playRally(state: MatchState, team: Side): MatchState | Refusal {
+  const awaited = awaitedReplacement(state);
+  if (awaited) return { refused: 'replaceFirst', player: awaited.player };
+  const serve = { team: state.serving, player: serverOf(state) };
+  return addPoint(noteLiberoServe(state), { kind: 'point', team, serve });
+}
+
+/** A point that nobody served for. Between sets it waits for the next one. */
+export const awardPoint = (state: MatchState, team: Side): MatchState =>
+  state.phase === 'playing'
+    ? addPoint(state, { kind: 'point', team, serve: null })
+    : updated(state, { owedPoints: [...state.owedPoints, team] });
+
+/** After a rotation fault. The opponent keeps its points, and both teams their rotations. */
+export function cancelPoints(
+  state: MatchState,
+  { team, count, pointToOpponent }: CorrectionOf<'cancelPoints'>,
+): MatchState | Refusal {
+  const points = state.score[team];
+  if (count > points) return { refused: 'tooManyPoints', limit: points };
+  const opponent = opponentOf(team);
+  const next = updated(state, { score: withSide(state.score, team, points - count) });
+  if (winsSet(next, next.score, opponent)) return closeSet(next, opponent);
+  return pointToOpponent ? awardPoint(next, opponent) : next;
+}

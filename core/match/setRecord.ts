@@ -1,0 +1,76 @@
+import type { SetOpening } from '@/core/schemas/setup';
+import type { HistoryEntry, Match } from './replay';
+import { leaderOf, NIL_ALL, plusOne, type Score, type Side } from './sides';
+import { setScores, type Effect, type Exchange } from './state';
+
+type PointEffect = Extract<Effect, { kind: 'point' }>;
+
+interface Moment {
+  team: Side;
+  score: Score;
+}
+
+export interface SetRecord {
+  set: number;
+  score: Score;
+  /** Null while it is in play, or if it was abandoned. */
+  winner: Side | null;
+  /** As handed in. Null, like the times, for a set that was not played. */
+  opening: SetOpening | null;
+  startedAt: string | null;
+  durationMs: number | null;
+  /** Every point that stands, with the score after it. */
+  points: (Moment & Pick<PointEffect, 'serve'>)[];
+  /** Team A's lead after each point. */
+  leads: number[];
+  timeouts: Moment[];
+  substitutions: (Moment & Exchange & { exceptional?: boolean })[];
+}
+
+export const millisecondsBetween = (from: string, to: string) => Date.parse(to) - Date.parse(from);
+
+function standingPoints(entries: readonly HistoryEntry[]): SetRecord['points'] {
+  let points: PointEffect[] = [];
+  for (const { action, effects } of entries) {
+    if (action.type === 'correction' && action.payload.kind === 'cancelPoints') {
+      const { team, count } = action.payload;
+      let kept = points.filter((point) => point.team === team).length - count;
+      points = points.filter((point) => point.team !== team || kept-- > 0);
+    }
+    points.push(...effects.filter((effect) => effect.kind === 'point'));
+  }
+  let score = NIL_ALL;
+  return points.map(({ team, serve }) => ({ team, serve, score: (score = plusOne(score, team)) }));
+}
+
+/** Each set as a score sheet records it. */
+export function setRecords({ state, history, endedAt }: Match): SetRecord[] {
+  const played = history.filter(
+    ({ event, mark }) => mark !== 'struck' && (!endedAt || event.createdAt <= endedAt),
+  );
+  return setScores(state).map((score, index) => {
+    const set = index + 1;
+    const opening = state.openings[set] ?? null;
+    const entries = opening ? played.filter((entry) => entry.set === set) : [];
+    const startedAt = (entries.find(({ event }) => event.type === 'setStart') ?? entries[0])?.event
+      .createdAt;
+    const lastAt = entries.at(-1)?.event.createdAt;
+    const points = standingPoints(entries);
+    return {
+      set,
+      score,
+      winner: set <= state.finishedSets.length ? leaderOf(score) : null,
+      opening,
+      startedAt: startedAt ?? null,
+      durationMs: startedAt && lastAt ? millisecondsBetween(startedAt, lastAt) : null,
+      points,
+      leads: points.map((point) => point.score.A - point.score.B),
+      timeouts: entries.flatMap(({ action, score }) =>
+        action.type === 'timeout' ? [{ team: action.team, score }] : [],
+      ),
+      substitutions: entries.flatMap(({ action, score }) =>
+        action.type === 'substitution' ? [{ ...action.payload, team: action.team, score }] : [],
+      ),
+    };
+  });
+}

@@ -1,0 +1,78 @@
+import type { Refusal } from '@/core/log/refusal';
+import { benchOf, whyIneligible, withBan } from './eligibility';
+import type { Side } from './sides';
+import { withCourt, type Exchange, type MatchState } from './state';
+
+/** What holds for every substitution, exceptional ones too. */
+function checkPlayers(
+  state: MatchState,
+  side: Side,
+  { playerIn, playerOut }: Exchange,
+): Refusal | null {
+  const { slots, liberos } = state.courts[side];
+  const libero = [playerIn, playerOut].find((player) => liberos.includes(player));
+  if (libero !== undefined) return { refused: 'liberoSubstituted', player: libero };
+  if (slots.includes(playerIn)) return { refused: 'alreadyOnCourt', player: playerIn };
+  if (!slots.includes(playerOut)) return { refused: 'notOnCourt', player: playerOut };
+  return whyIneligible(state, side, playerIn);
+}
+
+function checkPairing(
+  made: readonly Exchange[],
+  { playerIn, playerOut }: Exchange,
+): Refusal | null {
+  const entryOf = (player: number) => made.find((exchange) => exchange.playerIn === player);
+  const exitOf = (player: number) => made.find((exchange) => exchange.playerOut === player);
+  if (entryOf(playerIn)) return { refused: 'alreadyEntered', player: playerIn };
+
+  const substitute = exitOf(playerIn)?.playerIn;
+  if (substitute === playerOut) return null;
+  if (substitute !== undefined)
+    return { refused: 'returnsOnlyFor', player: playerIn, other: substitute };
+
+  if (exitOf(playerOut)) return { refused: 'alreadyLeft', player: playerOut };
+  const entry = entryOf(playerOut);
+  return entry ? { refused: 'leavesOnlyFor', player: playerOut, other: entry.playerOut } : null;
+}
+
+/** Why a team can make no ordinary substitution in this set, whoever the players. */
+export function checkSubstitutionLimit({ format, courts }: MatchState, side: Side): Refusal | null {
+  if (format.subsPerSet === null) return { refused: 'noSubstitutions' };
+  return courts[side].substitutions.length < format.subsPerSet
+    ? null
+    : { refused: 'substitutionLimit' };
+}
+
+const checkLegal = (state: MatchState, side: Side, exchange: Exchange) =>
+  checkPlayers(state, side, exchange) ??
+  checkSubstitutionLimit(state, side) ??
+  (state.format.pairedSubs ? checkPairing(state.courts[side].substitutions, exchange) : null);
+
+/** Where there are none, an injured or banned player may leave by an exceptional substitution. */
+export const legalSubstitutes = (state: MatchState, side: Side, playerOut: number) =>
+  benchOf(state, side).filter((playerIn) => !checkLegal(state, side, { playerIn, playerOut }));
+
+function checkExceptional(state: MatchState, side: Side, exchange: Exchange): Refusal | null {
+  const [player] = legalSubstitutes(state, side, exchange.playerOut);
+  return (
+    checkPlayers(state, side, exchange) ??
+    (player === undefined ? null : { refused: 'legalSubstitutionExists', player })
+  );
+}
+
+export function substitute(
+  state: MatchState,
+  side: Side,
+  exchange: Exchange & { exceptional?: boolean },
+): MatchState | Refusal {
+  if (state.format.subsPerSet === null) return { refused: 'noSubstitutions' };
+  const { playerIn, playerOut, exceptional } = exchange;
+  const refusal = (exceptional ? checkExceptional : checkLegal)(state, side, exchange);
+  if (refusal) return refusal;
+
+  const court = state.courts[side];
+  const slots = court.slots.map((player) => (player === playerOut ? playerIn : player));
+  return exceptional
+    ? withBan(withCourt(state, side, { slots }), side, playerOut, 'outForMatch')
+    : withCourt(state, side, { slots, substitutions: [...court.substitutions, exchange] });
+}

@@ -1,0 +1,109 @@
+import { heatRanking } from '@/core/heat/heat';
+import { isHeat, replayHeat, type Heat } from '@/core/heat/replay';
+import { placesOf, serverOf } from '@/core/match/court';
+import { currentPause, pointAtStake } from '@/core/match/prompts';
+import { isBareStart, replay, type Match } from '@/core/match/replay';
+import { bySide, type Side } from '@/core/match/sides';
+import type { MatchState } from '@/core/match/state';
+import { statisticsOf } from '@/core/match/statistics';
+import type { MatchLog } from '@/core/schemas/event';
+import { publicAction } from './event';
+import type { HeatBoard, MatchBoard, Pair, Play } from './types';
+
+export const NO_PLAY: Play = { board: null, history: [], statistics: null };
+
+/** From an event's `createdAt` to milliseconds on the server's clock. */
+type ServerTime = (createdAt: string) => number;
+
+const pair = <T>(valueOf: (side: Side) => T): Pair<T> => [valueOf('A'), valueOf('B')];
+
+function withoutNames({ state, ...match }: Match): Match {
+  const teams = bySide((side) => ({
+    ...state.teams[side],
+    players: state.teams[side].players.map((player) => ({ ...player, name: '' })),
+  }));
+  return { ...match, state: { ...state, teams } };
+}
+
+function servingPlayer(state: MatchState): MatchBoard['servingPlayer'] {
+  const number = serverOf(state);
+  const player = state.teams[state.serving].players.find((other) => other.number === number);
+  return { number, name: player?.name ?? '' };
+}
+
+function runningPause(match: Match, serverTime: ServerTime): MatchBoard['pause'] {
+  const pause = currentPause(match);
+  if (!pause) return null;
+  const { since, ...rest } = pause;
+  return { ...rest, endsAt: serverTime(since) + pause.seconds * 1000 };
+}
+
+function matchBoard(match: Match, serverTime: ServerTime): MatchBoard {
+  const { state, endedAt } = match;
+  const { phase, set, teams, courts, left, winner, ending, format } = state;
+  return {
+    kind: 'match',
+    discipline: format.discipline,
+    setsToWin: format.setsToWin,
+    timeoutsPerSet: format.timeoutsPerSet,
+    teams: pair((side) => ({ name: teams[side].name, colour: teams[side].colour })),
+    phase,
+    set,
+    scores: pair((side) => state.score[side]),
+    setsWon: pair((side) => state.setsWon[side]),
+    finishedSets: state.finishedSets.map((score) => pair((side) => score[side])),
+    server: phase === 'playing' ? state.serving : null,
+    servingPlayer: phase === 'playing' ? servingPlayer(state) : null,
+    rotations: pair((side) => placesOf(state, side).map(({ player }) => player)),
+    timeoutsUsed: pair((side) => courts[side].timeouts),
+    subsUsed: pair((side) => courts[side].substitutions.length),
+    atStake: pair((side) => pointAtStake(state, side)),
+    left,
+    pause: runningPause(match, serverTime),
+    winner,
+    ending,
+    endedAt: endedAt ? serverTime(endedAt) : null,
+  };
+}
+
+function heatBoard({ state, endedAt }: Heat, serverTime: ServerTime): HeatBoard {
+  const roleOf = (seed: number) => {
+    if (state.ending) return null;
+    if (seed === state.holder) return 'holders';
+    return seed === state.queue[0] ? 'challengers' : null;
+  };
+  return {
+    kind: 'heat',
+    target: state.target,
+    pairs: heatRanking(state).map(({ team: { name, colour }, points, seed }) => ({
+      name,
+      colour,
+      points,
+      role: roleOf(seed),
+    })),
+    endedAt: endedAt ? serverTime(endedAt) : null,
+  };
+}
+
+/** The log of a match or a heat as spectators may see it. */
+export function publicPlay(log: MatchLog, showNames: boolean, serverTime: ServerTime): Play {
+  if (isHeat(log)) {
+    const { heat } = replayHeat(log);
+    return { ...NO_PLAY, board: heat && heatBoard(heat, serverTime) };
+  }
+  const { match: played } = replay(log);
+  if (!played || isBareStart(played.history)) return NO_PLAY;
+  const match = showNames ? played : withoutNames(played);
+  const { durationMs, teams, sets } = statisticsOf(match);
+  return {
+    board: matchBoard(match, serverTime),
+    history: match.history.map(({ set, action, mark, score, effects }) => ({
+      set,
+      action: publicAction(action),
+      mark,
+      score,
+      effects,
+    })),
+    statistics: { durationMs, teams, sets: sets.map(({ set, leads }) => ({ set, leads })) },
+  };
+}

@@ -1,0 +1,92 @@
+import type { Pause } from '@/core/match/prompts';
+import type { HistoryEntry } from '@/core/match/replay';
+import type { SetRecord } from '@/core/match/setRecord';
+import type { Side } from '@/core/match/sides';
+import type { MatchState } from '@/core/match/state';
+import type { MatchStatistics } from '@/core/match/statistics';
+import type { MatchFormat } from '@/core/schemas/format';
+import type { TeamBadge } from '@/core/schemas/team';
+import type { Court, Tournament } from '@/core/schemas/tournament';
+import type { FixtureView, TournamentView } from '@/core/tournament/types';
+
+export type PublicTeam = Omit<TeamBadge, 'id'>;
+
+/** Team A's, then team B's. */
+export type Pair<T> = [T, T];
+
+/** Its times are milliseconds on the server's clock. */
+export interface MatchBoard
+  extends
+    Pick<MatchState, 'phase' | 'set' | 'left' | 'winner' | 'ending'>,
+    Pick<MatchFormat, 'discipline' | 'setsToWin' | 'timeoutsPerSet'> {
+  kind: 'match';
+  teams: Pair<PublicTeam>;
+  scores: Pair<number>;
+  setsWon: Pair<number>;
+  finishedSets: Pair<number>[];
+  server: Side | null;
+  servingPlayer: { number: number; name: string } | null;
+  /** Shirt numbers: positions I to VI indoors, the service order on beach and snow. */
+  rotations: Pair<number[]>;
+  timeoutsUsed: Pair<number>;
+  subsUsed: Pair<number>;
+  atStake: Pair<'setPoint' | 'matchPoint' | null>;
+  pause: (Omit<Pause, 'since'> & { endsAt: number }) | null;
+  endedAt: number | null;
+}
+
+export interface HeatBoard {
+  kind: 'heat';
+  target: number;
+  /** Leaders first. */
+  pairs: (PublicTeam & { points: number; role: 'holders' | 'challengers' | null })[];
+  endedAt: number | null;
+}
+
+export type Board = MatchBoard | HeatBoard;
+
+export type HistoryLine = Omit<HistoryEntry, 'event'>;
+
+export interface PublicStatistics extends Pick<MatchStatistics, 'durationMs' | 'teams'> {
+  sets: Pick<SetRecord, 'set' | 'leads'>[];
+}
+
+/** All that spectators learn from a log. */
+export interface Play {
+  /** Null before the start. */
+  board: Board | null;
+  /** Oldest first, so that a point only adds to its end. */
+  history: HistoryLine[];
+  statistics: PublicStatistics | null;
+}
+
+export type TournamentHeading = Pick<Tournament, 'name' | 'discipline' | 'timeZone' | 'courts'>;
+
+export interface PublicMatch extends Omit<Play, 'board'> {
+  kind: 'match';
+  court: string;
+  /** Set where the match is seen through its tournament. */
+  partOf: { tournament: TournamentHeading; fixture: FixtureView } | null;
+}
+
+export interface PublicTournament
+  extends TournamentHeading, Pick<Tournament, 'teams'>, Omit<TournamentView, 'roundToPair'> {
+  kind: 'tournament';
+}
+
+export interface PublicCourt extends Pick<TournamentView, 'ranking'> {
+  kind: 'court';
+  tournament: TournamentHeading;
+  court: Court;
+  /** The match in play, or else the last one. */
+  fixture: FixtureView | null;
+  next: FixtureView | null;
+}
+
+export type Details = PublicMatch | PublicTournament | PublicCourt;
+
+export interface PublicView {
+  /** Null before the start, and for a whole tournament. */
+  state: Board | null;
+  details: Details;
+}

@@ -1,0 +1,65 @@
+import type { MatchRecord } from '@/core/schemas/match';
+import type { Tournament } from '@/core/schemas/tournament';
+import { courtNow, isContest } from '@/core/tournament/queries';
+import type { TournamentView } from '@/core/tournament/types';
+import type { Details, Play, PublicView } from './types';
+
+/** What a slug stands for. */
+export type Subject =
+  | { kind: 'match'; record: MatchRecord }
+  | { kind: 'tournament'; record: Tournament; view: TournamentView };
+
+/** One court or one match of a tournament. With neither, the whole subject. */
+export interface Part {
+  court?: number;
+  matchId?: string;
+}
+
+function onCourt({ fixtures }: TournamentView, court: number) {
+  const { live, last, next } = courtNow(fixtures, court);
+  return { fixture: live ?? last, next };
+}
+
+const fixtureOf = ({ fixtures }: TournamentView, matchId: string) =>
+  fixtures.find((fixture) => fixture.matchId === matchId && isContest(fixture));
+
+/** The id of the match whose play `publicView` needs, if any. */
+export function matchShown(subject: Subject, { court, matchId }: Part): string | undefined {
+  if (subject.kind === 'match') return subject.record.id;
+  if (court !== undefined) return onCourt(subject.view, court).fixture?.matchId;
+  return matchId && fixtureOf(subject.view, matchId)?.matchId;
+}
+
+function detailsOf(subject: Subject, part: Part, play: Omit<Play, 'board'>): Details | undefined {
+  if (subject.kind === 'match') {
+    if (part.court !== undefined || part.matchId) return undefined;
+    return { kind: 'match', court: subject.record.court, partOf: null, ...play };
+  }
+  const { record, view } = subject;
+  const { name, discipline, timeZone, courts, teams } = record;
+  const { status, progress, fixtures, tables, ranking } = view;
+  const tournament = { name, discipline, timeZone, courts };
+
+  if (part.matchId) {
+    const fixture = fixtureOf(view, part.matchId);
+    return fixture && { kind: 'match', court: '', partOf: { tournament, fixture }, ...play };
+  }
+  if (part.court !== undefined) {
+    const court = courts.find(({ id }) => id === part.court);
+    return court && { kind: 'court', tournament, court, ranking, ...onCourt(view, court.id) };
+  }
+  return { kind: 'tournament', ...tournament, teams, status, progress, fixtures, tables, ranking };
+}
+
+/**
+ * All that leaves the server for a spectator, or null where there is no such part. Fields are
+ * picked by name, so one that is added to a record stays private until it is added here.
+ */
+export function publicView(
+  subject: Subject,
+  part: Part,
+  { board, ...play }: Play,
+): PublicView | null {
+  const details = detailsOf(subject, part, play);
+  return details ? { state: board, details } : null;
+}

@@ -1,0 +1,59 @@
+import * as z from 'zod';
+import { countSchema, idSchema, instantSchema, optionalNameSchema, textSchema } from './common';
+import { disciplineSchema } from './format';
+import { teamBadgeSchema } from './team';
+
+export const MAX_REMARKS_LENGTH = 2000;
+
+/** What is known of a match besides its log. */
+export const matchRecordSchema = z.object({
+  id: idSchema,
+  tournamentId: idSchema.nullable(),
+  fixtureId: idSchema.nullable(),
+  court: optionalNameSchema,
+  referee: optionalNameSchema,
+  remarks: textSchema(MAX_REMARKS_LENGTH),
+  scheduledAt: instantSchema.nullable(),
+  updatedAt: instantSchema,
+});
+
+const endingSchema = z.enum([
+  'played',
+  'typed',
+  'default',
+  'incomplete',
+  'awarded',
+  'abandoned',
+  'void',
+]);
+
+/**
+ * All that lists, standings and brackets read of a match or a heat, derived from its log.
+ * Every list of numbers follows `teams`: A then B, or the pairs of a heat.
+ */
+export const matchSummarySchema = z.object({
+  kind: z.enum(['match', 'heat']),
+  discipline: disciplineSchema,
+  teams: z.array(teamBadgeSchema),
+  status: z.enum(['live', 'finished', 'abandoned']),
+  ending: endingSchema.nullable(),
+  /** The points of each set, with the one in play last. A heat has one. */
+  sets: z.array(z.array(countSchema)),
+  setsWon: z.array(countSchema),
+  setsToWin: countSchema,
+  /** The index of the serving team; null between sets and at the end. */
+  serving: countSchema.nullable(),
+  /** Indexes of the teams, winner first; null while there is no winner. */
+  ranking: z.array(countSchema).nullable(),
+  /** Two devices scored at once, and nobody has chosen what stands. */
+  inConflict: z.boolean(),
+  startedAt: instantSchema,
+  endedAt: instantSchema.nullable(),
+  lastEventAt: instantSchema,
+  lastDeviceId: idSchema,
+  eventCount: countSchema,
+});
+
+export type MatchRecord = z.infer<typeof matchRecordSchema>;
+export type MatchSummary = z.infer<typeof matchSummarySchema>;
+export type Ending = z.infer<typeof endingSchema>;

@@ -1,0 +1,38 @@
+import * as z from 'zod';
+import {
+  colourSchema,
+  idSchema,
+  instantSchema,
+  nameSchema,
+  optionalNameSchema,
+  textSchema,
+} from './common';
+
+export const MAX_ROSTER = 40;
+export const MAX_CODE_LENGTH = 4;
+
+export const shirtNumberSchema = z.int().min(0).max(99);
+
+export const playerSchema = z.object({
+  id: idSchema,
+  number: shirtNumberSchema,
+  name: optionalNameSchema,
+  role: z.enum(['player', 'libero', 'captain']),
+});
+
+/** Merging two devices' edits can repeat a number or pass MAX_ROSTER, so only editors check those. */
+export const teamSchema = z.object({
+  id: idSchema,
+  name: nameSchema,
+  code: textSchema(MAX_CODE_LENGTH),
+  colour: colourSchema,
+  players: z.array(playerSchema).max(MAX_ROSTER * 5),
+  updatedAt: instantSchema,
+});
+
+/** Enough of a team to tell it apart in a list. */
+export const teamBadgeSchema = teamSchema.pick({ id: true, name: true, colour: true });
+
+export type Player = z.infer<typeof playerSchema>;
+export type Team = z.infer<typeof teamSchema>;
+export type TeamBadge = z.infer<typeof teamBadgeSchema>;

@@ -1,0 +1,94 @@
+import { dequal } from 'dequal';
+import {
+  MAX_COURTS,
+  MAX_FIXTURES,
+  MAX_TEAMS,
+  type Fixture,
+  type Tournament,
+} from '@/core/schemas/tournament';
+import { createSheet, isBye, teamSource } from './draw/sheet';
+import { FORMATS } from './formats';
+import { indexInDraw } from './ids';
+import { fittedOptions } from './options';
+import { hasBegun } from './queries';
+import { allow, refuse, type Decision, type TournamentRefusal } from './refusal';
+import { fixturesOf, withFixtures } from './schedule';
+import { timetable } from './timetable';
+import type { TournamentView } from './types';
+
+function misfit({ format, discipline, teams, courts }: Tournament): TournamentRefusal | null {
+  const { beachOnly, minTeams } = FORMATS[format];
+  if (beachOnly && discipline !== 'beach') return { code: 'beachOnly' };
+  if (teams.length < minTeams) return { code: 'tooFewTeams', count: minTeams };
+  if (teams.length > MAX_TEAMS) return { code: 'tooManyTeams', count: MAX_TEAMS };
+  if (courts.length > MAX_COURTS) return { code: 'tooManyCourts', count: MAX_COURTS };
+  return courts.length === 0 ? { code: 'noCourts' } : null;
+}
+
+/** The format's pairings, still without courts and times, or why it does not fit. */
+export function pairingsOf(tournament: Tournament, scheduleId: string): Decision<Fixture[]> {
+  const refusal = misfit(tournament);
+  if (refusal) return refuse(refusal);
+
+  const sheet = createSheet(scheduleId);
+  const seeds = tournament.teams.map(teamSource);
+  FORMATS[tournament.format].draw?.(sheet, seeds, fittedOptions(tournament));
+  const count = sheet.fixtures.filter(({ sides }) => !sides.some(isBye)).length;
+  return count > MAX_FIXTURES
+    ? refuse({ code: 'tooManyFixtures', count, limit: MAX_FIXTURES })
+    : allow(sheet.fixtures);
+}
+
+/** `id` is random, and new for each schedule. */
+export function generateSchedule(tournament: Tournament, id: string): Decision<Tournament> {
+  if (tournament.schedule?.locked) return refuse({ code: 'locked' });
+  const pairings = pairingsOf(tournament, id);
+  if (!pairings.ok) return pairings;
+
+  const { format } = tournament;
+  const options = fittedOptions(tournament);
+  const fixtures = timetable(tournament, pairings.value);
+  return allow({ ...tournament, schedule: { id, locked: false, format, options, fixtures } });
+}
+
+/** The matches that a new schedule would take out of the tournament. */
+export const discardedBy = (view: TournamentView) => view.fixtures.filter(hasBegun);
+
+/** Whether the teams, their seeding, the format or its options have changed since the draw. */
+export function isOutdated(tournament: Tournament): boolean {
+  const { schedule, format } = tournament;
+  if (!schedule) return false;
+  const fresh = pairingsOf(tournament, schedule.id);
+  if (!fresh.ok || schedule.format !== format) return true;
+  if (!dequal(schedule.options, fittedOptions(tournament))) return true;
+  if (!FORMATS[format].draw) return false;
+
+  const stored = new Map(schedule.fixtures.map(({ id, sides }) => [id, sides]));
+  // The other fixtures get their teams in the course of play.
+  const seeded = fresh.value.filter(({ sides }) => sides.some(({ kind }) => kind === 'team'));
+  return (
+    fresh.value.length !== stored.size ||
+    seeded.some(({ id, sides }) => !dequal(sides, stored.get(id)))
+  );
+}
+
+/** The same fixtures on the current courts and times. Matches that have begun stay, and the rest follow them. */
+export function retimeSchedule(tournament: Tournament, view: TournamentView): Decision<Tournament> {
+  if (tournament.schedule?.locked) return refuse({ code: 'locked' });
+  if (tournament.courts.length === 0) return refuse({ code: 'noCourts' });
+
+  const begunIds = new Set(view.fixtures.filter(hasBegun).map(({ id }) => id));
+  const begun = fixturesOf(tournament).filter(({ id }) => begunIds.has(id));
+  const fixtures = fixturesOf(tournament).filter(({ id }) => !begunIds.has(id));
+  const after = begun
+    .flatMap(({ time }) => time ?? [])
+    .sort()
+    .at(-1);
+
+  // The timetable packs best in the order of the draw, which the ids still tell.
+  const { schedule } = tournament;
+  if (schedule && FORMATS[schedule.format].draw) {
+    fixtures.sort((a, b) => indexInDraw(schedule.id, a.id) - indexInDraw(schedule.id, b.id));
+  }
+  return allow(withFixtures(tournament, [...begun, ...timetable(tournament, fixtures, { after })]));
+}

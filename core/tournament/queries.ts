@@ -1,0 +1,80 @@
+import type { Entrant } from '@/core/schemas/tournament';
+import type { FixtureView, GroupTable, SideView, TableLine, TournamentView } from './types';
+
+type Stated = Pick<FixtureView, 'state'>;
+
+export const isUnplayed = ({ state }: Stated) => state === 'waiting' || state === 'ready';
+
+export const isDisputed = ({ state }: Stated) =>
+  state === 'wrongTeams' || state === 'conflict' || state === 'noWinner';
+
+/** Not a bye, nor a second final that proved unnecessary. */
+export const isContest = ({ state }: Stated) => state !== 'bye' && state !== 'notNeeded';
+
+/** Nothing more will happen in it, so whatever depends on it can go on. */
+export const isSettled = (fixture: Stated) =>
+  fixture.state === 'finished' || fixture.state === 'void' || !isContest(fixture);
+
+/** It has a match, live or over. A default by withdrawal has none. */
+export const hasBegun = ({ score }: FixtureView) => score !== null && score.ending !== 'withdrawal';
+
+export const knownTeams = (sides: SideView[]): Entrant[] =>
+  sides.filter((side) => side.kind === 'team').map(({ team }) => team);
+
+/** A heat goes ahead without a pair that has withdrawn. */
+export const teamsToPlay = ({ sides }: Pick<FixtureView, 'sides'>) =>
+  knownTeams(sides).filter(({ withdrawnAt }) => !withdrawnAt);
+
+/** The schedule as people read it, for everyone or for one team or court. */
+export const listedFixtures = <F extends FixtureView>(
+  fixtures: F[],
+  { teamId, court }: { teamId?: string | null; court?: number | null } = {},
+) =>
+  fixtures.filter(
+    (fixture) =>
+      isContest(fixture) &&
+      (!court || fixture.court === court) &&
+      (!teamId || knownTeams(fixture.sides).some(({ id }) => id === teamId)),
+  );
+
+export const upcomingFixtures = <F extends FixtureView>(fixtures: F[]) =>
+  fixtures.filter(isUnplayed);
+
+/** Also while it is in dispute: the ball is still in play. */
+export const isInPlay = ({ score }: FixtureView) => score !== null && score.ending === null;
+
+/** What a court has on, what comes next there, and the last match that ended there. */
+export function courtNow<F extends FixtureView>(fixtures: F[], court: number) {
+  const listed = listedFixtures(fixtures, { court });
+  return {
+    // A scorer without signal can leave an earlier match looking live.
+    live: listed.filter(isInPlay).at(-1) ?? null,
+    next: listed.find(isUnplayed) ?? null,
+    last: listed.filter((fixture) => hasBegun(fixture) && !isInPlay(fixture)).at(-1) ?? null,
+  };
+}
+
+/** The match that a team is playing, or else its next. */
+export function nextFixtureOf<F extends FixtureView>(fixtures: F[], teamId: string): F | null {
+  const listed = listedFixtures(fixtures, { teamId });
+  return listed.filter(isInPlay).at(-1) ?? listed.find(isUnplayed) ?? null;
+}
+
+export const inQualifyingOrder = ({ lines, retired }: GroupTable) =>
+  [...lines].sort(
+    (a, b) => Number(retired.includes(a.team.id)) - Number(retired.includes(b.team.id)),
+  );
+
+/** As the table stands. */
+export const goesThrough = (table: GroupTable, line: TableLine) =>
+  table.advancing > 0 && inQualifyingOrder(table).indexOf(line) < table.advancing;
+
+/** The winner's index among those who played, which in a heat leaves out a withdrawn pair. */
+export const winnerAsPlayed = ({ winner, score }: FixtureView) =>
+  winner === null ? null : (score?.ranking?.[0] ?? winner);
+
+/** Nobody until the end, nor after a void final. */
+export function championOf({ ranking }: Pick<TournamentView, 'ranking'>): Entrant | undefined {
+  const [first, second] = ranking ?? [];
+  return first?.place === second?.place ? undefined : first?.team;
+}
