@@ -1,0 +1,16 @@
+import type * as z from 'zod';
+import { parseJson } from '@/lib/storage/json';
+
+export interface SecretStorage {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+  removeItem(key: string): Promise<void>;
+}
+
+/** One checked value in the keychain. */
+export const secretSlot = <T>(storage: SecretStorage, key: string, schema: z.ZodType<T>) => ({
+  // A keychain that cannot be read, as after a move to a new phone, means signing in again.
+  read: async () => parseJson((await storage.getItem(key).catch(() => null)) ?? '', schema),
+  write: (value: T) => storage.setItem(key, JSON.stringify(value)),
+  clear: () => storage.removeItem(key),
+});

@@ -1,0 +1,109 @@
+import axios, { type AxiosResponse } from 'axios';
+import * as z from 'zod';
+import {
+  courtPassSchema,
+  passScopeSchema,
+  providerSchema,
+  sessionSchema,
+} from '@/core/schemas/account';
+import { FAILURE_STATUS, failureSchema } from '@/core/schemas/failure';
+import {
+  changesSchema,
+  matchDownloadSchema,
+  matchEntrySchema,
+  publicationSchema,
+  pushReplySchema,
+  teamEntrySchema,
+  tournamentEntrySchema,
+  type Entity,
+} from '@/core/schemas/sync';
+import { ProblemError } from '@/lib/storage/outcome';
+import type { CallerApi, Entry, SyncApi } from './syncApi';
+import { openSyncSocket } from './syncSocket';
+
+const TIMEOUT_MS = 15_000;
+/** A tournament or a page of changes can run to megabytes. */
+const BULK = { timeout: 30_000 };
+const PROVIDER_TIMEOUT_MS = 5000;
+
+export const ENTRY_SCHEMAS = {
+  team: teamEntrySchema,
+  tournament: tournamentEntrySchema,
+  match: matchEntrySchema,
+};
+
+const FOLDERS = { team: 'teams', tournament: 'tournaments', match: 'matches' };
+
+const pathOf = (entity: Entity, id: string) => `/${FOLDERS[entity]}/${id}`;
+const passesOf = (tournamentId: string) => `${pathOf('tournament', tournamentId)}/passes`;
+
+/** Only a body that our server would send counts: a hotel's sign-in page can have any status. */
+function problemOf(response?: AxiosResponse) {
+  const failure = failureSchema.safeParse(response?.data).data?.error;
+  const byProxy = response?.status === FAILURE_STATUS.tooLarge ? 'tooLarge' : 'unreachable';
+  return new ProblemError(failure?.code ?? byProxy, { cause: failure?.message });
+}
+
+async function reply<T>(request: Promise<AxiosResponse>, schema: z.ZodType<T>): Promise<T> {
+  const response = await request.catch(() => undefined);
+  const body = schema.safeParse(response?.data);
+  if (!body.success) throw problemOf(response);
+  return body.data;
+}
+
+async function emptyReply(request: Promise<AxiosResponse>) {
+  const response = await request.catch(() => undefined);
+  if (response?.status !== 204) throw problemOf(response);
+}
+
+const putReplySchema = (entry: z.ZodType<Entry>) =>
+  z.union([
+    entry.transform((stored) => ({ accepted: true, entry: stored })),
+    z.object({ current: entry }).transform(({ current }) => ({ accepted: false, entry: current })),
+  ]);
+
+/** The real server. `WebSocket` is for a runtime that has none of its own. */
+export function createHttpApi(address: string, WebSocket?: unknown): SyncApi {
+  const settings = { baseURL: address, timeout: TIMEOUT_MS, validateStatus: null };
+  const anonymous = axios.create(settings);
+
+  function as(token: string): CallerApi {
+    const http = axios.create({ ...settings, headers: { Authorization: `Bearer ${token}` } });
+    return {
+      put: (entity, record, baseVersion) =>
+        reply(
+          http.put(
+            pathOf(entity, record.id),
+            { record, baseVersion },
+            entity === 'tournament' ? BULK : {},
+          ),
+          putReplySchema(ENTRY_SCHEMAS[entity]),
+        ),
+      remove: (entity, id) => emptyReply(http.delete(pathOf(entity, id))),
+      push: (request) => reply(http.post('/sync/events', request), pushReplySchema),
+      changes: (since) =>
+        reply(http.get('/sync/changes', { ...BULK, params: { since } }), changesSchema),
+      download: (id, since) =>
+        reply(http.get(pathOf('match', id), { params: { since } }), matchDownloadSchema),
+      connect: (handlers) => openSyncSocket(address, token, handlers, WebSocket),
+      publish: (entity, id, showNames) =>
+        reply(http.post(`${pathOf(entity, id)}/publish`, { showNames }), publicationSchema),
+      unpublish: (entity, id) =>
+        reply(http.delete(`${pathOf(entity, id)}/publish`), publicationSchema),
+      passes: (id) => reply(http.get(passesOf(id)), z.array(courtPassSchema)),
+      makePass: (id, court) => reply(http.put(`${passesOf(id)}/${court}`), courtPassSchema),
+      revokePass: (id, court) => emptyReply(http.delete(`${passesOf(id)}/${court}`)),
+      passScope: () => reply(http.get('/pass'), passScopeSchema),
+      signOut: () => emptyReply(http.post('/auth/signout')),
+      deleteAccount: () => emptyReply(http.delete('/account')),
+    };
+  }
+
+  return {
+    address,
+    as,
+    provider: () =>
+      reply(anonymous.get('/auth/provider', { timeout: PROVIDER_TIMEOUT_MS }), providerSchema),
+    openSession: (request) => reply(anonymous.post('/auth/session', request), sessionSchema),
+  };
+}

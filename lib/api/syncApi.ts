@@ -1,0 +1,60 @@
+import type { CourtPass, PassScope, Session } from '@/core/schemas/account';
+import type { MatchEvent } from '@/core/schemas/event';
+import type {
+  Changes,
+  Entity,
+  MatchDownload,
+  MatchEntry,
+  Publication,
+  PushReply,
+  PushRequest,
+  ServerMessage,
+  TeamEntry,
+  TournamentEntry,
+} from '@/core/schemas/sync';
+
+export type Entry = TeamEntry | TournamentEntry | MatchEntry;
+export type Publishable = Exclude<Entity, 'team'>;
+
+export interface SocketHandlers {
+  onMessage: (message: ServerMessage) => void;
+  onDown: () => void;
+}
+
+/** It reconnects by itself until it is closed, and says `ready` each time. */
+export interface SyncSocket {
+  send(event: MatchEvent): void;
+  close(): void;
+}
+
+/** The calls made with a session's token or a court pass's secret. */
+export interface CallerApi {
+  /** Not accepted where `baseVersion` is stale; `entry` is the server's either way. */
+  put(
+    entity: Entity,
+    record: { id: string },
+    baseVersion: number,
+  ): Promise<{ accepted: boolean; entry: Entry }>;
+  remove(entity: Entity, id: string): Promise<void>;
+  push(request: PushRequest): Promise<PushReply>;
+  changes(since: number): Promise<Changes>;
+  download(matchId: string, since: number): Promise<MatchDownload>;
+  connect(handlers: SocketHandlers): SyncSocket;
+  publish(entity: Publishable, id: string, showNames: boolean): Promise<Publication>;
+  unpublish(entity: Publishable, id: string): Promise<Publication>;
+  passes(tournamentId: string): Promise<CourtPass[]>;
+  makePass(tournamentId: string, court: number): Promise<CourtPass>;
+  revokePass(tournamentId: string, court: number): Promise<void>;
+  passScope(): Promise<PassScope>;
+  signOut(): Promise<void>;
+  deleteAccount(): Promise<void>;
+}
+
+/** All that the app asks of its server. A call that fails rejects with a `ProblemError`. */
+export interface SyncApi {
+  /** Without a trailing slash. */
+  address: string;
+  provider(): Promise<{ label: string }>;
+  openSession(request: { code: string; verifier: string }): Promise<Session>;
+  as(token: string): CallerApi;
+}

@@ -1,0 +1,37 @@
+import { fold } from '@/core/team/fold';
+import { collator } from './intl';
+import type { Language } from './translate';
+
+/** A style's `textTransform` follows the device's language, and would turn a Turkish i into I. */
+export const capitals = (language: Language, text: string) => text.toLocaleUpperCase(language);
+
+/** The language's alphabetical order, with "Court 2" before "Court 10". */
+const compareText = (language: Language, a: string, b: string) =>
+  collator(language, { numeric: true }).compare(a, b);
+
+export const sortByName = <T extends { name: string }>(language: Language, items: readonly T[]) =>
+  [...items].sort((a, b) => compareText(language, a.name, b.name));
+
+/** Whether every word of the query is in one of the texts, whatever its case or accents. */
+export function matchesSearch(query: string, ...texts: string[]) {
+  const searched = fold(texts.join(' '));
+  return fold(query)
+    .split(/\s+/)
+    .every((word) => searched.includes(word));
+}
+
+/** Indoor · Set 3 · Court 1, leaving out what is empty. */
+export const dotted = (...parts: (string | false | null | undefined)[]) =>
+  parts.filter(Boolean).join(' · ');
+
+/** Lakeside – Old Town */
+export const pairingText = (teams: readonly { name: string }[]) =>
+  teams.map(({ name }) => name).join(' – ');
+
+const WIDE_LETTERS = /[mwæœßжмфшщыю]/gi;
+
+/** Roughly how many ordinary capitals this text is wide, once it is in capitals itself. */
+export const widthInCapitals = (text: string) =>
+  text.length + (text.match(WIDE_LETTERS)?.length ?? 0) / 2;
+
+export const widestWord = (text: string) => Math.max(...text.split(/[\s-]/).map(widthInCapitals));

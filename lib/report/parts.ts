@@ -1,0 +1,110 @@
+import { BALL_PATH } from '@/constants/ball';
+import { EMPTY } from '@/lib/i18n/statisticsWords';
+import type { Language, Translate } from '@/lib/i18n/translate';
+import { html, type Content, type Html } from './html';
+import { PAPER } from './paper';
+import { PAGE_STYLES } from './styles';
+
+export type Words = { t: Translate; language: Language };
+
+/** A document that loads nothing and runs no script. Its file name has no extension. */
+export type Report = { html: string; fileName: string };
+
+/** Two such parts and a date stay within a file name's 255 bytes in any script. */
+const LONGEST_PART = 28;
+
+const fileNameOf = (parts: string[]) =>
+  parts
+    .map((part) => [...part].slice(0, LONGEST_PART).join(''))
+    .flatMap((part) => part.match(/[\p{L}\p{M}\p{N}]+/gu)?.join('-') ?? [])
+    .join('_');
+
+export function report({ language }: Words, name: string[], styles: Html, body: Content): Report {
+  const fileName = fileNameOf(name);
+  const page = html`<!doctype html>
+    <html lang="${language}">
+      <head>
+        <meta charset="utf-8" />
+        <meta
+          http-equiv="Content-Security-Policy"
+          content="default-src 'none'; style-src 'unsafe-inline'"
+        />
+        <meta name="viewport" content="width=${PAPER.pixels.width}" />
+        <title>${fileName}</title>
+        ${PAGE_STYLES}${styles}
+      </head>
+      <body>
+        ${body}
+      </body>
+    </html>`;
+  return { html: page.markup, fileName };
+}
+
+export const masthead = (t: Translate, kind: string, title: string, aside?: Content) =>
+  html`<header>
+    <div class="grow">
+      <p class="brand">
+        <svg viewBox="0 0 24 24" fill="none" stroke="#000" stroke-width="2">
+          <path d="${BALL_PATH}" />
+        </svg>
+        ${t('common.appName')} · ${kind}
+      </p>
+      <h1>${title}</h1>
+    </div>
+    ${aside}
+  </header>`;
+
+export const facts = (pairs: [label: string, value: Content][]) =>
+  html`<dl>
+    ${pairs.map(
+      ([label, value]) =>
+        html`<div>
+          <dt>${label}</dt>
+          <dd>${value || EMPTY}</dd>
+        </div>`,
+    )}
+  </dl>`;
+
+/** Left out when it has nothing to list. Its title stays on the page of its first block. */
+export const section = (title: string, [first, ...rest]: Content[]) =>
+  first &&
+  html`<section>
+    <div class="whole">
+      <h2>${title}</h2>
+      ${first}
+    </div>
+    ${rest}
+  </section>`;
+
+type Column = { heading: string; kind: 'words' | 'figure' };
+
+export const words = (heading: string): Column => ({ heading, kind: 'words' });
+
+/** A narrow, centred column. */
+export const figure = (heading: string): Column => ({ heading, kind: 'figure' });
+
+/** A cell with nothing in it shows a dash, as does every column of a table with no rows. */
+export function table(columns: Column[], rows: Content[][]) {
+  const heading = ({ heading, kind }: Column) => html`<th class="${kind}">${heading}</th>`;
+  const cells = (row: Content[]) =>
+    columns.map(({ kind }, index) => {
+      const content = html`${row[index]}`;
+      return html`<td class="${kind}">${content.markup ? content : EMPTY}</td>`;
+    });
+  return html`<table>
+    <thead>
+      <tr>
+        ${columns.map(heading)}
+      </tr>
+    </thead>
+    ${(rows.length > 0 ? rows : [[]]).map(
+      (row) =>
+        html`<tr>
+          ${cells(row)}
+        </tr>`,
+    )}
+  </table>`;
+}
+
+export const boldIf = (bold: boolean, content: Content) =>
+  bold ? html`<b>${content}</b>` : content;

@@ -1,0 +1,68 @@
+import { setsText } from '@/core/match/sides';
+import type { Tournament } from '@/core/schemas/tournament';
+import { groupBy } from '@/core/tournament/lists';
+import { isUnplayed, listedFixtures, winnerAsPlayed } from '@/core/tournament/queries';
+import type { FixtureView } from '@/core/tournament/types';
+import { formatDay, formatTime } from '@/lib/i18n/format';
+import { dotted } from '@/lib/i18n/text';
+import { courtName, stageName, stateName, teamsOf } from '@/lib/i18n/tournamentWords';
+import type { Translate } from '@/lib/i18n/translate';
+import { html } from '../html';
+import { boldIf, figure, table, words, type Words } from '../parts';
+
+/** Who plays or played, with the winner in bold. */
+export const contestants = (t: Translate, fixture: FixtureView) =>
+  teamsOf(t, fixture).map(({ name }, index) => boldIf(index === winnerAsPlayed(fixture), name));
+
+function teamsCell(t: Translate, fixture: FixtureView) {
+  const names = contestants(t, fixture);
+  const { ranking, sets } = fixture.score ?? {};
+  if (fixture.stage !== 'heat') return [names[0], ' – ', names[1]];
+  if (!ranking) return names.map((name) => html`<p>${name}</p>`);
+  return ranking.map(
+    (pair, place) => html`<p>${place + 1}. ${names[pair]} (${sets?.[0]?.[pair]})</p>`,
+  );
+}
+
+function resultCell(t: Translate, fixture: FixtureView) {
+  const { score, stage, state } = fixture;
+  if (isUnplayed(fixture)) return stage === 'secondFinal' && stateName(t, fixture);
+  if (!score || stage === 'heat') return stateName(t, fixture);
+  const speaksForItself =
+    state === 'finished' && (score.ending === 'played' || score.ending === 'typed');
+  const detail = dotted(setsText(score.sets), !speaksForItself && stateName(t, fixture));
+  return html`<b class="unbroken">${score.setsWon.join('–')}</b> <small>${detail}</small>`;
+}
+
+export function scheduleSection(
+  { t, language }: Words,
+  { courts, timeZone }: Tournament,
+  fixtures: FixtureView[],
+) {
+  const courtNames = new Map(courts.map((court) => [court.id, courtName(t, court)]));
+  const columns = [
+    ...[t('report.number'), t('report.start')].map(figure),
+    ...[t('setup.court'), t('report.round'), t('tabs.teams'), t('result.title')].map(words),
+  ];
+  const row = (fixture: FixtureView) => [
+    fixture.number,
+    fixture.time && formatTime(language, fixture.time, timeZone),
+    fixture.court && courtNames.get(fixture.court),
+    stageName(t, fixture.name),
+    teamsCell(t, fixture),
+    resultCell(t, fixture),
+  ];
+  const days = groupBy(
+    listedFixtures(fixtures),
+    ({ time }) => time && formatDay(language, time, timeZone),
+  );
+  // Not a `section`: a day's table may run over several pages, and need not begin on a new one.
+  return html`<section class="schedule">
+    <h2>${t('tournament.schedule')}</h2>
+    ${[...days].map(
+      ([day, listed]) =>
+        html`<h3>${day}</h3>
+          ${table(columns, listed.map(row))}`,
+    )}
+  </section>`;
+}

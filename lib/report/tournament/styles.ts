@@ -1,0 +1,76 @@
+import { html } from '../html';
+
+export const TOURNAMENT_STYLES = html`<style>
+  .follow {
+    text-align: right;
+  }
+  .qr {
+    width: 104px;
+    margin: -10px -6px -6px -12px;
+  }
+  .ranking {
+    columns: 3;
+    font-size: 12px;
+  }
+  .ranking p {
+    display: flex;
+    gap: 8px;
+    padding: 3px 0;
+    border-bottom: 1px solid #ccc;
+  }
+  .ranking b {
+    flex: none;
+    width: 22px;
+    text-align: right;
+  }
+  .schedule h3 {
+    margin-top: 8px;
+  }
+  .tile {
+    position: relative;
+    overflow: hidden;
+  }
+  .tile > * {
+    position: absolute;
+  }
+  .tile small,
+  .box .grow {
+    display: block;
+    overflow: hidden;
+    text-overflow: ellipsis;
+    white-space: nowrap;
+  }
+  .box {
+    padding: 1px 5px;
+    border: 1px solid;
+    border-radius: 4px;
+  }
+  .box p {
+    display: flex;
+    gap: 4px;
+  }
+</style>`;
+
+export const PASS_STYLES = html`<style>
+  .pass {
+    display: inline-block;
+    width: 50%;
+    min-height: 330px;
+    padding: 14px 20px;
+    border: 1px dashed #666;
+    text-align: center;
+    vertical-align: top;
+  }
+  .pass h1 {
+    margin: 2px 0;
+  }
+  small {
+    display: block;
+    margin-top: 3px;
+  }
+  .qr {
+    display: block;
+    width: 168px;
+    margin: 0 auto;
+  }
+</style>`;

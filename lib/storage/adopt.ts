@@ -1,0 +1,81 @@
+import { v5 } from 'uuid';
+import { mergeEvents } from '@/core/log/log';
+import type { MatchLog } from '@/core/schemas/event';
+import type { MatchRecord } from '@/core/schemas/match';
+import type { Team } from '@/core/schemas/team';
+import type { Stored } from './entries';
+import type { Library } from './library';
+import { emptyLog } from './packedLog';
+import type { Shelf } from './shelf';
+
+export interface WholeMatch {
+  record: MatchRecord;
+  events: MatchLog;
+}
+
+/**
+ * A deleted id is never used again, so what outlives a deletion gets this one. It is derived, so
+ * that a retry after a crash, or a second device, adds to the same record.
+ */
+export const keptIdOf = (deletedId: string) => v5(`rallybook://kept/${deletedId}`, v5.URL);
+
+const usableId = (library: Library, id: string): string =>
+  library.deletions().some((deleted) => deleted.id === id) ? usableId(library, keptIdOf(id)) : id;
+
+export async function readWholeMatch(
+  library: Library,
+  id: string,
+): Promise<WholeMatch | undefined> {
+  const [entry, log] = [library.match.entries.get(id), await library.log.read(id)];
+  return entry && log && { record: entry.record, events: log.events };
+}
+
+async function adoptRecord<E extends Stored>(shelf: Shelf<E>, record: E['record']) {
+  const isNewer = record.updatedAt > (shelf.entries.get(record.id)?.record.updatedAt ?? '');
+  if (isNewer) await shelf.save(record);
+  return isNewer;
+}
+
+/** Takes in a team from elsewhere, unless one as new is here. Tells whether it did. */
+export const adoptTeam = (library: Library, team: Team) =>
+  adoptRecord(library.team, { ...team, id: usableId(library, team.id) });
+
+/** Takes in whatever is new of a match, as unsent. Tells whether anything was. */
+export async function adoptMatch(library: Library, match: WholeMatch) {
+  const record = { ...match.record, id: usableId(library, match.record.id) };
+  const log = (await library.log.read(record.id)) ?? emptyLog(record);
+  const known = new Set(log.events.map(({ id }) => id));
+  const added = match.events
+    .filter(({ id }) => !known.has(id))
+    .map((event) => ({ ...event, matchId: record.id }));
+  if (added.length > 0) {
+    const unsent = new Set([...log.unsent, ...added.map(({ id }) => id)]);
+    await library.log.write({ ...log, events: mergeEvents(log.events, added), unsent });
+  }
+  return (await adoptRecord(library.match, record)) || added.length > 0;
+}
+
+/** Copies a match as one that belongs to no tournament. */
+export async function copyAsOrdinary(from: Library, to: Library, id: string, newId = id) {
+  const match = await readWholeMatch(from, id);
+  if (!match) return;
+  const record = { ...match.record, id: newId, tournamentId: null, fixtureId: null };
+  await adoptMatch(to, { ...match, record });
+}
+
+/** Copies first and removes after, so a crash leaves two copies, which the next move makes one. */
+export async function moveMatch(from: Library, to: Library, id: string) {
+  const match = await readWholeMatch(from, id);
+  if (!match) return;
+  await adoptMatch(to, match);
+  await from.drop({ entity: 'match', id });
+}
+
+/** One record at a time, so that a nearly full device has room. */
+export async function moveAll(from: Library, to: Library) {
+  for (const [id, { record }] of [...from.team.entries]) {
+    await adoptTeam(to, record);
+    await from.drop({ entity: 'team', id });
+  }
+  for (const id of [...from.match.entries.keys()]) await moveMatch(from, to, id);
+}

@@ -1,0 +1,67 @@
+import { dequal } from 'dequal';
+import type { Changes, MatchEntry } from '@/core/schemas/sync';
+import type { Entry } from '@/lib/api/syncApi';
+import type { Stored, StoredMatch } from '@/lib/storage/entries';
+import type { Library } from '@/lib/storage/library';
+import { fullerSummary } from '@/lib/storage/logs';
+import type { Shelf } from '@/lib/storage/shelf';
+import type { SyncContext } from './context';
+import { acceptDeletion } from './deletions';
+import { reconciled } from './records';
+import { resend } from './resend';
+
+/** Logs only grow, so the device lacks events when the server counts more than it has confirmed. */
+function withProgress({ log }: Library, mine: StoredMatch, { record, summary }: MatchEntry) {
+  // The log of a match that is over comes only when someone opens it.
+  if (!log.has(record.id))
+    return { ...mine, summary, behind: !summary || summary.status === 'live' };
+  const held = log.entries.get(record.id);
+  const confirmed = held ? held.events.length - held.unsent.size : (mine.summary?.eventCount ?? 0);
+  if (!mine.behind && summary && summary.eventCount <= confirmed) return mine;
+  return { ...mine, behind: true, summary: held ? fullerSummary(summary, held.events) : summary };
+}
+
+async function applyChanges(context: SyncContext, changes: Changes) {
+  const { library } = context;
+  const deletedHere = new Set(library.deletions().map(({ id }) => id));
+
+  async function receive<E extends Stored, T extends Entry>(
+    shelf: Shelf<E>,
+    entries: T[],
+    complete: (mine: E, theirs: T) => E,
+  ) {
+    const changed: E[] = [];
+    for (const theirs of entries.filter(({ record }) => !deletedHere.has(record.id))) {
+      const entry = complete(await reconciled(context, shelf, theirs), theirs);
+      if (!dequal(entry, shelf.entries.get(theirs.record.id))) changed.push(entry);
+    }
+    await shelf.put(changed);
+  }
+
+  // Only a server restored from a backup counts backwards.
+  if (changes.cursor < library.cursor()) {
+    for (const ref of library.records().filter(context.covers)) {
+      await resend(context, ref);
+    }
+  }
+  await receive(library.team, changes.teams, (mine) => mine);
+  await receive(library.tournament, changes.tournaments, (mine, { publication }) => ({
+    ...mine,
+    publication,
+  }));
+  await receive(library.match, changes.matches, (mine, theirs) => ({
+    ...withProgress(library, mine, theirs),
+    publication: theirs.publication,
+  }));
+  for (const ref of changes.deleted) await acceptDeletion(context, ref);
+  await context.afterChanges();
+  // Last, so that a crash repeats this page and misses nothing.
+  await library.saveCursor(changes.cursor);
+}
+
+export async function pullChanges(context: SyncContext) {
+  const { library, api } = context;
+  const changes = await api.changes(library.cursor());
+  await library.inTurn(() => applyChanges(context, changes));
+  if (changes.more) await pullChanges(context);
+}

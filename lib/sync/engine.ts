@@ -1,0 +1,147 @@
+import pLimit from 'p-limit';
+import { hasProblem, outcomeOf, ProblemError, type Problem } from '@/lib/storage/outcome';
+import { pullChanges } from './changes';
+import type { SyncContext } from './context';
+import { openLiveLink } from './liveLink';
+import { download, downloads, uploads, type QueueItem } from './queue';
+import { createRetries } from './retries';
+import { backlogOf, type SyncStatus } from './status';
+
+const SERVER = 'server';
+const SILENCES: Problem[] = ['unreachable', 'unavailable', 'rateLimited'];
+/** One silence may be the item's fault. After two in a row, the whole queue rests. */
+const SILENCES_BEFORE_REST = 2;
+
+/** Keeps one owner's library and the server the same, for as long as its token is good. */
+export function createSyncEngine(parts: SyncContext, onStatus: (status: SyncStatus) => void) {
+  const { library, now } = parts;
+  let state: 'offline' | 'online' | 'paused' | 'stopped' = 'offline';
+  let link: ReturnType<typeof openLiveLink> | undefined;
+  let nextRound: Promise<void> | undefined;
+  let lastSyncedAt: string | null = null;
+  let mustPull = true;
+
+  // A reply that comes after a sign-out must not bring the account's records back.
+  const inTurn = <T>(work: () => Promise<T>) =>
+    library.inTurn(async () => {
+      if (state === 'stopped') throw new ProblemError('unauthorized');
+      return work();
+    });
+  const context = { ...parts, library: { ...library, inTurn } };
+  const oneAtATime = pLimit(1);
+  const retries = createRetries(run);
+
+  const pull: QueueItem = {
+    id: 'changes',
+    async run() {
+      mustPull = false;
+      await pullChanges(context).catch((error: unknown) => {
+        mustPull = true;
+        throw error;
+      });
+      lastSyncedAt = new Date(now()).toISOString();
+    },
+  };
+
+  function report() {
+    if (state === 'stopped') return;
+    const [backlog, attempts] = [backlogOf(context), retries.mostAttempts()];
+    const { pendingEvents, uncoveredEvents, pendingRecords } = backlog;
+    const isBusy = pendingEvents > uncoveredEvents || pendingRecords > 0 || !lastSyncedAt;
+    const progress = attempts > 0 ? 'retrying' : isBusy ? 'syncing' : 'synced';
+    onStatus({ ...backlog, attempts, lastSyncedAt, phase: state === 'online' ? progress : state });
+  }
+
+  function enter(next: typeof state) {
+    if (state === 'stopped' || (state === 'paused' && next !== 'stopped')) return;
+    state = next;
+    retries.wakeAll();
+    link?.close();
+    link =
+      next === 'online' ? openLiveLink(context, { onChanged: refresh, onSettled: run }) : undefined;
+    report();
+  }
+
+  async function request<T>(work: () => Promise<T>) {
+    if (state === 'offline') throw new ProblemError('unreachable');
+    if (state !== 'online') throw new ProblemError('unauthorized');
+    return work().catch((error: unknown) => {
+      if (hasProblem(error, 'unauthorized')) enter('paused');
+      throw error;
+    });
+  }
+
+  /** What is new goes up first. What has failed goes last, so that it holds up nothing else. */
+  function dueItems() {
+    const outgoing = uploads(context, (id) => link?.isCarrying(id) ?? false);
+    const untried = outgoing.filter(({ id }) => retries.attemptsAt(id) === 0);
+    if (untried.length > 0) return untried;
+    return [...outgoing, ...(mustPull ? [pull] : []), ...downloads(context)]
+      .filter(({ id }) => !retries.isResting(id))
+      .sort((a, b) => retries.attemptsAt(a.id) - retries.attemptsAt(b.id));
+  }
+
+  async function drain() {
+    let silences = 0;
+    for (let due = dueItems(); due.length > 0; due = dueItems()) {
+      for (const item of due) {
+        if (state !== 'online' || retries.isResting(SERVER)) return;
+        const outcome = await outcomeOf(request(item.run));
+        if (state !== 'online') return;
+        if (outcome.ok) retries.succeeded(item.id);
+        else retries.failed(item.id);
+        silences = !outcome.ok && SILENCES.includes(outcome.problem) ? silences + 1 : 0;
+        if (silences === 0) retries.succeeded(SERVER);
+        if (silences >= SILENCES_BEFORE_REST) retries.failed(SERVER);
+        report();
+      }
+    }
+    if (!retries.isResting(SERVER)) retries.forgetDeparted();
+  }
+
+  /** Resolves after a round that began after this call. */
+  function run(): Promise<void> {
+    report();
+    return (nextRound ??= oneAtATime(async () => {
+      nextRound = undefined;
+      await drain();
+      report();
+    }));
+  }
+
+  function refresh() {
+    mustPull = true;
+    return run();
+  }
+
+  function syncNow() {
+    retries.wakeAll();
+    return refresh();
+  }
+
+  return {
+    syncNow,
+    stop: () => enter('stopped'),
+    download: (matchId: string) => request(download(context, matchId).run),
+
+    setOnline(online: boolean) {
+      enter(online ? 'online' : 'offline');
+      void refresh();
+    },
+
+    /** To be called after each change made on this device. */
+    sendChanges() {
+      link?.sendNew();
+      void run();
+    },
+
+    /** Sends what is waiting, then makes a call that needs the server to have it. */
+    async afterSending<T>(call: (context: SyncContext) => Promise<T>) {
+      retries.wakeAll();
+      void run();
+      return oneAtATime(() => request(() => call(context)));
+    },
+  };
+}
+
+export type SyncEngine = ReturnType<typeof createSyncEngine>;

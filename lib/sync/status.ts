@@ -1,0 +1,69 @@
+import { pairingText } from '@/lib/i18n/text';
+import type { RecordRef } from '@/lib/storage/entries';
+import type { Library } from '@/lib/storage/library';
+import type { SyncContext } from './context';
+import { queueOf } from './events';
+
+interface Backlog {
+  /** Unsent events other than `matchStart`: four points offline are 4. */
+  pendingEvents: number;
+  /** Those of them whose fixture is not on the pass's court. They wait for a pass that covers it. */
+  uncoveredEvents: number;
+  /** Unsent teams, tournaments, match records and deletions. */
+  pendingRecords: number;
+  /** What the server refused as invalid: a record, or some of a match's events. */
+  setAside: (RecordRef & { name: string })[];
+}
+
+export interface SyncStatus extends Backlog {
+  /** `paused`: the server no longer takes the session or the pass. */
+  phase: 'synced' | 'syncing' | 'retrying' | 'offline' | 'paused';
+  /** The failed attempts of the item that has had the most. */
+  attempts: number;
+  /** Null until the first sync since launch. */
+  lastSyncedAt: string | null;
+}
+
+function nameOf(library: Library, { entity, id }: RecordRef) {
+  if (entity !== 'match') return library[entity].entries.get(id)?.record.name ?? '';
+  const teams = library.match.entries.get(id)?.summary?.teams ?? [];
+  return pairingText(teams);
+}
+
+const setAsideIn = (library: Library): RecordRef[] => [
+  ...library.unsentRecords({ setAside: true }),
+  ...[...library.log.entries]
+    .filter(([id, log]) => log.setAside.size > 0 && !library.match.entries.get(id)?.setAside)
+    .map(([id]) => ({ entity: 'match' as const, id })),
+];
+
+export function backlogOf({ library, covers }: SyncContext): Backlog {
+  let [pendingEvents, uncoveredEvents] = [0, 0];
+  for (const [id, log] of library.log.entries) {
+    const { pending } = queueOf(log);
+    pendingEvents += pending;
+    if (pending > 0 && !covers({ entity: 'match', id })) uncoveredEvents += pending;
+  }
+  const records = library.unsentRecords({ setAside: false }).filter(covers);
+  return {
+    pendingEvents,
+    uncoveredEvents,
+    pendingRecords: records.length + library.deletions().length,
+    setAside: setAsideIn(library).map((ref) => ({ ...ref, name: nameOf(library, ref) })),
+  };
+}
+
+/** Whether the server has all that this library holds. */
+export const isAllSent = (library: Library) =>
+  [library.deletions(), library.unsentRecords({ setAside: false }), setAsideIn(library)].every(
+    ({ length }) => length === 0,
+  ) && [...library.log.entries.values()].every(({ unsent }) => unsent.size === 0);
+
+/** Puts what was set aside back in the queue. */
+export async function requeueSetAside(library: Library) {
+  for (const { entity, id } of setAsideIn(library)) {
+    await library[entity].patch(id, { setAside: false });
+    const log = library.log.entries.get(id);
+    if (log) await library.log.write({ ...log, setAside: new Set() });
+  }
+}

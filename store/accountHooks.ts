@@ -1,0 +1,48 @@
+import { useEffect, useState } from 'react';
+import { useStore } from 'zustand';
+import { useStores } from './StoresProvider';
+import { useIsOnline } from './syncHooks';
+
+export type ProviderState =
+  | { status: 'ready'; label: string }
+  | { status: 'checking' | 'offline' | 'noServer' }
+  | { status: 'unreachable'; retry: () => void };
+
+/** Null for a guest. An account whose session has ended stays, with its sync `paused`. */
+export const useAccount = () => useStore(useStores().account.state, ({ account }) => account);
+
+/** The court pass that this device scores with, if any. */
+export const useCourtPass = () => useStore(useStores().passes.state, ({ pass }) => pass);
+
+/** How many teams and matches on this device belong to no account. */
+export function useGuestData() {
+  const { teams, matches } = useStores();
+  return {
+    teams: useStore(teams.state, ({ guestCount }) => guestCount),
+    matches: useStore(matches.state, ({ guestCount }) => guestCount),
+  };
+}
+
+/** Whether signing in is possible now, and the name on its button. */
+export function useSignInProvider(): ProviderState {
+  const { account, serverUrl } = useStores();
+  const online = useIsOnline();
+  const [answer, setAnswer] = useState<ProviderState>({ status: 'checking' });
+
+  useEffect(() => {
+    async function ask() {
+      const provider = await account.provider();
+      const retry = () => {
+        setAnswer({ status: 'checking' });
+        void ask();
+      };
+      setAnswer(
+        provider.ok ? { status: 'ready', ...provider.value } : { status: 'unreachable', retry },
+      );
+    }
+    if (online) void ask();
+  }, [account, online]);
+
+  if (!serverUrl) return { status: 'noServer' };
+  return online ? answer : { status: 'offline' };
+}

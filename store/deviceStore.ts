@@ -1,0 +1,59 @@
+import { createStore } from 'zustand/vanilla';
+import { idSchema } from '@/core/schemas/common';
+import { createDisk } from '@/lib/storage/disk';
+import { outcomeOf } from '@/lib/storage/outcome';
+import type { Parts } from './parts';
+
+const ID_KEY = 'device/id';
+const ON_SCREEN_KEY = 'device/onScreen';
+
+export interface DeviceState {
+  deviceId: string;
+  /** The match that was on screen when the app last stopped. It keeps its value until the next launch. */
+  matchToResume: string | null;
+  /** How many stored records could not be read and are set aside. */
+  unreadableCount: number;
+  /** A newer browser tab writes now, and this one saves nothing. */
+  takenOver: boolean;
+}
+
+/** What belongs to the device, whoever is signed in. */
+export function createDeviceStore({ storage, newId }: Parts) {
+  const state = createStore<DeviceState>(() => ({
+    deviceId: newId(),
+    matchToResume: null,
+    unreadableCount: 0,
+    takenOver: false,
+  }));
+  const disk = createDisk(storage, (keys) => state.setState({ unreadableCount: keys.length }));
+  let onScreen: string | null = null;
+
+  return {
+    state,
+    disk,
+    isOnScreen: (matchId: string) => matchId === onScreen,
+    discardUnreadable: () => outcomeOf(disk.inTurn(disk.discardUnreadable)),
+
+    async load() {
+      const deviceId = await disk.read(ID_KEY, idSchema);
+      const matchToResume = await disk.read(ON_SCREEN_KEY, idSchema.nullable());
+      state.setState({ matchToResume: matchToResume ?? null });
+      if (deviceId) state.setState({ deviceId });
+      else await outcomeOf(disk.write(ID_KEY, state.getState().deviceId));
+    },
+
+    /** Finishes the writes that are queued, and makes no more. */
+    handOver: () =>
+      disk.inTurn(async () => {
+        disk.close();
+        state.setState({ takenOver: true });
+      }),
+
+    setOnScreen(matchId: string | null) {
+      onScreen = matchId;
+      return outcomeOf(disk.inTurn(() => disk.write(ON_SCREEN_KEY, matchId)));
+    },
+  };
+}
+
+export type DeviceStore = ReturnType<typeof createDeviceStore>;

@@ -1,0 +1,69 @@
+import { useEffect, useState } from 'react';
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
+import type { MatchLog } from '@/core/schemas/event';
+import type { MatchSummary } from '@/core/schemas/match';
+import type { MatchEntry } from '@/core/schemas/sync';
+import { keptIdOf } from '@/lib/storage/adopt';
+import type { Problem } from '@/lib/storage/outcome';
+import { useStores } from './StoresProvider';
+import { useIsOnline } from './syncHooks';
+
+export type MatchItem = Omit<MatchEntry, 'version'>;
+export type ListedMatch = MatchItem & { summary: MatchSummary };
+
+export type OpenedLog =
+  | { status: 'ready'; log: MatchLog }
+  | { status: 'loading'; log?: undefined }
+  /** `keptAs`: it was deleted elsewhere, and its unsent events live on as that match. */
+  | { status: 'missing'; log?: undefined; keptAs?: string }
+  | { status: 'needsConnection'; log?: undefined; retry: () => void };
+
+const isListed = (item: MatchItem): item is ListedMatch => item.summary !== null;
+
+const inListOrder = ({ summary: a }: ListedMatch, { summary: b }: ListedMatch) =>
+  Number(b.status === 'live') - Number(a.status === 'live') ||
+  Number(b.lastEventAt > a.lastEventAt) - Number(b.lastEventAt < a.lastEventAt);
+
+/** Matches in progress first, then the most recent. */
+export const useMatchList = (): ListedMatch[] =>
+  useStore(
+    useStores().matches.state,
+    useShallow(({ own }) => Array.from<MatchItem>(own.values()).filter(isListed).sort(inListOrder)),
+  );
+
+/** While the match is on screen its summary's running score stands still: read that from the log. */
+export const useMatchItem = (id: string | null | undefined): MatchItem | undefined =>
+  useStore(useStores().matches.state, ({ all }) => all.get(id ?? ''));
+
+const GONE: Problem[] = ['notFound', 'deleted', 'forbidden'];
+
+/** Reads a match's log from the device or else the server, and follows it. */
+export function useMatchLog(id: string): OpenedLog {
+  const { matches } = useStores();
+  const log = useStore(matches.logs, ({ all }) => all.get(id)?.events);
+  const isKnown = useStore(matches.state, ({ all }) => all.has(id));
+  const keptAs = useMatchItem(isKnown ? null : keptIdOf(id))?.record.id;
+  const online = useIsOnline();
+  const [failure, setFailure] = useState<{ id: string; online: boolean; problem: Problem }>();
+  const problem = failure?.id === id && failure.online === online ? failure.problem : undefined;
+  const mustOpen = isKnown && !log && !problem;
+
+  useEffect(() => {
+    if (!mustOpen) return;
+    void matches.open(id).then((outcome) => {
+      if (!outcome.ok) setFailure({ id, online, problem: outcome.problem });
+    });
+  }, [matches, id, online, mustOpen]);
+
+  if (log) return { status: 'ready', log };
+  if (mustOpen) return { status: 'loading' };
+  if (!problem || GONE.includes(problem)) return { status: 'missing', keptAs };
+  return { status: 'needsConnection', retry: () => setFailure(undefined) };
+}
+
+/** For the screen that scores a match: a cold start returns to it, and lists behind it stay still. */
+export function useMatchOnScreen(id: string) {
+  const { matches } = useStores();
+  useEffect(() => matches.putOnScreen(id), [matches, id]);
+}

@@ -1,0 +1,25 @@
+import type { SignInParts } from '@/lib/account/signIn';
+import type { SyncApi } from '@/lib/api/syncApi';
+import type { KeyValueStorage } from '@/lib/storage/disk';
+import { ProblemError } from '@/lib/storage/outcome';
+import type { TabHandlers } from '@/lib/storage/tabs';
+
+/** What the stores need from outside. The app passes the real things, and tests stand-ins. */
+export interface Parts extends SignInParts {
+  storage: KeyValueStorage;
+  /** Milliseconds since 1970. */
+  now: () => number;
+  newId: () => string;
+  /** Missing in a build that has no server. */
+  server?: {
+    api: SyncApi;
+    watchConnection: (report: (online: boolean) => void) => () => void;
+  };
+  /** Only a browser has other tabs. */
+  takeOverTabs?: (handlers: TabHandlers) => () => void;
+}
+
+export function apiOf({ server }: Parts): SyncApi {
+  if (!server) throw new ProblemError('unreachable');
+  return server.api;
+}

@@ -1,0 +1,125 @@
+import { dequal } from 'dequal';
+import { createStore } from 'zustand/vanilla';
+import type { RecordRef } from '@/lib/storage/entries';
+import type { Library, Owner } from '@/lib/storage/library';
+import { outcomeOf, ProblemError } from '@/lib/storage/outcome';
+import type { SyncContext } from '@/lib/sync/context';
+import { createSyncEngine, type SyncEngine } from '@/lib/sync/engine';
+import { rehomePassMatches } from '@/lib/sync/passMatches';
+import { isAllSent, requeueSetAside, type SyncStatus } from '@/lib/sync/status';
+import type { Owners, Role } from './owners';
+import type { Parts } from './parts';
+
+/** A role's status is null while nobody has that role. */
+export interface SyncState extends Record<Role, SyncStatus | null> {
+  online: boolean;
+}
+
+interface Caller {
+  owner: Owner;
+  token: string;
+  /** Ask for every record again, not only for what changed. */
+  fromScratch?: boolean;
+  covers?: (library: Library, ref: RecordRef) => boolean;
+}
+
+/** Runs one sync engine for the account and one for the court pass. */
+export function createSyncStore(owners: Owners, { server, now }: Parts) {
+  const state = createStore<SyncState>(() => ({ online: !!server, account: null, pass: null }));
+  const engines = new Map<Role, SyncEngine>();
+  let isClosed = false;
+
+  const stopWatching = server?.watchConnection((online) => {
+    state.setState({ online });
+    engines.forEach((engine) => engine.setOnline(online));
+  });
+
+  const sendChanges = () => engines.forEach((engine) => engine.sendChanges());
+
+  function stop(role: Role) {
+    engines.get(role)?.stop();
+    engines.delete(role);
+  }
+
+  function engineOf(role: Role) {
+    const engine = engines.get(role);
+    if (!engine) throw new ProblemError('unauthorized');
+    return engine;
+  }
+
+  /** Hides the role's records. Unless something is still unsent, they leave the device too. */
+  async function end(role: Role, { eraseUnsent = false } = {}) {
+    const library = owners.inRole(role);
+    stop(role);
+    await owners.assign(role, null);
+    state.setState({ [role]: null });
+    await library?.inTurn(async () => {
+      if (eraseUnsent || isAllSent(library)) await library.erase();
+    });
+  }
+
+  async function afterChanges() {
+    const pass = owners.inRole('pass');
+    if (pass) await rehomePassMatches(pass, owners.home());
+    sendChanges();
+  }
+
+  async function syncNow() {
+    await Promise.all([...engines.values()].map((engine) => engine.syncNow()));
+  }
+
+  return {
+    state,
+    end,
+    syncNow,
+    sendChanges,
+
+    async begin(role: Role, { owner, token, fromScratch, covers = () => true }: Caller) {
+      if (owners.inRole(role)?.owner === owner) stop(role);
+      else await end(role);
+      const library = await owners.assign(role, owner);
+      if (fromScratch) await library?.inTurn(() => library.saveCursor(0));
+      if (!library || !server || isClosed) return;
+      const engine = createSyncEngine(
+        {
+          library,
+          now,
+          api: server.api.as(token),
+          keeper: owners.home,
+          afterChanges,
+          covers: (ref) => covers(library, ref),
+        },
+        (status) => dequal(status, state.getState()[role]) || state.setState({ [role]: status }),
+      );
+      stop(role);
+      engines.set(role, engine);
+      engine.setOnline(state.getState().online);
+    },
+
+    /** Makes a call as the account, after sending whatever is waiting. */
+    asAccount: async <T>(call: (context: SyncContext) => Promise<T>) =>
+      engineOf('account').afterSending(call),
+
+    async download(matchId: string) {
+      const isByPass = owners.holderOf({ match: matchId }) === owners.inRole('pass');
+      await engineOf(isByPass ? 'pass' : 'account').download(matchId);
+    },
+
+    /** Offers the server again what it refused. */
+    async retrySetAside() {
+      for (const role of engines.keys()) {
+        const library = owners.inRole(role);
+        if (library) await outcomeOf(library.inTurn(() => requeueSetAside(library)));
+      }
+      await syncNow();
+    },
+
+    close() {
+      if (!isClosed) stopWatching?.();
+      isClosed = true;
+      [...engines.keys()].forEach(stop);
+    },
+  };
+}
+
+export type SyncStore = ReturnType<typeof createSyncStore>;

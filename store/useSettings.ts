@@ -1,0 +1,30 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import * as z from 'zod';
+import { create } from 'zustand';
+import { createJSONStorage, persist } from 'zustand/middleware';
+import { LANGUAGES } from '@/lib/i18n/languages';
+import { outcomeOf } from '@/lib/storage/outcome';
+
+export const LANGUAGE_CHOICES = ['system', ...LANGUAGES] as const;
+export const THEMES = ['system', 'light', 'dark'] as const;
+
+const settingsSchema = z.object({
+  language: z.enum(LANGUAGE_CHOICES),
+  theme: z.enum(THEMES),
+});
+
+export type Settings = z.infer<typeof settingsSchema>;
+
+export const useSettings = create<Settings>()(
+  persist((): Settings => ({ language: 'system', theme: 'system' }), {
+    name: 'settings',
+    storage: createJSONStorage(() => AsyncStorage),
+    merge: (stored, defaults) => settingsSchema.catch(defaults).parse(stored),
+    // The root layout reads them behind the splash screen.
+    skipHydration: true,
+  }),
+);
+
+/** Applies at once. The outcome is that of storing it. */
+export const changeSettings = (changes: Partial<Settings>) =>
+  outcomeOf(Promise.resolve(useSettings.setState(changes)));
