@@ -1,0 +1,35 @@
+import * as SplashScreen from 'expo-splash-screen';
+import { useEffect, useState } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { AppStack } from '@/components/shell/AppStack';
+import { RootCrashScreen } from '@/components/shell/CrashScreen';
+import { Preferences } from '@/components/shell/Preferences';
+import { Loading } from '@/components/ui';
+import { keepAppForOffline } from '@/lib/offlineReload';
+import { useTypefaces } from '@/lib/theme/useTypefaces';
+import { StoresProvider } from '@/store/StoresProvider';
+import { useSettings } from '@/store/useSettings';
+
+void SplashScreen.preventAutoHideAsync();
+keepAppForOffline();
+
+export const ErrorBoundary = RootCrashScreen;
+
+export default function RootLayout() {
+  const typefacesLoaded = useTypefaces();
+  const [settingsRead, setSettingsRead] = useState(false);
+
+  useEffect(() => {
+    void Promise.resolve(useSettings.persist.rehydrate()).then(() => setSettingsRead(true));
+  }, []);
+
+  return (
+    <GestureHandlerRootView>
+      <Preferences>
+        <StoresProvider>
+          {settingsRead && typefacesLoaded ? <AppStack /> : <Loading />}
+        </StoresProvider>
+      </Preferences>
+    </GestureHandlerRootView>
+  );
+}

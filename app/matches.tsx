@@ -1,0 +1,1 @@
+export { AllMatchesScreen as default } from '@/components/home/AllMatchesScreen';

@@ -1,0 +1,12 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+import { TeamEditor } from '@/components/team/TeamEditor';
+import { NotFound } from '@/components/ui';
+import { useSavedTeam } from '@/store/teamHooks';
+
+export default function TeamRoute() {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  // Held as it was opened, so that a sync cannot take the form away from under the user.
+  const [team] = useState(useSavedTeam(id));
+  return team || id === 'new' ? <TeamEditor team={team} /> : <NotFound />;
+}

@@ -1,0 +1,1 @@
+export { Bracket as default } from '@/components/tournament/bracket/Bracket';

@@ -1,0 +1,1 @@
+export { Standings as default } from '@/components/tournament/standings/Standings';

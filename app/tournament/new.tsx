@@ -1,0 +1,23 @@
+import { getCalendars } from 'expo-localization';
+import { useState } from 'react';
+import { TournamentEditor } from '@/components/tournament/editor/TournamentEditor';
+import { GuestOffer } from '@/components/tournament/GuestOffer';
+import { newTournament } from '@/core/tournament/defaults';
+import { useWords } from '@/lib/i18n/useWords';
+import { useAccount } from '@/store/accountHooks';
+import { useStores } from '@/store/StoresProvider';
+
+export default function NewTournamentRoute() {
+  const { t } = useWords();
+  const { newId } = useStores();
+  const account = useAccount();
+  const [blank] = useState(() =>
+    newTournament({
+      id: newId(),
+      now: new Date().toISOString(),
+      timeZone: getCalendars()[0].timeZone ?? 'UTC',
+    }),
+  );
+  if (!account) return <GuestOffer title={t('editor.new')} />;
+  return <TournamentEditor tournament={blank} />;
+}

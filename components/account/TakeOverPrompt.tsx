@@ -1,0 +1,44 @@
+import { useState } from 'react';
+import { TapShield } from '@/components/match/board/TapShield';
+import { Button, goBack, Row, ScoreCard, Sheet, Text } from '@/components/ui';
+import { isLogCorrection } from '@/core/log/log';
+import { summarize } from '@/core/log/summary';
+import type { MatchLog } from '@/core/schemas/event';
+import { formatTime } from '@/lib/i18n/format';
+import { useWords } from '@/lib/i18n/useWords';
+import { useDevice } from '@/store/useDevice';
+
+/** Covers a live match whose last action came from another device, and shows its running score. */
+export function TakeOverPrompt({ log }: { log: MatchLog }) {
+  const { t, language } = useWords();
+  const { deviceId } = useDevice();
+  const [takenOverAt, setTakenOverAt] = useState<string>();
+  const last = log.at(-1);
+  if (!last || last.deviceId === deviceId || last.id === takenOverAt) return null;
+
+  // Around a conflict both devices have been scoring, and its banner has said so.
+  const summary = summarize(log);
+  if (summary?.status !== 'live' || summary.inConflict || isLogCorrection(last, 'conflict'))
+    return null;
+
+  const footer = (
+    <Row wrap>
+      <Button grow label={t('common.back')} onPress={goBack} />
+      <Button
+        grow
+        variant="primary"
+        label={t('takeOver.accept')}
+        onPress={() => setTakenOverAt(last.id)}
+      />
+      <TapShield />
+    </Row>
+  );
+  return (
+    <Sheet open title={t('takeOver.title')} footer={footer}>
+      <ScoreCard summary={summary} />
+      <Text tone="muted">
+        {t('takeOver.message', { time: formatTime(language, last.createdAt) })}
+      </Text>
+    </Sheet>
+  );
+}

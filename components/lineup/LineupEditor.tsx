@@ -1,0 +1,31 @@
+import { useState } from 'react';
+import { Segmented } from '@/components/ui';
+import { SIDES, type Side } from '@/core/match/sides';
+import { useWords } from '@/lib/i18n/useWords';
+import { TeamLineup } from './TeamLineup';
+import type { OpeningDraft } from './useOpeningDraft';
+
+const LONGEST_NAME = 20;
+
+/** Leaves room in a tab for the count after it. */
+function shortened(name: string) {
+  const letters = [...name];
+  return letters.length > LONGEST_NAME ? `${letters.slice(0, LONGEST_NAME - 1).join('')}…` : name;
+}
+
+export function LineupEditor({ draft }: { draft: OpeningDraft }) {
+  const { t } = useWords();
+  const [shown, setShown] = useState<Side>('A');
+  const { teams, format } = draft.state;
+  const options = SIDES.map((side) => {
+    const placed = draft.opening.lineups[side].positions.length;
+    const label = `${shortened(teams[side].name)} ${placed}/${format.playersOnCourt}`;
+    return { value: side, label };
+  });
+  return (
+    <>
+      <Segmented tabs label={t('tabs.teams')} options={options} value={shown} onChange={setShown} />
+      <TeamLineup key={shown} draft={draft} side={shown} />
+    </>
+  );
+}

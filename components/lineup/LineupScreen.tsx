@@ -1,0 +1,82 @@
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Button, Card, Column, ListRow, Row, Screen, Sheet } from '@/components/ui';
+import { needsToss } from '@/core/match/setRules';
+import type { Side } from '@/core/match/sides';
+import type { MatchState } from '@/core/match/state';
+import type { SetOpening } from '@/core/schemas/setup';
+import { useIsNarrow } from '@/lib/hooks/useIsNarrow';
+import { useWords } from '@/lib/i18n/useWords';
+import { SHORT_SCREEN } from './CourtPlaces';
+import { LineupEditor } from './LineupEditor';
+import { TossFields } from './TossFields';
+import { useOpeningDraft } from './useOpeningDraft';
+
+type Props = {
+  /** Before the set. */
+  state: MatchState;
+  /** Already chosen, in place of the likely one. */
+  firstServer?: Side;
+  onStart: (opening: SetOpening) => unknown;
+  onBack?: () => void;
+  actions?: ReactNode;
+  /** Stands with the main button, such as Undo. */
+  children?: ReactNode;
+};
+
+export function LineupScreen({ state, firstServer, onStart, children, ...header }: Props) {
+  const { t } = useWords();
+  const draft = useOpeningDraft(state, firstServer && { firstServer });
+  const [tossing, setTossing] = useState(false);
+  const isShort = useWindowDimensions().height < SHORT_SCREEN;
+  const isNarrow = useIsNarrow();
+  const Footer = isShort ? Row : Column;
+  const { opening, problem } = draft;
+  const { set, teams } = state;
+  const subtitle = t('stats.set', { set });
+
+  const start = { label: t('lineup.start', { set }), onPress: () => onStart(opening) };
+  const toss = { label: t('lineup.toToss'), onPress: () => setTossing(true) };
+  const footer = (action: typeof start) => (
+    <Footer gap="sm">
+      {!!children && (
+        <View style={isShort && [styles.beside, isNarrow && styles.narrow]}>{children}</View>
+      )}
+      <Button grow variant="primary" disabledReason={problem} {...action} />
+    </Footer>
+  );
+
+  return (
+    <Screen
+      {...header}
+      title={t('lineup.title')}
+      subtitle={subtitle}
+      footer={footer(needsToss(state) ? toss : start)}
+    >
+      <LineupEditor draft={draft} />
+      {!needsToss(state) && (
+        <Card>
+          <ListRow
+            title={t('toss.servedBy', { team: teams[opening.firstServer].name })}
+            subtitle={t('toss.leftIs', { team: teams[opening.left].name })}
+            onPress={toss.onPress}
+          />
+        </Card>
+      )}
+      <Sheet
+        open={tossing}
+        onClose={() => setTossing(false)}
+        title={t('toss.title')}
+        subtitle={subtitle}
+        footer={footer(start)}
+      >
+        <TossFields draft={draft} />
+      </Sheet>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  beside: { width: 160, alignSelf: 'stretch' },
+  narrow: { width: 136 },
+});

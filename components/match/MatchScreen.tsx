@@ -1,0 +1,23 @@
+import { HeatScreen } from '@/components/heat/HeatScreen';
+import { NotFound } from '@/components/ui';
+import { replayHeat } from '@/core/heat/replay';
+import { replay } from '@/core/match/replay';
+import type { MatchLog } from '@/core/schemas/event';
+import { useMatchOnScreen } from '@/store/matchHooks';
+import { Scoreboard } from './Scoreboard';
+import { UntilResult } from './UntilResult';
+
+/** Scores whichever the log holds: a match or a side-out heat. */
+export function MatchScreen({ id, log }: { id: string; log: MatchLog }) {
+  useMatchOnScreen(id);
+  const { match } = replay(log);
+  if (match) {
+    return (
+      <UntilResult id={id} isOver={match.state.phase === 'over'}>
+        <Scoreboard id={id} match={match} />
+      </UntilResult>
+    );
+  }
+  const { heat } = replayHeat(log);
+  return heat ? <HeatScreen id={id} heat={heat} /> : <NotFound />;
+}

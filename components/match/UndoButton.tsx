@@ -1,0 +1,74 @@
+import { StyleSheet, View } from 'react-native';
+import { Badge, Icon, Text, Touchable } from '@/components/ui';
+import { RADIUS, SPACE } from '@/constants/layout';
+import { replayHeat } from '@/core/heat/replay';
+import { isRefusal } from '@/core/log/refusal';
+import { nextUndo } from '@/core/log/undo';
+import { replay } from '@/core/match/replay';
+import type { MatchEvent, MatchLog } from '@/core/schemas/event';
+import { useIsNarrow } from '@/lib/hooks/useIsNarrow';
+import { eventText, eventTypeText } from '@/lib/i18n/eventWords';
+import { refusalText } from '@/lib/i18n/matchWords';
+import { dotted } from '@/lib/i18n/text';
+import type { Translate } from '@/lib/i18n/translate';
+import { useWords } from '@/lib/i18n/useWords';
+import { usePalette } from '@/lib/theme/usePalette';
+import { ONE_LINE } from './board/fit';
+
+type Props = {
+  log: MatchLog;
+  onPress: () => unknown;
+  /** Why the match may not be changed at all. */
+  lockedReason?: string | null;
+  /** Fills the room that its parent has. */
+  grow?: boolean;
+  swift?: boolean;
+};
+
+function actionText(t: Translate, log: MatchLog, event: MatchEvent) {
+  const { match } = replay(log);
+  if (match) return eventText(t, match.state.teams, event);
+  const state = replayHeat(log).heat?.state;
+  // Whoever won the last rally of a heat holds the side.
+  const winner = event.type === 'point' && state?.pairs[state.holder];
+  return winner ? dotted(t('heat.rally'), winner.team.name) : eventTypeText(t, event);
+}
+
+/** Names what it would take back, and counts the undos that are left. */
+export function UndoButton({ log, onPress, lockedReason, grow, swift }: Props) {
+  const { t } = useWords();
+  const palette = usePalette();
+  const isNarrow = useIsNarrow();
+  const undo = nextUndo(log);
+  const action = isRefusal(undo) ? null : actionText(t, log, undo.target);
+  const available = isRefusal(undo) ? 0 : undo.available;
+  const counted = `${t('eventType.undo')} (${available})`;
+  return (
+    <Touchable
+      swift={swift}
+      aria-label={action ? `${counted}: ${action}` : counted}
+      disabledReason={lockedReason ?? (isRefusal(undo) && refusalText(t, undo))}
+      onPress={onPress}
+      style={[styles.button, { backgroundColor: palette.raised }, grow && styles.grow]}
+    >
+      <View style={styles.line}>
+        <Icon name="arrow-undo" size={18} />
+        <Text variant={isNarrow ? 'label' : 'strong'} {...ONE_LINE}>
+          {t('eventType.undo')}
+        </Text>
+        <Badge label={String(available)} tone="accent" />
+      </View>
+      {action && (
+        <Text variant="caption" tone="muted" numberOfLines={1} maxFontSizeMultiplier={1} centred>
+          {action}
+        </Text>
+      )}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { justifyContent: 'center', paddingHorizontal: SPACE.sm, borderRadius: RADIUS.control },
+  grow: { flexGrow: 1, flexShrink: 1, alignSelf: 'stretch' },
+  line: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: SPACE.xs },
+});

@@ -1,0 +1,37 @@
+import { StyleSheet, View } from 'react-native';
+import { Icon } from '@/components/ui';
+import { useWords } from '@/lib/i18n/useWords';
+import { Cards } from '../Cards';
+import type { Desk } from '../desk';
+import { UndoButton } from '../UndoButton';
+import { whyNot } from '../whyNot';
+import { Control } from './Control';
+import { useFit } from './fit';
+
+export function CommonControls({ match: { log, state }, press, open }: Omit<Desk, 'id' | 'close'>) {
+  const { t } = useWords();
+  const { gap } = useFit();
+  const { left } = state;
+  return (
+    <>
+      <View style={styles.share}>
+        <UndoButton log={log} onPress={() => press({ type: 'undo' })} grow swift />
+      </View>
+      <View style={[styles.share, styles.pair, { gap }]}>
+        <Control
+          label={t('eventType.sanction')}
+          picture={<Cards kind="expulsion" />}
+          onPress={() => open({ kind: 'sanction', side: left })}
+        />
+        <Control
+          label={t('eventType.sideSwitch')}
+          picture={<Icon name="swap-horizontal" />}
+          disabledReason={whyNot(t, state, { type: 'sideSwitch' })}
+          onPress={() => press({ type: 'sideSwitch' })}
+        />
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ share: { flex: 1 }, pair: { flexDirection: 'row' } });

@@ -1,0 +1,154 @@
+import { getContrast } from 'color2k';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Animated, { css, useReducedMotion } from 'react-native-reanimated';
+import { Text, Touchable } from '@/components/ui';
+import { inkOn } from '@/constants/colours';
+import { RADIUS, SPACE } from '@/constants/layout';
+import { CAPITAL_WIDTH } from '@/constants/type';
+import { widestWord } from '@/lib/i18n/text';
+import { useWords } from '@/lib/i18n/useWords';
+import { usePalette } from '@/lib/theme/usePalette';
+import { ONE_LINE } from './fit';
+import { ServeTag, SetDots, StakeTag } from './HalfMarks';
+
+type Room = { width: number; height: number };
+
+type Props = {
+  /** What a tap records, to be spoken. */
+  action: string;
+  name: string;
+  colour: string;
+  points: number;
+  /** Shows the points, where they are known sooner than `points`. */
+  children?: ReactNode;
+  onPress: () => void;
+  /** Under the name: a heat has the pair's part, and a match the team's sets. */
+  part?: string;
+  setsWon?: number;
+  setsToWin?: number;
+  /** The tags at the foot. */
+  stake?: string | null;
+  serve?: string | null;
+};
+
+/** The height of two tags, which is kept free above and below the points. */
+const TAGS_HEIGHT = 58;
+/** A digit's height and width, as shares of its font size. */
+const DIGIT = { height: 0.76, width: 0.62 };
+
+function typeSizes({ width, height }: Room, name: string, points: number) {
+  const nameLines = height > 240 ? 2 : 1;
+  const usualName = Math.min(34, Math.max(15, Math.min(width / 8, height / 10)));
+  const margin = Math.max(TAGS_HEIGHT, nameLines * usualName * 1.2 + SPACE.xxl);
+  const digits = Math.max(2, String(points).length);
+  const fitting = Math.min((height - 2 * margin) / DIGIT.height, width / digits / DIGIT.width);
+  const unbroken = (width - SPACE.lg) / CAPITAL_WIDTH / widestWord(name);
+  return {
+    nameLines,
+    nameSize: Math.max(15, Math.min(unbroken, name.length > 24 ? usualName * 0.75 : usualName)),
+    figureSize: Math.max(56, fitting),
+  };
+}
+
+/** One team's side of the board: its name and points, as large as they fit, all one button. */
+export function Half(props: Props) {
+  const {
+    action,
+    name,
+    colour,
+    points,
+    onPress,
+    part,
+    setsWon = 0,
+    setsToWin,
+    stake,
+    serve,
+  } = props;
+  const { t } = useWords();
+  const palette = usePalette();
+  const isStill = useReducedMotion();
+  const [room, setRoom] = useState<Room>({ width: 0, height: 0 });
+  const ink = inkOn(colour);
+  const { nameLines, nameSize, figureSize } = typeSizes(room, name, points);
+  const borderColor = getContrast(colour, palette.background) < 1.35 ? palette.muted : colour;
+  const sets = setsToWin && t('match.setsWon', { sets: setsWon });
+  const spoken = [`${action}, ${name}`, part, String(points), stake, serve, sets].filter(Boolean);
+
+  return (
+    <View style={styles.fill} onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout)}>
+      <Touchable
+        swift
+        aria-label={`${spoken.join('. ')}.`}
+        onPress={onPress}
+        style={[
+          styles.half,
+          nameLines > 1 && styles.tall,
+          { backgroundColor: colour, borderColor },
+        ]}
+      >
+        <View style={styles.stack}>
+          <Text
+            variant="title"
+            colour={ink}
+            centred
+            numberOfLines={nameLines}
+            allowFontScaling={false}
+            style={[styles.name, { fontSize: nameSize }]}
+          >
+            {name}
+          </Text>
+          {part && (
+            <Text variant="label" colour={ink} {...ONE_LINE}>
+              {part}
+            </Text>
+          )}
+          {setsToWin && <SetDots won={setsWon} needed={setsToWin} colour={colour} />}
+        </View>
+        <View style={[styles.centre, room.width === 0 && styles.unmeasured]}>
+          <Animated.View key={points} style={!isStill && motion.pop}>
+            <Text
+              variant="score"
+              colour={ink}
+              centred
+              allowFontScaling={false}
+              style={{ fontSize: figureSize }}
+            >
+              {props.children ?? points}
+            </Text>
+          </Animated.View>
+        </View>
+        <View style={styles.stack}>
+          {stake && <StakeTag label={stake} />}
+          {serve && <ServeTag label={serve} colour={colour} />}
+        </View>
+      </Touchable>
+    </View>
+  );
+}
+
+const motion = css.create({
+  pop: {
+    animationName: css.keyframes({ from: { transform: [{ scale: 1.12 }] } }),
+    animationDuration: 160,
+    animationTimingFunction: 'ease-out',
+  },
+});
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  half: {
+    flex: 1,
+    justifyContent: 'space-between',
+    padding: 6,
+    borderWidth: 1,
+    borderRadius: RADIUS.card,
+    overflow: 'hidden',
+    userSelect: 'none',
+  },
+  tall: { paddingVertical: SPACE.md },
+  stack: { alignItems: 'center', gap: SPACE.xs },
+  name: { alignSelf: 'stretch' },
+  centre: { position: 'absolute', inset: 0, justifyContent: 'center', pointerEvents: 'none' },
+  unmeasured: { opacity: 0 },
+});

@@ -1,0 +1,42 @@
+import { router } from 'expo-router';
+import { StyleSheet } from 'react-native';
+import { Button } from '@/components/ui';
+import { SPACE, TOUCH } from '@/constants/layout';
+import { likelyOpening, needsNewLineups } from '@/core/match/lineup';
+import { needsToss } from '@/core/match/setRules';
+import { useWords } from '@/lib/i18n/useWords';
+import type { Desk } from '../desk';
+
+const openLineups = (id: string) => router.push(`/match/${id}/lineup`);
+
+export function LineupButton({ id }: { id: string }) {
+  const { t } = useWords();
+  return (
+    <Button grow icon="people-outline" label={t('lineup.title')} onPress={() => openLineups(id)} />
+  );
+}
+
+/** Starts the next set with the same lineups, unless one has a gap or there is a toss to make. */
+export function StartSetButton({ id, match: { state }, press, open }: Desk) {
+  const { t } = useWords();
+
+  function start() {
+    if (needsNewLineups(state)) openLineups(id);
+    else if (needsToss(state)) open({ kind: 'toss' });
+    else void press({ type: 'setStart', payload: likelyOpening(state) });
+  }
+
+  return (
+    <Button
+      grow
+      variant="primary"
+      label={t('lineup.start', { set: state.set })}
+      onPress={start}
+      style={styles.start}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  start: { minHeight: TOUCH, paddingHorizontal: SPACE.xs, paddingVertical: 0 },
+});

@@ -1,0 +1,23 @@
+import { serverOf } from '@/core/match/court';
+import { pointAtStake } from '@/core/match/prompts';
+import type { MatchState } from '@/core/match/state';
+import { consequenceTexts } from '@/lib/i18n/matchWords';
+import { useWords } from '@/lib/i18n/useWords';
+import { Announcer } from './Announcer';
+import { leftToRight } from './shown';
+
+export function ScoreAnnouncer({ state }: { state: MatchState }) {
+  const { t } = useWords();
+  const { teams, score, serving } = state;
+  const sentences = consequenceTexts(t, teams, state);
+  if (state.phase === 'playing') {
+    const sides = leftToRight(state);
+    const stake = pointAtStake(state, 'A') ?? pointAtStake(state, 'B');
+    sentences.unshift(
+      sides.map((side) => `${teams[side].name} ${score[side]}`).join(', '),
+      t('match.servesFor', { player: serverOf(state), team: teams[serving].name }),
+      ...(stake ? [t(`match.${stake}`)] : []),
+    );
+  }
+  return <Announcer message={sentences.join('. ')} />;
+}

@@ -1,0 +1,32 @@
+import { serverOf } from '@/core/match/court';
+import { pointAtStake } from '@/core/match/prompts';
+import type { Side } from '@/core/match/sides';
+import type { MatchState } from '@/core/match/state';
+import { useWords } from '@/lib/i18n/useWords';
+import { FreshPoints } from './FreshPoints';
+import { Half } from './Half';
+import { shownScore } from './shown';
+
+type Props = { state: MatchState; side: Side; onPoint: (side: Side) => void };
+
+export function TeamHalf({ state, side, onPoint }: Props) {
+  const { t } = useWords();
+  const { name, colour } = state.teams[side];
+  const stake = state.winner === side ? 'winner' : pointAtStake(state, side);
+  const serves = state.phase === 'playing' && state.serving === side;
+  return (
+    <Half
+      action={t('eventType.point')}
+      name={name}
+      colour={colour}
+      points={shownScore(state)[side]}
+      onPress={() => onPoint(side)}
+      setsWon={state.setsWon[side]}
+      setsToWin={state.format.setsToWin}
+      stake={stake && t(`match.${stake}`)}
+      serve={serves ? t('match.serves', { player: serverOf(state) }) : null}
+    >
+      <FreshPoints side={side} />
+    </Half>
+  );
+}

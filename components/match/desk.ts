@@ -1,0 +1,25 @@
+import type { HistoryEntry, Match } from '@/core/match/replay';
+import type { Side } from '@/core/match/sides';
+import type { SendPress } from './usePress';
+
+export type EndingKind = 'time' | 'incomplete' | 'default' | 'abandoned';
+
+/** A sheet, and what is already chosen when it opens. */
+export type SheetRequest =
+  | { kind: 'menu' | 'toss' | 'history' | 'corrections' | 'names' | 'latePlayer' | 'rotationFault' }
+  | { kind: 'substitution' | 'sanction' | 'liberos'; side: Side; player?: number }
+  | { kind: 'player'; side: Side; player: number }
+  | { kind: 'ending'; ending: EndingKind }
+  | { kind: 'opening'; set: number }
+  | { kind: 'rally'; entry: HistoryEntry; winner: Side };
+
+export type OpenSheet = (request: SheetRequest) => void;
+
+/** What every sheet of the scoreboard works with. Opening one closes the one before. */
+export interface Desk {
+  id: string;
+  match: Match;
+  press: SendPress;
+  open: OpenSheet;
+  close: () => void;
+}

@@ -1,0 +1,68 @@
+import type { ReactNode } from 'react';
+import { Button, Column, Notice, Sheet } from '@/components/ui';
+import { isRefusal } from '@/core/log/refusal';
+import { foresee } from '@/core/match/foresee';
+import type { Action } from '@/core/schemas/action';
+import { changesBetween } from '@/lib/i18n/changeWords';
+import { eventText } from '@/lib/i18n/eventWords';
+import { refusalText } from '@/lib/i18n/matchWords';
+import { useWords } from '@/lib/i18n/useWords';
+import { TapShield } from '../board/TapShield';
+import type { Desk } from '../desk';
+import { useResultLock } from '../useResultLock';
+import { ChangeList } from './ChangeList';
+import { finish } from './finish';
+
+type Props = {
+  desk: Desk;
+  title: string;
+  subtitle?: string;
+  /** Null while what was entered makes none. */
+  action: Action | null;
+  confirmLabel?: string;
+  /** What the action is made from. */
+  children?: ReactNode;
+};
+
+/** Shows what an action will change, or why it cannot be taken, before it is applied. */
+export function ChangeSheet({ desk, action, confirmLabel, children, ...titles }: Props) {
+  const { t } = useWords();
+  const { state, log } = desk.match;
+  const lockedReason = useResultLock(desk.id);
+  const outcome = action && foresee(log, action);
+  const forecast = outcome && isRefusal(outcome) ? null : outcome;
+  const reason = lockedReason ?? (outcome && isRefusal(outcome) && refusalText(t, outcome));
+  const changes = forecast ? changesBetween(t, state, forecast.after) : [];
+  const struck = (forecast?.struck ?? []).map(
+    ({ event, refusal }) => `${eventText(t, state.teams, event)}. ${refusalText(t, refusal)}`,
+  );
+
+  return (
+    <Sheet
+      open
+      onClose={desk.close}
+      {...titles}
+      footer={
+        <Column>
+          <Button
+            variant="primary"
+            label={
+              struck.length > 0
+                ? t('match.change.applyAndStrike', { count: struck.length })
+                : (confirmLabel ?? t('match.change.apply'))
+            }
+            disabledReason={reason || (changes.length === 0 && t('match.change.none'))}
+            onPress={() => forecast && finish(desk, forecast.action)}
+          />
+          <TapShield />
+        </Column>
+      }
+    >
+      {children}
+      {struck.length > 0 && (
+        <Notice kind="warning" title={t('refusal.breaksLaterEvents')} message={struck.join('\n')} />
+      )}
+      {reason ? <Notice kind="error" message={reason} /> : <ChangeList changes={changes} />}
+    </Sheet>
+  );
+}

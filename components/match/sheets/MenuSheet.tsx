@@ -1,0 +1,72 @@
+import { Platform, View } from 'react-native';
+import { Divider, goBack, ListRow, Sheet, Text, type IconName } from '@/components/ui';
+import { useWords } from '@/lib/i18n/useWords';
+import type { Desk, EndingKind } from '../desk';
+import { useDeleteMatch } from '../useDeleteMatch';
+import { whyNot } from '../whyNot';
+import { endingAction } from './EndingSheet';
+
+const ENDINGS: [EndingKind, IconName][] = [
+  ['time', 'alarm-outline'],
+  ['incomplete', 'person-remove-outline'],
+  ['default', 'walk-outline'],
+  ['abandoned', 'flag-outline'],
+];
+
+export function MenuSheet({ id, match: { state }, open, close }: Desk) {
+  const { t } = useWords();
+  const deletion = useDeleteMatch(id);
+
+  function leave() {
+    close();
+    goBack();
+  }
+
+  return (
+    <Sheet open onClose={close} title={t('match.title')}>
+      <View>
+        <ListRow
+          icon="create-outline"
+          title={t('match.names.title')}
+          onPress={() => open({ kind: 'names' })}
+        />
+        <ListRow
+          icon="person-add-outline"
+          title={t('match.latePlayer.title')}
+          onPress={() => open({ kind: 'latePlayer' })}
+        />
+        <ListRow
+          icon="build-outline"
+          title={t('match.correct.title')}
+          onPress={() => open({ kind: 'corrections' })}
+        />
+      </View>
+      <Divider />
+      <View>
+        {ENDINGS.map(([ending, icon]) => (
+          <ListRow
+            key={ending}
+            icon={icon}
+            title={t(`match.end.${ending}.title`)}
+            disabledReason={whyNot(t, state, endingAction(ending, state.left, false))}
+            onPress={() => open({ kind: 'ending', ending })}
+          />
+        ))}
+        {!deletion.disabledReason && (
+          <ListRow
+            icon="trash-outline"
+            tone="live"
+            title={t('match.delete')}
+            trailing={null}
+            onPress={() => deletion.remove(leave)}
+          />
+        )}
+      </View>
+      {Platform.OS === 'web' && (
+        <Text variant="caption" tone="muted">
+          {t('match.keyboard')}
+        </Text>
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,63 @@
+import { useState } from 'react';
+import { PendingBadge } from '@/components/account/PendingBadge';
+import { FixtureList } from '@/components/tournament/fixture/FixtureList';
+import { useFixtureMatch } from '@/components/tournament/fixture/useFixtureMatch';
+import { useScope } from '@/components/tournament/scope';
+import { Button, EmptyState, IconButton, Screen } from '@/components/ui';
+import type { CourtPass } from '@/core/schemas/account';
+import { courtNow, isInPlay, isSettled, listedFixtures } from '@/core/tournament/queries';
+import type { FixtureView } from '@/core/tournament/types';
+import { courtName } from '@/lib/i18n/tournamentWords';
+import { useWords } from '@/lib/i18n/useWords';
+import { CourtMenu } from './CourtMenu';
+import { FinalRanking } from './FinalRanking';
+import { PassStatus } from './PassStatus';
+
+/** A volunteer's court: what is left to play, then the results, and a button for the match that is due. */
+export function CourtScreen({ pass }: { pass: CourtPass }) {
+  const { t } = useWords();
+  const { tournament, view } = useScope();
+  const [menuOpen, setMenuOpen] = useState(false);
+  const court = tournament.courts.find(({ id }) => id === pass.court) ?? {
+    id: pass.court,
+    name: '',
+  };
+  const { live, next } = courtNow(view.fixtures, court.id);
+  const due = live ?? next;
+  const fixtures = listedFixtures(view.fixtures, { court: court.id });
+  const toPlay = fixtures.filter((fixture) => !isSettled(fixture));
+
+  return (
+    <Screen
+      title={courtName(t, court)}
+      subtitle={tournament.name}
+      scroll={false}
+      footer={due && <DueButton fixture={due} />}
+      actions={
+        <>
+          <PendingBadge compact />
+          <IconButton
+            icon="ellipsis-horizontal"
+            label={t('common.more')}
+            onPress={() => setMenuOpen(true)}
+          />
+        </>
+      }
+    >
+      <PassStatus onlyTrouble />
+      <FixtureList
+        fixtures={[...toPlay, ...fixtures.filter(isSettled).reverse()]}
+        header={<FinalRanking />}
+        empty={<EmptyState title={t('pass.empty')} message={t('pass.emptyHint')} />}
+      />
+      {menuOpen && <CourtMenu secret={pass.secret} onClose={() => setMenuOpen(false)} />}
+    </Screen>
+  );
+}
+
+function DueButton({ fixture }: { fixture: FixtureView }) {
+  const { t } = useWords();
+  const { onTap } = useFixtureMatch(fixture);
+  const label = t(isInPlay(fixture) ? 'pass.resume' : 'pass.startNext');
+  return <Button variant="primary" icon="play" label={label} onPress={onTap} />;
+}

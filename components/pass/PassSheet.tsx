@@ -1,0 +1,49 @@
+import { useEffect, useState } from 'react';
+import { SharedLink } from '@/components/publish/SharedLink';
+import { attempt, Button, confirm, Loading, Notice, Sheet } from '@/components/ui';
+import type { CourtPass } from '@/core/schemas/account';
+import type { Court } from '@/core/schemas/tournament';
+import { passLink } from '@/lib/account/passLink';
+import { failureText } from '@/lib/i18n/failureWords';
+import { courtName } from '@/lib/i18n/tournamentWords';
+import { useWords } from '@/lib/i18n/useWords';
+import type { Outcome } from '@/lib/storage/outcome';
+import { useStores } from '@/store/StoresProvider';
+
+type Props = { tournamentId: string; court: Court; onClose: () => void };
+
+/** Shows a court's pass, which it makes if there is none. */
+export function PassSheet({ tournamentId, court, onClose }: Props) {
+  const { t } = useWords();
+  const { passes, serverUrl } = useStores();
+  const [pass, setPass] = useState<Outcome<CourtPass>>();
+
+  useEffect(
+    () => void passes.make(tournamentId, court.id).then(setPass),
+    [passes, tournamentId, court.id],
+  );
+
+  async function revoke() {
+    const agreed = await confirm({
+      title: t('pass.revokeTitle'),
+      message: t('pass.revokeMessage'),
+      confirmLabel: t('pass.revoke'),
+      destructive: true,
+    });
+    if (agreed && (await attempt(t, passes.revoke(tournamentId, court.id)))) onClose();
+  }
+
+  return (
+    <Sheet open onClose={onClose} title={courtName(t, court)} subtitle={t('pass.single')}>
+      {!pass && <Loading />}
+      {pass && !pass.ok && <Notice kind="error" message={failureText(t, pass)} />}
+      {pass?.ok && (
+        <>
+          <SharedLink link={passLink(serverUrl, pass.value.secret)} />
+          <Notice icon="lock-closed" message={t('pass.keepPrivate')} />
+          <Button variant="danger" label={t('pass.revoke')} onPress={revoke} />
+        </>
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,65 @@
+import { useRef, useState } from 'react';
+import { Button, Row, Screen, Text, toast } from '@/components/ui';
+import { useWords } from '@/lib/i18n/useWords';
+import { canShareReports, printReport, shareReport } from '@/lib/report/output';
+import type { Report } from '@/lib/report/parts';
+import { ReportPreview } from './ReportPreview';
+
+const OUTPUTS = { share: shareReport, print: printReport };
+
+type Output = keyof typeof OUTPUTS;
+
+type Props = { title: string; hint?: string; report: Report };
+
+/** Previews any report, then shares or prints it. */
+export function ReportScreen({ title, hint, report }: Props) {
+  const { t } = useWords();
+  const frame = useRef<HTMLIFrameElement>(null);
+  const [busy, setBusy] = useState<Output | null>(null);
+
+  async function send(output: Output) {
+    if (busy) return;
+    setBusy(output);
+    await OUTPUTS[output](report, frame.current).catch(() => toast(t('report.failed'), 'error'));
+    setBusy(null);
+  }
+
+  const footer = (
+    <Row>
+      {canShareReports && (
+        <Button
+          grow
+          variant="primary"
+          icon="share-outline"
+          label={t('common.share')}
+          busy={busy === 'share'}
+          onPress={() => send('share')}
+        />
+      )}
+      <Button
+        grow
+        variant={canShareReports ? 'secondary' : 'primary'}
+        icon="print-outline"
+        label={t(canShareReports ? 'report.print' : 'report.printOrSave')}
+        busy={busy === 'print'}
+        onPress={() => send('print')}
+      />
+    </Row>
+  );
+
+  return (
+    <Screen
+      title={title}
+      subtitle={[report.fileName, 'pdf'].join('.')}
+      scroll={false}
+      footer={footer}
+    >
+      {hint && (
+        <Text variant="caption" tone="muted">
+          {hint}
+        </Text>
+      )}
+      <ReportPreview title={title} html={report.html} frameRef={frame} />
+    </Screen>
+  );
+}

@@ -1,0 +1,72 @@
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Badge, Card, Divider, Row, TeamLine, Text } from '@/components/ui';
+import { SPACE } from '@/constants/layout';
+import type { Match } from '@/core/match/replay';
+import type { SetRecord } from '@/core/match/setRecord';
+import { scoreText, SIDES } from '@/core/match/sides';
+import { formatDateTime, formatDuration } from '@/lib/i18n/format';
+import { EMPTY } from '@/lib/i18n/statisticsWords';
+import { useWords } from '@/lib/i18n/useWords';
+
+const SET_WIDTH = 20;
+/** A name, the sets won and the margins. */
+const ROOM_BESIDE_SETS = 240;
+
+export function FinalScore({ match, sets }: { match: Match; sets: SetRecord[] }) {
+  const { t, language } = useWords();
+  const { width, fontScale } = useWindowDimensions();
+  const { teams, setsWon, winner, ending } = match.state;
+  const setsFit = width / fontScale >= ROOM_BESIDE_SETS + sets.length * (SET_WIDTH + SPACE.sm);
+  const below = sets.filter(({ durationMs }) => durationMs !== null || !setsFit);
+
+  return (
+    <Card role="group" aria-label={t('result.finalScore')}>
+      <Row wrap>
+        {ending && ending !== 'played' && <Badge label={t(`ending.${ending}`)} tone="violet" />}
+        <Text variant="caption" tone="muted">
+          {formatDateTime(language, match.startedAt)}
+        </Text>
+      </Row>
+      {SIDES.map((side) => {
+        const muted = !!winner && winner !== side;
+        const tone = muted ? 'muted' : 'text';
+        return (
+          <TeamLine key={side} name={teams[side].name} colour={teams[side].colour} muted={muted}>
+            {setsFit &&
+              sets.map(({ set, score, winner: setWinner }) => (
+                <Text
+                  key={set}
+                  variant={setWinner === side ? 'strong' : 'body'}
+                  tone={tone}
+                  tabular
+                  style={styles.points}
+                >
+                  {score[side]}
+                </Text>
+              ))}
+            <Text variant="score" tone={tone} style={styles.sets}>
+              {setsWon[side]}
+            </Text>
+          </TeamLine>
+        );
+      })}
+      {below.length > 0 && <Divider />}
+      <Row wrap gap="xs">
+        {below.map(({ set, score, durationMs }) => (
+          <View key={set} style={styles.set}>
+            <Text variant="label">{setsFit ? t('stats.set', { set }) : scoreText(score)}</Text>
+            <Text variant="caption" tone="muted">
+              {durationMs === null ? EMPTY : formatDuration(t, durationMs)}
+            </Text>
+          </View>
+        ))}
+      </Row>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  set: { flexGrow: 1 },
+  points: { minWidth: SET_WIDTH, flexShrink: 0, textAlign: 'right' },
+  sets: { minWidth: 30, paddingRight: 2, fontSize: 40, textAlign: 'right' },
+});

@@ -1,0 +1,120 @@
+import { router } from 'expo-router';
+import { useDeferredValue, useState } from 'react';
+import { ConflictBanner } from '@/components/account/ConflictBanner';
+import { MatchHistory } from '@/components/match/MatchHistory';
+import { UndoButton } from '@/components/match/UndoButton';
+import { useDeleteMatch } from '@/components/match/useDeleteMatch';
+import { usePress } from '@/components/match/usePress';
+import { useResultLock } from '@/components/match/useResultLock';
+import { PublishSheet } from '@/components/publish/PublishSheet';
+import { Button, goBack, IconButton, Row, Screen, SectionTitle } from '@/components/ui';
+import type { Match } from '@/core/match/replay';
+import { SIDES } from '@/core/match/sides';
+import { statisticsOf } from '@/core/match/statistics';
+import { useIsNarrow } from '@/lib/hooks/useIsNarrow';
+import { formatDuration } from '@/lib/i18n/format';
+import { dotted } from '@/lib/i18n/text';
+import { useWords } from '@/lib/i18n/useWords';
+import { useMatchItem } from '@/store/matchHooks';
+import { useIsByPass, useTournamentItem } from '@/store/tournamentHooks';
+import { FinalScore } from './FinalScore';
+import { RecordField } from './RecordField';
+import { SanctionList } from './SanctionList';
+import { TeamStatisticsCard } from './TeamStatisticsCard';
+import { WhoLed } from './WhoLed';
+
+export function ResultScreen({ id, match }: { id: string; match: Match }) {
+  const { t } = useWords();
+  const record = useMatchItem(id)?.record;
+  const tournament = useTournamentItem(record?.tournamentId)?.record;
+  const byPass = useIsByPass(record?.tournamentId);
+  const press = usePress(id);
+  const lockedReason = useResultLock(id);
+  const deletion = useDeleteMatch(id);
+  const [sheet, setSheet] = useState<'history' | 'publish' | null>(null);
+  const hasRoomForIcons = !useIsNarrow();
+  // The result is painted first, and the long tables below it straight after.
+  const isPainted = useDeferredValue(true, false);
+  const close = () => setSheet(null);
+  const { state, log } = match;
+  const { sets, teams, durationMs } = statisticsOf(match);
+
+  const subtitle = dotted(
+    t(`discipline.${state.format.discipline}`),
+    record?.court,
+    durationMs !== null && formatDuration(t, durationMs),
+  );
+  const actions = (
+    <>
+      <IconButton
+        icon="list"
+        label={t('match.history.title')}
+        onPress={() => setSheet('history')}
+      />
+      {!byPass && (
+        <IconButton
+          icon="trash-outline"
+          label={t('common.delete')}
+          disabledReason={deletion.disabledReason}
+          onPress={() => deletion.remove(goBack)}
+        />
+      )}
+    </>
+  );
+  const footer = (
+    <Row wrap>
+      <Button
+        grow
+        variant={byPass ? 'secondary' : 'primary'}
+        icon={hasRoomForIcons ? 'document-text-outline' : undefined}
+        label={t('result.generate')}
+        onPress={() => router.navigate(`/match/${id}/report`)}
+      />
+      {byPass ? (
+        <Button
+          grow
+          variant="primary"
+          label={t('result.nextMatch')}
+          onPress={() => router.dismissTo('/pass')}
+        />
+      ) : (
+        <Button
+          grow
+          icon={hasRoomForIcons ? 'share-social-outline' : undefined}
+          label={t('publish.title')}
+          onPress={() => setSheet('publish')}
+        />
+      )}
+    </Row>
+  );
+
+  return (
+    <Screen title={t('result.title')} subtitle={subtitle} actions={actions} footer={footer}>
+      <ConflictBanner id={id} log={log} />
+      <FinalScore match={match} sets={sets} />
+      <UndoButton log={log} lockedReason={lockedReason} onPress={() => press({ type: 'undo' })} />
+      {tournament && !byPass && (
+        <Button
+          icon="trophy-outline"
+          label={t('result.toTournament')}
+          onPress={() => router.dismissTo(`/tournament/${tournament.id}`)}
+        />
+      )}
+      <WhoLed teams={state.teams} sets={sets} />
+      {isPainted && (
+        <>
+          {SIDES.map((side) => (
+            <TeamStatisticsCard key={side} name={state.teams[side].name} team={teams[side]} />
+          ))}
+          <SanctionList state={state} />
+          <SectionTitle title={t('setup.details')} />
+          <RecordField id={id} name="remarks" />
+          <RecordField id={id} name="referee" />
+          <RecordField id={id} name="court" />
+        </>
+      )}
+      {sheet === 'history' && <MatchHistory id={id} match={match} onClose={close} />}
+      {sheet === 'publish' && <PublishSheet entity="match" id={id} onClose={close} />}
+    </Screen>
+  );
+}

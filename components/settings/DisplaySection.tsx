@@ -1,0 +1,39 @@
+import { attempt, Field, SectionTitle, Segmented, Select } from '@/components/ui';
+import { LANGUAGE_NAMES } from '@/lib/i18n/languages';
+import { useWords } from '@/lib/i18n/useWords';
+import {
+  changeSettings,
+  LANGUAGE_CHOICES,
+  THEMES,
+  useSettings,
+  type Settings,
+} from '@/store/useSettings';
+
+export function DisplaySection() {
+  const { t } = useWords();
+  const settings = useSettings();
+  const change = (changes: Partial<Settings>) => attempt(t, changeSettings(changes));
+
+  return (
+    <>
+      <SectionTitle title={t('settings.display')} />
+      <Select
+        label={t('settings.language')}
+        options={LANGUAGE_CHOICES.map((value) => ({
+          value,
+          label: value === 'system' ? t('settings.deviceLanguage') : LANGUAGE_NAMES[value],
+        }))}
+        value={settings.language}
+        onChange={(language) => change({ language })}
+      />
+      <Field label={t('settings.theme')}>
+        <Segmented
+          label={t('settings.theme')}
+          options={THEMES.map((value) => ({ value, label: t(`settings.themes.${value}`) }))}
+          value={settings.theme}
+          onChange={(theme) => change({ theme })}
+        />
+      </Field>
+    </>
+  );
+}

@@ -1,0 +1,12 @@
+import { useState } from 'react';
+import { PRESETS } from '@/core/match/presets';
+import { bySide } from '@/core/match/sides';
+import { useStores } from '@/store/StoresProvider';
+import { typedTeam } from './setupForm';
+import { SetupScreen } from './SetupScreen';
+
+export function BlankSetup() {
+  const { newId } = useStores();
+  const [teams] = useState(() => bySide((side) => typedTeam(side, newId())));
+  return <SetupScreen initial={{ format: PRESETS.indoor, teams, court: '', referee: '' }} />;
+}

@@ -1,0 +1,68 @@
+import { useState } from 'react';
+import { useController, useWatch, type Control } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
+import { Button, Card, IconButton, Notice, Row, Select, TeamLine } from '@/components/ui';
+import type { Side } from '@/core/match/sides';
+import { rosterRefusal } from '@/core/team/rosterRefusal';
+import { refusalText } from '@/lib/i18n/matchWords';
+import { namedPerson } from '@/lib/i18n/playerWords';
+import { useWords } from '@/lib/i18n/useWords';
+import { enteredTeam, type SetupValues } from './setupForm';
+import { ShirtsSheet } from './ShirtsSheet';
+import { TeamChoice } from './TeamChoice';
+
+type Props = {
+  control: Control<SetupValues>;
+  side: Side;
+  /** A fixture's teams are given by the draw. */
+  fixed: boolean;
+};
+
+export function TeamCard({ control, side, fixed }: Props) {
+  const { t } = useWords();
+  const [numbering, setNumbering] = useState(false);
+  const { value: entry, onChange } = useController({ control, name: `teams.${side}` }).field;
+  const team = enteredTeam(t, side, entry, useWatch({ control, name: 'format' }));
+  const refusal = rosterRefusal(entry.players);
+  const shirts = {
+    icon: 'shirt-outline',
+    label: t('setup.shirts'),
+    onPress: () => setNumbering(true),
+  } as const;
+
+  return (
+    <Card role="group" aria-label={t(`setup.team${side}`)}>
+      {fixed ? (
+        <TeamLine name={team.name} colour={team.colour} />
+      ) : (
+        <TeamChoice control={control} side={side} />
+      )}
+      {refusal && (
+        <Notice kind="error" message={refusalText(t, refusal)}>
+          <Button {...shirts} />
+        </Notice>
+      )}
+      {!refusal && entry.players.length > 0 && (
+        <Row style={styles.captain}>
+          <Select
+            grow
+            label={t('team.roles.captain')}
+            options={team.players.map(({ number, libero }) => ({
+              value: number,
+              label: namedPerson(t, team, number),
+              hint: libero ? t('team.roles.libero') : undefined,
+            }))}
+            value={team.captain}
+            onChange={(captain) => onChange({ ...entry, captain })}
+          />
+          <IconButton filled {...shirts} />
+        </Row>
+      )}
+      {numbering && (
+        <ShirtsSheet team={entry} onChange={onChange} onClose={() => setNumbering(false)} />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ captain: { alignItems: 'flex-end' } });

@@ -1,0 +1,49 @@
+import * as z from 'zod';
+import { DEFAULT_TEAM_COLOURS } from '@/constants/colours';
+import { teamForMatch } from '@/core/match/roster';
+import { bySide, type Side, type Sides } from '@/core/match/sides';
+import { unstartedMatch } from '@/core/match/state';
+import { optionalNameSchema, sidesSchema } from '@/core/schemas/common';
+import { matchFormatSchema, type MatchFormat } from '@/core/schemas/format';
+import { matchRecordSchema } from '@/core/schemas/match';
+import { matchTeamSchema } from '@/core/schemas/setup';
+import { playerSchema, type Player, type TeamBadge } from '@/core/schemas/team';
+import type { Translate } from '@/lib/i18n/translate';
+
+const teamEntrySchema = matchTeamSchema.extend({
+  name: optionalNameSchema,
+  players: z.array(playerSchema),
+  /** Its name is typed in, rather than taken from a saved team or a fixture. */
+  typed: z.boolean(),
+});
+
+export const setupFormSchema = matchRecordSchema
+  .pick({ court: true, referee: true })
+  .extend({ format: matchFormatSchema, teams: sidesSchema(teamEntrySchema) });
+
+export type TeamEntry = z.infer<typeof teamEntrySchema>;
+export type SetupValues = z.infer<typeof setupFormSchema>;
+
+export const typedTeam = (side: Side, id: string): TeamEntry => ({
+  ...knownTeam({ id, name: '', colour: DEFAULT_TEAM_COLOURS[side] }),
+  typed: true,
+});
+
+export const knownTeam = ({ id, name, colour }: TeamBadge, players: Player[] = []): TeamEntry => ({
+  id,
+  name,
+  colour,
+  players,
+  captain: null,
+  typed: false,
+});
+
+/** A team left unnamed is "Team A", and its captain is the roster's unless another was chosen. */
+export function enteredTeam(t: Translate, side: Side, entry: TeamEntry, format: MatchFormat) {
+  const team = teamForMatch({ ...entry, name: entry.name || t(`setup.team${side}`) }, format);
+  const chosen = team.players.find(({ number }) => number === entry.captain);
+  return { ...team, captain: chosen?.number ?? team.captain };
+}
+
+export const enteredMatch = (t: Translate, format: MatchFormat, teams: Sides<TeamEntry>) =>
+  unstartedMatch({ format, teams: bySide((side) => enteredTeam(t, side, teams[side], format)) });

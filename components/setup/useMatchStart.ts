@@ -1,0 +1,37 @@
+import { useRef } from 'react';
+import { toast } from '@/components/ui';
+import type { Press } from '@/core/log/press';
+import { likelyOpening } from '@/core/match/lineup';
+import type { MatchState } from '@/core/match/state';
+import type { SetOpening } from '@/core/schemas/setup';
+import { failureText } from '@/lib/i18n/failureWords';
+import { useWords } from '@/lib/i18n/useWords';
+import type { MatchDetails } from '@/store/matchStore';
+import { useStores } from '@/store/StoresProvider';
+
+/** A match's first press. Whatever `opening` leaves out takes its likely value. */
+export const startOf = (state: MatchState, opening: Partial<SetOpening>): Press => ({
+  type: 'matchStart',
+  payload: {
+    format: state.format,
+    teams: state.teams,
+    opening: { ...likelyOpening(state), ...opening },
+  },
+});
+
+/** Saves a new match, once however often Start is tapped. Gives its id, or says why not. */
+export function useMatchStart() {
+  const { t } = useWords();
+  const { matches } = useStores();
+  const starting = useRef(false);
+
+  return async (details: MatchDetails, start: Press) => {
+    if (starting.current) return null;
+    starting.current = true;
+    const outcome = await matches.start(details, start);
+    starting.current = false;
+    if (outcome.ok) return outcome.value;
+    toast(failureText(t, outcome), 'error');
+    return null;
+  };
+}

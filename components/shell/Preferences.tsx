@@ -1,0 +1,44 @@
+import { useLocales } from 'expo-localization';
+import { DefaultTheme, ThemeProvider } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import { setBackgroundColorAsync } from 'expo-system-ui';
+import { useEffect, type ReactNode } from 'react';
+import { Appearance, Platform, useColorScheme } from 'react-native';
+import { PALETTES } from '@/constants/colours';
+import { pickLanguage } from '@/lib/i18n/languages';
+import { WordsContext, wordsFor } from '@/lib/i18n/useWords';
+import { PaletteContext } from '@/lib/theme/usePalette';
+import { useSettings } from '@/store/useSettings';
+
+/** Gives the chosen language and theme to the app, and to what the system draws around it. */
+export function Preferences({ children }: { children: ReactNode }) {
+  const { theme, language: chosen } = useSettings();
+  const deviceScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const deviceLanguage = pickLanguage(useLocales().map((locale) => locale.languageTag));
+  const scheme = theme === 'system' ? deviceScheme : theme;
+  const language = chosen === 'system' ? deviceLanguage : chosen;
+  const palette = PALETTES[scheme];
+  const { background, card, text, accent, line, live } = palette;
+  const colors = { background, card, text, primary: accent, border: line, notification: live };
+
+  useEffect(() => {
+    void setBackgroundColorAsync(background);
+    if (Platform.OS === 'web') {
+      document.documentElement.lang = language;
+      document.documentElement.style.colorScheme = scheme;
+    } else {
+      Appearance.setColorScheme(theme === 'system' ? 'unspecified' : theme);
+    }
+  }, [background, language, scheme, theme]);
+
+  return (
+    <WordsContext value={wordsFor(language)}>
+      <PaletteContext value={palette}>
+        <ThemeProvider value={{ ...DefaultTheme, dark: scheme === 'dark', colors }}>
+          <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
+          {children}
+        </ThemeProvider>
+      </PaletteContext>
+    </WordsContext>
+  );
+}

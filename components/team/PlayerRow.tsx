@@ -1,0 +1,79 @@
+import { useFormContext, useFormState, useWatch } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+import { Column, FieldError, FormNumber, FormText, IconButton, Row } from '@/components/ui';
+import { SPACE } from '@/constants/layout';
+import type { Player } from '@/core/schemas/team';
+import type { EditedTeam } from '@/core/team/editedTeam';
+import { useWords } from '@/lib/i18n/useWords';
+import { RoleButton } from './RoleButton';
+
+export function PlayerRow({
+  index,
+  onRemove,
+}: {
+  index: number;
+  onRemove: (index: number) => void;
+}) {
+  const { t } = useWords();
+  const { control, getValues, setValue, setFocus } = useFormContext<EditedTeam>();
+  const path = `players.${index}` as const;
+  const role = useWatch({ control, name: `${path}.role` });
+  const errors = useFormState({ control }).errors.players?.[index];
+  const row = { row: index + 1 };
+
+  function setRole(chosen: Player['role']) {
+    const options = { shouldDirty: true };
+    getValues('players').forEach((other, place) => {
+      if (chosen === 'captain' && other.role === chosen)
+        setValue(`players.${place}.role`, 'player', options);
+    });
+    setValue(`${path}.role`, chosen, options);
+  }
+
+  return (
+    <Column gap="xs">
+      <Row gap="xs">
+        <View style={styles.number}>
+          <FormNumber
+            control={control}
+            name={`${path}.number`}
+            deps="players"
+            label={t('team.numberOf', row)}
+            hideLabel
+            hideError
+            enterKeyHint="next"
+            submitBehavior="submit"
+            onSubmitEditing={() => setFocus(`${path}.name`)}
+            style={styles.digits}
+          />
+        </View>
+        <FormText
+          grow
+          control={control}
+          name={`${path}.name`}
+          label={t('team.nameOf', row)}
+          placeholder={t('team.playerName')}
+          hideLabel
+          hideError
+          autoCapitalize="words"
+        />
+        <RoleButton label={t('team.roleOf', row)} value={role} onChange={setRole} />
+        <IconButton
+          icon="close"
+          tone="muted"
+          label={t('team.removePlayer', row)}
+          onPress={() => onRemove(index)}
+          style={styles.remove}
+        />
+      </Row>
+      <FieldError message={errors?.number?.message} />
+      <FieldError message={errors?.name?.message} />
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  number: { width: 56 },
+  digits: { textAlign: 'center' },
+  remove: { marginLeft: -SPACE.xs, marginRight: -SPACE.md },
+});

@@ -1,0 +1,90 @@
+import { useState } from 'react';
+import { Controller, FormProvider, useFormState } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+import {
+  attempt,
+  Button,
+  ColourPicker,
+  FormText,
+  goBack,
+  Row,
+  Screen,
+  useLeaveGuard,
+} from '@/components/ui';
+import { teamColourAt } from '@/constants/colours';
+import type { Team } from '@/core/schemas/team';
+import { editedTeamSchema, unstampedTeamSchema, type EditedTeam } from '@/core/team/editedTeam';
+import { useSchemaForm } from '@/lib/hooks/useSchemaForm';
+import { useWords } from '@/lib/i18n/useWords';
+import { mergeEdits } from '@/lib/sync/merge';
+import { useStores } from '@/store/StoresProvider';
+import { useSavedTeam, useSavedTeams } from '@/store/teamHooks';
+import { DeleteTeamButton } from './DeleteTeamButton';
+import { RosterEditor } from './RosterEditor';
+
+/** Without a team, it makes a new one. */
+export function TeamEditor({ team }: { team?: Team }) {
+  const { t } = useWords();
+  const { teams, newId } = useStores();
+  const colour = teamColourAt(useSavedTeams().length);
+  const latest = useSavedTeam(team?.id);
+  const [opened] = useState<EditedTeam>(
+    () => team ?? { id: newId(), name: '', code: '', colour, players: [] },
+  );
+  const form = useSchemaForm(editedTeamSchema, opened);
+  const { control } = form;
+  const { isDirty, isSubmitting } = useFormState({ control });
+  const leave = useLeaveGuard(isDirty);
+
+  async function save(edited: EditedTeam) {
+    // A sync may have changed the team since it was opened here.
+    const merged = unstampedTeamSchema.parse(mergeEdits(opened, edited, latest ?? opened, true));
+    merged.players.sort((a, b) => a.number - b.number);
+    if (await attempt(t, teams.save(merged))) leave(goBack);
+  }
+
+  return (
+    <Screen
+      title={t(team ? 'team.edit' : 'team.new')}
+      actions={team && <DeleteTeamButton team={team} onDeleted={() => leave(goBack)} />}
+      footer={
+        <Button
+          variant="primary"
+          label={t('common.save')}
+          busy={isSubmitting}
+          onPress={form.handleSubmit(save)}
+        />
+      }
+    >
+      <Row>
+        <FormText
+          grow
+          control={control}
+          name="name"
+          label={t('team.name')}
+          autoCapitalize="words"
+        />
+        <View style={styles.code}>
+          <FormText
+            control={control}
+            name="code"
+            label={t('team.code')}
+            autoCapitalize="characters"
+          />
+        </View>
+      </Row>
+      <Controller
+        control={control}
+        name="colour"
+        render={({ field }) => (
+          <ColourPicker label={t('team.colour')} value={field.value} onChange={field.onChange} />
+        )}
+      />
+      <FormProvider {...form}>
+        <RosterEditor />
+      </FormProvider>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ code: { width: 96, alignSelf: 'flex-start' } });

@@ -1,0 +1,80 @@
+import { useRef, useState } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+import { Chip, EmptyState } from '@/components/ui';
+import { SPACE } from '@/constants/layout';
+import { stageName } from '@/lib/i18n/tournamentWords';
+import { useWords } from '@/lib/i18n/useWords';
+import { useScope } from '../scope';
+import { BracketWindow, snapped } from './BracketWindow';
+import { canvasOf } from './canvas';
+
+/** It scrolls both ways, and a chip for each round leads straight there. */
+export function Bracket({ onPick }: { onPick?: (fixtureId: string) => void }) {
+  const { t } = useWords();
+  const canvas = canvasOf(useScope().view.fixtures, useWindowDimensions().width);
+  const animated = !useReducedMotion();
+  const across = useRef<ScrollView>(null);
+  const down = useRef<ScrollView>(null);
+  const [left, setLeft] = useState(0);
+  const [top, setTop] = useState(0);
+
+  if (canvas.boxes.length === 0) {
+    return (
+      <EmptyState
+        icon="git-network-outline"
+        title={t('dashboard.noBracket')}
+        message={t('dashboard.noBracketHint')}
+      />
+    );
+  }
+
+  function goTo({ x, y }: { x: number; y: number }) {
+    across.current?.scrollTo({ x, animated });
+    down.current?.scrollTo({ y, animated });
+  }
+
+  const losers = canvas.rounds.find(({ side }) => side.kind === 'losers');
+  return (
+    <>
+      <ScrollView
+        horizontal
+
+        style={[styles.edgeToEdge, styles.rounds]}
+        contentContainerStyle={styles.content}
+      >
+        {losers && (
+          <Chip icon="arrow-down" label={stageName(t, losers.side)} onPress={() => goTo(losers)} />
+        )}
+        {canvas.rounds.map((round) => (
+          <Chip key={round.key} label={stageName(t, round.name)} onPress={() => goTo(round)} />
+        ))}
+      </ScrollView>
+      <ScrollView
+        ref={across}
+        horizontal
+        scrollEventThrottle={16}
+        onScroll={({ nativeEvent }) => setLeft(snapped(nativeEvent.contentOffset.x))}
+        style={styles.edgeToEdge}
+        contentContainerStyle={styles.fill}
+      >
+        <ScrollView
+          ref={down}
+          nestedScrollEnabled
+          scrollEventThrottle={16}
+          onScroll={({ nativeEvent }) => setTop(snapped(nativeEvent.contentOffset.y))}
+          contentContainerStyle={styles.content}
+        >
+          <BracketWindow canvas={canvas} left={left} top={top} onPick={onPick} />
+        </ScrollView>
+      </ScrollView>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  edgeToEdge: { marginHorizontal: -SPACE.lg },
+  fill: { flexGrow: 1 },
+  rounds: { flexGrow: 0, flexShrink: 0 },
+  content: { gap: SPACE.sm, paddingHorizontal: SPACE.lg },
+});

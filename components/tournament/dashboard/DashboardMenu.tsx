@@ -1,0 +1,94 @@
+import { router } from 'expo-router';
+import { View } from 'react-native';
+import { attempt, confirm, ListRow, Sheet } from '@/components/ui';
+import { isUnplayed } from '@/core/tournament/queries';
+import { unpairLastRound } from '@/core/tournament/swissRounds';
+import { formatDate } from '@/lib/i18n/format';
+import { dotted } from '@/lib/i18n/text';
+import { formatName } from '@/lib/i18n/tournamentWords';
+import { useWords } from '@/lib/i18n/useWords';
+import { useStores } from '@/store/StoresProvider';
+import { useScope } from '../scope';
+import { useTournamentEdit } from '../useTournamentEdit';
+
+export function DashboardMenu({ onLate, onClose }: { onLate: () => void; onClose: () => void }) {
+  const { t, language } = useWords();
+  const { tournaments } = useStores();
+  const { tournament, view } = useScope();
+  const edit = useTournamentEdit(onClose);
+  const { id, name, format } = tournament;
+
+  const leadTo = (path: string) => () => {
+    onClose();
+    router.navigate(path);
+  };
+
+  async function remove() {
+    const agreed = await confirm({
+      title: t('dashboard.deleteTitle', { name }),
+      message: t('dashboard.deleteMessage'),
+      confirmLabel: t('common.delete'),
+      destructive: true,
+    });
+    if (agreed && (await attempt(t, tournaments.remove(id)))) router.dismissTo('/tournaments');
+  }
+
+  return (
+    <Sheet
+      open
+      onClose={onClose}
+      title={name}
+      subtitle={dotted(
+        formatDate(language, tournament.startDate),
+        formatName(t, format),
+        t('organizer.progress', view.progress),
+      )}
+    >
+      <View>
+        {view.fixtures.some(isUnplayed) && (
+          <ListRow icon="time-outline" title={t('dashboard.late')} onPress={onLate} />
+        )}
+        <ListRow
+          icon="calendar-outline"
+          title={t(format === 'custom' ? 'dashboard.editMatches' : 'dashboard.editTimes')}
+          onPress={leadTo(`/tournament/${id}/preview`)}
+        />
+        <ListRow
+          icon="people-outline"
+          title={t('dashboard.teams')}
+          onPress={leadTo(`/tournament/${id}/teams`)}
+        />
+        <ListRow
+          icon="ticket-outline"
+          title={t('dashboard.passes')}
+          onPress={leadTo(`/tournament/${id}/passes`)}
+        />
+        <ListRow
+          icon="document-text-outline"
+          title={t('dashboard.pdf')}
+          onPress={leadTo(`/report/tournament/${id}`)}
+        />
+        <ListRow
+          icon="create-outline"
+          title={t('editor.edit')}
+          onPress={leadTo(`/tournament/${id}/edit`)}
+        />
+        {format === 'swiss' && unpairLastRound(tournament, view).ok && !view.roundToPair && (
+          <ListRow
+            icon="arrow-undo-outline"
+            title={t('dashboard.unpair')}
+            trailing={null}
+            onPress={() => edit(unpairLastRound)}
+          />
+        )}
+        <ListRow
+          icon="trash-outline"
+          tone="live"
+          title={t('dashboard.delete')}
+          trailing={null}
+          onPress={remove}
+        />
+      </View>
+    </Sheet>
+  );
+}

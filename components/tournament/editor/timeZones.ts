@@ -1,0 +1,14 @@
+import { rawTimeZones } from '@vvo/tzdb';
+import { dotted } from '@/lib/i18n/text';
+
+const PLACES = new Map(
+  rawTimeZones.map((zone) => [zone.name, dotted(zone.countryName, zone.mainCities.join(', '))]),
+);
+
+/** The chosen zone comes first, also if the device calls it by an older name. */
+export const timeZoneOptions = (chosen: string) =>
+  [...new Set([chosen, ...[...PLACES.keys()].sort()])].map((zone) => ({
+    value: zone,
+    label: zone.replaceAll('_', ' '),
+    hint: PLACES.get(zone),
+  }));

@@ -1,0 +1,42 @@
+import { StyleSheet } from 'react-native';
+import { RADIUS, SPACE } from '@/constants/layout';
+import { usePalette } from '@/lib/theme/usePalette';
+import { Icon, type IconName } from './Icon';
+import { Row } from './Row';
+import { Text } from './Text';
+import { Touchable, type TouchableProps } from './Touchable';
+
+type Props = TouchableProps & { label: string; icon?: IconName; selected?: boolean };
+
+/** A small button, or with `selected` a checkbox. */
+export function Chip({ label, icon, selected, role, ...rest }: Props) {
+  const palette = usePalette();
+  const ink = selected ? palette.onAccent : palette.text;
+  const ground = selected ? palette.accentFill : palette.raised;
+  const spokenRole = role ?? (selected === undefined ? 'button' : 'checkbox');
+  return (
+    <Touchable
+      {...rest}
+      role={spokenRole}
+      aria-checked={spokenRole === 'button' ? undefined : selected}
+      style={styles.target}
+    >
+      <Row gap="xs" style={[styles.chip, { backgroundColor: ground }]}>
+        {icon && <Icon name={icon} size={16} colour={ink} />}
+        <Text variant="label" colour={ink} numberOfLines={1}>
+          {label}
+        </Text>
+      </Row>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { justifyContent: 'center', flexShrink: 1, maxWidth: '100%' },
+  chip: {
+    minHeight: 40,
+    justifyContent: 'center',
+    paddingHorizontal: SPACE.lg,
+    borderRadius: RADIUS.pill,
+  },
+});

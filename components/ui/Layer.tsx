@@ -1,0 +1,54 @@
+import { useEffect, useId, type ReactNode } from 'react';
+import { Keyboard, Modal, Platform, Pressable, StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SCRIM } from '@/constants/colours';
+import { LayerBelow, useTurn } from './useTurn';
+
+type Props = { label: string; covered?: boolean; onClose: () => void; children: ReactNode };
+
+/** Dims and covers its parent. A tap on it, or VoiceOver's escape gesture, closes what it holds. */
+export function Scrim({ onClose, children }: Pick<Props, 'onClose' | 'children'>) {
+  useEffect(() => {
+    // The keyboard of a field underneath would stay, and hide what has opened.
+    if (Platform.OS !== 'web') Keyboard.dismiss();
+  }, []);
+
+  return (
+    <GestureHandlerRootView
+      accessibilityViewIsModal
+      onAccessibilityEscape={onClose}
+      style={[StyleSheet.absoluteFill, styles.scrim]}
+    >
+      <Pressable
+        accessible={false}
+        tabIndex={-1}
+        onPress={onClose}
+        style={StyleSheet.absoluteFill}
+      />
+      {children}
+    </GestureHandlerRootView>
+  );
+}
+
+/** A dialog over the dimmed app. It holds the focus; Back, Escape and a tap outside close it. */
+export function Layer({ label, covered, onClose, children }: Props) {
+  const id = useId();
+  if (!useTurn(id)) return null;
+  return (
+    <Modal
+      aria-label={label}
+      aria-hidden={Platform.OS === 'web' && covered}
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
+      onRequestClose={onClose}
+    >
+      <LayerBelow value={id}>
+        <Scrim onClose={onClose}>{children}</Scrim>
+      </LayerBelow>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({ scrim: { backgroundColor: SCRIM } });

@@ -1,0 +1,70 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { SPACE } from '@/constants/layout';
+import type { MatchSummary } from '@/core/schemas/match';
+import { Card } from './Card';
+import { Row } from './Row';
+import { TeamLine } from './TeamLine';
+import { Text } from './Text';
+import type { TouchableProps } from './Touchable';
+
+type Scores = Pick<MatchSummary, 'teams' | 'sets' | 'setsWon' | 'ranking' | 'status' | 'kind'>;
+
+type Props = Pick<TouchableProps, 'onPress' | 'disabledReason' | 'aria-label'> & {
+  /** Once there is one, it gives the teams and their score. */
+  summary?: Scores | null;
+  /** Who will play. A side without a colour is not known yet. */
+  sides?: readonly { name: string; colour?: string }[];
+  /** The line above the teams. */
+  header?: ReactNode;
+  /** What stands below them. */
+  children?: ReactNode;
+};
+
+/** A match or fixture in a list. */
+export function ScoreCard({ summary, sides = [], header, children, ...rest }: Props) {
+  const winner = summary?.ranking?.[0];
+  return (
+    <Card {...rest} style={styles.card}>
+      {!!header && <Row style={styles.header}>{header}</Row>}
+      {(summary?.teams ?? sides).map(({ name, colour }, index) => {
+        const muted = !colour || (winner !== undefined && winner !== index);
+        return (
+          <TeamLine key={index} name={name} colour={colour} muted={muted}>
+            {summary && <Score summary={summary} index={index} muted={muted} />}
+          </TeamLine>
+        );
+      })}
+      {children}
+    </Card>
+  );
+}
+
+function Score({ summary, index, muted }: { summary: Scores; index: number; muted: boolean }) {
+  const live = summary.status === 'live';
+  const heat = summary.kind === 'heat';
+  const sets = summary.setsWon[index];
+  return (
+    <>
+      {live && !heat && (
+        <Text variant="caption" tone="muted" tabular>
+          {sets}
+        </Text>
+      )}
+      <Text
+        variant="score"
+        tone={muted ? 'muted' : 'text'}
+        style={[styles.score, live && styles.live]}
+      >
+        {live || heat ? (summary.sets.at(-1)?.[index] ?? 0) : sets}
+      </Text>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: SPACE.xs },
+  header: { minHeight: 24 },
+  score: { minWidth: 28, paddingRight: 2, textAlign: 'right' },
+  live: { minWidth: 32, fontSize: 28 },
+});

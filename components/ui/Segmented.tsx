@@ -1,0 +1,65 @@
+import { StyleSheet, View } from 'react-native';
+import { RADIUS, SPACE } from '@/constants/layout';
+import { usePalette } from '@/lib/theme/usePalette';
+import type { ChoiceProps } from './ChoiceList';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+type Props<Value> = ChoiceProps<Value> & {
+  /** The segments switch between views rather than set a value. */
+  tabs?: boolean;
+};
+
+export function Segmented<Value>({ label, options, value, onChange, tabs }: Props<Value>) {
+  const palette = usePalette();
+  // A long team name must not squeeze its neighbour into broken words.
+  const floor = options.length <= 3 && ({ minWidth: `${75 / options.length}%` } as const);
+  return (
+    <View
+      role={tabs ? 'tablist' : 'radiogroup'}
+      aria-label={label}
+      style={[styles.track, { backgroundColor: palette.raised }]}
+    >
+      {options.map((option, index) => {
+        const chosen = option.value === value;
+        return (
+          <Touchable
+            key={index}
+            role={tabs ? 'tab' : 'radio'}
+            {...(tabs ? { 'aria-selected': chosen } : { 'aria-checked': chosen })}
+            aria-label={option.short && option.label}
+            disabledReason={option.disabledReason}
+            onPress={() => onChange(option.value)}
+            style={[styles.target, floor]}
+          >
+            <View style={[styles.segment, chosen && { backgroundColor: palette.accentFill }]}>
+              <Text
+                variant="strong"
+                colour={chosen ? palette.onAccent : palette.muted}
+                centred
+                numberOfLines={2}
+                maxFontSizeMultiplier={1.3}
+                style={styles.label}
+              >
+                {option.short ?? option.label}
+              </Text>
+            </View>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  track: { flexDirection: 'row', paddingHorizontal: SPACE.xs, borderRadius: RADIUS.control },
+  target: { flexGrow: 1, flexShrink: 1, paddingVertical: SPACE.xs },
+  segment: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    paddingHorizontal: 6,
+    paddingVertical: 2,
+    borderRadius: RADIUS.inner,
+  },
+  label: { fontSize: 14 },
+});
