@@ -1,0 +1,35 @@
+import type { PassScope } from '@/core/schemas/account';
+import type { Context } from '../context';
+import { Failure } from '../failure';
+import { preparePassLookup } from './passes';
+import { prepareSessionLookup } from './sessions';
+
+interface OnAccount {
+  /** The account whose records the caller works on. */
+  ownerId: string;
+  /** Its change counter as the call began. */
+  latestChange: number;
+}
+
+export interface AccountCaller extends OnAccount {
+  kind: 'account';
+  tokenHash: string;
+}
+
+export interface PassCaller extends OnAccount, PassScope {
+  kind: 'pass';
+}
+
+export type Caller = AccountCaller | PassCaller;
+
+/** Asks the database every time, so a revocation holds at once on every server. */
+export function prepareCallerLookup(context: Context) {
+  const findPass = preparePassLookup(context);
+  const findSession = prepareSessionLookup(context);
+
+  return async (token: string | undefined): Promise<Caller> => {
+    const caller = token && ((await findPass(token)) ?? (await findSession(token)));
+    if (!caller) throw new Failure('unauthorized', 'The token is missing, revoked or expired.');
+    return caller;
+  };
+}

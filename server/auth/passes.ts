@@ -1,0 +1,99 @@
+import { createHmac } from 'node:crypto';
+import { millisecondsInDay } from 'date-fns/constants';
+import { and, eq, gt, sql } from 'drizzle-orm';
+import type { CourtPass } from '@/core/schemas/account';
+import type { Context } from '../context';
+import { hasKey, type Queries, type RecordKey } from '../db/database';
+import { accounts, passes, tournaments } from '../db/schema';
+import { whyMissing } from '../db/tombstones';
+import { passesOf } from '../db/tournaments';
+import { write } from '../db/write';
+import { Failure } from '../failure';
+import type { PassCaller } from './callers';
+import { hashOf, randomSecret } from './secrets';
+import { instantIn } from './sessions';
+
+/** After the tournament's last day: time for a late finish, and for a phone to find a signal. */
+const MARGIN = 2 * millisecondsInDay;
+
+/** 132 bits. A short secret makes a QR code that scans from further away. */
+const SIGNATURE_LENGTH = 22;
+
+function secretOf({ settings }: Context, id: string) {
+  const signature = createHmac('sha256', settings.PASS_KEY).update(id).digest('base64url');
+  return `${id}.${signature.slice(0, SIGNATURE_LENGTH)}`;
+}
+
+const expiryAfter = (endsAt: string) => new Date(Date.parse(endsAt) + MARGIN).toISOString();
+
+export function preparePassLookup(context: Context) {
+  const { ownerId, tournamentId, court } = passes;
+  const statement = context.db
+    .select({
+      ownerId,
+      tournamentId,
+      court,
+      endsAt: tournaments.endsAt,
+      latestChange: accounts.change,
+    })
+    .from(passes)
+    .innerJoin(tournaments, hasKey(tournaments, { ownerId, id: tournamentId }))
+    .innerJoin(accounts, eq(accounts.id, ownerId))
+    .where(
+      and(eq(passes.id, sql.placeholder('id')), gt(tournaments.endsAt, sql.placeholder('ended'))),
+    )
+    .prepare('select_pass');
+
+  return async (secret: string): Promise<PassCaller | undefined> => {
+    const [id = ''] = secret.split('.');
+    // Comparing hashes keeps the time taken from telling how much of a guess was right.
+    if (hashOf(secret) !== hashOf(secretOf(context, id))) return undefined;
+    const [found] = await statement.execute({ id, ended: instantIn(context, -MARGIN) });
+    if (!found) return undefined;
+    const { endsAt, ...pass } = found;
+    return { kind: 'pass', ...pass, expiresAt: expiryAfter(endsAt) };
+  };
+}
+
+async function termsOf(db: Queries, key: RecordKey) {
+  const [tournament] = await db.select().from(tournaments).where(hasKey(tournaments, key));
+  if (!tournament) throw await whyMissing(db, 'tournament', key);
+  return { courts: tournament.setup.courts, expiresAt: expiryAfter(tournament.endsAt) };
+}
+
+export async function listPasses(
+  context: Context,
+  key: RecordKey,
+  db: Queries = context.db,
+): Promise<CourtPass[]> {
+  const { expiresAt } = await termsOf(db, key);
+  if (expiresAt <= instantIn(context, 0)) return [];
+  const rows = await db.select().from(passes).where(passesOf(key)).orderBy(passes.court);
+  return rows.map(({ id, tournamentId, court }) => ({
+    tournamentId,
+    court,
+    expiresAt,
+    secret: secretOf(context, id),
+  }));
+}
+
+/** The court's pass, made if it has none. */
+export const issuePass = (context: Context, key: RecordKey, court: number) =>
+  write(context, { kind: 'access', ownerId: key.ownerId }, async (tx) => {
+    const { courts } = await termsOf(tx, key);
+    if (!courts.some(({ id }) => id === court)) {
+      throw new Failure('notFound', 'The tournament has no such court.');
+    }
+    await tx
+      .insert(passes)
+      .values({ ownerId: key.ownerId, tournamentId: key.id, court, id: randomSecret(12) })
+      .onConflictDoNothing();
+    const pass = (await listPasses(context, key, tx)).find((issued) => issued.court === court);
+    if (!pass) throw new Failure('forbidden', 'The tournament is over, so a pass would not work.');
+    return pass;
+  });
+
+export const revokePass = (context: Context, key: RecordKey, court: number) =>
+  write(context, { kind: 'access', ownerId: key.ownerId }, (tx) =>
+    tx.delete(passes).where(and(passesOf(key), eq(passes.court, court))),
+  );

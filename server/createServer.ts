@@ -1,0 +1,65 @@
+import { once } from 'node:events';
+import { Server } from 'node:http';
+import type { Duplex } from 'node:stream';
+import type { Context, ServerParts } from './context';
+import { migrateDatabase, openDatabase } from './db/database';
+import { openFeed } from './db/feed';
+import { createMatchLogs } from './db/matchLogs';
+import { createApp } from './http/createApp';
+import { createLive } from './live/createLive';
+import { createSyncSocket } from './sync/socket';
+
+/** A hall's phones come back together after a restart. */
+const BACKLOG = 4096;
+const MAX_CONNECTIONS = 30_000;
+/** Longer than a proxy keeps an idle connection, so that it never reuses one as we close it. */
+const KEEP_ALIVE_MS = 125_000;
+const TIME_TO_FINISH_MS = 5000;
+
+/** Migrates the database, then listens. */
+export async function createServer(parts: ServerParts) {
+  const { settings, logger, folders } = parts;
+  await migrateDatabase(settings.DATABASE_URL, folders.migrations);
+  const feed = await openFeed(settings.DATABASE_URL, logger);
+  const db = openDatabase(settings.DATABASE_URL, settings.DATABASE_CONNECTIONS);
+  const context: Context = { ...parts, db, feed, matchLogs: createMatchLogs({ db, feed }) };
+
+  const live = createLive(context);
+  const sync = createSyncSocket(context);
+  const http = new Server({ keepAliveTimeout: KEEP_ALIVE_MS }, createApp(context, live.router));
+  http.maxConnections = MAX_CONNECTIONS;
+  http.on('upgrade', (request, stream, head) => {
+    stream.on('error', destroyStream);
+    if (request.url === '/sync/socket') sync.upgrade(request, stream, head);
+    else if (request.url?.startsWith('/live/')) live.upgrade(request, stream, head);
+    else stream.end('HTTP/1.1 404 Not Found\r\nConnection: close\r\n\r\n', () => stream.destroy());
+  });
+
+  /** Lets the requests in hand finish. Sockets are dropped, and reconnect by themselves. */
+  async function close() {
+    const closed = new Promise((resolve) => http.close(resolve));
+    const sweep = setInterval(() => http.closeIdleConnections(), 50);
+    const deadline = setTimeout(() => http.closeAllConnections(), TIME_TO_FINISH_MS);
+    sync.close();
+    live.close();
+    await closed;
+    clearInterval(sweep);
+    clearTimeout(deadline);
+    await Promise.all([feed.close(), db.$client.end()]);
+  }
+
+  try {
+    await once(
+      http.listen({ port: settings.PORT, host: settings.HOST, backlog: BACKLOG }),
+      'listening',
+    );
+  } catch (error) {
+    await close();
+    throw error;
+  }
+  return { context, close };
+}
+
+function destroyStream(this: Duplex) {
+  this.destroy();
+}

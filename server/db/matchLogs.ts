@@ -1,0 +1,126 @@
+import { LRUCache } from 'lru-cache';
+import { mergeEvents } from '@/core/log/log';
+import { summarize } from '@/core/log/summary';
+import type { MatchEvent, MatchLog } from '@/core/schemas/event';
+import { MAX_EVENTS_PER_MATCH, type MatchEntry } from '@/core/schemas/sync';
+import { Failure } from '../failure';
+import { hasKey, KEY_PLACEHOLDERS, type RecordKey } from './database';
+import { prepareEventInsert, readEvents } from './events';
+import { toMatchEntry } from './matches';
+import { matches } from './schema';
+import type { Storage } from './write';
+
+const MB = 1_000_000;
+const MAX_LOG_MB = 8;
+/** A thousand matches late in their fifth set. */
+const CACHE_SIZE = 90 * MB;
+
+export interface StoredMatch extends MatchEntry {
+  ownerId: string;
+  /** Of two copies of one match, the newer has the higher number. */
+  change: number;
+  log: MatchLog;
+  /** When its latest events arrived, by the server's clock. */
+  storedAt: string | null;
+  /** The length of the log as JSON. */
+  size: number;
+}
+
+export type MatchLogs = ReturnType<typeof createMatchLogs>;
+
+const nameOf = ({ ownerId, id }: RecordKey) => `${ownerId}/${id}`;
+
+const sizeOf = (events: readonly MatchEvent[]) =>
+  events.reduce((size, event) => size + JSON.stringify(event).length, 0);
+
+const NO_PAYLOAD = {};
+
+/** Equal events in half the memory: they share the ids and the empty payload that most repeat. */
+function compacted(events: readonly MatchEvent[], after: MatchLog): MatchEvent[] {
+  const model = after.at(-1) ?? events[0];
+  return events.map(({ id, matchId, seq, type, set, team, payload, createdAt, deviceId }) => ({
+    id,
+    matchId: model?.matchId ?? matchId,
+    seq,
+    type,
+    set,
+    team,
+    payload: Object.keys(payload).length > 0 ? payload : NO_PAYLOAD,
+    createdAt,
+    deviceId: deviceId === model?.deviceId ? model.deviceId : deviceId,
+  }));
+}
+
+/** Matches with their logs. Those in play stay in memory, and every use checks their change number. */
+export function createMatchLogs({ db, feed }: Storage) {
+  const cache = new LRUCache<string, StoredMatch>({
+    max: 5000,
+    maxSize: CACHE_SIZE,
+    sizeCalculation: ({ size }) => size,
+  });
+  // The database may have come back from a backup, and then uses change numbers again.
+  feed.follow(({ kind }) => kind === 'reload' && cache.clear());
+
+  const insertEvents = prepareEventInsert(db);
+  const selectMatch = db
+    .select()
+    .from(matches)
+    .where(hasKey(matches, KEY_PLACEHOLDERS))
+    .prepare('select_match');
+
+  function remember(key: RecordKey, match: StoredMatch | undefined) {
+    if (match?.summary?.status === 'live') cache.set(nameOf(key), match);
+    else cache.delete(nameOf(key));
+    return match;
+  }
+
+  /** The last copy that this process saw, which may be out of date. */
+  const lastSeen = (key: RecordKey) => cache.get(nameOf(key));
+
+  async function read(key: RecordKey): Promise<StoredMatch | undefined> {
+    const known = lastSeen(key) ?? { change: 0, log: [], size: 0 };
+    const [row] = await selectMatch.execute({ ...key });
+    if (!row) return remember(key, undefined);
+    const { ownerId, change, storedAt } = row;
+    const added = change === known.change ? [] : await readEvents(db, key, known.change, change);
+    const log = mergeEvents(known.log, compacted(added, known.log));
+    return remember(key, {
+      ...toMatchEntry(row),
+      ownerId,
+      change,
+      storedAt,
+      log,
+      size: known.size + sizeOf(added),
+    });
+  }
+
+  /** Adds events that `before` lacks. Stores nothing, and gives nothing, if that copy is out of date. */
+  async function append(before: StoredMatch, added: readonly MatchEvent[]) {
+    const log = mergeEvents(before.log, compacted(added, before.log));
+    const size = before.size + sizeOf(added);
+    if (log.length > MAX_EVENTS_PER_MATCH || size > MAX_LOG_MB * MB) {
+      throw new Failure(
+        'tooLarge',
+        `A match holds at most ${MAX_EVENTS_PER_MATCH} events and ${MAX_LOG_MB} MB.`,
+      );
+    }
+    const derived = { summary: summarize(log), storedAt: new Date().toISOString() };
+    const key = { ownerId: before.ownerId, id: before.record.id };
+    const notice = { kind: 'match', ...key, tournamentId: before.record.tournamentId } as const;
+    return feed.announce(
+      notice,
+      async (payload) => {
+        const change = await insertEvents(key, {
+          expected: before.change,
+          added,
+          payload,
+          ...derived,
+        });
+        return change ? remember(key, { ...before, ...derived, change, log, size }) : undefined;
+      },
+      (match) => (match ? { ...notice, appended: { match, events: added } } : null),
+    );
+  }
+
+  return { lastSeen, read, append };
+}

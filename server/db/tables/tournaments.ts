@@ -1,0 +1,96 @@
+import { relations, sql } from 'drizzle-orm';
+import {
+  check,
+  foreignKey,
+  index,
+  json,
+  pgTable,
+  primaryKey,
+  smallint,
+  text,
+  uuid,
+  type AnyPgColumn,
+} from 'drizzle-orm/pg-core';
+import type { Fixture, Schedule, Tournament } from '@/core/schemas/tournament';
+import { owner } from './accounts';
+import { changeIndex, instant, publicationColumns, recordColumns } from './columns';
+
+export const tournaments = pgTable(
+  'tournaments',
+  {
+    ownerId: owner(),
+    ...recordColumns(),
+    name: text().notNull(),
+    /** What the editor holds. No query looks inside. */
+    setup: json().$type<Omit<Tournament, 'id' | 'name' | 'schedule' | 'updatedAt'>>().notNull(),
+    schedule: json().$type<Omit<Schedule, 'fixtures'>>(),
+    /** The end of its last day, from which its passes expire. */
+    endsAt: instant().notNull(),
+    ...publicationColumns(),
+  },
+  (tournament) => [
+    primaryKey({ columns: [tournament.ownerId, tournament.id] }),
+    changeIndex(tournament),
+    check(
+      'tournaments_slug_check',
+      sql`not ${tournament.published} or ${tournament.slug} is not null`,
+    ),
+  ],
+);
+
+const ofTournament = (name: string, row: Record<'ownerId' | 'tournamentId', AnyPgColumn>) =>
+  foreignKey({
+    name,
+    columns: [row.ownerId, row.tournamentId],
+    foreignColumns: [tournaments.ownerId, tournaments.id],
+  }).onDelete('cascade');
+
+export const fixtures = pgTable(
+  'fixtures',
+  {
+    ownerId: uuid().notNull(),
+    tournamentId: uuid().notNull(),
+    position: smallint().notNull(),
+    id: uuid().notNull(),
+    /** The id that its match has, or will have once begun. */
+    matchId: uuid().notNull(),
+    stage: text().$type<Fixture['stage']>().notNull(),
+    round: smallint().notNull(),
+    group: smallint(),
+    places: json().$type<Fixture['places']>(),
+    sides: json().$type<Fixture['sides']>().notNull(),
+    court: smallint(),
+    time: instant(),
+  },
+  (fixture) => [
+    primaryKey({ columns: [fixture.ownerId, fixture.tournamentId, fixture.position] }),
+    ofTournament('fixtures_tournament_fk', fixture),
+    index().on(fixture.matchId),
+  ],
+);
+
+/** A pass's secret is its id signed with a setting, so this table alone opens nothing. */
+export const passes = pgTable(
+  'passes',
+  {
+    ownerId: uuid().notNull(),
+    tournamentId: uuid().notNull(),
+    court: smallint().notNull(),
+    id: text().notNull().unique(),
+  },
+  (pass) => [
+    primaryKey({ columns: [pass.ownerId, pass.tournamentId, pass.court] }),
+    ofTournament('passes_tournament_fk', pass),
+  ],
+);
+
+export const tournamentRelations = relations(tournaments, ({ many }) => ({
+  fixtures: many(fixtures),
+}));
+
+export const fixtureRelations = relations(fixtures, ({ one }) => ({
+  tournament: one(tournaments, {
+    fields: [fixtures.ownerId, fixtures.tournamentId],
+    references: [tournaments.ownerId, tournaments.id],
+  }),
+}));

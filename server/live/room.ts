@@ -1,0 +1,87 @@
+import { setImmediate as endOfTurn, setTimeout as sleep } from 'node:timers/promises';
+import { matchShown, publicView, type Part } from '@/core/public/view';
+import type { Context } from '../context';
+import { hasQueriesInHand } from '../db/database';
+import { missingFrom } from '../sync/events';
+import { Channel } from './channel';
+import { NO_MATCH, showMatch, type ShownMatch } from './shownMatch';
+import { Source, type Copies } from './source';
+
+const MAX_WAIT_MS = 200;
+
+interface Showing {
+  part: Part;
+  /** Undefined until its first view has been made. */
+  shown?: ShownMatch;
+}
+
+/** The channels of one slug. They share its source, and are brought up to date together. */
+export class Room {
+  readonly source: Source;
+  readonly channels = new Map<Channel, Showing>();
+  /** Settles once every change heard so far is in the views. After one failure it always fails. */
+  current = Promise.resolve();
+
+  private isUpdateWaiting = false;
+  private lastUpdateMs = 0;
+
+  constructor(
+    private readonly context: Context,
+    slug: string,
+    private readonly onFailure: (error: unknown) => void,
+  ) {
+    this.source = new Source(context, slug, () => this.queueUpdate());
+  }
+
+  open(part: Part): Channel {
+    const channel = new Channel();
+    this.channels.set(channel, { part });
+    this.queueUpdate();
+    return channel;
+  }
+
+  /** All that happens during one update goes into the next, so a busy hall never builds a backlog. */
+  private queueUpdate() {
+    if (this.isUpdateWaiting) return;
+    this.isUpdateWaiting = true;
+    this.current = this.current.then(() => this.update());
+    this.current.catch(this.onFailure);
+  }
+
+  /**
+   * Storing a point takes several queries, and each would wait behind a broadcast to a large crowd.
+   * So they go first, for at most the time that a broadcast takes, and their points go out together.
+   */
+  private async giveWay() {
+    const until = performance.now() + Math.min(this.lastUpdateMs, MAX_WAIT_MS);
+    await endOfTurn();
+    while (hasQueriesInHand(this.context.db) && performance.now() < until) await sleep(1);
+  }
+
+  private async update() {
+    await this.giveWay();
+    this.isUpdateWaiting = false;
+    const { fresh, all } = await this.source.catchUp();
+    const began = performance.now();
+    const due = [...this.channels].filter(([, { shown }]) => all || fresh.size > 0 || !shown);
+    await Promise.all(due.map(([channel, showing]) => this.redraw(channel, showing, fresh, all)));
+    this.lastUpdateMs = performance.now() - began;
+  }
+
+  private async redraw(channel: Channel, showing: Showing, fresh: Copies, all: boolean) {
+    const { subject, showNames } = this.source;
+    const { part, shown: before = NO_MATCH } = showing;
+    const id = subject && matchShown(subject, part);
+    let shown = id ? before : NO_MATCH;
+    if (id && (all || fresh.has(id) || id !== before.id)) {
+      const match = fresh.has(id) ? fresh.get(id) : await this.source.match(id);
+      shown = match ? showMatch(before, match, showNames) : { ...NO_MATCH, id };
+    }
+    showing.shown = shown;
+    const hasGoneOn = shown !== before && shown.id === before.id;
+    channel.show(
+      subject && publicView(subject, part, shown.play),
+      hasGoneOn ? missingFrom(before.log, shown.log) : [],
+    );
+  }
+}

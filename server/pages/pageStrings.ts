@@ -1,0 +1,33 @@
+import { LANGUAGES } from '@/lib/i18n/languages';
+import { CATALOGUES, type Language } from '@/lib/i18n/translate';
+import type { Strings } from '@/web/strings';
+
+/** The texts that the pages use, each with all that stands under it. */
+const USED = Object.entries({
+  '': 'spectator stats discipline ending sanction person event eventType effect',
+  'common.': 'appName live minutes hoursMinutes',
+  'entrant.': 'withdrawn',
+  'heat.': 'target holders challengers serving',
+  'match.': 'setPoint matchPoint interval.name history',
+  'organizer.': 'progress',
+  'result.': 'title',
+  'team.': 'roles',
+  'tournament.':
+    'schedule standings bracket finalRanking match court bye status stage side state column columnShort tieBreak',
+}).flatMap(([area, names]) => names.split(' ').map((name) => `${area}${name}.`));
+
+const isUsed = ([key]: [string, string]) => USED.some((start) => `${key}.`.startsWith(start));
+
+const flatten = (texts: object, prefix = ''): [string, string][] =>
+  Object.entries(texts).flatMap(([name, text]) =>
+    typeof text === 'string' ? [[prefix + name, text]] : flatten(text, `${prefix}${name}.`),
+  );
+
+const STRINGS = new Map(
+  LANGUAGES.map((language) => [
+    language,
+    Object.fromEntries(flatten(CATALOGUES[language]).filter(isUsed)),
+  ]),
+);
+
+export const pageStrings = (language: Language): Strings => STRINGS.get(language) ?? {};

@@ -1,0 +1,67 @@
+import express, { Router, type Request } from 'express';
+import { toString as drawQrCode } from 'qrcode';
+import { qrCodePath, tournamentPath } from '@/core/public/addresses';
+import { CLOCK_HEADER } from '@/core/public/messages';
+import { pickLanguage } from '@/lib/i18n/languages';
+import { addressOf, viewAt } from '@/web/address';
+import { OPTION_NAMES, type PageOptions } from '@/web/pageContext';
+import type { Context } from '../context';
+import type { Rooms } from '../live/rooms';
+import { ASSETS, renderPage } from './Document';
+import { sharedReplies } from './replies';
+
+function optionsIn({ query }: Request): PageOptions {
+  const options: PageOptions = {};
+  for (const name of OPTION_NAMES) {
+    const value = query[name];
+    // A bare `?mirror` means yes.
+    if (typeof value === 'string') options[name] = value.slice(0, 36).toLowerCase() || '1';
+  }
+  return options;
+}
+
+export function publicRoutes({ settings, folders }: Context, rooms: Rooms) {
+  const send = sharedReplies();
+  const router = Router();
+
+  router.use(
+    `${ASSETS}/fonts`,
+    express.static(`${folders.pages}/fonts`, { immutable: true, maxAge: '1y' }),
+  );
+  router.use(ASSETS, express.static(folders.pages));
+
+  router.get(/^\/live\//, async ({ path }, response) => {
+    const channel = await rooms.channelOf(addressOf(path));
+    response.status(channel.view ? 200 : 404).type('json');
+    response.set(CLOCK_HEADER, String(Date.now()));
+    send(response, channel.version, () => channel.snapshot());
+  });
+
+  // It holds only the address that it was asked with, so it gives nothing away.
+  router.get(qrCodePath(':slug'), async ({ params }, response) => {
+    const { slug } = addressOf(tournamentPath(String(params.slug)));
+    const link = settings.PUBLIC_URL + tournamentPath(slug);
+    response.type('svg').send(await drawQrCode(link, { type: 'svg', margin: 3 }));
+  });
+
+  router.get(/^\/[mt]\//, async (request, response) => {
+    const address = addressOf(request.path);
+    // Even with the database down it is a page, which shows no error on air and recovers by itself.
+    const channel = await rooms.channelOf(address).catch(() => undefined);
+    const view = viewAt(address, channel?.view ?? null);
+    const language = pickLanguage(request.acceptsLanguages());
+    const options = optionsIn(request);
+    if (!view) response.status(channel ? 404 : 503);
+    response.type('html').vary('Accept-Language');
+    send(response, JSON.stringify([channel?.version, request.path, language, options]), () =>
+      renderPage(new URL(request.path, settings.PUBLIC_URL), {
+        view,
+        stale: !channel,
+        language,
+        options,
+      }),
+    );
+  });
+
+  return router;
+}

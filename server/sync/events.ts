@@ -1,0 +1,59 @@
+import { contestedSeqs } from '@/core/log/conflict';
+import { mergeEvents } from '@/core/log/log';
+import type { MatchLog } from '@/core/schemas/event';
+import type { MatchDownload, PushReply, PushRequest } from '@/core/schemas/sync';
+import { entryFor, matchKey } from '../auth/access';
+import type { Caller } from '../auth/callers';
+import type { Context } from '../context';
+import { hasKey } from '../db/database';
+import { readEvents } from '../db/events';
+import { toMatchEntry } from '../db/matches';
+import { matches } from '../db/schema';
+import { whyMissing } from '../db/tombstones';
+
+export function missingFrom(log: MatchLog, events: MatchLog) {
+  const known = new Set(log.map(({ id }) => id));
+  return events.filter(({ id }) => !known.has(id));
+}
+
+/** Where the socket and `POST /sync/events` both end. No event is refused on grounds of the rules. */
+export async function storeEvents(
+  { db, matchLogs }: Context,
+  caller: Caller,
+  push: PushRequest,
+): Promise<PushReply> {
+  const key = await matchKey(db, caller, push.matchId);
+  const events = mergeEvents([], push.events);
+
+  function replyWith(log: MatchLog) {
+    const contested = contestedSeqs(log);
+    return {
+      matchId: push.matchId,
+      stored: push.events.map(({ id }) => id),
+      merged: events.some(({ seq }) => contested.has(seq)) ? [...log] : null,
+    };
+  }
+
+  // An append fails only because another write to the match succeeded, so this ends.
+  for (let remembered = matchLogs.lastSeen(key); ; remembered = undefined) {
+    const match = remembered ?? (await matchLogs.read(key));
+    if (!match) throw await whyMissing(db, 'match', key);
+    const added = missingFrom(match.log, events);
+    if (added.length === 0 && !remembered) return replyWith(match.log);
+    const appended = added.length > 0 && (await matchLogs.append(match, added));
+    if (appended) return replyWith(appended.log);
+  }
+}
+
+export async function downloadMatch(
+  { db }: Context,
+  caller: Caller,
+  id: string,
+  since: number,
+): Promise<MatchDownload> {
+  const key = await matchKey(db, caller, id);
+  const [match] = await db.select().from(matches).where(hasKey(matches, key));
+  if (!match) throw await whyMissing(db, 'match', key);
+  const events = await readEvents(db, key, since, match.change);
+  return { ...entryFor(caller, toMatchEntry(match)), events, cursor: match.change };
+}

@@ -1,0 +1,54 @@
+import { useEffect, useMemo, useState } from 'react';
+import type { Language } from '@/lib/i18n/translate';
+import { feedPath, viewAt, type Address } from './address';
+import { useLive, type LayoutProps } from './hooks/useLive';
+import { ClockContext, PageContext, queryOf, type Page, type PageOptions } from './pageContext';
+import { Overlay } from './screens/Overlay';
+import { Tv } from './screens/Tv';
+import { Site } from './Site';
+import { translatorFrom, type Strings } from './strings';
+import { pageTitle } from './words';
+
+/** What the server rendered the page from, and hands to the browser with it. */
+export interface PageData extends LayoutProps {
+  language: Language;
+  strings: Strings;
+  options: PageOptions;
+}
+
+const LAYOUTS = { page: Site, tv: Tv, overlay: Overlay };
+
+export function LivePage({ address, data }: { address: Address; data: PageData }) {
+  const { language, strings } = data;
+  const live = useLive(feedPath(address), data);
+  const [options, setOptions] = useState(data.options);
+  const page = useMemo(
+    (): Page => ({
+      t: translatorFrom(language, strings),
+      language,
+      slug: address.slug,
+      options,
+      choose(name, value) {
+        const chosen = { ...options, [name]: value };
+        history.replaceState(null, '', location.pathname + queryOf(chosen));
+        setOptions(chosen);
+      },
+    }),
+    [language, strings, address.slug, options],
+  );
+
+  const view = viewAt(address, live.view);
+  const title = pageTitle(page.t, view);
+  useEffect(() => {
+    document.title = title;
+  }, [title]);
+
+  const Layout = LAYOUTS[address.layout];
+  return (
+    <PageContext value={page}>
+      <ClockContext value={live.clockOffset}>
+        <Layout view={view} stale={live.stale} />
+      </ClockContext>
+    </PageContext>
+  );
+}

@@ -1,0 +1,45 @@
+import type { PlayerStatistics } from '@/core/match/statistics';
+import { personText } from '@/lib/i18n/matchWords';
+import { playerFigures, rolesText } from '@/lib/i18n/statisticsWords';
+import { usePage } from '../pageContext';
+import { Section } from '../ui/Section';
+
+export function PlayerTable({ team, players }: { team: string; players: PlayerStatistics[] }) {
+  const { t } = usePage();
+  return (
+    <Section title={team}>
+      <div className="card flush">
+        <table className={players.some(({ name }) => name) ? 'players' : 'shirts'}>
+          <thead>
+            <tr>
+              {(['player', 'serves', 'pointsOnServe', 'sanctions'] as const).map((column) => (
+                <th key={column}>{t(`stats.${column}`)}</th>
+              ))}
+            </tr>
+          </thead>
+          <tbody>
+            {players.map((player) => (
+              <PlayerRow key={player.number} player={player} />
+            ))}
+          </tbody>
+        </table>
+      </div>
+    </Section>
+  );
+}
+
+function PlayerRow({ player }: { player: PlayerStatistics }) {
+  const { t } = usePage();
+  const { number, name } = player;
+  return (
+    <tr>
+      <th scope="row">
+        {name ? t('stats.namedPlayer', { player: number, name }) : personText(t, number)}{' '}
+        <span className="caption">{rolesText(t, player)}</span>
+      </th>
+      {Object.entries(playerFigures(t, player)).map(([column, figure]) => (
+        <td key={column}>{figure}</td>
+      ))}
+    </tr>
+  );
+}

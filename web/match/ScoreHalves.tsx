@@ -1,0 +1,41 @@
+import type { MatchBoard } from '@/core/public/types';
+import { range } from '@/core/tournament/lists';
+import { personText } from '@/lib/i18n/matchWords';
+import { teamsFrom } from '../board';
+import { usePage } from '../pageContext';
+import { Ball } from '../ui/Ball';
+import { fitted } from '../ui/fit';
+import { painted } from '../ui/TeamRow';
+
+export function ScoreHalves({ board }: { board: MatchBoard }) {
+  const { t } = usePage();
+  const { servingPlayer, setsToWin } = board;
+  const player = servingPlayer && (servingPlayer.name || personText(t, servingPlayer.number));
+  return (
+    <div className="halves">
+      {teamsFrom(board, 'A').map(({ side, name, colour, figure, setsWon, ...team }) => (
+        <div key={side} className="half" style={painted(colour)} role="group" aria-label={name}>
+          <p className="display name">
+            <span style={fitted(name, 11, 2.5)}>{name}</span>
+          </p>
+          <p className="dots" role="img" aria-label={t('spectator.setsWon', { sets: setsWon })}>
+            {range(setsToWin).map((set) => (
+              <i key={set} data-won={set < setsWon} />
+            ))}
+          </p>
+          <p className="display figure">{figure}</p>
+          <p className="pills">
+            {team.won && <span>{t('spectator.winner')}</span>}
+            {team.atStake && <span className="stake">{t(`match.${team.atStake}`)}</span>}
+            {team.serves && player && (
+              <span>
+                <Ball />
+                <span className="name">{t('spectator.serves', { player })}</span>
+              </span>
+            )}
+          </p>
+        </div>
+      ))}
+    </div>
+  );
+}

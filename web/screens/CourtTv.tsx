@@ -1,0 +1,65 @@
+import type { Board, PublicCourt } from '@/core/public/types';
+import type { FixtureView } from '@/core/tournament/types';
+import { dotted, pairingText } from '@/lib/i18n/text';
+import { courtName, fixtureTitle, stageName, teamsOf } from '@/lib/i18n/tournamentWords';
+import { useCourtBoard } from '../hooks/useCourtBoard';
+import { usePage } from '../pageContext';
+import { Ranking } from '../tournament/Ranking';
+import { EmptyNote } from '../ui/EmptyNote';
+import { painted } from '../ui/TeamRow';
+import { Time } from '../ui/Time';
+import { scoreLine } from '../words';
+import { fitted } from '../ui/fit';
+import { TvBoard } from './TvBoard';
+
+export function CourtTv({ board, details }: { board: Board | null; details: PublicCourt }) {
+  const { t } = usePage();
+  const { tournament, court, next, ranking } = details;
+  const shown = useCourtBoard(board, next ?? ranking);
+  const fixture = shown ? details.fixture : next;
+  return (
+    <>
+      {shown && <TvBoard board={shown} />}
+      {!shown && next && <NextMatch fixture={next} timeZone={tournament.timeZone} />}
+      {!shown && ranking && <Ranking ranking={ranking} />}
+      {!shown && !next && !ranking && (
+        <EmptyNote title={tournament.name} message={t('spectator.noNextMatch')} />
+      )}
+      <div className="ticker">
+        <p className="name">
+          <b className="display">{courtName(t, court)}</b>{' '}
+          {fixture ? dotted(fixtureTitle(t, fixture), stageName(t, fixture.name)) : tournament.name}
+        </p>
+        {shown && next && (
+          <p className="name">
+            <b className="display">{t('spectator.nextMatch')}</b> {pairingText(teamsOf(t, next))}
+          </p>
+        )}
+        {!shown && board && (
+          <p className="name">
+            <b className="display">{t('spectator.lastMatch')}</b> {scoreLine(board)}
+          </p>
+        )}
+      </div>
+    </>
+  );
+}
+
+function NextMatch({ fixture, timeZone }: { fixture: FixtureView; timeZone: string }) {
+  const { t } = usePage();
+  const teams = teamsOf(t, fixture);
+  return (
+    <div className="upcoming display" role="group" aria-label={t('spectator.nextMatch')}>
+      <h2>
+        {t('spectator.nextMatch')} <Time time={fixture.time} timeZone={timeZone} />
+      </h2>
+      <ul data-heat={teams.length > 2}>
+        {teams.map(({ name, colour }, index) => (
+          <li key={index} className="panel" style={painted(colour)}>
+            <span style={teams.length > 2 ? fitted(name, 24) : fitted(name, 10, 3)}>{name}</span>
+          </li>
+        ))}
+      </ul>
+    </div>
+  );
+}

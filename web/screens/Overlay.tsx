@@ -1,0 +1,103 @@
+import type { ReactNode } from 'react';
+import type { Board, MatchBoard, PublicCourt } from '@/core/public/types';
+import { teamsOf } from '@/lib/i18n/tournamentWords';
+import { setTexts, teamsFrom } from '../board';
+import { useCourtBoard } from '../hooks/useCourtBoard';
+import type { LayoutProps } from '../hooks/useLive';
+import { isMirrored, usePage } from '../pageContext';
+import { ServeMark } from '../ui/Ball';
+import { Countdown } from '../ui/Countdown';
+import { painted } from '../ui/TeamRow';
+import { Time } from '../ui/Time';
+import { pageTitle, phaseText } from '../words';
+import { fitted } from '../ui/fit';
+
+/** The layout for streaming software. With nothing to show it is blank, and a stale score fades. */
+export function Overlay({ view, stale }: LayoutProps) {
+  const { t, options } = usePage();
+  return (
+    <main className="overlay display" data-stale={stale} data-position={options.position}>
+      <h1 className="spoken">{pageTitle(t, view)}</h1>
+      {view?.details.kind === 'court' ? (
+        <CourtBar board={view.state} details={view.details} />
+      ) : (
+        view?.state && <Bar board={view.state} />
+      )}
+    </main>
+  );
+}
+
+function CourtBar({ board, details }: { board: Board | null; details: PublicCourt }) {
+  const { t } = usePage();
+  const { next, tournament } = details;
+  const shown = useCourtBoard(board, next);
+  if (shown) return <Bar board={shown} />;
+  if (!next) return null;
+  return (
+    <div className="bar">
+      <p className="phase">
+        {t('spectator.nextMatch')} <Time time={next.time} timeZone={tournament.timeZone} />
+      </p>
+      {teamsOf(t, next).map((team, index) => (
+        <Team key={index} team={team} />
+      ))}
+    </div>
+  );
+}
+
+function Bar({ board }: { board: Board }) {
+  if (board.kind === 'match') return <MatchBar board={board} />;
+  return (
+    <div className="bar">
+      {board.pairs.map((pair, index) => (
+        <Team key={index} team={{ ...pair, serves: pair.role === 'challengers' }}>
+          <p className="figure">{pair.points}</p>
+        </Team>
+      ))}
+    </div>
+  );
+}
+
+/** The teams keep their ends of the bar, so that viewers can find theirs. */
+function MatchBar({ board }: { board: MatchBoard }) {
+  const { t, options } = usePage();
+  const teams = teamsFrom(board, 'A', isMirrored(options));
+  const atStake = board.atStake.find(Boolean);
+  const [left, right] = teams.map((team) => (
+    <Team key={team.side} team={team}>
+      {!board.winner && <p className="tally">{team.setsWon}</p>}
+      <p className="figure">{team.figure}</p>
+    </Team>
+  ));
+  return (
+    <>
+      <div className="tab">
+        <Countdown board={board} named />
+        {atStake && <p>{t(`match.${atStake}`)}</p>}
+        {board.winner && <p>{setTexts(teams).join(', ')}</p>}
+      </div>
+      <div className="bar duel">
+        {left}
+        <p className="phase">{phaseText(t, board)}</p>
+        {right}
+      </div>
+    </>
+  );
+}
+
+interface TeamProps {
+  team: { name: string; colour?: string; serves?: boolean };
+  children?: ReactNode;
+}
+
+function Team({ team: { name, colour, serves }, children }: TeamProps) {
+  return (
+    <div className="side" role="group" aria-label={name}>
+      <p className="label" style={painted(colour)}>
+        {serves !== undefined && <span className="serve">{serves && <ServeMark />}</span>}
+        <span style={fitted(name, 16)}>{name}</span>
+      </p>
+      {children}
+    </div>
+  );
+}

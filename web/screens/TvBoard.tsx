@@ -1,0 +1,68 @@
+import type { Board, MatchBoard } from '@/core/public/types';
+import { setTexts, teamsFrom, type BoardTeam } from '../board';
+import { HeatList } from '../match/HeatList';
+import { isMirrored, usePage } from '../pageContext';
+import { ServeMark } from '../ui/Ball';
+import { Countdown } from '../ui/Countdown';
+import { Section } from '../ui/Section';
+import { painted } from '../ui/TeamRow';
+import { phaseText } from '../words';
+import { fitted } from '../ui/fit';
+
+export function TvBoard({ board }: { board: Board }) {
+  const { t, options } = usePage();
+  const phase = phaseText(t, board);
+  if (board.kind === 'heat')
+    return (
+      <Section className="heat" title={phase}>
+        <HeatList board={board} />
+      </Section>
+    );
+
+  const [left, right] = teamsFrom(board, board.left, isMirrored(options));
+  return (
+    <div className="board display">
+      <Panel board={board} team={left} />
+      <div className="middle">
+        <p className="phase">
+          <span style={fitted(phase, 8, 2)}>{phase}</span>
+        </p>
+        {!board.winner && (
+          <p className="tally">
+            {left.setsWon}–{right.setsWon}
+          </p>
+        )}
+        <ol aria-label={t('spectator.setScores')}>
+          {setTexts([left, right]).map((text, set) => (
+            <li key={set}>{text}</li>
+          ))}
+        </ol>
+        {!board.pause?.team && <Countdown board={board} />}
+      </div>
+      <Panel board={board} team={right} />
+    </div>
+  );
+}
+
+function Panel({ board, team }: { board: MatchBoard; team: BoardTeam }) {
+  const { t } = usePage();
+  const { name, atStake, won, timeoutsUsed: used } = team;
+  const { timeoutsPerSet: limit, pause, ending } = board;
+  const flag = won ? t('spectator.winner') : atStake && t(`match.${atStake}`);
+  return (
+    <div className="panel" style={painted(team.colour)} role="group" aria-label={name}>
+      <h2>
+        {team.serves && <ServeMark />}
+        <span style={fitted(name, 13, 1.25)}>{name}</span>
+      </h2>
+      <p className="figure" data-long={team.figure > 99}>
+        {team.figure}
+      </p>
+      <div className="foot">
+        {pause?.team === team.side && <Countdown board={board} />}
+        {flag && <p className="flag">{flag}</p>}
+        {!ending && limit > 0 && <p>{t('spectator.timeouts', { used, limit })}</p>}
+      </div>
+    </div>
+  );
+}

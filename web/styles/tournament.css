@@ -1,0 +1,188 @@
+.cards {
+  display: grid;
+  grid-template-columns: repeat(auto-fit, minmax(min(100%, 300px), 1fr));
+  gap: 8px;
+}
+@media (min-width: 800px) {
+  .tournament {
+    grid-template-columns: minmax(300px, 1fr) 2fr;
+  }
+}
+/* On a phone, more than two courts slide sideways, so that the schedule stays within reach. */
+@media (max-width: 799px) {
+  .courts {
+    grid-auto-flow: column;
+    grid-template-columns: none;
+    grid-template-rows: auto auto;
+    grid-auto-columns: minmax(min(86%, 330px), 1fr);
+    margin: 0 -16px;
+    padding: 0 16px;
+    overflow-x: auto;
+    scroll-padding: 16px;
+    scroll-snap-type: x proximity;
+  }
+  .courts > * {
+    scroll-snap-align: start;
+  }
+}
+.fixture {
+  display: flex;
+  flex-direction: column;
+  gap: 0.2em;
+}
+.fixture > .caption {
+  display: flex;
+  justify-content: space-between;
+  align-items: center;
+  gap: 0.6em;
+  min-height: 1.7em;
+}
+.fixture .team {
+  min-height: 1.8em;
+  padding: 0.1em 0;
+  line-height: 1.25;
+}
+.draw .team,
+.hall .team {
+  padding: 0;
+}
+.fixture .ball {
+  color: var(--accent);
+  font-size: 0.87em;
+}
+.fixture .team .caption {
+  flex: none;
+}
+.fixture .badge {
+  font-size: 0.93em;
+}
+.outcome {
+  max-width: 62%;
+  text-align: right;
+}
+.court {
+  color: var(--text);
+}
+.next .fixture,
+.draw [data-followed='true'] {
+  border-color: var(--accent);
+}
+.next .court {
+  margin-right: 0.25em;
+  color: var(--accent);
+  font-size: 1.7em;
+}
+.place {
+  flex: none;
+  width: 1.6em;
+  color: var(--muted);
+  text-align: center;
+  white-space: nowrap;
+}
+.place[data-first='true'] {
+  color: var(--accent);
+}
+.place[data-through='true'] {
+  border-radius: 0.45em;
+  background: var(--fine);
+  color: var(--card);
+}
+.ranked .team {
+  flex: 1;
+}
+.ranked .place {
+  width: 1.2em;
+  font-size: 1.4em;
+}
+.standings {
+  font-size: clamp(0.87em, 3.7vw, 1em);
+}
+.standings th:first-child {
+  width: 100%;
+}
+.standings td,
+.standings abbr {
+  white-space: nowrap;
+}
+.standings .caption {
+  font-size: 0.8em;
+}
+.standings [data-followed='true'] {
+  color: var(--accent);
+}
+/* On a phone a team's figures go under its name. */
+@media (max-width: 419px) {
+  .wide tr {
+    display: flex;
+    flex-wrap: wrap;
+  }
+  .wide tr > :not(:first-child) {
+    flex: 1 1 10%;
+    padding-left: 0;
+  }
+  .wide tr > :nth-last-child(-n + 2) {
+    flex-basis: 22%;
+  }
+  .wide td {
+    padding-top: 0;
+  }
+  .wide thead th:first-child {
+    height: 0;
+    padding: 0;
+    overflow: hidden;
+  }
+}
+.legend {
+  display: flex;
+  align-items: center;
+  gap: 8px;
+  padding-left: 16px;
+}
+.legend .place {
+  width: 12px;
+  height: 12px;
+  border-radius: 4px;
+}
+.bracket {
+  margin: 0 -16px;
+  padding: 0 16px 8px;
+  overflow-x: auto;
+}
+@media (min-width: 800px) {
+  .bracket {
+    margin: 0;
+    padding-inline: 0;
+  }
+}
+.rounds {
+  display: flex;
+  margin-bottom: 8px;
+}
+.rounds b {
+  flex: 1;
+}
+.draw {
+  position: relative;
+}
+.draw > svg path {
+  fill: none;
+  stroke: var(--muted);
+  stroke-opacity: 0.55;
+  stroke-width: 1.5;
+}
+.draw .fixture {
+  position: absolute;
+  gap: 0;
+  padding: 8px 12px;
+  border-radius: 14px;
+  font-size: 14px;
+  white-space: nowrap;
+}
+.draw .outcome {
+  overflow: hidden;
+  text-overflow: ellipsis;
+}
+.draw .fixture:not([href]) {
+  border-style: dashed;
+  background: var(--background);
+}

@@ -1,0 +1,139 @@
+.venue {
+  display: grid;
+  flex: 1;
+  grid-template: minmax(0, 1fr) / 1fr 26rem;
+  gap: 2rem;
+  min-height: 0;
+  font-size: 1.5rem;
+}
+.venue .header h1 {
+  overflow: hidden;
+  font-size: 4.4rem;
+  text-overflow: ellipsis;
+  white-space: nowrap;
+}
+.venue .header p {
+  font-size: 1.8rem;
+}
+.hall {
+  display: grid;
+  flex: 1;
+  grid-auto-rows: minmax(0, 1fr);
+  gap: 0.5em;
+  min-height: 0;
+}
+.hall .fixture {
+  justify-content: center;
+  padding: 0.6em 0.8em;
+  white-space: nowrap;
+}
+.hall .team {
+  flex: 1;
+  max-height: 3em;
+}
+.hall .score {
+  font-size: 2em;
+  line-height: 1;
+}
+.hall .caption > * {
+  overflow: hidden;
+  text-overflow: ellipsis;
+}
+.coming h2 {
+  font-size: 2.2rem;
+}
+.coming .rows > li {
+  display: grid;
+  gap: 0;
+  padding: 0.55em 0;
+}
+.pairing {
+  display: flex;
+  font-size: 0.9em;
+}
+.pairing b + b::before {
+  content: '–';
+  margin: 0 0.3em;
+}
+.pairing b {
+  flex: 1 1 0;
+  max-width: max-content;
+}
+.coming time {
+  color: var(--accent);
+  font-weight: 600;
+}
+.qr {
+  display: flex;
+  flex: 1;
+  flex-direction: column;
+  justify-content: center;
+  align-items: center;
+  gap: 1rem;
+  min-height: 0;
+  text-align: center;
+}
+.qr img {
+  flex: 1 1 0;
+  width: 100%;
+  min-height: 0;
+  max-height: 23rem;
+  object-fit: contain;
+}
+.qr p {
+  font-size: 1.9rem;
+}
+/* A screen that stands upright. */
+@media (max-aspect-ratio: 1) {
+  .venue {
+    grid-template: minmax(0, 1fr) auto / 1fr;
+  }
+  .hall {
+    zoom: 1.4;
+  }
+  .venue > :last-child {
+    flex-direction: row;
+    min-height: 22rem;
+    zoom: 1.7;
+  }
+  .coming {
+    flex: 1.5;
+  }
+  .coming .card {
+    flex: 1;
+  }
+}
+.tv .ranking,
+.tv .heat,
+.tv .ranked {
+  flex: 1;
+  min-height: 0;
+}
+.tv .ranking h2,
+.tv .heat h2 {
+  color: var(--accent);
+  font-size: 1.7em;
+}
+/* Up to eight places to a column. */
+.tv .ranked {
+  display: grid;
+  grid-auto-flow: column;
+  grid-auto-columns: minmax(0, 1fr);
+  grid-template-rows: repeat(auto-fit, minmax(12%, 1fr));
+  column-gap: 2em;
+}
+.tv .ranked > li {
+  padding: 0;
+}
+.tv .ranked > :nth-child(9) {
+  border: 0;
+}
+.tv .ranking .ranked {
+  font-size: 2.6rem;
+}
+.tv .heat .ranked {
+  font-size: 4.4rem;
+}
+.tv .heat .badge {
+  font-size: 2.2rem;
+}

@@ -1,0 +1,31 @@
+import type { PublicTournament } from '@/core/public/types';
+import { courtNow } from '@/core/tournament/queries';
+import { courtName, stageName } from '@/lib/i18n/tournamentWords';
+import { usePage } from '../pageContext';
+import { Time } from '../ui/Time';
+import { FixtureCard } from './FixtureCard';
+
+/** For each court the match in play, or else its next, or else its last. */
+export function CourtCards({ tournament }: { tournament: PublicTournament }) {
+  const { t } = usePage();
+  return tournament.courts.map((court) => {
+    const { live, next, last } = courtNow(tournament.fixtures, court.id);
+    const fixture = live ?? next ?? last;
+    const name = <b className="court">{courtName(t, court)}</b>;
+    return fixture ? (
+      <FixtureCard key={court.id} fixture={fixture}>
+        {name} ·{' '}
+        {fixture === next ? (
+          <Time time={next.time} timeZone={tournament.timeZone} />
+        ) : (
+          stageName(t, fixture.name)
+        )}
+      </FixtureCard>
+    ) : (
+      <div key={court.id} className="card fixture">
+        <p className="caption">{name}</p>
+        <p className="muted">{t('spectator.noMoreMatches')}</p>
+      </div>
+    );
+  });
+}

@@ -1,0 +1,31 @@
+import type { CSSProperties, ReactNode } from 'react';
+import { fixturePath } from '@/core/public/addresses';
+import { isContest, knownTeams } from '@/core/tournament/queries';
+import type { FixtureView } from '@/core/tournament/types';
+import { queryOf, usePage } from '../pageContext';
+import { FixtureNote } from './FixtureNote';
+import { FixtureTeams } from './FixtureTeams';
+
+interface Props {
+  fixture: FixtureView;
+  /** What the line above the teams begins with. */
+  children: ReactNode;
+  style?: CSSProperties;
+}
+
+export function FixtureCard({ fixture, children, style }: Props) {
+  const { slug, options } = usePage();
+  return (
+    <a
+      className="card fixture"
+      style={style}
+      href={isContest(fixture) ? fixturePath(slug, fixture.matchId) + queryOf(options) : undefined}
+      data-followed={knownTeams(fixture.sides).some(({ id }) => id === options.team)}
+    >
+      <p className="caption">
+        <span className="grow">{children}</span> <FixtureNote fixture={fixture} />
+      </p>
+      <FixtureTeams fixture={fixture} />
+    </a>
+  );
+}

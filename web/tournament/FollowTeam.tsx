@@ -1,0 +1,56 @@
+import type { PublicTournament } from '@/core/public/types';
+import { isInPlay, nextFixtureOf } from '@/core/tournament/queries';
+import { sortByName } from '@/lib/i18n/text';
+import { usePage } from '../pageContext';
+import { Section } from '../ui/Section';
+import { Time } from '../ui/Time';
+import { courtOf } from '../words';
+import { FixtureCard } from './FixtureCard';
+
+/** A link may name a team that has since been replaced. */
+export function useFollowedTeam({ teams }: PublicTournament) {
+  const { options } = usePage();
+  return teams.find(({ id }) => id === options.team);
+}
+
+export function FollowTeam({ tournament }: { tournament: PublicTournament }) {
+  const { t, language, choose } = usePage();
+  const team = useFollowedTeam(tournament);
+  const next = team && nextFixtureOf(tournament.fixtures, team.id);
+  return (
+    <>
+      <div className="picker">
+        <label className="caption" htmlFor="team">
+          {t('spectator.followTeam')}
+        </label>
+        <select
+          id="team"
+          value={team?.id ?? ''}
+          onChange={({ target }) => choose('team', target.value)}
+        >
+          <option value="">{t('spectator.allTeams')}</option>
+          {sortByName(language, tournament.teams).map(({ id, name }) => (
+            <option key={id} value={id}>
+              {name}
+            </option>
+          ))}
+        </select>
+      </div>
+      {team && !tournament.ranking && (
+        <Section
+          className="next"
+          title={t(next && isInPlay(next) ? 'spectator.playingNow' : 'spectator.nextMatch')}
+        >
+          {next ? (
+            <FixtureCard fixture={next}>
+              <b className="display court">{courtOf(t, tournament, next)}</b>{' '}
+              <Time time={next.time} timeZone={tournament.timeZone} withDay />
+            </FixtureCard>
+          ) : (
+            <p className="card muted">{t('spectator.noNextMatch')}</p>
+          )}
+        </Section>
+      )}
+    </>
+  );
+}

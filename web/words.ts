@@ -1,0 +1,67 @@
+import type { Board, MatchBoard, PublicView, TournamentHeading } from '@/core/public/types';
+import type { FixtureView } from '@/core/tournament/types';
+import { dotted, pairingText } from '@/lib/i18n/text';
+import { courtName, fixtureTitle, stageName, teamsOf } from '@/lib/i18n/tournamentWords';
+import type { Translate } from '@/lib/i18n/translate';
+import { teamsFrom } from './board';
+
+export function courtOf(t: Translate, { courts }: TournamentHeading, fixture: FixtureView) {
+  const court = courts.find(({ id }) => id === fixture.court);
+  return court ? courtName(t, court) : '';
+}
+
+/** "Set 3", or how it ended. */
+export function phaseText(t: Translate, board: Board): string {
+  if (board.kind === 'heat')
+    return board.endedAt ? t('result.title') : t('heat.target', { count: board.target });
+  const { ending, set } = board;
+  if (!ending) return t('stats.set', { set });
+  return ending === 'played' || ending === 'typed' ? t('result.title') : t(`ending.${ending}`);
+}
+
+/** "Dunes 18–16 Breakers": the points while it is played, and the sets at the end. */
+export function scoreLine(board: Board): string {
+  if (board.kind === 'heat')
+    return dotted(...board.pairs.map(({ name, points }) => `${name} ${points}`));
+  const [a, b] = teamsFrom(board, 'A');
+  return `${a.name} ${a.figure}–${b.figure} ${b.name}`;
+}
+
+export function pauseText(t: Translate, { kind }: NonNullable<MatchBoard['pause']>) {
+  if (kind === 'interval') return t('match.interval.name');
+  return t(kind === 'timeout' ? 'eventType.timeout' : 'effect.technicalTimeout');
+}
+
+export function pageHeading(t: Translate, { state, details }: PublicView): string {
+  if (details.kind === 'tournament') return details.name;
+  if (details.kind === 'court') return dotted(courtName(t, details.court), details.tournament.name);
+  if (state?.kind === 'match') return pairingText(state.teams);
+  const fixture = details.partOf?.fixture;
+  if (fixture?.stage === 'heat') return stageName(t, fixture.name);
+  const teams = state?.pairs ?? (fixture && teamsOf(t, fixture));
+  return teams ? pairingText(teams) : t('common.appName');
+}
+
+export function pageSubheading(t: Translate, { state, details }: PublicView): string {
+  if (details.kind === 'court') return t(`discipline.${details.tournament.discipline}`);
+  if (details.kind === 'tournament') {
+    const { discipline, progress } = details;
+    return dotted(
+      t(`discipline.${discipline}`),
+      progress.total > 0 && t('organizer.progress', progress),
+    );
+  }
+  if (!details.partOf)
+    return dotted(state?.kind === 'match' && t(`discipline.${state.discipline}`), details.court);
+  const { tournament, fixture } = details.partOf;
+  const stage = fixture.stage !== 'heat' && stageName(t, fixture.name);
+  return dotted(fixtureTitle(t, fixture), stage, courtOf(t, tournament, fixture));
+}
+
+export function pageTitle(t: Translate, view: PublicView | null): string {
+  if (!view) return t('spectator.unavailable');
+  const { state, details } = view;
+  return details.kind === 'match' && state?.kind === 'match'
+    ? scoreLine(state)
+    : pageHeading(t, view);
+}
