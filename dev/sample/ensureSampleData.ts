@@ -1,0 +1,92 @@
+import { randomUUID } from 'node:crypto';
+import { format, roundToNearestMinutes, subMinutes } from 'date-fns';
+import { eq } from 'drizzle-orm';
+import { teamForMatch } from '@/core/match/roster';
+import type { Team } from '@/core/schemas/team';
+import type { Tournament } from '@/core/schemas/tournament';
+import { newTournament, toEntrant } from '@/core/tournament/defaults';
+import { generateSchedule } from '@/core/tournament/generate';
+import { teamsToPlay } from '@/core/tournament/queries';
+import { resolveTournament } from '@/core/tournament/resolve';
+import type { Caller } from '@/server/auth/callers';
+import { accountFor } from '@/server/auth/sessions';
+import type { Context } from '@/server/context';
+import { teams as teamTable, tournaments } from '@/server/db/schema';
+import { readTournaments } from '@/server/db/tournaments';
+import { storeEvents } from '@/server/sync/events';
+import { setPublication } from '@/server/sync/publishing';
+import { putMatch, putTeam, putTournament } from '@/server/sync/saving';
+import { testIdentity } from '../localProvider';
+import { TEST_LOGINS } from '../loginPage';
+import { playBetween } from './play';
+import { sampleTeams } from './teams';
+
+/** Three slots played, and the fourth in its second set. */
+const MINUTES_UNDER_WAY = 3 * 75 + 25;
+
+function sampleTournament(teams: Team[], now: Date): Tournament {
+  const start = roundToNearestMinutes(subMinutes(now, MINUTES_UNDER_WAY), { nearestTo: 5 });
+  const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
+  const drawn = generateSchedule(
+    {
+      ...newTournament({ id: randomUUID(), now: now.toISOString(), timeZone }),
+      name: 'Harbour Cup',
+      format: 'playoffs',
+      teams: teams.map(toEntrant),
+      startDate: format(start, 'yyyy-MM-dd'),
+      startTime: format(start, 'HH:mm'),
+      lastStart: null,
+    },
+    randomUUID(),
+  );
+  if (!drawn.ok) throw new Error(`The sample tournament was refused: ${drawn.refusal.code}`);
+  return drawn.value;
+}
+
+async function storeSample(context: Context, caller: Caller) {
+  const now = new Date(context.now());
+  const updatedAt = now.toISOString();
+  const teams = sampleTeams(updatedAt);
+  const tournament = sampleTournament(teams, now);
+  for (const record of teams) await putTeam(context, caller, { record, baseVersion: 0 });
+  await putTournament(context, caller, { record: tournament, baseVersion: 0 });
+
+  for (const fixture of resolveTournament(tournament, () => null).fixtures) {
+    const { id: fixtureId, matchId, time } = fixture;
+    const [A, B] = teamsToPlay(fixture).map((entrant) =>
+      teamForMatch(teams.find(({ id }) => id === entrant.id) ?? entrant, tournament.matchFormat),
+    );
+    if (!A || !B || !time || time >= updatedAt) continue;
+    const record = {
+      id: matchId,
+      tournamentId: tournament.id,
+      fixtureId,
+      court: `Court ${fixture.court}`,
+      referee: '',
+      remarks: '',
+      scheduledAt: time,
+      updatedAt,
+    };
+    const log = playBetween(
+      matchId,
+      { format: tournament.matchFormat, teams: { A, B } },
+      Date.parse(time),
+      now.getTime(),
+    );
+    await putMatch(context, caller, { record, baseVersion: 0 });
+    await storeEvents(context, caller, { matchId, events: [...log] });
+  }
+  const key = { ownerId: caller.ownerId, id: tournament.id };
+  await setPublication(context, 'tournament', key, { published: true, showNames: true });
+}
+
+/** Gives the first test login teams and a tournament in progress, unless it has teams. Returns a public slug. */
+export async function ensureSampleData(context: Context) {
+  const { db } = context;
+  const ownerId = await accountFor(db, testIdentity(TEST_LOGINS[0]));
+  if ((await db.$count(teamTable, eq(teamTable.ownerId, ownerId))) === 0) {
+    await storeSample(context, { kind: 'account', ownerId, tokenHash: '', latestChange: 0 });
+  }
+  const owned = await readTournaments(db, eq(tournaments.ownerId, ownerId));
+  return owned.find(({ publication }) => publication.published)?.publication.slug;
+}
