@@ -1,0 +1,15 @@
+import { cpSync, rmSync } from 'node:fs';
+import { buildSync } from 'esbuild';
+
+rmSync('dist/server', { recursive: true, force: true });
+buildSync({
+  entryPoints: ['server/main.ts'],
+  outfile: 'dist/server/main.mjs',
+  bundle: true,
+  sourcemap: true,
+  packages: 'external',
+  platform: 'node',
+  format: 'esm',
+  target: 'node20',
+});
+cpSync('server/db/migrations', 'dist/server/migrations', { recursive: true });

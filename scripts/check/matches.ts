@@ -1,0 +1,5 @@
+import { firstDifference } from './matchesDifference';
+import { recordedMatchSchema } from './recordedMatch';
+import { checkJsonFolder } from './runChecks';
+
+void checkJsonFolder(recordedMatchSchema, firstDifference);

@@ -1,0 +1,4 @@
+import { checkJsonFolder } from './runChecks';
+import { firstDifference, publishedSchema } from './tablesDifference';
+
+void checkJsonFolder(publishedSchema, firstDifference);

@@ -1,0 +1,195 @@
+import {
+  courtPath,
+  fixturePath,
+  matchPath,
+  tournamentPath,
+  venuePath,
+} from '@/core/public/addresses';
+import { openSecondTab, tap, tapNamed, type, type Visit } from './visit';
+import { LIVE_MATCH } from './world';
+
+const CLOSE = 'common.close';
+const BACK = 'common.back';
+const MORE = 'common.more';
+
+const visit = (by: Visit['by'], to: Visit['to'], scenes: Visit['scenes']) => ({ by, to, scenes });
+const page = (scene: string, to: Visit['to']) => visit('guest', to, { [scene]: [] });
+
+const firstTeam = tapNamed(({ world }) => world.names.teams[0]?.name ?? '');
+const secondTeam = tapNamed(({ world }) => world.names.teams[1]?.name ?? '');
+const nextMatchOptions = tapNamed(({ t }) =>
+  t('organizer.optionsFor', { name: t('tournament.match', { number: LIVE_MATCH + 1 }) }),
+);
+
+/** What is seen before anything has been entered. */
+export const EMPTY_VISITS: Visit[] = [
+  visit('guest', () => '/app', {
+    home: [],
+    'quick-match': ['setup.quickMatch'],
+    setup: [CLOSE, 'home.newMatch'],
+    'tournaments-guest': [BACK, 'tabs.tournaments'],
+    teams: ['tabs.teams'],
+    'team-errors': ['team.new', 'common.save'],
+    settings: [BACK, 'tabs.settings'],
+    language: ['settings.language'],
+    'sign-in': [CLOSE, 'account.signIn'],
+  }),
+  visit('guest', () => '/app', {
+    match: ['setup.quickMatch', 'setup.start'],
+    timeout: ['eventType.timeout'],
+    'publish-guest': ['publish.title'],
+  }),
+  page('matches', () => '/app/matches'),
+  visit('guest', () => '/app', { 'newer-tab': [openSecondTab] }),
+  visit('newcomer', () => '/app/tournaments', {
+    tournaments: [],
+    'editor-details': ['home.newTournament'],
+    'editor-teams': [type('editor.name', ({ world }) => world.names.tournament), 'common.continue'],
+    'editor-saved-teams': ['editor.savedTeams'],
+    'discard-question': [CLOSE, BACK],
+  }),
+  visit('referee', ({ custom }) => `/app/tournament/${custom.id}`, {
+    schedule: [],
+    standings: ['tournament.standings'],
+    bracket: ['tournament.bracket'],
+    preview: [MORE, 'dashboard.editMatches'],
+    'custom-fixture': ['preview.add'],
+  }),
+  page('court', () => '/app/pass'),
+  page('court-refused', () => '/app/pass#revoked'),
+  page('not-found', () => '/app/nowhere'),
+  page('web-tournament', ({ custom }) => tournamentPath(custom.slug)),
+  page('web-venue', ({ custom }) => venuePath(custom.slug)),
+  page('web-match', ({ cup }) => fixturePath(cup.slug, cup.next.matchId)),
+  page('web-unavailable', () => matchPath('unpublished')),
+];
+
+/** Every screen, sheet and page in use. */
+export const VISITS: Visit[] = [
+  visit('organizer', () => '/app', {
+    home: [],
+    matches: ['home.allMatches'],
+    settings: [BACK, 'tabs.settings'],
+    'delete-account': ['account.delete'],
+    teams: ['common.cancel', 'tabs.teams'],
+    team: [firstTeam],
+    'team-role': [tap('team.roleOf', { row: 1 })],
+    'team-paste': [
+      CLOSE,
+      'paste.title',
+      type('paste.field', ({ t, world }) => `${t('paste.example')}\n${world.names.referee}`),
+    ],
+  }),
+  visit('formerGuest', () => '/app/sign-in', { 'upload-offer': [] }),
+  visit('organizer', () => '/app/match/new', {
+    'setup-team': ['setup.pickSaved'],
+    setup: [firstTeam, 'setup.pickSaved', secondTeam],
+    'setup-shirts': ['setup.shirts'],
+    'setup-rules': [CLOSE, 'format.edit'],
+    lineup: [CLOSE, 'setup.toLineups'],
+    'lineup-libero': ['lineup.addLibero'],
+  }),
+  visit('organizer', ({ cup }) => `/app/match/${cup.live.matchId}`, {
+    match: [],
+    substitution: ['match.sub.short'],
+    'sanction-who': [CLOSE, 'eventType.sanction'],
+    'sanction-card': ['person.coach'],
+    player: [CLOSE, tap('match.inPosition', { position: 'VI', who: '' })],
+    liberos: ['match.libero.manage'],
+    history: [CLOSE, 'match.history.title'],
+    'correct-rally': [tapNamed(() => '18–16')],
+  }),
+  visit('organizer', ({ cup }) => `/app/match/${cup.live.matchId}`, {
+    'match-menu': [MORE],
+    'match-names': ['match.names.title'],
+    'match-ending': [CLOSE, MORE, 'match.end.incomplete.title'],
+    'late-player': [CLOSE, MORE, 'match.latePlayer.title'],
+    correct: [CLOSE, MORE, 'match.correct.title'],
+    'correct-rotation': ['match.fault.title'],
+    'correct-lineup': [CLOSE, MORE, 'match.correct.title', 'match.opening.title'],
+  }),
+  visit('referee', ({ matches }) => `/app/match/${matches.interval}`, {
+    interval: [],
+    'lineup-next-set': ['lineup.title'],
+  }),
+  visit('referee', ({ matches }) => `/app/match/${matches.beach}`, {
+    'match-beach': [],
+    'publish-off': ['publish.title'],
+  }),
+  visit('referee', ({ matches }) => `/app/match/${matches.snow}/lineup`, {
+    'lineup-snow': [],
+    toss: ['lineup.toToss'],
+  }),
+  visit('referee', ({ matches }) => `/app/match/${matches.heat}`, {
+    heat: [],
+    'heat-totals': ['heat.typeTotals'],
+  }),
+  visit('referee', ({ matches }) => `/app/match/${matches.endedHeat}`, { 'heat-result': [] }),
+  visit('referee', ({ matches }) => `/app/match/${matches.elsewhere}`, { 'take-over': [] }),
+  visit('referee', ({ matches }) => `/app/match/${matches.conflict}`, {
+    'conflict-banner': [],
+    conflict: ['conflict.banner'],
+  }),
+  visit('organizer', ({ friendly }) => `/app/match/${friendly.id}/result`, {
+    result: [],
+    'publish-match': ['publish.title'],
+    report: [CLOSE, 'result.generate'],
+  }),
+  visit('organizer', ({ cup }) => `/app/tournament/${cup.id}`, {
+    schedule: [],
+    'schedule-filter': ['tournament.column.team'],
+    fixture: [CLOSE, 'dashboard.toPlay', nextMatchOptions],
+    'fixture-result': ['fixture.type'],
+    'fixture-setup': [CLOSE, nextMatchOptions, 'fixture.score'],
+    standings: [BACK, 'tournament.standings'],
+    bracket: ['tournament.bracket'],
+    'publish-tournament': ['publish.title'],
+  }),
+  visit('organizer', ({ cup }) => `/app/tournament/${cup.id}`, {
+    'tournament-menu': [MORE],
+    'running-late': ['dashboard.late'],
+    'tournament-report': [CLOSE, MORE, 'dashboard.pdf'],
+    preview: [BACK, MORE, 'dashboard.editTimes'],
+    'preview-fixture': [tap('tournament.match', { number: 1 })],
+    passes: [CLOSE, BACK, MORE, 'dashboard.passes'],
+    pass: [
+      tapNamed(({ t, world }) => world.names.courts[0] || t('tournament.court', { number: 1 })),
+    ],
+    'passes-report': [CLOSE, 'pass.print'],
+  }),
+  visit('organizer', ({ cup }) => `/app/tournament/${cup.id}/edit`, {
+    'editor-details': [],
+    'editor-time-zone': ['editor.timeZone'],
+    'editor-teams': [CLOSE, 'editor.step.teams'],
+    'editor-saved-teams': ['editor.savedTeams'],
+    'editor-seed': [CLOSE, firstTeam],
+    'editor-format': [CLOSE, 'editor.step.format'],
+  }),
+  visit('referee', ({ custom }) => `/app/tournament/${custom.id}/teams`, {
+    entrants: [],
+    entrant: [firstTeam],
+    'entrant-replace': ['entrant.replace'],
+  }),
+  visit('referee', ({ finished }) => `/app/tournament/${finished.id}`, {
+    'schedule-finished': [],
+    ranking: ['tournament.standings'],
+    'bracket-finished': ['tournament.bracket'],
+    tournaments: [BACK, 'tabs.tournaments'],
+  }),
+  visit('guest', ({ cup }) => `/app/pass#${cup.secret}`, { court: [], 'court-menu': [MORE] }),
+  visit('guest', ({ cup }) => tournamentPath(cup.slug), {
+    'web-schedule': [],
+    'web-standings': ['tournament.standings'],
+    'web-bracket': ['tournament.bracket'],
+  }),
+  page('web-ranking', ({ finished }) => tournamentPath(finished.slug)),
+  page('web-match', ({ cup }) => fixturePath(cup.slug, cup.live.matchId)),
+  page('web-result', ({ friendly }) => matchPath(friendly.slug)),
+  page('web-heat', ({ heatSlug }) => matchPath(heatSlug)),
+  page('web-tv-heat', ({ heatSlug }) => matchPath(heatSlug, 'tv')),
+  page('web-tv', ({ cup }) => courtPath(cup.slug, 1, 'tv')),
+  page('web-tv-next', ({ cup }) => courtPath(cup.slug, 2, 'tv')),
+  page('web-tv-result', ({ friendly }) => matchPath(friendly.slug, 'tv')),
+  page('web-overlay', ({ cup }) => courtPath(cup.slug, 1, 'overlay')),
+  page('web-venue', ({ cup }) => venuePath(cup.slug)),
+];

@@ -1,0 +1,109 @@
+import { describe, expect, test } from 'vitest';
+import { openConflict, settleConflict } from '@/core/log/conflict';
+import { appendEvent, mergeEvents } from '@/core/log/log';
+import { summarize } from '@/core/log/summary';
+import { replay } from '@/core/match/replay';
+import { setupFor, start, Table } from '@/test/support/table';
+
+const merged = (mine, theirs) => new Table(mergeEvents(mine.log, theirs.log), mine.deviceId);
+const keep = (table, ...kept) =>
+  table.press(
+    settleConflict(
+      openConflict(table.log),
+      kept.map(({ deviceId }) => deviceId),
+    ),
+  );
+const stamp = { id: 'id', matchId: 'match', deviceId: 'device', now: 0 };
+
+test('a clock that is behind cannot reorder play', () => {
+  const { log } = start();
+  const [first, second] = appendEvent(
+    log,
+    { type: 'point', set: 1, team: 'A', payload: {} },
+    stamp,
+  );
+  expect(Date.parse(second.createdAt) - Date.parse(first.createdAt)).toBe(1);
+});
+
+test('an event of an unknown type is kept, reported, and can be undone', () => {
+  const table = new Table(
+    appendEvent(
+      start().log,
+      { type: 'challenge', set: 1, team: 'A', payload: { won: true } },
+      stamp,
+    ),
+  );
+  expect(table.play('A').score).toBe('1–0');
+  expect(replay(table.log).skipped).toMatchObject([{ refusal: { refused: 'unreadable' } }]);
+  expect(replay(table.undo().log).skipped).toEqual([]);
+});
+
+test('continuing on another device is no conflict', () => {
+  const phone = start().play('AB');
+  const table = merged(phone, new Table(phone.log).play('BB'));
+  expect([table.score, openConflict(table.log)]).toEqual(['1–3', null]);
+  expect(mergeEvents(table.log, phone.log)).toBe(table.log);
+});
+
+test('a point counts in its own set only', () => {
+  const setPoint = start().playTo(24, 0);
+  const phone = setPoint.play('A').nextSet();
+  const tablet = new Table(setPoint.log).timeout('B').timeout('B').play('B');
+  const table = merged(phone, tablet);
+  expect([table.state.set, table.score]).toEqual([2, '0–0']);
+  expect(replay(table.log).skipped.at(-1)).toEqual({
+    event: tablet.log.at(-1),
+    refusal: { refused: 'otherSet' },
+  });
+});
+
+describe('two devices that scored apart', () => {
+  const common = start().play('AB');
+  const phone = common.play('AAAA').undo();
+  const tablet = new Table(common.log).play('BB');
+  const both = merged(phone, tablet);
+
+  test('see the same log, and what each recorded', () => {
+    expect(merged(tablet, phone).log).toEqual(both.log);
+    expect(openConflict(both.log).devices).toEqual(
+      expect.arrayContaining([
+        { deviceId: phone.deviceId, events: phone.log.slice(3) },
+        { deviceId: tablet.deviceId, events: tablet.log.slice(3) },
+      ]),
+    );
+    expect(summarize(both.log).inConflict).toBe(true);
+  });
+
+  test.each([
+    ['both', [phone, tablet], '4–3'],
+    ["the phone's", [phone], '4–1'],
+    ["the tablet's", [tablet], '1–3'],
+  ])('keep %s', (_, kept, score) => {
+    const table = keep(both, ...kept);
+    expect([table.score, summarize(table.play('A').log).inConflict]).toEqual([score, false]);
+    expect(openConflict(table.undo().log)).toEqual(openConflict(both.log));
+  });
+
+  test('of two choices the later stands', () => {
+    const table = merged(keep(both, phone), keep(merged(tablet, phone), tablet));
+    expect(table.score).toBe(table.log.at(-1).deviceId === phone.deviceId ? '4–1' : '1–3');
+    expect(openConflict(table.log)).toBeNull();
+  });
+
+  test('a point that arrives after the choice opens the whole conflict again', () => {
+    const table = merged(keep(both, phone), tablet.play('B'));
+    expect(openConflict(table.log).fromSeq).toBe(4);
+    expect(keep(table, tablet).score).toBe('1–4');
+  });
+});
+
+test('of two starts the earlier stands, unless a choice drops it', () => {
+  const phone = start('indoor').play('A');
+  const tablet = new Table([], undefined, phone.matchId)
+    .press({ type: 'matchStart', payload: setupFor('beach') })
+    .play('B');
+  const table = merged(phone, tablet);
+  expect([table.score, table.state.format]).toEqual(['1–1', table.log[0].payload.format]);
+  expect(summarize(keep(table, tablet).log)).toMatchObject({ discipline: 'beach', sets: [[0, 1]] });
+  expect(summarize(keep(table, phone).log)).toMatchObject({ discipline: 'indoor', sets: [[1, 0]] });
+});

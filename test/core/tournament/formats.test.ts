@@ -1,0 +1,233 @@
+import { describe, expect, it } from 'vitest';
+import { PRESETS } from '@/core/match/presets';
+import { formatCard } from '@/core/tournament/card';
+import { qualifiersDraw } from '@/core/tournament/draw/qualifiers';
+import { groupBy, inTwos, range } from '@/core/tournament/lists';
+import { seededLots } from '@/core/tournament/lots';
+import { fittedOptions, optionChoices } from '@/core/tournament/options';
+import { listedFixtures } from '@/core/tournament/queries';
+import { matchFormatFor } from '@/core/tournament/stageFormat';
+import { draftTournament, organize, sidesText } from '@/test/support/tournaments';
+
+const tablesOf = (desk) =>
+  desk.view.tables.map(({ lines }) => lines.map(({ team }) => team.name).join(' '));
+const placesOf = (desk) => desk.playOut().view.ranking.map(({ place }) => place);
+const label = (source) => (source.kind === 'bye' ? '-' : 'ABCD'[source.group] + source.place);
+const openingOf = ({ tournament }) =>
+  tournament.schedule.fixtures
+    .filter(({ stage, round }) => stage === 'knockout' && round === 1)
+    .map(({ sides }) => sides.map(label).join(' '))
+    .sort();
+
+describe('groups', () => {
+  it('are filled in a snake, and mark who advances', () => {
+    const desk = organize('groups', 16);
+    expect(tablesOf(desk).slice(0, 2)).toEqual(['T1 T8 T9 T16', 'T2 T7 T10 T15']);
+    expect(desk.view.tables.map(({ advancing }) => advancing)).toEqual([2, 2, 2, 2]);
+  });
+
+  it('rank across groups by place, then by ratios', () => {
+    const desk = organize('groups', 4).record(1, '21-19 19-21 15-10').record(2, '21-19 21-19');
+    expect(desk.ranking).toEqual(['1 T2', '2 T1', '3 T4', '4 T3']);
+  });
+});
+
+describe('a knockout of qualifiers', () => {
+  it('gives byes by place, then group, and has higher places meet lower', () => {
+    expect(qualifiersDraw(3, 2).map(label).join(' ')).toBe('A1 - C2 B2 B1 - C1 A2');
+    expect(qualifiersDraw(2, 4).map(label).join(' ')).toBe('A1 B4 B2 A3 B1 A4 A2 B3');
+  });
+
+  it.each([2, 3, 5, 6, 7, 12, 51, 128])(
+    'spreads %i groups evenly over every part of the draw',
+    (groups) => {
+      for (let advancing = 1; advancing <= Math.min(9, 256 / groups); advancing++) {
+        const field = qualifiersDraw(groups, advancing);
+        for (let size = 2; size <= field.length; size *= 2) {
+          const gaps = [...groupBy(field, (_, line) => Math.floor(line / size)).values()].map(
+            (part) => {
+              const counts = range(groups).map(
+                (own) => part.filter(({ group }) => group === own).length,
+              );
+              return Math.max(...counts) - Math.min(...counts);
+            },
+          );
+          expect(Math.max(...gaps)).toBeLessThanOrEqual(1);
+        }
+        const byes = inTwos(field)
+          .filter(([, other]) => other?.kind === 'bye')
+          .map(([{ place, group }]) => (place - 1) * groups + group);
+        expect(byes.sort((a, b) => a - b)).toEqual(range(field.length - groups * advancing));
+      }
+    },
+  );
+});
+
+describe('single elimination', () => {
+  it('ranks eight teams 1, 2, 3, 4, 5, 5, 5, 5 with a match for third place', () => {
+    const options = { thirdPlace: true };
+    expect(placesOf(organize('singleElim', 8, { options }))).toEqual([1, 2, 3, 4, 5, 5, 5, 5]);
+    expect(placesOf(organize('singleElim', 6))).toEqual([1, 2, 3, 3, 5, 5]);
+  });
+
+  it('has no match for third place without two played semifinals', () => {
+    const desk = organize('singleElim', 3, { options: { thirdPlace: true } });
+    expect(desk.view.progress.total).toBe(2);
+    expect(optionChoices(desk.tournament).thirdPlace).toBe(false);
+  });
+
+  it('keeps seeds 1 and 2 apart until the final', () => {
+    expect(organize('singleElim', 8).win('T1', 'T2', 'T3', 'T4', 'T1', 'T2').sides(7)).toBe(
+      'T1 v T2',
+    );
+  });
+});
+
+describe('double elimination', () => {
+  it.each([3, 5, 8, 13, 32])('takes 2n−2 matches for %i teams', (teams) => {
+    expect(organize('doubleElim', teams).view.progress.total).toBe(2 * teams - 2);
+  });
+
+  it('shares places between teams that go out in the same round', () => {
+    expect(placesOf(organize('doubleElim', 8))).toEqual([1, 2, 3, 4, 5, 5, 7, 7]);
+  });
+
+  it.each([
+    [8, 3],
+    [16, 4],
+    [32, 5],
+  ])('lets no two of %i teams meet again before losers’ round %i', (teams, earliest) => {
+    for (const seed of range(20)) {
+      const { fixtures } = organize('doubleElim', teams).playOut(seededLots(seed)).view;
+      const early = fixtures
+        .filter(
+          ({ stage, round }) => stage === 'winners' || (stage === 'losers' && round < earliest),
+        )
+        .map((fixture) => sidesText(fixture).split(' v ').sort().join());
+      expect(new Set(early).size).toBe(early.length);
+    }
+  });
+
+  it('plays a second final only if the unbeaten team loses the first', () => {
+    const toFinal = () =>
+      organize('doubleElim', 3, { options: { secondFinal: true } }).win('T2', 'T1', 'T2');
+    expect(toFinal().win('T1').match(5).state).toBe('notNeeded');
+    expect(toFinal().win('T1').ranking).toEqual(['1 T1', '2 T2', '3 T3']);
+    expect(toFinal().win('T2').view).toMatchObject({
+      status: 'running',
+      progress: { played: 4, total: 5 },
+    });
+    expect(toFinal().win('T2', 'T1').ranking).toEqual(['1 T1', '2 T2', '3 T3']);
+  });
+});
+
+describe('crossover', () => {
+  it('crosses places in tiers of two, with a bye for a missing opponent', () => {
+    expect(openingOf(organize('crossover', 7))).toEqual(['A1 B2', 'A3 B4', 'B1 A2', 'B3 -']);
+    const fourGroups = organize('crossover', 8, { options: { groupCount: 4 } });
+    expect(openingOf(fourGroups)).toEqual(['A1 B2', 'B1 A2', 'C1 D2', 'D1 C2']);
+  });
+
+  it.each([4, 5, 7, 10, 13, 16, 19])('gives each of %i teams a place of its own', (teams) => {
+    expect(placesOf(organize('crossover', teams))).toEqual(range(teams).map((index) => index + 1));
+  });
+});
+
+describe('modified pools', () => {
+  it('decide a pool of four by its matches, not by ratios', () => {
+    const desk = organize('modifiedPool', 8);
+    const pool = () => desk.view.fixtures.filter(({ group }) => group === 0);
+    expect(pool().slice(0, 2).map(sidesText).sort()).toEqual(['T1 v T8', 'T4 v T5']);
+    desk.win('T1', 'T5');
+    pool()
+      .slice(2)
+      .forEach(({ number }) => desk.record(number, '21-0 21-0'));
+    expect(tablesOf(desk)[0]).toBe('T1 T5 T8 T4');
+  });
+
+  it('have 2 play 3 in a pool of three, and the winner play 1', () => {
+    const desk = organize('modifiedPool', 6).win('T5', 'T5');
+    const pool = listedFixtures(desk.view.fixtures).filter(({ group }) => group === 0);
+    expect(pool.map(sidesText)).toEqual(['T4 v T5', 'T1 v T5']);
+    expect(tablesOf(desk)[0]).toBe('T5 T1 T4');
+  });
+
+  it('have no first-round rematch, however many pools there are', () => {
+    const opening = range(63).flatMap((extra) => inTwos(qualifiersDraw(2 + extra, 3)));
+    expect(opening.filter(([one, other]) => one.group === other.group)).toEqual([]);
+  });
+});
+
+describe('side-out qualification', () => {
+  it('seeds the knockout from each heat’s own ranking', () => {
+    const desk = organize('sideOutQualification', 7);
+    expect([desk.sides(1), desk.sides(2)]).toEqual(['T1 v T4 v T5', 'T2 v T3 v T6 v T7']);
+    desk.record(1, '9-15-9', { ranking: [1, 2, 0] }).record(2, '15-3-8-2');
+    expect([desk.sides(3), desk.sides(4)]).toEqual(['T4 v T6', 'T2 v T5']);
+    expect(desk.view.tables[0].lines.map(({ pointsWon }) => pointsWon)).toEqual([15, 9, 9]);
+  });
+
+  it('runs a heat without a pair that has withdrawn', () => {
+    const desk = organize('sideOutQualification', 4).withdraw('T1').record(1, '0-15-4');
+    expect(tablesOf(desk)).toEqual(['T3 T4 T2 T1']);
+  });
+});
+
+describe('a format’s card', () => {
+  const cardOf = (format, teams, settings?) =>
+    formatCard(draftTournament('custom', teams, settings), format);
+
+  it('gives the matches, the fewest for a team and the finishing time', () => {
+    expect(cardOf('roundRobin', 6).value).toEqual({
+      matches: 15,
+      heats: 0,
+      fewest: 5,
+      endsAt: '2027-06-05T13:40:00.000Z',
+      secondFinal: false,
+    });
+    expect(cardOf('singleElim', 5).value).toMatchObject({ matches: 4, fewest: 1 });
+    expect(cardOf('doubleElim', 3).value).toMatchObject({ matches: 4, fewest: 2 });
+    expect(cardOf('crossover', 7).value).toMatchObject({ matches: 15, fewest: 3 });
+    expect(cardOf('modifiedPool', 8).value).toMatchObject({ matches: 13, fewest: 2 });
+  });
+
+  it.each([
+    ['modifiedPool', 8, { discipline: 'indoor' }, { code: 'beachOnly' }],
+    ['modifiedPool', 5, {}, { code: 'tooFewTeams', count: 6 }],
+    ['singleElim', 257, {}, { code: 'tooManyTeams', count: 256 }],
+    ['singleElim', 8, { courts: 0 }, { code: 'noCourts' }],
+    ['singleElim', 8, { courts: 65 }, { code: 'tooManyCourts', count: 64 }],
+    ['roundRobin', 101, {}, { code: 'tooManyFixtures', count: 5050, limit: 5000 }],
+  ])('says why %s does not fit %i teams with %o', (format, teams, settings, refusal) => {
+    expect(cardOf(format, teams, settings).refusal).toEqual(refusal);
+  });
+});
+
+it('brings options within what the format allows for the teams', () => {
+  const options = { groupCount: 3, advancePerGroup: 9 };
+  expect(fittedOptions(draftTournament('crossover', 12, { options })).groupCount).toBe(2);
+  expect(fittedOptions(draftTournament('playoffs', 5, { options }))).toMatchObject({
+    groupCount: 2,
+    advancePerGroup: 2,
+  });
+});
+
+it.each([
+  ['playoffs', 6, '111111222'],
+  ['singleElim', 8, '1111222'],
+  ['roundRobin', 3, '111'],
+])('gives the later stages of %s their own match format', (format, teams, setsToWin) => {
+  const { tournament, view } = organize(format, teams, {
+    matchFormat: PRESETS.beachSingleSet,
+    laterMatchFormat: PRESETS.beach,
+  });
+  expect(
+    view.fixtures.map((fixture) => matchFormatFor(tournament, fixture).setsToWin).join(''),
+  ).toBe(setsToWin);
+});
+
+it('fits the largest schedule in a phone’s 2 MB storage key', () => {
+  expect(
+    JSON.stringify(organize('roundRobin', 100, { courts: 64 }).tournament).length,
+  ).toBeLessThan(1_400_000);
+});

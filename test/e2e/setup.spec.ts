@@ -1,0 +1,110 @@
+import { randomUUID } from 'node:crypto';
+import { accepted } from '@/test/support/api';
+import { badge, organize } from '@/test/support/tournaments';
+import { putRecord } from '@/test/support/uploads';
+import { signIn } from './support/account';
+import { Scoreboard } from './support/scoreboard';
+import { pickTeam, reportPreview, startSet } from './support/setup';
+import { button, stockDevice } from './support/shell';
+import { expect, expectAccessible, test } from './support/test';
+
+const savedTeam = ({ id, name, colour }, shirts: Record<string, number>) => ({
+  id,
+  name,
+  colour,
+  code: '',
+  updatedAt: new Date().toISOString(),
+  players: Object.entries(shirts).map(([player, number]) => ({
+    id: randomUUID(),
+    name: player,
+    number,
+    role: 'player',
+  })),
+});
+
+test('a wrong rule is explained beside its field, and an edited one is played', async ({
+  page,
+}) => {
+  await page.goto('/app/match/new');
+  await page.getByLabel('Name of team A').fill('  Dunes ');
+  await page.getByRole('radio', { name: 'One set' }).click();
+  await expectAccessible(page);
+  await button(page, /^Edit rules/).click();
+  const points = page.getByLabel('Points in a set');
+  await points.fill('250');
+  await page.getByRole('textbox', { name: 'Timeouts a set' }).fill('two');
+  await button(page, 'Done').click();
+  await expect(page.getByRole('alert')).toHaveText(['The highest is 99.', 'Enter a whole number.']);
+  await expect(points).toHaveValue('250');
+  await expectAccessible(page);
+
+  await points.fill('2');
+  await page.getByRole('textbox', { name: 'Timeouts a set' }).fill('0');
+  await button(page, 'Done').click();
+  await expect(button(page, /^Edit rules: One set to 2, 0 timeouts/)).toBeVisible();
+  await button(page, 'Lineups and toss').click();
+  await startSet(page, 1);
+
+  const board = new Scoreboard(page, { A: 'Dunes', B: 'Team B' });
+  await expect(board.timeoutButton('A')).toBeDisabled();
+  await board.play('AA');
+  await expect(page).toHaveURL(/\/result$/);
+});
+
+test('what was typed survives a look at the lineups, and is not dropped without a question', async ({
+  page,
+}) => {
+  await page.goto('/app');
+  await button(page, 'New match').click();
+  await page.getByLabel('Referee').fill('Maria Rossi');
+  await button(page, 'Lineups and toss').click();
+  await button(page, 'Back').click();
+  await button(page, 'Back').click();
+  await button(page, 'Keep editing').click();
+  await expect(page.getByLabel('Referee')).toHaveValue('Maria Rossi');
+});
+
+test('a shirt number worn twice stops the match until it is mended', async ({ page }) => {
+  await page.goto('/app');
+  await stockDevice(page, [], [savedTeam(badge('Dunes'), { Ana: 7, Bea: 7 })]);
+  await button(page, 'New match').click();
+  await pickTeam(page, 'A', 'Dunes');
+  await expect(page.getByText('cannot both wear No. 7')).toBeVisible();
+  await expect(button(page, 'Lineups and toss')).toBeDisabled();
+
+  await button(page, 'Shirt numbers').click();
+  await page.getByLabel('Bea', { exact: true }).fill('8');
+  await button(page, 'Done').click();
+  await button(page, /^Team B: /).click();
+  await expect(page.getByRole('radio', { name: 'Dunes' })).toBeDisabled();
+  await button(page, 'Close').click();
+  await button(page, 'Lineups and toss').click();
+  await expect(button(page, 'Position VI: No. 8 Bea')).toBeVisible();
+});
+
+test('a fixture comes prefilled and starts with one tap, unless its teams are unknown', async ({
+  page,
+  account,
+}) => {
+  const desk = organize('singleElim', 4);
+  const setupOf = (number: number) =>
+    `/app/match/new?tournament=${desk.tournament.id}&fixture=${desk.match(number).id}`;
+  await accepted(putRecord(account.api, 'teams', savedTeam(desk.team('T1'), { Ana: 7, Bea: 9 })));
+  await accepted(putRecord(account.api, 'tournaments', desk.tournament));
+  await signIn(page, account.login);
+
+  await page.goto(setupOf(3));
+  await expect(page.getByText(/match 1/)).toBeVisible();
+  await expect(button(page, 'Start')).toBeHidden();
+
+  await page.goto(setupOf(1));
+  await expect(page.getByLabel('Court')).toHaveValue('Court 1');
+  await page.getByLabel('Referee').fill('Maria Rossi');
+  await button(page, 'Start').click();
+  await expect(page).toHaveURL(`/app/match/${desk.match(1).matchId}`);
+  await new Scoreboard(page, { A: 'T1', B: 'T4' }).expectServer('A', 7);
+
+  await page.goto(`${page.url()}/report`);
+  await expect(reportPreview(page)).toContainText('Harbour Open · Match 1 · Semi-final');
+  await expect(reportPreview(page)).toContainText('Maria Rossi');
+});

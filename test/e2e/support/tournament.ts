@@ -1,0 +1,205 @@
+import { expect, type Page } from '@playwright/test';
+import type { Sides } from '@/core/match/sides';
+import { Scoreboard } from './scoreboard';
+
+export const TEAMS = [
+  'Dunes',
+  'Breakers',
+  'High Tide',
+  'Sandpipers',
+  'Lighthouse',
+  'Pier Two',
+  'Driftwood',
+  'Seagulls',
+];
+
+export interface Plan {
+  name?: string;
+  discipline?: 'Indoor' | 'Beach' | 'Snow';
+  /** Names in seeding order, or how many of TEAMS. */
+  teams: string[] | number;
+  courts?: number;
+  /** As on its card, such as "Single elimination". */
+  format: string;
+}
+
+/** Dunes meet Sandpipers in match 1, Breakers meet High Tide in match 2, and match 3 is the final. */
+export const KNOCKOUT = { format: 'Single elimination', teams: 4 };
+
+/** The tournament screens as an organizer uses them. A fixture goes by its match number. */
+export class Organizer {
+  constructor(readonly page: Page) {}
+
+  button(name: string | RegExp) {
+    return this.page.getByRole('button', { name, exact: true });
+  }
+
+  field(name: string) {
+    return this.page.getByLabel(name, { exact: true }).filter({ visible: true });
+  }
+
+  /** The topmost sheet or question. */
+  get dialog() {
+    return this.page.getByRole('dialog').last();
+  }
+
+  /** Presses a button of the topmost sheet or question. */
+  choose(name: string) {
+    return this.dialog.getByRole('button', { name }).click();
+  }
+
+  /** The same, for a button that ends every open sheet. */
+  async finishWith(name: string) {
+    await this.choose(name);
+    await expect(this.page.getByRole('dialog')).toHaveCount(0);
+  }
+
+  async select(label: string, option: string) {
+    await this.button(new RegExp(`^${label}: `)).click();
+    await this.dialog.getByRole('radio', { name: new RegExp(`^${option}`) }).click();
+  }
+
+  tab(name: 'Details' | 'Teams' | 'Format' | 'Schedule' | 'Standings' | 'Bracket') {
+    return this.page.getByRole('tab', { name }).click();
+  }
+
+  async fromMenu(item: string) {
+    await this.button('More').click();
+    await this.choose(item);
+  }
+
+  formatCard(format: string) {
+    return this.page.getByRole('radio', { name: new RegExp(`^${format} `) });
+  }
+
+  /** Its card in a schedule, or its box in the bracket. */
+  fixture(number: number) {
+    return this.button(new RegExp(`^Match ${number} `));
+  }
+
+  /** The list holds only the cards near the screen, so this scrolls down it as a user would. */
+  async reveal(number: number) {
+    const card = this.fixture(number);
+    const any = this.button(/^Match \d+ /).first();
+    await expect(any).toBeVisible();
+    for (let top = 0; !(await card.isVisible()); top += 400) {
+      const reached = await any.evaluate(async (element, offset) => {
+        let list = element.parentElement;
+        while (list && getComputedStyle(list).overflowY !== 'auto') list = list.parentElement;
+        if (!list) return false;
+        list.scrollTop = offset;
+        await new Promise((resolve) => setTimeout(resolve, 100));
+        return offset < list.scrollHeight + 4000;
+      }, top);
+      if (!reached) break;
+    }
+    await expect(card).toBeVisible();
+    return card;
+  }
+
+  /** From Home or the list of tournaments, signed in, to the editor's first step, filled in. */
+  async fillDetails({
+    name = 'Harbour Open',
+    discipline = 'Beach',
+    courts = 2,
+  }: Partial<Plan> = {}) {
+    await this.button('New tournament').click();
+    await this.field('Tournament name').fill(name);
+    await this.page.getByRole('radio', { name: discipline }).click();
+    await this.field('Courts').fill(String(courts));
+  }
+
+  async fillDraw({ teams, format }: Plan) {
+    const names = typeof teams === 'number' ? TEAMS.slice(0, teams) : teams;
+    await this.button('Continue').click();
+    await this.field('Team names').fill(names.join('\n'));
+    await this.button('Continue').click();
+    await this.formatCard(format).click();
+  }
+
+  async generate() {
+    await this.button('Generate schedule').click();
+    await expect(this.page).toHaveURL(/\/preview$/);
+  }
+
+  /** Ends on the schedule preview. */
+  async plan(plan: Plan) {
+    await this.fillDetails(plan);
+    await this.fillDraw(plan);
+    await this.generate();
+  }
+
+  /** From the preview. Gives the tournament's id. */
+  async openDashboard() {
+    await this.button('Done').click();
+    await expect(this.page).toHaveURL(/\/tournament\/[\da-f-]{36}$/);
+    return this.page.url().slice(-36);
+  }
+
+  /** Ends on the dashboard, and gives the tournament's id. */
+  async create(plan: Plan) {
+    await this.plan(plan);
+    return this.openDashboard();
+  }
+
+  /** In the preview of a custom tournament. A side is a team's name or "Winner of match 1". */
+  async addFixture(first: string, second: string, { isFinal = false } = {}) {
+    await this.button('Add match').click();
+    await this.select('First team', first);
+    await this.select('Second team', second);
+    if (isFinal) await this.page.getByRole('switch', { name: 'This is the final' }).click();
+    await this.finishWith('Save');
+  }
+
+  /** Two taps from the schedule to the scoreboard. */
+  async start(number: number, teams: Sides<string>) {
+    await (await this.reveal(number)).click();
+    await this.button(/^Start/).click();
+    return new Scoreboard(this.page, teams);
+  }
+
+  async openOptions(number: number) {
+    await this.reveal(number);
+    await this.button(`Options: Match ${number}`).click();
+  }
+
+  /** Leaves the sheet open. `score` is '21-15 18-21 15-9', or a heat's totals: '15-9-4'. */
+  async fillResult(number: number, score: string) {
+    await this.openOptions(number);
+    await this.button(/^(Type in|Change) the result$/).click();
+    for (const [index, points] of score.split(/[ -]/).entries()) {
+      await this.dialog.getByRole('textbox').nth(index).fill(points);
+    }
+  }
+
+  async typeResult(number: number, score = '21-15 21-18') {
+    await this.fillResult(number, score);
+    await this.finishWith('Save');
+  }
+
+  /** From the dashboard, and back to it. */
+  async withdraw(team: string) {
+    await this.fromMenu('Replace or withdraw a team');
+    await this.button(new RegExp(`^\\d+ ${team}$`)).click();
+    await this.choose('Withdraw');
+    await expect(this.dialog).toContainText(`Withdraw ${team}?`, { ignoreCase: true });
+    await this.finishWith('Withdraw');
+    await this.button('Back').click();
+  }
+
+  /** As ['1 Dunes', '2 Breakers'] */
+  async finalRanking() {
+    await this.tab('Standings');
+    await expect(this.page.getByRole('heading', { name: 'Final ranking' })).toBeVisible();
+    const rows = await this.page.getByRole('group', { name: /^Place \d+: / }).all();
+    const read = await Promise.all(
+      rows.map(async (row) => ({
+        top: (await row.boundingBox())?.y ?? 0,
+        label: (await row.getAttribute('aria-label')) ?? '',
+      })),
+    );
+    return read
+      .sort((a, b) => a.top - b.top)
+      .map(({ label }) => label.replace(/^Place (\d+):/, '$1'));
+  }
+}

@@ -1,0 +1,100 @@
+import { afterAll, beforeAll, expect, onTestFinished, test, vi } from 'vitest';
+import { range } from '@/core/tournament/lists';
+import { shiftUnplayed } from '@/core/tournament/scheduleEdits';
+import { apiAt } from '@/test/support/api';
+import { publishTournament, startFixture } from '@/test/support/published';
+import { startTestServer } from '@/test/support/server';
+import { organize } from '@/test/support/tournaments';
+import { putRecord } from '@/test/support/uploads';
+import { soon, watch } from './spectator';
+
+let server, api, get;
+beforeAll(async () => {
+  server = await startTestServer();
+  ({ api } = await server.signIn());
+  get = (path) => apiAt(server.url)('GET', path);
+});
+afterAll(() => server.close());
+
+test('a point sends that match’s update and nothing else', async () => {
+  const desk = organize('roundRobin', 16, { courts: 4 });
+  const slug = await publishTournament(api, desk.tournament);
+  const scorer = await startFixture(api, desk.tournament, desk.view.fixtures[2]);
+  const spectator = await watch(server.url, slug);
+
+  await scorer.send((table) => table.play('A'));
+  await soon(() => spectator.messages.slice(1)).toEqual([
+    {
+      type: 'state',
+      state: null,
+      patch: [{ op: 'replace', path: '/fixtures/2/score/sets/0/0', value: 1 }],
+    },
+  ]);
+});
+
+test('results flow on to the final ranking, on another server too', async () => {
+  const other = await startTestServer({ database: server.database });
+  onTestFinished(other.close);
+  const { tournament } = organize('playoffs', 6);
+  const slug = await publishTournament(api, tournament);
+  const spectator = await watch(other.url, slug);
+  const poll = async () => (await get(`/live/${slug}`)).body.details;
+
+  let scorer;
+  for (let details = await poll(); !details.ranking; details = await poll()) {
+    scorer = await startFixture(
+      api,
+      tournament,
+      details.fixtures.find(({ state }) => state === 'ready'),
+    );
+    await scorer.send((table) => table.winSets('BB'));
+  }
+  await soon(() => spectator.details).toEqual(await poll());
+  expect(spectator.details.ranking).toHaveLength(6);
+
+  await scorer.send((table) => table.undo());
+  await soon(() => spectator.details.ranking).toBeNull();
+});
+
+test('a court’s feed goes on to its next match, and follows a late schedule', async () => {
+  const desk = organize('roundRobin', 3, { courts: 1 });
+  const slug = await publishTournament(api, desk.tournament);
+  const court = await watch(server.url, `${slug}/court/1`);
+  const shown = () => [
+    court.details.fixture?.number,
+    court.details.next?.number,
+    court.state?.phase,
+  ];
+  expect(shown()).toEqual([undefined, 1, undefined]);
+
+  const first = await startFixture(api, desk.tournament, desk.match(1));
+  await first.send((table) => table.winSets('AA'));
+  await soon(shown).toEqual([1, 2, 'over']);
+  await startFixture(api, desk.tournament, desk.match(2));
+  await soon(shown).toEqual([2, 3, 'playing']);
+
+  await putRecord(api, 'tournaments', shiftUnplayed(desk.tournament, desk.view, 15), 1);
+  await soon(() => Date.parse(court.details.next.time) - Date.parse(desk.match(3).time)).toBe(
+    15 * 60_000,
+  );
+});
+
+test('a crowd that opens, polls and connects together costs no more queries than one spectator', async () => {
+  const query = vi.spyOn(server.context.db.$client, 'query');
+  onTestFinished(() => query.mockRestore());
+  async function queriesFor(crowd) {
+    const slug = await publishTournament(api, organize('roundRobin', 4).tournament);
+    query.mockClear();
+    await Promise.all(
+      range(crowd).flatMap(() => [
+        get(`/t/${slug}`),
+        get(`/live/${slug}`),
+        watch(server.url, slug),
+      ]),
+    );
+    return query.mock.calls.length;
+  }
+  const alone = await queriesFor(1);
+  expect(alone).toBeGreaterThan(0);
+  expect(await queriesFor(100)).toBe(alone);
+});

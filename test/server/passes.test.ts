@@ -1,0 +1,169 @@
+import { randomUUID } from 'node:crypto';
+import { expect } from 'vitest';
+import { generateSchedule } from '@/core/tournament/generate';
+import { accepted, apiAt } from '@/test/support/api';
+import { foundClub } from '@/test/support/club';
+import { greetedSocket } from '@/test/support/syncSocket';
+import { granted, organize } from '@/test/support/tournaments';
+import { pushEvents, putRecord } from '@/test/support/uploads';
+import { startServer, test } from './fixtures';
+
+const changesFor = ({ api }, since = 0) => accepted(api('GET', `/sync/changes?since=${since}`));
+const teamNames = ({ teams }) => teams.map(({ record }) => record.name).sort();
+const passesPath = ({ tournament }) => `/tournaments/${tournament.id}/passes`;
+const editTournament = ({ api, tournament }, changes) =>
+  accepted(putRecord(api, 'tournaments', { ...tournament, ...changes }, 1));
+
+/** How reading, editing and scoring a match go, over HTTP and then on a socket. */
+async function attempts(server, secret, { record, table }) {
+  const api = apiAt(server.url, secret);
+  const socket = await greetedSocket(server.url, secret);
+  const [first, second] = table.play('AA').log.slice(-2);
+  const replies = [
+    await api('GET', `/matches/${record.id}`),
+    await putRecord(api, 'matches', { ...record, remarks: 'Windy' }, 1),
+    await pushEvents(api, [first]),
+  ];
+  const answer = await socket.sendEvent(second);
+  return [...replies.map(({ status }) => status), answer.error?.code ?? answer.type];
+}
+
+const ALLOWED = [200, 200, 200, 'stored'];
+const REFUSED = [403, 403, 403, 'forbidden'];
+
+test('a pass scores its own court and no other', async ({ server, club }) => {
+  expect(await attempts(server, club.pass.secret, club.onCourt1)).toEqual(ALLOWED);
+  expect(await attempts(server, club.pass.secret, club.onCourt2)).toEqual(REFUSED);
+  expect(await attempts(server, club.pass.secret, club.friendly)).toEqual(REFUSED);
+});
+
+test("nor the same court of the organizer's other tournament", async ({ server, club }) => {
+  const other = organize('singleElim', 4, { startDate: '2099-06-06' });
+  await accepted(putRecord(club.api, 'tournaments', other.tournament));
+  const { secret } = await accepted(club.api('PUT', `${passesPath(other)}/1`));
+  expect(await attempts(server, secret, club.onCourt1)).toEqual(REFUSED);
+  expect(await changesFor({ api: apiAt(server.url, secret) })).toMatchObject({
+    tournaments: [{ record: other.tournament }],
+    matches: [],
+    teams: [],
+  });
+});
+
+test('nor a match of a discarded schedule', async ({ server, club }) => {
+  await editTournament(club, granted(generateSchedule(club.tournament, randomUUID())));
+  expect(await attempts(server, club.pass.secret, club.onCourt1)).toEqual(REFUSED);
+  expect((await changesFor(club.pass)).matches).toEqual([]);
+});
+
+test('it cannot take a match out of its fixture', async ({ club }) => {
+  for (const change of [
+    { tournamentId: null },
+    { fixtureId: null },
+    { fixtureId: club.onCourt2.record.fixtureId },
+  ]) {
+    expect(
+      (await putRecord(club.pass.api, 'matches', { ...club.onCourt1.record, ...change }, 1)).status,
+    ).toBe(403);
+  }
+});
+
+test("it reads other courts' summaries, but not their remarks or any hidden link", async ({
+  club,
+}) => {
+  const { api, onCourt1, onCourt2, tournament } = club;
+  const slugs = [];
+  for (const path of [`/matches/${onCourt1.record.id}`, `/tournaments/${tournament.id}`]) {
+    await accepted(api('POST', `${path}/publish`));
+    slugs.push((await accepted(api('DELETE', `${path}/publish`))).slug);
+  }
+  const changes = await changesFor(club.pass);
+  const entryOf = ({ record }) => changes.matches.find((entry) => entry.record.id === record.id);
+
+  expect(changes.matches).toHaveLength(2);
+  expect(entryOf(onCourt1).record).toEqual(onCourt1.record);
+  expect(entryOf(onCourt2)).toMatchObject({
+    record: { referee: '', remarks: '' },
+    summary: { status: 'live' },
+  });
+  expect(JSON.stringify(changes)).not.toMatch(new RegExp(slugs.join('|')));
+});
+
+test('it gets a roster once that team is due on its court', async ({ club }) => {
+  const first = await changesFor(club.pass);
+  expect(teamNames(first)).toEqual(['T1', 'T4']);
+
+  const playing = club.onCourt2.table.play('A');
+  await accepted(pushEvents(club.api, playing.log));
+  const afterPoint = await changesFor(club.pass, first.cursor);
+  expect(afterPoint).toMatchObject({
+    tournaments: [],
+    teams: [],
+    matches: [{ summary: { sets: [[1, 0]] } }],
+  });
+
+  await accepted(pushEvents(club.api, playing.winSets('AA').log));
+  expect(teamNames(await changesFor(club.pass, afterPoint.cursor))).toEqual(['T1', 'T2', 'T4']);
+});
+
+test('it follows fixtures that move between courts', async ({ server, club }) => {
+  const { cursor } = await changesFor(club.pass);
+  const { schedule } = club.tournament;
+  const fixtures = schedule.fixtures.map((fixture) => ({ ...fixture, court: 3 - fixture.court }));
+  await editTournament(club, { schedule: { ...schedule, fixtures } });
+
+  expect((await changesFor(club.pass, cursor)).matches).toMatchObject([
+    { record: club.onCourt2.record, version: 1 },
+  ]);
+  expect(await attempts(server, club.pass.secret, club.onCourt1)).toEqual(REFUSED);
+  expect(await attempts(server, club.pass.secret, club.onCourt2)).toEqual(ALLOWED);
+});
+
+test('the organizer sees the same pass on any device, until it is revoked', async ({
+  server,
+  club,
+}) => {
+  const { api } = await server.signIn(club.login);
+  const { secret } = club.pass;
+  expect(await accepted(api('GET', passesPath(club)))).toMatchObject([{ court: 1, secret }]);
+  expect(await accepted(api('PUT', `${passesPath(club)}/1`))).toMatchObject({ secret });
+
+  await accepted(api('DELETE', `${passesPath(club)}/1`));
+  expect(await accepted(api('GET', passesPath(club)))).toEqual([]);
+  expect((await accepted(api('PUT', `${passesPath(club)}/1`))).secret).not.toBe(secret);
+  expect((await club.pass.api('GET', '/pass')).status).toBe(401);
+});
+
+test('the stored half of a secret opens nothing', async ({ server, club }) => {
+  const [id] = club.pass.secret.split('.');
+  for (const token of [id, `${id}.`, `${id}.${'A'.repeat(22)}`]) {
+    expect((await apiAt(server.url, token)('GET', '/pass')).status).toBe(401);
+  }
+});
+
+test('a pass goes with its court', async ({ club }) => {
+  await editTournament(club, { courts: club.tournament.courts.slice(1) });
+  expect((await club.pass.api('GET', '/pass')).status).toBe(401);
+  expect((await club.api('PUT', `${passesPath(club)}/1`)).status).toBe(404);
+});
+
+test("a pass expires two days after the tournament's last day, wherever that moves", async () => {
+  let now = Date.parse('2099-06-08T21:59:59Z');
+  const server = await startServer({ now: () => now });
+  const club = await foundClub(server);
+  const socket = await greetedSocket(server.url, club.pass.secret);
+  expect(await accepted(club.pass.api('GET', '/pass'))).toEqual({
+    tournamentId: club.tournament.id,
+    court: 1,
+    expiresAt: '2099-06-08T22:00:00.000Z',
+  });
+
+  now += 1000;
+  expect((await club.pass.api('GET', '/pass')).status).toBe(401);
+  expect((await socket.sendEvent(club.onCourt1.table.play('A').log.at(-1))).error.code).toBe(
+    'unauthorized',
+  );
+  expect((await club.api('PUT', `${passesPath(club)}/2`)).status).toBe(403);
+
+  await editTournament(club, { endDate: '2099-06-07' });
+  expect((await club.pass.api('GET', '/pass')).status).toBe(200);
+});

@@ -1,0 +1,121 @@
+import { randomUUID } from 'node:crypto';
+import { dequal } from 'dequal';
+import { contestedSeqs } from '@/core/log/conflict';
+import { mergeEvents } from '@/core/log/log';
+import { summarize } from '@/core/log/summary';
+import { pushRequestSchema } from '@/core/schemas/sync';
+import { fixtureOfMatch } from '@/core/tournament/ids';
+import { ENTRY_SCHEMAS } from '@/lib/api/httpApi';
+import { NEW_ENTRY } from '@/lib/storage/entries';
+import { checked } from '@/lib/storage/json';
+import { ProblemError } from '@/lib/storage/outcome';
+
+const PAGE_SIZE = 20;
+
+export function refuse(problem) {
+  throw new ProblemError(problem);
+}
+
+const entryOf = (row) =>
+  ENTRY_SCHEMAS[row.entity].parse({ ...row, summary: summarize(row.events) });
+
+/** What the fake server holds for one account, and the calls on it. */
+export function createFakeAccount(onChange) {
+  const rows = new Map();
+  const storedAt = new WeakMap();
+  let counter = 0;
+
+  const living = (entity, among = [...rows.values()]) =>
+    among.filter((row) => row.entity === entity && !row.deleted);
+
+  function find(entity, id) {
+    const row = rows.get(`${entity} ${id}`) ?? refuse('notFound');
+    return row.deleted ? refuse('deleted') : row;
+  }
+
+  function save(row) {
+    rows.set(`${row.entity} ${row.id}`, { ...row, change: ++counter });
+    onChange();
+    return row;
+  }
+
+  function setPublication(entity, id, change) {
+    const row = find(entity, id);
+    return save({ ...row, publication: { ...row.publication, ...change(row.publication) } })
+      .publication;
+  }
+
+  const calls = {
+    put(entity, sent, baseVersion) {
+      const record = checked(sent, ENTRY_SCHEMAS[entity].shape.record);
+      const row = rows.has(`${entity} ${record.id}`) ? find(entity, record.id) : undefined;
+      if (dequal(row?.record, record)) return { accepted: true, entry: entryOf(row) };
+      if (row && row.version !== baseVersion) return { accepted: false, entry: entryOf(row) };
+      const before = row ?? { ...NEW_ENTRY, entity, id: record.id, events: [] };
+      const saved = save({ ...before, record, version: before.version + 1 });
+      return { accepted: true, entry: entryOf(saved) };
+    },
+
+    remove(entity, id) {
+      const tournamentOf = (matchId) =>
+        living('tournament').find(({ record }) => fixtureOfMatch(record, matchId));
+      if (entity === 'match' && tournamentOf(id)) refuse('forbidden');
+      const played = living('match').filter((match) => tournamentOf(match.id)?.id === id);
+      for (const row of [...played, { entity, id }]) save({ ...row, deleted: true });
+    },
+
+    push(request) {
+      const { matchId, events } = checked(request, pushRequestSchema);
+      const row = find('match', matchId);
+      const log = mergeEvents(row.events, events);
+      if (log !== row.events) save({ ...row, events: log });
+      for (const event of log) if (!storedAt.has(event)) storedAt.set(event, counter);
+      const contested = contestedSeqs(log);
+      const merged = events.some(({ seq }) => contested.has(seq)) ? log : null;
+      return { matchId, stored: events.map(({ id }) => id), merged };
+    },
+
+    changes(since, pageSize = PAGE_SIZE) {
+      const changed = [...rows.values()]
+        .filter(({ change }) => change > since || since > counter)
+        .sort((a, b) => a.change - b.change);
+      const page = changed.slice(0, pageSize);
+      const more = changed.length > page.length;
+      return {
+        more,
+        cursor: more ? page.at(-1).change : counter,
+        teams: living('team', page).map(entryOf),
+        tournaments: living('tournament', page).map(entryOf),
+        matches: living('match', page).map(entryOf),
+        deleted: page.filter(({ deleted }) => deleted).map(({ entity, id }) => ({ entity, id })),
+      };
+    },
+
+    download(id, since) {
+      const row = find('match', id);
+      const events = row.events.filter((event) => storedAt.get(event) > since);
+      return { ...entryOf(row), events, cursor: row.change };
+    },
+
+    publish: (entity, id, showNames) =>
+      setPublication(entity, id, ({ slug }) => ({
+        published: true,
+        showNames,
+        slug: slug ?? randomUUID(),
+      })),
+
+    unpublish: (entity, id) => setPublication(entity, id, () => ({ published: false })),
+  };
+
+  /** Gives the way to put everything back as it is now. */
+  function backUp() {
+    const [savedRows, savedCounter] = [[...rows], counter];
+    return () => {
+      rows.clear();
+      for (const [key, row] of savedRows) rows.set(key, row);
+      counter = savedCounter;
+    };
+  }
+
+  return { calls, find, backUp };
+}

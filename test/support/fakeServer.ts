@@ -1,0 +1,124 @@
+import { randomUUID } from 'node:crypto';
+import { fixtureOfMatch } from '@/core/tournament/ids';
+import { resolveTournament } from '@/core/tournament/resolve';
+import { challengeOf } from '@/lib/account/signIn';
+import { matchForPass, teamIdsForPass } from '@/server/auth/access';
+import { createFakeAccount, refuse } from './fakeAccount';
+
+const NEVER = '2999-01-01T00:00:00.000Z';
+
+/** The calls that a court pass may make. Any other is forbidden. */
+function passCalls({ calls, find }, { secret, ...scope }) {
+  const tournament = () => find('tournament', scope.tournamentId).record;
+  const courtOf = (matchId) => fixtureOfMatch(tournament(), matchId)?.court;
+  const onCourt = (matchId) => courtOf(matchId) === scope.court || refuse('forbidden');
+
+  return {
+    passScope: () => scope,
+    put: (entity, record, version) => onCourt(record.id) && calls.put(entity, record, version),
+    push: (request) => onCourt(request.matchId) && calls.push(request),
+    download: (id, since) => onCourt(id) && calls.download(id, since),
+    changes(since) {
+      const [changed, all] = [calls.changes(since, Infinity), calls.changes(0, Infinity)];
+      const summaryOf = (id) => all.matches.find(({ record }) => record.id === id)?.summary;
+      const teamIds = teamIdsForPass(scope, resolveTournament(tournament(), summaryOf));
+      return {
+        ...changed,
+        deleted: [],
+        teams: all.teams.filter(({ record }) => teamIds.includes(record.id)),
+        tournaments: changed.tournaments.filter(({ record }) => record.id === scope.tournamentId),
+        matches: changed.matches
+          .filter(({ record }) => courtOf(record.id))
+          .map((entry) => matchForPass(scope, entry, courtOf(entry.record.id))),
+      };
+    },
+  };
+}
+
+/** The server in memory. Devices reach it through `createFakeApi`. */
+export function createFakeServer() {
+  const owners = new Map();
+  /** By token: a session's `{owner}`, or a court pass's `{owner, pass}`. */
+  const callers = new Map();
+  const codes = new Map();
+  const listeners = new Set();
+  const notify = () => listeners.forEach((listener) => listener());
+
+  function revoke(test) {
+    for (const [token, caller] of callers) if (test(caller, token)) callers.delete(token);
+    notify();
+  }
+
+  function signIn(login = randomUUID()) {
+    const account = { id: randomUUID(), name: login, email: null };
+    const owner = owners.get(login) ?? { account, ...createFakeAccount(notify) };
+    const token = randomUUID();
+    owners.set(login, owner);
+    callers.set(token, { owner });
+    return { token, expiresAt: NEVER, account: owner.account, login };
+  }
+
+  function accountCalls(owner, token) {
+    const isPassOf = (tournamentId) => (caller) =>
+      caller.owner === owner && caller.pass?.tournamentId === tournamentId;
+    const passes = (tournamentId) =>
+      owner.find('tournament', tournamentId) &&
+      [...callers.values()].filter(isPassOf(tournamentId)).map(({ pass }) => pass);
+
+    return {
+      ...owner.calls,
+      passes,
+      remove(entity, id) {
+        owner.calls.remove(entity, id);
+        revoke(isPassOf(id));
+      },
+      makePass(tournamentId, court) {
+        const { courts } = owner.find('tournament', tournamentId).record;
+        if (!courts.some(({ id }) => id === court)) refuse('notFound');
+        const made = passes(tournamentId).find((other) => other.court === court);
+        const pass = made ?? { tournamentId, court, expiresAt: NEVER, secret: randomUUID() };
+        callers.set(pass.secret, { owner, pass });
+        return pass;
+      },
+      revokePass: (id, court) =>
+        revoke((caller) => isPassOf(id)(caller) && caller.pass.court === court),
+      signOut: () => revoke((_, other) => other === token),
+      deleteAccount() {
+        owners.delete(owner.account.name);
+        revoke((caller) => caller.owner === owner);
+      },
+    };
+  }
+
+  return {
+    signIn,
+    listeners,
+    knows: (token) => callers.has(token),
+    backUp: (login) => owners.get(login).backUp(),
+
+    /** A browser in which this user logs in at the provider. */
+    browserOf: (login) => ({
+      redirect: () => 'rallybook://sign-in',
+      async open(url) {
+        const { challenge, state } = Object.fromEntries(new URL(url).searchParams);
+        const code = randomUUID();
+        codes.set(code, { challenge, login });
+        return { state, code };
+      },
+    }),
+
+    openSession({ code, verifier }) {
+      const given = codes.get(code);
+      codes.delete(code);
+      return given?.challenge === challengeOf(verifier)
+        ? signIn(given.login)
+        : refuse('unauthorized');
+    },
+
+    answer(token, call, ...values) {
+      const { owner, pass } = callers.get(token) ?? refuse('unauthorized');
+      const calls = pass ? passCalls(owner, pass) : accountCalls(owner, token);
+      return (calls[call] ?? refuse('forbidden'))(...values);
+    },
+  };
+}

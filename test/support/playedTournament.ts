@@ -1,0 +1,37 @@
+import { randomUUID } from 'node:crypto';
+import { press, type Press } from '@/core/log/press';
+import { isRefusal } from '@/core/log/refusal';
+import { summarize } from '@/core/log/summary';
+import type { MatchLog } from '@/core/schemas/event';
+import { setupWithoutPlay } from '@/core/tournament/presses';
+import { accepted, type Api } from './api';
+import type { Desk } from './tournaments';
+import { putRecord, uploadMatch } from './uploads';
+
+function logOf(matchId: string, presses: Press[]) {
+  const deviceId = randomUUID();
+  return presses.reduce<MatchLog>((log, pressed) => {
+    const next = press(log, pressed, { id: randomUUID(), matchId, deviceId, now: Date.now() });
+    if (isRefusal(next)) throw new Error(next.refused);
+    return next;
+  }, []);
+}
+
+/** Stores a tournament on the server, with a typed result for each of its first fixtures. */
+export async function uploadTournament(api: Api, desk: Desk, results = 0) {
+  const { tournament } = desk;
+  await accepted(putRecord(api, 'tournaments', tournament));
+  for (let done = 0; done < results; done++) {
+    const fixture = desk.view.fixtures.find(({ state }) => state === 'ready');
+    const setup = fixture && setupWithoutPlay(tournament, fixture);
+    if (!setup) return;
+    const sets = [7, 11].map((cycle) => ({ A: 21, B: 19 - (done % cycle) }));
+    const log = logOf(fixture.matchId, [
+      { type: 'matchStart', payload: setup },
+      { type: 'result', payload: { kind: 'typed', sets } },
+    ]);
+    await uploadMatch(api, log, { tournamentId: tournament.id, fixtureId: fixture.id });
+    const summary = summarize(log);
+    if (summary) desk.summaries.set(fixture.matchId, summary);
+  }
+}

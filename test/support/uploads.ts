@@ -1,0 +1,34 @@
+import { randomUUID } from 'node:crypto';
+import type { MatchLog } from '@/core/schemas/event';
+import type { MatchRecord } from '@/core/schemas/match';
+import { accepted, type Api } from './api';
+
+export const blankMatchRecord = (fields: Partial<MatchRecord> = {}): MatchRecord => ({
+  id: randomUUID(),
+  tournamentId: null,
+  fixtureId: null,
+  court: '',
+  referee: '',
+  remarks: '',
+  scheduledAt: null,
+  updatedAt: new Date().toISOString(),
+  ...fields,
+});
+
+export const putRecord = (
+  api: Api,
+  collection: 'teams' | 'matches' | 'tournaments',
+  record: { id: string },
+  baseVersion = 0,
+) => api('PUT', `/${collection}/${record.id}`, { record, baseVersion });
+
+export const pushEvents = (api: Api, events: MatchLog) =>
+  api('POST', '/sync/events', { matchId: events[0]?.matchId, events });
+
+/** Stores a new match and its log, as a device would. */
+export async function uploadMatch(api: Api, log: MatchLog, fields: Partial<MatchRecord> = {}) {
+  const record = blankMatchRecord({ id: log[0]?.matchId, ...fields });
+  await accepted(putRecord(api, 'matches', record));
+  await accepted(pushEvents(api, log));
+  return record;
+}
