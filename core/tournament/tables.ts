@@ -75,12 +75,13 @@ function linesOf({ teams, standingsRule }: Tournament, { kind, teamIds, fixtures
   );
 }
 
-/** A pool's and a heat's places are won on court, so nobody moves up there. */
-function retiredFrom({ kind, fixtures }: Group): string[] {
+/** The withdrawn teams that left a fixture unplayed. Pools and heats never promote another team. */
+function findRetiredTeamIds({ kind, fixtures }: Group): string[] {
   if (kind !== 'league' && kind !== 'group') return [];
   const ids = fixtures
     .filter(({ score }) => score?.ending === 'withdrawal')
-    .flatMap(({ sides, winner }) => knownTeams(sides.filter((_, index) => index !== winner)))
+    .flatMap(({ sides }) => knownTeams(sides))
+    .filter(({ withdrawnAt }) => withdrawnAt)
     .map(({ id }) => id);
   return [...new Set(ids)];
 }
@@ -92,7 +93,7 @@ export function tableOf(tournament: Tournament, schedule: Schedule, group: Group
     rule: tournament.standingsRule,
     lines: linesOf(tournament, group),
     advancing: FORMATS[schedule.format].advancing?.(schedule.options) ?? 0,
-    retired: retiredFrom(group),
+    retired: findRetiredTeamIds(group),
     complete: group.fixtures.length > 0 && group.fixtures.every(isSettled),
   };
 }

@@ -175,3 +175,14 @@ it('tells what a court has on, and where a team plays next', () => {
     3, 2,
   ]);
 });
+
+it('qualifies neither of two withdrawn teams whose only remaining match is against each other', () => {
+  const desk = organize('playoffs', 4, { options: { groupCount: 1, advancePerGroup: 2 } });
+  for (const number of [1, 2, 3, 4, 5, 6]) {
+    const [first, second] = desk.sides(number).split(' v ');
+    const isBetweenTopSeeds = [first, second].sort().join() === 'T1,T2';
+    if (!isBetweenTopSeeds) desk.record(number, first < second ? '21-9 21-9' : '9-21 9-21');
+  }
+  desk.withdraw('T1', '2027-06-05T10:00:00.000Z').withdraw('T2', '2027-06-05T11:00:00.000Z');
+  expect(desk.sides(7)).toBe('T3 v T4');
+});
