@@ -5,7 +5,7 @@ import { useFixtureMatch } from '@/components/tournament/fixture/useFixtureMatch
 import { useScope } from '@/components/tournament/scope';
 import { Button, EmptyState, IconButton, Screen } from '@/components/ui';
 import type { CourtPass } from '@/core/schemas/account';
-import { courtNow, isInPlay, isSettled, listedFixtures } from '@/core/tournament/queries';
+import { getCourtStatus, isInPlay, isSettled, listedFixtures } from '@/core/tournament/queries';
 import type { FixtureView } from '@/core/tournament/types';
 import { courtName } from '@/lib/i18n/tournamentWords';
 import { useWords } from '@/lib/i18n/useWords';
@@ -22,7 +22,7 @@ export function CourtScreen({ pass }: { pass: CourtPass }) {
     id: pass.court,
     name: '',
   };
-  const { live, next } = courtNow(view.fixtures, court.id);
+  const { live, next } = getCourtStatus(view.fixtures, court.id);
   const due = live ?? next;
   const fixtures = listedFixtures(view.fixtures, { court: court.id });
   const toPlay = fixtures.filter((fixture) => !isSettled(fixture));

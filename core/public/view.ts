@@ -1,6 +1,6 @@
 import type { MatchRecord } from '@/core/schemas/match';
 import type { Tournament } from '@/core/schemas/tournament';
-import { courtNow, isContest } from '@/core/tournament/queries';
+import { getCourtStatus, isContest } from '@/core/tournament/queries';
 import type { TournamentView } from '@/core/tournament/types';
 import type { Details, Play, PublicView } from './types';
 
@@ -16,7 +16,7 @@ export interface Part {
 }
 
 function onCourt({ fixtures }: TournamentView, court: number) {
-  const { live, last, next } = courtNow(fixtures, court);
+  const { live, last, next } = getCourtStatus(fixtures, court);
   return { fixture: live ?? last, next };
 }
 

@@ -4,7 +4,7 @@ import type { Entrant } from '@/core/schemas/tournament';
 import { isBye } from './draw/sheet';
 import { range } from './lists';
 import { knownTeams } from './queries';
-import { scoreFor, sideOfTeam } from './score';
+import { toFixtureScore, sideOfTeam } from './score';
 import type { FixtureState, FixtureView, SideView } from './types';
 
 export type Outcome = Pick<FixtureView, 'state' | 'score' | 'winner'>;
@@ -30,11 +30,11 @@ export function outcomeOfMatch(sides: SideView[], summary: MatchSummary): Outcom
   const state = stateOf(sides, summary);
   const first = state === 'finished' ? summary.ranking?.[0] : undefined;
   const winner = first === undefined ? null : sideOfTeam(sides, summary.teams[first]?.id);
-  return { state, score: scoreFor(sides, summary), winner };
+  return { state, score: toFixtureScore(sides, summary), winner };
 }
 
-/** The team that stayed, or stayed longest, wins by the format's nominal score. */
-function walkover(sides: SideView[], format: MatchFormat): Outcome {
+/** The team that has not withdrawn, or withdrew last, wins by the nominal score of `format`. */
+function resolveWalkover(sides: SideView[], format: MatchFormat): Outcome {
   const teams = knownTeams(sides);
   const leftAt = (team?: Entrant) =>
     team?.withdrawnAt ? Date.parse(team.withdrawnAt) : Number.MAX_SAFE_INTEGER;
@@ -46,7 +46,17 @@ function walkover(sides: SideView[], format: MatchFormat): Outcome {
   const setsWon = toWinner(setsToWin);
   return {
     state: 'finished',
-    score: { teams, sets, setsWon, setsToWin, serving: null, ranking, ending: 'withdrawal' },
+    score: {
+      teams,
+      sets,
+      setsWon,
+      setsToWin,
+      serving: null,
+      ranking,
+      ending: 'withdrawal',
+      startedAt: null,
+      endedAt: null,
+    },
     winner: sideOfTeam(sides, teams[first]?.id),
   };
 }
@@ -59,6 +69,6 @@ export function outcomeWithoutMatch(sides: SideView[], format: MatchFormat): Out
   const teams = knownTeams(sides);
   if (teams.length < present.length) return { state: 'waiting', score: null, winner: null };
   return teams.filter(({ withdrawnAt }) => !withdrawnAt).length < 2
-    ? walkover(sides, format)
+    ? resolveWalkover(sides, format)
     : { state: 'ready', score: null, winner: null };
 }

@@ -43,21 +43,35 @@ export const upcomingFixtures = <F extends FixtureView>(fixtures: F[]) =>
 /** Also while it is in dispute: the ball is still in play. */
 export const isInPlay = ({ score }: FixtureView) => score !== null && score.ending === null;
 
-/** What a court has on, what comes next there, and the last match that ended there. */
-export function courtNow<F extends FixtureView>(fixtures: F[], court: number) {
+/** The fixture with the latest `timestamp` in its score. Ties go to the last one in `fixtures`. */
+function findLatest<F extends FixtureView>(fixtures: F[], timestamp: 'startedAt' | 'endedAt') {
+  const getTimestamp = ({ score }: F) => score?.[timestamp] ?? '';
+  let latest: F | null = null;
+  for (const fixture of fixtures) {
+    if (!latest || getTimestamp(fixture) >= getTimestamp(latest)) latest = fixture;
+  }
+  return latest;
+}
+
+/** Takes the latest start, because an offline scorer's earlier match can still appear live. */
+const findLiveFixture = <F extends FixtureView>(fixtures: F[]) =>
+  findLatest(fixtures.filter(isInPlay), 'startedAt');
+
+/** The live fixture on `court`, its next unplayed one, and the one that ended most recently. */
+export function getCourtStatus<F extends FixtureView>(fixtures: F[], court: number) {
   const listed = listedFixtures(fixtures, { court });
+  const ended = listed.filter((fixture) => hasBegun(fixture) && !isInPlay(fixture));
   return {
-    // A scorer without signal can leave an earlier match looking live.
-    live: listed.filter(isInPlay).at(-1) ?? null,
+    live: findLiveFixture(listed),
     next: listed.find(isUnplayed) ?? null,
-    last: listed.filter((fixture) => hasBegun(fixture) && !isInPlay(fixture)).at(-1) ?? null,
+    last: findLatest(ended, 'endedAt'),
   };
 }
 
-/** The match that a team is playing, or else its next. */
-export function nextFixtureOf<F extends FixtureView>(fixtures: F[], teamId: string): F | null {
+/** The live fixture of `teamId`, or else its next unplayed one. */
+export function findNextFixture<F extends FixtureView>(fixtures: F[], teamId: string): F | null {
   const listed = listedFixtures(fixtures, { teamId });
-  return listed.filter(isInPlay).at(-1) ?? listed.find(isUnplayed) ?? null;
+  return findLiveFixture(listed) ?? listed.find(isUnplayed) ?? null;
 }
 
 export const inQualifyingOrder = ({ lines, retired }: GroupTable) =>

@@ -1,7 +1,7 @@
 import type { Court, Tournament } from '@/core/schemas/tournament';
 import { overlap } from './clashes';
 import { minutesAfter } from './clock';
-import { courtNow, isInPlay, isSettled, upcomingFixtures } from './queries';
+import { getCourtStatus, isInPlay, isSettled, upcomingFixtures } from './queries';
 import { allow, refuse, type Decision } from './refusal';
 import { changeFixtures } from './schedule';
 import type { TournamentView } from './types';
@@ -46,7 +46,7 @@ export function freeCourts(
   if (!fixture || isSettled(fixture)) return [];
 
   // A match that overruns its slot holds its court against any fixture that is due.
-  const { live, next } = courtNow(view.fixtures, fixture.court ?? 0);
+  const { live, next } = getCourtStatus(view.fixtures, fixture.court ?? 0);
   const isDue = fixture === live || fixture === next;
   const rivals = view.fixtures.filter(
     (other) =>

@@ -7,26 +7,25 @@ function reorder<T>(values: T[], moves: number[]): T[] {
   return reordered;
 }
 
-/** A match's figures in the order of its fixture's sides, whichever way round it was scored. */
-export function scoreFor(sides: SideView[], summary: MatchSummary): FixtureScore {
-  const { teams, sets, setsWon, setsToWin, serving, ranking, ending } = summary;
-  const seats = teams.map(({ id }) => sideOfTeam(sides, id));
-  if (seats.includes(-1) || seats.every((seat, index) => seat === index)) {
-    return { teams, sets, setsWon, setsToWin, serving, ranking, ending };
-  }
+/** Orders the per-team values of `summary` like `sides`, regardless of which team was scored as A. */
+export function toFixtureScore(sides: SideView[], summary: MatchSummary): FixtureScore {
+  const { teams, sets, setsWon, setsToWin, serving, ranking, ending, startedAt, endedAt } = summary;
+  const score = { teams, sets, setsWon, setsToWin, serving, ranking, ending, startedAt, endedAt };
+  const sideIndexes = teams.map(({ id }) => sideOfTeam(sides, id));
+  const isOrdered = sideIndexes.every((sideIndex, index) => sideIndex === index);
+  if (isOrdered || sideIndexes.includes(-1)) return score;
 
-  // Not the seats themselves: a heat can have gone ahead without a pair.
-  const moves = seats.map((seat) =>
-    seats.reduce((ahead, other) => ahead + Number(other < seat), 0),
+  // `sideIndexes` has gaps when a heat was played without a withdrawn pair.
+  const targetIndexes = sideIndexes.map(
+    (sideIndex) => sideIndexes.filter((other) => other < sideIndex).length,
   );
   return {
-    teams: reorder(teams, moves),
-    sets: sets.map((set) => reorder(set, moves)),
-    setsWon: reorder(setsWon, moves),
-    setsToWin,
-    serving: serving === null ? null : (moves[serving] ?? null),
-    ranking: ranking?.map((index) => moves[index] ?? index) ?? null,
-    ending,
+    ...score,
+    teams: reorder(teams, targetIndexes),
+    sets: sets.map((set) => reorder(set, targetIndexes)),
+    setsWon: reorder(setsWon, targetIndexes),
+    serving: serving === null ? null : (targetIndexes[serving] ?? null),
+    ranking: ranking?.map((index) => targetIndexes[index] ?? index) ?? null,
   };
 }
 

@@ -33,11 +33,13 @@ export type FixtureState =
 /** Each list of numbers follows `teams`, which follow the fixture's sides unless they are the wrong teams. */
 export interface FixtureScore extends Pick<
   MatchSummary,
-  'sets' | 'setsWon' | 'setsToWin' | 'serving' | 'ranking'
+  'sets' | 'setsWon' | 'setsToWin' | 'serving' | 'ranking' | 'endedAt'
 > {
   teams: TeamBadge[];
   /** A withdrawal is a default with no match behind it. */
   ending: Ending | 'withdrawal' | null;
+  /** Null for a withdrawal. */
+  startedAt: string | null;
 }
 
 export interface FixtureView extends Omit<Fixture, 'sides'> {

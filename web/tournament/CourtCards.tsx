@@ -1,5 +1,5 @@
 import type { PublicTournament } from '@/core/public/types';
-import { courtNow } from '@/core/tournament/queries';
+import { getCourtStatus } from '@/core/tournament/queries';
 import { courtName, stageName } from '@/lib/i18n/tournamentWords';
 import { usePage } from '../pageContext';
 import { Time } from '../ui/Time';
@@ -9,7 +9,7 @@ import { FixtureCard } from './FixtureCard';
 export function CourtCards({ tournament }: { tournament: PublicTournament }) {
   const { t } = usePage();
   return tournament.courts.map((court) => {
-    const { live, next, last } = courtNow(tournament.fixtures, court.id);
+    const { live, next, last } = getCourtStatus(tournament.fixtures, court.id);
     const fixture = live ?? next ?? last;
     const name = <b className="court">{courtName(t, court)}</b>;
     return fixture ? (

@@ -1,5 +1,5 @@
 import type { PublicTournament } from '@/core/public/types';
-import { isInPlay, nextFixtureOf } from '@/core/tournament/queries';
+import { isInPlay, findNextFixture } from '@/core/tournament/queries';
 import { sortByName } from '@/lib/i18n/text';
 import { usePage } from '../pageContext';
 import { Section } from '../ui/Section';
@@ -16,7 +16,7 @@ export function useFollowedTeam({ teams }: PublicTournament) {
 export function FollowTeam({ tournament }: { tournament: PublicTournament }) {
   const { t, language, choose } = usePage();
   const team = useFollowedTeam(tournament);
-  const next = team && nextFixtureOf(tournament.fixtures, team.id);
+  const next = team && findNextFixture(tournament.fixtures, team.id);
   return (
     <>
       <div className="picker">

@@ -3,7 +3,7 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Button, Card, Column, Row, SectionTitle, Text } from '@/components/ui';
 import { MAX_WIDTH, RADIUS, SPACE } from '@/constants/layout';
 import type { Court } from '@/core/schemas/tournament';
-import { courtNow } from '@/core/tournament/queries';
+import { getCourtStatus } from '@/core/tournament/queries';
 import { courtName } from '@/lib/i18n/tournamentWords';
 import { useWords } from '@/lib/i18n/useWords';
 import { FixtureTile } from '../fixture/FixtureTile';
@@ -11,7 +11,7 @@ import { useScope } from '../scope';
 
 function CourtTile({ court }: { court: Court }) {
   const { t } = useWords();
-  const { live, next } = courtNow(useScope().view.fixtures, court.id);
+  const { live, next } = getCourtStatus(useScope().view.fixtures, court.id);
   const fixture = live ?? next;
   const title = courtName(t, court);
   if (fixture) return <FixtureTile fixture={fixture} title={title} style={styles.tile} />;

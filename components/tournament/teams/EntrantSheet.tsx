@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import { confirm, Field, ListRow, ScoreCard, Sheet, Text } from '@/components/ui';
-import { nextFixtureOf } from '@/core/tournament/queries';
+import { findNextFixture } from '@/core/tournament/queries';
 import { reinstateTeam, replaceTeam, withdrawTeam } from '@/core/tournament/teamEdits';
 import { dotted } from '@/lib/i18n/text';
 import { fixtureTitle, tournamentRefusalText } from '@/lib/i18n/tournamentWords';
@@ -22,7 +22,7 @@ export function EntrantSheet({ teamId, onClose }: { teamId: string; onClose: () 
   if (!team) return null;
   if (replacing) return <ReplaceSheet team={team} onClose={onClose} />;
 
-  const next = nextFixtureOf(view.fixtures, teamId);
+  const next = findNextFixture(view.fixtures, teamId);
   const trial = replaceTeam(tournament, view, teamId, { ...team, id: '' });
 
   const withdraw = async () =>

@@ -4,10 +4,10 @@ import { refusalToChange } from '@/core/tournament/guards';
 import { fixtureOfMatch } from '@/core/tournament/ids';
 import {
   championOf,
-  courtNow,
+  getCourtStatus,
   goesThrough,
   listedFixtures,
-  nextFixtureOf,
+  findNextFixture,
 } from '@/core/tournament/queries';
 import { acceptRecordedTeams, reinstateTeam } from '@/core/tournament/teamEdits';
 import {
@@ -165,13 +165,17 @@ it('tells what a court has on, and where a team plays next', () => {
   const desk = organize('roundRobin', 4).record(1, '21-3 21-3').begin(3);
   const { fixtures } = desk.view;
   expect(listedFixtures(fixtures, { court: 2 }).map(({ number }) => number)).toEqual([2, 4, 6]);
-  expect(courtNow(fixtures, 1)).toMatchObject({
+  expect(getCourtStatus(fixtures, 1)).toMatchObject({
     last: { number: 1 },
     live: { number: 3 },
     next: { number: 5 },
   });
-  expect(courtNow(fixtures, 2)).toMatchObject({ last: null, live: null, next: { number: 2 } });
-  expect(['T1', 'T2'].map((name) => nextFixtureOf(fixtures, desk.team(name).id).number)).toEqual([
+  expect(getCourtStatus(fixtures, 2)).toMatchObject({
+    last: null,
+    live: null,
+    next: { number: 2 },
+  });
+  expect(['T1', 'T2'].map((name) => findNextFixture(fixtures, desk.team(name).id).number)).toEqual([
     3, 2,
   ]);
 });
@@ -185,4 +189,24 @@ it('qualifies neither of two withdrawn teams whose only remaining match is again
   }
   desk.withdraw('T1', '2027-06-05T10:00:00.000Z').withdraw('T2', '2027-06-05T11:00:00.000Z');
   expect(desk.sides(7)).toBe('T3 v T4');
+});
+
+describe('matches played out of schedule order', () => {
+  const EARLIER = '2027-06-05T08:00:00.000Z';
+  const LATER = '2027-06-05T09:00:00.000Z';
+  const LIVE = { status: 'live', ending: null, ranking: null, endedAt: null };
+
+  it('give a court the last result by end time', () => {
+    const { view } = organize('roundRobin', 4)
+      .record(3, '21-9 21-9', { endedAt: EARLIER })
+      .record(1, '21-9 21-9', { endedAt: LATER });
+    expect(getCourtStatus(view.fixtures, 1).last.number).toBe(1);
+  });
+
+  it('give a court the live match by start time', () => {
+    const { view } = organize('roundRobin', 4)
+      .record(3, '1-0', { ...LIVE, startedAt: EARLIER })
+      .record(1, '1-0', { ...LIVE, startedAt: LATER });
+    expect(getCourtStatus(view.fixtures, 1).live.number).toBe(1);
+  });
 });
