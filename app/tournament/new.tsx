@@ -2,7 +2,7 @@ import { getCalendars } from 'expo-localization';
 import { useState } from 'react';
 import { TournamentEditor } from '@/components/tournament/editor/TournamentEditor';
 import { GuestOffer } from '@/components/tournament/GuestOffer';
-import { newTournament } from '@/core/tournament/defaults';
+import { createTournament } from '@/core/tournament/defaults';
 import { useWords } from '@/lib/i18n/useWords';
 import { useAccount } from '@/store/accountHooks';
 import { useStores } from '@/store/StoresProvider';
@@ -12,7 +12,7 @@ export default function NewTournamentRoute() {
   const { newId } = useStores();
   const account = useAccount();
   const [blank] = useState(() =>
-    newTournament({
+    createTournament({
       id: newId(),
       now: new Date().toISOString(),
       timeZone: getCalendars()[0].timeZone ?? 'UTC',

@@ -1,6 +1,6 @@
 import type { TeamBadge } from '@/core/schemas/team';
 import type { Entrant, Tournament } from '@/core/schemas/tournament';
-import { toEntrant } from './defaults';
+import { toEntrant } from './entrants';
 import { teamSource } from './draw/sheet';
 import { refusalIfBegun, refusalToChange } from './guards';
 import { hasBegun, listedFixtures } from './queries';

@@ -4,7 +4,8 @@ import { eq } from 'drizzle-orm';
 import { teamForMatch } from '@/core/match/roster';
 import type { Team } from '@/core/schemas/team';
 import type { Tournament } from '@/core/schemas/tournament';
-import { newTournament, toEntrant } from '@/core/tournament/defaults';
+import { createTournament } from '@/core/tournament/defaults';
+import { toEntrant } from '@/core/tournament/entrants';
 import { generateSchedule } from '@/core/tournament/generate';
 import { teamsToPlay } from '@/core/tournament/queries';
 import { resolveTournament } from '@/core/tournament/resolve';
@@ -29,7 +30,7 @@ function sampleTournament(teams: Team[], now: Date): Tournament {
   const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
   const drawn = generateSchedule(
     {
-      ...newTournament({ id: randomUUID(), now: now.toISOString(), timeZone }),
+      ...createTournament({ id: randomUUID(), now: now.toISOString(), timeZone }),
       name: 'Harbour Cup',
       format: 'playoffs',
       teams: teams.map(toEntrant),

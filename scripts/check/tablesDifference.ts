@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { countSchema } from '@/core/schemas/common';
 import { STANDINGS_RULES } from '@/core/schemas/tournament';
-import { toEntrant } from '@/core/tournament/defaults';
+import { toEntrant } from '@/core/tournament/entrants';
 import { standings, type Result } from '@/core/tournament/standings';
 
 const matchSchema = z.object({

@@ -6,7 +6,7 @@ import { PRESETS } from '@/core/match/presets';
 import { courtPassSchema } from '@/core/schemas/account';
 import type { MatchLog } from '@/core/schemas/event';
 import type { MatchRecord } from '@/core/schemas/match';
-import { toEntrant } from '@/core/tournament/defaults';
+import { toEntrant } from '@/core/tournament/entrants';
 import { teamsToPlay } from '@/core/tournament/queries';
 import { storageWith } from '@/test/e2e/support/storedMatches';
 import { accepted, type Api } from '@/test/support/api';

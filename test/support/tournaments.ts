@@ -3,7 +3,8 @@ import type { MatchSummary } from '@/core/schemas/match';
 import type { TeamBadge } from '@/core/schemas/team';
 import type { Source, Tournament, TournamentFormat } from '@/core/schemas/tournament';
 import { blankFixture, saveCustomFixture } from '@/core/tournament/customFixtures';
-import { newTournament, shuffleSeeding, toEntrant } from '@/core/tournament/defaults';
+import { createTournament, getDisciplineDefaults } from '@/core/tournament/defaults';
+import { shuffleSeeding, toEntrant } from '@/core/tournament/entrants';
 import { generateSchedule } from '@/core/tournament/generate';
 import { range } from '@/core/tournament/lists';
 import { seededLots } from '@/core/tournament/lots';
@@ -34,7 +35,8 @@ export const draftTournament = (
   teamCount: number,
   { courts = 2, ...settings }: Settings = {},
 ): Tournament => ({
-  ...newTournament({ id: randomUUID(), now: NOW, timeZone: 'Europe/Berlin', discipline: 'beach' }),
+  ...createTournament({ id: randomUUID(), now: NOW, timeZone: 'Europe/Berlin' }),
+  ...getDisciplineDefaults('beach'),
   name: 'Harbour Open',
   format,
   teams: range(teamCount).map((seed) =>

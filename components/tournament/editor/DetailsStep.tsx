@@ -3,7 +3,7 @@ import { FormatEditor } from '@/components/setup/FormatEditor';
 import { Field, FormText, SectionTitle, Segmented } from '@/components/ui';
 import type { Discipline } from '@/core/schemas/format';
 import { STANDINGS_RULES } from '@/core/schemas/tournament';
-import { withDiscipline } from '@/core/tournament/defaults';
+import { setDiscipline } from '@/core/tournament/settingsEdits';
 import { standingsRuleName, standingsRuleText } from '@/lib/i18n/tournamentWords';
 import { useWords } from '@/lib/i18n/useWords';
 import { CourtFields } from './CourtFields';
@@ -15,7 +15,7 @@ export function DetailsStep() {
   const { control, values, change } = useEditorForm();
 
   function play(discipline: Discipline) {
-    const { matchFormat, laterMatchFormat, matchMinutes } = withDiscipline(
+    const { matchFormat, laterMatchFormat, matchMinutes } = setDiscipline(
       toDraft(values),
       discipline,
     );

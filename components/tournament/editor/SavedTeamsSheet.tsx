@@ -11,7 +11,7 @@ import {
 } from '@/components/ui';
 import type { Team } from '@/core/schemas/team';
 import { MAX_TEAMS } from '@/core/schemas/tournament';
-import { toEntrant } from '@/core/tournament/defaults';
+import { toEntrant } from '@/core/tournament/entrants';
 import { matchesSearch, sortByName } from '@/lib/i18n/text';
 import { useWords } from '@/lib/i18n/useWords';
 import { useSavedTeams } from '@/store/teamHooks';

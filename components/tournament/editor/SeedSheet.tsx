@@ -3,9 +3,9 @@ import * as z from 'zod';
 import { Button, ColourPicker, FormNumber, FormText, Row, Sheet } from '@/components/ui';
 import { colourSchema } from '@/core/schemas/common';
 import type { Entrant } from '@/core/schemas/tournament';
+import { createEntrantNameSchema } from '@/core/tournament/entrants';
 import { useSchemaForm } from '@/lib/hooks/useSchemaForm';
 import { useWords } from '@/lib/i18n/useWords';
-import { freeNameSchema } from '../teams/freeNameSchema';
 
 type Props = {
   team: Entrant;
@@ -21,7 +21,7 @@ export function SeedSheet({ team, teams, isNeeded, onSave, onRemove, onClose }: 
   const { t } = useWords();
   const seeds = { min: 1, max: teams.length };
   const schema = z.object({
-    name: freeNameSchema(team, teams),
+    name: createEntrantNameSchema(team, teams),
     colour: colourSchema,
     seed: z.int().min(seeds.min).max(seeds.max),
   });

@@ -12,7 +12,7 @@ import {
 } from '@/components/ui';
 import { SPACE } from '@/constants/layout';
 import type { Entrant, Tournament } from '@/core/schemas/tournament';
-import { shuffleSeeding } from '@/core/tournament/defaults';
+import { shuffleSeeding } from '@/core/tournament/entrants';
 import { isInCustomFixture } from '@/core/tournament/revision';
 import { useWords } from '@/lib/i18n/useWords';
 import { EntrantRow } from '../teams/EntrantRow';

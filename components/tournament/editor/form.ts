@@ -1,7 +1,7 @@
 import { useFormContext, useWatch } from 'react-hook-form';
 import * as z from 'zod';
 import { MAX_COURTS, tournamentSchema, type Tournament } from '@/core/schemas/tournament';
-import { addCourt } from '@/core/tournament/defaults';
+import { addCourt } from '@/core/tournament/settingsEdits';
 
 export const editorSchema = tournamentSchema
   .omit({ schedule: true })

@@ -2,6 +2,7 @@ import { useFormState, useWatch } from 'react-hook-form';
 import * as z from 'zod';
 import { Button, Chip, FormText, Row, Sheet } from '@/components/ui';
 import type { Entrant } from '@/core/schemas/tournament';
+import { createEntrantNameSchema } from '@/core/tournament/entrants';
 import { replaceTeam } from '@/core/tournament/teamEdits';
 import { useSchemaForm } from '@/lib/hooks/useSchemaForm';
 import { matchesSearch, sortByName } from '@/lib/i18n/text';
@@ -9,7 +10,6 @@ import { useWords } from '@/lib/i18n/useWords';
 import { useSavedTeams } from '@/store/teamHooks';
 import { useScope } from '../scope';
 import { useTournamentEdit } from '../useTournamentEdit';
-import { freeNameSchema } from './freeNameSchema';
 import { useEntrantNamed } from './useEntrantNamed';
 
 const MOST_SUGGESTED = 6;
@@ -19,7 +19,7 @@ export function ReplaceSheet({ team, onClose }: { team: Entrant; onClose: () => 
   const { teams } = useScope().tournament;
   const edit = useTournamentEdit(onClose);
   const entrantNamed = useEntrantNamed();
-  const schema = z.object({ name: freeNameSchema(team, teams) });
+  const schema = z.object({ name: createEntrantNameSchema(team, teams) });
   const { control, handleSubmit, setValue } = useSchemaForm(schema, { name: '' });
   const { isDirty } = useFormState({ control });
   const typed = useWatch({ control, name: 'name' });

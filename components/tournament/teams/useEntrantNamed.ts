@@ -1,6 +1,6 @@
 import { teamColourAt } from '@/constants/colours';
 import { fold } from '@/core/team/fold';
-import { toEntrant } from '@/core/tournament/defaults';
+import { toEntrant } from '@/core/tournament/entrants';
 import { useStores } from '@/store/StoresProvider';
 import { useSavedTeams } from '@/store/teamHooks';
 

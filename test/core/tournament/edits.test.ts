@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 import { findClashes } from '@/core/tournament/clashes';
 import { removeCustomFixture, saveCustomFixture } from '@/core/tournament/customFixtures';
-import { shuffleSeeding } from '@/core/tournament/defaults';
+import { shuffleSeeding } from '@/core/tournament/entrants';
 import { teamSource } from '@/core/tournament/draw/sheet';
 import { discardedBy, generateSchedule, isOutdated } from '@/core/tournament/generate';
 import { seededLots } from '@/core/tournament/lots';

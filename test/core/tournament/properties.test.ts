@@ -4,7 +4,7 @@ import { TOURNAMENT_FORMATS, tournamentSchema } from '@/core/schemas/tournament'
 import { layoutBracket } from '@/core/tournament/bracket';
 import { formatCard } from '@/core/tournament/card';
 import { findClashes } from '@/core/tournament/clashes';
-import { shuffleSeeding } from '@/core/tournament/defaults';
+import { shuffleSeeding } from '@/core/tournament/entrants';
 import { teamSource } from '@/core/tournament/draw/sheet';
 import { FORMATS } from '@/core/tournament/formats';
 import { isOutdated, retimeSchedule } from '@/core/tournament/generate';

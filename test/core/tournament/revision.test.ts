@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { addCourt } from '@/core/tournament/defaults';
+import { addCourt } from '@/core/tournament/settingsEdits';
 import { teamSource } from '@/core/tournament/draw/sheet';
 import { areUsualTotals } from '@/core/tournament/presses';
 import { isInCustomFixture, revisionFor } from '@/core/tournament/revision';

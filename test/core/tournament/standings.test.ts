@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { toEntrant } from '@/core/tournament/defaults';
+import { toEntrant } from '@/core/tournament/entrants';
 import { standings } from '@/core/tournament/standings';
 import { badge, finishedSummary, setsOf } from '@/test/support/tournaments';
 

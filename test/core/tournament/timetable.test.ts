@@ -2,7 +2,7 @@ import { formatInTimeZone } from 'date-fns-tz';
 import { afterEach, describe, expect, it, vi } from 'vitest';
 import { findClashes } from '@/core/tournament/clashes';
 import { tournamentEndsAt } from '@/core/tournament/clock';
-import { addCourt } from '@/core/tournament/defaults';
+import { addCourt } from '@/core/tournament/settingsEdits';
 import { retimeSchedule } from '@/core/tournament/generate';
 import { groupBy, range, sum } from '@/core/tournament/lists';
 import { organize } from '@/test/support/tournaments';
