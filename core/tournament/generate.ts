@@ -8,11 +8,9 @@ import {
 } from '@/core/schemas/tournament';
 import { createSheet, isBye, teamSource } from './draw/sheet';
 import { FORMATS } from './formats';
-import { indexInDraw } from './ids';
 import { fittedOptions } from './options';
 import { hasBegun } from './queries';
 import { allow, refuse, type Decision, type TournamentRefusal } from './refusal';
-import { fixturesOf, withFixtures } from './schedule';
 import { timetable } from './timetable';
 import type { TournamentView } from './types';
 
@@ -70,25 +68,4 @@ export function isOutdated(tournament: Tournament): boolean {
     fresh.value.length !== stored.size ||
     seeded.some(({ id, sides }) => !dequal(sides, stored.get(id)))
   );
-}
-
-/** The same fixtures on the current courts and times. Matches that have begun stay, and the rest follow them. */
-export function retimeSchedule(tournament: Tournament, view: TournamentView): Decision<Tournament> {
-  if (tournament.schedule?.locked) return refuse({ code: 'locked' });
-  if (tournament.courts.length === 0) return refuse({ code: 'noCourts' });
-
-  const begunIds = new Set(view.fixtures.filter(hasBegun).map(({ id }) => id));
-  const begun = fixturesOf(tournament).filter(({ id }) => begunIds.has(id));
-  const fixtures = fixturesOf(tournament).filter(({ id }) => !begunIds.has(id));
-  const after = begun
-    .flatMap(({ time }) => time ?? [])
-    .sort()
-    .at(-1);
-
-  // The timetable packs best in the order of the draw, which the ids still tell.
-  const { schedule } = tournament;
-  if (schedule && FORMATS[schedule.format].draw) {
-    fixtures.sort((a, b) => indexInDraw(schedule.id, a.id) - indexInDraw(schedule.id, b.id));
-  }
-  return allow(withFixtures(tournament, [...begun, ...timetable(tournament, fixtures, { after })]));
 }

@@ -3,6 +3,7 @@ import { inDependencyOrder } from './dependencies';
 import { resolveFixture } from './fixtureView';
 import { hasBegun, isContest, isSettled } from './queries';
 import { finalRanking } from './ranking';
+import { compareByTimeAndCourt } from './schedule';
 import type { Known } from './sides';
 import { groupsOf, tableOf } from './tables';
 import type { FixtureView, GroupTable, SummaryLookup, TournamentView } from './types';
@@ -64,11 +65,6 @@ function resolveSchedule(tournament: Tournament, schedule: Schedule, summaryOf: 
   return { fixtures, tables: indexes.flatMap((index) => known.table(index) ?? []) };
 }
 
-function inOrderOfPlay(a: FixtureView, b: FixtureView): number {
-  if (a.time === b.time) return (a.court ?? 0) - (b.court ?? 0);
-  return !b.time || (a.time && a.time < b.time) ? -1 : 1;
-}
-
 function roundToPair(fixtures: FixtureView[]): number | null {
   const next = fixtures.find((fixture) => fixture.stage === 'swiss' && !isSettled(fixture));
   return next?.sides.some(({ kind }) => kind === 'undecided') ? next.round : null;
@@ -89,7 +85,7 @@ export function resolveTournament(
   return {
     status: finished ? 'finished' : fixtures.some(hasBegun) ? 'running' : 'scheduled',
     progress: { played: counted.filter(isSettled).length, total: counted.length },
-    fixtures: [...fixtures].sort(inOrderOfPlay),
+    fixtures: [...fixtures].sort(compareByTimeAndCourt),
     tables,
     ranking: finished ? finalRanking(tournament.teams, fixtures, tables) : null,
     roundToPair: roundToPair(fixtures),

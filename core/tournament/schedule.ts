@@ -16,3 +16,11 @@ export const changeFixtures = (
     tournament,
     fixturesOf(tournament).map((fixture) => ({ ...fixture, ...change(fixture) })),
   );
+
+type Slot = Pick<Fixture, 'time' | 'court'>;
+
+/** Sorts fixtures without a time last. */
+export function compareByTimeAndCourt(a: Slot, b: Slot): number {
+  if (a.time === b.time) return (a.court ?? 0) - (b.court ?? 0);
+  return !b.time || (a.time && a.time < b.time) ? -1 : 1;
+}

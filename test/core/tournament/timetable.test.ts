@@ -3,7 +3,7 @@ import { afterEach, describe, expect, it, vi } from 'vitest';
 import { findClashes } from '@/core/tournament/clashes';
 import { tournamentEndsAt } from '@/core/tournament/clock';
 import { addCourt } from '@/core/tournament/settingsEdits';
-import { retimeSchedule } from '@/core/tournament/generate';
+import { retimeSchedule } from '@/core/tournament/retime';
 import { groupBy, range, sum } from '@/core/tournament/lists';
 import { organize } from '@/test/support/tournaments';
 

@@ -1,0 +1,66 @@
+import { describe, expect, it } from 'vitest';
+import { findClashes } from '@/core/tournament/clashes';
+import { minutesAfter } from '@/core/tournament/clock';
+import { listedFixtures, upcomingFixtures } from '@/core/tournament/queries';
+import { retimeSchedule } from '@/core/tournament/retime';
+import { pairNextRound, unpairLastRound } from '@/core/tournament/swissRounds';
+import { reinstateTeam } from '@/core/tournament/teamEdits';
+import { organize } from '@/test/support/tournaments';
+
+const SCORE = '21-9 21-9';
+
+const getNextStart = ({ view }) => upcomingFixtures(view.fixtures)[0].time;
+
+describe('a match played ahead of the schedule', () => {
+  it('does not delay the unplayed fixtures once it is finished', () => {
+    const desk = organize('roundRobin', 6).record(15, SCORE);
+    const expected = getNextStart(desk);
+    expect(getNextStart(desk.edit(retimeSchedule))).toBe(expected);
+  });
+
+  it('does not delay the unplayed fixtures while it is live', () => {
+    const desk = organize('roundRobin', 6).begin(15);
+    const expected = getNextStart(desk);
+    expect(getNextStart(desk.edit(retimeSchedule))).toBe(expected);
+  });
+
+  it('is numbered by its scheduled time', () => {
+    const { view } = organize('roundRobin', 4).record(6, SCORE).edit(retimeSchedule);
+    expect(view.fixtures.map(({ number }) => number)).toEqual([1, 2, 3, 4, 5, 6]);
+  });
+});
+
+it('moves a skipped fixture after the matches that were played on time', () => {
+  const desk = organize('roundRobin', 6);
+  for (const number of [2, 3, 4, 5, 6]) {
+    const { time } = desk.match(number);
+    desk.record(number, SCORE, { startedAt: time, endedAt: minutesAfter(time, 40) });
+  }
+  const expected = desk.match(7).time;
+  expect(getNextStart(desk.edit(retimeSchedule))).toBe(expected);
+});
+
+describe('a Swiss bye caused by a withdrawal', () => {
+  const pairAfterWithdrawal = () =>
+    organize('swiss', 6).win('T1', 'T2', 'T3').withdraw('T6').edit(pairNextRound);
+
+  it('has a court, time and number when it becomes a match again after a retime', () => {
+    const desk = pairAfterWithdrawal().edit(retimeSchedule).edit(unpairLastRound);
+    desk.edit((tournament, view) => reinstateTeam(tournament, view, desk.team('T6').id));
+    desk.edit(pairNextRound);
+    const scheduled = {
+      court: expect.any(Number),
+      time: expect.any(String),
+      number: expect.any(Number),
+    };
+    const secondRound = listedFixtures(desk.view.fixtures).filter(({ round }) => round === 2);
+    expect(secondRound).toMatchObject([scheduled, scheduled, scheduled]);
+    expect(findClashes(desk.tournament, desk.view).size).toBe(0);
+  });
+
+  it('takes no slot once its round has been played', () => {
+    const desk = pairAfterWithdrawal().record(4, SCORE).record(5, SCORE);
+    const expected = minutesAfter(desk.match(5).time, desk.tournament.matchMinutes);
+    expect(getNextStart(desk.edit(retimeSchedule))).toBe(expected);
+  });
+});
