@@ -5,7 +5,7 @@ import type { MatchLog } from '@/core/schemas/event';
 import { dotted } from '@/lib/i18n/text';
 import { fixtureTitle, stageName } from '@/lib/i18n/tournamentWords';
 import { useWords } from '@/lib/i18n/useWords';
-import { matchReport } from '@/lib/report/match/matchReport';
+import { buildMatchReport } from '@/lib/report/match/matchReport';
 import { useMatchItem } from '@/store/matchHooks';
 import { ReportScreen } from './ReportScreen';
 
@@ -20,6 +20,10 @@ export function MatchReportScreen({ id, log }: { id: string; log: MatchLog }) {
   const fixture = view?.fixtures.find(({ matchId }) => matchId === id);
   const occasion =
     fixture && dotted(tournament?.name, fixtureTitle(t, fixture), stageName(t, fixture.name));
-  const report = matchReport(words, match, { ...record, occasion, timeZone: tournament?.timeZone });
+  const report = buildMatchReport(words, match, {
+    ...record,
+    occasion,
+    timeZone: tournament?.timeZone,
+  });
   return <ReportScreen title={t('report.match')} report={report} />;
 }

@@ -1,5 +1,5 @@
-import { getTimezoneOffset } from 'date-fns-tz';
 import * as z from 'zod';
+import { isKnownTimeZone } from '@/core/tournament/timeZone';
 import { idSchema, instantSchema, nameSchema, optionalNameSchema } from './common';
 import { courtIdSchema, fixtureSchema } from './fixture';
 import { disciplineSchema, matchFormatSchema } from './format';
@@ -41,7 +41,7 @@ const clockTimeSchema = z.iso.time({ precision: -1 });
 const timeZoneSchema = z
   .string()
   .regex(/^[A-Za-z][\w+/-]{1,63}$/, { abort: true })
-  .refine((zone) => !Number.isNaN(getTimezoneOffset(zone, 0)), 'Unknown time zone');
+  .refine(isKnownTimeZone, { params: { text: 'tournament.refusal.unknownTimeZone' } });
 
 const entrantSchema = teamBadgeSchema.extend({
   /** Of two withdrawn teams that were to meet, the first to leave loses. */

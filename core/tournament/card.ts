@@ -1,5 +1,5 @@
 import type { Fixture, Source, Tournament, TournamentFormat } from '@/core/schemas/tournament';
-import { minutesAfter } from './clock';
+import { getFinishTime } from './clock';
 import { inDependencyOrder } from './dependencies';
 import { pairingsOf } from './generate';
 import { addTo, range, sum } from './lists';
@@ -52,8 +52,11 @@ function fewestMatches(fixtures: Fixture[]): number {
   return totals.length > 0 ? Math.min(...totals) : 0;
 }
 
-/** What the generator makes of `format` for these teams and courts, or why it does not fit. */
-export function formatCard(tournament: Tournament, format: TournamentFormat): Decision<FormatCard> {
+/** Summarizes the schedule that `format` would generate for `tournament`, or returns its refusal. */
+export function buildFormatCard(
+  tournament: Tournament,
+  format: TournamentFormat,
+): Decision<FormatCard> {
   const pairings = pairingsOf({ ...tournament, format }, tournament.id);
   if (!pairings.ok) return pairings;
 
@@ -70,7 +73,7 @@ export function formatCard(tournament: Tournament, format: TournamentFormat): De
       last?.stage === 'swiss'
         ? last.round - Number(played.length < all.length)
         : fewestMatches(certain),
-    endsAt: last?.time ? minutesAfter(last.time, tournament.matchMinutes) : null,
+    endsAt: getFinishTime(tournament, all),
     secondFinal: certain.length < all.length,
   });
 }

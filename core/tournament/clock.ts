@@ -1,11 +1,25 @@
 import { addMinutes } from 'date-fns/addMinutes';
 import { millisecondsInMinute, minutesInDay } from 'date-fns/constants';
-import { formatInTimeZone, fromZonedTime } from 'date-fns-tz';
-import type { Tournament } from '@/core/schemas/tournament';
+import { lightFormat } from 'date-fns/lightFormat';
+import { fromZonedTime, toZonedTime } from 'date-fns-tz';
+import type { Fixture, Tournament } from '@/core/schemas/tournament';
+import { resolveTimeZone } from './timeZone';
 
-/** The instant at which the clocks of `timeZone` show this day (yyyy-MM-dd) and time (HH:mm). */
-export const instantAt = (day: string, time: string, timeZone: string) =>
-  fromZonedTime(`${day}T${time}`, timeZone).toISOString();
+/**
+ * Converts `day` (yyyy-MM-dd) and `time` (HH:mm) in `timeZone` to an instant.
+ * Throws a RangeError for an unknown `timeZone`, so callers check `isKnownTimeZone` first.
+ */
+export function toInstant(day: string, time: string, timeZone: string): string {
+  const resolved = resolveTimeZone(timeZone);
+  if (!resolved) throw new RangeError(`Unknown timeZone: ${timeZone}`);
+  return fromZonedTime(`${day}T${time}`, resolved).toISOString();
+}
+
+/** The day (yyyy-MM-dd) of `instant` in `timeZone`, or in the device's if that is omitted or unknown. */
+export function getDayInZone(instant: string, timeZone?: string): string {
+  const resolved = timeZone && resolveTimeZone(timeZone);
+  return lightFormat(resolved ? toZonedTime(instant, resolved) : instant, 'yyyy-MM-dd');
+}
 
 export const minutesAfter = (instant: string, minutes: number) =>
   addMinutes(instant, minutes).toISOString();
@@ -21,20 +35,33 @@ export function* slotTimes(tournament: Tournament): Generator<string, never> {
   for (let day = startDate; ; day = dayAfter(day)) {
     // A last start that reads earlier than the first is after midnight.
     const closing = lastStart
-      ? Date.parse(instantAt(lastStart < startTime ? dayAfter(day) : day, lastStart, timeZone))
+      ? Date.parse(toInstant(lastStart < startTime ? dayAfter(day) : day, lastStart, timeZone))
       : Infinity;
-    time = Math.max(time, Date.parse(instantAt(day, startTime, timeZone)));
+    time = Math.max(time, Date.parse(toInstant(day, startTime, timeZone)));
     for (; time <= closing; time += slotLength) yield new Date(time).toISOString();
   }
 }
 
-/** Midnight after its end date, or after its last fixture if that is later. */
-export function tournamentEndsAt(tournament: Tournament): string {
+/** The expected end of the last match, excluding a second final. `fixtures` are sorted by time. */
+export function getFinishTime(
+  { matchMinutes }: Tournament,
+  fixtures: Pick<Fixture, 'stage' | 'time'>[],
+): string | null {
+  const lastStart = fixtures.findLast(({ stage, time }) => time && stage !== 'secondFinal')?.time;
+  return lastStart ? minutesAfter(lastStart, matchMinutes) : null;
+}
+
+/** Whether `instant` falls on a day after `endDate`, or after `startDate` if `endDate` is null. */
+export const isAfterLastDay = ({ startDate, endDate, timeZone }: Tournament, instant: string) =>
+  getDayInZone(instant, timeZone) > (endDate ?? startDate);
+
+/** Midnight after `endDate`, or after the last fixture if that is later. */
+export function getTournamentEnd(tournament: Tournament): string {
   const { startDate, startTime, endDate, timeZone, matchMinutes, schedule } = tournament;
   const lastStart = (schedule?.fixtures ?? []).reduce(
     (latest, { time }) => (time && time > latest ? time : latest),
-    instantAt(startDate, startTime, timeZone),
+    toInstant(startDate, startTime, timeZone),
   );
-  const lastDay = formatInTimeZone(minutesAfter(lastStart, matchMinutes), timeZone, 'yyyy-MM-dd');
-  return instantAt(dayAfter(endDate && endDate > lastDay ? endDate : lastDay), '00:00', timeZone);
+  const lastDay = getDayInZone(minutesAfter(lastStart, matchMinutes), timeZone);
+  return toInstant(dayAfter(endDate && endDate > lastDay ? endDate : lastDay), '00:00', timeZone);
 }

@@ -1,7 +1,7 @@
-import { formatInTimeZone } from 'date-fns-tz';
 import { PRESETS } from '@/core/match/presets';
 import type { Discipline } from '@/core/schemas/format';
 import type { Tournament } from '@/core/schemas/tournament';
+import { getDayInZone } from './clock';
 
 /** With time to warm up and change over. */
 const USUAL_MATCH = {
@@ -29,7 +29,7 @@ export const createTournament = ({ id, now, timeZone }: CreateOptions): Tourname
   id,
   name: '',
   ...getDisciplineDefaults('indoor'),
-  startDate: formatInTimeZone(now, timeZone, 'yyyy-MM-dd'),
+  startDate: getDayInZone(now, timeZone),
   endDate: null,
   startTime: '09:00',
   lastStart: USUAL_LAST_START,

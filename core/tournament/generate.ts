@@ -12,20 +12,23 @@ import { fittedOptions } from './options';
 import { hasBegun } from './queries';
 import { allow, refuse, type Decision, type TournamentRefusal } from './refusal';
 import { timetable } from './timetable';
+import { isKnownTimeZone } from './timeZone';
 import type { TournamentView } from './types';
 
-function misfit({ format, discipline, teams, courts }: Tournament): TournamentRefusal | null {
+function findDrawRefusal(tournament: Tournament): TournamentRefusal | null {
+  const { format, discipline, teams, courts, timeZone } = tournament;
   const { beachOnly, minTeams } = FORMATS[format];
   if (beachOnly && discipline !== 'beach') return { code: 'beachOnly' };
   if (teams.length < minTeams) return { code: 'tooFewTeams', count: minTeams };
   if (teams.length > MAX_TEAMS) return { code: 'tooManyTeams', count: MAX_TEAMS };
   if (courts.length > MAX_COURTS) return { code: 'tooManyCourts', count: MAX_COURTS };
+  if (!isKnownTimeZone(timeZone)) return { code: 'unknownTimeZone' };
   return courts.length === 0 ? { code: 'noCourts' } : null;
 }
 
 /** The format's pairings, still without courts and times, or why it does not fit. */
 export function pairingsOf(tournament: Tournament, scheduleId: string): Decision<Fixture[]> {
-  const refusal = misfit(tournament);
+  const refusal = findDrawRefusal(tournament);
   if (refusal) return refuse(refusal);
 
   const sheet = createSheet(scheduleId);

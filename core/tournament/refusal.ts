@@ -7,6 +7,7 @@ export type TournamentRefusal =
       code:
         | 'beachOnly'
         | 'noCourts'
+        | 'unknownTimeZone'
         | 'locked'
         | 'gone'
         | 'courtBusy'

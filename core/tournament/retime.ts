@@ -8,6 +8,7 @@ import { hasBegun, isUnplayed } from './queries';
 import { allow, refuse, type Decision } from './refusal';
 import { compareByTimeAndCourt, fixturesOf, withFixtures } from './schedule';
 import { timetable } from './timetable';
+import { isKnownTimeZone } from './timeZone';
 import type { FixtureView, TournamentView } from './types';
 
 /** A Swiss bye caused by a withdrawal. Pairing its round again can turn it back into a match. */
@@ -65,6 +66,7 @@ function assignSlots(tournament: Tournament, fixtures: Fixture[], after: string)
 export function retimeSchedule(tournament: Tournament, view: TournamentView): Decision<Tournament> {
   if (tournament.schedule?.locked) return refuse({ code: 'locked' });
   if (tournament.courts.length === 0) return refuse({ code: 'noCourts' });
+  if (!isKnownTimeZone(tournament.timeZone)) return refuse({ code: 'unknownTimeZone' });
 
   const movable = new Set(listMovableFixtures(tournament, view));
   const unmoved = fixturesOf(tournament).filter((fixture) => !movable.has(fixture));

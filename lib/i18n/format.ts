@@ -1,4 +1,5 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { resolveTimeZone } from '@/core/tournament/timeZone';
 import { dateFormat, numberFormat } from './intl';
 import { capitals } from './text';
 import type { Language, Translate } from './translate';
@@ -8,10 +9,21 @@ type When = string | number | Date;
 
 const isCalendarDay = (when: When) => typeof when === 'string' && !when.includes('T');
 
-/** Without a time zone, an instant is shown in the device's. A calendar day is the same in all. */
-const styled =
+/** An omitted or unknown `timeZone` selects the device's. For an unknown one, times name their zone. */
+function addTimeZone(
+  options: Intl.DateTimeFormatOptions,
+  timeZone?: string,
+): Intl.DateTimeFormatOptions {
+  if (!timeZone) return options;
+  const resolved = resolveTimeZone(timeZone);
+  if (resolved) return { ...options, timeZone: resolved };
+  return options.hour ? { ...options, timeZoneName: 'short' } : options;
+}
+
+/** The formatter ignores `timeZone` for a calendar day. */
+const createDateFormatter =
   (options: Intl.DateTimeFormatOptions) => (language: Language, when: When, timeZone?: string) =>
-    dateFormat(language, { ...options, timeZone: isCalendarDay(when) ? 'UTC' : timeZone }).format(
+    dateFormat(language, addTimeZone(options, isCalendarDay(when) ? 'UTC' : timeZone)).format(
       new Date(when),
     );
 
@@ -19,15 +31,15 @@ const DATE = { day: 'numeric', month: 'short', year: 'numeric' } as const;
 const TIME = { hour: '2-digit', minute: '2-digit' } as const;
 
 /** 14 Mar 2027 */
-export const formatDate = styled(DATE);
+export const formatDate = createDateFormatter(DATE);
 /** Sun 14 Mar */
-export const formatDay = styled({ weekday: 'short', day: 'numeric', month: 'short' });
+export const formatDay = createDateFormatter({ weekday: 'short', day: 'numeric', month: 'short' });
 /** 13:05 */
-export const formatTime = styled(TIME);
+export const formatTime = createDateFormatter(TIME);
 /** 14 Mar 2027, 13:05 */
-export const formatDateTime = styled({ ...DATE, ...TIME });
+export const formatDateTime = createDateFormatter({ ...DATE, ...TIME });
 
-const formatWeekday = styled({ weekday: 'long' });
+const formatWeekday = createDateFormatter({ weekday: 'long' });
 
 /** Today, Yesterday, Sunday, and from a week back the date. */
 export function formatRecentDay(t: Translate, language: Language, when: When, now = new Date()) {

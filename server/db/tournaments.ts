@@ -1,7 +1,7 @@
 import { and, eq, inArray, notInArray, type SQL } from 'drizzle-orm';
 import type { TournamentEntry } from '@/core/schemas/sync';
 import type { Tournament } from '@/core/schemas/tournament';
-import { tournamentEndsAt } from '@/core/tournament/clock';
+import { getTournamentEnd } from '@/core/tournament/clock';
 import { matchIdOf } from '@/core/tournament/ids';
 import { insertAll } from './bulk';
 import { hasKey, type KeyInQuery, type Queries, type RecordKey } from './database';
@@ -61,7 +61,7 @@ export async function saveTournament(tx: Queries, tournament: Tournament, revisi
     updatedAt,
     setup,
     schedule: schedule && { ...schedule, fixtures: undefined },
-    endsAt: tournamentEndsAt(tournament),
+    endsAt: getTournamentEnd(tournament),
   };
   await tx
     .insert(tournaments)

@@ -1,10 +1,12 @@
 import { Text } from '@/components/ui';
 import { listedFixtures } from '@/core/tournament/queries';
+import { isKnownTimeZone } from '@/core/tournament/timeZone';
 import { formatTime } from '@/lib/i18n/format';
+import { tournamentRefusalText } from '@/lib/i18n/tournamentWords';
 import { useWords } from '@/lib/i18n/useWords';
 import { useScope } from '../scope';
 
-/** Shown only where the device's clock reads otherwise than the venue's. */
+/** Renders only if the tournament's time zone is unknown or its times differ from the device's. */
 export function ZoneNote() {
   const { t, language } = useWords();
   const { tournament, view } = useScope();
@@ -16,7 +18,9 @@ export function ZoneNote() {
   if (!differs) return null;
   return (
     <Text variant="caption" tone="muted">
-      {t('dashboard.zone', { zone: timeZone.replaceAll('_', ' ') })}
+      {isKnownTimeZone(timeZone)
+        ? t('dashboard.zone', { zone: timeZone.replaceAll('_', ' ') })
+        : tournamentRefusalText(t, { code: 'unknownTimeZone' })}
     </Text>
   );
 }

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { Card, Icon, Row, Text, Touchable } from '@/components/ui';
 import { SPACE } from '@/constants/layout';
 import type { Tournament, TournamentFormat } from '@/core/schemas/tournament';
-import { formatCard } from '@/core/tournament/card';
+import { buildFormatCard } from '@/core/tournament/card';
 import { formatExplanation, formatName, tournamentRefusalText } from '@/lib/i18n/tournamentWords';
 import { useWords } from '@/lib/i18n/useWords';
 import { usePalette } from '@/lib/theme/usePalette';
@@ -22,7 +22,7 @@ type Props = {
 export function FormatChoice({ draft, format, chosen, onChoose, children }: Props) {
   const { t } = useWords();
   const palette = usePalette();
-  const card = formatCard(draft, format);
+  const card = buildFormatCard(draft, format);
   return (
     <Card style={chosen && { borderColor: palette.accent }}>
       <Touchable

@@ -1,8 +1,8 @@
-import { formatInTimeZone } from 'date-fns-tz';
 import { StyleSheet, View } from 'react-native';
 import { Row, Text } from '@/components/ui';
 import type { Tournament } from '@/core/schemas/tournament';
 import type { FormatCard } from '@/core/tournament/card';
+import { getDayInZone, isAfterLastDay } from '@/core/tournament/clock';
 import { formatDay, formatNumber, formatTime } from '@/lib/i18n/format';
 import { useWords } from '@/lib/i18n/useWords';
 
@@ -24,12 +24,12 @@ export function FormatFigures({ draft, card }: { draft: Tournament; card: Format
   const { matches, heats, fewest, endsAt, secondFinal } = card;
   if (!endsAt) return null;
 
-  const { startDate, endDate, timeZone } = draft;
-  const lastDay = formatInTimeZone(endsAt, timeZone, 'yyyy-MM-dd');
+  const { startDate, timeZone } = draft;
+  const finishDay = getDayInZone(endsAt, timeZone);
   const notes = [
     heats > 0 && t('editor.card.heats', { count: heats }),
     secondFinal && t('editor.card.secondFinal'),
-    lastDay > (endDate ?? startDate) && t('editor.card.overruns'),
+    isAfterLastDay(draft, endsAt) && t('editor.card.overruns'),
   ].filter(Boolean);
 
   return (
@@ -43,9 +43,9 @@ export function FormatFigures({ draft, card }: { draft: Tournament; card: Format
         <Figure
           value={formatTime(language, endsAt, timeZone)}
           label={
-            lastDay === startDate
+            finishDay === startDate
               ? t('editor.card.finish')
-              : t('editor.card.finishOn', { day: formatDay(language, lastDay) })
+              : t('editor.card.finishOn', { day: formatDay(language, finishDay) })
           }
         />
       </Row>

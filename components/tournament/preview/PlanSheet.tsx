@@ -15,7 +15,7 @@ import { useScope } from '../scope';
 import { viewOf } from '../useResolvedTournament';
 import { useTournamentEdit } from '../useTournamentEdit';
 import { CustomSides } from './CustomSides';
-import { applyPlan, planOf, type Plan } from './plan';
+import { applyPlan, buildPlan, type Plan } from './plan';
 
 /** Each change is tried on a copy, so that a clash or a refusal shows before it is saved. */
 export function PlanSheet({ fixtureId, onClose }: { fixtureId: string; onClose: () => void }) {
@@ -25,7 +25,7 @@ export function PlanSheet({ fixtureId, onClose }: { fixtureId: string; onClose: 
   const edit = useTournamentEdit(onClose);
   const [changes, setChanges] = useState<Partial<Plan>>();
   const change = (more: Partial<Plan>) => setChanges({ ...changes, ...more });
-  const plan = planOf(tournament, fixtureId, changes);
+  const plan = buildPlan(tournament, fixtureId, changes);
   const fixture = view.fixtures.find(({ id }) => id === fixtureId);
   const isCustom = tournament.format === 'custom';
 

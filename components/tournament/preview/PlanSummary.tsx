@@ -1,8 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { Card, Divider, ListRow, SwitchRow } from '@/components/ui';
 import { SPACE } from '@/constants/layout';
-import { minutesAfter } from '@/core/tournament/clock';
-import { listedFixtures } from '@/core/tournament/queries';
+import { getFinishTime } from '@/core/tournament/clock';
 import { setLocked } from '@/core/tournament/scheduleEdits';
 import { dotted } from '@/lib/i18n/text';
 import { useWords } from '@/lib/i18n/useWords';
@@ -15,13 +14,11 @@ export function PlanSummary() {
   const { tournament, view } = useScope();
   const { when } = useFixtureWords();
   const edit = useTournamentEdit();
-  const certain = listedFixtures(view.fixtures).filter(({ stage }) => stage !== 'secondFinal');
-  const lastStart = certain.at(-1)?.time;
-  if (!lastStart) return null;
+  const finishTime = getFinishTime(tournament, view.fixtures);
+  if (!finishTime) return null;
 
   const byes = view.fixtures.filter(({ number }) => number === null).length;
   const locked = Boolean(tournament.schedule?.locked);
-  const end = when({ time: minutesAfter(lastStart, tournament.matchMinutes) });
   return (
     <Card style={styles.card}>
       <ListRow
@@ -30,7 +27,7 @@ export function PlanSummary() {
           t('preview.matchCount', { count: view.progress.total }),
           byes > 0 && t('preview.byeCount', { count: byes }),
         )}
-        subtitle={t('preview.ends', { time: end })}
+        subtitle={t('preview.ends', { time: when({ time: finishTime }) })}
       />
       <Divider />
       <SwitchRow

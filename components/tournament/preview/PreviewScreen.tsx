@@ -1,8 +1,18 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
-import { Button, EmptyState, IconButton, Notice, Row, Screen, Segmented } from '@/components/ui';
+import {
+  Button,
+  EmptyState,
+  IconButton,
+  Notice,
+  Row,
+  Screen,
+  Segmented,
+  toast,
+} from '@/components/ui';
 import { findClashes } from '@/core/tournament/clashes';
 import { listedFixtures } from '@/core/tournament/queries';
+import { isKnownTimeZone } from '@/core/tournament/timeZone';
 import { dotted } from '@/lib/i18n/text';
 import { formatName, tournamentRefusalText } from '@/lib/i18n/tournamentWords';
 import { useWords } from '@/lib/i18n/useWords';
@@ -23,9 +33,14 @@ export function PreviewScreen() {
   const { tournament, view } = useScope();
   const [shown, setShown] = useState<(typeof VIEWS)[number]>('schedule');
   const [editedId, setEditedId] = useState<string>();
-  const { id, name, format, schedule } = tournament;
+  const { id, name, format, schedule, timeZone } = tournament;
   const clashes = findClashes(tournament, view);
   const isCustom = format === 'custom';
+
+  function editFixture(fixtureId: string) {
+    if (isKnownTimeZone(timeZone)) setEditedId(fixtureId);
+    else toast(tournamentRefusalText(t, { code: 'unknownTimeZone' }), 'error');
+  }
 
   return (
     <Screen
@@ -47,7 +62,7 @@ export function PreviewScreen() {
               icon="add"
               label={t('preview.add')}
               disabledReason={schedule?.locked && tournamentRefusalText(t, { code: 'locked' })}
-              onPress={() => setEditedId(newId())}
+              onPress={() => editFixture(newId())}
             />
           )}
           <Button
@@ -72,12 +87,12 @@ export function PreviewScreen() {
         <Notice kind="warning" message={t('preview.clashes', { count: clashes.size })} />
       )}
       {shown === 'bracket' ? (
-        <Bracket onPick={setEditedId} />
+        <Bracket onPick={editFixture} />
       ) : (
         <FixtureList
           fixtures={listedFixtures(view.fixtures)}
           renderCard={(card) => (
-            <PlanCard {...card} clashes={clashes.get(card.fixture.id)} onPick={setEditedId} />
+            <PlanCard {...card} clashes={clashes.get(card.fixture.id)} onPick={editFixture} />
           )}
           header={<PlanSummary />}
           empty={

@@ -1,6 +1,5 @@
-import { formatInTimeZone } from 'date-fns-tz';
 import type { Source, Tournament } from '@/core/schemas/tournament';
-import { instantAt } from '@/core/tournament/clock';
+import { getDayInZone, toInstant } from '@/core/tournament/clock';
 import { blankFixture, saveCustomFixture } from '@/core/tournament/customFixtures';
 import { fixturesOf } from '@/core/tournament/schedule';
 import { placeFixture } from '@/core/tournament/scheduleEdits';
@@ -19,15 +18,15 @@ export interface Plan {
 
 const chosen = (sides: Plan['sides'] = []) => sides.flatMap((side) => side ?? []);
 
-/** An unknown id gives a new custom fixture, in the next slot that suits its sides. */
-export function planOf(tournament: Tournament, id: string, changes: Partial<Plan> = {}): Plan {
+/** An unknown `id` yields a new custom fixture, in the next slot available to its sides. */
+export function buildPlan(tournament: Tournament, id: string, changes: Partial<Plan> = {}): Plan {
   const stored = fixturesOf(tournament).find((fixture) => fixture.id === id);
   const suggested = blankFixture(tournament, id, chosen(changes.sides));
   const time = stored?.time ?? suggested.time;
   return {
     id,
-    day: formatInTimeZone(time, tournament.timeZone, 'yyyy-MM-dd'),
-    // formatInTimeZone is an hour out in the hour that the device's own summer time skips.
+    day: getDayInZone(time, tournament.timeZone),
+    // Uses Intl, because date-fns-tz is off by one hour within the device's own DST gap.
     clock: formatTime('en', time, tournament.timeZone),
     court: (stored ?? suggested).court,
     sides: stored?.sides ?? [undefined, undefined],
@@ -38,7 +37,7 @@ export function planOf(tournament: Tournament, id: string, changes: Partial<Plan
 
 export function applyPlan(tournament: Tournament, view: TournamentView, plan: Plan) {
   const { id, day, clock, court, sides, isFinal } = plan;
-  const time = instantAt(day, clock, tournament.timeZone);
+  const time = toInstant(day, clock, tournament.timeZone);
   return tournament.format === 'custom'
     ? saveCustomFixture(tournament, view, { id, sides: chosen(sides), court, time, isFinal })
     : placeFixture(tournament, id, { time, court: court ?? undefined });

@@ -1,16 +1,15 @@
-import { toZonedTime } from 'date-fns-tz';
-import { lightFormat } from 'date-fns/lightFormat';
 import type { Match } from '@/core/match/replay';
 import type { SetRecord } from '@/core/match/setRecord';
 import { scoreText, SIDES } from '@/core/match/sides';
 import type { MatchState } from '@/core/match/state';
 import { statisticsOf } from '@/core/match/statistics';
 import type { MatchRecord } from '@/core/schemas/match';
+import { getDayInZone } from '@/core/tournament/clock';
 import { formatDate, formatDuration, formatTime } from '@/lib/i18n/format';
 import { scoringText } from '@/lib/i18n/formatWords';
 import { namedPerson } from '@/lib/i18n/playerWords';
 import { EMPTY } from '@/lib/i18n/statisticsWords';
-import { dotted } from '@/lib/i18n/text';
+import { dotted, pairingText } from '@/lib/i18n/text';
 import type { Translate } from '@/lib/i18n/translate';
 import { html, type Content } from '../html';
 import {
@@ -70,8 +69,8 @@ function signatures(t: Translate, { teams }: MatchState, referee: string) {
   return html`<div class="row">${line(t('setup.referee'), referee)}${captains}</div>`;
 }
 
-/** A match's score sheet. */
-export function matchReport(wording: Words, match: Match, details: Details) {
+/** Builds the score sheet of `match`. */
+export function buildMatchReport(wording: Words, match: Match, details: Details) {
   const { t, language } = wording;
   const { court, referee, remarks, occasion, timeZone } = details;
   const { state, startedAt, endedAt } = match;
@@ -80,10 +79,10 @@ export function matchReport(wording: Words, match: Match, details: Details) {
   const { sets, durationMs } = statistics;
   const wasPlayed = sets.some(({ opening }) => opening);
   const time = (at: string | null) => wasPlayed && at && formatTime(language, at, timeZone);
-  const day = lightFormat(timeZone ? toZonedTime(startedAt, timeZone) : startedAt, 'yyyy-MM-dd');
+  const day = getDayInZone(startedAt, timeZone);
 
   return report(wording, [teams.A.name, teams.B.name, day], MATCH_STYLES, [
-    masthead(t, dotted(t('report.match'), occasion), `${teams.A.name} – ${teams.B.name}`),
+    masthead(t, dotted(t('report.match'), occasion), pairingText([teams.A, teams.B])),
     facts([
       [t('report.date'), formatDate(language, startedAt, timeZone)],
       [t('report.start'), time(startedAt)],

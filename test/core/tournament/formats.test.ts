@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { PRESETS } from '@/core/match/presets';
-import { formatCard } from '@/core/tournament/card';
+import { buildFormatCard } from '@/core/tournament/card';
 import { qualifiersDraw } from '@/core/tournament/draw/qualifiers';
 import { groupBy, inTwos, range } from '@/core/tournament/lists';
 import { seededLots } from '@/core/tournament/lots';
@@ -175,7 +175,7 @@ describe('side-out qualification', () => {
 
 describe('a format’s card', () => {
   const cardOf = (format, teams, settings?) =>
-    formatCard(draftTournament('custom', teams, settings), format);
+    buildFormatCard(draftTournament('custom', teams, settings), format);
 
   it('gives the matches, the fewest for a team and the finishing time', () => {
     expect(cardOf('roundRobin', 6).value).toEqual({

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { TOURNAMENT_FORMATS, tournamentSchema } from '@/core/schemas/tournament';
 import { layoutBracket } from '@/core/tournament/bracket';
-import { formatCard } from '@/core/tournament/card';
+import { buildFormatCard } from '@/core/tournament/card';
 import { findClashes } from '@/core/tournament/clashes';
 import { shuffleSeeding } from '@/core/tournament/entrants';
 import { teamSource } from '@/core/tournament/draw/sheet';
@@ -68,7 +68,7 @@ function expectEveryTeamRankedOnce({ tournament, view: { ranking } }) {
 
 function checkToTheEnd(format, teams, courts, options, seed) {
   const desk = open(format, teams, { courts, options });
-  const card = granted(formatCard(desk.tournament, format));
+  const card = granted(buildFormatCard(desk.tournament, format));
   expect(findClashes(desk.tournament, desk.view).size).toBe(0);
 
   const { tournament, view } = desk.playOut(seededLots(seed));

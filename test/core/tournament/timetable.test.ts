@@ -1,7 +1,7 @@
 import { formatInTimeZone } from 'date-fns-tz';
 import { afterEach, describe, expect, it, vi } from 'vitest';
 import { findClashes } from '@/core/tournament/clashes';
-import { tournamentEndsAt } from '@/core/tournament/clock';
+import { getTournamentEnd } from '@/core/tournament/clock';
 import { addCourt } from '@/core/tournament/settingsEdits';
 import { retimeSchedule } from '@/core/tournament/retime';
 import { groupBy, range, sum } from '@/core/tournament/lists';
@@ -155,7 +155,7 @@ describe.each(['UTC', 'America/Los_Angeles', 'Europe/London', 'Pacific/Auckland'
 );
 
 it('ends at midnight after its end date or its last fixture, whichever is later', () => {
-  const endOf = (settings) => tournamentEndsAt(organize('roundRobin', 4, settings).tournament);
+  const endOf = (settings) => getTournamentEnd(organize('roundRobin', 4, settings).tournament);
   expect(endOf({})).toBe('2027-06-05T22:00:00.000Z');
   expect(endOf({ endDate: '2027-06-06' })).toBe('2027-06-06T22:00:00.000Z');
   expect(endOf({ endDate: '2027-06-06', lastStart: '09:00' })).toBe('2027-06-07T22:00:00.000Z');

@@ -2,7 +2,7 @@ import { describe, expect, it } from 'vitest';
 import { bySide } from '@/core/match/sides';
 import { LANGUAGES } from '@/lib/i18n/languages';
 import { wordsFor } from '@/lib/i18n/useWords';
-import { matchReport } from '@/lib/report/match/matchReport';
+import { buildMatchReport } from '@/lib/report/match/matchReport';
 import { openPrinter } from '@/test/support/pdf';
 import { leagueMatch, REPORT_DETAILS } from '@/test/support/reports';
 import { start } from '@/test/support/table';
@@ -11,7 +11,7 @@ const english = wordsFor('en');
 const printer = openPrinter();
 
 const reportOf = (table, details = {}, words = english) =>
-  matchReport(words, table.match, { ...REPORT_DETAILS, ...details });
+  buildMatchReport(words, table.match, { ...REPORT_DETAILS, ...details });
 
 const printed = (...args) => printer.print(reportOf(...args));
 
