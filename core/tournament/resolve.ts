@@ -5,7 +5,7 @@ import { hasBegun, isContest, isSettled } from './queries';
 import { finalRanking } from './ranking';
 import { compareByTimeAndCourt } from './schedule';
 import type { Known } from './sides';
-import { groupsOf, tableOf } from './tables';
+import { buildGroupTable, groupsOf } from './tables';
 import type { FixtureView, GroupTable, SummaryLookup, TournamentView } from './types';
 
 const DRAFT: TournamentView = {
@@ -31,7 +31,9 @@ function resolveSchedule(tournament: Tournament, schedule: Schedule, summaryOf: 
     fixtures: new Map(),
     table(index) {
       const group = groups.get(index);
-      if (group && !tables.has(index)) tables.set(index, tableOf(tournament, schedule, group));
+      if (group && !tables.has(index)) {
+        tables.set(index, buildGroupTable(tournament, schedule, group, summaryOf));
+      }
       return tables.get(index);
     },
   };

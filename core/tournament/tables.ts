@@ -2,8 +2,9 @@ import type { Entrant, Schedule, Tournament } from '@/core/schemas/tournament';
 import { FORMATS } from './formats';
 import { isSettled, knownTeams } from './queries';
 import { placesReached } from './ranking';
+import { findRetiredTeamIds } from './retiredTeams';
 import { byMeasures, standings, tallyResults, type Result } from './standings';
-import type { FixtureView, GroupTable, TableKind, TableLine } from './types';
+import type { FixtureView, GroupTable, SummaryLookup, TableKind, TableLine } from './types';
 
 export interface Group {
   kind: TableKind;
@@ -75,25 +76,21 @@ function linesOf({ teams, standingsRule }: Tournament, { kind, teamIds, fixtures
   );
 }
 
-/** The withdrawn teams that left a fixture unplayed. Pools and heats never promote another team. */
-function findRetiredTeamIds({ kind, fixtures }: Group): string[] {
-  if (kind !== 'league' && kind !== 'group') return [];
-  const ids = fixtures
-    .filter(({ score }) => score?.ending === 'withdrawal')
-    .flatMap(({ sides }) => knownTeams(sides))
-    .filter(({ withdrawnAt }) => withdrawnAt)
-    .map(({ id }) => id);
-  return [...new Set(ids)];
-}
-
-export function tableOf(tournament: Tournament, schedule: Schedule, group: Group): GroupTable {
+export function buildGroupTable(
+  tournament: Tournament,
+  schedule: Schedule,
+  group: Group,
+  getSummary: SummaryLookup,
+): GroupTable {
+  // Pools and heats never promote a team to replace a withdrawn one.
+  const isRoundRobin = group.kind === 'league' || group.kind === 'group';
   return {
     kind: group.kind,
     group: group.group,
     rule: tournament.standingsRule,
     lines: linesOf(tournament, group),
     advancing: FORMATS[schedule.format].advancing?.(schedule.options) ?? 0,
-    retired: findRetiredTeamIds(group),
+    retired: isRoundRobin ? findRetiredTeamIds(schedule, group.fixtures, getSummary) : [],
     complete: group.fixtures.length > 0 && group.fixtures.every(isSettled),
   };
 }

@@ -47,7 +47,7 @@ export const draftTournament = (
 });
 
 /** A finished match or heat. Each set lists its points in the order of `teams`. */
-export function finishedSummary(teams: TeamBadge[], sets: number[][]): MatchSummary {
+export function finishedSummary(teams: TeamBadge[], sets: number[][], now = NOW): MatchSummary {
   const setsWon = teams.map((_, own) => sets.filter((set) => set[own] === Math.max(...set)).length);
   const merit = teams.length > 2 ? (sets[0] ?? []) : setsWon;
   return {
@@ -62,9 +62,9 @@ export function finishedSummary(teams: TeamBadge[], sets: number[][]): MatchSumm
     serving: null,
     ranking: range(teams.length).sort((a, b) => (merit[b] ?? 0) - (merit[a] ?? 0)),
     inConflict: false,
-    startedAt: NOW,
-    endedAt: NOW,
-    lastEventAt: NOW,
+    startedAt: now,
+    endedAt: now,
+    lastEventAt: now,
     lastDeviceId: randomUUID(),
     eventCount: 2,
   };
@@ -76,6 +76,8 @@ export const setsOf = (score: string) => score.split(' ').map((set) => set.split
 /** An organizer's desk in one line: `organize('singleElim', 4).win('T1', 'T3').sides(3)`. */
 export class Desk {
   readonly summaries = new Map<string, MatchSummary>();
+  /** The timestamp of subsequent results and withdrawals. */
+  now = NOW;
 
   constructor(public tournament: Tournament) {}
 
@@ -113,7 +115,7 @@ export class Desk {
   /** `score` is in the order of the fixture's sides. */
   record(number: number, score: string, changes: Partial<MatchSummary> = {}) {
     const fixture = this.match(number);
-    const summary = finishedSummary(teamsToPlay(fixture), setsOf(score));
+    const summary = finishedSummary(teamsToPlay(fixture), setsOf(score), this.now);
     this.summaries.set(fixture.matchId, { ...summary, ...changes });
     return this;
   }
@@ -134,7 +136,7 @@ export class Desk {
     return this;
   }
 
-  withdraw(name: string, now = NOW) {
+  withdraw(name: string, now = this.now) {
     this.tournament = withdrawTeam(this.tournament, this.team(name).id, now);
     return this;
   }
@@ -157,7 +159,7 @@ export class Desk {
       const set = () => teams.map((_, index) => (index === 0 ? 21 : Math.floor(random() * 20)));
       const dropped = random() < 0.4 ? [set().reverse()] : [];
       const sets = fixture.stage === 'heat' ? [set()] : [set(), ...dropped, set()];
-      this.summaries.set(fixture.matchId, finishedSummary(teams, sets));
+      this.summaries.set(fixture.matchId, finishedSummary(teams, sets, this.now));
     }
     return this;
   }

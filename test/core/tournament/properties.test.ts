@@ -122,15 +122,13 @@ it('ends with every team ranked, whoever withdraws and whatever is voided', () =
         const random = seededLots(seed);
         const leaving = shuffleSeeding(desk.tournament.teams, random);
         for (let step = 0; desk.view.status !== 'finished'; step++) {
+          desk.now = new Date(Date.UTC(2027, 5, 5, 9, step)).toISOString();
           const { tournament, view } = desk;
           const ready = view.fixtures.find(
             ({ state, stage }) => state === 'ready' && stage !== 'heat',
           );
           if (leaving.length > 0 && random() < 0.3) {
-            desk.withdraw(
-              leaving.pop().name,
-              new Date(Date.UTC(2027, 5, 5, 9, step)).toISOString(),
-            );
+            desk.withdraw(leaving.pop().name);
           } else if (ready && random() < 0.3) {
             desk.record(ready.number, '0-0', {
               status: 'abandoned',
