@@ -37,6 +37,16 @@ function mergeLists(baseList: Fields[], myList: Fields[], theirList: Fields[], m
 }
 
 /**
+ * Schedules with different ids are never merged. One locked since `base` wins, then one generated
+ * since `base`. On a tie the server's (`theirs`) wins, because other devices may be scoring it.
+ */
+function chooseSchedule(base: Fields, mine: Fields, theirs: Fields) {
+  const isNew = ({ id }: Fields) => id !== base.id;
+  const isNewlyLocked = (schedule: Fields) => schedule.locked && (isNew(schedule) || !base.locked);
+  return [theirs, mine].find(isNewlyLocked) ?? (isNew(theirs) ? theirs : mine);
+}
+
+/**
  * Combines two edits of `base`, field by field and list item by list item. Where both changed the
  * same value, `mineWins` decides.
  */
@@ -57,8 +67,7 @@ export function mergeEdits(
   if (!isFields(mine) || !isFields(theirs)) return mineWins ? mine : theirs;
 
   const fields = isFields(base) ? base : {};
-  // Different schedules never mix. Of two new ones the server's stands, as others may be scoring it.
-  if (mine.id !== theirs.id) return theirs.id === fields.id ? mine : theirs;
+  if (mine.id !== theirs.id) return chooseSchedule(fields, mine, theirs);
   return Object.fromEntries(
     Object.keys({ ...theirs, ...mine })
       .map((key) => [key, mergeEdits(fields[key], mine[key], theirs[key], mineWins)])

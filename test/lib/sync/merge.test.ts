@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { generateSchedule } from '@/core/tournament/generate';
 import { fixtureOfMatch } from '@/core/tournament/ids';
-import { placeFixture } from '@/core/tournament/scheduleEdits';
+import { placeFixture, setLocked } from '@/core/tournament/scheduleEdits';
 import { mergeEdits } from '@/lib/sync/merge';
 import { done, newTeam } from '@/test/support/device';
 import { apart, elapse, fakeWorld, firstMatchOn } from '@/test/support/fakeWorld';
@@ -111,6 +111,32 @@ describe('two devices', () => {
       await move(phone, 0, '2027-06-05T15:00:00.000Z');
     });
     expect(onBoth((device) => device.tournament(tournament.id)).schedule).toEqual(drawn.schedule);
+  });
+
+  test.each(['first', 'last'])(
+    'keep a schedule whose lock syncs %s over a new one',
+    async (order) => {
+      await apart(order === 'first' ? [phone, tablet] : [tablet, phone], async () => {
+        await update(phone, (current) => setLocked(current, true));
+        await redraw(tablet);
+      });
+      const { schedule } = onBoth((device) => device.tournament(tournament.id));
+      expect(schedule).toEqual({ ...tournament.schedule, locked: true });
+    },
+  );
+
+  test('keep a schedule generated after an unlock over an edit of the locked one', async () => {
+    await update(phone, (current) => setLocked(current, true));
+    await elapse();
+    let expected;
+    await apart([phone, tablet], async () => {
+      await update(tablet, (current) => setLocked(current, false));
+      expected = (await redraw(tablet)).schedule;
+      await update(phone, (current) => setLocked(current, false));
+      await move(phone, 0, '2027-06-05T15:00:00.000Z');
+      await update(phone, (current) => setLocked(current, true));
+    });
+    expect(onBoth((device) => device.tournament(tournament.id)).schedule).toEqual(expected);
   });
 
   test("keep one of two schedules whole, and the other's match as an ordinary one", async () => {
