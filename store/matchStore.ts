@@ -19,6 +19,7 @@ import { emptyLog, type StoredLog } from '@/lib/storage/packedLog';
 import type { DeviceStore } from './deviceStore';
 import type { Owners } from './owners';
 import type { Parts } from './parts';
+import { violatesResultLock } from './resultLock';
 import type { SyncStore } from './syncStore';
 
 export type MatchDetails = Partial<Omit<MatchRecord, 'updatedAt'>>;
@@ -40,8 +41,8 @@ export function createMatchStore(
   device: DeviceStore,
   parts: Parts,
 ) {
-  /** All the presses are saved in one write, or none is. */
-  async function append(library: Library, log: StoredLog, presses: Presses) {
+  /** Validates `presses` and saves them in one write: either all are stored or none. */
+  async function appendPresses(library: Library, log: StoredLog, presses: Presses) {
     const { deviceId } = device.state.getState();
     const unsent = new Set(log.unsent);
     let { events } = log;
@@ -52,6 +53,7 @@ export function createMatchStore(
       unsent.add(checked(next.at(-1), matchEventSchema).id);
       events = next;
     }
+    if (violatesResultLock(library, log, events)) throw new ProblemError('forbidden');
     await library.log.write({ ...log, events, unsent });
     return succeeded(events);
   }
@@ -97,7 +99,7 @@ export function createMatchStore(
         const fields = { ...NO_DETAILS, ...before, ...Object.fromEntries(given), id };
         const record = checked(stamped(fields, parts), matchRecordSchema);
         const log = (await library.log.open(id)) ?? emptyLog(record);
-        const outcome = await append(library, log, presses);
+        const outcome = await appendPresses(library, log, presses);
         if (!outcome.ok) return outcome;
         if (before && !dequal(before, fields)) await outcomeOf(library.match.save(record));
         return succeeded(id);
@@ -107,7 +109,7 @@ export function createMatchStore(
     /** Gives the log as it was saved. */
     press: (id: string, presses: Presses): Promise<Ruled<MatchLog>> =>
       withLog({ match: id }, async (library) =>
-        append(library, await logOf(library, id), presses),
+        appendPresses(library, await logOf(library, id), presses),
       ).catch(failureOf),
 
     edit: (id: string, details: Pick<MatchDetails, 'court' | 'referee' | 'remarks'>) =>

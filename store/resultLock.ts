@@ -1,0 +1,34 @@
+import { dequal } from 'dequal';
+import { isLogCorrection } from '@/core/log/log';
+import { summarize } from '@/core/log/summary';
+import type { MatchLog } from '@/core/schemas/event';
+import { refusalToChange } from '@/core/tournament/guards';
+import { fixtureOfMatch } from '@/core/tournament/ids';
+import { resolveTournament } from '@/core/tournament/resolve';
+import type { Library } from '@/lib/storage/library';
+import type { StoredLog } from '@/lib/storage/packedLog';
+
+function getResult(events: MatchLog) {
+  const summary = summarize(events);
+  return [summary?.ending, summary?.sets, summary?.ranking];
+}
+
+/**
+ * Whether extending `log` to `nextEvents` would change a fixture's result after a dependent match
+ * has begun. Settling a conflict is exempt.
+ */
+export function violatesResultLock(library: Library, log: StoredLog, nextEvents: MatchLog) {
+  const { id, tournamentId } = log.record;
+  const getSummary = (matchId: string) => library.match.entries.get(matchId)?.summary;
+  if (!tournamentId || !getSummary(id)?.ending) return false;
+
+  const appended = nextEvents.slice(log.events.length);
+  if (appended.every((event) => isLogCorrection(event, 'conflict'))) return false;
+  if (dequal(getResult(log.events), getResult(nextEvents))) return false;
+
+  const tournament = library.tournament.entries.get(tournamentId)?.record;
+  const fixture = tournament && fixtureOfMatch(tournament, id);
+  if (!fixture) return false;
+  const view = resolveTournament(tournament, getSummary);
+  return refusalToChange(tournament, view, fixture.id) !== null;
+}
