@@ -36,7 +36,7 @@ export function createAccountStore(owners: Owners, sync: SyncStore, disk: Disk, 
   async function leave(options?: { eraseUnsent: boolean }) {
     await stored.clear();
     state.setState({ account: null });
-    await sync.end('account', options);
+    await sync.endRole('account', options);
   }
 
   function finishSignIn(reply: SignInReply): Promise<SignedIn> {

@@ -4,6 +4,7 @@ import { createDeviceStore } from './deviceStore';
 import { createMatchStore } from './matchStore';
 import { createOwners } from './owners';
 import type { Parts } from './parts';
+import { createPassManagement } from './passManagement';
 import { createPassStore } from './passStore';
 import { createPublishing } from './publishing';
 import { createSyncStore } from './syncStore';
@@ -35,7 +36,7 @@ export async function openStores(parts: Parts) {
     device,
     sync,
     account,
-    passes,
+    passes: { ...passes, ...createPassManagement(sync) },
     teams: createTeamStore(owners, parts),
     tournaments: createTournamentStore(owners, parts),
     matches: createMatchStore(owners, sync, device, parts),

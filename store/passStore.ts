@@ -4,7 +4,7 @@ import { fixtureOfMatch } from '@/core/tournament/ids';
 import { secretSlot } from '@/lib/account/secrets';
 import { outcomeOf, ProblemError } from '@/lib/storage/outcome';
 import { keepUnsent } from '@/lib/sync/deletions';
-import { reclaimKeptCopies } from '@/lib/sync/passMatches';
+import { mergeKeptCopies } from '@/lib/sync/passMatches';
 import type { Owners } from './owners';
 import { apiOf, type Parts } from './parts';
 import type { SyncStore } from './syncStore';
@@ -26,26 +26,42 @@ export function createPassStore(owners: Owners, sync: SyncStore, parts: Parts) {
         return record !== undefined && fixtureOfMatch(record, id)?.court === pass.court;
       },
     });
-    await outcomeOf(reclaimCopies());
+    await outcomeOf(mergeCopies());
     state.setState({ pass });
   }
 
-  /** No later pass may come, as after the tournament's deletion, so unsent points stay in sight. */
-  const keepUnsentCopies = () =>
+  /**
+   * Copies the matches with unsent events to the device's own library, since no later pass may
+   * come. Sync stops in the same turn: a later acknowledgement would let the original be erased.
+   */
+  const copyUnsentMatches = () =>
     owners.change({}, async () => {
       const library = owners.inRole('pass');
       if (!library) return;
       for (const id of library.log.entries.keys()) {
         await keepUnsent({ library, keeper: owners.home }, { entity: 'match', id });
       }
+      sync.stopEngine('pass');
     });
 
-  const reclaimCopies = () =>
+  const mergeCopies = () =>
     owners.change({}, async (home) => {
       const library = owners.inRole('pass');
       if (!library) return;
-      for (const holder of new Set([owners.guest, home])) await reclaimKeptCopies(library, holder);
+      for (const holder of new Set([owners.guest, home])) await mergeKeptCopies(library, holder);
     });
+
+  /** Replaces the stored pass with `next`. If that fails, the current pass resumes. */
+  async function replaceStoredPass(next: CourtPass | null) {
+    const current = state.getState().pass;
+    try {
+      if (next?.tournamentId !== current?.tournamentId) await copyUnsentMatches();
+      await (next ? stored.write(next) : stored.clear());
+    } catch (error) {
+      if (current) await enter(current);
+      throw error;
+    }
+  }
 
   return {
     state,
@@ -66,8 +82,7 @@ export function createPassStore(owners: Owners, sync: SyncStore, parts: Parts) {
         const pass = { ...(await apiOf(parts).as(secret).passScope()), secret };
         // The pass in use may cover points that the new one does not.
         await sync.syncNow();
-        if (pass.tournamentId !== current?.tournamentId) await keepUnsentCopies();
-        await stored.write(pass);
+        await replaceStoredPass(pass);
         await enter(pass, { isNew: true });
         await sync.syncNow();
       }),
@@ -75,19 +90,9 @@ export function createPassStore(owners: Owners, sync: SyncStore, parts: Parts) {
     /** Unsent points stay on the device for the tournament's next pass. */
     leave: () =>
       outcomeOf(async () => {
-        await keepUnsentCopies();
-        await stored.clear();
+        await replaceStoredPass(null);
         state.setState({ pass: null });
-        await sync.end('pass');
+        await sync.endRole('pass');
       }),
-
-    list: (tournamentId: string) =>
-      outcomeOf(sync.asAccount(({ api }) => api.passes(tournamentId))),
-
-    make: (tournamentId: string, court: number) =>
-      outcomeOf(sync.asAccount(({ api }) => api.makePass(tournamentId, court))),
-
-    revoke: (tournamentId: string, court: number) =>
-      outcomeOf(sync.asAccount(({ api }) => api.revokePass(tournamentId, court))),
   };
 }

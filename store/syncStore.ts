@@ -6,7 +6,8 @@ import { outcomeOf, ProblemError } from '@/lib/storage/outcome';
 import type { SyncContext } from '@/lib/sync/context';
 import { createSyncEngine, type SyncEngine } from '@/lib/sync/engine';
 import { rehomePassMatches } from '@/lib/sync/passMatches';
-import { isAllSent, requeueSetAside, type SyncStatus } from '@/lib/sync/status';
+import { requeueSetAside } from '@/lib/sync/queue';
+import { isAllSent, type SyncStatus } from '@/lib/sync/status';
 import type { Owners, Role } from './owners';
 import type { Parts } from './parts';
 
@@ -36,7 +37,7 @@ export function createSyncStore(owners: Owners, { server, now }: Parts) {
 
   const sendChanges = () => engines.forEach((engine) => engine.sendChanges());
 
-  function stop(role: Role) {
+  function stopEngine(role: Role) {
     engines.get(role)?.stop();
     engines.delete(role);
   }
@@ -47,13 +48,17 @@ export function createSyncStore(owners: Owners, { server, now }: Parts) {
     return engine;
   }
 
-  /** Hides the role's records. Unless something is still unsent, they leave the device too. */
-  async function end(role: Role, { eraseUnsent = false } = {}) {
+  /**
+   * Hides the records of `role`, and erases them if all are sent. With `eraseUnsent` it erases them
+   * regardless, including unreadable ones.
+   */
+  async function endRole(role: Role, { eraseUnsent = false } = {}) {
     const library = owners.inRole(role);
-    stop(role);
+    stopEngine(role);
     await owners.assign(role, null);
     state.setState({ [role]: null });
     await library?.inTurn(async () => {
+      if (eraseUnsent) await library.discardUnreadable();
       if (eraseUnsent || isAllSent(library)) await library.erase();
     });
   }
@@ -70,15 +75,16 @@ export function createSyncStore(owners: Owners, { server, now }: Parts) {
 
   return {
     state,
-    end,
+    endRole,
+    stopEngine,
     syncNow,
     sendChanges,
 
     async begin(role: Role, { owner, token, fromScratch, covers = () => true }: Caller) {
-      if (owners.inRole(role)?.owner === owner) stop(role);
-      else await end(role);
+      if (owners.inRole(role)?.owner === owner) stopEngine(role);
+      else await endRole(role);
       const library = await owners.assign(role, owner);
-      if (fromScratch) await library?.inTurn(() => library.saveCursor(0));
+      if (fromScratch) await library?.inTurn(library.resetCursor);
       if (!library || !server || isClosed) return;
       const engine = createSyncEngine(
         {
@@ -91,7 +97,7 @@ export function createSyncStore(owners: Owners, { server, now }: Parts) {
         },
         (status) => dequal(status, state.getState()[role]) || state.setState({ [role]: status }),
       );
-      stop(role);
+      stopEngine(role);
       engines.set(role, engine);
       engine.setOnline(state.getState().online);
     },
@@ -117,7 +123,7 @@ export function createSyncStore(owners: Owners, { server, now }: Parts) {
     close() {
       if (!isClosed) stopWatching?.();
       isClosed = true;
-      [...engines.keys()].forEach(stop);
+      [...engines.keys()].forEach(stopEngine);
     },
   };
 }

@@ -33,7 +33,7 @@ export function AccountSection() {
               <UploadButton />
             </Notice>
           )}
-          <LeaveAccount hasUnsent={status.pendingEvents + status.pendingRecords > 0} />
+          <LeaveAccount hasUnsent={status.hasUnsent} />
         </Card>
       ) : (
         <Card>

@@ -13,6 +13,12 @@ function inLogOrder(a: MatchEvent, b: MatchEvent): number {
   return a.id < b.id ? -1 : 1;
 }
 
+/** The elements of `events` whose id is not in `log`. */
+export function findMissingEvents(log: MatchLog, events: readonly MatchEvent[]) {
+  const knownIds = new Set(log.map(({ id }) => id));
+  return events.filter(({ id }) => !knownIds.has(id));
+}
+
 /** Adds the events that the log lacks. Where there are none, the same log comes back. */
 export function mergeEvents(log: MatchLog, events: readonly MatchEvent[]): MatchLog {
   const byId = new Map([...events, ...log].map((event) => [event.id, event]));

@@ -8,6 +8,7 @@ import { tournamentSchema } from './tournament';
 
 export const MAX_EVENTS_PER_PUSH = 1000;
 export const MAX_EVENTS_PER_MATCH = 10_000;
+export const MAX_RECEIPTS_PER_PULL = 100;
 
 export const entitySchema = z.enum(['team', 'match', 'tournament']);
 
@@ -48,6 +49,8 @@ export const matchEntrySchema = z.object({
 export const changesSchema = z.object({
   cursor: cursorSchema,
   more: z.boolean(),
+  /** The database lacks a change number of the request's `verify`: it was restored from a backup. */
+  restored: z.boolean(),
   teams: z.array(teamEntrySchema),
   tournaments: z.array(tournamentEntrySchema),
   matches: z.array(matchEntrySchema),
@@ -71,6 +74,8 @@ export const pushRequestSchema = z
 export const pushReplySchema = z.object({
   matchId: idSchema,
   stored: z.array(idSchema),
+  /** The match's change number, which covers the stored events. */
+  change: cursorSchema,
   merged: z.array(matchEventSchema).nullable(),
 });
 

@@ -9,6 +9,7 @@ import {
 import { FAILURE_STATUS, failureSchema } from '@/core/schemas/failure';
 import {
   changesSchema,
+  cursorSchema,
   matchDownloadSchema,
   matchEntrySchema,
   publicationSchema,
@@ -18,7 +19,7 @@ import {
   type Entity,
 } from '@/core/schemas/sync';
 import { ProblemError } from '@/lib/storage/outcome';
-import type { CallerApi, Entry, SyncApi } from './syncApi';
+import type { CallerApi, Entry, PutReply, SyncApi } from './syncApi';
 import { openSyncSocket } from './syncSocket';
 
 const TIMEOUT_MS = 15_000;
@@ -56,10 +57,14 @@ async function emptyReply(request: Promise<AxiosResponse>) {
   if (response?.status !== 204) throw problemOf(response);
 }
 
-const putReplySchema = (entry: z.ZodType<Entry>) =>
+const createPutReplySchema = (entrySchema: z.ZodType<Entry>) =>
   z.union([
-    entry.transform((stored) => ({ accepted: true, entry: stored })),
-    z.object({ current: entry }).transform(({ current }) => ({ accepted: false, entry: current })),
+    z
+      .intersection(entrySchema, z.object({ change: cursorSchema }))
+      .transform(({ change, ...entry }): PutReply => ({ accepted: true, entry, change })),
+    z
+      .object({ current: entrySchema })
+      .transform(({ current }): PutReply => ({ accepted: false, entry: current })),
   ]);
 
 /** The real server. `WebSocket` is for a runtime that has none of its own. */
@@ -77,12 +82,15 @@ export function createHttpApi(address: string, WebSocket?: unknown): SyncApi {
             { record, baseVersion },
             entity === 'tournament' ? BULK : {},
           ),
-          putReplySchema(ENTRY_SCHEMAS[entity]),
+          createPutReplySchema(ENTRY_SCHEMAS[entity]),
         ),
       remove: (entity, id) => emptyReply(http.delete(pathOf(entity, id))),
       push: (request) => reply(http.post('/sync/events', request), pushReplySchema),
-      changes: (since) =>
-        reply(http.get('/sync/changes', { ...BULK, params: { since } }), changesSchema),
+      changes: (since, verify) =>
+        reply(
+          http.get('/sync/changes', { ...BULK, params: { since, verify: verify?.join(',') } }),
+          changesSchema,
+        ),
       download: (id, since) =>
         reply(http.get(pathOf('match', id), { params: { since } }), matchDownloadSchema),
       connect: (handlers) => openSyncSocket(address, token, handlers, WebSocket),

@@ -16,6 +16,10 @@ import type {
 export type Entry = TeamEntry | TournamentEntry | MatchEntry;
 export type Publishable = Exclude<Entity, 'team'>;
 
+/** `entry` is the server's copy. A PUT is rejected if its `baseVersion` is stale. */
+export type PutReply =
+  { accepted: true; entry: Entry; change: number } | { accepted: false; entry: Entry };
+
 export interface SocketHandlers {
   onMessage: (message: ServerMessage) => void;
   onDown: () => void;
@@ -29,15 +33,11 @@ export interface SyncSocket {
 
 /** The calls made with a session's token or a court pass's secret. */
 export interface CallerApi {
-  /** Not accepted where `baseVersion` is stale; `entry` is the server's either way. */
-  put(
-    entity: Entity,
-    record: { id: string },
-    baseVersion: number,
-  ): Promise<{ accepted: boolean; entry: Entry }>;
+  put(entity: Entity, record: { id: string }, baseVersion: number): Promise<PutReply>;
   remove(entity: Entity, id: string): Promise<void>;
   push(request: PushRequest): Promise<PushReply>;
-  changes(since: number): Promise<Changes>;
+  /** The reply has `restored` set if the server lacks any change number in `verify`. */
+  changes(since: number, verify?: number[]): Promise<Changes>;
   download(matchId: string, since: number): Promise<MatchDownload>;
   connect(handlers: SocketHandlers): SyncSocket;
   publish(entity: Publishable, id: string, showNames: boolean): Promise<Publication>;

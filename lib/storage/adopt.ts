@@ -1,5 +1,5 @@
 import { v5 } from 'uuid';
-import { mergeEvents } from '@/core/log/log';
+import { findMissingEvents, mergeEvents } from '@/core/log/log';
 import type { MatchLog } from '@/core/schemas/event';
 import type { MatchRecord } from '@/core/schemas/match';
 import type { Team } from '@/core/schemas/team';
@@ -40,14 +40,14 @@ async function adoptRecord<E extends Stored>(shelf: Shelf<E>, record: E['record'
 export const adoptTeam = (library: Library, team: Team) =>
   adoptRecord(library.team, { ...team, id: usableId(library, team.id) });
 
-/** Takes in whatever is new of a match, as unsent. Tells whether anything was. */
+/** Merges `match` into `library`, marking what is new as unsent. Returns whether anything changed. */
 export async function adoptMatch(library: Library, match: WholeMatch) {
   const record = { ...match.record, id: usableId(library, match.record.id) };
   const log = (await library.log.read(record.id)) ?? emptyLog(record);
-  const known = new Set(log.events.map(({ id }) => id));
-  const added = match.events
-    .filter(({ id }) => !known.has(id))
-    .map((event) => ({ ...event, matchId: record.id }));
+  const added = findMissingEvents(log.events, match.events).map((event) => ({
+    ...event,
+    matchId: record.id,
+  }));
   if (added.length > 0) {
     const unsent = new Set([...log.unsent, ...added.map(({ id }) => id)]);
     await library.log.write({ ...log, events: mergeEvents(log.events, added), unsent });

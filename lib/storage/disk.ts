@@ -14,6 +14,9 @@ const FORMAT = 1;
 const MAX_VALUE_LENGTH = 1_900_000;
 const ASIDE = 'aside/';
 
+/** The `<key>` of `aside/<index>/<key>`. */
+const getOriginalKey = (asideKey: string) => asideKey.split('/').slice(2).join('/');
+
 const envelopeSchema = z.object({ format: z.literal(FORMAT), data: z.unknown() });
 
 /** Versioned, checked values under their keys. `onUnreadable` gets the keys that are set aside. */
@@ -26,12 +29,14 @@ export function createDisk(storage: KeyValueStorage, onUnreadable: (keys: string
 
   const report = () => onUnreadable([...movedAside, ...unreadable.keys()]);
 
-  async function vacate(keys: string[]) {
+  /** Copies the unreadable values of `keys` under `ASIDE`, before they are overwritten or removed. */
+  async function preserveUnreadable(keys: string[]) {
     if (isClosed) throw new ProblemError('notSaved');
     for (const key of keys) {
       const text = unreadable.get(key);
       if (text === undefined) continue;
-      const asideKey = `${ASIDE}${movedAside.length}/${key}`;
+      const copyIndex = movedAside.filter((other) => getOriginalKey(other) === key).length;
+      const asideKey = `${ASIDE}${copyIndex}/${key}`;
       await storage.multiSet([[asideKey, text]]);
       movedAside.push(asideKey);
       unreadable.delete(key);
@@ -52,7 +57,7 @@ export function createDisk(storage: KeyValueStorage, onUnreadable: (keys: string
 
   async function writeAll(values: [key: string, data: unknown][]) {
     if (values.length === 0) return;
-    await vacate(values.map(([key]) => key));
+    await preserveUnreadable(values.map(([key]) => key));
     const pairs = values.map(
       ([key, data]) => [key, JSON.stringify({ format: FORMAT, data })] as const,
     );
@@ -78,7 +83,7 @@ export function createDisk(storage: KeyValueStorage, onUnreadable: (keys: string
 
     async remove(keys: string[]) {
       if (keys.length === 0) return;
-      await vacate(keys);
+      await preserveUnreadable(keys);
       await storage.multiRemove(keys);
     },
 
@@ -89,10 +94,14 @@ export function createDisk(storage: KeyValueStorage, onUnreadable: (keys: string
       return keys.filter((key) => key.startsWith(prefix));
     },
 
-    async discardUnreadable() {
-      await storage.multiRemove([...movedAside, ...unreadable.keys()]);
-      movedAside = [];
-      unreadable.clear();
+    /** Removes the unreadable values whose original key starts with `prefix`. */
+    async discardUnreadable(prefix = '') {
+      const asideKeys = movedAside.filter((key) => getOriginalKey(key).startsWith(prefix));
+      const unreadableKeys = [...unreadable.keys()].filter((key) => key.startsWith(prefix));
+      const keys = [...asideKeys, ...unreadableKeys];
+      if (keys.length > 0) await storage.multiRemove(keys);
+      movedAside = movedAside.filter((key) => !asideKeys.includes(key));
+      for (const key of unreadableKeys) unreadable.delete(key);
       report();
     },
 

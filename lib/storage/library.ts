@@ -1,5 +1,6 @@
 import { cursorSchema, type Entity } from '@/core/schemas/sync';
 import { matchIdOf } from '@/core/tournament/ids';
+import { createAcknowledgements } from './acknowledgements';
 import type { Disk } from './disk';
 import {
   deletionsSchema,
@@ -41,12 +42,20 @@ export function createLibrary(owner: Owner, { disk, isOnScreen, onChange }: Libr
     isOnScreen,
     onChange: () => onChange('log'),
   });
+  const acknowledgements = createAcknowledgements(disk, owner);
   let cursor = 0;
   let deletions: RecordRef[] = [];
 
   async function saveDeletions(next: RecordRef[]) {
     await disk.write(deletionsKey, next);
     deletions = next;
+  }
+
+  const queueDeletions = (refs: RecordRef[]) => saveDeletions([...deletions, ...refs]);
+
+  async function saveCursor(next: number) {
+    if (next !== cursor) await disk.write(cursorKey, next);
+    cursor = next;
   }
 
   async function drop({ entity, id }: RecordRef) {
@@ -73,6 +82,7 @@ export function createLibrary(owner: Owner, { disk, isOnScreen, onChange }: Libr
     const keys = await disk.keysUnder(`${owner}/`);
     for (const shelf of Object.values(shelves)) await shelf.load(keys);
     deletions = (await disk.read(deletionsKey, deletionsSchema)) ?? [];
+    await acknowledgements.load();
     // Asking for every change again brings back the server's copy of what cannot be read.
     if (uploads && disk.isDamagedUnder(`${owner}/`)) await disk.remove([cursorKey]);
     cursor = (await disk.read(cursorKey, cursorSchema)) ?? 0;
@@ -84,10 +94,14 @@ export function createLibrary(owner: Owner, { disk, isOnScreen, onChange }: Libr
     ...shelves,
     log,
     owner,
+    acknowledgements,
     inTurn: disk.inTurn,
     load,
     drop,
     dependantsOf,
+    queueDeletions,
+    saveCursor,
+    discardUnreadable: () => disk.discardUnreadable(`${owner}/`),
     records: () => refsTo(({ entries }) => [...entries.values()]),
     unsentRecords: ({ setAside }: Pick<Stored, 'setAside'>) =>
       refsTo(({ unsynced }) =>
@@ -102,20 +116,20 @@ export function createLibrary(owner: Owner, { disk, isOnScreen, onChange }: Libr
     forgetDeletion: ({ entity, id }: RecordRef) =>
       saveDeletions(deletions.filter((other) => other.entity !== entity || other.id !== id)),
 
-    async saveCursor(next: number) {
-      if (next !== cursor) await disk.write(cursorKey, next);
-      cursor = next;
+    /** Makes the next pull start from 0. That pull still verifies the old cursor, as a receipt. */
+    async resetCursor() {
+      if (cursor > 0) await acknowledgements.addReceipt(cursor);
+      await saveCursor(0);
     },
 
     /** A deletion made on this device. */
     async delete(ref: RecordRef) {
       const refs = [ref, ...dependantsOf(ref)];
-      const note = () => saveDeletions([...deletions, ...refs]);
       if (uploads) {
-        // A full device has room for the note only once the logs have gone.
-        await note().catch(async () => {
+        // If storage is full, removing the logs first frees space for the queue.
+        await queueDeletions(refs).catch(async () => {
           for (const { id } of refs) await log.remove(id);
-          await note();
+          await queueDeletions(refs);
         });
       }
       for (const each of refs) await drop(each);

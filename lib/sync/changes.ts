@@ -1,5 +1,5 @@
 import { dequal } from 'dequal';
-import type { Changes, MatchEntry } from '@/core/schemas/sync';
+import { MAX_RECEIPTS_PER_PULL, type Changes, type MatchEntry } from '@/core/schemas/sync';
 import type { Entry } from '@/lib/api/syncApi';
 import type { Stored, StoredMatch } from '@/lib/storage/entries';
 import type { Library } from '@/lib/storage/library';
@@ -7,8 +7,8 @@ import { fullerSummary } from '@/lib/storage/logs';
 import type { Shelf } from '@/lib/storage/shelf';
 import type { SyncContext } from './context';
 import { acceptDeletion } from './deletions';
-import { reconciled } from './records';
-import { resend } from './resend';
+import { reconcileEntry } from './records';
+import { requeueLibrary } from './requeue';
 
 /** Logs only grow, so the device lacks events when the server counts more than it has confirmed. */
 function withProgress({ log }: Library, mine: StoredMatch, { record, summary }: MatchEntry) {
@@ -32,18 +32,12 @@ async function applyChanges(context: SyncContext, changes: Changes) {
   ) {
     const changed: E[] = [];
     for (const theirs of entries.filter(({ record }) => !deletedHere.has(record.id))) {
-      const entry = complete(await reconciled(context, shelf, theirs), theirs);
+      const entry = complete(await reconcileEntry(context, shelf, theirs), theirs);
       if (!dequal(entry, shelf.entries.get(theirs.record.id))) changed.push(entry);
     }
     await shelf.put(changed);
   }
 
-  // Only a server restored from a backup counts backwards.
-  if (changes.cursor < library.cursor()) {
-    for (const ref of library.records().filter(context.covers)) {
-      await resend(context, ref);
-    }
-  }
   await receive(library.team, changes.teams, (mine) => mine);
   await receive(library.tournament, changes.tournaments, (mine, { publication }) => ({
     ...mine,
@@ -59,9 +53,22 @@ async function applyChanges(context: SyncContext, changes: Changes) {
   await library.saveCursor(changes.cursor);
 }
 
+/** Applies the server's changes, and checks that it still has every write that this device saw. */
 export async function pullChanges(context: SyncContext) {
   const { library, api } = context;
-  const changes = await api.changes(library.cursor());
-  await library.inTurn(() => applyChanges(context, changes));
-  if (changes.more) await pullChanges(context);
+  const cursor = library.cursor();
+  const receipts = library.acknowledgements.getReceipts().slice(0, MAX_RECEIPTS_PER_PULL);
+  const changes = await api.changes(cursor, [cursor, ...receipts]);
+  await library.inTurn(async () => {
+    if (changes.restored) {
+      // Deletions go first: a requeued log would survive its deletion as a copy.
+      for (const ref of changes.deleted) await acceptDeletion(context, ref);
+      await requeueLibrary(context);
+    } else {
+      await applyChanges(context, changes);
+      await library.acknowledgements.removeReceipts(receipts);
+    }
+  });
+  const hasMoreReceipts = receipts.length === MAX_RECEIPTS_PER_PULL;
+  if (changes.restored || changes.more || hasMoreReceipts) await pullChanges(context);
 }

@@ -5,7 +5,7 @@ import type { SyncContext } from './context';
 import { openLiveLink } from './liveLink';
 import { download, downloads, uploads, type QueueItem } from './queue';
 import { createRetries } from './retries';
-import { backlogOf, type SyncStatus } from './status';
+import { getBacklog, type SyncStatus } from './status';
 
 const SERVER = 'server';
 const SILENCES: Problem[] = ['unreachable', 'unavailable', 'rateLimited'];
@@ -45,7 +45,7 @@ export function createSyncEngine(parts: SyncContext, onStatus: (status: SyncStat
 
   function report() {
     if (state === 'stopped') return;
-    const [backlog, attempts] = [backlogOf(context), retries.mostAttempts()];
+    const [backlog, attempts] = [getBacklog(context), retries.mostAttempts()];
     const { pendingEvents, uncoveredEvents, pendingRecords } = backlog;
     const isBusy = pendingEvents > uncoveredEvents || pendingRecords > 0 || !lastSyncedAt;
     const progress = attempts > 0 ? 'retrying' : isBusy ? 'syncing' : 'synced';

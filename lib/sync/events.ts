@@ -46,15 +46,21 @@ const updateLog = ({ library }: SyncContext, id: string, update: (log: StoredLog
     if (log) await library.log.write(update(log));
   });
 
-export const acknowledge = (context: SyncContext, { matchId, stored, merged }: PushReply) =>
-  updateLog(context, matchId, (log) => confirmed(log, merged ?? [], stored));
+/** Marks the events of `reply` as sent, after saving the receipt that the next pull verifies. */
+export async function acknowledgeEvents(context: SyncContext, reply: PushReply) {
+  const { inTurn, acknowledgements } = context.library;
+  await inTurn(() => acknowledgements.addReceipt(reply.change));
+  await updateLog(context, reply.matchId, (log) =>
+    confirmed(log, reply.merged ?? [], reply.stored),
+  );
+}
 
 /** A refused batch is halved until the event at fault stands alone, and only that is set aside. */
 export async function sendEvents(context: SyncContext, matchId: string, queued: MatchEvent[]) {
   const events = queued.slice(0, MAX_EVENTS_PER_PUSH);
   try {
     const reply = await context.api.push({ matchId, events });
-    await acknowledge(context, reply);
+    await acknowledgeEvents(context, reply);
     const stored = new Set(reply.matchId === matchId ? reply.stored : []);
     if (events.some(({ id }) => !stored.has(id))) throw new ProblemError('unreachable');
   } catch (error) {

@@ -1,7 +1,7 @@
 import type { ServerMessage } from '@/core/schemas/sync';
 import { outcomeOf } from '@/lib/storage/outcome';
 import type { SyncContext } from './context';
-import { acknowledge, canAppend, queueOf } from './events';
+import { acknowledgeEvents, canAppend, queueOf } from './events';
 
 const REPLY_TIMEOUT_MS = 2000;
 const POLL_MS = 5000;
@@ -32,7 +32,7 @@ export function openLiveLink(context: SyncContext, { onChanged, onSettled }: Lin
   async function onMessage(message: ServerMessage) {
     if (message.type === 'ready') isReady = true;
     if (message.type === 'stored') {
-      await outcomeOf(acknowledge(context, message.reply));
+      await outcomeOf(acknowledgeEvents(context, message.reply));
       message.reply.stored.forEach(settle);
     } else if (message.type === 'refused' && message.eventId) {
       settle(message.eventId);

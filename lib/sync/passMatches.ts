@@ -8,6 +8,8 @@ import {
 } from '@/lib/storage/adopt';
 import type { Library } from '@/lib/storage/library';
 
+const MAX_COPIES_PER_MATCH = 32;
+
 /**
  * Hands the device's own library the matches that a pass should no longer hold: those of a discarded
  * schedule, which no pass will ever cover, and unsent ones once the organizer has signed in here.
@@ -26,15 +28,26 @@ export async function rehomePassMatches(pass: Library, home: Library) {
   }
 }
 
-/** Takes back the copies made on leaving this tournament, with whatever was scored in them since. */
-export async function reclaimKeptCopies(pass: Library, home: Library) {
+/**
+ * The ids that a copy of match `matchId` can have. An account cannot reuse the id of a deleted copy,
+ * so each later copy applies `keptIdOf` once more.
+ */
+function listCopyIds(matchId: string) {
+  const ids: string[] = [];
+  while (ids.length < MAX_COPIES_PER_MATCH) ids.push(keptIdOf(ids.at(-1) ?? matchId));
+  return ids;
+}
+
+/** Merges the copies that `home` got on leaving the tournament back into the matches of `pass`. */
+export async function mergeKeptCopies(pass: Library, home: Library) {
   for (const [id, { record }] of [...pass.log.entries]) {
-    const keptId = keptIdOf(id);
-    const copy = await readWholeMatch(home, keptId);
-    if (!copy) continue;
     const { tournamentId, fixtureId } = record;
-    await adoptMatch(pass, { ...copy, record: { ...copy.record, id, tournamentId, fixtureId } });
-    const isPublished = home.match.entries.get(keptId)?.publication.published;
-    if (!isPublished) await home.delete({ entity: 'match', id: keptId });
+    for (const copyId of listCopyIds(id)) {
+      const copy = await readWholeMatch(home, copyId);
+      if (!copy) continue;
+      await adoptMatch(pass, { ...copy, record: { ...copy.record, id, tournamentId, fixtureId } });
+      const isPublished = home.match.entries.get(copyId)?.publication.published;
+      if (!isPublished) await home.delete({ entity: 'match', id: copyId });
+    }
   }
 }

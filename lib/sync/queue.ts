@@ -1,4 +1,5 @@
 import type { RecordRef, Stored } from '@/lib/storage/entries';
+import type { Library } from '@/lib/storage/library';
 import { hasProblem } from '@/lib/storage/outcome';
 import type { Shelf } from '@/lib/storage/shelf';
 import { pullChanges } from './changes';
@@ -6,7 +7,8 @@ import type { SyncContext } from './context';
 import { acceptDeletion } from './deletions';
 import { canAppend, fetchLog, queueOf, sendEvents } from './events';
 import { sendRecord } from './records';
-import { resend } from './resend';
+import { requeueRecord } from './requeue';
+import { listSetAside } from './status';
 
 /** The queue is read off the marks stored with each record and event, so the two cannot disagree. */
 export interface QueueItem {
@@ -19,7 +21,7 @@ function item(context: SyncContext, op: string, ref: RecordRef, work: () => Prom
     work().catch(async (error: unknown) => {
       const { inTurn } = context.library;
       if (hasProblem(error, 'deleted')) return inTurn(() => acceptDeletion(context, ref));
-      if (hasProblem(error, 'notFound')) await inTurn(() => resend(context, ref));
+      if (hasProblem(error, 'notFound')) await inTurn(() => requeueRecord(context, ref));
       throw error;
     });
   return { id: `${op} ${ref.entity} ${ref.id}`, run };
@@ -42,10 +44,11 @@ async function sendDeletion(context: SyncContext, ref: RecordRef) {
   const { library, api } = context;
   try {
     await api.remove(ref.entity, ref.id);
+    await library.inTurn(() => library.acknowledgements.addDeletion(ref));
   } catch (error) {
     if (!hasProblem(error, 'forbidden')) throw error;
-    // The server keeps the record, so it has to come back here.
-    await library.inTurn(() => library.saveCursor(0));
+    // The server keeps the record, so a pull from cursor 0 downloads it again.
+    await library.inTurn(library.resetCursor);
   }
   await library.inTurn(() => library.forgetDeletion(ref));
   if (library.cursor() === 0) await pullChanges(context);
@@ -79,3 +82,12 @@ export const downloads = (context: SyncContext): QueueItem[] =>
   [...context.library.match.unsynced]
     .filter(([id, { behind }]) => behind && context.covers({ entity: 'match', id }))
     .map(([id]) => download(context, id));
+
+/** Queues the records and events that the server rejected as invalid for another attempt. */
+export async function requeueSetAside(library: Library) {
+  for (const { entity, id } of listSetAside(library)) {
+    await library[entity].patch(id, { setAside: false });
+    const log = library.log.entries.get(id);
+    if (log) await library.log.write({ ...log, setAside: new Set() });
+  }
+}

@@ -5,28 +5,35 @@ import type { Shelf } from '@/lib/storage/shelf';
 import type { SyncContext } from './context';
 import { mergeEdits } from './merge';
 
-/** The device's entry once it knows the server's copy. Unsent edits are kept on top of that. */
-export async function reconciled<E extends Stored>(
+/**
+ * Returns the local entry updated to the server's `record` and `version`, with unsent edits merged
+ * in. `acknowledged` is the local record that the server has just accepted, if any.
+ */
+export async function reconcileEntry<E extends Stored>(
   context: SyncContext,
   shelf: Shelf<E>,
   { record, version }: Pick<Stored, 'record' | 'version'>,
   acknowledged?: Stored['record'],
 ): Promise<E> {
   const mine = shelf.entries.get(record.id);
-  // Version 0 is the blanked copy that a pass gets of another court's match.
-  const isNews = version !== 0 && (version !== mine?.version || mine.edits.length === 0);
-  if (mine && mine.record !== acknowledged && !isNews) return mine;
-  if (!mine?.edits.length || mine.record === acknowledged || dequal(mine.record, record)) {
-    return shelf.entryWith({ record, version, edits: [], setAside: false });
-  }
-
-  await shelf.writeBase({ record, version });
-  // The server's copy is an earlier edit of this device's own, perhaps one whose reply was lost.
-  if (mine.edits.includes(record.updatedAt)) return { ...mine, version };
+  const createSyncedEntry = () => shelf.entryWith({ record, version, edits: [], setAside: false });
+  if (!mine || mine.record === acknowledged) return createSyncedEntry();
+  // Version 0 is the redacted copy that a pass gets of another court's match.
+  if (version === 0) return mine;
+  if (mine.edits.length === 0) return createSyncedEntry();
+  // A lower version comes from a restored database, which will accept the local record.
+  if (version <= mine.version) return mine;
 
   const base = await shelf.readBase(mine);
-  const both = mergeEdits(base, mine.record, record, mine.record.updatedAt > record.updatedAt);
-  const merged = stamped(Object.assign({ id: record.id }, both), context);
+  // A record that equals its base was only requeued, and has no edits to merge.
+  if (dequal(mine.record, record) || dequal(mine.record, base)) return createSyncedEntry();
+
+  await shelf.writeBase({ record, version });
+  // The server's copy is an earlier local edit, perhaps one whose reply was lost.
+  if (mine.edits.includes(record.updatedAt)) return { ...mine, version };
+
+  const fields = mergeEdits(base, mine.record, record, mine.record.updatedAt > record.updatedAt);
+  const merged = stamped(Object.assign({ id: record.id }, fields), context);
   return shelf.entryWith({ record: merged, version, edits: [merged.updatedAt] });
 }
 
@@ -36,9 +43,11 @@ export async function sendRecord(context: SyncContext, entity: Entity, id: strin
   const shelf: Shelf<Stored> = library[entity];
   const sent = shelf.entries.get(id);
   if (!sent) return;
-  const { accepted, entry } = await api.put(entity, sent.record, sent.version);
+  const reply = await api.put(entity, sent.record, sent.version);
+  const acknowledged = reply.accepted ? sent.record : undefined;
   await library.inTurn(async () => {
     if (!shelf.entries.has(id)) return;
-    await shelf.put([await reconciled(context, shelf, entry, accepted ? sent.record : undefined)]);
+    if (reply.accepted) await library.acknowledgements.addReceipt(reply.change);
+    await shelf.put([await reconcileEntry(context, shelf, reply.entry, acknowledged)]);
   });
 }

@@ -13,6 +13,8 @@ interface Backlog {
   pendingRecords: number;
   /** What the server refused as invalid: a record, or some of a match's events. */
   setAside: (RecordRef & { name: string })[];
+  /** Whether the server lacks anything, including set-aside items and `matchStart` events. */
+  hasUnsent: boolean;
 }
 
 export interface SyncStatus extends Backlog {
@@ -30,14 +32,14 @@ function nameOf(library: Library, { entity, id }: RecordRef) {
   return pairingText(teams);
 }
 
-const setAsideIn = (library: Library): RecordRef[] => [
+export const listSetAside = (library: Library): RecordRef[] => [
   ...library.unsentRecords({ setAside: true }),
   ...[...library.log.entries]
     .filter(([id, log]) => log.setAside.size > 0 && !library.match.entries.get(id)?.setAside)
     .map(([id]) => ({ entity: 'match' as const, id })),
 ];
 
-export function backlogOf({ library, covers }: SyncContext): Backlog {
+export function getBacklog({ library, covers }: SyncContext): Backlog {
   let [pendingEvents, uncoveredEvents] = [0, 0];
   for (const [id, log] of library.log.entries) {
     const { pending } = queueOf(log);
@@ -49,21 +51,13 @@ export function backlogOf({ library, covers }: SyncContext): Backlog {
     pendingEvents,
     uncoveredEvents,
     pendingRecords: records.length + library.deletions().length,
-    setAside: setAsideIn(library).map((ref) => ({ ...ref, name: nameOf(library, ref) })),
+    setAside: listSetAside(library).map((ref) => ({ ...ref, name: nameOf(library, ref) })),
+    hasUnsent: !isAllSent(library),
   };
 }
 
 /** Whether the server has all that this library holds. */
 export const isAllSent = (library: Library) =>
-  [library.deletions(), library.unsentRecords({ setAside: false }), setAsideIn(library)].every(
+  [library.deletions(), library.unsentRecords({ setAside: false }), listSetAside(library)].every(
     ({ length }) => length === 0,
   ) && [...library.log.entries.values()].every(({ unsent }) => unsent.size === 0);
-
-/** Puts what was set aside back in the queue. */
-export async function requeueSetAside(library: Library) {
-  for (const { entity, id } of setAsideIn(library)) {
-    await library[entity].patch(id, { setAside: false });
-    const log = library.log.entries.get(id);
-    if (log) await library.log.write({ ...log, setAside: new Set() });
-  }
-}

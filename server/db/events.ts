@@ -2,9 +2,10 @@ import { and, eq, getTableColumns, gt, lte, sql } from 'drizzle-orm';
 import type { MatchEvent } from '@/core/schemas/event';
 import type { MatchSummary } from '@/core/schemas/match';
 import { columnArrays, unnested } from './bulk';
+import { buildChangeNumberCtes } from './changeNumbers';
 import { hasKey, KEY_PLACEHOLDERS, type Queries, type RecordKey } from './database';
 import { events, matches } from './schema';
-import { notify, takeChangeNumber } from './write';
+import { notify } from './write';
 
 const { ownerId, matchId, change, ...ownColumns } = getTableColumns(events);
 
@@ -35,7 +36,7 @@ interface Insertion {
  * and notifies. It gives the new change number, or nothing if the match has changed meanwhile.
  */
 export function prepareEventInsert(db: Queries) {
-  const counter = db.$with('counter').as(takeChangeNumber(db, KEY_PLACEHOLDERS.ownerId));
+  const { counter, history } = buildChangeNumberCtes(db, KEY_PLACEHOLDERS.ownerId);
   const match = db.$with('match').as(
     db
       .update(matches)
@@ -56,7 +57,7 @@ export function prepareEventInsert(db: Queries) {
       .returning({ id: events.id }),
   );
   const statement = db
-    .with(counter, match, inserted)
+    .with(counter, history, match, inserted)
     .select({ change: match.change, notified: notify(sql.placeholder('payload')) })
     .from(match)
     .prepare('insert_events');

@@ -1,8 +1,8 @@
-import { eq, sql, type Placeholder } from 'drizzle-orm';
+import { sql, type Placeholder } from 'drizzle-orm';
 import { Failure } from '../failure';
+import { buildChangeNumberCtes } from './changeNumbers';
 import { transaction, type Database, type Queries } from './database';
 import { CHANNEL, type Feed, type Notice } from './feed';
-import { accounts } from './schema';
 
 export interface Storage {
   db: Database;
@@ -18,15 +18,7 @@ export interface Revision {
 
 export const notify = (payload: string | Placeholder) => sql`pg_notify(${CHANNEL}, ${payload})`;
 
-/** The row stays locked until the commit, so an account's writes commit in their numbers' order. */
-export const takeChangeNumber = (db: Queries, ownerId: string | Placeholder) =>
-  db
-    .update(accounts)
-    .set({ change: sql`${accounts.change} + 1` })
-    .where(eq(accounts.id, ownerId))
-    .returning({ change: accounts.change });
-
-/** One transaction, alone among its account's writes, that every server hears of once committed. */
+/** Runs `work` in a transaction that is serialized per account, and publishes `notice` on commit. */
 export const write = <T>(
   { db, feed }: Storage,
   notice: Notice,
@@ -34,7 +26,8 @@ export const write = <T>(
 ) =>
   feed.announce(notice, (payload) =>
     transaction(db, async (tx) => {
-      const [account] = await takeChangeNumber(tx, notice.ownerId);
+      const { counter, history } = buildChangeNumberCtes(tx, notice.ownerId);
+      const [account] = await tx.with(counter, history).select().from(counter);
       if (!account) throw new Failure('unauthorized', 'The account has been deleted.');
       const result = await work(tx, account.change);
       await tx.execute(sql`select ${notify(payload)}`);

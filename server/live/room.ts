@@ -1,8 +1,8 @@
 import { setImmediate as endOfTurn, setTimeout as sleep } from 'node:timers/promises';
+import { findMissingEvents } from '@/core/log/log';
 import { matchShown, publicView, type Part } from '@/core/public/view';
 import type { Context } from '../context';
 import { hasQueriesInHand } from '../db/database';
-import { missingFrom } from '../sync/events';
 import { Channel } from './channel';
 import { NO_MATCH, showMatch, type ShownMatch } from './shownMatch';
 import { Source, type Copies } from './source';
@@ -81,7 +81,7 @@ export class Room {
     const hasGoneOn = shown !== before && shown.id === before.id;
     channel.show(
       subject && publicView(subject, part, shown.play),
-      hasGoneOn ? missingFrom(before.log, shown.log) : [],
+      hasGoneOn ? findMissingEvents(before.log, shown.log) : [],
     );
   }
 }

@@ -1,8 +1,10 @@
 import { Router, type Request } from 'express';
 import * as z from 'zod';
-import { cursorSchema, pushRequestSchema } from '@/core/schemas/sync';
+import { cursorSchema, MAX_RECEIPTS_PER_PULL, pushRequestSchema } from '@/core/schemas/sync';
 import type { Caller } from '../auth/callers';
 import type { Context } from '../context';
+import { hasLostChanges } from '../db/changeNumbers';
+import type { Queries } from '../db/database';
 import { checked } from '../failure';
 import { bodyReader } from '../http/body';
 import { callerHandlers, idIn, numeral } from '../http/requests';
@@ -12,11 +14,33 @@ import { passChanges } from '../sync/passChanges';
 
 const readPush = bodyReader(pushRequestSchema, '2mb');
 const sinceSchema = z.object({ since: numeral(cursorSchema).default(0) });
+/** `verify` is a comma-separated list of a device's cursor and receipts. */
+const verifySchema = z.object({
+  verify: z
+    .string()
+    .transform((list) => list.split(','))
+    .pipe(z.array(numeral(cursorSchema)).max(MAX_RECEIPTS_PER_PULL + 1))
+    .default([]),
+});
 
 /** A cursor ahead of the counter dates from before a backup was restored, so it starts again. */
 function cursorIn(request: Request, { latestChange }: Caller) {
   const { since } = checked(sinceSchema, request.query);
   return since > latestChange ? 0 : since;
+}
+
+function detectRestore(db: Queries, { ownerId, latestChange }: Caller, request: Request) {
+  const { verify } = checked(verifySchema, request.query);
+  // 0 and `latestChange` are always valid, so an idle poll needs no query.
+  const numbers = verify.filter((number) => number !== 0 && number !== latestChange);
+  return hasLostChanges(db, ownerId, numbers);
+}
+
+async function readChangesPage(db: Queries, caller: Caller, since: number) {
+  if (since === caller.latestChange) return noChanges(since);
+  return caller.kind === 'pass'
+    ? passChanges(db, caller, since)
+    : accountChanges(db, caller, since);
 }
 
 export function syncRoutes(context: Context) {
@@ -35,11 +59,8 @@ export function syncRoutes(context: Context) {
     .get(
       '/sync/changes',
       withCaller(async (caller, request) => {
-        const since = cursorIn(request, caller);
-        if (since === caller.latestChange) return noChanges(since);
-        return caller.kind === 'pass'
-          ? passChanges(db, caller, since)
-          : accountChanges(db, caller, since);
+        const restored = await detectRestore(db, caller, request);
+        return { ...(await readChangesPage(db, caller, cursorIn(request, caller))), restored };
       }),
     )
     .get(

@@ -17,7 +17,9 @@ const PAGE = [
 
 type Changing = (typeof PAGE)[number]['table'];
 
-export const noChanges = (cursor: number): Changes => ({
+export type ChangesPage = Omit<Changes, 'restored'>;
+
+export const noChanges = (cursor: number): ChangesPage => ({
   cursor,
   more: false,
   teams: [],
@@ -31,7 +33,7 @@ export async function accountChanges(
   db: Queries,
   { ownerId, latestChange }: Caller,
   since: number,
-): Promise<Changes> {
+): Promise<ChangesPage> {
   const changedUpTo = (table: Changing, cursor: number) =>
     and(eq(table.ownerId, ownerId), gt(table.change, since), lte(table.change, cursor));
 

@@ -1,6 +1,5 @@
 import { contestedSeqs } from '@/core/log/conflict';
-import { mergeEvents } from '@/core/log/log';
-import type { MatchLog } from '@/core/schemas/event';
+import { findMissingEvents, mergeEvents } from '@/core/log/log';
 import type { MatchDownload, PushReply, PushRequest } from '@/core/schemas/sync';
 import { entryFor, matchKey } from '../auth/access';
 import type { Caller } from '../auth/callers';
@@ -8,13 +7,9 @@ import type { Context } from '../context';
 import { hasKey } from '../db/database';
 import { readEvents } from '../db/events';
 import { toMatchEntry } from '../db/matches';
+import type { StoredMatch } from '../db/matchLogs';
 import { matches } from '../db/schema';
 import { whyMissing } from '../db/tombstones';
-
-export function missingFrom(log: MatchLog, events: MatchLog) {
-  const known = new Set(log.map(({ id }) => id));
-  return events.filter(({ id }) => !known.has(id));
-}
 
 /** Where the socket and `POST /sync/events` both end. No event is refused on grounds of the rules. */
 export async function storeEvents(
@@ -25,11 +20,12 @@ export async function storeEvents(
   const key = await matchKey(db, caller, push.matchId);
   const events = mergeEvents([], push.events);
 
-  function replyWith(log: MatchLog) {
+  function buildReply({ log, change }: StoredMatch) {
     const contested = contestedSeqs(log);
     return {
       matchId: push.matchId,
       stored: push.events.map(({ id }) => id),
+      change,
       merged: events.some(({ seq }) => contested.has(seq)) ? [...log] : null,
     };
   }
@@ -38,10 +34,10 @@ export async function storeEvents(
   for (let remembered = matchLogs.lastSeen(key); ; remembered = undefined) {
     const match = remembered ?? (await matchLogs.read(key));
     if (!match) throw await whyMissing(db, 'match', key);
-    const added = missingFrom(match.log, events);
-    if (added.length === 0 && !remembered) return replyWith(match.log);
+    const added = findMissingEvents(match.log, events);
+    if (added.length === 0 && !remembered) return buildReply(match);
     const appended = added.length > 0 && (await matchLogs.append(match, added));
-    if (appended) return replyWith(appended.log);
+    if (appended) return buildReply(appended);
   }
 }
 

@@ -1,5 +1,4 @@
 import { and, eq, gt, inArray, sql } from 'drizzle-orm';
-import type { Changes } from '@/core/schemas/sync';
 import { resolveTournament } from '@/core/tournament/resolve';
 import { entryFor, matchForPass, teamIdsForPass, tournamentKeyOf } from '../auth/access';
 import type { PassCaller } from '../auth/callers';
@@ -9,7 +8,7 @@ import { fixtures, matches, teams, tournaments } from '../db/schema';
 import { readTeams } from '../db/teams';
 import { whyMissing } from '../db/tombstones';
 import { fixturesOf, readTournament } from '../db/tournaments';
-import { noChanges } from './changes';
+import { noChanges, type ChangesPage } from './changes';
 
 const changedSince = ({ change }: typeof matches | typeof teams | typeof tournaments) =>
   gt(change, sql.placeholder('since'));
@@ -48,7 +47,11 @@ async function scheduledMatches(db: Queries, pass: PassCaller, since: number) {
 }
 
 /** One page: the pass's tournament, its matches' entries, and the teams due on the pass's court. */
-export async function passChanges(db: Queries, pass: PassCaller, since: number): Promise<Changes> {
+export async function passChanges(
+  db: Queries,
+  pass: PassCaller,
+  since: number,
+): Promise<ChangesPage> {
   const key = tournamentKeyOf(pass);
   const ownTeams = eq(teams.ownerId, pass.ownerId);
   const changed = (await scheduledMatches(db, pass, since)).map(({ entry }) => entry);

@@ -14,6 +14,9 @@ import { readTournament, saveTournament } from '../db/tournaments';
 import { write, type Revision, type Storage } from '../db/write';
 import { Failure } from '../failure';
 
+/** The largest value of the `version` column. */
+const MAX_VERSION = 2 ** 31 - 1;
+
 export interface Put<T> {
   record: T;
   baseVersion: number;
@@ -24,6 +27,10 @@ interface Stored<T> {
   save(tx: Queries, record: T, revision: Revision): Promise<void>;
 }
 
+/**
+ * Stores `record` unless the stored version is above `baseVersion`. It is below only after a
+ * database restore; the numbering then continues from the device's version.
+ */
 const putRecord = <T>(
   storage: Storage,
   notice: RecordNotice,
@@ -33,21 +40,21 @@ const putRecord = <T>(
   write(storage, notice, async (tx, change) => {
     const current = await read(tx);
     // A repeat of a PUT whose reply was lost.
-    if (dequal(current?.record, record)) return current;
+    if (dequal(current?.record, record)) return { ...current, change };
     if (!current) {
       const missing = await whyMissing(tx, notice.kind, notice);
       if (missing.code === 'deleted') throw missing;
-    } else if (current.version !== baseVersion) {
+    } else if (current.version > baseVersion) {
       throw new Failure('staleVersion', `The ${notice.kind} was changed on another device.`, {
         current,
       });
     }
     await save(tx, record, {
       ownerId: notice.ownerId,
-      version: (current?.version ?? 0) + 1,
+      version: Math.min(baseVersion + 1, MAX_VERSION),
       change,
     });
-    return read(tx);
+    return { ...(await read(tx)), change };
   });
 
 export function putTeam(storage: Storage, caller: Caller, put: Put<Team>) {

@@ -14,7 +14,12 @@ test('a whole match goes up in one request, and a repeat adds nothing', async ({
   const { log, matchId } = fiveSetMatch();
   await uploadMatch(club.api, log);
   const again = await accepted(pushEvents(club.api, log));
-  expect(again).toEqual({ matchId, stored: log.map(({ id }) => id), merged: null });
+  expect(again).toEqual({
+    matchId,
+    stored: log.map(({ id }) => id),
+    change: expect.any(Number),
+    merged: null,
+  });
   expect(await download(club, matchId)).toMatchObject({ events: log, summary: summarize(log) });
 });
 

@@ -46,7 +46,7 @@ describe.for(Object.entries(CALLS))('%s', ([route, callFor]) => {
 
     if (sent && 'record' in sent) {
       // The id names a new record of its own, with no log and no link.
-      expect(body).toMatchObject({ record: sent.record, version: 1 });
+      expect(body).toMatchObject({ record: sent.record, version: sent.baseVersion + 1 });
       expect(body.summary ?? body.publication?.slug ?? null).toBeNull();
     } else if (route === 'GET /sync/changes') {
       expect(body).toMatchObject({ teams: [], matches: [], tournaments: [] });

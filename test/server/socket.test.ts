@@ -19,7 +19,7 @@ test('an event is confirmed once stored, and its sender is not told to fetch it'
   for (const { id } of sent) {
     expect(await socket.next()).toEqual({
       type: 'stored',
-      reply: { matchId, stored: [id], merged: null },
+      reply: { matchId, stored: [id], change: expect.any(Number), merged: null },
     });
   }
   expect((await accepted(club.api('GET', `/matches/${matchId}`))).events).toEqual(log);

@@ -168,3 +168,45 @@ test('a match scored on after leaving its court returns to the tournament, once'
   await join(volunteer, 1);
   expect([await organizer.score(fixture.id), volunteer.matchIds()]).toEqual(['2–1', []]);
 });
+
+test("a signed-in volunteer's copy returns to the tournament after every rejoin", async () => {
+  const ben = await world.device('ben');
+  await join(ben, 1);
+  await ben.startMatch(fixture);
+  for (const expectedScore of ['1–1', '2–2', '3–3']) {
+    await apart([ben], async () => {
+      await ben.play(fixture.id, 'A');
+      await done(ben.passes.leave());
+    });
+    await ben.play(ben.matchIds()[0], 'B');
+    await join(ben, 1);
+    expect([await organizer.score(fixture.id), ben.matchIds()]).toEqual([expectedScore, []]);
+  }
+});
+
+test('a copy made with an event in flight returns to the tournament', async () => {
+  await join(volunteer, 1);
+  await volunteer.startMatch(fixture);
+  await elapse();
+  // The acknowledgement arrives while the pass is being removed from the keychain.
+  const { removeItem } = volunteer.storage;
+  volunteer.storage.removeItem = (key) => elapse(100).then(() => removeItem(key));
+  volunteer.api.slow = () => 10;
+  await volunteer.play(fixture.id, 'A');
+  await done(volunteer.passes.leave());
+  volunteer.api.slow = undefined;
+
+  await volunteer.play(volunteer.matchIds()[0], 'B');
+  await join(volunteer, 1);
+  expect([await organizer.score(fixture.id), volunteer.matchIds()]).toEqual(['1–1', []]);
+});
+
+test('a pass keeps syncing if leaving it fails', async () => {
+  await join(volunteer, 1);
+  volunteer.storage.removeItem = () => Promise.reject(new Error('The keychain is locked'));
+  await apart([volunteer], async () => {
+    await volunteer.play(await volunteer.startMatch(fixture), 'A');
+    expect(await volunteer.passes.leave()).toEqual({ ok: false, problem: 'notSaved' });
+  });
+  expect([await organizer.score(fixture.id), volunteer.matchIds()]).toEqual(['1–0', []]);
+});

@@ -66,7 +66,9 @@ export const CALLS = {
 export type Route = keyof typeof CALLS;
 
 const OWNED_TABLES =
-  'sessions teams players matches events tournaments fixtures passes tombstones'.split(' ');
+  'sessions teams players matches events tournaments fixtures passes tombstones change_numbers'.split(
+    ' ',
+  );
 
 /** Every row of an account, to show that a call changed none. */
 export const rowsOf = (database: TestDatabase, { account }: Pick<Club, 'account'>) =>

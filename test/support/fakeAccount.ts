@@ -23,7 +23,9 @@ const entryOf = (row) =>
 export function createFakeAccount(onChange) {
   const rows = new Map();
   const storedAt = new WeakMap();
+  /** Never decreases, not even in a restore. */
   let counter = 0;
+  let changeNumbers = [0];
 
   const living = (entity, among = [...rows.values()]) =>
     among.filter((row) => row.entity === entity && !row.deleted);
@@ -35,6 +37,7 @@ export function createFakeAccount(onChange) {
 
   function save(row) {
     rows.set(`${row.entity} ${row.id}`, { ...row, change: ++counter });
+    changeNumbers.push(counter);
     onChange();
     return row;
   }
@@ -49,11 +52,12 @@ export function createFakeAccount(onChange) {
     put(entity, sent, baseVersion) {
       const record = checked(sent, ENTRY_SCHEMAS[entity].shape.record);
       const row = rows.has(`${entity} ${record.id}`) ? find(entity, record.id) : undefined;
-      if (dequal(row?.record, record)) return { accepted: true, entry: entryOf(row) };
-      if (row && row.version !== baseVersion) return { accepted: false, entry: entryOf(row) };
+      if (dequal(row?.record, record))
+        return { accepted: true, entry: entryOf(row), change: row.change };
+      if (row && row.version > baseVersion) return { accepted: false, entry: entryOf(row) };
       const before = row ?? { ...NEW_ENTRY, entity, id: record.id, events: [] };
-      const saved = save({ ...before, record, version: before.version + 1 });
-      return { accepted: true, entry: entryOf(saved) };
+      const saved = save({ ...before, record, version: baseVersion + 1 });
+      return { accepted: true, entry: entryOf(saved), change: counter };
     },
 
     remove(entity, id) {
@@ -72,18 +76,21 @@ export function createFakeAccount(onChange) {
       for (const event of log) if (!storedAt.has(event)) storedAt.set(event, counter);
       const contested = contestedSeqs(log);
       const merged = events.some(({ seq }) => contested.has(seq)) ? log : null;
-      return { matchId, stored: events.map(({ id }) => id), merged };
+      const { change } = find('match', matchId);
+      return { matchId, stored: events.map(({ id }) => id), change, merged };
     },
 
-    changes(since, pageSize = PAGE_SIZE) {
+    changes(since, verify = [], pageSize = PAGE_SIZE) {
+      const latestChange = changeNumbers.at(-1);
       const changed = [...rows.values()]
-        .filter(({ change }) => change > since || since > counter)
+        .filter(({ change }) => change > since || since > latestChange)
         .sort((a, b) => a.change - b.change);
       const page = changed.slice(0, pageSize);
       const more = changed.length > page.length;
       return {
         more,
-        cursor: more ? page.at(-1).change : counter,
+        cursor: more ? page.at(-1).change : latestChange,
+        restored: verify.some((number) => !changeNumbers.includes(number)),
         teams: living('team', page).map(entryOf),
         tournaments: living('tournament', page).map(entryOf),
         matches: living('match', page).map(entryOf),
@@ -107,13 +114,13 @@ export function createFakeAccount(onChange) {
     unpublish: (entity, id) => setPublication(entity, id, () => ({ published: false })),
   };
 
-  /** Gives the way to put everything back as it is now. */
+  /** Returns a function that restores the account to its current state. */
   function backUp() {
-    const [savedRows, savedCounter] = [[...rows], counter];
+    const [savedRows, savedNumbers] = [[...rows], [...changeNumbers]];
     return () => {
       rows.clear();
       for (const [key, row] of savedRows) rows.set(key, row);
-      counter = savedCounter;
+      changeNumbers = [...savedNumbers];
     };
   }
 

@@ -18,8 +18,11 @@ function passCalls({ calls, find }, { secret, ...scope }) {
     put: (entity, record, version) => onCourt(record.id) && calls.put(entity, record, version),
     push: (request) => onCourt(request.matchId) && calls.push(request),
     download: (id, since) => onCourt(id) && calls.download(id, since),
-    changes(since) {
-      const [changed, all] = [calls.changes(since, Infinity), calls.changes(0, Infinity)];
+    changes(since, verify) {
+      const [changed, all] = [
+        calls.changes(since, verify, Infinity),
+        calls.changes(0, [], Infinity),
+      ];
       const summaryOf = (id) => all.matches.find(({ record }) => record.id === id)?.summary;
       const teamIds = teamIdsForPass(scope, resolveTournament(tournament(), summaryOf));
       return {

@@ -11,6 +11,12 @@ CREATE TABLE "accounts" (
 	CONSTRAINT "accounts_issuer_subject_unique" UNIQUE("issuer","subject")
 );
 --> statement-breakpoint
+CREATE TABLE "change_numbers" (
+	"owner_id" uuid NOT NULL,
+	"change" bigint NOT NULL,
+	CONSTRAINT "change_numbers_owner_id_change_pk" PRIMARY KEY("owner_id","change")
+);
+--> statement-breakpoint
 CREATE TABLE "sessions" (
 	"token_hash" text PRIMARY KEY NOT NULL,
 	"owner_id" uuid NOT NULL,
@@ -143,6 +149,7 @@ CREATE TABLE "tournaments" (
 	CONSTRAINT "tournaments_slug_check" CHECK (not "tournaments"."published" or "tournaments"."slug" is not null)
 );
 --> statement-breakpoint
+ALTER TABLE "change_numbers" ADD CONSTRAINT "change_numbers_owner_id_accounts_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_owner_id_accounts_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sign_ins" ADD CONSTRAINT "sign_ins_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tombstones" ADD CONSTRAINT "tombstones_owner_id_accounts_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint

@@ -20,6 +20,13 @@ const accountId = () => uuid().references(() => accounts.id, { onDelete: 'cascad
 /** Part of every record's key, so that one account's ids mean nothing in another. */
 export const owner = () => accountId().notNull();
 
+/** Every change number issued to an account. A number that is missing was lost in a restore. */
+export const changeNumbers = pgTable(
+  'change_numbers',
+  { ownerId: owner(), change: changeNumber() },
+  (row) => [primaryKey({ columns: [row.ownerId, row.change] })],
+);
+
 export const sessions = pgTable(
   'sessions',
   { tokenHash: text().primaryKey(), ownerId: owner(), expiresAt: instant().notNull() },

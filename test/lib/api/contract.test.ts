@@ -89,7 +89,7 @@ describe.each(Object.keys(SERVERS))('%s', (name) => {
     const record = make();
     const first = await ana.put(entity, record, 0);
     expect([first.accepted, first.entry.version, first.entry.record]).toEqual([true, 1, record]);
-    expect(await ana.put(entity, record, 0)).toEqual(first);
+    expect(await ana.put(entity, record, 0)).toEqual({ ...first, change: expect.any(Number) });
 
     const { entry } = await ana.put(entity, { ...record, ...edit }, 1);
     expect(entry).toMatchObject({ version: 2, record: edit });
@@ -102,6 +102,24 @@ describe.each(Object.keys(SERVERS))('%s', (name) => {
     expect((await ana.changes(0)).deleted).toEqual([{ entity, id: record.id }]);
   });
 
+  test('continues from a base version above its own', async () => {
+    const team = newTeam();
+    await ana.put('team', team, 0);
+    const { entry } = await ana.put('team', { ...team, name: 'Renamed' }, 5);
+    expect(entry).toMatchObject({ version: 6, record: { name: 'Renamed' } });
+  });
+
+  test('reports a restore only for a change number that it has not issued', async () => {
+    const put = await ana.put('team', newTeam(), 0);
+    const { log, matchId } = (await begin()).play('A');
+    const push = await ana.push({ matchId, events: log });
+    await ana.remove('match', matchId);
+    const issued = [0, put.change, push.change, push.change];
+    const { cursor, restored } = await ana.changes(0, issued);
+    expect(restored).toBe(false);
+    expect((await ana.changes(0, [...issued, cursor + 1])).restored).toBe(true);
+  });
+
   test('refuses a record whose deletion overtook it', async () => {
     const team = newTeam();
     await ana.remove('team', team.id);
@@ -112,7 +130,12 @@ describe.each(Object.keys(SERVERS))('%s', (name) => {
     const begun = await begin();
     const { log, matchId } = begun.play('AAB');
     const { cursor } = await ana.download(matchId, 0);
-    const reply = { matchId, stored: log.map(({ id }) => id), merged: null };
+    const reply = {
+      matchId,
+      stored: log.map(({ id }) => id),
+      change: expect.any(Number),
+      merged: null,
+    };
     expect(await ana.push({ matchId, events: log })).toEqual(reply);
     expect(await ana.push({ matchId, events: log })).toEqual(reply);
     expect(await ana.download(matchId, 0)).toMatchObject({ events: log, version: 1 });
@@ -207,7 +230,10 @@ describe.each(Object.keys(SERVERS))('%s', (name) => {
     const { log, matchId } = (await begin()).play('A');
     const [sender, other] = [await listen(ana), await listen(ana)];
     sender.send(log[1]);
-    await sender.hears({ type: 'stored', reply: { matchId, stored: [log[1].id], merged: null } });
+    await sender.hears({
+      type: 'stored',
+      reply: { matchId, stored: [log[1].id], change: expect.any(Number), merged: null },
+    });
     await other.hears({ type: 'changed' });
     sender.send({ ...log[1], matchId: randomUUID() });
     await sender.hears({ type: 'refused', eventId: log[1].id });

@@ -108,3 +108,31 @@ test('an event of an unknown type is kept through sync, storage and later presse
   expect(await phone.log(id)).toContainEqual(unknown);
   expect(await phone.score(id)).toBe('1–0');
 });
+
+describe('deleting an account', () => {
+  /** Saves a team on `device`, truncates its stored value and restarts. */
+  async function storeUnreadableTeam(device, team) {
+    await done(device.teams.save(team));
+    await elapse();
+    const { values } = device.storage;
+    const key = [...values.keys()].find((each) => each.endsWith(`team/${team.id}`));
+    values.set(key, values.get(key).slice(0, -1));
+    await device.restart();
+    await elapse();
+  }
+
+  test('erases its unreadable records', async () => {
+    const phone = await fakeWorld().device();
+    await storeUnreadableTeam(phone, newTeam());
+    await done(phone.account.deleteAccount());
+    expect([[...phone.storage.values.keys()], unreadableOn(phone)]).toEqual([['device/id'], 0]);
+  });
+
+  test("keeps the guest's unreadable records", async () => {
+    const phone = await fakeWorld().device(null);
+    await storeUnreadableTeam(phone, newTeam());
+    await done(phone.account.signIn());
+    await done(phone.account.deleteAccount());
+    expect(unreadableOn(await phone.restart())).toBe(1);
+  });
+});

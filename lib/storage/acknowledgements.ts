@@ -1,0 +1,49 @@
+import * as z from 'zod';
+import { cursorSchema } from '@/core/schemas/sync';
+import type { Disk } from './disk';
+import { deletionsSchema, type RecordRef } from './entries';
+import { outcomeOf } from './outcome';
+
+const MAX_DELETIONS = 1000;
+
+const receiptsSchema = z.array(cursorSchema);
+
+/**
+ * What the server has acknowledged to one owner, for detecting and repairing a database restore.
+ * A failed write keeps the value in memory, so that full storage does not block uploads.
+ */
+export function createAcknowledgements(disk: Disk, keyPrefix: string) {
+  const receiptsKey = `${keyPrefix}/receipts`;
+  const deletionsKey = `${keyPrefix}/deleted`;
+  let receipts: number[] = [];
+  let deletions: RecordRef[] = [];
+
+  async function saveReceipts(next: number[]) {
+    receipts = next;
+    await outcomeOf(disk.write(receiptsKey, receipts));
+  }
+
+  return {
+    /** The change numbers of acknowledged writes that no pull has verified yet. */
+    getReceipts: (): readonly number[] => receipts,
+    /** The last `MAX_DELETIONS` deletions made on this device. */
+    getDeletions: (): readonly RecordRef[] => deletions,
+
+    async load() {
+      receipts = (await disk.read(receiptsKey, receiptsSchema)) ?? [];
+      deletions = (await disk.read(deletionsKey, deletionsSchema)) ?? [];
+    },
+
+    addReceipt: (changeNumber: number) => saveReceipts([...receipts, changeNumber]),
+
+    async removeReceipts(changeNumbers: readonly number[]) {
+      const removed = new Set(changeNumbers);
+      if (removed.size > 0) await saveReceipts(receipts.filter((each) => !removed.has(each)));
+    },
+
+    async addDeletion(ref: RecordRef) {
+      deletions = [...deletions, ref].slice(-MAX_DELETIONS);
+      await outcomeOf(disk.write(deletionsKey, deletions));
+    },
+  };
+}
