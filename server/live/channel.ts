@@ -1,12 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import type { Duplex } from 'node:stream';
 import { dequal } from 'dequal';
-import { compare } from 'fast-json-patch';
 import type { WebSocket } from 'ws';
 import { publicEvent } from '@/core/public/event';
 import type { LiveMessage } from '@/core/public/messages';
 import type { PublicView } from '@/core/public/types';
 import type { MatchEvent } from '@/core/schemas/event';
+import { createJsonPatch } from './patch';
 
 /** What may wait unsent for one spectator, besides a whole view: about sixty points. */
 const MAX_BACKLOG_BYTES = 128 * 1024;
@@ -73,7 +73,7 @@ export class Channel {
     if (!this.isWatched) return;
     this.broadcast([
       ...news.map((event) => encode({ type: 'event', event: publicEvent(event) })),
-      before && view ? this.update(before, view) : this.snapshot(),
+      before && view ? this.encodeUpdate(before, view) : this.snapshot(),
     ]);
   }
 
@@ -85,8 +85,8 @@ export class Channel {
     for (const { socket } of this.spectators) socket.terminate();
   }
 
-  private update(before: PublicView, { state, details }: PublicView): Buffer {
-    const patch = compare(before.details, details).filter((change) => change.op !== '_get');
+  private encodeUpdate(previous: PublicView, { state, details }: PublicView): Buffer {
+    const patch = createJsonPatch(previous.details, details);
     return patch.length > MAX_PATCH_LENGTH
       ? this.snapshot()
       : encode({ type: 'state', state, patch });

@@ -1,6 +1,6 @@
-import { immutableJSONPatch } from 'immutable-json-patch';
 import { useEffect, useState } from 'react';
-import type { Details, PublicView } from '@/core/public/types';
+import type { PublicView } from '@/core/public/types';
+import { applyLiveMessage } from '../applyLiveMessage';
 import { follow, type News } from '../follow';
 
 export interface LayoutProps {
@@ -13,19 +13,15 @@ interface Live extends LayoutProps {
   clockOffset: number | null;
 }
 
-function after(live: Live, news: News, heardAt: number): Live {
-  switch (news.type) {
+function reduceLiveState(live: Live, message: News, receivedAt: number): Live {
+  switch (message.type) {
     case 'stale':
       return { ...live, stale: true };
     case 'clock':
-      return { ...live, clockOffset: news.now - heardAt };
-    case 'state': {
-      const details: Details =
-        'patch' in news ? immutableJSONPatch(live.view?.details, news.patch) : news.details;
-      return { ...live, stale: false, view: { state: news.state, details } };
-    }
+      return { ...live, clockOffset: message.now - receivedAt };
+    case 'state':
     case 'unavailable':
-      return { ...live, stale: false, view: null };
+      return { ...live, stale: false, view: applyLiveMessage(live.view, message) };
     case 'event':
       return live;
   }
@@ -35,9 +31,9 @@ export function useLive(path: string, { view, stale }: LayoutProps): Live {
   const [live, setLive] = useState<Live>({ view, stale, clockOffset: null });
   useEffect(
     () =>
-      follow(path, (news) => {
-        const heardAt = performance.now();
-        setLive((before) => after(before, news, heardAt));
+      follow(path, (message) => {
+        const receivedAt = performance.now();
+        setLive((previous) => reduceLiveState(previous, message, receivedAt));
       }),
     [path],
   );

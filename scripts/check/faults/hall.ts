@@ -7,7 +7,7 @@ import type { SignedIn } from '@/test/support/signIn';
 import { organize } from '@/test/support/tournaments';
 import { eventually, type Rig } from './rig';
 import { browserScorer, deviceScorer, type Scorer } from './scorers';
-import { follow, watch, type Spectator } from './spectators';
+import { connectSpectator, watch, type Spectator } from './spectators';
 import { assertOnDevice, assertOnServer, matchIdIn } from './views';
 
 const LONGEST_RALLY_MS = 1000;
@@ -30,7 +30,9 @@ export async function openHall(rig: Rig, courts: number, addresses: [string, str
     return device;
   }
 
-  const spectators: Spectator[] = addresses.map((at) => follow(rig, at, { slug }, tournament));
+  const spectators: Spectator[] = addresses.map((at) =>
+    connectSpectator(rig, at, { slug }, tournament),
+  );
 
   async function seat<S extends Scorer>(
     number: number,
@@ -42,7 +44,7 @@ export async function openHall(rig: Rig, courts: number, addresses: [string, str
     const pass = await accepted(api('PUT', `/tournaments/${tournament.id}/passes/${court}`));
     const device = await deviceAt(addressOf(number));
     await done(device.passes.join(courtPassSchema.parse(pass).secret));
-    spectators.push(follow(rig, addressOf(number + 1), { slug, matchId }, tournament));
+    spectators.push(connectSpectator(rig, addressOf(number + 1), { slug, matchId }, tournament));
     return scorerOn(rig, device, matchId);
   }
 

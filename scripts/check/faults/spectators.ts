@@ -1,10 +1,8 @@
 import assert from 'node:assert/strict';
-import { immutableJSONPatch } from 'immutable-json-patch';
 import ReconnectingSocket from 'partysocket/ws';
 import WebSocket from 'ws';
 import { summarize } from '@/core/log/summary';
 import { fixturePath } from '@/core/public/addresses';
-import type { LiveMessage } from '@/core/public/messages';
 import { publicPlay } from '@/core/public/play';
 import type { PublicView } from '@/core/public/types';
 import { publicView } from '@/core/public/view';
@@ -13,6 +11,7 @@ import type { Tournament } from '@/core/schemas/tournament';
 import { resolveTournament } from '@/core/tournament/resolve';
 import { Table } from '@/test/support/table';
 import { feedPath, type Topic } from '@/web/address';
+import { applyLiveMessage } from '@/web/applyLiveMessage';
 import { openPhone } from './phone';
 import type { Rig } from './rig';
 import { assertSame } from './views';
@@ -29,23 +28,22 @@ const timeless = (view: PublicView | null) => ({
   details: view?.details,
 });
 
-/** A socket that follows a match or the whole tournament from before the first fault. */
-export function follow(rig: Rig, address: string, topic: Topic, record: Tournament): Spectator {
-  const socket = new ReconnectingSocket(address.replace('http', 'ws') + feedPath(topic), [], {
+/** Opens a reconnecting socket on the feed of `topic`. Call it before the first fault. */
+export function connectSpectator(
+  rig: Rig,
+  serverUrl: string,
+  topic: Topic,
+  record: Tournament,
+): Spectator {
+  const socket = new ReconnectingSocket(serverUrl.replace('http', 'ws') + feedPath(topic), [], {
     WebSocket,
     minReconnectionDelay: 500,
     maxReconnectionDelay: 2000,
   });
   rig.afterwards(() => socket.close());
-  let seen: PublicView | null = null;
+  let receivedView: PublicView | null = null;
   socket.onmessage = ({ data }) => {
-    const news: LiveMessage = JSON.parse(String(data));
-    if (news.type === 'unavailable') seen = null;
-    if (news.type !== 'state') return;
-    seen =
-      'patch' in news
-        ? { state: news.state, details: immutableJSONPatch(seen?.details, news.patch) }
-        : news;
+    receivedView = applyLiveMessage(receivedView, JSON.parse(String(data)));
   };
 
   return (shown) => {
@@ -53,7 +51,7 @@ export function follow(rig: Rig, address: string, topic: Topic, record: Tourname
     const view = resolveTournament(record, (id) => summarize(logOf(id)));
     const play = publicPlay(logOf(topic.matchId), false, Date.parse);
     const expected = publicView({ kind: 'tournament', record, view }, topic, play);
-    assertSame(`A spectator of ${feedPath(topic)}`, timeless(seen), timeless(expected));
+    assertSame(`A spectator of ${feedPath(topic)}`, timeless(receivedView), timeless(expected));
   };
 }
 

@@ -1,5 +1,5 @@
 import { once } from 'node:events';
-import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
+import { afterAll, beforeAll, beforeEach, describe, expect, onTestFinished, test } from 'vitest';
 import { LANGUAGES } from '@/lib/i18n/languages';
 import { translatorFor } from '@/lib/i18n/translate';
 import { pageStrings } from '@/server/pages/pageStrings';
@@ -9,7 +9,7 @@ import { startTestServer } from '@/test/support/server';
 import { fiveSetMatch, start, Table } from '@/test/support/table';
 import { blankMatchRecord, pushEvents, putRecord } from '@/test/support/uploads';
 import { translatorFrom } from '@/web/strings';
-import { soon, watch } from './spectator';
+import { connectSpectator, soon } from './spectator';
 
 let server, api, get;
 beforeAll(async () => {
@@ -21,7 +21,7 @@ afterAll(() => server.close());
 
 test('a point arrives as its event and the state that it led to', async () => {
   const { scorer, slug } = await publishMatch(api, start().play('AA'));
-  const spectator = await watch(server.url, slug);
+  const spectator = await connectSpectator(server.url, slug);
   await scorer.send((table) => table.play('B'));
 
   await soon(() => spectator.messages.length).toBe(3);
@@ -48,7 +48,7 @@ test('the patches of a whole match, with undos and a correction, add up to what 
     pointToOpponent: true,
   });
   const { slug } = await publishMatch(api, opening);
-  const spectator = await watch(server.url, slug);
+  const spectator = await connectSpectator(server.url, slug);
   for (const event of corrected.log.slice(1)) await pushEvents(api, [event]);
 
   const { state, details } = (await get(`/live/${slug}`)).body;
@@ -62,7 +62,7 @@ test('a match published before play starts by itself, and a reset takes it back'
   const scorer = new Scorer(api, new Table([], undefined, table.matchId));
   await putRecord(api, 'matches', blankMatchRecord({ id: table.matchId }));
   const slug = await publish(api, scorer.path);
-  const spectator = await watch(server.url, slug);
+  const spectator = await connectSpectator(server.url, slug);
   expect((await get(`/m/${slug}`)).body).toContain('>Not started yet<');
 
   await scorer.send(() => table);
@@ -91,7 +91,7 @@ test('the referee is on one server and the spectator on another', async () => {
   const other = await startTestServer({ database: server.database });
   onTestFinished(other.close);
   const { scorer, slug } = await publishMatch(api, start());
-  const spectator = await watch(other.url, slug);
+  const spectator = await connectSpectator(other.url, slug);
 
   await scorer.send((table) => table.play('AAB'));
   await soon(() => spectator.state.scores).toEqual([2, 1]);
@@ -103,7 +103,7 @@ test('a change whose notification was missed arrives once the listener is back',
   const own = await startTestServer();
   onTestFinished(own.close);
   const { slug } = await publishMatch((await own.signIn()).api, start());
-  const spectator = await watch(own.url, slug);
+  const spectator = await connectSpectator(own.url, slug);
 
   await own.database.query("update matches set court = 'Centre court'");
   await own.database.cutConnections();
@@ -125,9 +125,31 @@ test('with the database down a page says that it is stale, and recovers', async 
   await soon(async () => (await open()).status).toBe(200);
 });
 
+describe('a feed that was open before a database outage', () => {
+  let ownServer, spectator, getPollStatus;
+  beforeEach(async () => {
+    ownServer = await startTestServer();
+    onTestFinished(ownServer.close);
+    const { slug } = await publishMatch((await ownServer.signIn()).api, start());
+    spectator = await connectSpectator(ownServer.url, slug);
+    getPollStatus = async () => (await apiAt(ownServer.url)('GET', `/live/${slug}`)).status;
+    await ownServer.database.setDown(true);
+  });
+
+  test('closes its sockets', async () => {
+    await soon(() => spectator.socket.readyState).toBe(spectator.socket.CLOSED);
+  });
+
+  test('answers polls with 503 until the database is back', async () => {
+    await soon(getPollStatus).toBe(503);
+    await ownServer.database.setDown(false);
+    await soon(getPollStatus).toBe(200);
+  });
+});
+
 test('a timeout ends by the server’s clock, though the scorer’s is wrong and its upload late', async () => {
   const { scorer, slug } = await publishMatch(api, start().play('A'));
-  const spectator = await watch(server.url, slug);
+  const spectator = await connectSpectator(server.url, slug);
   const pointArrived = Date.now();
   const [point, timeout] = scorer.table.timeout('B').log.slice(-2);
   await new Promise((resolve) => setTimeout(resolve, 300));
@@ -150,7 +172,10 @@ test.each([
   ['a long message', () => 'x'.repeat(100_000)],
 ])('a spectator who sends %s is closed, and stores nothing', async (_, messageWith) => {
   const { scorer, slug } = await publishMatch(api, start());
-  const [writer, bystander] = [await watch(server.url, slug), await watch(server.url, slug)];
+  const [writer, bystander] = [
+    await connectSpectator(server.url, slug),
+    await connectSpectator(server.url, slug),
+  ];
   writer.socket.send(messageWith(scorer.table.play('A').log.at(-1)));
   await once(writer.socket, 'close');
 

@@ -6,7 +6,7 @@ import { startTestServer } from '@/test/support/server';
 import { start } from '@/test/support/table';
 import { organize } from '@/test/support/tournaments';
 import { pushEvents } from '@/test/support/uploads';
-import { soon, watch } from './spectator';
+import { connectSpectator, soon } from './spectator';
 
 const UNKNOWN = '0123456789abcdef';
 
@@ -60,7 +60,7 @@ test('nothing private is in any page or message of a match', async () => {
     referee: 'Secret Referee',
     remarks: 'Secret remark',
   });
-  const spectator = await watch(server.url, slug);
+  const spectator = await connectSpectator(server.url, slug);
   await scorer.send((table) =>
     table.correct({ kind: 'reset' }).press(opening.match.history[0].action),
   );
@@ -86,7 +86,7 @@ test('nor of a tournament', async () => {
   const slug = await publishTournament(api, desk.tournament);
   const { matchId } = desk.match(1);
   const feeds = [slug, `${slug}/court/1`, `${slug}/match/${matchId}`];
-  const spectators = await Promise.all(feeds.map((feed) => watch(server.url, feed)));
+  const spectators = await Promise.all(feeds.map((feed) => connectSpectator(server.url, feed)));
   const scorer = await startFixture(api, desk.tournament, desk.match(1));
   await sendSecrets(scorer);
   await soon(() => spectators[2].messages.at(-2)?.event?.type).toBe('fromTheFuture');
@@ -112,7 +112,7 @@ test.each([
   const { matchId } = desk.match(1);
   const paths = [...matchPaths(slug), ...tournamentPaths(tournamentSlug, matchId)];
   const feeds = [slug, tournamentSlug, `${tournamentSlug}/court/1`, UNKNOWN];
-  const spectators = await Promise.all(feeds.map((feed) => watch(server.url, feed)));
+  const spectators = await Promise.all(feeds.map((feed) => connectSpectator(server.url, feed)));
   for (const { status } of await replies(paths)) expect(status).toBe(200);
 
   await referee.api('DELETE', removal(scorer.path));
@@ -130,7 +130,7 @@ test('a match published by itself goes when its tournament is deleted', async ()
   const desk = organize('roundRobin', 4);
   await publishTournament(api, desk.tournament);
   const scorer = await startFixture(api, desk.tournament, desk.match(1));
-  const spectator = await watch(server.url, await publish(api, scorer.path));
+  const spectator = await connectSpectator(server.url, await publish(api, scorer.path));
 
   await api('DELETE', `/tournaments/${desk.tournament.id}`);
   await soon(() => spectator.messages.at(-1)).toEqual({ type: 'unavailable' });

@@ -1,23 +1,21 @@
 import { once } from 'node:events';
-import { immutableJSONPatch } from 'immutable-json-patch';
 import { expect, onTestFinished } from 'vitest';
 import { WebSocket } from 'ws';
+import { applyLiveMessage } from '@/web/applyLiveMessage';
 
 export const soon = (read) => expect.poll(read, { timeout: 20_000, interval: 10 });
 
-/** A socket on a feed that has had its first message. It keeps all that it hears. */
-export async function watch(serverUrl, feed) {
+/** Opens a socket on `feed` and waits for its first message. Records all messages but `clock`. */
+export async function connectSpectator(serverUrl, feed) {
   const socket = new WebSocket(`${serverUrl.replace('http', 'ws')}/live/${feed}`);
   const spectator = { socket, messages: [], state: undefined, details: undefined };
+  let view = null;
   socket.on('message', (data) => {
     const message = JSON.parse(String(data));
-    if (message.type === 'clock') return;
-    spectator.messages.push(message);
-    if (message.type === 'event') return;
-    spectator.state = message.state;
-    spectator.details = message.patch
-      ? immutableJSONPatch(spectator.details, message.patch)
-      : message.details;
+    if (message.type !== 'clock') spectator.messages.push(message);
+    view = applyLiveMessage(view, message);
+    spectator.state = view?.state;
+    spectator.details = view?.details;
   });
   onTestFinished(() => socket.terminate());
   await once(socket, 'message');

@@ -6,7 +6,7 @@ import { publishTournament, startFixture } from '@/test/support/published';
 import { startTestServer } from '@/test/support/server';
 import { organize } from '@/test/support/tournaments';
 import { putRecord } from '@/test/support/uploads';
-import { soon, watch } from './spectator';
+import { connectSpectator, soon } from './spectator';
 
 let server, api, get;
 beforeAll(async () => {
@@ -20,7 +20,7 @@ test('a point sends that match’s update and nothing else', async () => {
   const desk = organize('roundRobin', 16, { courts: 4 });
   const slug = await publishTournament(api, desk.tournament);
   const scorer = await startFixture(api, desk.tournament, desk.view.fixtures[2]);
-  const spectator = await watch(server.url, slug);
+  const spectator = await connectSpectator(server.url, slug);
 
   await scorer.send((table) => table.play('A'));
   await soon(() => spectator.messages.slice(1)).toEqual([
@@ -32,12 +32,28 @@ test('a point sends that match’s update and nothing else', async () => {
   ]);
 });
 
+test('a patch reproduces a schedule whose order of play is reversed', async () => {
+  const { tournament } = organize('playoffs', 8);
+  const slug = await publishTournament(api, tournament);
+  const spectator = await connectSpectator(server.url, slug);
+
+  const fixtures = tournament.schedule.fixtures.map((fixture, index, allFixtures) => {
+    const { time, court } = allFixtures.at(-1 - index);
+    return { ...fixture, time, court };
+  });
+  const schedule = { ...tournament.schedule, fixtures };
+  await putRecord(api, 'tournaments', { ...tournament, schedule }, 1);
+
+  await soon(() => spectator.messages.at(-1)).toHaveProperty('patch');
+  expect(spectator.details).toEqual((await get(`/live/${slug}`)).body.details);
+});
+
 test('results flow on to the final ranking, on another server too', async () => {
   const other = await startTestServer({ database: server.database });
   onTestFinished(other.close);
   const { tournament } = organize('playoffs', 6);
   const slug = await publishTournament(api, tournament);
-  const spectator = await watch(other.url, slug);
+  const spectator = await connectSpectator(other.url, slug);
   const poll = async () => (await get(`/live/${slug}`)).body.details;
 
   let scorer;
@@ -59,7 +75,7 @@ test('results flow on to the final ranking, on another server too', async () => 
 test('a court’s feed goes on to its next match, and follows a late schedule', async () => {
   const desk = organize('roundRobin', 3, { courts: 1 });
   const slug = await publishTournament(api, desk.tournament);
-  const court = await watch(server.url, `${slug}/court/1`);
+  const court = await connectSpectator(server.url, `${slug}/court/1`);
   const shown = () => [
     court.details.fixture?.number,
     court.details.next?.number,
@@ -89,7 +105,7 @@ test('a crowd that opens, polls and connects together costs no more queries than
       range(crowd).flatMap(() => [
         get(`/t/${slug}`),
         get(`/live/${slug}`),
-        watch(server.url, slug),
+        connectSpectator(server.url, slug),
       ]),
     );
     return query.mock.calls.length;
