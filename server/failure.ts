@@ -46,12 +46,15 @@ const isOutage = (error: unknown) =>
   error instanceof DrizzleQueryError &&
   (!(error.cause instanceof DatabaseError) || PASSING_FAULT.test(error.cause.code ?? ''));
 
+export const createOutageFailure = () =>
+  new Failure('unavailable', 'The database is not available. Try again shortly.');
+
 /** What to tell the caller of anything thrown. What is not the caller's fault is logged. */
 export function asFailure(error: unknown, logger: Logger): Failure {
   if (error instanceof Failure) return error;
   if (isOutage(error)) {
     logger.warn({ err: error }, 'The database did not answer');
-    return new Failure('unavailable', 'The database is not available. Try again shortly.');
+    return createOutageFailure();
   }
   logger.error({ err: error }, 'A request failed');
   return new Failure('internal', 'Something went wrong on the server.');

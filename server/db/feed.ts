@@ -4,7 +4,7 @@ import * as z from 'zod';
 import type { MatchEvent } from '@/core/schemas/event';
 import { Failure } from '../failure';
 import { Followers } from './followers';
-import { listen } from './listener';
+import { startListener } from './listener';
 import type { StoredMatch } from './matchLogs';
 
 export const CHANNEL = 'rallybook';
@@ -53,7 +53,7 @@ export async function openFeed(databaseUrl: string, logger: Logger) {
     }
   }
 
-  const close = await listen(databaseUrl, CHANNEL, logger, {
+  const { close, getDowntimeMs } = await startListener(databaseUrl, CHANNEL, logger, {
     onReconnect: () => deliver({ kind: 'reload' }),
     onPayload(payload) {
       const { sender, notice } = payloadSchema.parse(JSON.parse(payload));
@@ -63,6 +63,7 @@ export async function openFeed(databaseUrl: string, logger: Logger) {
 
   return {
     close,
+    getDowntimeMs,
 
     /** `hear` gets every `reload`, and the changes of the account that is then named. */
     follow: (hear: (change: Change) => void) => followers.add(hear),

@@ -11,8 +11,13 @@ interface Handlers {
   onReconnect(): void;
 }
 
-/** LISTENs on a connection of its own, and makes a new one whenever it is lost. Returns the way to stop. */
-export async function listen(url: string, channel: string, logger: Logger, handlers: Handlers) {
+/** LISTENs on `channel` with a dedicated connection, and reconnects whenever that is lost. */
+export async function startListener(
+  url: string,
+  channel: string,
+  logger: Logger,
+  handlers: Handlers,
+) {
   async function connect() {
     const client = new Client(connectionTo(url));
     const lost = new AbortController();
@@ -38,6 +43,7 @@ export async function listen(url: string, channel: string, logger: Logger, handl
 
   let connection = await connect();
   let stopped = false;
+  let disconnectedAt: number | null = null;
 
   async function keepListening() {
     while (!stopped) {
@@ -53,10 +59,12 @@ export async function listen(url: string, channel: string, logger: Logger, handl
 
   async function reconnect() {
     logger.warn('Lost the listening connection to the database');
+    disconnectedAt = performance.now();
     void connection.client.end();
     while (!stopped) {
       try {
         connection = await connect();
+        disconnectedAt = null;
         return handlers.onReconnect();
       } catch {
         await sleep(RETRY_MS);
@@ -65,9 +73,14 @@ export async function listen(url: string, channel: string, logger: Logger, handl
   }
 
   const running = keepListening();
-  return () => {
-    stopped = true;
-    connection.lost.abort();
-    return running;
+  return {
+    /** Milliseconds since the connection was lost, or 0 while it is connected. */
+    getDowntimeMs: () => (disconnectedAt === null ? 0 : performance.now() - disconnectedAt),
+
+    close() {
+      stopped = true;
+      connection.lost.abort();
+      return running;
+    },
   };
 }

@@ -2,6 +2,7 @@ import { LRUCache } from 'lru-cache';
 import { HEARTBEAT_MS } from '@/core/public/messages';
 import { feedPath, type Topic } from '@/web/address';
 import type { Context } from '../context';
+import { createOutageFailure } from '../failure';
 import type { Channel, Spectator } from './channel';
 import { Room } from './room';
 
@@ -11,6 +12,8 @@ const IDLE_MS = 30_000;
 const IDLE_CAPACITY = 100_000;
 const LEAST_WEIGHT = 20;
 const SWEEP_MS = 250;
+/** Lets the change feed reconnect once or twice before every spectator is disconnected. */
+const MAX_FEED_DOWNTIME_MS = 2000;
 
 interface Place {
   slug: string;
@@ -38,6 +41,9 @@ export function createRooms(context: Context) {
     dispose: (place, path) => place.channel.isWatched || forget(path, place),
   });
 
+  /** Without the change feed, any view may be out of date. */
+  const isFeedDown = () => context.feed.getDowntimeMs() > MAX_FEED_DOWNTIME_MS;
+
   function forget(path: string, place: Place) {
     if (places.get(path) !== place) return;
     places.delete(path);
@@ -62,41 +68,50 @@ export function createRooms(context: Context) {
     return room;
   }
 
-  /** Runs `visit` on the channel once that has every write that this process has heard of. */
-  async function enter<T>(
+  /** Calls `callback` once the channel of `topic` reflects every change that the feed has delivered. */
+  async function withChannel<T>(
     topic: Topic,
-    visit: (channel: Channel, rest: () => void) => T,
+    callback: (channel: Channel, releaseChannel: () => void) => T,
   ): Promise<T> {
+    if (isFeedDown()) throw createOutageFailure();
     const { slug, court, matchId } = topic;
     const path = feedPath(topic);
     const room = rooms.get(slug) ?? newRoom(slug);
-    const place = places.get(path) ?? { slug, room, channel: room.open({ court, matchId }) };
-    places.set(path, place);
+    const entry = places.get(path) ?? { slug, room, channel: room.open({ court, matchId }) };
+    places.set(path, entry);
     await room.current;
-    const isKept = () => places.get(path) === place;
-    if (!isKept()) return enter(topic, visit);
-    const rest = () => void (isKept() && !place.channel.isWatched && idle.set(path, place));
-    const result = visit(place.channel, rest);
-    rest();
+    const isRegistered = () => places.get(path) === entry;
+    if (!isRegistered()) return withChannel(topic, callback);
+    function releaseChannel() {
+      if (isRegistered() && !entry.channel.isWatched) idle.set(path, entry);
+    }
+    const result = callback(entry.channel, releaseChannel);
+    releaseChannel();
     return result;
   }
 
-  const heartbeat = setInterval(
-    () => places.forEach(({ channel }) => channel.beatIfSilentFor(HEARTBEAT_MS)),
-    SWEEP_MS,
-  );
+  /** A heartbeat asserts that the view is current, so without the feed the sockets are closed. */
+  function sendHeartbeats() {
+    const isStale = isFeedDown();
+    for (const { channel } of places.values()) {
+      if (isStale) channel.dropSpectators();
+      else channel.beatIfSilentFor(HEARTBEAT_MS);
+    }
+  }
+
+  const heartbeat = setInterval(sendHeartbeats, SWEEP_MS);
 
   return {
-    channelOf: (topic: Topic) => enter(topic, (channel) => channel),
+    channelOf: (topic: Topic) => withChannel(topic, (channel) => channel),
 
     admit: (topic: Topic, spectator: Spectator) =>
-      enter(topic, (channel, rest) => {
+      withChannel(topic, (channel, releaseChannel) => {
         const { socket } = spectator;
         if (socket.readyState !== socket.OPEN) return;
         channel.join(spectator);
         socket.on('close', () => {
           channel.leave(spectator);
-          rest();
+          releaseChannel();
         });
       }),
 
