@@ -33,6 +33,8 @@ const nameOf = ({ ownerId, id }: RecordKey) => `${ownerId}/${id}`;
 const sizeOf = (events: readonly MatchEvent[]) =>
   events.reduce((size, event) => size + JSON.stringify(event).length, 0);
 
+const EMPTY_BASE: Pick<StoredMatch, 'change' | 'log' | 'size'> = { change: 0, log: [], size: 0 };
+
 const NO_PAYLOAD = {};
 
 /** Equal events in half the memory: they share the ids and the empty payload that most repeat. */
@@ -77,20 +79,25 @@ export function createMatchLogs({ db, feed }: Storage) {
   /** The last copy that this process saw, which may be out of date. */
   const lastSeen = (key: RecordKey) => cache.get(nameOf(key));
 
+  /** Reads the match, and only those of its events that the cached copy lacks. */
   async function read(key: RecordKey): Promise<StoredMatch | undefined> {
-    const known = lastSeen(key) ?? { change: 0, log: [], size: 0 };
+    let base = lastSeen(key) ?? EMPTY_BASE;
     const [row] = await selectMatch.execute({ ...key });
     if (!row) return remember(key, undefined);
-    const { ownerId, change, storedAt } = row;
-    const added = change === known.change ? [] : await readEvents(db, key, known.change, change);
-    const log = mergeEvents(known.log, compacted(added, known.log));
+    const { ownerId, change, storedAt, summary } = row;
+    let added = change === base.change ? [] : await readEvents(db, key, base.change, change);
+    // If the match was deleted and created again, the cached events are no longer stored.
+    if (base !== EMPTY_BASE && base.log.length + added.length !== summary?.eventCount) {
+      base = EMPTY_BASE;
+      added = await readEvents(db, key, base.change, change);
+    }
     return remember(key, {
       ...toMatchEntry(row),
       ownerId,
       change,
       storedAt,
-      log,
-      size: known.size + sizeOf(added),
+      log: mergeEvents(base.log, compacted(added, base.log)),
+      size: base.size + sizeOf(added),
     });
   }
 

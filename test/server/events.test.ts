@@ -5,7 +5,8 @@ import { summarize } from '@/core/log/summary';
 import { range } from '@/core/tournament/lists';
 import { accepted, apiAt } from '@/test/support/api';
 import { fiveSetMatch, start, Table } from '@/test/support/table';
-import { pushEvents, uploadMatch } from '@/test/support/uploads';
+import { organize } from '@/test/support/tournaments';
+import { pushEvents, putRecord, uploadMatch } from '@/test/support/uploads';
 import { startServer, test } from './fixtures';
 
 const download = ({ api }, id, since = 0) => accepted(api('GET', `/matches/${id}?since=${since}`));
@@ -64,6 +65,24 @@ test('a log held in memory does not outlive its deletion on another server', asy
   await accepted(apiAt(url, club.token)('DELETE', `/matches/${table.matchId}`));
   expect((await pushEvents(club.api, table.log)).status).toBe(410);
 });
+
+test.for(['this', 'another'])(
+  'a match that was deleted on %s server and created again stores its re-sent events',
+  async (deletingServer, { server, club }) => {
+    const { url } =
+      deletingServer === 'this' ? server : await startServer({ database: server.database });
+    const desk = organize('roundRobin', 3);
+    const { matchId } = desk.match(1);
+    const log = club.friendly.table.log.map((event) => ({ ...event, matchId }));
+    await uploadMatch(club.api, log);
+    await accepted(apiAt(url, club.token)('DELETE', `/matches/${matchId}`));
+    // A schedule that names the match removes its tombstone.
+    await accepted(putRecord(club.api, 'tournaments', desk.tournament));
+
+    await uploadMatch(club.api, log);
+    expect(await download(club, matchId)).toMatchObject({ events: log, summary: summarize(log) });
+  },
+);
 
 test('an illegal event, an unknown type and any text in a payload come back as sent', async ({
   club,
