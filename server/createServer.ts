@@ -1,17 +1,17 @@
 import { once } from 'node:events';
 import { Server } from 'node:http';
-import type { Duplex } from 'node:stream';
 import type { Context, ServerParts } from './context';
 import { migrateDatabase, openDatabase } from './db/database';
 import { openFeed } from './db/feed';
 import { createMatchLogs } from './db/matchLogs';
+import { limitConnections } from './http/capacity';
 import { createApp } from './http/createApp';
+import { createUpgradeListener } from './http/upgrades';
 import { createLive } from './live/createLive';
 import { createSyncSocket } from './sync/socket';
 
 /** A hall's phones come back together after a restart. */
 const BACKLOG = 4096;
-const MAX_CONNECTIONS = 30_000;
 /** Longer than a proxy keeps an idle connection, so that it never reuses one as we close it. */
 const KEEP_ALIVE_MS = 125_000;
 const TIME_TO_FINISH_MS = 5000;
@@ -27,13 +27,11 @@ export async function createServer(parts: ServerParts) {
   const live = createLive(context);
   const sync = createSyncSocket(context);
   const http = new Server({ keepAliveTimeout: KEEP_ALIVE_MS }, createApp(context, live.router));
-  http.maxConnections = MAX_CONNECTIONS;
-  http.on('upgrade', (request, stream, head) => {
-    stream.on('error', destroyStream);
-    if (request.url === '/sync/socket') sync.upgrade(request, stream, head);
-    else if (request.url?.startsWith('/live/')) live.upgrade(request, stream, head);
-    else stream.end('HTTP/1.1 404 Not Found\r\nConnection: close\r\n\r\n', () => stream.destroy());
-  });
+  const capacity = limitConnections(http, settings.MAX_CONNECTIONS);
+  http.on(
+    'upgrade',
+    createUpgradeListener(context, capacity, { sync: sync.upgrade, live: live.upgrade }),
+  );
 
   /** Lets the requests in hand finish. Sockets are dropped, and reconnect by themselves. */
   async function close() {
@@ -58,8 +56,4 @@ export async function createServer(parts: ServerParts) {
     throw error;
   }
   return { context, close };
-}
-
-function destroyStream(this: Duplex) {
-  this.destroy();
 }

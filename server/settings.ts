@@ -40,6 +40,7 @@ const settingsSchema = z
         .regex(/^([\dA-F]{2}:){31}[\dA-F]{2}$/, 'must be a SHA-256 fingerprint'),
     ),
     REQUESTS_PER_MINUTE: whole(1, 10_000_000).default(150_000),
+    MAX_CONNECTIONS: whole(10, 1_000_000).default(30_000),
     DATABASE_CONNECTIONS: whole(1, 500).default(10),
     LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
   })
