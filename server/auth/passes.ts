@@ -16,6 +16,9 @@ import { instantIn } from './sessions';
 /** After the tournament's last day: time for a late finish, and for a phone to find a signal. */
 const MARGIN = 2 * millisecondsInDay;
 
+/** The latest instant that `instantSchema` accepts. */
+const MAX_EXPIRY_MS = Date.parse('2999-12-31T23:59:59.999Z');
+
 /** 132 bits. A short secret makes a QR code that scans from further away. */
 const SIGNATURE_LENGTH = 22;
 
@@ -24,7 +27,8 @@ function secretOf({ settings }: Context, id: string) {
   return `${id}.${signature.slice(0, SIGNATURE_LENGTH)}`;
 }
 
-const expiryAfter = (endsAt: string) => new Date(Date.parse(endsAt) + MARGIN).toISOString();
+const computeExpiry = (endsAt: string) =>
+  new Date(Math.min(Date.parse(endsAt) + MARGIN, MAX_EXPIRY_MS)).toISOString();
 
 export function preparePassLookup(context: Context) {
   const { ownerId, tournamentId, court } = passes;
@@ -51,14 +55,14 @@ export function preparePassLookup(context: Context) {
     const [found] = await statement.execute({ id, ended: instantIn(context, -MARGIN) });
     if (!found) return undefined;
     const { endsAt, ...pass } = found;
-    return { kind: 'pass', ...pass, expiresAt: expiryAfter(endsAt) };
+    return { kind: 'pass', ...pass, expiresAt: computeExpiry(endsAt) };
   };
 }
 
 async function termsOf(db: Queries, key: RecordKey) {
   const [tournament] = await db.select().from(tournaments).where(hasKey(tournaments, key));
   if (!tournament) throw await whyMissing(db, 'tournament', key);
-  return { courts: tournament.setup.courts, expiresAt: expiryAfter(tournament.endsAt) };
+  return { courts: tournament.setup.courts, expiresAt: computeExpiry(tournament.endsAt) };
 }
 
 export async function listPasses(

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { expect } from 'vitest';
+import { courtPassSchema, passScopeSchema } from '@/core/schemas/account';
 import { generateSchedule } from '@/core/tournament/generate';
 import { accepted, apiAt } from '@/test/support/api';
 import { foundClub } from '@/test/support/club';
@@ -166,4 +167,18 @@ test("a pass expires two days after the tournament's last day, wherever that mov
 
   await editTournament(club, { endDate: '2099-06-07' });
   expect((await club.pass.api('GET', '/pass')).status).toBe(200);
+});
+
+test('a pass has a valid expiry when a fixture is on the last valid day', async ({ club }) => {
+  const { schedule } = club.tournament;
+  const time = '2999-12-31T23:00:00.000Z';
+  const fixtures = schedule.fixtures.map((fixture) => ({ ...fixture, time }));
+  await editTournament(club, { schedule: { ...schedule, fixtures } });
+
+  expect(await accepted(club.pass.api('GET', '/pass'))).toEqual(
+    expect.schemaMatching(passScopeSchema),
+  );
+  expect(await accepted(club.api('GET', passesPath(club)))).toEqual([
+    expect.schemaMatching(courtPassSchema),
+  ]);
 });
