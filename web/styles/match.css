@@ -21,6 +21,8 @@
 }
 .half .figure {
   padding-right: 0.05em;
+  /* For browsers without container query units. */
+  font-size: clamp(96px, min(28vw, 24vh), 120px);
   font-size: clamp(96px, min(75cqw, 24vh), 168px);
   white-space: nowrap;
   line-height: 1.15;

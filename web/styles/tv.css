@@ -211,6 +211,11 @@
 .controls:has(:focus-visible) {
   opacity: 1;
 }
+@supports not selector(:has(a)) {
+  .controls:focus-within {
+    opacity: 1;
+  }
+}
 .controls button {
   flex: none;
   padding: 0.8em 1.2em;
