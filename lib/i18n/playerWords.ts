@@ -4,7 +4,7 @@ import { personText } from './matchWords';
 import type { Translate } from './translate';
 
 /** "No. 7 Ana Silva", or as much of it as the roster knows. */
-export function namedPerson(t: Translate, { players }: MatchTeam, person: Person) {
+export function namedPerson(t: Translate, { players }: Pick<MatchTeam, 'players'>, person: Person) {
   const name = players.find(({ number }) => number === person)?.name;
   return name ? t('stats.namedPlayer', { player: person, name }) : personText(t, person);
 }

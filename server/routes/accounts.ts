@@ -10,7 +10,7 @@ import { callerHandlers } from '../http/requests';
 import { checked } from '../failure';
 
 /** From one address. Each stores a row for someone who is not yet known. */
-const SIGN_INS_PER_MINUTE = 600;
+export const SIGN_INS_PER_MINUTE = 600;
 
 const readSessionRequest = bodyReader(sessionRequestSchema, '1kb');
 const callbackSchema = signInStartSchema.pick({ state: true });

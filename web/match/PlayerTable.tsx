@@ -1,5 +1,5 @@
 import type { PlayerStatistics } from '@/core/match/statistics';
-import { personText } from '@/lib/i18n/matchWords';
+import { namedPerson } from '@/lib/i18n/playerWords';
 import { playerFigures, rolesText } from '@/lib/i18n/statisticsWords';
 import { usePage } from '../pageContext';
 import { Section } from '../ui/Section';
@@ -30,11 +30,10 @@ export function PlayerTable({ team, players }: { team: string; players: PlayerSt
 
 function PlayerRow({ player }: { player: PlayerStatistics }) {
   const { t } = usePage();
-  const { number, name } = player;
   return (
     <tr>
       <th scope="row">
-        {name ? t('stats.namedPlayer', { player: number, name }) : personText(t, number)}{' '}
+        {namedPerson(t, { players: [player] }, player.number)}{' '}
         <span className="caption">{rolesText(t, player)}</span>
       </th>
       {Object.entries(playerFigures(t, player)).map(([column, figure]) => (

@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 import type { Stored } from './phone';
 
 /** The app dies at whichever of these comes first. */
-export interface Fate {
+interface Fate {
   /** Each key that is written or removed is two steps: just before it lands, and just after. */
   atStep: number;
   msAfterFirstTap: number;

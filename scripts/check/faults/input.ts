@@ -4,7 +4,14 @@ import { once } from 'node:events';
 import { promisify } from 'node:util';
 import fc from 'fast-check';
 import WebSocket from 'ws';
-import { courtPath, fixturePath, matchPath, qrCodePath, venuePath } from '@/core/public/addresses';
+import {
+  courtPath,
+  fixturePath,
+  matchPath,
+  qrCodePath,
+  tournamentPath,
+  venuePath,
+} from '@/core/public/addresses';
 import { BAD_INPUT_CHECKS } from '@/test/support/badInput';
 import { rowsOf } from '@/test/support/calls';
 import { foundClub } from '@/test/support/club';
@@ -17,14 +24,17 @@ const READER_HEAP_MB = 192;
 
 const runsOf = ({ short }: Rig) => (short ? 5 : 200);
 
-async function spoilPublicPaths(rig: Rig) {
+async function fuzzPublicPaths(rig: Rig) {
   const { api, tournament, onCourt1 } = await foundClub(rig.server);
   const slug = await publish(api, `/tournaments/${tournament.id}`);
   const matchId = onCourt1.record.id;
-  // Only ids, numbers and query values are spoiled, so a 0 stands for a slug that is to be.
+  // `spoiledPath` replaces only ids, numbers and query values, so a slug to be fuzzed is '0'.
   const paths = [
     ...[matchPath('0'), matchPath('0', 'overlay'), qrCodePath('0'), feedPath({ slug: '0' })],
-    ...[`${venuePath(slug)}?lang=en`, `${courtPath(slug, 1, 'tv')}?mirror=1`],
+    venuePath('0'),
+    `${tournamentPath(slug)}?team=${tournament.teams[0]?.id}&tab=standings`,
+    `${courtPath(slug, 1, 'tv')}?mirror=1`,
+    `${courtPath(slug, 1, 'overlay')}?position=top`,
     ...[fixturePath(slug, matchId), feedPath({ slug, matchId }), feedPath({ slug, court: 1 })],
   ];
   for (const path of paths.flatMap((each) => fc.sample(spoiledPath(each), runsOf(rig)))) {
@@ -67,7 +77,7 @@ export const INPUT_CHECKS: Checks = {
       (rig: Rig) => check({ ...rig, runs: runsOf(rig) }),
     ]),
   ),
-  'bad input to the public pages and feeds': spoilPublicPaths,
+  'bad input to the public pages and feeds': fuzzPublicPaths,
   "bad input to a spectator's socket": speakAsSpectator,
   'bad input to the roster and team list readers': feedReader('paste'),
   'bad input to the backup reader': feedReader('backup'),

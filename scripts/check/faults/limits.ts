@@ -14,6 +14,7 @@ import { MAX_ROSTER } from '@/core/schemas/team';
 import { MAX_COURTS, MAX_FIXTURES, MAX_TEAMS } from '@/core/schemas/tournament';
 import { range } from '@/core/tournament/lists';
 import { residentMegabytes } from '@/scripts/bench/serverProcess';
+import { SIGN_INS_PER_MINUTE } from '@/server/routes/accounts';
 import { accepted } from '@/test/support/api';
 import { CALLS, rowsOf, type Call } from '@/test/support/calls';
 import { foundClub, type Club } from '@/test/support/club';
@@ -24,7 +25,6 @@ import type { Checks, Rig } from './rig';
 /** Far more than a refusal takes on a busy machine. */
 const AT_ONCE_MS = 10_000;
 const SERVER_MEMORY_MB = 400;
-const SIGN_INS_PER_MINUTE = 600;
 const HUGE_BYTES = 500_000_000;
 const MESSAGE_TOO_BIG = 1009;
 
