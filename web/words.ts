@@ -1,22 +1,23 @@
-import type { Board, MatchBoard, PublicView, TournamentHeading } from '@/core/public/types';
-import type { FixtureView } from '@/core/tournament/types';
+import type { Board, MatchBoard, PublicView } from '@/core/public/types';
+import { isRegularEnding } from '@/core/tournament/queries';
 import { dotted, pairingText } from '@/lib/i18n/text';
-import { courtName, fixtureTitle, stageName, teamsOf } from '@/lib/i18n/tournamentWords';
+import {
+  courtName,
+  fixtureTitle,
+  getCourtName,
+  stageName,
+  teamsOf,
+} from '@/lib/i18n/tournamentWords';
 import type { Translate } from '@/lib/i18n/translate';
 import { teamsFrom } from './board';
 
-export function courtOf(t: Translate, { courts }: TournamentHeading, fixture: FixtureView) {
-  const court = courts.find(({ id }) => id === fixture.court);
-  return court ? courtName(t, court) : '';
-}
-
-/** "Set 3", or how it ended. */
-export function phaseText(t: Translate, board: Board): string {
+/** The current set of `board` ("Set 3"), or its ending. */
+export function getPhaseText(t: Translate, board: Board): string {
   if (board.kind === 'heat')
     return board.endedAt ? t('result.title') : t('heat.target', { count: board.target });
   const { ending, set } = board;
   if (!ending) return t('stats.set', { set });
-  return ending === 'played' || ending === 'typed' ? t('result.title') : t(`ending.${ending}`);
+  return isRegularEnding(ending) ? t('result.title') : t(`ending.${ending}`);
 }
 
 /** "Dunes 18–16 Breakers": the points while it is played, and the sets at the end. */
@@ -55,7 +56,7 @@ export function pageSubheading(t: Translate, { state, details }: PublicView): st
     return dotted(state?.kind === 'match' && t(`discipline.${state.discipline}`), details.court);
   const { tournament, fixture } = details.partOf;
   const stage = fixture.stage !== 'heat' && stageName(t, fixture.name);
-  return dotted(fixtureTitle(t, fixture), stage, courtOf(t, tournament, fixture));
+  return dotted(fixtureTitle(t, fixture), stage, getCourtName(t, tournament.courts, fixture.court));
 }
 
 export function pageTitle(t: Translate, view: PublicView | null): string {

@@ -1,11 +1,12 @@
 import { router } from 'expo-router';
 import { Card, ListRow } from '@/components/ui';
 import { dotted } from '@/lib/i18n/text';
+import { getCourtName } from '@/lib/i18n/tournamentWords';
 import { useWords } from '@/lib/i18n/useWords';
 import { useCourtPass } from '@/store/accountHooks';
 import { useTournamentItem } from '@/store/tournamentHooks';
 
-/** A volunteer's way back to the court, without scanning its code again. */
+/** Links to the court of the stored pass, so that its QR code is scanned only once. */
 export function CourtPassCard() {
   const { t } = useWords();
   const pass = useCourtPass();
@@ -17,10 +18,9 @@ export function CourtPassCard() {
         icon="ticket-outline"
         tone="violet"
         title={t('home.yourCourt')}
-        subtitle={dotted(
-          tournament?.courts.find(({ id }) => id === pass.court)?.name,
-          tournament?.name,
-        )}
+        subtitle={
+          tournament && dotted(getCourtName(t, tournament.courts, pass.court), tournament.name)
+        }
         onPress={() => router.navigate('/pass')}
       />
     </Card>

@@ -9,8 +9,8 @@ import { matchFormatFor } from '@/core/tournament/stageFormat';
 import type { FixtureView } from '@/core/tournament/types';
 import { dotted } from '@/lib/i18n/text';
 import {
-  courtName,
   fixtureTitle,
+  getCourtName,
   stageName,
   tournamentRefusalText,
 } from '@/lib/i18n/tournamentWords';
@@ -57,8 +57,7 @@ function ReadyFixture({ tournament, fixture }: { tournament: Tournament; fixture
   const savedB = useSavedTeam(B?.id);
   if (!A || !B) return <NotFound />;
 
-  const onCourt = tournament.courts.find(({ id }) => id === fixture.court);
-  const court = onCourt ? courtName(t, onCourt) : '';
+  const court = getCourtName(t, tournament.courts, fixture.court);
   const subtitle = dotted(fixtureTitle(t, fixture), stageName(t, fixture.name), court);
   const details = {
     id: fixture.matchId,

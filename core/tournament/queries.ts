@@ -1,12 +1,20 @@
 import type { Entrant } from '@/core/schemas/tournament';
-import type { FixtureView, GroupTable, SideView, TableLine, TournamentView } from './types';
+import type {
+  Dispute,
+  FixtureScore,
+  FixtureView,
+  GroupTable,
+  SideView,
+  TableLine,
+  TournamentView,
+} from './types';
 
 type Stated = Pick<FixtureView, 'state'>;
 
 export const isUnplayed = ({ state }: Stated) => state === 'waiting' || state === 'ready';
 
-export const isDisputed = ({ state }: Stated) =>
-  state === 'wrongTeams' || state === 'conflict' || state === 'noWinner';
+export const isDisputed = (fixture: Stated): fixture is { state: Dispute } =>
+  fixture.state === 'wrongTeams' || fixture.state === 'conflict' || fixture.state === 'noWinner';
 
 /** Not a bye, nor a second final that proved unnecessary. */
 export const isContest = ({ state }: Stated) => state !== 'bye' && state !== 'notNeeded';
@@ -17,6 +25,24 @@ export const isSettled = (fixture: Stated) =>
 
 /** It has a match, live or over. A default by withdrawal has none. */
 export const hasBegun = ({ score }: FixtureView) => score !== null && score.ending !== 'withdrawal';
+
+export const isByDefault = ({ score }: FixtureView) =>
+  score?.ending === 'default' || score?.ending === 'withdrawal';
+
+/** Whether the score alone decided the match, recorded live or typed in. */
+export const isRegularEnding = (ending?: FixtureScore['ending']): ending is 'played' | 'typed' =>
+  ending === 'played' || ending === 'typed';
+
+/** A second final that the result of the first final can still make unnecessary. */
+export const isPendingSecondFinal = ({ stage, state }: FixtureView) =>
+  stage === 'secondFinal' && state === 'waiting';
+
+/** Whether the state of `fixture` cannot be inferred from its teams and score. */
+export function needsStateLabel(fixture: FixtureView): boolean {
+  if (isUnplayed(fixture)) return isPendingSecondFinal(fixture);
+  if (fixture.state === 'finished') return !isRegularEnding(fixture.score?.ending);
+  return fixture.state !== 'bye';
+}
 
 export const knownTeams = (sides: SideView[]): Entrant[] =>
   sides.filter((side) => side.kind === 'team').map(({ team }) => team);

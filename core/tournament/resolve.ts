@@ -1,7 +1,7 @@
 import type { Fixture, Schedule, Tournament } from '@/core/schemas/tournament';
 import { inDependencyOrder } from './dependencies';
 import { resolveFixture } from './fixtureView';
-import { hasBegun, isContest, isSettled } from './queries';
+import { hasBegun, isContest, isPendingSecondFinal, isSettled } from './queries';
 import { finalRanking } from './ranking';
 import { compareByTimeAndCourt } from './schedule';
 import type { Known } from './sides';
@@ -80,8 +80,7 @@ export function resolveTournament(
   if (!tournament.schedule) return DRAFT;
   const { fixtures, tables } = resolveSchedule(tournament, tournament.schedule, summaryOf);
   const counted = fixtures.filter(
-    (fixture) =>
-      isContest(fixture) && !(fixture.stage === 'secondFinal' && fixture.state === 'waiting'),
+    (fixture) => isContest(fixture) && !isPendingSecondFinal(fixture),
   );
   const finished = counted.length > 0 && fixtures.every(isSettled);
   return {

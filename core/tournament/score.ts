@@ -1,5 +1,6 @@
 import type { MatchSummary } from '@/core/schemas/match';
-import type { FixtureScore, SideView } from './types';
+import { isInPlay } from './queries';
+import type { FixtureScore, FixtureView, SideView } from './types';
 
 function reorder<T>(values: T[], moves: number[]): T[] {
   const reordered = [...values];
@@ -27,6 +28,14 @@ export function toFixtureScore(sides: SideView[], summary: MatchSummary): Fixtur
     serving: serving === null ? null : (targetIndexes[serving] ?? null),
     ranking: ranking?.map((index) => targetIndexes[index] ?? index) ?? null,
   };
+}
+
+/** One number per team of `fixture.score`: points in a live match or any heat, otherwise sets won. */
+export function getDisplayedScore(fixture: FixtureView): number[] | null {
+  const { score, stage } = fixture;
+  if (!score) return null;
+  if (stage !== 'heat' && !isInPlay(fixture)) return score.setsWon;
+  return score.sets.at(-1) ?? score.teams.map(() => 0);
 }
 
 /** -1 for a team that is not there. */

@@ -1,6 +1,7 @@
 import type { Court, StandingsRule, TournamentFormat } from '@/core/schemas/tournament';
 import type { SectionName } from '@/core/tournament/bracket';
 import type { Clash } from '@/core/tournament/clashes';
+import { isByDefault, isPendingSecondFinal } from '@/core/tournament/queries';
 import type { TournamentRefusal } from '@/core/tournament/refusal';
 import type {
   Dispute,
@@ -73,13 +74,20 @@ export const tableName = (t: Translate, { kind, group }: Pick<GroupTable, 'kind'
 export const courtName = (t: Translate, { id, name }: Court) =>
   name || t('tournament.court', { number: id });
 
-export function stateName(t: Translate, { state, stage, score }: FixtureView): string {
+/** Returns an empty string if `courtId` is null or not in `courts`. */
+export function getCourtName(t: Translate, courts: Court[], courtId: number | null): string {
+  const court = courts.find(({ id }) => id === courtId);
+  return court ? courtName(t, court) : '';
+}
+
+export function stateName(t: Translate, fixture: FixtureView): string {
+  const { state, score } = fixture;
   if (state === 'bye') return t('tournament.bye');
-  if (state === 'waiting' && stage === 'secondFinal') return t('tournament.state.ifNeeded');
-  const ending = state === 'finished' && score?.ending;
+  if (isPendingSecondFinal(fixture)) return t('tournament.state.ifNeeded');
+  if (state !== 'finished') return t(`tournament.state.${state}`);
+  const ending = score?.ending;
   if (ending === 'awarded' || ending === 'incomplete') return t(`ending.${ending}`);
-  const byDefault = ending === 'default' || ending === 'withdrawal';
-  return t(`tournament.state.${byDefault ? 'byDefault' : state}`);
+  return t(isByDefault(fixture) ? 'tournament.state.byDefault' : 'tournament.state.finished');
 }
 
 export const disputeText = (t: Translate, dispute: Dispute) => t(`tournament.dispute.${dispute}`);

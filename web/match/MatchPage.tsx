@@ -11,7 +11,7 @@ import { Header } from '../ui/Header';
 import { LiveMark } from '../ui/LiveMark';
 import { Section } from '../ui/Section';
 import { Time } from '../ui/Time';
-import { phaseText, scoreLine } from '../words';
+import { getPhaseText, scoreLine } from '../words';
 import { HeatList } from './HeatList';
 import { History } from './History';
 import { LeadChart } from './LeadChart';
@@ -31,7 +31,7 @@ export function MatchPage({ state, details }: { state: Board | null; details: Pu
       )}
       <Header
         view={{ state, details }}
-        title={state?.kind === 'match' ? phaseText(t, state) : undefined}
+        title={state?.kind === 'match' ? getPhaseText(t, state) : undefined}
       >
         {state && !state.endedAt && <LiveMark />}
       </Header>
@@ -41,7 +41,7 @@ export function MatchPage({ state, details }: { state: Board | null; details: Pu
       {!state && <BeforePlay partOf={details.partOf} />}
       {state?.kind === 'match' && <InPlay board={state} details={details} />}
       {state?.kind === 'heat' && (
-        <Section title={phaseText(t, state)}>
+        <Section title={getPhaseText(t, state)}>
           <HeatList board={state} />
         </Section>
       )}

@@ -9,7 +9,7 @@ import { ServeMark } from '../ui/Ball';
 import { Countdown } from '../ui/Countdown';
 import { painted } from '../ui/TeamRow';
 import { Time } from '../ui/Time';
-import { pageTitle, phaseText } from '../words';
+import { pageTitle, getPhaseText } from '../words';
 import { fitted } from '../ui/fit';
 
 /** The layout for streaming software. With nothing to show it is blank, and a stale score fades. */
@@ -78,7 +78,7 @@ function MatchBar({ board }: { board: MatchBoard }) {
       </div>
       <div className="bar duel">
         {left}
-        <p className="phase">{phaseText(t, board)}</p>
+        <p className="phase">{getPhaseText(t, board)}</p>
         {right}
       </div>
     </>

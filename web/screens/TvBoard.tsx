@@ -6,12 +6,12 @@ import { ServeMark } from '../ui/Ball';
 import { Countdown } from '../ui/Countdown';
 import { Section } from '../ui/Section';
 import { painted } from '../ui/TeamRow';
-import { phaseText } from '../words';
+import { getPhaseText } from '../words';
 import { fitted } from '../ui/fit';
 
 export function TvBoard({ board }: { board: Board }) {
   const { t, options } = usePage();
-  const phase = phaseText(t, board);
+  const phase = getPhaseText(t, board);
   if (board.kind === 'heat')
     return (
       <Section className="heat" title={phase}>

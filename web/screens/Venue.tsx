@@ -1,7 +1,7 @@
 import { qrCodePath } from '@/core/public/addresses';
 import type { PublicTournament } from '@/core/public/types';
 import { isSettled, upcomingFixtures } from '@/core/tournament/queries';
-import { teamsOf } from '@/lib/i18n/tournamentWords';
+import { getCourtName, teamsOf } from '@/lib/i18n/tournamentWords';
 import { usePage } from '../pageContext';
 import { CourtCards } from '../tournament/CourtCards';
 import { Ranking } from '../tournament/Ranking';
@@ -9,7 +9,6 @@ import { EmptyNote } from '../ui/EmptyNote';
 import { Header } from '../ui/Header';
 import { Section } from '../ui/Section';
 import { Time } from '../ui/Time';
-import { courtOf } from '../words';
 
 const COMING_MATCHES = 5;
 /** The room for the courts in rem, and what one card needs in em. */
@@ -63,7 +62,7 @@ export function Venue({ tournament }: { tournament: PublicTournament }) {
                 <li key={fixture.id}>
                   <p className="caption name">
                     <Time time={fixture.time} timeZone={timeZone} /> ·{' '}
-                    {courtOf(t, tournament, fixture)}
+                    {getCourtName(t, tournament.courts, fixture.court)}
                   </p>
                   <p className="pairing">
                     {teamsOf(t, fixture).map(({ name }, index) => (

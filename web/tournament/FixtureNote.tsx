@@ -1,23 +1,18 @@
 import { setsText } from '@/core/match/sides';
-import { isInPlay, isUnplayed } from '@/core/tournament/queries';
+import { isInPlay, needsStateLabel } from '@/core/tournament/queries';
 import type { FixtureView } from '@/core/tournament/types';
 import { stateName } from '@/lib/i18n/tournamentWords';
 import { usePage } from '../pageContext';
 import { LiveMark } from '../ui/LiveMark';
 
-/** "Live", the set scores, or what is unusual about a fixture. */
+/** The live mark, the state label or the set scores of `fixture`. */
 export function FixtureNote({ fixture }: { fixture: FixtureView }) {
   const { t } = usePage();
-  const { state, stage, score } = fixture;
+  const { stage, score } = fixture;
   if (isInPlay(fixture)) return <LiveMark />;
-  const isUncertain = stage === 'secondFinal' && state === 'waiting';
-  if (state === 'bye' || (isUnplayed(fixture) && !isUncertain)) return null;
-  const wasPlayed = score?.ending === 'played' || score?.ending === 'typed';
-  return (
-    <span className="outcome">
-      {state === 'finished' && wasPlayed && stage !== 'heat'
-        ? setsText(score.sets)
-        : stateName(t, fixture)}
-    </span>
-  );
+  // A heat has no set scores to show.
+  if (needsStateLabel(fixture) || (score && stage === 'heat')) {
+    return <span className="outcome">{stateName(t, fixture)}</span>;
+  }
+  return score && <span className="outcome">{setsText(score.sets)}</span>;
 }

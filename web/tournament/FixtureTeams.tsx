@@ -1,25 +1,27 @@
 import { isInPlay } from '@/core/tournament/queries';
+import { getDisplayedScore } from '@/core/tournament/score';
 import type { FixtureView } from '@/core/tournament/types';
 import { teamsOf } from '@/lib/i18n/tournamentWords';
 import { usePage } from '../pageContext';
 import { ServeMark } from '../ui/Ball';
 import { TeamRow } from '../ui/TeamRow';
 
-/** A line for each side, with its score. A heat's pairs are ranked. */
+/** One row per side of `fixture`, with its score. The rows of a heat are sorted by rank. */
 export function FixtureTeams({ fixture }: { fixture: FixtureView }) {
   const { t } = usePage();
   const { score } = fixture;
   const [isHeat, live] = [fixture.stage === 'heat', isInPlay(fixture)];
-  const lines = teamsOf(t, fixture).map((team, index) => ({
+  const displayedScore = getDisplayedScore(fixture);
+  const rows = teamsOf(t, fixture).map((team, index) => ({
     team,
     index,
     rank: score?.ranking?.indexOf(index) ?? 0,
     sets: score?.setsWon[index],
-    points: score?.sets.at(-1)?.[index] ?? 0,
+    total: displayedScore?.[index] ?? 0,
   }));
-  if (isHeat) lines.sort((a, b) => a.rank - b.rank || b.points - a.points);
+  if (isHeat) rows.sort((a, b) => a.rank - b.rank || b.total - a.total);
 
-  return lines.map(({ team, index, rank, sets, points }) => (
+  return rows.map(({ team, index, rank, sets, total }) => (
     <TeamRow key={index} team={team} muted={rank > 0}>
       {score?.serving === index && <ServeMark />}
       {live && !isHeat && (
@@ -31,7 +33,7 @@ export function FixtureTeams({ fixture }: { fixture: FixtureView }) {
           {sets}
         </span>
       )}{' '}
-      {score && <b className="display score">{live || isHeat ? points : sets}</b>}
+      {score && <b className="display score">{total}</b>}
     </TeamRow>
   ));
 }

@@ -1,10 +1,10 @@
 import type { PublicTournament } from '@/core/public/types';
 import { isInPlay, findNextFixture } from '@/core/tournament/queries';
 import { sortByName } from '@/lib/i18n/text';
+import { getCourtName } from '@/lib/i18n/tournamentWords';
 import { usePage } from '../pageContext';
 import { Section } from '../ui/Section';
 import { Time } from '../ui/Time';
-import { courtOf } from '../words';
 import { FixtureCard } from './FixtureCard';
 
 /** A link may name a team that has since been replaced. */
@@ -43,7 +43,7 @@ export function FollowTeam({ tournament }: { tournament: PublicTournament }) {
         >
           {next ? (
             <FixtureCard fixture={next}>
-              <b className="display court">{courtOf(t, tournament, next)}</b>{' '}
+              <b className="display court">{getCourtName(t, tournament.courts, next.court)}</b>{' '}
               <Time time={next.time} timeZone={tournament.timeZone} withDay />
             </FixtureCard>
           ) : (

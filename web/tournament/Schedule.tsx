@@ -4,10 +4,9 @@ import { groupBy } from '@/core/tournament/lists';
 import { isSettled, listedFixtures } from '@/core/tournament/queries';
 import { formatDay } from '@/lib/i18n/format';
 import { dotted } from '@/lib/i18n/text';
-import { fixtureTitle, stageName } from '@/lib/i18n/tournamentWords';
+import { fixtureTitle, getCourtName, stageName } from '@/lib/i18n/tournamentWords';
 import { usePage } from '../pageContext';
 import { Time } from '../ui/Time';
-import { courtOf } from '../words';
 import { FixtureCard } from './FixtureCard';
 import { useFollowedTeam } from './FollowTeam';
 
@@ -55,7 +54,7 @@ export function Schedule({ tournament }: { tournament: PublicTournament }) {
                 {dotted(
                   fixtureTitle(t, fixture),
                   stageName(t, fixture.name),
-                  courtOf(t, tournament, fixture),
+                  getCourtName(t, tournament.courts, fixture.court),
                 )}
               </FixtureCard>
             ))}

@@ -1,11 +1,11 @@
 import { setsText } from '@/core/match/sides';
 import type { Tournament } from '@/core/schemas/tournament';
 import { groupBy } from '@/core/tournament/lists';
-import { isUnplayed, listedFixtures, winnerAsPlayed } from '@/core/tournament/queries';
+import { listedFixtures, needsStateLabel, winnerAsPlayed } from '@/core/tournament/queries';
 import type { FixtureView } from '@/core/tournament/types';
 import { formatDay, formatTime } from '@/lib/i18n/format';
 import { dotted } from '@/lib/i18n/text';
-import { courtName, stageName, stateName, teamsOf } from '@/lib/i18n/tournamentWords';
+import { getCourtName, stageName, stateName, teamsOf } from '@/lib/i18n/tournamentWords';
 import type { Translate } from '@/lib/i18n/translate';
 import { html } from '../html';
 import { boldIf, figure, table, words, type Words } from '../parts';
@@ -24,22 +24,20 @@ function teamsCell(t: Translate, fixture: FixtureView) {
   );
 }
 
-function resultCell(t: Translate, fixture: FixtureView) {
-  const { score, stage, state } = fixture;
-  if (isUnplayed(fixture)) return stage === 'secondFinal' && stateName(t, fixture);
-  if (!score || stage === 'heat') return stateName(t, fixture);
-  const speaksForItself =
-    state === 'finished' && (score.ending === 'played' || score.ending === 'typed');
-  const detail = dotted(setsText(score.sets), !speaksForItself && stateName(t, fixture));
+function renderResultCell(t: Translate, fixture: FixtureView) {
+  const { score, stage } = fixture;
+  const stateLabel = needsStateLabel(fixture) && stateName(t, fixture);
+  if (!score) return stateLabel;
+  if (stage === 'heat') return stateName(t, fixture);
+  const detail = dotted(setsText(score.sets), stateLabel);
   return html`<b class="unbroken">${score.setsWon.join('–')}</b> <small>${detail}</small>`;
 }
 
-export function scheduleSection(
+export function renderScheduleSection(
   { t, language }: Words,
   { courts, timeZone }: Tournament,
   fixtures: FixtureView[],
 ) {
-  const courtNames = new Map(courts.map((court) => [court.id, courtName(t, court)]));
   const columns = [
     ...[t('report.number'), t('report.start')].map(figure),
     ...[t('setup.court'), t('report.round'), t('tabs.teams'), t('result.title')].map(words),
@@ -47,10 +45,10 @@ export function scheduleSection(
   const row = (fixture: FixtureView) => [
     fixture.number,
     fixture.time && formatTime(language, fixture.time, timeZone),
-    fixture.court && courtNames.get(fixture.court),
+    getCourtName(t, courts, fixture.court),
     stageName(t, fixture.name),
     teamsCell(t, fixture),
-    resultCell(t, fixture),
+    renderResultCell(t, fixture),
   ];
   const days = groupBy(
     listedFixtures(fixtures),

@@ -7,7 +7,7 @@ import { html } from '../html';
 import { facts, masthead, report, section, type Words } from '../parts';
 import { bracketSection } from './bracket';
 import { qrCode } from './qrCode';
-import { scheduleSection } from './schedule';
+import { renderScheduleSection } from './schedule';
 import { standingsSection } from './standings';
 import { TOURNAMENT_STYLES } from './styles';
 
@@ -45,6 +45,6 @@ export function tournamentReport(
       ]),
     standingsSection(t, tables),
     bracketSection(t, fixtures),
-    scheduleSection(wording, tournament, fixtures),
+    renderScheduleSection(wording, tournament, fixtures),
   ]);
 }
