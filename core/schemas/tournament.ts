@@ -96,6 +96,14 @@ export const tournamentSchema = z.object({
   updatedAt: instantSchema,
 });
 
+/** Stricter than `tournamentSchema`, which must accept dates merged from two devices. */
+export const tournamentSettingsSchema = tournamentSchema
+  .omit({ schedule: true })
+  .refine(({ startDate, endDate }) => !endDate || endDate >= startDate, {
+    path: ['endDate'],
+    params: { text: 'editor.endsBeforeStart' },
+  });
+
 export type Tournament = z.infer<typeof tournamentSchema>;
 export type TournamentFormat = Tournament['format'];
 export type StandingsRule = Tournament['standingsRule'];

@@ -1,19 +1,13 @@
 import { useFormContext, useWatch } from 'react-hook-form';
 import * as z from 'zod';
-import { MAX_COURTS, tournamentSchema, type Tournament } from '@/core/schemas/tournament';
+import { MAX_COURTS, tournamentSettingsSchema, type Tournament } from '@/core/schemas/tournament';
 import { addCourt } from '@/core/tournament/settingsEdits';
 
-export const editorSchema = tournamentSchema
-  .omit({ schedule: true })
-  .extend({
-    courtCount: z.int().min(1).max(MAX_COURTS),
-    /** Typed or pasted, and not yet added to the teams. */
-    names: z.string(),
-  })
-  .refine(({ startDate, endDate }) => !endDate || endDate >= startDate, {
-    path: ['endDate'],
-    params: { text: 'editor.endsBeforeStart' },
-  });
+export const editorSchema = tournamentSettingsSchema.safeExtend({
+  courtCount: z.int().min(1).max(MAX_COURTS),
+  /** Typed or pasted, and not yet added to the teams. */
+  names: z.string(),
+});
 
 export type EditorValues = z.infer<typeof editorSchema>;
 
