@@ -1,7 +1,10 @@
 export type TournamentRefusal =
   | { code: 'tooFewTeams' | 'tooManyTeams' | 'tooManyCourts'; count: number }
   | { code: 'tooManyFixtures'; count: number; limit: number }
-  | { code: 'dependentBegun' | 'begun' | 'awaitsMatch' | 'feedsAnother'; number: number }
+  | {
+      code: 'dependentBegun' | 'begun' | 'awaitsMatch' | 'feedsAnother' | 'courtRemoved';
+      number: number;
+    }
   | { code: 'hasPlayed' | 'alreadyEntered' | 'mayMeetItself'; team: string }
   | {
       code:

@@ -74,3 +74,14 @@ export function retimeSchedule(tournament: Tournament, view: TournamentView): De
   // A fixture's index in the record determines its match number.
   return allow(withFixtures(tournament, [...unmoved, ...moved].sort(compareByTimeAndCourt)));
 }
+
+/** Allows `tournament` without a retime, unless a fixture that has not begun is on a removed court. */
+export function keepSchedule(tournament: Tournament, view: TournamentView): Decision<Tournament> {
+  const courtIds = new Set(tournament.courts.map(({ id }) => id));
+  const orphan = listMovableFixtures(tournament, view).find(
+    ({ court }) => court !== null && !courtIds.has(court),
+  );
+  if (!orphan) return allow(tournament);
+  const number = view.fixtures.find(({ id }) => id === orphan.id)?.number ?? 0;
+  return refuse({ code: 'courtRemoved', number });
+}

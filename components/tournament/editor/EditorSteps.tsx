@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useFormContext, useFormState } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
-import { Button, Row, Screen, Segmented } from '@/components/ui';
+import { Button, Row, Screen, Segmented, useLeaveGuard } from '@/components/ui';
 import { SPACE } from '@/constants/layout';
 import type { Tournament } from '@/core/schemas/tournament';
 import { useWords } from '@/lib/i18n/useWords';
@@ -22,7 +22,8 @@ export function EditorSteps({ opened }: { opened: Tournament }) {
   const { control, values } = useEditorForm();
   const { isDirty, isSubmitting } = useFormState({ control });
   const typedTeams = useTypedTeams();
-  const { needsDraw, save, generate } = useEditorSave(opened, isDirty);
+  const leave = useLeaveGuard(isDirty);
+  const { needsNewSchedule, saveDraft, saveWithNewSchedule } = useEditorSave(opened, leave);
   const [step, setStep] = useState<(typeof STEPS)[number]>('details');
   const next = STEPS[STEPS.indexOf(step) + 1];
   const draft = toDraft(values);
@@ -36,13 +37,13 @@ export function EditorSteps({ opened }: { opened: Tournament }) {
       () => setStep('details'),
     )();
 
-  const saving = { label: t('common.save'), onPress: () => ifValid(save) };
-  const generating = { label: t('editor.generate'), onPress: () => ifValid(generate) };
+  const saving = { label: t('common.save'), onPress: () => ifValid(saveDraft) };
+  const generating = { label: t('editor.generate'), onPress: () => ifValid(saveWithNewSchedule) };
   const advancing = next && {
     label: t('common.continue'),
     onPress: () => ifValid(() => setStep(next)),
   };
-  const revising = needsDraw(draft) ? generating : saving;
+  const revising = needsNewSchedule(draft) ? generating : saving;
   const main = opened.schedule ? revising : (advancing ?? generating);
 
   return (

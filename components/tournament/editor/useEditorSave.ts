@@ -1,46 +1,55 @@
-import { dequal } from 'dequal';
 import { router } from 'expo-router';
-import { confirm, goBack, toast, useLeaveGuard } from '@/components/ui';
+import { confirm, goBack, toast, type useLeaveGuard } from '@/components/ui';
 import type { Tournament } from '@/core/schemas/tournament';
-import { discardedBy, generateSchedule } from '@/core/tournament/generate';
-import { allow, type Decision } from '@/core/tournament/refusal';
-import { retimeSchedule } from '@/core/tournament/retime';
+import { discardedBy, generateSchedule, pairingsOf } from '@/core/tournament/generate';
+import type { Decision } from '@/core/tournament/refusal';
+import { keepSchedule, retimeSchedule } from '@/core/tournament/retime';
 import { revisionFor } from '@/core/tournament/revision';
 import { setLocked } from '@/core/tournament/scheduleEdits';
+import type { TournamentView } from '@/core/tournament/types';
 import { useWords } from '@/lib/i18n/useWords';
 import { refused } from '@/lib/storage/outcome';
+import { mergeEdits } from '@/lib/sync/merge';
 import { useStores } from '@/store/StoresProvider';
-import { useResolvedTournament } from '../useResolvedTournament';
+import { useTournamentItem, useTournamentSummaries } from '@/store/tournamentHooks';
+import { viewOf } from '../useResolvedTournament';
 import { wasSaved } from '../useTournamentEdit';
 
-/** The editor's two ways out. Each asks before it changes a schedule. */
-export function useEditorSave(opened: Tournament, isDirty: boolean) {
+type ScheduleUpdate = (edited: Tournament, view: TournamentView) => Decision<Tournament>;
+
+/** The editor's save actions. Each asks for confirmation before it changes a schedule. */
+export function useEditorSave(opened: Tournament, leave: ReturnType<typeof useLeaveGuard>) {
   const { t } = useWords();
   const { tournaments, newId } = useStores();
-  const stored = useResolvedTournament(opened.id);
-  const current = stored?.tournament ?? opened;
-  const leave = useLeaveGuard(isDirty);
-  const toPreview = () => router.replace(`/tournament/${opened.id}/preview`);
+  const stored = useTournamentItem(opened.id)?.record;
+  const summaries = useTournamentSummaries(opened.id);
+  const current = stored ?? opened;
+  const view = viewOf(current, summaries);
+  const openPreview = () => router.replace(`/tournament/${opened.id}/preview`);
 
-  /** Only what was edited here, so that what another device changed meanwhile is kept. */
-  function applied({ schedule, ...settings }: Tournament): Tournament {
-    const before = new Map(Object.entries(opened));
-    const edits = Object.entries(settings).filter(
-      ([key, value]) => !dequal(value, before.get(key)),
-    );
-    return { ...current, ...Object.fromEntries(edits) };
+  /** Applies the changes from `opened` to `draft` on `latest`, which a sync may have updated. */
+  const mergeDraft = (draft: Tournament, latest: Tournament) =>
+    mergeEdits(opened, { ...draft, schedule: opened.schedule }, latest, true) as Tournament;
+
+  function writeDraft(draft: Tournament, updateSchedule: ScheduleUpdate) {
+    const applyDraft = (latest: Tournament) =>
+      updateSchedule(mergeDraft(draft, latest), viewOf(latest, summaries));
+    if (stored) return tournaments.update(opened.id, applyDraft);
+    const decision = applyDraft(opened);
+    return decision.ok ? tournaments.save(decision.value) : refused(decision.refusal);
   }
 
-  async function store(decision: Decision<Tournament>, onward: () => void) {
-    const outcome = decision.ok
-      ? await tournaments.save(decision.value)
-      : refused(decision.refusal);
-    if (wasSaved(t, outcome)) leave(onward);
+  async function saveAndLeave(
+    draft: Tournament,
+    updateSchedule: ScheduleUpdate,
+    navigate: () => void,
+  ) {
+    if (wasSaved(t, await writeDraft(draft, updateSchedule))) leave(navigate);
   }
 
-  function agreesToRedraw() {
-    if (!stored || !current.schedule) return true;
-    const count = discardedBy(stored.view).length;
+  function confirmRedraw() {
+    if (!current.schedule) return true;
+    const count = discardedBy(view).length;
     const warnings = [
       current.schedule.locked && t('editor.redraw.locked'),
       count > 0 && t('editor.redraw.results', { count }),
@@ -54,30 +63,40 @@ export function useEditorSave(opened: Tournament, isDirty: boolean) {
     });
   }
 
-  async function generate(draft: Tournament) {
-    const drawn = generateSchedule(setLocked(applied(draft), false), newId());
-    if (!drawn.ok || (await agreesToRedraw())) await store(drawn, toPreview);
+  async function saveWithNewSchedule(draft: Tournament) {
+    // A draw that will be refused needs no confirmation.
+    const canDraw = pairingsOf(mergeDraft(draft, current), opened.id).ok;
+    if (canDraw && !(await confirmRedraw())) return;
+    const redraw: ScheduleUpdate = (edited) => generateSchedule(setLocked(edited, false), newId());
+    await saveAndLeave(draft, redraw, openPreview);
   }
 
-  function agreesToRetime() {
-    if (current.schedule?.locked) return toast(t('editor.retime.locked'));
-    return confirm({
+  async function saveWithRetimePrompt(draft: Tournament) {
+    const canKeepSchedule = keepSchedule(mergeDraft(draft, current), view).ok;
+    if (current.schedule?.locked) {
+      if (canKeepSchedule) toast(t('editor.retime.locked'));
+      return saveAndLeave(draft, keepSchedule, openPreview);
+    }
+    const confirmed = await confirm({
       title: t('editor.retime.title'),
-      message: t('editor.retime.message'),
+      message: t(canKeepSchedule ? 'editor.retime.message' : 'editor.retime.required'),
       confirmLabel: t('editor.retime.confirm'),
-      cancelLabel: t('editor.retime.keep'),
+      cancelLabel: t(canKeepSchedule ? 'editor.retime.keep' : 'common.cancel'),
     });
+    if (confirmed) return saveAndLeave(draft, retimeSchedule, openPreview);
+    if (canKeepSchedule) return saveAndLeave(draft, keepSchedule, openPreview);
   }
 
-  async function save(draft: Tournament) {
-    const edited = applied(draft);
-    const revision = edited.schedule && revisionFor(current, edited);
-    if (revision === 'redraw') return generate(draft);
-    if (revision !== 'retime' || !stored) return store(allow(edited), goBack);
-    const retimes = await agreesToRetime();
-    return store(retimes ? retimeSchedule(edited, stored.view) : allow(edited), toPreview);
+  const getRevision = (draft: Tournament) => revisionFor(current, mergeDraft(draft, current));
+
+  function saveDraft(draft: Tournament) {
+    const revision = current.schedule && getRevision(draft);
+    if (revision === 'redraw') return saveWithNewSchedule(draft);
+    // A merge of two devices' edits can already have left a fixture on a removed court.
+    const needsRetime = revision === 'retime' || !keepSchedule(current, view).ok;
+    return needsRetime ? saveWithRetimePrompt(draft) : saveAndLeave(draft, keepSchedule, goBack);
   }
 
-  const needsDraw = (draft: Tournament) => revisionFor(current, applied(draft)) === 'redraw';
-  return { needsDraw, save, generate };
+  const needsNewSchedule = (draft: Tournament) => getRevision(draft) === 'redraw';
+  return { needsNewSchedule, saveDraft, saveWithNewSchedule };
 }

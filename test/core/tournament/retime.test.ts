@@ -2,7 +2,7 @@ import { describe, expect, it } from 'vitest';
 import { findClashes } from '@/core/tournament/clashes';
 import { minutesAfter } from '@/core/tournament/clock';
 import { listedFixtures, upcomingFixtures } from '@/core/tournament/queries';
-import { retimeSchedule } from '@/core/tournament/retime';
+import { keepSchedule, retimeSchedule } from '@/core/tournament/retime';
 import { pairNextRound, unpairLastRound } from '@/core/tournament/swissRounds';
 import { reinstateTeam } from '@/core/tournament/teamEdits';
 import { organize } from '@/test/support/tournaments';
@@ -62,5 +62,31 @@ describe('a Swiss bye caused by a withdrawal', () => {
     const desk = pairAfterWithdrawal().record(4, SCORE).record(5, SCORE);
     const expected = minutesAfter(desk.match(5).time, desk.tournament.matchMinutes);
     expect(getNextStart(desk.edit(retimeSchedule))).toBe(expected);
+  });
+});
+
+describe('removing a court', () => {
+  const removeSecondCourt = (tournament) => ({
+    ...tournament,
+    courts: tournament.courts.slice(0, 1),
+  });
+
+  it('requires a retime while a fixture on it is unplayed', () => {
+    const { tournament, view } = organize('singleElim', 4);
+    expect(keepSchedule(removeSecondCourt(tournament), view)).toEqual({
+      ok: false,
+      refusal: { code: 'courtRemoved', number: 2 },
+    });
+  });
+
+  it('requires no retime once its fixtures have been played', () => {
+    const { tournament, view } = organize('singleElim', 4).record(2, SCORE);
+    expect(keepSchedule(removeSecondCourt(tournament), view).ok).toBe(true);
+  });
+
+  it('leaves no fixture on it after a retime', () => {
+    const desk = organize('singleElim', 4);
+    desk.edit((tournament, view) => retimeSchedule(removeSecondCourt(tournament), view));
+    expect(desk.view.fixtures.map(({ court }) => court)).toEqual([1, 1, 1]);
   });
 });
