@@ -1,21 +1,21 @@
 import { router } from 'expo-router';
 import { View } from 'react-native';
-import { attempt, confirm, ListRow, Sheet } from '@/components/ui';
+import { confirm, ListRow, Sheet } from '@/components/ui';
 import { isUnplayed } from '@/core/tournament/queries';
 import { unpairLastRound } from '@/core/tournament/swissRounds';
 import { formatDate } from '@/lib/i18n/format';
 import { dotted } from '@/lib/i18n/text';
 import { formatName } from '@/lib/i18n/tournamentWords';
 import { useWords } from '@/lib/i18n/useWords';
-import { useStores } from '@/store/StoresProvider';
 import { useScope } from '../scope';
+import { useDeleteTournament } from '../useDeleteTournament';
 import { useTournamentEdit } from '../useTournamentEdit';
 
 export function DashboardMenu({ onLate, onClose }: { onLate: () => void; onClose: () => void }) {
   const { t, language } = useWords();
-  const { tournaments } = useStores();
   const { tournament, view } = useScope();
   const edit = useTournamentEdit(onClose);
+  const deleteTournament = useDeleteTournament(() => router.dismissTo('/tournaments'));
   const { id, name, format } = tournament;
 
   const leadTo = (path: string) => () => {
@@ -23,14 +23,14 @@ export function DashboardMenu({ onLate, onClose }: { onLate: () => void; onClose
     router.navigate(path);
   };
 
-  async function remove() {
-    const agreed = await confirm({
-      title: t('dashboard.deleteTitle', { name }),
-      message: t('dashboard.deleteMessage'),
-      confirmLabel: t('common.delete'),
+  async function unpairRound() {
+    const confirmed = await confirm({
+      title: t('dashboard.unpair'),
+      message: t('dashboard.unpairMessage'),
+      confirmLabel: t('common.continue'),
       destructive: true,
     });
-    if (agreed && (await attempt(t, tournaments.remove(id)))) router.dismissTo('/tournaments');
+    if (confirmed) await edit(unpairLastRound);
   }
 
   return (
@@ -78,7 +78,7 @@ export function DashboardMenu({ onLate, onClose }: { onLate: () => void; onClose
             icon="arrow-undo-outline"
             title={t('dashboard.unpair')}
             trailing={null}
-            onPress={() => edit(unpairLastRound)}
+            onPress={unpairRound}
           />
         )}
         <ListRow
@@ -86,7 +86,7 @@ export function DashboardMenu({ onLate, onClose }: { onLate: () => void; onClose
           tone="live"
           title={t('dashboard.delete')}
           trailing={null}
-          onPress={remove}
+          onPress={() => deleteTournament(tournament)}
         />
       </View>
     </Sheet>

@@ -1,7 +1,8 @@
 import { minutesInDay } from 'date-fns/constants';
+import { useState } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 import * as z from 'zod';
-import { Button, FormNumber, Notice, Sheet } from '@/components/ui';
+import { Button, FormNumber, Notice, Segmented, Sheet } from '@/components/ui';
 import { minutesAfter } from '@/core/tournament/clock';
 import { upcomingFixtures } from '@/core/tournament/queries';
 import { shiftUnplayed } from '@/core/tournament/scheduleEdits';
@@ -11,7 +12,7 @@ import { useFixtureWords } from '../fixture/useFixtureWords';
 import { useScope } from '../scope';
 import { useTournamentEdit } from '../useTournamentEdit';
 
-const SHIFT = { min: -minutesInDay, max: minutesInDay, step: 5 };
+const SHIFT = { min: 0, max: minutesInDay, step: 5 };
 
 const schema = z.object({ minutes: z.int().min(SHIFT.min).max(SHIFT.max) });
 
@@ -22,8 +23,14 @@ export function RunningLateSheet({ onClose }: { onClose: () => void }) {
   const unplayed = upcomingFixtures(useScope().view.fixtures);
   const { control, handleSubmit } = useSchemaForm(schema, { minutes: 15 });
   const { isSubmitting } = useFormState({ control });
-  const shift = schema.safeParse(useWatch({ control })).data?.minutes;
+  const [isEarly, setIsEarly] = useState(false);
+  const toOffset = (minutes: number) => (isEarly ? -minutes : minutes);
+  const enteredMinutes = schema.safeParse(useWatch({ control })).data?.minutes;
   const time = unplayed[0]?.time;
+
+  const shiftSchedule = handleSubmit(({ minutes }) =>
+    edit((...latest) => shiftUnplayed(...latest, toOffset(minutes))),
+  );
 
   return (
     <Sheet
@@ -35,23 +42,32 @@ export function RunningLateSheet({ onClose }: { onClose: () => void }) {
           variant="primary"
           label={t('dashboard.shift', { count: unplayed.length })}
           busy={isSubmitting}
-          onPress={handleSubmit(({ minutes }) => edit((...now) => shiftUnplayed(...now, minutes)))}
+          onPress={shiftSchedule}
         />
       }
     >
+      <Segmented
+        label={t('dashboard.direction.label')}
+        options={[
+          { value: false, label: t('dashboard.direction.later') },
+          { value: true, label: t('dashboard.direction.earlier') },
+        ]}
+        value={isEarly}
+        onChange={setIsEarly}
+      />
       <FormNumber
         control={control}
         name="minutes"
-        label={t('dashboard.minutesLate')}
+        label={t(isEarly ? 'dashboard.minutesEarly' : 'dashboard.minutesLate')}
         hint={t('dashboard.lateHint')}
         stepper={SHIFT}
       />
-      {!!time && !!shift && (
+      {!!time && !!enteredMinutes && (
         <Notice
           icon="time"
           message={t('dashboard.shifted', {
             from: when({ time }),
-            to: when({ time: minutesAfter(time, shift) }),
+            to: when({ time: minutesAfter(time, toOffset(enteredMinutes)) }),
           })}
         />
       )}

@@ -1,11 +1,12 @@
 import { useState } from 'react';
 import { useFormContext, useFormState } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
-import { Button, Row, Screen, Segmented, useLeaveGuard } from '@/components/ui';
+import { Button, goBack, Row, Screen, Segmented, useLeaveGuard } from '@/components/ui';
 import { SPACE } from '@/constants/layout';
 import type { Tournament } from '@/core/schemas/tournament';
 import { useWords } from '@/lib/i18n/useWords';
 import { sizeText } from '../sizeText';
+import { DeleteDraftButton } from './DeleteDraftButton';
 import { DetailsStep } from './DetailsStep';
 import { toDraft, useEditorForm, type EditorValues } from './form';
 import { FormatStep } from './FormatStep';
@@ -52,7 +53,14 @@ export function EditorSteps({ opened }: { opened: Tournament }) {
       key={step}
       title={t(opened.name ? 'editor.edit' : 'editor.new')}
       subtitle={sizeText(t, draft)}
-      actions={!opened.schedule && <Button variant="quiet" {...saving} />}
+      actions={
+        !opened.schedule && (
+          <>
+            <DeleteDraftButton id={opened.id} onDeleted={() => leave(goBack)} />
+            <Button variant="quiet" {...saving} />
+          </>
+        )
+      }
       scroll={step !== 'teams'}
       header={
         <View style={styles.steps}>

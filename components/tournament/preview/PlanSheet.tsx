@@ -1,8 +1,9 @@
 import { useState } from 'react';
-import { Button, DateTimeField, Notice, Row, Select, Sheet } from '@/components/ui';
+import { Button, confirm, DateTimeField, Notice, Row, Select, Sheet } from '@/components/ui';
 import { tournamentSchema } from '@/core/schemas/tournament';
 import { findClashes } from '@/core/tournament/clashes';
 import { removeCustomFixture } from '@/core/tournament/customFixtures';
+import type { FixtureView } from '@/core/tournament/types';
 import {
   clashText,
   courtName,
@@ -35,7 +36,18 @@ export function PlanSheet({ fixtureId, onClose }: { fixtureId: string; onClose: 
   const trial = unfinished ? null : applyPlan(tournament, view, plan);
   const refusal = trial?.ok === false && tournamentRefusalText(t, trial.refusal);
   const tried = trial?.ok && trial.value;
+  const removal = isCustom && fixture && removeCustomFixture(tournament, view, fixtureId);
   const clashes = tried && findClashes(tried, viewOf(tried, summaries)).get(fixtureId);
+
+  async function deleteFixture(target: FixtureView) {
+    const confirmed = await confirm({
+      title: t('home.deleteTitle'),
+      message: t('preview.deleteMessage', { teams: pairing(target) }),
+      confirmLabel: t('common.delete'),
+      destructive: true,
+    });
+    if (confirmed) await edit((...latest) => removeCustomFixture(...latest, target.id));
+  }
 
   return (
     <Sheet
@@ -48,12 +60,13 @@ export function PlanSheet({ fixtureId, onClose }: { fixtureId: string; onClose: 
         <>
           {!!refusal && <Notice kind="error" message={refusal} />}
           <Row>
-            {isCustom && fixture && (
+            {removal && (
               <Button
                 grow
                 variant="danger"
                 label={t('common.delete')}
-                onPress={() => edit((...now) => removeCustomFixture(...now, fixtureId))}
+                disabledReason={!removal.ok && tournamentRefusalText(t, removal.refusal)}
+                onPress={() => deleteFixture(fixture)}
               />
             )}
             <Button
