@@ -3,7 +3,7 @@ import { isStart, isUndo } from './log';
 import type { Refusal } from './refusal';
 import { standingEvents } from './standing';
 
-const MAX_UNDOS = 5;
+export const MAX_UNDOS = 5;
 
 /** What Undo would take back and how many are available, or why there are none. */
 export function nextUndo(log: MatchLog): { target: MatchEvent; available: number } | Refusal {

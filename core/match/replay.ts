@@ -1,8 +1,9 @@
-import { isStart, isUndo, perLog } from '@/core/log/log';
+import { isStart, perLog } from '@/core/log/log';
 import { isRefusal, type Refusal, type SkippedEvent } from '@/core/log/refusal';
 import { standingEvents } from '@/core/log/standing';
+import { MAX_UNDOS } from '@/core/log/undo';
 import { actionSchema } from '@/core/schemas/action';
-import type { MatchLog } from '@/core/schemas/event';
+import type { MatchEvent, MatchLog } from '@/core/schemas/event';
 import { amend, type Step } from './amend';
 import { decide } from './decide';
 import { startMatch } from './setStart';
@@ -31,6 +32,23 @@ interface Replay {
   match: Match | null;
   skipped: SkippedEvent[];
 }
+
+/** The match immediately after `event`. */
+interface Checkpoint extends Pick<Match, 'state' | 'endedAt'> {
+  event: MatchEvent;
+}
+
+/** The result of applying `events` in order. */
+interface Fold {
+  events: MatchLog;
+  history: HistoryEntry[];
+  skipped: SkippedEvent[];
+  /** One for each of the last `CHECKPOINT_COUNT` entries of `history`. */
+  checkpoints: Checkpoint[];
+}
+
+const EMPTY_FOLD: Fold = { events: [], history: [], skipped: [], checkpoints: [] };
+const CHECKPOINT_COUNT = MAX_UNDOS + 1;
 
 /** What Undo leaves of a typed result or a default. Nothing has begun, so a new start takes its place. */
 export function isBareStart([first, second]: readonly Step[]): boolean {
@@ -63,12 +81,14 @@ function advance(state: MatchState | null, step: Step): MatchState | Refusal {
     : decide(state, action);
 }
 
-function fold(log: MatchLog, events: MatchLog, from?: Replay): Replay {
-  const skipped = [...(from?.skipped ?? [])];
-  const history = [...(from?.match?.history ?? [])];
-  let { state = null, startedAt = '', endedAt = null } = from?.match ?? {};
+/** Folds `events`, resuming from `prefix`, the fold of their first `prefix.events.length` items. */
+function foldEvents(events: MatchLog, prefix: Fold): Fold {
+  const skipped = [...prefix.skipped];
+  const history = [...prefix.history];
+  const checkpoints = [...prefix.checkpoints];
+  let { state = null, endedAt = null } = checkpoints.at(-1) ?? {};
 
-  for (const step of readSteps(events, skipped)) {
+  for (const step of readSteps(events.slice(prefix.events.length), skipped)) {
     const { event, action, mark } = step;
     const next = advance(state, step);
     if (isRefusal(next)) {
@@ -77,34 +97,53 @@ function fold(log: MatchLog, events: MatchLog, from?: Replay): Replay {
     }
     const set = state?.set ?? 1;
     state = next;
-    startedAt ||= event.createdAt;
     endedAt = next.phase === 'over' ? (endedAt ?? event.createdAt) : null;
     const score = sharedScore(next.finishedSets[set - 1] ?? next.score);
     const effects = sharedEffects(next.effects);
     history.push({ event, action, mark, set, score, effects });
+    checkpoints.push({ event, state, endedAt });
   }
-  return { match: state && { log, state, history, startedAt, endedAt }, skipped };
+  return { events, skipped, history, checkpoints: checkpoints.slice(-CHECKPOINT_COUNT) };
 }
 
-/** What `log` adds to the end of `shorter`; null if it differs elsewhere, or changes what came before. */
-function plainAdditions(shorter: MatchLog, log: MatchLog): MatchLog | null {
-  const added = log.slice(shorter.length);
-  const reachesBack = added.some(
-    (event) => isUndo(event) || isStart(event) || event.type === 'correction',
-  );
-  if (reachesBack || shorter.some((event, index) => event !== log[index])) return null;
-  return standingEvents(log).slice(standingEvents(shorter).length);
+const canRewriteEarlierEvents = (event: MatchEvent) =>
+  isStart(event) || event.type === 'correction';
+
+/** Returns the part of `cached` that is valid for `events`, or `EMPTY_FOLD` if no checkpoint is. */
+function getReusablePrefix(cached: Fold, events: MatchLog): Fold {
+  const mismatchIndex = cached.events.findIndex((event, index) => event !== events[index]);
+  const prefixLength = mismatchIndex === -1 ? cached.events.length : mismatchIndex;
+  const removedEvents = cached.events.slice(prefixLength);
+  const addedEvents = events.slice(prefixLength);
+  if ([...removedEvents, ...addedEvents].some(canRewriteEarlierEvents)) return EMPTY_FOLD;
+  if (removedEvents.length === 0) return cached;
+
+  const isInPrefix = ({ event }: { event: MatchEvent }) => !removedEvents.includes(event);
+  const checkpoints = cached.checkpoints.filter(isInPrefix);
+  if (checkpoints.length === 0) return EMPTY_FOLD;
+  return {
+    events: events.slice(0, prefixLength),
+    skipped: cached.skipped.filter(isInPrefix),
+    history: cached.history.filter(isInPrefix),
+    checkpoints,
+  };
 }
 
-/** Each match's latest replay, under its first event, so that one more rally costs one step. */
-const latest = new WeakMap<object, Replay>();
+/** The latest fold of each match, keyed by its first event. A point or an Undo resumes from it. */
+const foldCache = new WeakMap<object, Fold>();
 
-/** Never throws: an event that is illegal where it stands is skipped and reported. */
+/** Derives the match from `log`. Never throws: an illegal event is skipped and listed in `skipped`. */
 export const replay = perLog((log): Replay => {
-  const key = log[0] ?? log;
-  const before = latest.get(key);
-  const added = before?.match && plainAdditions(before.match.log, log);
-  const result = added ? fold(log, added, before) : fold(log, standingEvents(log));
-  latest.set(key, result);
-  return result;
+  const cacheKey = log[0] ?? log;
+  const events = standingEvents(log);
+  const fold = foldEvents(events, getReusablePrefix(foldCache.get(cacheKey) ?? EMPTY_FOLD, events));
+  foldCache.set(cacheKey, fold);
+
+  const { history, skipped, checkpoints } = fold;
+  const firstEntry = history[0];
+  const lastCheckpoint = checkpoints.at(-1);
+  if (!firstEntry || !lastCheckpoint) return { match: null, skipped };
+  const { state, endedAt } = lastCheckpoint;
+  const startedAt = firstEntry.event.createdAt;
+  return { match: { log, state, history, startedAt, endedAt }, skipped };
 });
