@@ -16,6 +16,9 @@ import { useOverlays } from './overlays';
 import { SheetHeader, SheetHeading, USUAL_HEADER_HEIGHT } from './SheetHeader';
 import { confirmDiscard } from './useLeaveGuard';
 
+/** After a container resize, BottomSheet ignores a target position of 0 and stays where it was. */
+const MIN_TOP_OFFSET = 1;
+
 type Props = {
   open: boolean;
   /** Without it the sheet is a prompt, which only its own buttons end. */
@@ -47,9 +50,9 @@ function OpenSheet(props: Omit<Props, 'open'>) {
   const sheet = useRef<BottomSheet>(null);
   const insets = useSafeAreaInsets();
   const marginTop = insets.top + SPACE.sm;
-  const [room, setRoom] = useState(useWindowDimensions().height - marginTop);
+  const [containerHeight, setContainerHeight] = useState(useWindowDimensions().height - marginTop);
   const [headerHeight, onHeight] = useState(USUAL_HEADER_HEIGHT);
-  const height = room - headerHeight;
+  const height = containerHeight - headerHeight - MIN_TOP_OFFSET;
   // A link can open another screen, and a covered scoreboard can raise a prompt.
   if (!useIsFocused()) return null;
 
@@ -63,7 +66,7 @@ function OpenSheet(props: Omit<Props, 'open'>) {
       <KeyboardAvoidingView behavior="padding" style={styles.frame}>
         <View
           style={[styles.frame, { marginTop }]}
-          onLayout={(event) => setRoom(event.nativeEvent.layout.height)}
+          onLayout={(event) => setContainerHeight(event.nativeEvent.layout.height)}
         >
           <SheetHeading value={{ title, subtitle, onHeight, onClose: onClose && close }}>
             <BottomSheet
