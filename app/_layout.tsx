@@ -1,6 +1,7 @@
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { enableScreens } from 'react-native-screens';
 import { AppStack } from '@/components/shell/AppStack';
 import { RootCrashScreen } from '@/components/shell/CrashScreen';
 import { Preferences } from '@/components/shell/Preferences';
@@ -12,6 +13,8 @@ import { useSettings } from '@/store/useSettings';
 
 void SplashScreen.preventAutoHideAsync();
 keepAppForOffline();
+// The default on phones. On the web it removes inactive tabs from layout and from the focus order.
+enableScreens();
 
 export const ErrorBoundary = RootCrashScreen;
 

@@ -9,8 +9,8 @@ import { useResultLock } from '../useResultLock';
 import { historyItems, type HistoryItem } from './historyItems';
 import { EntryLine, SkippedLine } from './HistoryLine';
 
-/** A screenful of lines in one pass, where the list's default lays out two at a time. */
-const QUICK_TO_OPEN = { drawDistance: 100, overrideProps: { initialDrawBatchSize: 16 } };
+/** Renders a viewport of rows in one layout pass. FlashList's default batch size is 2. */
+const LIST_OVERRIDES = { initialDrawBatchSize: 16 };
 
 export function HistorySheet({ id, match, press, open, close }: Desk) {
   const { t } = useWords();
@@ -52,7 +52,7 @@ export function HistorySheet({ id, match, press, open, close }: Desk) {
         keyExtractor={({ key }) => key}
         getItemType={({ kind }) => kind}
         ItemSeparatorComponent={null}
-        {...QUICK_TO_OPEN}
+        overrideProps={LIST_OVERRIDES}
       />
     </Sheet>
   );

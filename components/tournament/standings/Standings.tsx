@@ -38,7 +38,6 @@ export function Standings() {
             <RankingPart {...part} ranking={ranking} />
           )
         }
-        drawDistance={100}
         ItemSeparatorComponent={null}
         ListEmptyComponent={
           <EmptyState
