@@ -68,7 +68,7 @@ export function HeatBoard({ id, heat: { state, log, startedAt }, press, onTypeTo
           onPress={onTypeTotals}
         />
       }
-      controls={<UndoButton grow swift log={log} onPress={commands.undo} />}
+      controls={<UndoButton grow pressOnTouchEnd log={log} onPress={commands.undo} />}
       shield={<TapShield />}
     >
       <Announcer

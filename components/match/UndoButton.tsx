@@ -22,7 +22,7 @@ type Props = {
   lockedReason?: string | null;
   /** Fills the room that its parent has. */
   grow?: boolean;
-  swift?: boolean;
+  pressOnTouchEnd?: boolean;
 };
 
 function actionText(t: Translate, log: MatchLog, event: MatchEvent) {
@@ -35,7 +35,7 @@ function actionText(t: Translate, log: MatchLog, event: MatchEvent) {
 }
 
 /** Names what it would take back, and counts the undos that are left. */
-export function UndoButton({ log, onPress, lockedReason, grow, swift }: Props) {
+export function UndoButton({ log, onPress, lockedReason, grow, pressOnTouchEnd }: Props) {
   const { t } = useWords();
   const palette = usePalette();
   const isNarrow = useIsNarrow();
@@ -45,7 +45,7 @@ export function UndoButton({ log, onPress, lockedReason, grow, swift }: Props) {
   const counted = `${t('eventType.undo')} (${available})`;
   return (
     <Touchable
-      swift={swift}
+      pressOnTouchEnd={pressOnTouchEnd}
       aria-label={action ? `${counted}: ${action}` : counted}
       disabledReason={lockedReason ?? (isRefusal(undo) && refusalText(t, undo))}
       onPress={onPress}

@@ -1,57 +1,67 @@
+import type { ReactNode } from 'react';
 import {
   Platform,
   Pressable,
   StyleSheet,
+  View,
   type PressableProps,
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
 import { TOUCH } from '@/constants/layout';
 import { toast } from './overlays';
-import { pressOnRelease } from './pressOnRelease';
+import { getWebPressProps } from './webPressProps';
 
-export type TouchableProps = Omit<PressableProps, 'style' | 'disabled' | 'onPress'> & {
+export type TouchableProps = Omit<PressableProps, 'style' | 'disabled' | 'onPress' | 'children'> & {
   onPress?: () => unknown;
-  /** Disables the control. A tap on it then shows this reason. */
+  /** Disables the control. A tap on it then shows this text in a toast. */
   disabledReason?: string | false | null;
-  /** Answers a touch sooner in a browser. Only for a control that never scrolls. */
-  swift?: boolean;
+  /** On the web, calls `onPress` on `touchend`, before `click`. Not for a control that can scroll. */
+  pressOnTouchEnd?: boolean;
   style?: StyleProp<ViewStyle>;
+  children?: ReactNode;
 };
 
-/** The base of every control: large enough for a thumb, and dimmed while pressed. */
-export function Touchable({ onPress, disabledReason, swift, style, ...rest }: TouchableProps) {
-  const explain = disabledReason ? () => toast(disabledReason) : undefined;
-  // A browser sends a disabled button no click, but it does send pointer events.
-  const disabling =
+/** The base of every control: at least `TOUCH` wide and high, and dimmed while pressed. */
+export function Touchable(props: TouchableProps) {
+  const {
+    onPress,
+    disabledReason,
+    pressOnTouchEnd,
+    role = 'button',
+    style,
+    children,
+    ...rest
+  } = props;
+  const isDisabled = !!disabledReason;
+  const handlePress = () => (disabledReason ? toast(disabledReason) : onPress?.());
+  const platformProps =
     Platform.OS === 'web'
-      ? { disabled: true, onPointerUp: explain }
-      : { 'aria-disabled': true, accessibilityHint: disabledReason || undefined };
-  const press = explain ?? (() => onPress?.());
-  // In a browser Pressable answers Space only for a button, where people expect it of a switch too.
-  const space = Platform.OS === 'web' &&
-    (rest.role ?? 'button') !== 'button' && {
-      onKeyDown(event: KeyboardEvent) {
-        if (event.key !== ' ' || event.repeat) return;
-        event.preventDefault();
-        press();
-      },
-    };
+      ? getWebPressProps({ role, isDisabled, pressOnTouchEnd, handlePress })
+      : {
+          // Android re-enables a view only for an explicit `false`.
+          'aria-disabled': isDisabled,
+          accessibilityHint: disabledReason || rest.accessibilityHint,
+        };
   return (
     <Pressable
-      role="button"
       {...rest}
-      {...(explain && disabling)}
-      {...space}
-      {...(swift && !explain && Platform.OS === 'web' && pressOnRelease(press))}
-      onPress={press}
+      {...platformProps}
+      role={role}
+      onPress={handlePress}
       style={({ pressed }) => [
         styles.target,
         style,
         pressed && styles.pressed,
-        explain && styles.disabled,
+        isDisabled && styles.disabled,
       ]}
-    />
+    >
+      {children}
+      {/* Android hit-tests only the children of a disabled view, so one child covers its padding. */}
+      {isDisabled && Platform.OS === 'android' && (
+        <View collapsable={false} style={StyleSheet.absoluteFill} />
+      )}
+    </Pressable>
   );
 }
 

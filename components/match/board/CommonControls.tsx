@@ -15,7 +15,7 @@ export function CommonControls({ match: { log, state }, press, open }: Omit<Desk
   return (
     <>
       <View style={styles.share}>
-        <UndoButton log={log} onPress={() => press({ type: 'undo' })} grow swift />
+        <UndoButton log={log} onPress={() => press({ type: 'undo' })} grow pressOnTouchEnd />
       </View>
       <View style={[styles.share, styles.pair, { gap }]}>
         <Control

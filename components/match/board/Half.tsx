@@ -78,7 +78,7 @@ export function Half(props: Props) {
   return (
     <View style={styles.fill} onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout)}>
       <Touchable
-        swift
+        pressOnTouchEnd
         aria-label={`${spoken.join('. ')}.`}
         onPress={onPress}
         style={[
