@@ -1,30 +1,31 @@
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import { View, type ViewProps } from 'react-native';
 import { RADIUS, SPACE } from '@/constants/layout';
-import { usePalette } from '@/lib/theme/usePalette';
+import { createThemedStyles } from '@/lib/theme/createThemedStyles';
 import { Touchable, type TouchableProps } from './Touchable';
 
-type Props = ViewProps & Pick<TouchableProps, 'onPress' | 'disabledReason'>;
+type Props = ViewProps & Pick<TouchableProps, 'onPress'>;
 
-/** With `onPress` the whole card is one button, so it must hold no other. */
-export function Card({ style, onPress, disabledReason, ...rest }: Props) {
-  const palette = usePalette();
-  const look = [styles.card, { backgroundColor: palette.card, borderColor: palette.line }, style];
-  if (!onPress) return <View {...rest} style={look} />;
-  return <Touchable {...rest} onPress={onPress} disabledReason={disabledReason} style={look} />;
+/** With `onPress` the whole card is one button, so `children` must contain no other button. */
+export function Card({ style, onPress, ...rest }: Props) {
+  const styles = useStyles();
+  if (!onPress) return <View {...rest} style={[styles.card, style]} />;
+  return <Touchable {...rest} onPress={onPress} style={[styles.card, style]} />;
 }
 
 export function Divider() {
-  const palette = usePalette();
-  return <View style={[styles.divider, { backgroundColor: palette.line }]} />;
+  const styles = useStyles();
+  return <View style={styles.divider} />;
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles((palette) => ({
   card: {
     gap: SPACE.sm,
     paddingHorizontal: SPACE.lg,
     paddingVertical: SPACE.md,
     borderRadius: RADIUS.card,
     borderWidth: 1,
+    borderColor: palette.line,
+    backgroundColor: palette.card,
   },
-  divider: { height: 1 },
-});
+  divider: { height: 1, backgroundColor: palette.line },
+}));

@@ -10,7 +10,7 @@ import type { TouchableProps } from './Touchable';
 
 type Scores = Pick<MatchSummary, 'teams' | 'sets' | 'setsWon' | 'ranking' | 'status' | 'kind'>;
 
-type Props = Pick<TouchableProps, 'onPress' | 'disabledReason' | 'aria-label'> & {
+type Props = Pick<TouchableProps, 'onPress'> & {
   /** Once there is one, it gives the teams and their score. */
   summary?: Scores | null;
   /** Who will play. A side without a colour is not known yet. */

@@ -1,22 +1,22 @@
 import { Children } from 'react';
 import { StyleSheet, Text as NativeText, type TextProps } from 'react-native';
-import type { Tone } from '@/constants/colours';
+import { TONES, type Tone } from '@/constants/colours';
 import { TYPE, type TextVariant } from '@/constants/type';
 import { capitals } from '@/lib/i18n/text';
 import { useWords } from '@/lib/i18n/useWords';
-import { usePalette } from '@/lib/theme/usePalette';
+import { createThemedStyles } from '@/lib/theme/createThemedStyles';
 
-const IN_CAPITALS: TextVariant[] = ['display', 'title', 'section'];
+const UPPERCASE_VARIANTS: TextVariant[] = ['display', 'title', 'section'];
 
 type Props = TextProps & {
   variant?: TextVariant;
   tone?: Tone;
-  /** For ink on a fill. It wins over `tone`. */
+  /** Overrides `tone`, for text on a coloured background. */
   colour?: string;
   centred?: boolean;
-  /** Takes the room left in a row. */
+  /** Fills the remaining width of a row. */
   grow?: boolean;
-  /** Digits of one width, for figures that line up or tick. Scores always have them. */
+  /** Uses fixed-width digits. Always on for the `score` variant. */
   tabular?: boolean;
 };
 
@@ -31,7 +31,7 @@ export function Text({
   children,
   ...rest
 }: Props) {
-  const palette = usePalette();
+  const toneStyles = useToneStyles();
   const { language } = useWords();
   return (
     <NativeText
@@ -43,11 +43,11 @@ export function Text({
         (tabular || variant === 'score') && styles.tabular,
         centred && styles.centred,
         grow && styles.grow,
-        { color: colour ?? palette[tone] },
+        colour ? { color: colour } : toneStyles[tone],
         style,
       ]}
     >
-      {IN_CAPITALS.includes(variant)
+      {UPPERCASE_VARIANTS.includes(variant)
         ? Children.map(children, (part) =>
             typeof part === 'string' ? capitals(language, part) : part,
           )
@@ -55,6 +55,10 @@ export function Text({
     </NativeText>
   );
 }
+
+const useToneStyles = createThemedStyles((palette) =>
+  Object.fromEntries(TONES.map((tone) => [tone, { color: palette[tone] }])),
+);
 
 const styles = StyleSheet.create({
   ...TYPE,
