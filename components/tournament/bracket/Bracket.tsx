@@ -6,7 +6,7 @@ import { SPACE } from '@/constants/layout';
 import { stageName } from '@/lib/i18n/tournamentWords';
 import { useWords } from '@/lib/i18n/useWords';
 import { useScope } from '../scope';
-import { BracketWindow, snapped } from './BracketWindow';
+import { BracketWindow, roundScrollOffset } from './BracketWindow';
 import { canvasOf } from './canvas';
 
 /** It scrolls both ways, and a chip for each round leads straight there. */
@@ -54,7 +54,7 @@ export function Bracket({ onPick }: { onPick?: (fixtureId: string) => void }) {
         ref={across}
         horizontal
         scrollEventThrottle={16}
-        onScroll={({ nativeEvent }) => setLeft(snapped(nativeEvent.contentOffset.x))}
+        onScroll={({ nativeEvent }) => setLeft(roundScrollOffset(nativeEvent.contentOffset.x))}
         style={styles.edgeToEdge}
         contentContainerStyle={styles.fill}
       >
@@ -62,7 +62,7 @@ export function Bracket({ onPick }: { onPick?: (fixtureId: string) => void }) {
           ref={down}
           nestedScrollEnabled
           scrollEventThrottle={16}
-          onScroll={({ nativeEvent }) => setTop(snapped(nativeEvent.contentOffset.y))}
+          onScroll={({ nativeEvent }) => setTop(roundScrollOffset(nativeEvent.contentOffset.y))}
           contentContainerStyle={styles.content}
         >
           <BracketWindow canvas={canvas} left={left} top={top} onPick={onPick} />

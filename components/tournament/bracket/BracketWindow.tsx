@@ -1,16 +1,21 @@
+import { useDeferredValue } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { Text } from '@/components/ui';
+import { SPACE } from '@/constants/layout';
 import { fixtureTitle, stageName } from '@/lib/i18n/tournamentWords';
 import { useWords } from '@/lib/i18n/useWords';
 import { usePalette } from '@/lib/theme/usePalette';
 import { FixtureTile } from '../fixture/FixtureTile';
 import { TITLE_HEIGHT, type Canvas } from './canvas';
 
-/** How far the window reaches past the screen, and the steps in which it follows a scroll. */
-const MARGIN = 160;
+/** Scroll offsets are rounded to multiples of this, so that scrolling causes few renders. */
+const SCROLL_STEP = 160;
 
-export const snapped = (offset: number) => Math.round(offset / MARGIN) * MARGIN;
+/** Lower bounds for the distance from the edges of the screen to the canvas. */
+const CANVAS_INSET = { left: SPACE.lg, top: 160 };
+
+export const roundScrollOffset = (offset: number) => Math.round(offset / SCROLL_STEP) * SCROLL_STEP;
 
 type OnPick = { onPick?: (fixtureId: string) => void };
 
@@ -23,31 +28,37 @@ function Box({ box: { fixture, x, y }, sizes, onPick }: BoxProps) {
       fixture={fixture}
       title={fixtureTitle(t, fixture)}
       onPress={onPick && (() => onPick(fixture.id))}
-      style={[styles.placed, { left: x, top: y, width: sizes.boxWidth, height: sizes.boxHeight }]}
+      style={[styles.absolute, { left: x, top: y, width: sizes.boxWidth, height: sizes.boxHeight }]}
     />
   );
 }
 
 type Props = OnPick & { canvas: Canvas; left: number; top: number };
 
-/** Draws only what is on or near the screen: a draw of 256 is too large for one picture. */
+/** Renders the part of `canvas` around the scroll offsets `left` and `top`. */
 export function BracketWindow({ canvas, left, top, onPick }: Props) {
   const { t } = useWords();
   const palette = usePalette();
   const { boxWidth, boxHeight } = canvas.sizes;
-  const screen = useWindowDimensions();
-  const from = { left: Math.max(0, left - MARGIN), top: Math.max(0, top - MARGIN) };
-  const right = Math.min(canvas.width, left + screen.width + MARGIN / 2);
-  const bottom = Math.min(canvas.height, top + screen.height);
-  const width = Math.max(0, right - from.left);
-  const height = Math.max(0, bottom - from.top);
-  const isNear = ({ x, y }: { x: number; y: number }) =>
-    x + boxWidth > from.left && x < right && y + boxHeight > from.top && y < bottom;
+  const viewport = useWindowDimensions();
+  // The first render is limited to the viewport. A deferred render adds the overscan.
+  const overscan = useDeferredValue(SCROLL_STEP, 0);
+  const origin = { left: Math.max(0, left - overscan), top: Math.max(0, top - overscan) };
+  const right = Math.min(canvas.width, left + viewport.width - CANVAS_INSET.left + overscan);
+  const bottom = Math.min(canvas.height, top + viewport.height - CANVAS_INSET.top + overscan);
+  const width = Math.max(0, right - origin.left);
+  const height = Math.max(0, bottom - origin.top);
+  const isInWindow = ({ x, y }: { x: number; y: number }) =>
+    x + boxWidth > origin.left && x < right && y + boxHeight > origin.top && y < bottom;
 
   return (
     <View style={{ width: canvas.width, height: canvas.height }}>
-      <View aria-hidden style={[styles.placed, from]}>
-        <Svg width={width} height={height} viewBox={`${from.left} ${from.top} ${width} ${height}`}>
+      <View aria-hidden style={[styles.absolute, origin]}>
+        <Svg
+          width={width}
+          height={height}
+          viewBox={`${origin.left} ${origin.top} ${width} ${height}`}
+        >
           {canvas.sections.map((section) => (
             <Path
               key={section.key}
@@ -62,23 +73,23 @@ export function BracketWindow({ canvas, left, top, onPick }: Props) {
           ))}
         </Svg>
       </View>
-      {canvas.rounds.filter(isNear).map(({ key, name, x, y }) => (
+      {canvas.rounds.filter(isInWindow).map(({ key, name, x, y }) => (
         <Text
           key={key}
           variant="section"
           tone="muted"
           numberOfLines={1}
           maxFontSizeMultiplier={1}
-          style={[styles.placed, { left: x, top: y, width: boxWidth, lineHeight: TITLE_HEIGHT }]}
+          style={[styles.absolute, { left: x, top: y, width: boxWidth, lineHeight: TITLE_HEIGHT }]}
         >
           {stageName(t, name)}
         </Text>
       ))}
-      {canvas.boxes.filter(isNear).map((box) => (
+      {canvas.boxes.filter(isInWindow).map((box) => (
         <Box key={box.fixture.id} box={box} sizes={canvas.sizes} onPick={onPick} />
       ))}
     </View>
   );
 }
 
-const styles = StyleSheet.create({ placed: { position: 'absolute' } });
+const styles = StyleSheet.create({ absolute: { position: 'absolute' } });
