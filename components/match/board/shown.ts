@@ -3,10 +3,6 @@ import { setScores, type MatchState } from '@/core/match/state';
 
 export const leftToRight = ({ left }: MatchState): [Side, Side] => [left, opponentOf(left)];
 
-/** The set in play, or through an interval the one that was started last. */
-export const latestSet = ({ openings }: MatchState) =>
-  Math.max(1, ...Object.keys(openings).map(Number));
-
 /** Through an interval it stays that of the set just played. */
 export const shownScore = (state: MatchState) => setScores(state).at(-1) ?? NIL_ALL;
 

@@ -1,11 +1,11 @@
 import { ListRow, Sheet } from '@/components/ui';
+import { getLastStartedSet } from '@/core/match/correctable';
 import { useWords } from '@/lib/i18n/useWords';
-import { latestSet } from '../board/shown';
 import type { Desk } from '../desk';
 
 export function CorrectionsSheet({ match: { state }, open, close }: Desk) {
   const { t } = useWords();
-  const set = latestSet(state);
+  const set = getLastStartedSet(state);
   const unplayed = !state.openings[set] && t('match.correct.unplayed');
   return (
     <Sheet open onClose={close} title={t('match.correct.title')} subtitle={t('match.correct.hint')}>

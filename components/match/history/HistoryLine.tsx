@@ -3,8 +3,9 @@ import { StyleSheet, View } from 'react-native';
 import { Badge, Icon, TeamMark, Text, Touchable } from '@/components/ui';
 import { SPACE, TOUCH } from '@/constants/layout';
 import type { SkippedEvent } from '@/core/log/refusal';
+import { getAvailableCorrection } from '@/core/match/correctable';
 import type { HistoryEntry } from '@/core/match/replay';
-import { opponentOf, scoreText } from '@/core/match/sides';
+import { scoreText } from '@/core/match/sides';
 import type { MatchState } from '@/core/match/state';
 import { eventText } from '@/lib/i18n/eventWords';
 import {
@@ -15,18 +16,9 @@ import {
   type Names,
 } from '@/lib/i18n/matchWords';
 import { useWords } from '@/lib/i18n/useWords';
-import { usePalette } from '@/lib/theme/usePalette';
-import { latestSet } from '../board/shown';
+import { createThemedStyles } from '@/lib/theme/createThemedStyles';
 import { Cards } from '../Cards';
-import type { OpenSheet, SheetRequest } from '../desk';
-
-function correctionFor(state: MatchState, entry: HistoryEntry): SheetRequest | null {
-  const { action, set, mark } = entry;
-  if (mark === 'struck' || !state.openings[set]) return null;
-  if (action.type === 'matchStart' || action.type === 'setStart') return { kind: 'opening', set };
-  if (action.type !== 'point' || set !== latestSet(state)) return null;
-  return { kind: 'rally', entry, winner: opponentOf(action.team) };
-}
+import type { OpenSheet } from '../desk';
 
 type EntryProps = { state: MatchState; entry: HistoryEntry; open: OpenSheet };
 
@@ -35,7 +27,7 @@ export function EntryLine({ state, entry, open }: EntryProps) {
   const { teams, left } = state;
   const { action, mark } = entry;
   const side = teamNamedBy(action);
-  const correction = correctionFor(state, entry);
+  const correction = getAvailableCorrection(state, entry);
   return (
     <Line
       colour={side ? teams[side].colour : undefined}
@@ -75,16 +67,16 @@ type LineProps = {
 
 function Line({ colour, score, text, notes, mark, onPress, children }: LineProps) {
   const { t } = useWords();
-  const style = [styles.line, { borderColor: usePalette().line }];
-  const counts = mark !== 'struck' && mark !== 'skipped';
+  const styles = useStyles();
+  const isCounted = mark !== 'struck' && mark !== 'skipped';
   const content = (
     <>
       <TeamMark colour={colour} />
       <Text variant="strong" tabular style={styles.score}>
         {score}
       </Text>
-      <View style={styles.words}>
-        <Text tone={counts ? 'text' : 'muted'} style={!counts && styles.struck}>
+      <View style={styles.description}>
+        <Text tone={isCounted ? 'text' : 'muted'} style={!isCounted && styles.struck}>
           {text}
         </Text>
         {notes.length > 0 && (
@@ -94,7 +86,7 @@ function Line({ colour, score, text, notes, mark, onPress, children }: LineProps
         )}
         {mark && (
           <View style={styles.mark}>
-            <Badge label={t(`match.history.${mark}`)} tone={counts ? 'violet' : 'live'} />
+            <Badge label={t(`match.history.${mark}`)} tone={isCounted ? 'violet' : 'live'} />
           </View>
         )}
       </View>
@@ -103,18 +95,18 @@ function Line({ colour, score, text, notes, mark, onPress, children }: LineProps
   );
   if (!onPress)
     return (
-      <View accessible style={style}>
+      <View accessible style={styles.line}>
         {content}
       </View>
     );
   return (
-    <Touchable accessibilityHint={t('match.correct.title')} onPress={onPress} style={style}>
+    <Touchable accessibilityHint={t('match.correct.title')} onPress={onPress} style={styles.line}>
       {content}
     </Touchable>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles((palette) => ({
   line: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -122,9 +114,10 @@ const styles = StyleSheet.create({
     minHeight: TOUCH,
     paddingVertical: SPACE.sm,
     borderBottomWidth: StyleSheet.hairlineWidth,
+    borderColor: palette.line,
   },
   score: { minWidth: 52, flexShrink: 0 },
-  words: { flex: 1, gap: 2 },
+  description: { flex: 1, gap: 2 },
   struck: { textDecorationLine: 'line-through' },
   mark: { alignItems: 'flex-start' },
-});
+}));
