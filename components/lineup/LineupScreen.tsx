@@ -2,36 +2,30 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Button, Card, Column, ListRow, Row, Screen, Sheet } from '@/components/ui';
 import { needsToss } from '@/core/match/setRules';
-import type { Side } from '@/core/match/sides';
-import type { MatchState } from '@/core/match/state';
 import type { SetOpening } from '@/core/schemas/setup';
 import { useIsNarrow } from '@/lib/hooks/useIsNarrow';
 import { useWords } from '@/lib/i18n/useWords';
 import { SHORT_SCREEN } from './CourtPlaces';
 import { LineupEditor } from './LineupEditor';
 import { TossFields } from './TossFields';
-import { useOpeningDraft } from './useOpeningDraft';
+import type { OpeningDraft } from './useOpeningDraft';
 
 type Props = {
-  /** Before the set. */
-  state: MatchState;
-  /** Already chosen, in place of the likely one. */
-  firstServer?: Side;
+  draft: OpeningDraft;
   onStart: (opening: SetOpening) => unknown;
   onBack?: () => void;
   actions?: ReactNode;
-  /** Stands with the main button, such as Undo. */
+  /** A secondary footer action, such as Undo. */
   children?: ReactNode;
 };
 
-export function LineupScreen({ state, firstServer, onStart, children, ...header }: Props) {
+export function LineupScreen({ draft, onStart, children, ...header }: Props) {
   const { t } = useWords();
-  const draft = useOpeningDraft(state, firstServer && { firstServer });
   const [tossing, setTossing] = useState(false);
   const isShort = useWindowDimensions().height < SHORT_SCREEN;
   const isNarrow = useIsNarrow();
   const Footer = isShort ? Row : Column;
-  const { opening, problem } = draft;
+  const { state, opening, validationError } = draft;
   const { set, teams } = state;
   const subtitle = t('stats.set', { set });
 
@@ -42,7 +36,7 @@ export function LineupScreen({ state, firstServer, onStart, children, ...header 
       {!!children && (
         <View style={isShort && [styles.beside, isNarrow && styles.narrow]}>{children}</View>
       )}
-      <Button grow variant="primary" disabledReason={problem} {...action} />
+      <Button grow variant="primary" disabledReason={validationError} {...action} />
     </Footer>
   );
 

@@ -1,45 +1,70 @@
+import { dequal } from 'dequal';
 import { useState } from 'react';
 import { checkLineup, withoutHindsight } from '@/core/match/lineup';
-import { bySide, SIDES, withSide, type Side } from '@/core/match/sides';
+import { bySide, SIDES, type Side, type Sides } from '@/core/match/sides';
 import type { MatchState } from '@/core/match/state';
 import type { SetOpening } from '@/core/schemas/setup';
 import { refusalText } from '@/lib/i18n/matchWords';
 import { useWords } from '@/lib/i18n/useWords';
-import { filled, firstDraft, type Draft, type LineupDraft } from './draft';
+import {
+  filled,
+  firstDraft,
+  reconcileLineup,
+  type LineupDraft,
+  type LineupEdit,
+  type Toss,
+} from './draft';
 
 export type OpeningDraft = ReturnType<typeof useOpeningDraft>;
 
-/** The lineups and toss of the coming set while they are edited, or of one that is corrected. */
-export function useOpeningDraft(current: MatchState, given?: Partial<SetOpening>) {
+/**
+ * Holds the unsaved lineups and toss of the next set of `matchState`, or of `recordedOpening` when
+ * an earlier entry is being corrected.
+ */
+export function useOpeningDraft(matchState: MatchState, recordedOpening?: SetOpening) {
   const { t } = useWords();
-  const state = given?.lineups ? withoutHindsight(current) : current;
-  const [draft, setDraft] = useState<Draft>(() => ({ ...firstDraft(state), ...given }));
+  const [lineupEdits, setLineupEdits] = useState<Partial<Sides<LineupEdit>>>({});
+  const [tossEdits, setTossEdits] = useState<Partial<Toss>>({});
+
+  const state = recordedOpening ? withoutHindsight(matchState) : matchState;
+  const { lineups: defaultLineups, ...defaultToss } = recordedOpening ?? firstDraft(state);
+  const toss = { ...defaultToss, ...tossEdits };
+  const lineups = bySide((side): LineupDraft => {
+    const edit = lineupEdits[side];
+    const editedLineup = edit && reconcileLineup(state, side, edit);
+    return editedLineup ?? defaultLineups[side];
+  });
+  const hasLineupEdits = !dequal(lineups, defaultLineups);
 
   const opening: SetOpening = {
-    ...draft,
-    lineups: bySide((side) => ({
-      ...draft.lineups[side],
-      positions: filled(draft.lineups[side].positions),
-    })),
+    ...toss,
+    lineups: bySide((side) => ({ ...lineups[side], positions: filled(lineups[side].positions) })),
   };
-  const [problem = null] = SIDES.flatMap((side) => {
+  const [validationError = null] = SIDES.flatMap((side) => {
     const refusal = checkLineup(state, side, opening.lineups[side]);
     const team = state.teams[side].name;
     return refusal ? t('lineup.problem', { team, reason: refusalText(t, refusal) }) : [];
   });
 
+  function editLineup(side: Side, change: Partial<LineupDraft>) {
+    const edit = { teamId: state.teams[side].id, lineup: { ...lineups[side], ...change } };
+    setLineupEdits((previous) => ({ ...previous, [side]: edit }));
+  }
+
+  function editToss(change: Partial<Toss>) {
+    setTossEdits((previous) => ({ ...previous, ...change }));
+  }
+
   return {
     state,
-    lineups: draft.lineups,
+    lineups,
+    toss,
     opening,
-    /** Why the opening cannot be used yet. */
-    problem,
-    editLineup: (side: Side, change: Partial<LineupDraft>) =>
-      setDraft(({ lineups, ...toss }) => ({
-        ...toss,
-        lineups: withSide(lineups, side, { ...lineups[side], ...change }),
-      })),
-    editToss: (change: Partial<Omit<Draft, 'lineups'>>) =>
-      setDraft((before) => ({ ...before, ...change })),
+    /** The message for the first invalid lineup, or null if `opening` is valid. */
+    validationError,
+    hasLineupEdits,
+    isDirty: hasLineupEdits || !dequal(toss, defaultToss),
+    editLineup,
+    editToss,
   };
 }

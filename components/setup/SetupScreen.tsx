@@ -4,8 +4,9 @@ import { useController, useFormState, useWatch } from 'react-hook-form';
 import { BackHandler, Platform } from 'react-native';
 import { LineupScreen } from '@/components/lineup/LineupScreen';
 import { SideChoice } from '@/components/lineup/SideChoice';
+import { useOpeningDraft } from '@/components/lineup/useOpeningDraft';
 import { Button, FormText, Row, Screen, SectionTitle, useLeaveGuard } from '@/components/ui';
-import { SIDES, type Side } from '@/core/match/sides';
+import { SIDES } from '@/core/match/sides';
 import type { SetOpening } from '@/core/schemas/setup';
 import { rosterRefusal } from '@/core/team/rosterRefusal';
 import { useSchemaForm } from '@/lib/hooks/useSchemaForm';
@@ -30,53 +31,61 @@ export function SetupScreen({ initial, subtitle, fixture }: Props) {
   const { control, handleSubmit } = useSchemaForm(setupFormSchema, initial);
   const { value: format, onChange: setFormat } = useController({ control, name: 'format' }).field;
   const teams = useWatch({ control, name: 'teams' });
-  const [firstServer, setFirstServer] = useState<Side>('A');
-  const [accepted, setAccepted] = useState<SetupValues | null>(null);
-  const leave = useLeaveGuard(useFormState({ control }).isDirty || !!accepted);
+  const [validatedValues, setValidatedValues] = useState<SetupValues | null>(null);
+  // The draft is held here so that it outlives LineupScreen, which Back unmounts.
+  const draft = useOpeningDraft(enteredMatch(t, format, validatedValues?.teams ?? teams));
+  const { isDirty } = useFormState({ control });
+  const leave = useLeaveGuard(isDirty || draft.isDirty || !!validatedValues);
 
   useEffect(() => {
-    if (!accepted || Platform.OS !== 'android') return;
+    if (!validatedValues || Platform.OS !== 'android') return;
     const backButton = BackHandler.addEventListener('hardwareBackPress', () => {
-      setAccepted(null);
+      setValidatedValues(null);
       return true;
     });
     return () => backButton.remove();
-  }, [accepted]);
+  }, [validatedValues]);
 
-  async function start({ format, teams, ...details }: SetupValues, opening: Partial<SetOpening>) {
+  async function submitMatch(
+    { format, teams, ...details }: SetupValues,
+    opening: Partial<SetOpening>,
+  ) {
     const press = startOf(enteredMatch(t, format, teams), opening);
     const id = await startMatch({ ...fixture, ...details }, press);
     if (id && !fixture) leave(() => router.replace(`/match/${id}`));
   }
 
-  if (accepted) {
+  if (validatedValues) {
     return (
       <LineupScreen
-        state={enteredMatch(t, accepted.format, accepted.teams)}
-        firstServer={firstServer}
-        onStart={(opening) => start(accepted, opening)}
-        onBack={() => setAccepted(null)}
+        draft={draft}
+        onStart={(opening) => submitMatch(validatedValues, opening)}
+        onBack={() => setValidatedValues(null)}
       />
     );
   }
 
   const refusal = rosterRefusal(teams.A.players) ?? rosterRefusal(teams.B.players);
-  const action = { grow: true, disabledReason: refusal && refusalText(t, refusal) };
+  const rosterError = refusal && refusalText(t, refusal);
+  // Unedited lineups can be empty, so they are omitted and the match starts with default ones.
+  const directStartOpening = draft.hasLineupEdits ? draft.opening : draft.toss;
   const footer = (
     <Row>
       <Button
-        {...action}
+        grow
+        disabledReason={rosterError}
         variant={fixture ? 'secondary' : 'primary'}
         label={t('setup.toLineups')}
-        onPress={handleSubmit((values) => setAccepted(values))}
+        onPress={handleSubmit((values) => setValidatedValues(values))}
       />
       {fixture && (
         <Button
-          {...action}
+          grow
+          disabledReason={rosterError ?? (draft.hasLineupEdits && draft.validationError)}
           variant="primary"
           icon="flash"
           label={t('setup.start')}
-          onPress={handleSubmit((values) => start(values, { firstServer }))}
+          onPress={handleSubmit((values) => submitMatch(values, directStartOpening))}
         />
       )}
     </Row>
@@ -92,8 +101,8 @@ export function SetupScreen({ initial, subtitle, fixture }: Props) {
         <SideChoice
           label={t('toss.firstServe')}
           teams={teams}
-          value={firstServer}
-          onChange={setFirstServer}
+          value={draft.toss.firstServer}
+          onChange={(firstServer) => draft.editToss({ firstServer })}
         />
       )}
       <SectionTitle title={t('setup.rules')} />

@@ -37,4 +37,4 @@ export { TeamLine, TeamMark } from './TeamLine';
 export { Text } from './Text';
 export { TextField } from './TextField';
 export { Touchable, type TouchableProps } from './Touchable';
-export { useLeaveGuard } from './useLeaveGuard';
+export { confirmDiscard, useLeaveGuard } from './useLeaveGuard';

@@ -1,4 +1,3 @@
-import { dequal } from 'dequal';
 import { useState } from 'react';
 import { LineupEditor } from '@/components/lineup/LineupEditor';
 import { TossFields } from '@/components/lineup/TossFields';
@@ -14,8 +13,7 @@ export function OpeningSheet({ set, ...desk }: Desk & { set: number }) {
   const { state } = desk.match;
   const draft = useOpeningDraft(state, state.openings[set]);
   const [isReviewing, setReviewing] = useState(false);
-  const { opening, problem } = draft;
-  const isEdited = !dequal(opening, state.openings[set]);
+  const { opening, validationError, isDirty } = draft;
   const titles = { title: t('match.opening.title'), subtitle: t('stats.set', { set }) };
 
   if (isReviewing) {
@@ -23,6 +21,7 @@ export function OpeningSheet({ set, ...desk }: Desk & { set: number }) {
       <ChangeSheet
         {...titles}
         desk={desk}
+        dirty={isDirty}
         action={{ type: 'correction', payload: { kind: 'opening', set, opening } }}
       >
         <Button icon="chevron-back" label={t('unsaved.keep')} onPress={() => setReviewing(false)} />
@@ -34,13 +33,13 @@ export function OpeningSheet({ set, ...desk }: Desk & { set: number }) {
       {...titles}
       open
       tall
-      dirty={isEdited}
+      dirty={isDirty}
       onClose={desk.close}
       footer={
         <Button
           variant="primary"
           label={t('match.opening.review')}
-          disabledReason={problem ?? (!isEdited && t('match.change.none'))}
+          disabledReason={validationError ?? (!isDirty && t('match.change.none'))}
           onPress={() => setReviewing(true)}
         />
       }

@@ -17,15 +17,17 @@ type Props = {
   desk: Desk;
   title: string;
   subtitle?: string;
-  /** Null while what was entered makes none. */
+  /** Null while the inputs are invalid. */
   action: Action | null;
   confirmLabel?: string;
-  /** What the action is made from. */
+  /** Closing the sheet would discard input, so it requires confirmation. */
+  dirty?: boolean;
+  /** The inputs that define `action`. */
   children?: ReactNode;
 };
 
 /** Shows what an action will change, or why it cannot be taken, before it is applied. */
-export function ChangeSheet({ desk, action, confirmLabel, children, ...titles }: Props) {
+export function ChangeSheet({ desk, action, confirmLabel, dirty, children, ...titles }: Props) {
   const { t } = useWords();
   const { state, log } = desk.match;
   const lockedReason = useResultLock(desk.id);
@@ -40,6 +42,7 @@ export function ChangeSheet({ desk, action, confirmLabel, children, ...titles }:
   return (
     <Sheet
       open
+      dirty={dirty}
       onClose={desk.close}
       {...titles}
       footer={

@@ -26,7 +26,7 @@ export function TossSheet(desk: Desk) {
             grow
             variant="primary"
             label={t('lineup.start', { set })}
-            disabledReason={draft.problem}
+            disabledReason={draft.validationError}
             onPress={() => finish(desk, { type: 'setStart', payload: draft.opening })}
           />
         </ButtonPair>
