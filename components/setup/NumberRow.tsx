@@ -1,37 +1,40 @@
-import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
+import type { FieldValues } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
-import { Column, FieldError, NumberField, Row, Text } from '@/components/ui';
+import {
+  Column,
+  FieldError,
+  NumberField,
+  Row,
+  Text,
+  useFieldBinding,
+  type FieldBinding,
+} from '@/components/ui';
 
-type Props<Values extends FieldValues, Output> = {
-  control: Control<Values, unknown, Output>;
-  name: FieldPath<Values>;
+type Props<Values extends FieldValues, Output> = FieldBinding<Values, Output> & {
   label: string;
   placeholder?: string;
 };
 
-/** A short number at the end of a line, which leaves a long label and its error the width they need. */
+/** A narrow number field, with its label and error in the remaining width of the row. */
 export function NumberRow<Values extends FieldValues, Output>({
-  control,
-  name,
-  ...words
+  label,
+  placeholder,
+  ...binding
 }: Props<Values, Output>) {
-  const { field, fieldState } = useController({ control, name });
-  const { value, onChange, onBlur, ref } = field;
+  const field = useFieldBinding(binding);
   return (
     <Row gap="md">
       <Column gap="xs" grow>
-        <Text variant="strong">{words.label}</Text>
-        <FieldError message={fieldState.error?.message} />
+        <Text variant="strong">{label}</Text>
+        <FieldError message={field.error} fieldLabel={label} />
       </Column>
       <View style={styles.field}>
         <NumberField
-          {...words}
+          {...field}
+          label={label}
+          placeholder={placeholder}
           hideLabel
-          aria-invalid={fieldState.invalid}
-          ref={ref}
-          value={value}
-          onChange={onChange}
-          onBlur={onBlur}
+          hideError
           style={styles.input}
         />
       </View>

@@ -66,8 +66,8 @@ export function PlayerRow({
           style={styles.remove}
         />
       </Row>
-      <FieldError message={errors?.number?.message} />
-      <FieldError message={errors?.name?.message} />
+      <FieldError message={errors?.number?.message} fieldLabel={t('team.numberOf', row)} />
+      <FieldError message={errors?.name?.message} fieldLabel={t('team.nameOf', row)} />
     </Column>
   );
 }

@@ -8,6 +8,7 @@ import { Icon, type IconName } from './Icon';
 import { Column } from './Row';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useAnnouncement } from './useAnnouncement';
 
 export type FieldProps = {
   label: string;
@@ -41,7 +42,14 @@ export function useInputLook(error?: string, focused?: boolean) {
   };
 }
 
-export function FieldError({ message }: { message?: string }) {
+type FieldErrorProps = {
+  message?: string;
+  /** Announced before `message` to identify the field. It is not displayed. */
+  fieldLabel?: string;
+};
+
+export function FieldError({ message, fieldLabel }: FieldErrorProps) {
+  useAnnouncement(message && fieldLabel ? `${fieldLabel}: ${message}` : message);
   if (!message) return null;
   return (
     <Text role="alert" variant="caption" tone="live">
@@ -61,7 +69,7 @@ export function Field(props: FieldProps & { children: ReactNode }) {
         </Text>
       )}
       {children}
-      {!hideError && <FieldError message={error} />}
+      {!hideError && <FieldError message={error} fieldLabel={label} />}
       {!!hint && !error && (
         <Text variant="caption" tone="muted">
           {hint}

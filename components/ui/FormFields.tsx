@@ -1,28 +1,15 @@
-import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
+import type { FieldValues } from 'react-hook-form';
 import { NumberField, type NumberFieldProps } from './NumberField';
 import { TextField, type TextFieldProps } from './TextField';
-
-type Binding<Values extends FieldValues, Output> = {
-  control: Control<Values, unknown, Output>;
-  name: FieldPath<Values>;
-  /** Other fields to check again when this one changes. */
-  deps?: FieldPath<Values>;
-};
-
-function useBinding<Values extends FieldValues, Output>(binding: Binding<Values, Output>) {
-  const { control, name, deps } = binding;
-  const { field, fieldState } = useController({ control, name, rules: { deps } });
-  const { value, onChange, onBlur, ref } = field;
-  return { value, onChange, onBlur, ref, error: fieldState.error?.message };
-}
+import { useFieldBinding, type FieldBinding } from './useFieldBinding';
 
 export function FormText<Values extends FieldValues, Output>({
   control,
   name,
   deps,
   ...rest
-}: Binding<Values, Output> & Omit<TextFieldProps, 'value' | 'onChange'>) {
-  return <TextField {...useBinding({ control, name, deps })} {...rest} />;
+}: FieldBinding<Values, Output> & Omit<TextFieldProps, 'value' | 'onChange'>) {
+  return <TextField {...useFieldBinding({ control, name, deps })} {...rest} />;
 }
 
 export function FormNumber<Values extends FieldValues, Output>({
@@ -30,6 +17,6 @@ export function FormNumber<Values extends FieldValues, Output>({
   name,
   deps,
   ...rest
-}: Binding<Values, Output> & Omit<NumberFieldProps, 'value' | 'onChange'>) {
-  return <NumberField {...useBinding({ control, name, deps })} {...rest} />;
+}: FieldBinding<Values, Output> & Omit<NumberFieldProps, 'value' | 'onChange'>) {
+  return <NumberField {...useFieldBinding({ control, name, deps })} {...rest} />;
 }

@@ -6,6 +6,7 @@ import { usePalette } from '@/lib/theme/usePalette';
 import { Icon, type IconName } from './Icon';
 import { Column, Row } from './Row';
 import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
 
 const KINDS = {
   info: { tone: 'violet', icon: 'information-circle' },
@@ -21,16 +22,20 @@ type Props = {
   icon?: IconName;
   title?: string;
   message: string;
+  /** Skips the screen reader announcement, for a caller that makes its own. */
+  silent?: boolean;
   children?: ReactNode;
 };
 
-export function Notice({ kind = 'info', icon, title, message, children }: Props) {
+export function Notice({ kind = 'info', icon, title, message, silent, children }: Props) {
   const palette = usePalette();
-  const { tone, icon: usualIcon } = KINDS[kind];
+  const { tone, icon: defaultIcon } = KINDS[kind];
+  const announcement = title ? `${title}\n${message}` : message;
+  useAnnouncement(silent || kind === 'info' ? undefined : announcement);
   return (
     <Column style={[styles.notice, { backgroundColor: washOf(palette, tone) }]}>
       <Row role={kind === 'error' || kind === 'warning' ? 'alert' : 'status'} style={styles.line}>
-        <Icon name={icon ?? usualIcon} tone={tone} />
+        <Icon name={icon ?? defaultIcon} tone={tone} />
         <Column gap="xs" grow>
           {!!title && <Text variant="strong">{title}</Text>}
           <Text>{message}</Text>

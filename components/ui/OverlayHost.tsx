@@ -31,7 +31,7 @@ export function OverlayHost({ sheet }: { sheet?: string }) {
       {toast && (
         <View style={[styles.strip, { top: top + SPACE.sm }]}>
           <View style={styles.toast}>
-            <Notice {...toast} />
+            <Notice {...toast} silent />
           </View>
         </View>
       )}

@@ -37,4 +37,6 @@ export { TeamLine, TeamMark } from './TeamLine';
 export { Text } from './Text';
 export { TextField } from './TextField';
 export { Touchable, type TouchableProps } from './Touchable';
+export { useAnnouncement } from './useAnnouncement';
+export { useFieldBinding, type FieldBinding } from './useFieldBinding';
 export { confirmDiscard, useLeaveGuard } from './useLeaveGuard';

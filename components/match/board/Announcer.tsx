@@ -1,20 +1,16 @@
-import { useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
-import { Text } from '@/components/ui';
+import { StyleSheet } from 'react-native';
+import { Text, useAnnouncement } from '@/components/ui';
 
-/** Has a screen reader say the message whenever it changes. */
+/** Announces `message` to screen readers on each change, superseding the previous message. */
 export function Announcer({ message }: { message: string }) {
-  useEffect(() => {
-    // A phone's Text is no live region.
-    AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
+  useAnnouncement(message, { queue: false });
   return (
-    <Text role="status" aria-live="polite" numberOfLines={1} style={styles.unseen}>
+    <Text role="status" aria-live="polite" numberOfLines={1} style={styles.visuallyHidden}>
       {message}
     </Text>
   );
 }
 
 const styles = StyleSheet.create({
-  unseen: { position: 'absolute', top: 0, left: 0, width: 1, height: 1 },
+  visuallyHidden: { position: 'absolute', top: 0, left: 0, width: 1, height: 1 },
 });
