@@ -1,13 +1,12 @@
 import { useWindowDimensions } from 'react-native';
 import { SPACE, TOUCH } from '@/constants/layout';
 
-/** The scoreboard cannot scroll, so its text gives way instead. */
-export const ONE_LINE = {
-  numberOfLines: 1,
-  adjustsFontSizeToFit: true,
-  minimumFontScale: 0.8,
-  maxFontSizeMultiplier: 1.2,
-};
+/**
+ * Text props for the scoreboard, which cannot scroll: overflow is truncated with an ellipsis.
+ * Do not add `adjustsFontSizeToFit`: React Native 0.86 ignores `minimumFontScale`, so text could
+ * shrink to 4 pt.
+ */
+export const ONE_LINE = { numberOfLines: 1, maxFontSizeMultiplier: 1.2 };
 
 /** The roomiest first. A window takes the first of its way up that it is wide and high enough for. */
 const UPRIGHT = [
