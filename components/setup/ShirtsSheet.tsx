@@ -1,39 +1,24 @@
 import { useFormState } from 'react-hook-form';
-import * as z from 'zod';
 import { Button, Sheet, Text } from '@/components/ui';
-import { shirtNumberSchema } from '@/core/schemas/team';
+import { applyShirtNumbers, matchShirtsSchema } from '@/core/team/shirtNumbers';
 import { useSchemaForm } from '@/lib/hooks/useSchemaForm';
 import { personText } from '@/lib/i18n/matchWords';
 import { useWords } from '@/lib/i18n/useWords';
 import { NumberRow } from './NumberRow';
 import type { TeamEntry } from './setupForm';
 
-const shirtsSchema = z.object({
-  shirts: z.array(shirtNumberSchema.nullable()).superRefine((shirts, context) => {
-    for (const [index, player] of shirts.entries()) {
-      if (player === null || shirts.indexOf(player) === index) continue;
-      const params = { text: 'refusal.numberTaken', player };
-      context.addIssue({ code: 'custom', path: [index], params });
-    }
-  }),
-});
-
 type Props = { team: TeamEntry; onChange: (team: TeamEntry) => void; onClose: () => void };
 
-/** Who plays today and in which shirt. It needs no right to edit the saved team. */
+/** Edits the shirt numbers of `team` for one match. The saved team is not modified. */
 export function ShirtsSheet({ team, onChange, onClose }: Props) {
   const { t } = useWords();
-  const before = team.players.map(({ number }) => number);
-  const { control, handleSubmit } = useSchemaForm(shirtsSchema, { shirts: before });
+  const { control, handleSubmit } = useSchemaForm(matchShirtsSchema, {
+    shirts: team.players.map(({ number }) => number),
+  });
   const { isDirty } = useFormState({ control });
 
-  const save = handleSubmit(({ shirts }) => {
-    const players = team.players.flatMap((player, index) => {
-      const number = shirts[index] ?? null;
-      return number === null ? [] : { ...player, number };
-    });
-    const captain = shirts[before.findIndex((number) => number === team.captain)] ?? null;
-    onChange({ ...team, players, captain });
+  const saveShirts = handleSubmit(({ shirts }) => {
+    onChange({ ...team, ...applyShirtNumbers(team, shirts) });
     onClose();
   });
 
@@ -44,7 +29,7 @@ export function ShirtsSheet({ team, onChange, onClose }: Props) {
       onClose={onClose}
       title={t('setup.shirts')}
       subtitle={team.name}
-      footer={<Button variant="primary" label={t('common.done')} onPress={save} />}
+      footer={<Button variant="primary" label={t('common.done')} onPress={saveShirts} />}
     >
       <Text tone="muted">{t('setup.shirtsHint')}</Text>
       {team.players.map(({ id, name, number }, index) => (
@@ -52,6 +37,7 @@ export function ShirtsSheet({ team, onChange, onClose }: Props) {
           key={id}
           control={control}
           name={`shirts.${index}`}
+          deps="shirts"
           label={name || personText(t, number)}
         />
       ))}

@@ -4,6 +4,7 @@ import { Column, FieldError, FormNumber, FormText, IconButton, Row } from '@/com
 import { SPACE } from '@/constants/layout';
 import type { Player } from '@/core/schemas/team';
 import type { EditedTeam } from '@/core/team/editedTeam';
+import { assignRole } from '@/core/team/roles';
 import { useWords } from '@/lib/i18n/useWords';
 import { RoleButton } from './RoleButton';
 
@@ -21,13 +22,12 @@ export function PlayerRow({
   const errors = useFormState({ control }).errors.players?.[index];
   const row = { row: index + 1 };
 
-  function setRole(chosen: Player['role']) {
-    const options = { shouldDirty: true };
-    getValues('players').forEach((other, place) => {
-      if (chosen === 'captain' && other.role === chosen)
-        setValue(`players.${place}.role`, 'player', options);
+  function setRole(newRole: Player['role']) {
+    const currentRoles = getValues('players').map((player) => player.role);
+    assignRole(currentRoles, index, newRole).forEach((assignedRole, playerIndex) => {
+      if (assignedRole === currentRoles[playerIndex]) return;
+      setValue(`players.${playerIndex}.role`, assignedRole, { shouldDirty: true });
     });
-    setValue(`${path}.role`, chosen, options);
   }
 
   return (

@@ -1,17 +1,18 @@
 import * as z from 'zod';
 import { MAX_ROSTER, playerSchema, teamSchema } from '@/core/schemas/team';
+import { findDuplicateIndexes } from './shirtNumbers';
 
 const rosterSchema = z
   .array(playerSchema)
   .max(MAX_ROSTER)
   .superRefine(
-    (players, context) =>
-      players.forEach(({ number }, index) => {
-        if (!players.slice(0, index).some((earlier) => earlier.number === number)) return;
+    (players, context) => {
+      for (const index of findDuplicateIndexes(players.map(({ number }) => number))) {
         const params = { text: 'paste.reasons.numberTaken' };
         context.addIssue({ code: 'custom', path: [index, 'number'], params });
-      }),
-    // Also while another field is wrong, so that every fault shows at once.
+      }
+    },
+    // Runs even if another field is invalid, so that all errors are reported together.
     { when: ({ value }) => Array.isArray(value) },
   );
 
