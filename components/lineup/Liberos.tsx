@@ -1,14 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import {
-  ChoiceList,
-  IconButton,
-  PlayerDisc,
-  Row,
-  SectionTitle,
-  Sheet,
-  Touchable,
-} from '@/components/ui';
+import { ChoiceSheet, IconButton, PlayerDisc, Row, SectionTitle, Touchable } from '@/components/ui';
 import { RADIUS } from '@/constants/layout';
 import { dotted } from '@/lib/i18n/text';
 import { useWords } from '@/lib/i18n/useWords';
@@ -52,17 +44,15 @@ export function Liberos({ liberos, limit, bench, onChange }: Props) {
           />
         )}
       </Row>
-      <Sheet open={picking} onClose={() => setPicking(false)} title={t('lineup.addLibero')}>
-        <ChoiceList
-          label={t('lineup.bench')}
+      {picking && (
+        <ChoiceSheet
+          label={t('lineup.addLibero')}
           options={bench}
           value={null}
-          onChange={(player) => {
-            setPicking(false);
-            onChange([...liberos, player]);
-          }}
+          onChange={(player) => onChange([...liberos, player])}
+          onClose={() => setPicking(false)}
         />
-      </Sheet>
+      )}
     </>
   );
 }

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { ChoiceList, Icon, Sheet, Text, Touchable } from '@/components/ui';
+import { ChoiceSheet, Icon, Text, Touchable } from '@/components/ui';
 import { RADIUS } from '@/constants/layout';
 import { playerSchema, type Player } from '@/core/schemas/team';
 import { useWords } from '@/lib/i18n/useWords';
@@ -29,20 +29,18 @@ export function RoleButton({ label, value, onChange }: Props) {
           </Text>
         )}
       </Touchable>
-      <Sheet open={open} onClose={() => setOpen(false)} title={t('team.role')}>
-        <ChoiceList
-          label={label}
+      {open && (
+        <ChoiceSheet
+          label={t('team.role')}
           options={playerSchema.shape.role.options.map((role) => ({
             value: role,
             label: t(`team.roles.${role}`),
           }))}
           value={value}
-          onChange={(role) => {
-            setOpen(false);
-            onChange(role);
-          }}
+          onChange={onChange}
+          onClose={() => setOpen(false)}
         />
-      </Sheet>
+      )}
     </>
   );
 }
