@@ -7,7 +7,8 @@ export type EndingKind = 'time' | 'incomplete' | 'default' | 'abandoned';
 /** A sheet, and what is already chosen when it opens. */
 export type SheetRequest =
   | { kind: 'menu' | 'toss' | 'history' | 'corrections' | 'names' | 'latePlayer' | 'rotationFault' }
-  | { kind: 'substitution' | 'sanction' | 'liberos'; side: Side; player?: number }
+  | { kind: 'substitution' | 'sanction'; side: Side; player?: number }
+  | { kind: 'liberos'; side: Side }
   | { kind: 'player'; side: Side; player: number }
   | { kind: 'ending'; ending: EndingKind }
   | { kind: 'opening'; set: number }

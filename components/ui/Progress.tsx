@@ -1,15 +1,14 @@
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import type { Tone } from '@/constants/colours';
 import { RADIUS, SPACE } from '@/constants/layout';
 import { useWords } from '@/lib/i18n/useWords';
 import { usePalette } from '@/lib/theme/usePalette';
 import { Column } from './Row';
 import { Text } from './Text';
 
-/** `value` runs from 0 to 1. The label is only spoken. */
-type Props = { value: number; label: string; tone?: Tone };
+/** `value` ranges from 0 to 1. `label` is the accessible name, and is not displayed. */
+type Props = { value: number; label: string };
 
-export function ProgressBar({ value, label, tone = 'violet' }: Props) {
+export function ProgressBar({ value, label }: Props) {
   const palette = usePalette();
   const percent = Math.round(Math.min(1, Math.max(0, value || 0)) * 100);
   return (
@@ -21,7 +20,7 @@ export function ProgressBar({ value, label, tone = 'violet' }: Props) {
       aria-valuenow={percent}
       style={[styles.bar, { backgroundColor: palette.raised }]}
     >
-      <View style={[styles.bar, { width: `${percent}%`, backgroundColor: palette[tone] }]} />
+      <View style={[styles.bar, { width: `${percent}%`, backgroundColor: palette.violet }]} />
     </View>
   );
 }

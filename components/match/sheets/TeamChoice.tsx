@@ -4,7 +4,7 @@ import type { MatchState } from '@/core/match/state';
 import { useWords } from '@/lib/i18n/useWords';
 import { leftToRight } from '../board/shown';
 
-type Props = { state: MatchState; value: Side | null; onChange: (side: Side) => void };
+type Props = { state: MatchState; value: Side; onChange: (side: Side) => void };
 
 /** The two teams, each on the side where it stands. */
 export function TeamChoice({ state, value, onChange }: Props) {
