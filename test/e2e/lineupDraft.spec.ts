@@ -41,7 +41,7 @@ test('leaving the setup form asks for confirmation when only a lineup was edited
   await expect(page.getByRole('dialog', { name: 'Discard your changes?' })).toBeVisible();
 });
 
-test.describe('Start on the setup form of a fixture', () => {
+test.describe('Start on the setup form of a beach fixture', () => {
   test.beforeEach(async ({ page, account }) => {
     const organizer = organize('singleElim', 4);
     const { tournament } = organizer;
@@ -52,14 +52,14 @@ test.describe('Start on the setup form of a fixture', () => {
   });
 
   test('uses the edited lineup', async ({ page }) => {
-    await button(page, 'Rotate').click();
+    await button(page, 'Change order').click();
     await button(page, 'Back').click();
     await button(page, 'Start').click();
-    await new Scoreboard(page, { A: 'T1', B: 'T4' }).expectRotation('A', ROTATED_POSITIONS);
+    await new Scoreboard(page, { A: 'T1', B: 'T4' }).expectServer('A', 2);
   });
 
   test('is disabled while the edited lineup is incomplete', async ({ page }) => {
-    await new Lineup(page).position('II').tap();
+    await button(page, 'Clear').click();
     await button(page, 'Back').click();
     await button(page, 'Start').click({ force: true });
     await expect(page.getByText('T1: Fill every position first.')).toBeVisible();

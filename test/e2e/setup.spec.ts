@@ -82,6 +82,20 @@ test('a shirt number worn twice stops the match until it is mended', async ({ pa
   await expect(button(page, 'Position VI: No. 8 Bea')).toBeVisible();
 });
 
+test('a duplicate shirt error clears when the other player is renumbered', async ({ page }) => {
+  await page.goto('/app');
+  await stockDevice(page, [], [savedTeam(badge('Dunes'), { Ana: 7, Bea: 7 })]);
+  await button(page, 'New match').click();
+  await pickTeam(page, 'A', 'Dunes');
+  await button(page, 'Shirt numbers').click();
+  await button(page, 'Done').click();
+  const duplicateField = page.getByLabel('Bea', { exact: true });
+  await expect(duplicateField).toHaveAttribute('aria-invalid', 'true');
+
+  await page.getByLabel('Ana', { exact: true }).fill('8');
+  await expect(duplicateField).toHaveAttribute('aria-invalid', 'false');
+});
+
 test('a fixture comes prefilled and starts with one tap, unless its teams are unknown', async ({
   page,
   account,
