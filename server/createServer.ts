@@ -1,9 +1,10 @@
 import { once } from 'node:events';
 import { Server } from 'node:http';
 import type { Context, ServerParts } from './context';
-import { migrateDatabase, openDatabase } from './db/database';
+import { openDatabase } from './db/database';
 import { openFeed } from './db/feed';
 import { createMatchLogs } from './db/matchLogs';
+import { migrateDatabase } from './db/migrate';
 import { limitConnections } from './http/capacity';
 import { createApp } from './http/createApp';
 import { createUpgradeListener } from './http/upgrades';

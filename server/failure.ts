@@ -1,7 +1,6 @@
 import { DrizzleQueryError } from 'drizzle-orm';
 import { DatabaseError } from 'pg';
 import type { Logger } from 'pino';
-import type * as z from 'zod';
 import type { FailureCode } from '@/core/schemas/failure';
 
 /** A refusal whose message is meant for the caller. */
@@ -17,26 +16,6 @@ export class Failure extends Error {
   get body() {
     return { error: { code: this.code, message: this.message }, ...this.details };
   }
-}
-
-export function parseJson(text: string): unknown {
-  try {
-    return JSON.parse(text);
-  } catch {
-    throw new Failure('invalid', 'What was sent is not JSON.');
-  }
-}
-
-const MAX_ISSUES_NAMED = 10;
-
-/** The input as its schema reads it. Anything else is refused, naming the fields at fault. */
-export function checked<T>(schema: z.ZodType<T>, input: unknown): T {
-  const result = schema.safeParse(input);
-  if (result.success) return result.data;
-  const causes = result.error.issues
-    .slice(0, MAX_ISSUES_NAMED)
-    .map(({ path, message }) => (path.length > 0 ? `${path.join('.')}: ${message}` : message));
-  throw new Failure('invalid', causes.join('; '));
 }
 
 /** SQLSTATE classes: connection, rolled back, out of resources, shut down or timed out. */

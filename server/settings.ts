@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { checked } from './failure';
+import { checked } from './validation';
 
 const required = z.string('must be set');
 const whole = (min: number, max: number) => z.coerce.number().int().min(min).max(max);

@@ -9,8 +9,8 @@ import { toEntrant } from '@/core/tournament/entrants';
 import { generateSchedule } from '@/core/tournament/generate';
 import { teamsToPlay } from '@/core/tournament/queries';
 import { resolveTournament } from '@/core/tournament/resolve';
+import { upsertAccount } from '@/server/auth/accounts';
 import type { Caller } from '@/server/auth/callers';
-import { accountFor } from '@/server/auth/sessions';
 import type { Context } from '@/server/context';
 import { teams as teamTable, tournaments } from '@/server/db/schema';
 import { readTournaments } from '@/server/db/tournaments';
@@ -84,7 +84,7 @@ async function storeSample(context: Context, caller: Caller) {
 /** Gives the first test login teams and a tournament in progress, unless it has teams. Returns a public slug. */
 export async function ensureSampleData(context: Context) {
   const { db } = context;
-  const ownerId = await accountFor(db, testIdentity(TEST_LOGINS[0]));
+  const ownerId = await upsertAccount(db, testIdentity(TEST_LOGINS[0]));
   if ((await db.$count(teamTable, eq(teamTable.ownerId, ownerId))) === 0) {
     await storeSample(context, { kind: 'account', ownerId, tokenHash: '', latestChange: 0 });
   }

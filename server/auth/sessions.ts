@@ -2,29 +2,16 @@ import { millisecondsInDay } from 'date-fns/constants';
 import { and, eq, gt, lt, sql } from 'drizzle-orm';
 import type { Session } from '@/core/schemas/account';
 import type { Context } from '../context';
-import type { Queries } from '../db/database';
 import { accounts, sessions } from '../db/schema';
 import { write } from '../db/write';
 import { Failure } from '../failure';
 import type { AccountCaller } from './callers';
-import type { Identity } from './provider';
 import { hashOf, randomSecret } from './secrets';
 
 const SESSION_LIFE = 90 * millisecondsInDay;
 
 export const instantIn = ({ now }: Pick<Context, 'now'>, milliseconds: number) =>
   new Date(now() + milliseconds).toISOString();
-
-/** The id of this person's account, which their first sign-in makes. */
-export async function accountFor(db: Queries, identity: Identity) {
-  const [account] = await db
-    .insert(accounts)
-    .values(identity)
-    .onConflictDoUpdate({ target: [accounts.issuer, accounts.subject], set: identity })
-    .returning({ id: accounts.id });
-  if (!account) throw new Error('The account was not stored');
-  return account.id;
-}
 
 export async function openSession(
   context: Pick<Context, 'db' | 'now'>,
@@ -69,9 +56,4 @@ export function prepareSessionLookup(context: Context) {
 export const signOut = (context: Context, { ownerId, tokenHash }: AccountCaller) =>
   write(context, { kind: 'access', ownerId }, (tx) =>
     tx.delete(sessions).where(eq(sessions.tokenHash, tokenHash)),
-  );
-
-export const deleteAccount = (context: Context, { ownerId }: AccountCaller) =>
-  write(context, { kind: 'account', ownerId }, (tx) =>
-    tx.delete(accounts).where(eq(accounts.id, ownerId)),
   );

@@ -7,8 +7,9 @@ import type { Context } from '../context';
 import { signIns } from '../db/schema';
 import { Failure } from '../failure';
 import type { Settings } from '../settings';
+import { upsertAccount } from './accounts';
 import { hashOf, randomSecret } from './secrets';
-import { accountFor, instantIn, openSession } from './sessions';
+import { instantIn, openSession } from './sessions';
 
 const TIME_TO_SIGN_IN = 15 * millisecondsInMinute;
 const CODE_LIFE = 2 * millisecondsInMinute;
@@ -68,7 +69,7 @@ export async function finishSignIn(context: Context, state: string, query: strin
   if (signIn.expiresAt < instantIn(context, 0))
     return backToApp(signIn, { error: 'access_denied' });
   try {
-    const accountId = await accountFor(db, await provider.identify(query, { ...signIn, state }));
+    const accountId = await upsertAccount(db, await provider.identify(query, { ...signIn, state }));
     const code = randomSecret();
     await db
       .update(signIns)

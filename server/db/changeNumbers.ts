@@ -1,5 +1,6 @@
 import { and, count, eq, sql, type Placeholder } from 'drizzle-orm';
-import { preparedOnce, type Queries } from './database';
+import type { Queries } from './database';
+import { preparedOnce } from './queryHelpers';
 import { accounts, changeNumbers } from './schema';
 
 const EPOCH_MILLISECONDS = sql`(extract(epoch from now()) * 1000)::bigint`;

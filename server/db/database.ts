@@ -1,8 +1,7 @@
-import { and, DrizzleQueryError, eq, sql, type Placeholder } from 'drizzle-orm';
+import { DrizzleQueryError } from 'drizzle-orm';
 import { drizzle, type NodePgQueryResultHKT } from 'drizzle-orm/node-postgres';
-import { migrate } from 'drizzle-orm/node-postgres/migrator';
-import type { AnyPgColumn, PgDatabase } from 'drizzle-orm/pg-core';
-import { Client, Pool, type ClientConfig } from 'pg';
+import type { PgDatabase } from 'drizzle-orm/pg-core';
+import { Pool, type ClientConfig } from 'pg';
 import { Failure } from '../failure';
 import * as schema from './schema';
 
@@ -22,12 +21,14 @@ export const connectionTo = (connectionString: string): ClientConfig => ({
   idle_in_transaction_session_timeout: 15_000,
 });
 
-/** A cut connection fails its query, which reports it. Unheard, the event would end the process. */
-const leaveToQuery = () => {};
+/** The pending query reports a lost connection. An unhandled `error` event would crash the process. */
+export const ignoreConnectionError = () => {};
 
 export function openDatabase(url: string, connections: number) {
   const pool = new Pool({ ...connectionTo(url), max: connections });
-  pool.on('error', leaveToQuery).on('connect', (client) => client.on('error', leaveToQuery));
+  pool
+    .on('error', ignoreConnectionError)
+    .on('connect', (client) => client.on('error', ignoreConnectionError));
   return drizzle(pool, DRIZZLE_OPTIONS);
 }
 
@@ -46,40 +47,4 @@ export async function transaction<T>(db: Database, work: (tx: Queries) => Promis
     client.release(!(error instanceof Failure));
     throw error;
   }
-}
-
-/** Servers that start together take turns: the lock lasts as long as the connection. */
-export async function migrateDatabase(url: string, migrationsFolder: string) {
-  const client = new Client({ ...connectionTo(url), query_timeout: undefined });
-  await client.on('error', leaveToQuery).connect();
-  try {
-    const db = drizzle(client);
-    await db.execute(sql`select pg_advisory_lock(hashtext('rallybook migrations'))`);
-    await migrate(db, { migrationsFolder });
-  } finally {
-    await client.end();
-  }
-}
-
-export interface RecordKey {
-  ownerId: string;
-  id: string;
-}
-
-/** A key as a query names it: by value, by placeholder or by another table's columns. */
-export type KeyInQuery = Record<keyof RecordKey, string | Placeholder | AnyPgColumn>;
-
-export const KEY_PLACEHOLDERS = { ownerId: sql.placeholder('ownerId'), id: sql.placeholder('id') };
-
-export const hasKey = (table: Record<keyof RecordKey, AnyPgColumn>, key: KeyInQuery) =>
-  and(eq(table.ownerId, key.ownerId), eq(table.id, key.id));
-
-/** For a query that runs at every point, where building and planning it cost more than its answer. */
-export function preparedOnce<T>(prepare: (db: Queries) => T) {
-  const statements = new WeakMap<Queries, T>();
-  return (db: Queries) => {
-    const statement = statements.get(db) ?? prepare(db);
-    statements.set(db, statement);
-    return statement;
-  };
 }

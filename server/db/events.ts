@@ -3,7 +3,8 @@ import type { MatchEvent } from '@/core/schemas/event';
 import type { MatchSummary } from '@/core/schemas/match';
 import { columnArrays, unnested } from './bulk';
 import { buildChangeNumberCtes } from './changeNumbers';
-import { hasKey, KEY_PLACEHOLDERS, type Queries, type RecordKey } from './database';
+import type { Queries } from './database';
+import { hasKey, KEY_PLACEHOLDERS, type RecordKey } from './queryHelpers';
 import { events, matches } from './schema';
 import { notify } from './write';
 

@@ -4,9 +4,9 @@ import { summarize } from '@/core/log/summary';
 import type { MatchEvent, MatchLog } from '@/core/schemas/event';
 import { MAX_EVENTS_PER_MATCH, type MatchEntry } from '@/core/schemas/sync';
 import { Failure } from '../failure';
-import { hasKey, KEY_PLACEHOLDERS, type RecordKey } from './database';
 import { prepareEventInsert, readEvents } from './events';
 import { toMatchEntry } from './matches';
+import { hasKey, KEY_PLACEHOLDERS, type RecordKey } from './queryHelpers';
 import { matches } from './schema';
 import type { Storage } from './write';
 

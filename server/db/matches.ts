@@ -1,8 +1,9 @@
 import { and, eq, type SQL } from 'drizzle-orm';
 import type { MatchRecord } from '@/core/schemas/match';
 import type { MatchEntry } from '@/core/schemas/sync';
-import { hasKey, type KeyInQuery, type Queries, type RecordKey } from './database';
+import type { Queries } from './database';
 import type { RecordNotice } from './feed';
+import { hasKey, type KeyInQuery, type RecordKey } from './queryHelpers';
 import { matches } from './schema';
 import type { Revision } from './write';
 

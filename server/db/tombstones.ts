@@ -1,7 +1,8 @@
 import { and, eq } from 'drizzle-orm';
 import type { Entity } from '@/core/schemas/sync';
 import { Failure } from '../failure';
-import { hasKey, type Queries, type RecordKey } from './database';
+import type { Queries } from './database';
+import { hasKey, type RecordKey } from './queryHelpers';
 import { tombstones } from './schema';
 
 /** The refusal for a record that is not there: it was deleted, or it never came. */

@@ -4,7 +4,8 @@ import type { Tournament } from '@/core/schemas/tournament';
 import { getTournamentEnd } from '@/core/tournament/clock';
 import { matchIdOf } from '@/core/tournament/ids';
 import { insertAll } from './bulk';
-import { hasKey, type KeyInQuery, type Queries, type RecordKey } from './database';
+import type { Queries } from './database';
+import { hasKey, type KeyInQuery, type RecordKey } from './queryHelpers';
 import { fixtures, passes, tombstones, tournaments } from './schema';
 import type { Revision } from './write';
 

@@ -1,7 +1,8 @@
 import type { Request } from 'express';
 import readRawBody, { type RawBodyError } from 'raw-body';
 import type * as z from 'zod';
-import { checked, Failure, parseJson } from '../failure';
+import { Failure } from '../failure';
+import { checked, parseJson } from '../validation';
 
 const PLAIN_JSON = /^application\/json\s*(;\s*charset="?utf-8"?)?$/i;
 

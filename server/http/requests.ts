@@ -3,7 +3,7 @@ import * as z from 'zod';
 import { idSchema } from '@/core/schemas/common';
 import { prepareCallerLookup, type Caller } from '../auth/callers';
 import type { Context } from '../context';
-import { checked } from '../failure';
+import { checked } from '../validation';
 
 /** A whole number in a path or a query. */
 export const numeral = (schema: z.ZodType<number, number>) =>

@@ -4,11 +4,12 @@ import type { MatchSummary } from '@/core/schemas/match';
 import type { Tournament } from '@/core/schemas/tournament';
 import { resolveTournament } from '@/core/tournament/resolve';
 import type { Context } from '../context';
-import type { Queries, RecordKey } from '../db/database';
+import type { Queries } from '../db/database';
 import type { Change } from '../db/feed';
 import type { Following } from '../db/followers';
 import { inTournament, readMatches } from '../db/matches';
 import type { StoredMatch } from '../db/matchLogs';
+import type { RecordKey } from '../db/queryHelpers';
 import { matches, tournaments } from '../db/schema';
 import { readTournament } from '../db/tournaments';
 

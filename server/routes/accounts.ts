@@ -1,13 +1,14 @@
 import { Router } from 'express';
 import { sessionRequestSchema, signInStartSchema } from '@/core/schemas/account';
 import { asAccount } from '../auth/access';
-import { deleteAccount, signOut } from '../auth/sessions';
+import { deleteAccount } from '../auth/accounts';
+import { signOut } from '../auth/sessions';
 import { finishSignIn, redeemCode, startSignIn } from '../auth/signIn';
 import type { Context } from '../context';
 import { bodyReader } from '../http/body';
 import { perMinute } from '../http/protection';
 import { callerHandlers } from '../http/requests';
-import { checked } from '../failure';
+import { checked } from '../validation';
 
 /** From one address. Each stores a row for someone who is not yet known. */
 export const SIGN_INS_PER_MINUTE = 600;

@@ -5,8 +5,8 @@ import { courtIdSchema } from '@/core/schemas/fixture';
 import { asPass, ownKey } from '../auth/access';
 import { issuePass, listPasses, revokePass } from '../auth/passes';
 import type { Context } from '../context';
-import { checked } from '../failure';
 import { callerHandlers, idIn, numeral } from '../http/requests';
+import { checked } from '../validation';
 
 const courtParamsSchema = z.object({ court: numeral(courtIdSchema) });
 const courtIn = (request: Request) => checked(courtParamsSchema, request.params).court;

@@ -5,12 +5,12 @@ import type { Caller } from '../auth/callers';
 import type { Context } from '../context';
 import { hasLostChanges } from '../db/changeNumbers';
 import type { Queries } from '../db/database';
-import { checked } from '../failure';
 import { bodyReader } from '../http/body';
 import { callerHandlers, idIn, numeral } from '../http/requests';
 import { accountChanges, noChanges } from '../sync/changes';
 import { downloadMatch, storeEvents } from '../sync/events';
 import { passChanges } from '../sync/passChanges';
+import { checked } from '../validation';
 
 const readPush = bodyReader(pushRequestSchema, '2mb');
 const sinceSchema = z.object({ since: numeral(cursorSchema).default(0) });

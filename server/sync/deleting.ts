@@ -1,8 +1,9 @@
 import { and, eq, inArray } from 'drizzle-orm';
 import type { Entity } from '@/core/schemas/sync';
 import { insertAll } from '../db/bulk';
-import { hasKey, type Queries, type RecordKey } from '../db/database';
+import type { Queries } from '../db/database';
 import { inTournament, matchNotice } from '../db/matches';
+import { hasKey, type RecordKey } from '../db/queryHelpers';
 import { fixtures, matches, teams, tombstones, tournaments } from '../db/schema';
 import { scheduledMatchIds } from '../db/tournaments';
 import { write, type Storage } from '../db/write';

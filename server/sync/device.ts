@@ -8,7 +8,8 @@ import { concerns } from '../auth/access';
 import type { Caller } from '../auth/callers';
 import type { Context } from '../context';
 import type { Change } from '../db/feed';
-import { asFailure, checked, parseJson } from '../failure';
+import { asFailure } from '../failure';
+import { checked, parseJson } from '../validation';
 import { storeEvents } from './events';
 
 /** However many courts are scoring, a device is told to fetch changes at most this often. */

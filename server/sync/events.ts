@@ -4,10 +4,10 @@ import type { MatchDownload, PushReply, PushRequest } from '@/core/schemas/sync'
 import { entryFor, matchKey } from '../auth/access';
 import type { Caller } from '../auth/callers';
 import type { Context } from '../context';
-import { hasKey } from '../db/database';
 import { readEvents } from '../db/events';
 import { toMatchEntry } from '../db/matches';
 import type { StoredMatch } from '../db/matchLogs';
+import { hasKey } from '../db/queryHelpers';
 import { matches } from '../db/schema';
 import { whyMissing } from '../db/tombstones';
 

@@ -3,7 +3,8 @@ import { once } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { localSettings } from '@/dev/backend';
 import { testIdentity } from '@/dev/localProvider';
-import { accountFor, openSession } from '@/server/auth/sessions';
+import { upsertAccount } from '@/server/auth/accounts';
+import { openSession } from '@/server/auth/sessions';
 import { openDatabase } from '@/server/db/database';
 import { apiAt } from './api';
 import type { TestDatabase } from './database';
@@ -69,7 +70,7 @@ export async function startBuiltServer(database: TestDatabase, options: Options 
       try {
         const session = await openSession(
           { db, now: Date.now },
-          await accountFor(db, testIdentity(login)),
+          await upsertAccount(db, testIdentity(login)),
         );
         return { ...session, login, api: apiAt(url, session.token) };
       } finally {
