@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { PendingBadge } from '@/components/account/PendingBadge';
 import { FixtureList } from '@/components/tournament/fixture/FixtureList';
-import { useFixtureMatch } from '@/components/tournament/fixture/useFixtureMatch';
+import { useFixtureNavigation } from '@/components/tournament/fixture/useFixtureNavigation';
 import { useScope } from '@/components/tournament/scope';
 import { Button, EmptyState, IconButton, Screen } from '@/components/ui';
 import type { CourtPass } from '@/core/schemas/account';
@@ -57,7 +57,7 @@ export function CourtScreen({ pass }: { pass: CourtPass }) {
 
 function DueButton({ fixture }: { fixture: FixtureView }) {
   const { t } = useWords();
-  const { onTap } = useFixtureMatch(fixture);
+  const { handlePress } = useFixtureNavigation(fixture);
   const label = t(isInPlay(fixture) ? 'pass.resume' : 'pass.startNext');
-  return <Button variant="primary" icon="play" label={label} onPress={onTap} />;
+  return <Button variant="primary" icon="play" label={label} onPress={handlePress} />;
 }

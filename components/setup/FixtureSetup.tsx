@@ -1,4 +1,5 @@
 import { Redirect } from 'expo-router';
+import { getMatchDetails } from '@/components/tournament/fixture/matchDetails';
 import { useResolvedTournament } from '@/components/tournament/useResolvedTournament';
 import { Button, EmptyState, goBack, NotFound, ScoreCard, Screen, Text } from '@/components/ui';
 import type { Tournament } from '@/core/schemas/tournament';
@@ -8,12 +9,7 @@ import { hasBegun, teamsToPlay } from '@/core/tournament/queries';
 import { matchFormatFor } from '@/core/tournament/stageFormat';
 import type { FixtureView } from '@/core/tournament/types';
 import { dotted } from '@/lib/i18n/text';
-import {
-  fixtureTitle,
-  getCourtName,
-  stageName,
-  tournamentRefusalText,
-} from '@/lib/i18n/tournamentWords';
+import { fixtureTitle, stageName, tournamentRefusalText } from '@/lib/i18n/tournamentWords';
 import { useWords } from '@/lib/i18n/useWords';
 import { useSavedTeam } from '@/store/teamHooks';
 import { knownTeam } from './setupForm';
@@ -57,15 +53,9 @@ function ReadyFixture({ tournament, fixture }: { tournament: Tournament; fixture
   const savedB = useSavedTeam(B?.id);
   if (!A || !B) return <NotFound />;
 
-  const court = getCourtName(t, tournament.courts, fixture.court);
+  const details = getMatchDetails(t, tournament, fixture);
+  const { court } = details;
   const subtitle = dotted(fixtureTitle(t, fixture), stageName(t, fixture.name), court);
-  const details = {
-    id: fixture.matchId,
-    tournamentId: tournament.id,
-    fixtureId: fixture.id,
-    scheduledAt: fixture.time,
-    court,
-  };
 
   if (fixture.stage === 'heat') {
     const start = () => startMatch(details, heatStart(tournament, fixture));

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { SPACE } from '@/constants/layout';
+import { getMainScore } from '@/core/log/mainScore';
 import type { MatchSummary } from '@/core/schemas/match';
 import { Card } from './Card';
 import { Row } from './Row';
@@ -41,22 +42,20 @@ export function ScoreCard({ summary, sides = [], header, children, ...rest }: Pr
 }
 
 function Score({ summary, index, muted }: { summary: Scores; index: number; muted: boolean }) {
-  const live = summary.status === 'live';
-  const heat = summary.kind === 'heat';
-  const sets = summary.setsWon[index];
+  const isLive = summary.status === 'live';
   return (
     <>
-      {live && !heat && (
+      {isLive && summary.kind === 'match' && (
         <Text variant="caption" tone="muted" tabular>
-          {sets}
+          {summary.setsWon[index]}
         </Text>
       )}
       <Text
         variant="score"
         tone={muted ? 'muted' : 'text'}
-        style={[styles.score, live && styles.live]}
+        style={[styles.score, isLive && styles.live]}
       >
-        {live || heat ? (summary.sets.at(-1)?.[index] ?? 0) : sets}
+        {getMainScore(summary)[index]}
       </Text>
     </>
   );

@@ -1,3 +1,4 @@
+import { getMainScore } from '@/core/log/mainScore';
 import type { MatchSummary } from '@/core/schemas/match';
 import { isInPlay } from './queries';
 import type { FixtureScore, FixtureView, SideView } from './types';
@@ -30,12 +31,17 @@ export function toFixtureScore(sides: SideView[], summary: MatchSummary): Fixtur
   };
 }
 
-/** One number per team of `fixture.score`: points in a live match or any heat, otherwise sets won. */
+/** Returns `fixture.score` with the `kind` and `status` of a match summary, or null without a score. */
+export function getScoreSummary(fixture: FixtureView) {
+  if (!fixture.score) return null;
+  const kind = fixture.stage === 'heat' ? 'heat' : 'match';
+  const status = isInPlay(fixture) ? 'live' : 'finished';
+  return { ...fixture.score, kind, status } as const;
+}
+
 export function getDisplayedScore(fixture: FixtureView): number[] | null {
-  const { score, stage } = fixture;
-  if (!score) return null;
-  if (stage !== 'heat' && !isInPlay(fixture)) return score.setsWon;
-  return score.sets.at(-1) ?? score.teams.map(() => 0);
+  const summary = getScoreSummary(fixture);
+  return summary && getMainScore(summary);
 }
 
 /** -1 for a team that is not there. */
