@@ -19,7 +19,7 @@ import { emptyLog, type StoredLog } from '@/lib/storage/packedLog';
 import type { DeviceStore } from './deviceStore';
 import type { Owners } from './owners';
 import type { Parts } from './parts';
-import { violatesResultLock } from './resultLock';
+import { checkResultLock } from './resultLock';
 import type { SyncStore } from './syncStore';
 
 export type MatchDetails = Partial<Omit<MatchRecord, 'updatedAt'>>;
@@ -53,7 +53,8 @@ export function createMatchStore(
       unsent.add(checked(next.at(-1), matchEventSchema).id);
       events = next;
     }
-    if (violatesResultLock(library, log, events)) throw new ProblemError('forbidden');
+    const refusal = checkResultLock(library, log, events);
+    if (refusal) return refused(refusal);
     await library.log.write({ ...log, events, unsent });
     return succeeded(events);
   }

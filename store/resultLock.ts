@@ -14,21 +14,21 @@ function getResult(events: MatchLog) {
 }
 
 /**
- * Whether extending `log` to `nextEvents` would change a fixture's result after a dependent match
- * has begun. Settling a conflict is exempt.
+ * Returns a refusal if extending `log` to `nextEvents` would change a fixture's result after a
+ * dependent match has begun, otherwise null. Settling a conflict is exempt.
  */
-export function violatesResultLock(library: Library, log: StoredLog, nextEvents: MatchLog) {
+export function checkResultLock(library: Library, log: StoredLog, nextEvents: MatchLog) {
   const { id, tournamentId } = log.record;
   const getSummary = (matchId: string) => library.match.entries.get(matchId)?.summary;
-  if (!tournamentId || !getSummary(id)?.ending) return false;
+  if (!tournamentId || !getSummary(id)?.ending) return null;
 
   const appended = nextEvents.slice(log.events.length);
-  if (appended.every((event) => isLogCorrection(event, 'conflict'))) return false;
-  if (dequal(getResult(log.events), getResult(nextEvents))) return false;
+  if (appended.every((event) => isLogCorrection(event, 'conflict'))) return null;
+  if (dequal(getResult(log.events), getResult(nextEvents))) return null;
 
   const tournament = library.tournament.entries.get(tournamentId)?.record;
   const fixture = tournament && fixtureOfMatch(tournament, id);
-  if (!fixture) return false;
+  if (!fixture) return null;
   const view = resolveTournament(tournament, getSummary);
-  return refusalToChange(tournament, view, fixture.id) !== null;
+  return refusalToChange(tournament, view, fixture.id);
 }

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { EmptyState, ListRow, Loading, Notice, Screen } from '@/components/ui';
-import { failureText } from '@/lib/i18n/failureWords';
+import { getFailureText } from '@/lib/i18n/failureWords';
 import { useWords } from '@/lib/i18n/useWords';
 import { useSyncStatus } from '@/store/syncHooks';
 import { AfterSignIn } from './AfterSignIn';
@@ -34,7 +34,9 @@ export function SignInScreen() {
       {problem && problem !== 'cancelled' && (
         <Notice
           kind="error"
-          message={problem === 'unauthorized' ? t('account.refused') : failureText(t, { problem })}
+          message={
+            problem === 'unauthorized' ? t('account.refused') : getFailureText(t, { problem })
+          }
         />
       )}
       <EmptyState title={t('account.heading')} message={t('account.optional')}>

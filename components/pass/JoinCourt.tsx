@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { Button, EmptyState, Loading, Screen } from '@/components/ui';
-import { failureText } from '@/lib/i18n/failureWords';
+import { getFailureText } from '@/lib/i18n/failureWords';
 import { useWords } from '@/lib/i18n/useWords';
 import type { Problem } from '@/lib/storage/outcome';
 import { useStores } from '@/store/StoresProvider';
@@ -25,7 +25,7 @@ export function JoinCourt({ secret }: { secret: string }) {
         <EmptyState
           icon="ticket-outline"
           title={t('pass.notOpened')}
-          message={problem === 'unauthorized' ? t('pass.invalid') : failureText(t, { problem })}
+          message={problem === 'unauthorized' ? t('pass.invalid') : getFailureText(t, { problem })}
         >
           <Button label={t('common.retry')} onPress={() => setProblem(undefined)} />
         </EmptyState>

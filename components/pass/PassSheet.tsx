@@ -4,7 +4,7 @@ import { attempt, Button, confirm, Loading, Notice, Sheet } from '@/components/u
 import type { CourtPass } from '@/core/schemas/account';
 import type { Court } from '@/core/schemas/tournament';
 import { passLink } from '@/lib/account/passLink';
-import { failureText } from '@/lib/i18n/failureWords';
+import { getFailureText } from '@/lib/i18n/failureWords';
 import { courtName } from '@/lib/i18n/tournamentWords';
 import { useWords } from '@/lib/i18n/useWords';
 import type { Outcome } from '@/lib/storage/outcome';
@@ -36,7 +36,7 @@ export function PassSheet({ tournamentId, court, onClose }: Props) {
   return (
     <Sheet open onClose={onClose} title={courtName(t, court)} subtitle={t('pass.single')}>
       {!pass && <Loading />}
-      {pass && !pass.ok && <Notice kind="error" message={failureText(t, pass)} />}
+      {pass && !pass.ok && <Notice kind="error" message={getFailureText(t, pass)} />}
       {pass?.ok && (
         <>
           <SharedLink link={passLink(serverUrl, pass.value.secret)} />

@@ -4,7 +4,7 @@ import { useScope } from '@/components/tournament/scope';
 import { Button, Card, ListRow, Loading, Notice, Screen, Text } from '@/components/ui';
 import type { CourtPass } from '@/core/schemas/account';
 import type { Court } from '@/core/schemas/tournament';
-import { failureText } from '@/lib/i18n/failureWords';
+import { getFailureText } from '@/lib/i18n/failureWords';
 import { formatDateTime } from '@/lib/i18n/format';
 import { courtName } from '@/lib/i18n/tournamentWords';
 import { useWords } from '@/lib/i18n/useWords';
@@ -28,7 +28,7 @@ export function PassesScreen() {
     reload();
   }
 
-  const problem = listed && !listed.ok && failureText(t, listed);
+  const problem = listed && !listed.ok && getFailureText(t, listed);
   const footer = (
     <Button
       variant="primary"

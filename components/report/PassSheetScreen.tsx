@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 import { Button, EmptyState, Loading, Screen } from '@/components/ui';
 import type { Tournament } from '@/core/schemas/tournament';
 import { passLink } from '@/lib/account/passLink';
-import { failureText } from '@/lib/i18n/failureWords';
+import { getFailureText } from '@/lib/i18n/failureWords';
 import { useWords } from '@/lib/i18n/useWords';
 import { passSheet, type PrintedPass } from '@/lib/report/tournament/passSheet';
 import { succeeded, type Outcome } from '@/lib/storage/outcome';
@@ -42,7 +42,7 @@ export function PassSheetScreen({ tournament }: { tournament: Tournament }) {
         <EmptyState
           icon="qr-code-outline"
           title={t('report.noPasses')}
-          message={failureText(t, passes)}
+          message={getFailureText(t, passes)}
         >
           <Button variant="primary" label={t('common.retry')} onPress={() => setPasses(null)} />
         </EmptyState>

@@ -4,7 +4,7 @@ import type { Press } from '@/core/log/press';
 import { likelyOpening } from '@/core/match/lineup';
 import type { MatchState } from '@/core/match/state';
 import type { SetOpening } from '@/core/schemas/setup';
-import { failureText } from '@/lib/i18n/failureWords';
+import { getFailureText } from '@/lib/i18n/failureWords';
 import { useWords } from '@/lib/i18n/useWords';
 import type { MatchDetails } from '@/store/matchStore';
 import { useStores } from '@/store/StoresProvider';
@@ -31,7 +31,7 @@ export function useMatchStart() {
     const outcome = await matches.start(details, start);
     starting.current = false;
     if (outcome.ok) return outcome.value;
-    toast(failureText(t, outcome), 'error');
+    toast(getFailureText(t, outcome), 'error');
     return null;
   };
 }

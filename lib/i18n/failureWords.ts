@@ -1,6 +1,8 @@
 import type { Refusal } from '@/core/log/refusal';
+import type { TournamentRefusal } from '@/core/tournament/refusal';
 import type { Problem } from '@/lib/storage/outcome';
 import { refusalText } from './matchWords';
+import { tournamentRefusalText } from './tournamentWords';
 import type { TextKey, Translate } from './translate';
 
 const PROBLEMS: Record<Problem, TextKey> = {
@@ -18,8 +20,11 @@ const PROBLEMS: Record<Problem, TextKey> = {
   unavailable: 'failure.unavailable',
 };
 
-export type Failure = { problem: Problem } | { problem: 'refused'; refusal: Refusal };
+type Failure = { problem: Problem } | { problem: 'refused'; refusal: Refusal | TournamentRefusal };
 
-/** Why one of a store's actions did nothing. */
-export const failureText = (t: Translate, failure: Failure) =>
-  failure.problem === 'refused' ? refusalText(t, failure.refusal) : t(PROBLEMS[failure.problem]);
+/** Returns the user-facing message for `failure`, the outcome of a store action. */
+export function getFailureText(t: Translate, failure: Failure) {
+  if (failure.problem !== 'refused') return t(PROBLEMS[failure.problem]);
+  const { refusal } = failure;
+  return 'code' in refusal ? tournamentRefusalText(t, refusal) : refusalText(t, refusal);
+}

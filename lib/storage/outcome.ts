@@ -1,5 +1,6 @@
 import type { Refusal } from '@/core/log/refusal';
 import type { FailureCode } from '@/core/schemas/failure';
+import type { TournamentRefusal } from '@/core/tournament/refusal';
 
 /**
  * `notSaved`: the device's storage refused the write. `unreachable`: no valid reply came from the
@@ -19,7 +20,8 @@ export class ProblemError extends Error {
 export type Outcome<T = void, P = Problem> = { ok: true; value: T } | { ok: false; problem: P };
 
 /** The outcome of something that the rules can refuse as well. */
-export type Ruled<T, R = Refusal> = Outcome<T> | { ok: false; problem: 'refused'; refusal: R };
+export type Ruled<T, R = Refusal | TournamentRefusal> =
+  Outcome<T> | { ok: false; problem: 'refused'; refusal: R };
 
 export const succeeded = <T>(value: T) => ({ ok: true, value }) as const;
 

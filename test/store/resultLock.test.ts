@@ -45,7 +45,8 @@ test.each([
   await finishNextFixture();
   expect(await phone.matches.press(semifinalId, press)).toEqual({
     ok: false,
-    problem: 'forbidden',
+    problem: 'refused',
+    refusal: { code: 'dependentBegun', number: 3 },
   });
   expect(await phone.log(semifinalId)).toHaveLength(2);
 });

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { confirm, goBack, toast, type useLeaveGuard } from '@/components/ui';
+import { attempt, confirm, goBack, toast, type useLeaveGuard } from '@/components/ui';
 import type { Tournament } from '@/core/schemas/tournament';
 import { discardedBy, generateSchedule, pairingsOf } from '@/core/tournament/generate';
 import type { Decision } from '@/core/tournament/refusal';
@@ -13,7 +13,6 @@ import { mergeEdits } from '@/lib/sync/merge';
 import { useStores } from '@/store/StoresProvider';
 import { useTournamentItem, useTournamentSummaries } from '@/store/tournamentHooks';
 import { viewOf } from '../useResolvedTournament';
-import { wasSaved } from '../useTournamentEdit';
 
 type ScheduleUpdate = (edited: Tournament, view: TournamentView) => Decision<Tournament>;
 
@@ -31,7 +30,7 @@ export function useEditorSave(opened: Tournament, leave: ReturnType<typeof useLe
   const mergeDraft = (draft: Tournament, latest: Tournament) =>
     mergeEdits(opened, { ...draft, schedule: opened.schedule }, latest, true) as Tournament;
 
-  function writeDraft(draft: Tournament, updateSchedule: ScheduleUpdate) {
+  async function writeDraft(draft: Tournament, updateSchedule: ScheduleUpdate) {
     const applyDraft = (latest: Tournament) =>
       updateSchedule(mergeDraft(draft, latest), viewOf(latest, summaries));
     if (stored) return tournaments.update(opened.id, applyDraft);
@@ -44,7 +43,7 @@ export function useEditorSave(opened: Tournament, leave: ReturnType<typeof useLe
     updateSchedule: ScheduleUpdate,
     navigate: () => void,
   ) {
-    if (wasSaved(t, await writeDraft(draft, updateSchedule))) leave(navigate);
+    if (await attempt(t, writeDraft(draft, updateSchedule))) leave(navigate);
   }
 
   function confirmRedraw() {
