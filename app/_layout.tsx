@@ -1,5 +1,6 @@
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
+import { Platform } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { enableScreens } from 'react-native-screens';
 import { AppStack } from '@/components/shell/AppStack';
@@ -13,8 +14,8 @@ import { useSettings } from '@/store/useSettings';
 
 void SplashScreen.preventAutoHideAsync();
 keepAppForOffline();
-// The default on phones. On the web it removes inactive tabs from layout and from the focus order.
-enableScreens();
+// Removes inactive tabs from layout and from the focus order, as is the default on phones.
+if (Platform.OS === 'web') enableScreens();
 
 export const ErrorBoundary = RootCrashScreen;
 
