@@ -53,7 +53,7 @@ export function UndoButton({ log, onPress, lockedReason, grow, pressOnTouchEnd }
     >
       <View style={styles.line}>
         <Icon name="arrow-undo" size={18} />
-        <Text variant={isNarrow ? 'label' : 'strong'} {...ONE_LINE}>
+        <Text variant={isNarrow ? 'label' : 'strong'} {...ONE_LINE} maxFontSizeMultiplier={1}>
           {t('eventType.undo')}
         </Text>
         <Badge label={String(available)} tone="accent" />

@@ -12,7 +12,7 @@ export function ServeTag({ label, colour }: { label: string; colour: string }) {
   return (
     <Row gap="xs" style={[styles.tag, styles.serve, { backgroundColor }]}>
       <Ball size={16} colour={ink} />
-      <Text variant="label" colour={ink} {...ONE_LINE}>
+      <Text variant="label" colour={ink} {...ONE_LINE} maxFontSizeMultiplier={1}>
         {label}
       </Text>
     </Row>
