@@ -34,7 +34,7 @@ export function TakeOverPrompt({ log }: { log: MatchLog }) {
     </Row>
   );
   return (
-    <Sheet open onClose={goBack} title={t('takeOver.title')} footer={footer}>
+    <Sheet open onBack={goBack} title={t('takeOver.title')} footer={footer}>
       <ScoreCard summary={summary} />
       <Text tone="muted">
         {t('takeOver.message', { time: formatTime(language, last.createdAt) })}

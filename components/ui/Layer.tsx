@@ -4,7 +4,14 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SCRIM } from '@/constants/colours';
 import { LayerBelow, useTurn } from './useTurn';
 
-type Props = { label: string; covered?: boolean; onClose: () => void; children: ReactNode };
+type Props = {
+  label: string;
+  covered?: boolean;
+  onClose: () => void;
+  /** Called instead of `onClose` for Android's Back button and the Escape key. */
+  onBack?: () => void;
+  children: ReactNode;
+};
 
 /** Dims and covers its parent. A tap on it, or VoiceOver's escape gesture, closes what it holds. */
 export function Scrim({ onClose, children }: Pick<Props, 'onClose' | 'children'>) {
@@ -31,7 +38,7 @@ export function Scrim({ onClose, children }: Pick<Props, 'onClose' | 'children'>
 }
 
 /** A dialog over the dimmed app. It holds the focus; Back, Escape and a tap outside close it. */
-export function Layer({ label, covered, onClose, children }: Props) {
+export function Layer({ label, covered, onClose, onBack = onClose, children }: Props) {
   const id = useId();
   if (!useTurn(id)) return null;
   return (
@@ -42,7 +49,7 @@ export function Layer({ label, covered, onClose, children }: Props) {
       statusBarTranslucent
       navigationBarTranslucent
       supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
-      onRequestClose={onClose}
+      onRequestClose={onBack}
     >
       <LayerBelow value={id}>
         <Scrim onClose={onClose}>{children}</Scrim>

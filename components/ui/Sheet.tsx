@@ -23,6 +23,8 @@ type Props = {
   open: boolean;
   /** Without it the sheet is a prompt, which only its own buttons end. */
   onClose?: () => void;
+  /** For a sheet without `onClose`: handles Android's Back button and the Escape key. */
+  onBack?: () => void;
   title: string;
   subtitle?: string;
   footer?: ReactNode;
@@ -41,7 +43,7 @@ export function Sheet({ open, ...rest }: Props) {
 }
 
 function OpenSheet(props: Omit<Props, 'open'>) {
-  const { onClose, title, subtitle, footer, tall, scroll = true, dirty, children } = props;
+  const { onClose, onBack, title, subtitle, footer, tall, scroll = true, dirty, children } = props;
   const { t } = useWords();
   const id = useId();
   const covered = useOverlays(
@@ -62,7 +64,7 @@ function OpenSheet(props: Omit<Props, 'open'>) {
   }
 
   return (
-    <Layer covered={covered} label={title} onClose={close}>
+    <Layer covered={covered} label={title} onClose={close} onBack={onBack}>
       <KeyboardAvoidingView behavior="padding" style={styles.frame}>
         <View
           style={[styles.frame, { marginTop }]}
