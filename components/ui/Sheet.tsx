@@ -13,7 +13,7 @@ import { Body } from './Body';
 import { Layer } from './Layer';
 import { OverlayHost } from './OverlayHost';
 import { useOverlays } from './overlays';
-import { SheetHeader, SheetHeading, USUAL_HEADER_HEIGHT } from './SheetHeader';
+import { SheetHeader, SheetHeading, MIN_HEADER_HEIGHT } from './SheetHeader';
 import { confirmDiscard } from './useLeaveGuard';
 
 /** After a container resize, BottomSheet ignores a target position of 0 and stays where it was. */
@@ -53,7 +53,7 @@ function OpenSheet(props: Omit<Props, 'open'>) {
   const insets = useSafeAreaInsets();
   const marginTop = insets.top + SPACE.sm;
   const [containerHeight, setContainerHeight] = useState(useWindowDimensions().height - marginTop);
-  const [headerHeight, onHeight] = useState(USUAL_HEADER_HEIGHT);
+  const [headerHeight, onHeight] = useState(MIN_HEADER_HEIGHT);
   const height = containerHeight - headerHeight - MIN_TOP_OFFSET;
   // A link can open another screen, and a covered scoreboard can raise a prompt.
   if (!useIsFocused()) return null;

@@ -1,6 +1,6 @@
 import { createContext, use } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { RADIUS, SPACE } from '@/constants/layout';
+import { RADIUS, SPACE, TOUCH } from '@/constants/layout';
 import { useWords } from '@/lib/i18n/useWords';
 import { usePalette } from '@/lib/theme/usePalette';
 import { Titles } from './Header';
@@ -14,7 +14,8 @@ type Heading = {
   onHeight?: (height: number) => void;
 };
 
-export const USUAL_HEADER_HEIGHT = 68;
+/** The close button plus padding. `Sheet` renders again if the measured height differs. */
+export const MIN_HEADER_HEIGHT = SPACE.lg + TOUCH + SPACE.sm;
 
 /** The sheet library takes its handle as a component, and passes it no props of ours. */
 export const SheetHeading = createContext<Heading>({ title: '' });
@@ -36,7 +37,7 @@ export function SheetHeader() {
 
 const styles = StyleSheet.create({
   header: {
-    minHeight: USUAL_HEADER_HEIGHT,
+    minHeight: MIN_HEADER_HEIGHT,
     paddingTop: SPACE.lg,
     paddingBottom: SPACE.sm,
     paddingLeft: SPACE.lg,
