@@ -1,5 +1,6 @@
 import { millisecondsInMinute } from 'date-fns/constants';
 import type { Tournament } from '@/core/schemas/tournament';
+import { minutesAfter } from './clock';
 import { addTo } from './lists';
 import { isSettled, knownTeams } from './queries';
 import { fixturesOf } from './schedule';
@@ -17,10 +18,18 @@ const startOf = ({ time }: Pick<FixtureView, 'time'>) => Date.parse(time ?? '');
 export const overlap = ({ matchMinutes }: Tournament, one: FixtureView, other: FixtureView) =>
   Math.abs(startOf(one) - startOf(other)) < matchMinutes * millisecondsInMinute;
 
-/** By fixture id. A fixture that is over clashes with nothing. */
+/** Whether the match ended, or is expected to end, before its scheduled start. */
+export function isPlayedInAdvance({ time, score }: FixtureView, matchMinutes: number): boolean {
+  if (!time || !score?.startedAt) return false;
+  return (score.endedAt ?? minutesAfter(score.startedAt, matchMinutes)) <= time;
+}
+
+/** Returns the clashes by fixture id. A fixture that is settled or played in advance has none. */
 export function findClashes(tournament: Tournament, view: TournamentView): Map<string, Clash[]> {
   const clashes = new Map<string, Clash[]>();
-  const open = view.fixtures.filter((fixture) => !isSettled(fixture));
+  const open = view.fixtures.filter(
+    (fixture) => !isSettled(fixture) && !isPlayedInAdvance(fixture, tournament.matchMinutes),
+  );
 
   // The fixtures come by time, so each need only be held against the last on its court or of its team.
   const latest = new Map<string | number, FixtureView>();

@@ -1,5 +1,5 @@
 import type { Fixture, Tournament } from '@/core/schemas/tournament';
-import { minutesAfter } from './clock';
+import { isPlayedInAdvance } from './clashes';
 import { isBye } from './draw/sheet';
 import { FORMATS } from './formats';
 import { UNPAIRED } from './formats/swiss';
@@ -23,12 +23,6 @@ function listMovableFixtures(tournament: Tournament, view: TournamentView): Fixt
   return fixturesOf(tournament).filter((fixture) =>
     isReversibleBye(fixture) ? !begunRounds.has(fixture.round) : !begunIds.has(fixture.id),
   );
-}
-
-/** Whether the match ended, or is expected to end, before its scheduled start. */
-function isPlayedInAdvance({ time, score }: FixtureView, matchMinutes: number): boolean {
-  if (!time || !score?.startedAt) return false;
-  return (score.endedAt ?? minutesAfter(score.startedAt, matchMinutes)) <= time;
 }
 
 /**
@@ -78,10 +72,10 @@ export function retimeSchedule(tournament: Tournament, view: TournamentView): De
 /** Allows `tournament` without a retime, unless a fixture that has not begun is on a removed court. */
 export function keepSchedule(tournament: Tournament, view: TournamentView): Decision<Tournament> {
   const courtIds = new Set(tournament.courts.map(({ id }) => id));
-  const orphan = listMovableFixtures(tournament, view).find(
+  const fixtureOnRemovedCourt = listMovableFixtures(tournament, view).find(
     ({ court }) => court !== null && !courtIds.has(court),
   );
-  if (!orphan) return allow(tournament);
-  const number = view.fixtures.find(({ id }) => id === orphan.id)?.number ?? 0;
+  if (!fixtureOnRemovedCourt) return allow(tournament);
+  const number = view.fixtures.find(({ id }) => id === fixtureOnRemovedCourt.id)?.number ?? 0;
   return refuse({ code: 'courtRemoved', number });
 }

@@ -24,6 +24,11 @@ describe('a match played ahead of the schedule', () => {
     expect(getNextStart(desk.edit(retimeSchedule))).toBe(expected);
   });
 
+  it('does not clash with the fixtures that take its slot', () => {
+    const { tournament, view } = organize('roundRobin', 6).begin(3).edit(retimeSchedule);
+    expect(findClashes(tournament, view)).toEqual(new Map());
+  });
+
   it('is numbered by its scheduled time', () => {
     const { view } = organize('roundRobin', 4).record(6, SCORE).edit(retimeSchedule);
     expect(view.fixtures.map(({ number }) => number)).toEqual([1, 2, 3, 4, 5, 6]);
@@ -44,10 +49,14 @@ describe('a Swiss bye caused by a withdrawal', () => {
   const pairAfterWithdrawal = () =>
     organize('swiss', 6).win('T1', 'T2', 'T3').withdraw('T6').edit(pairNextRound);
 
-  it('has a court, time and number when it becomes a match again after a retime', () => {
+  function retimeAndReinstate() {
     const desk = pairAfterWithdrawal().edit(retimeSchedule).edit(unpairLastRound);
     desk.edit((tournament, view) => reinstateTeam(tournament, view, desk.team('T6').id));
-    desk.edit(pairNextRound);
+    return desk.edit(pairNextRound);
+  }
+
+  it('has a court, time and number when it becomes a match again after a retime', () => {
+    const desk = retimeAndReinstate();
     const scheduled = {
       court: expect.any(Number),
       time: expect.any(String),
@@ -55,7 +64,11 @@ describe('a Swiss bye caused by a withdrawal', () => {
     };
     const secondRound = listedFixtures(desk.view.fixtures).filter(({ round }) => round === 2);
     expect(secondRound).toMatchObject([scheduled, scheduled, scheduled]);
-    expect(findClashes(desk.tournament, desk.view).size).toBe(0);
+  });
+
+  it('causes no clash when it becomes a match again after a retime', () => {
+    const { tournament, view } = retimeAndReinstate();
+    expect(findClashes(tournament, view).size).toBe(0);
   });
 
   it('takes no slot once its round has been played', () => {
