@@ -12,7 +12,7 @@ export const MAX_RECEIPTS_PER_PULL = 100;
 
 export const entitySchema = z.enum(['team', 'match', 'tournament']);
 
-/** A number of the account's change counter. */
+/** A change number of the account. */
 export const cursorSchema = z.int().min(0);
 
 export const publicationSchema = z.object({

@@ -42,6 +42,7 @@ export function createAcknowledgements(disk: Disk, keyPrefix: string) {
     },
 
     async addDeletion(ref: RecordRef) {
+      if (deletions.some(({ entity, id }) => entity === ref.entity && id === ref.id)) return;
       deletions = [...deletions, ref].slice(-MAX_DELETIONS);
       await outcomeOf(disk.write(deletionsKey, deletions));
     },

@@ -58,6 +58,13 @@ export function createLibrary(owner: Owner, { disk, isOnScreen, onChange }: Libr
     cursor = next;
   }
 
+  /** Makes the next pull start from 0. That pull still verifies the old cursor, as a receipt. */
+  async function resetCursor() {
+    if (cursor > 0) await acknowledgements.addReceipt(cursor);
+    await disk.remove([cursorKey]);
+    cursor = 0;
+  }
+
   async function drop({ entity, id }: RecordRef) {
     await shelves[entity].remove(id);
     // The log goes last: a crash then leaves a whole match, not a list entry that opens nothing.
@@ -83,9 +90,9 @@ export function createLibrary(owner: Owner, { disk, isOnScreen, onChange }: Libr
     for (const shelf of Object.values(shelves)) await shelf.load(keys);
     deletions = (await disk.read(deletionsKey, deletionsSchema)) ?? [];
     await acknowledgements.load();
-    // Asking for every change again brings back the server's copy of what cannot be read.
-    if (uploads && disk.isDamagedUnder(`${owner}/`)) await disk.remove([cursorKey]);
     cursor = (await disk.read(cursorKey, cursorSchema)) ?? 0;
+    // A pull from cursor 0 replaces unreadable records with the server's copies.
+    if (uploads && disk.isDamagedUnder(`${owner}/`)) await resetCursor();
     await log.load(keys);
     for (const ref of deletions) await drop(ref);
   }
@@ -101,6 +108,7 @@ export function createLibrary(owner: Owner, { disk, isOnScreen, onChange }: Libr
     dependantsOf,
     queueDeletions,
     saveCursor,
+    resetCursor,
     discardUnreadable: () => disk.discardUnreadable(`${owner}/`),
     records: () => refsTo(({ entries }) => [...entries.values()]),
     unsentRecords: ({ setAside }: Pick<Stored, 'setAside'>) =>
@@ -115,12 +123,6 @@ export function createLibrary(owner: Owner, { disk, isOnScreen, onChange }: Libr
 
     forgetDeletion: ({ entity, id }: RecordRef) =>
       saveDeletions(deletions.filter((other) => other.entity !== entity || other.id !== id)),
-
-    /** Makes the next pull start from 0. That pull still verifies the old cursor, as a receipt. */
-    async resetCursor() {
-      if (cursor > 0) await acknowledgements.addReceipt(cursor);
-      await saveCursor(0);
-    },
 
     /** A deletion made on this device. */
     async delete(ref: RecordRef) {

@@ -53,22 +53,36 @@ async function applyChanges(context: SyncContext, changes: Changes) {
   await library.saveCursor(changes.cursor);
 }
 
+/** Requeues the library after a database restore. `firstPage` is the reply that reported it. */
+async function recoverFromRestore(context: SyncContext, firstPage: Changes) {
+  const deletions = [...firstPage.deleted];
+  let page = firstPage;
+  while (page.more) {
+    page = await context.api.changes(page.cursor);
+    deletions.push(...page.deleted);
+  }
+  await context.library.inTurn(async () => {
+    // Deletions go first: a requeued log would survive its deletion as a copy.
+    for (const ref of deletions) await acceptDeletion(context, ref);
+    await requeueLibrary(context);
+  });
+}
+
 /** Applies the server's changes, and checks that it still has every write that this device saw. */
 export async function pullChanges(context: SyncContext) {
   const { library, api } = context;
   const cursor = library.cursor();
   const receipts = library.acknowledgements.getReceipts().slice(0, MAX_RECEIPTS_PER_PULL);
-  const changes = await api.changes(cursor, [cursor, ...receipts]);
-  await library.inTurn(async () => {
-    if (changes.restored) {
-      // Deletions go first: a requeued log would survive its deletion as a copy.
-      for (const ref of changes.deleted) await acceptDeletion(context, ref);
-      await requeueLibrary(context);
-    } else {
-      await applyChanges(context, changes);
-      await library.acknowledgements.removeReceipts(receipts);
-    }
-  });
   const hasMoreReceipts = receipts.length === MAX_RECEIPTS_PER_PULL;
+  const changes = await api.changes(cursor, [cursor, ...receipts]);
+  if (changes.restored) {
+    await recoverFromRestore(context, changes);
+  } else {
+    await library.inTurn(async () => {
+      // Until every receipt is verified, `changes` may come from a restored database.
+      if (!hasMoreReceipts) await applyChanges(context, changes);
+      await library.acknowledgements.removeReceipts(receipts);
+    });
+  }
   if (changes.restored || changes.more || hasMoreReceipts) await pullChanges(context);
 }

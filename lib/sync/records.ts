@@ -20,9 +20,10 @@ export async function reconcileEntry<E extends Stored>(
   if (!mine || mine.record === acknowledged) return createSyncedEntry();
   // Version 0 is the redacted copy that a pass gets of another court's match.
   if (version === 0) return mine;
+  // A lower version comes from a restored database, to which the newer record will be sent again.
+  if (version < mine.version) return mine;
   if (mine.edits.length === 0) return createSyncedEntry();
-  // A lower version comes from a restored database, which will accept the local record.
-  if (version <= mine.version) return mine;
+  if (version === mine.version) return mine;
 
   const base = await shelf.readBase(mine);
   // A record that equals its base was only requeued, and has no edits to merge.

@@ -3,8 +3,8 @@ import type { Shelf } from '@/lib/storage/shelf';
 import type { SyncContext } from './context';
 
 /**
- * Marks a record and its events as unsent. The record keeps its version, by which the server tells
- * the newest of several devices' copies. A match with no local log is dropped instead.
+ * Marks a record and its events as unsent. The record keeps its version, which is sent as
+ * `baseVersion`, so the highest version wins. A match with no local log is dropped instead.
  */
 export async function requeueRecord({ library }: SyncContext, ref: RecordRef) {
   const shelf: Shelf<Stored> = library[ref.entity];
@@ -22,7 +22,9 @@ export async function requeueRecord({ library }: SyncContext, ref: RecordRef) {
 export async function requeueLibrary(context: SyncContext) {
   const { library, covers } = context;
   const { acknowledgements } = library;
-  for (const ref of library.records().filter(covers)) await requeueRecord(context, ref);
+  // A pass's logs from other courts stay queued until a pass covers them again.
+  const refs = library.records().filter((ref) => covers(ref) || library.log.has(ref.id));
+  for (const ref of refs) await requeueRecord(context, ref);
   await library.queueDeletions(
     acknowledgements.getDeletions().filter(({ entity, id }) => !library[entity].entries.has(id)),
   );

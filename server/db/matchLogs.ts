@@ -60,7 +60,7 @@ export function createMatchLogs({ db, feed }: Storage) {
     maxSize: CACHE_SIZE,
     sizeCalculation: ({ size }) => size,
   });
-  // The database may have come back from a backup, and then uses change numbers again.
+  // After a restore, cached logs can hold events that the database lacks.
   feed.follow(({ kind }) => kind === 'reload' && cache.clear());
 
   const insertEvents = prepareEventInsert(db);

@@ -10,7 +10,7 @@ import { NEW_ENTRY } from '@/lib/storage/entries';
 import { checked } from '@/lib/storage/json';
 import { ProblemError } from '@/lib/storage/outcome';
 
-const PAGE_SIZE = 20;
+export const PAGE_SIZE = 20;
 
 export function refuse(problem) {
   throw new ProblemError(problem);
