@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { checked } from './validation';
+import { parseInput } from './validation';
 
 const required = z.string('must be set');
 const whole = (min: number, max: number) => z.coerce.number().int().min(min).max(max);
@@ -53,7 +53,7 @@ export type Settings = z.infer<typeof settingsSchema>;
 
 /** Throws, naming each setting at fault. An empty value counts as not set. */
 export const readSettings = (environment: Record<string, string | undefined>): Settings =>
-  checked(
+  parseInput(
     settingsSchema,
     Object.fromEntries(Object.entries(environment).filter(([, value]) => value)),
   );

@@ -12,7 +12,7 @@ export function parseJson(text: string): unknown {
 }
 
 /** Parses `input` with `schema`, or throws an `invalid` failure that names the invalid fields. */
-export function checked<T>(schema: z.ZodType<T>, input: unknown): T {
+export function parseInput<T>(schema: z.ZodType<T>, input: unknown): T {
   const result = schema.safeParse(input);
   if (result.success) return result.data;
   const messages = result.error.issues

@@ -3,11 +3,12 @@ import type { SyncStore } from './syncStore';
 
 /** The organizer's operations on a tournament's court passes. Each needs a connection. */
 export const createPassManagement = (sync: SyncStore) => ({
-  list: (tournamentId: string) => outcomeOf(sync.asAccount(({ api }) => api.passes(tournamentId))),
+  listPasses: (tournamentId: string) =>
+    outcomeOf(sync.asAccount(({ api }) => api.passes(tournamentId))),
 
-  make: (tournamentId: string, court: number) =>
+  createPass: (tournamentId: string, court: number) =>
     outcomeOf(sync.asAccount(({ api }) => api.makePass(tournamentId, court))),
 
-  revoke: (tournamentId: string, court: number) =>
+  revokePass: (tournamentId: string, court: number) =>
     outcomeOf(sync.asAccount(({ api }) => api.revokePass(tournamentId, court))),
 });

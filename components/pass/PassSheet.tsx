@@ -19,7 +19,7 @@ export function PassSheet({ tournamentId, court, onClose }: Props) {
   const [pass, setPass] = useState<Outcome<CourtPass>>();
 
   useEffect(
-    () => void passes.make(tournamentId, court.id).then(setPass),
+    () => void passes.createPass(tournamentId, court.id).then(setPass),
     [passes, tournamentId, court.id],
   );
 
@@ -30,7 +30,7 @@ export function PassSheet({ tournamentId, court, onClose }: Props) {
       confirmLabel: t('pass.revoke'),
       destructive: true,
     });
-    if (agreed && (await attempt(t, passes.revoke(tournamentId, court.id)))) onClose();
+    if (agreed && (await attempt(t, passes.revokePass(tournamentId, court.id)))) onClose();
   }
 
   return (

@@ -20,7 +20,7 @@ export function PassesScreen() {
   const [listed, setListed] = useState<Outcome<CourtPass[]>>();
   const [shown, setShown] = useState<Court>();
 
-  const reload = useCallback(() => void passes.list(id).then(setListed), [passes, id]);
+  const reload = useCallback(() => void passes.listPasses(id).then(setListed), [passes, id]);
   useFocusEffect(reload);
 
   function close() {

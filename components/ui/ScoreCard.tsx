@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { SPACE } from '@/constants/layout';
-import { getMainScore } from '@/core/log/mainScore';
+import { getMainScore, type Scores } from '@/core/log/mainScore';
 import type { MatchSummary } from '@/core/schemas/match';
 import { Card } from './Card';
 import { Row } from './Row';
@@ -9,11 +9,11 @@ import { TeamLine } from './TeamLine';
 import { Text } from './Text';
 import type { TouchableProps } from './Touchable';
 
-type Scores = Pick<MatchSummary, 'teams' | 'sets' | 'setsWon' | 'ranking' | 'status' | 'kind'>;
+type RankedScores = Scores & Pick<MatchSummary, 'ranking'>;
 
 type Props = Pick<TouchableProps, 'onPress'> & {
   /** Once there is one, it gives the teams and their score. */
-  summary?: Scores | null;
+  summary?: RankedScores | null;
   /** Who will play. A side without a colour is not known yet. */
   sides?: readonly { name: string; colour?: string }[];
   /** The line above the teams. */
@@ -41,7 +41,15 @@ export function ScoreCard({ summary, sides = [], header, children, ...rest }: Pr
   );
 }
 
-function Score({ summary, index, muted }: { summary: Scores; index: number; muted: boolean }) {
+function Score({
+  summary,
+  index,
+  muted,
+}: {
+  summary: RankedScores;
+  index: number;
+  muted: boolean;
+}) {
   const isLive = summary.status === 'live';
   return (
     <>

@@ -1,6 +1,6 @@
 import type { MatchSummary } from '@/core/schemas/match';
 
-type Scores = Pick<MatchSummary, 'kind' | 'status' | 'teams' | 'sets' | 'setsWon'>;
+export type Scores = Pick<MatchSummary, 'kind' | 'status' | 'teams' | 'sets' | 'setsWon'>;
 
 /** Returns one number per team: points in a live match or any heat, otherwise sets won. */
 export function getMainScore({ kind, status, teams, sets, setsWon }: Scores): number[] {

@@ -2,7 +2,7 @@ import type { HistoryEntry } from './replay';
 import { opponentOf, type Side } from './sides';
 import type { MatchState } from './state';
 
-export type AvailableCorrection =
+type AvailableCorrection =
   { kind: 'opening'; set: number } | { kind: 'rally'; entry: HistoryEntry; winner: Side };
 
 /** Returns the number of the last set that was started. During an interval, that is the finished set. */

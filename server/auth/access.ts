@@ -5,7 +5,7 @@ import { matchIdOf } from '@/core/tournament/ids';
 import type { TournamentView } from '@/core/tournament/types';
 import type { Queries } from '../db/database';
 import type { Notice } from '../db/feed';
-import { KEY_PLACEHOLDERS, preparedOnce, type RecordKey } from '../db/queryHelpers';
+import { KEY_PLACEHOLDERS, memoizeStatement, type RecordKey } from '../db/queryHelpers';
 import { fixtures } from '../db/schema';
 import { fixturesOf } from '../db/tournaments';
 import { Failure } from '../failure';
@@ -38,7 +38,7 @@ export const ownKey = (caller: Caller, id: string): RecordKey => ({
   id,
 });
 
-const selectCourts = preparedOnce((db) =>
+const selectCourts = memoizeStatement((db) =>
   db
     .select({ court: fixtures.court })
     .from(fixtures)

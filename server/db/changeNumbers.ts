@@ -1,6 +1,6 @@
 import { and, count, eq, sql, type Placeholder } from 'drizzle-orm';
 import type { Queries } from './database';
-import { preparedOnce } from './queryHelpers';
+import { memoizeStatement } from './queryHelpers';
 import { accounts, changeNumbers } from './schema';
 
 const EPOCH_MILLISECONDS = sql`(extract(epoch from now()) * 1000)::bigint`;
@@ -28,7 +28,7 @@ export function buildChangeNumberCtes(db: Queries, ownerId: string | Placeholder
   return { counter, history };
 }
 
-const prepareIssuedCount = preparedOnce((db) =>
+const prepareIssuedCount = memoizeStatement((db) =>
   db
     .select({ issuedCount: count() })
     .from(changeNumbers)

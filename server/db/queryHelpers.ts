@@ -16,7 +16,7 @@ export const hasKey = (table: Record<keyof RecordKey, AnyPgColumn>, key: KeyInQu
   and(eq(table.ownerId, key.ownerId), eq(table.id, key.id));
 
 /** Memoizes `prepare` per `db`, for frequent queries that cost more to build and plan than to run. */
-export function preparedOnce<T>(prepare: (db: Queries) => T) {
+export function memoizeStatement<T>(prepare: (db: Queries) => T) {
   const statements = new WeakMap<Queries, T>();
   return (db: Queries) => {
     const statement = statements.get(db) ?? prepare(db);

@@ -2,7 +2,7 @@ import type { Request } from 'express';
 import readRawBody, { type RawBodyError } from 'raw-body';
 import type * as z from 'zod';
 import { Failure } from '../failure';
-import { checked, parseJson } from '../validation';
+import { parseInput, parseJson } from '../validation';
 
 const PLAIN_JSON = /^application\/json\s*(;\s*charset="?utf-8"?)?$/i;
 
@@ -35,5 +35,5 @@ export const bodyReader =
         'The body must be sent as application/json, with charset UTF-8.',
       );
     }
-    return checked(schema, text ? parseJson(text) : {});
+    return parseInput(schema, text ? parseJson(text) : {});
   };

@@ -3,7 +3,7 @@ import * as z from 'zod';
 import { idSchema } from '@/core/schemas/common';
 import { prepareCallerLookup, type Caller } from '../auth/callers';
 import type { Context } from '../context';
-import { checked } from '../validation';
+import { parseInput } from '../validation';
 
 /** A whole number in a path or a query. */
 export const numeral = (schema: z.ZodType<number, number>) =>
@@ -15,7 +15,7 @@ export const numeral = (schema: z.ZodType<number, number>) =>
 
 const idParamsSchema = z.object({ id: idSchema });
 
-export const idIn = (request: Request) => checked(idParamsSchema, request.params).id;
+export const idIn = (request: Request) => parseInput(idParamsSchema, request.params).id;
 
 type Handler = (caller: Caller, request: Request, response: Response) => Promise<object | void>;
 

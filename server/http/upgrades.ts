@@ -25,8 +25,8 @@ const completeUpgrade =
 
 /**
  * Routes upgrade requests through Express, so that they get the same client address, rate limit
- * and error responses as other requests. Each route has its own counter, so that the spectators in
- * a hall cannot exhaust the limit of the referees behind the same address.
+ * and error responses as other requests. Each route has its own counter, so that `/live/`
+ * upgrades cannot exhaust the `/sync/socket` limit of the same address.
  */
 export function createUpgradeListener(
   { settings, logger }: Context,

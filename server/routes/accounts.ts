@@ -8,7 +8,7 @@ import type { Context } from '../context';
 import { bodyReader } from '../http/body';
 import { perMinute } from '../http/protection';
 import { callerHandlers } from '../http/requests';
-import { checked } from '../validation';
+import { parseInput } from '../validation';
 
 /** From one address. Each stores a row for someone who is not yet known. */
 export const SIGN_INS_PER_MINUTE = 600;
@@ -23,10 +23,10 @@ export function accountRoutes(context: Context) {
   return Router()
     .get('/auth/provider', (_request, response) => response.json({ label: OIDC_LABEL }))
     .get('/auth/start', perMinute(SIGN_INS_PER_MINUTE), async (request, response) => {
-      response.redirect(await startSignIn(context, checked(signInStartSchema, request.query)));
+      response.redirect(await startSignIn(context, parseInput(signInStartSchema, request.query)));
     })
     .get('/auth/callback', async (request, response) => {
-      const { state } = checked(callbackSchema, request.query);
+      const { state } = parseInput(callbackSchema, request.query);
       response.redirect(
         await finishSignIn(context, state, new URL(request.url, PUBLIC_URL).search),
       );

@@ -6,10 +6,10 @@ import { asPass, ownKey } from '../auth/access';
 import { issuePass, listPasses, revokePass } from '../auth/passes';
 import type { Context } from '../context';
 import { callerHandlers, idIn, numeral } from '../http/requests';
-import { checked } from '../validation';
+import { parseInput } from '../validation';
 
 const courtParamsSchema = z.object({ court: numeral(courtIdSchema) });
-const courtIn = (request: Request) => checked(courtParamsSchema, request.params).court;
+const courtIn = (request: Request) => parseInput(courtParamsSchema, request.params).court;
 
 export function passRoutes(context: Context) {
   const withCaller = callerHandlers(context);

@@ -10,7 +10,7 @@ import { callerHandlers, idIn, numeral } from '../http/requests';
 import { accountChanges, noChanges } from '../sync/changes';
 import { downloadMatch, storeEvents } from '../sync/events';
 import { passChanges } from '../sync/passChanges';
-import { checked } from '../validation';
+import { parseInput } from '../validation';
 
 const readPush = bodyReader(pushRequestSchema, '2mb');
 const sinceSchema = z.object({ since: numeral(cursorSchema).default(0) });
@@ -25,12 +25,12 @@ const verifySchema = z.object({
 
 /** A cursor ahead of the counter dates from before a backup was restored, so it starts again. */
 function cursorIn(request: Request, { latestChange }: Caller) {
-  const { since } = checked(sinceSchema, request.query);
+  const { since } = parseInput(sinceSchema, request.query);
   return since > latestChange ? 0 : since;
 }
 
 function detectRestore(db: Queries, { ownerId, latestChange }: Caller, request: Request) {
-  const { verify } = checked(verifySchema, request.query);
+  const { verify } = parseInput(verifySchema, request.query);
   // 0 and `latestChange` are always valid, so an idle poll needs no query.
   const numbers = verify.filter((number) => number !== 0 && number !== latestChange);
   return hasLostChanges(db, ownerId, numbers);

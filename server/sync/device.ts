@@ -9,7 +9,7 @@ import type { Caller } from '../auth/callers';
 import type { Context } from '../context';
 import type { Change } from '../db/feed';
 import { asFailure } from '../failure';
-import { checked, parseJson } from '../validation';
+import { parseInput, parseJson } from '../validation';
 import { storeEvents } from './events';
 
 /** However many courts are scoring, a device is told to fetch changes at most this often. */
@@ -68,7 +68,7 @@ export function serveDevice(
   async function answer(data: RawData) {
     const json = parseJson(data.toString());
     eventInHand = namedEventSchema.safeParse(json).data?.event.id ?? null;
-    const message = checked(appMessageSchema, json);
+    const message = parseInput(appMessageSchema, json);
     if (message.type === 'hello') {
       await admit(message.token);
       answering = true;

@@ -4,7 +4,7 @@ import { entryFor, matchForPass, teamIdsForPass, tournamentKeyOf } from '../auth
 import type { PassCaller } from '../auth/callers';
 import type { Queries } from '../db/database';
 import { inTournament, toMatchEntry } from '../db/matches';
-import { hasKey, KEY_PLACEHOLDERS, preparedOnce } from '../db/queryHelpers';
+import { hasKey, KEY_PLACEHOLDERS, memoizeStatement } from '../db/queryHelpers';
 import { fixtures, matches, teams, tournaments } from '../db/schema';
 import { readTeams } from '../db/teams';
 import { whyMissing } from '../db/tombstones';
@@ -14,7 +14,7 @@ import { noChanges, type ChangesPage } from './changes';
 const changedSince = ({ change }: typeof matches | typeof teams | typeof tournaments) =>
   gt(change, sql.placeholder('since'));
 
-const selectScheduled = preparedOnce((db) =>
+const selectScheduled = memoizeStatement((db) =>
   db
     .select({ match: matches, court: fixtures.court })
     .from(matches)
@@ -23,7 +23,7 @@ const selectScheduled = preparedOnce((db) =>
     .prepare('select_scheduled'),
 );
 
-const selectEdits = preparedOnce((db) =>
+const selectEdits = memoizeStatement((db) =>
   db
     .select({
       change: tournaments.change,

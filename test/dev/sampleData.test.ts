@@ -20,14 +20,22 @@ test('the sample tournament is published with finished and live matches', async 
   expect(states).toEqual(expect.arrayContaining(['finished', 'live']));
 });
 
-test('the first test login owns the sample records, and they are valid', async () => {
-  const { teams, tournaments } = changesSchema.parse(await fetchChanges());
+test('the sample records match the sync schema', async () => {
+  expect(changesSchema.safeParse(await fetchChanges()).error).toBeUndefined();
+});
+
+test('the first test login owns the sample records', async () => {
+  const { teams, tournaments } = await fetchChanges();
   expect(tournaments).toMatchObject([{ publication: { slug } }]);
   expect(teams).toHaveLength(tournaments[0].record.teams.length);
 });
 
-test('a second call stores nothing and returns the same slug', async () => {
-  const { cursor } = await fetchChanges();
+test('a second call returns the same slug', async () => {
   expect(await ensureSampleData(server.context)).toBe(slug);
+});
+
+test('a second call stores nothing', async () => {
+  const { cursor } = await fetchChanges();
+  await ensureSampleData(server.context);
   expect((await fetchChanges()).cursor).toBe(cursor);
 });

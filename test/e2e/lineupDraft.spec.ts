@@ -80,13 +80,17 @@ test.describe('the lineup screen between sets', () => {
     await expect(board.setSummary).toBeVisible();
   });
 
-  test('discards an edited lineup on Back only after confirmation', async ({ page }) => {
-    const board = await openLineups(page);
+  test('keeps an edited lineup when the confirmation on Back is declined', async ({ page }) => {
+    await openLineups(page);
     await button(page, 'Rotate').click();
     await button(page, 'Back').click();
     await button(page, 'Keep editing').click();
     await new Lineup(page).expectPositions(ROTATED_POSITIONS);
+  });
 
+  test('discards an edited lineup when the confirmation on Back is accepted', async ({ page }) => {
+    const board = await openLineups(page);
+    await button(page, 'Rotate').click();
     await button(page, 'Back').click();
     await button(page, 'Discard').click();
     await expect(board.setSummary).toBeVisible();

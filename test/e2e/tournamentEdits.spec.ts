@@ -51,12 +51,14 @@ test('renaming a team keeps a withdrawal that synced while the editor was open',
   page,
   account,
 }) => {
-  const desk = organize('singleElim', 4);
-  const organizer = await openTournament({ page, account }, desk.tournament);
+  const tournamentDriver = organize('singleElim', 4);
+  const organizer = await openTournament({ page, account }, tournamentDriver.tournament);
   await organizer.fromMenu('Edit tournament');
   await organizer.tab('Teams');
   const synced = page.waitForResponse(/\/sync\/changes/);
-  await accepted(putRecord(account.api, 'tournaments', desk.withdraw('T4').tournament, 1));
+  await accepted(
+    putRecord(account.api, 'tournaments', tournamentDriver.withdraw('T4').tournament, 1),
+  );
   await synced;
 
   await organizer.button('1 T1').click();
@@ -75,9 +77,9 @@ test('a draft can be deleted in the editor', async ({ page, account }) => {
 });
 
 test('deleting a custom match requires confirmation', async ({ page, account }) => {
-  const desk = organize('custom', 2);
-  desk.addFixture(desk.tournament.teams.map(teamSource));
-  const organizer = await openTournament({ page, account }, desk.tournament);
+  const tournamentDriver = organize('custom', 2);
+  tournamentDriver.addFixture(tournamentDriver.tournament.teams.map(teamSource));
+  const organizer = await openTournament({ page, account }, tournamentDriver.tournament);
   await organizer.fromMenu('Add or change matches');
   await organizer.fixture(1).click();
   await organizer.choose('Delete');

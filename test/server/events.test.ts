@@ -71,13 +71,13 @@ test.for(['this', 'another'])(
   async (deletingServer, { server, club }) => {
     const { url } =
       deletingServer === 'this' ? server : await startServer({ database: server.database });
-    const desk = organize('roundRobin', 3);
-    const { matchId } = desk.match(1);
+    const tournamentDriver = organize('roundRobin', 3);
+    const { matchId } = tournamentDriver.match(1);
     const log = club.friendly.table.log.map((event) => ({ ...event, matchId }));
     await uploadMatch(club.api, log);
     await accepted(apiAt(url, club.token)('DELETE', `/matches/${matchId}`));
     // A schedule that names the match removes its tombstone.
-    await accepted(putRecord(club.api, 'tournaments', desk.tournament));
+    await accepted(putRecord(club.api, 'tournaments', tournamentDriver.tournament));
 
     await uploadMatch(club.api, log);
     expect(await download(club, matchId)).toMatchObject({ events: log, summary: summarize(log) });

@@ -54,7 +54,8 @@ async function startWithBackup() {
   return { caller: api.as(session.token), phone, team, matchId, syncPhone, restoreBackup };
 }
 
-test('a device repairs a restored database that has had more writes than it lost', async () => {
+/** Loses three events and a team edit in a restore, adds 12 teams, and then syncs the device. */
+async function syncAfterRestoreAndNewWrites() {
   const { caller, phone, team, matchId, syncPhone, restoreBackup } = await startWithBackup();
   await phone.play(matchId, 'AAB');
   await done(phone.teams.save({ ...team, players: [] }));
@@ -63,10 +64,22 @@ test('a device repairs a restored database that has had more writes than it lost
   await restoreBackup();
   for (let index = 0; index < 12; index++) await caller.put('team', newTeam(), 0);
   await syncPhone();
+  return { caller, phone, team, matchId };
+}
 
-  const { teams } = await caller.changes(0);
+test('a device resends the events that a restore lost', async () => {
+  const { caller, matchId } = await syncAfterRestoreAndNewWrites();
   expect((await caller.download(matchId, 0)).events).toHaveLength(4);
+});
+
+test('a device resends the record edit that a restore lost', async () => {
+  const { caller, team } = await syncAfterRestoreAndNewWrites();
+  const { teams } = await caller.changes(0);
   expect(teams.find(({ record }) => record.id === team.id).record.players).toEqual([]);
+});
+
+test('a device downloads every write made after a restore', async () => {
+  const { phone } = await syncAfterRestoreAndNewWrites();
   expect(phone.teams.state.getState().own.size).toBe(13);
 });
 

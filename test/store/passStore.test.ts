@@ -9,7 +9,7 @@ import { organize } from '@/test/support/tournaments';
 let world, organizer, volunteer, tournament, fixture;
 
 async function join(device, court) {
-  const { secret } = await done(organizer.passes.make(tournament.id, court));
+  const { secret } = await done(organizer.passes.createPass(tournament.id, court));
   await done(device.passes.join(secret));
   await elapse();
   return secret;
@@ -55,7 +55,7 @@ test.each(['', 'guess', 'new\nline'])('the secret %j opens nothing', async (secr
 
 test('points scored under a revoked pass go up under the next one', async () => {
   await join(volunteer, 1);
-  await done(organizer.passes.revoke(tournament.id, 1));
+  await done(organizer.passes.revokePass(tournament.id, 1));
   await volunteer.play(await volunteer.startMatch(fixture), 'AB');
   await elapse();
   expect(volunteer.status()).toMatchObject({ phase: 'paused', pendingEvents: 2 });
@@ -147,7 +147,7 @@ test("points under a revoked pass go up when the organizer signs in on the volun
   await join(volunteer, 1);
   await volunteer.play(await volunteer.startMatch(fixture), 'AA');
   await elapse();
-  await done(organizer.passes.revoke(tournament.id, 1));
+  await done(organizer.passes.revokePass(tournament.id, 1));
   await volunteer.play(fixture.id, 'BBB');
   await done(volunteer.account.signIn());
   await elapse();

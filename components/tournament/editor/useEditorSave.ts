@@ -66,8 +66,9 @@ export function useEditorSave(opened: Tournament, leave: ReturnType<typeof useLe
     // A draw that will be refused needs no confirmation.
     const canDraw = pairingsOf(mergeDraft(draft, current), opened.id).ok;
     if (canDraw && !(await confirmRedraw())) return;
-    const redraw: ScheduleUpdate = (edited) => generateSchedule(setLocked(edited, false), newId());
-    await saveAndLeave(draft, redraw, openPreview);
+    const regenerateSchedule: ScheduleUpdate = (edited) =>
+      generateSchedule(setLocked(edited, false), newId());
+    await saveAndLeave(draft, regenerateSchedule, openPreview);
   }
 
   async function saveWithRetimePrompt(draft: Tournament) {

@@ -182,25 +182,28 @@ it('tells what a court has on, and where a team plays next', () => {
 
 describe('two teams that withdraw with only their match against each other left', () => {
   function withdrawFirstTeam() {
-    const desk = organize('playoffs', 4, { options: { groupCount: 1, advancePerGroup: 2 } });
+    const tournamentDriver = organize('playoffs', 4, {
+      options: { groupCount: 1, advancePerGroup: 2 },
+    });
     for (const number of [1, 2, 3, 4, 5, 6]) {
-      const [first, second] = desk.sides(number).split(' v ');
+      const [first, second] = tournamentDriver.sides(number).split(' v ');
       const isBetweenTopSeeds = [first, second].sort().join() === 'T1,T2';
-      if (!isBetweenTopSeeds) desk.record(number, first < second ? '21-9 21-9' : '9-21 9-21');
+      if (!isBetweenTopSeeds)
+        tournamentDriver.record(number, first < second ? '21-9 21-9' : '9-21 9-21');
     }
-    return desk.withdraw('T1', '2027-06-05T10:00:00.000Z');
+    return tournamentDriver.withdraw('T1', '2027-06-05T10:00:00.000Z');
   }
 
   it('both fail to qualify', () => {
-    const desk = withdrawFirstTeam().withdraw('T2', '2027-06-05T11:00:00.000Z');
-    expect(desk.sides(7)).toBe('T3 v T4');
+    const tournamentDriver = withdrawFirstTeam().withdraw('T2', '2027-06-05T11:00:00.000Z');
+    expect(tournamentDriver.sides(7)).toBe('T3 v T4');
   });
 
   it('do not change a knockout that began before the second withdrawal', () => {
-    const desk = withdrawFirstTeam()
+    const tournamentDriver = withdrawFirstTeam()
       .record(7, '21-9 21-9', { startedAt: '2027-06-05T10:30:00.000Z' })
       .withdraw('T2', '2027-06-05T11:00:00.000Z');
-    expect(desk.sides(7)).toBe('T2 v T3');
+    expect(tournamentDriver.sides(7)).toBe('T2 v T3');
   });
 });
 

@@ -13,15 +13,15 @@ const getNextStart = ({ view }) => upcomingFixtures(view.fixtures)[0].time;
 
 describe('a match played ahead of the schedule', () => {
   it('does not delay the unplayed fixtures once it is finished', () => {
-    const desk = organize('roundRobin', 6).record(15, SCORE);
-    const expected = getNextStart(desk);
-    expect(getNextStart(desk.edit(retimeSchedule))).toBe(expected);
+    const tournamentDriver = organize('roundRobin', 6).record(15, SCORE);
+    const expected = getNextStart(tournamentDriver);
+    expect(getNextStart(tournamentDriver.edit(retimeSchedule))).toBe(expected);
   });
 
   it('does not delay the unplayed fixtures while it is live', () => {
-    const desk = organize('roundRobin', 6).begin(15);
-    const expected = getNextStart(desk);
-    expect(getNextStart(desk.edit(retimeSchedule))).toBe(expected);
+    const tournamentDriver = organize('roundRobin', 6).begin(15);
+    const expected = getNextStart(tournamentDriver);
+    expect(getNextStart(tournamentDriver.edit(retimeSchedule))).toBe(expected);
   });
 
   it('does not clash with the fixtures that take its slot', () => {
@@ -36,13 +36,13 @@ describe('a match played ahead of the schedule', () => {
 });
 
 it('moves a skipped fixture after the matches that were played on time', () => {
-  const desk = organize('roundRobin', 6);
+  const tournamentDriver = organize('roundRobin', 6);
   for (const number of [2, 3, 4, 5, 6]) {
-    const { time } = desk.match(number);
-    desk.record(number, SCORE, { startedAt: time, endedAt: minutesAfter(time, 40) });
+    const { time } = tournamentDriver.match(number);
+    tournamentDriver.record(number, SCORE, { startedAt: time, endedAt: minutesAfter(time, 40) });
   }
-  const expected = desk.match(7).time;
-  expect(getNextStart(desk.edit(retimeSchedule))).toBe(expected);
+  const expected = tournamentDriver.match(7).time;
+  expect(getNextStart(tournamentDriver.edit(retimeSchedule))).toBe(expected);
 });
 
 describe('a Swiss bye caused by a withdrawal', () => {
@@ -50,19 +50,23 @@ describe('a Swiss bye caused by a withdrawal', () => {
     organize('swiss', 6).win('T1', 'T2', 'T3').withdraw('T6').edit(pairNextRound);
 
   function retimeAndReinstate() {
-    const desk = pairAfterWithdrawal().edit(retimeSchedule).edit(unpairLastRound);
-    desk.edit((tournament, view) => reinstateTeam(tournament, view, desk.team('T6').id));
-    return desk.edit(pairNextRound);
+    const tournamentDriver = pairAfterWithdrawal().edit(retimeSchedule).edit(unpairLastRound);
+    tournamentDriver.edit((tournament, view) =>
+      reinstateTeam(tournament, view, tournamentDriver.team('T6').id),
+    );
+    return tournamentDriver.edit(pairNextRound);
   }
 
   it('has a court, time and number when it becomes a match again after a retime', () => {
-    const desk = retimeAndReinstate();
+    const tournamentDriver = retimeAndReinstate();
     const scheduled = {
       court: expect.any(Number),
       time: expect.any(String),
       number: expect.any(Number),
     };
-    const secondRound = listedFixtures(desk.view.fixtures).filter(({ round }) => round === 2);
+    const secondRound = listedFixtures(tournamentDriver.view.fixtures).filter(
+      ({ round }) => round === 2,
+    );
     expect(secondRound).toMatchObject([scheduled, scheduled, scheduled]);
   });
 
@@ -72,9 +76,12 @@ describe('a Swiss bye caused by a withdrawal', () => {
   });
 
   it('takes no slot once its round has been played', () => {
-    const desk = pairAfterWithdrawal().record(4, SCORE).record(5, SCORE);
-    const expected = minutesAfter(desk.match(5).time, desk.tournament.matchMinutes);
-    expect(getNextStart(desk.edit(retimeSchedule))).toBe(expected);
+    const tournamentDriver = pairAfterWithdrawal().record(4, SCORE).record(5, SCORE);
+    const expected = minutesAfter(
+      tournamentDriver.match(5).time,
+      tournamentDriver.tournament.matchMinutes,
+    );
+    expect(getNextStart(tournamentDriver.edit(retimeSchedule))).toBe(expected);
   });
 });
 
@@ -98,8 +105,10 @@ describe('removing a court', () => {
   });
 
   it('leaves no fixture on it after a retime', () => {
-    const desk = organize('singleElim', 4);
-    desk.edit((tournament, view) => retimeSchedule(removeSecondCourt(tournament), view));
-    expect(desk.view.fixtures.map(({ court }) => court)).toEqual([1, 1, 1]);
+    const tournamentDriver = organize('singleElim', 4);
+    tournamentDriver.edit((tournament, view) =>
+      retimeSchedule(removeSecondCourt(tournament), view),
+    );
+    expect(tournamentDriver.view.fixtures.map(({ court }) => court)).toEqual([1, 1, 1]);
   });
 });
