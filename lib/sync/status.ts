@@ -39,6 +39,17 @@ export const listSetAside = (library: Library): RecordRef[] => [
     .map(([id]) => ({ entity: 'match' as const, id })),
 ];
 
+function getUnsentItems(library: Library) {
+  const records = library.unsentRecords({ setAside: false });
+  const setAside = listSetAside(library);
+  const hasUnsent =
+    records.length > 0 ||
+    setAside.length > 0 ||
+    library.deletions().length > 0 ||
+    [...library.log.entries.values()].some(({ unsent }) => unsent.size > 0);
+  return { records, setAside, hasUnsent };
+}
+
 export function getBacklog({ library, covers }: SyncContext): Backlog {
   let [pendingEvents, uncoveredEvents] = [0, 0];
   for (const [id, log] of library.log.entries) {
@@ -46,18 +57,15 @@ export function getBacklog({ library, covers }: SyncContext): Backlog {
     pendingEvents += pending;
     if (pending > 0 && !covers({ entity: 'match', id })) uncoveredEvents += pending;
   }
-  const records = library.unsentRecords({ setAside: false }).filter(covers);
+  const { records, setAside, hasUnsent } = getUnsentItems(library);
   return {
     pendingEvents,
     uncoveredEvents,
-    pendingRecords: records.length + library.deletions().length,
-    setAside: listSetAside(library).map((ref) => ({ ...ref, name: nameOf(library, ref) })),
-    hasUnsent: !isAllSent(library),
+    pendingRecords: records.filter(covers).length + library.deletions().length,
+    setAside: setAside.map((ref) => ({ ...ref, name: nameOf(library, ref) })),
+    hasUnsent,
   };
 }
 
-/** Whether the server has all that this library holds. */
-export const isAllSent = (library: Library) =>
-  [library.deletions(), library.unsentRecords({ setAside: false }), listSetAside(library)].every(
-    ({ length }) => length === 0,
-  ) && [...library.log.entries.values()].every(({ unsent }) => unsent.size === 0);
+/** Whether the server has every record, event and deletion of `library`. */
+export const isAllSent = (library: Library) => !getUnsentItems(library).hasUnsent;
