@@ -118,7 +118,8 @@ function getReusablePrefix(cached: Fold, events: MatchLog): Fold {
   if ([...removedEvents, ...addedEvents].some(canRewriteEarlierEvents)) return EMPTY_FOLD;
   if (removedEvents.length === 0) return cached;
 
-  const isInPrefix = ({ event }: { event: MatchEvent }) => !removedEvents.includes(event);
+  const removedEventSet = new Set(removedEvents);
+  const isInPrefix = ({ event }: { event: MatchEvent }) => !removedEventSet.has(event);
   const checkpoints = cached.checkpoints.filter(isInPrefix);
   if (checkpoints.length === 0) return EMPTY_FOLD;
   return {
