@@ -1,5 +1,5 @@
 import { createContext, use, useEffect, useState, type PropsWithChildren } from 'react';
-import { deviceParts } from './deviceParts';
+import { createDeviceDependencies } from './deviceDependencies';
 import { openStores, type Stores } from './openStores';
 
 const StoresContext = createContext<Stores | null>(null);
@@ -9,7 +9,7 @@ export function StoresProvider({ children }: PropsWithChildren) {
   const [launch, setLaunch] = useState<{ stores?: Stores; error?: unknown }>({});
 
   useEffect(() => {
-    const opening = openStores(deviceParts()).then<typeof launch, typeof launch>(
+    const opening = openStores(createDeviceDependencies()).then<typeof launch, typeof launch>(
       (stores) => ({ stores }),
       (error) => ({ error }),
     );

@@ -1,8 +1,8 @@
 import { createStore } from 'zustand/vanilla';
 import { idSchema } from '@/core/schemas/common';
-import { createDisk } from '@/lib/storage/disk';
-import { outcomeOf } from '@/lib/storage/outcome';
-import type { Parts } from './parts';
+import { createVersionedStorage } from '@/lib/storage/versionedStorage';
+import { toResult } from '@/lib/errors';
+import type { Dependencies } from './dependencies';
 
 const ID_KEY = 'device/id';
 const ON_SCREEN_KEY = 'device/onScreen';
@@ -18,40 +18,42 @@ export interface DeviceState {
 }
 
 /** What belongs to the device, whoever is signed in. */
-export function createDeviceStore({ storage, newId }: Parts) {
+export function createDeviceStore({ storage: keyValueStorage, newId }: Dependencies) {
   const state = createStore<DeviceState>(() => ({
     deviceId: newId(),
     matchToResume: null,
     unreadableCount: 0,
     takenOver: false,
   }));
-  const disk = createDisk(storage, (keys) => state.setState({ unreadableCount: keys.length }));
+  const storage = createVersionedStorage(keyValueStorage, (keys) =>
+    state.setState({ unreadableCount: keys.length }),
+  );
   let onScreen: string | null = null;
 
   return {
     state,
-    disk,
+    storage,
     isOnScreen: (matchId: string) => matchId === onScreen,
-    discardUnreadable: () => outcomeOf(disk.inTurn(disk.discardUnreadable)),
+    discardUnreadable: () => toResult(storage.runExclusive(storage.discardUnreadable)),
 
     async load() {
-      const deviceId = await disk.read(ID_KEY, idSchema);
-      const matchToResume = await disk.read(ON_SCREEN_KEY, idSchema.nullable());
+      const deviceId = await storage.read(ID_KEY, idSchema);
+      const matchToResume = await storage.read(ON_SCREEN_KEY, idSchema.nullable());
       state.setState({ matchToResume: matchToResume ?? null });
       if (deviceId) state.setState({ deviceId });
-      else await outcomeOf(disk.write(ID_KEY, state.getState().deviceId));
+      else await toResult(storage.write(ID_KEY, state.getState().deviceId));
     },
 
     /** Finishes the writes that are queued, and makes no more. */
     handOver: () =>
-      disk.inTurn(async () => {
-        disk.close();
+      storage.runExclusive(async () => {
+        storage.close();
         state.setState({ takenOver: true });
       }),
 
     setOnScreen(matchId: string | null) {
       onScreen = matchId;
-      return outcomeOf(disk.inTurn(() => disk.write(ON_SCREEN_KEY, matchId)));
+      return toResult(storage.runExclusive(() => storage.write(ON_SCREEN_KEY, matchId)));
     },
   };
 }

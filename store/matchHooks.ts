@@ -4,8 +4,8 @@ import { useShallow } from 'zustand/react/shallow';
 import type { MatchLog } from '@/core/schemas/event';
 import type { MatchSummary } from '@/core/schemas/match';
 import type { MatchEntry } from '@/core/schemas/sync';
-import { keptIdOf } from '@/lib/storage/adopt';
-import type { Problem } from '@/lib/storage/outcome';
+import { keptIdOf } from '@/lib/storage/importing';
+import type { ErrorCode } from '@/lib/errors';
 import { useStores } from './StoresProvider';
 import { useIsOnline } from './syncHooks';
 
@@ -36,7 +36,7 @@ export const useMatchList = (): ListedMatch[] =>
 export const useMatchItem = (id: string | null | undefined): MatchItem | undefined =>
   useStore(useStores().matches.state, ({ all }) => all.get(id ?? ''));
 
-const GONE: Problem[] = ['notFound', 'deleted', 'forbidden'];
+const GONE: ErrorCode[] = ['notFound', 'deleted', 'forbidden'];
 
 /** Reads a match's log from the device or else the server, and follows it. */
 export function useMatchLog(id: string): OpenedLog {
@@ -45,14 +45,14 @@ export function useMatchLog(id: string): OpenedLog {
   const isKnown = useStore(matches.state, ({ all }) => all.has(id));
   const keptAs = useMatchItem(isKnown ? null : keptIdOf(id))?.record.id;
   const online = useIsOnline();
-  const [failure, setFailure] = useState<{ id: string; online: boolean; problem: Problem }>();
+  const [failure, setFailure] = useState<{ id: string; online: boolean; problem: ErrorCode }>();
   const problem = failure?.id === id && failure.online === online ? failure.problem : undefined;
   const mustOpen = isKnown && !log && !problem;
 
   useEffect(() => {
     if (!mustOpen) return;
     void matches.open(id).then((outcome) => {
-      if (!outcome.ok) setFailure({ id, online, problem: outcome.problem });
+      if (!outcome.ok) setFailure({ id, online, problem: outcome.error });
     });
   }, [matches, id, online, mustOpen]);
 

@@ -3,7 +3,7 @@ import { createBackups } from './backups';
 import { createDeviceStore } from './deviceStore';
 import { createMatchStore } from './matchStore';
 import { createOwners } from './owners';
-import type { Parts } from './parts';
+import type { Dependencies } from './dependencies';
 import { createPassManagement } from './passManagement';
 import { createPassStore } from './passStore';
 import { createPublishing } from './publishing';
@@ -12,14 +12,14 @@ import { createTeamStore } from './teamStore';
 import { createTournamentStore } from './tournamentStore';
 
 /** Builds the stores and reads the device's data into them. It never waits for the network. */
-export async function openStores(parts: Parts) {
-  const device = createDeviceStore(parts);
+export async function openStores(dependencies: Dependencies) {
+  const device = createDeviceStore(dependencies);
   const owners = createOwners(device, (): void => sync.sendChanges());
-  const sync = createSyncStore(owners, parts);
-  const account = createAccountStore(owners, sync, device.disk, parts);
-  const passes = createPassStore(owners, sync, parts);
+  const sync = createSyncStore(owners, dependencies);
+  const account = createAccountStore(owners, sync, device.storage, dependencies);
+  const passes = createPassStore(owners, sync, dependencies);
 
-  const leaveTabs = parts.takeOverTabs?.({
+  const leaveTabs = dependencies.takeOverTabs?.({
     onHandedOver: () => owners.load().then(sync.sendChanges),
     onTakenOver() {
       sync.close();
@@ -37,14 +37,14 @@ export async function openStores(parts: Parts) {
     sync,
     account,
     passes: { ...passes, ...createPassManagement(sync) },
-    teams: createTeamStore(owners, parts),
-    tournaments: createTournamentStore(owners, parts),
-    matches: createMatchStore(owners, sync, device, parts),
+    teams: createTeamStore(owners, dependencies),
+    tournaments: createTournamentStore(owners, dependencies),
+    matches: createMatchStore(owners, sync, device, dependencies),
     publishing: createPublishing(owners, sync),
     backups: createBackups(owners),
-    newId: parts.newId,
+    newId: dependencies.newId,
     /** For public links. Null in a build without a server, which is for guests only. */
-    serverUrl: parts.server?.api.address ?? null,
+    serverUrl: dependencies.server?.api.address ?? null,
 
     close() {
       sync.close();

@@ -1,5 +1,10 @@
 import { createStore } from 'zustand/vanilla';
-import { createLibrary, type Concern, type Library, type Owner } from '@/lib/storage/library';
+import {
+  createOwnerRepository,
+  type Concern,
+  type OwnerRepository,
+  type Owner,
+} from '@/lib/storage/repository';
 import type { DeviceStore } from './deviceStore';
 
 /** The two owners that can be present beside the guest, both at once. */
@@ -16,27 +21,28 @@ export interface Shown<E> {
 type Ids = Partial<Record<'team' | 'tournament' | 'match', string | null>>;
 
 /** Whose records are shown now, and which owner a change belongs to. */
-export function createOwners({ disk, isOnScreen }: DeviceStore, onLocalChange: () => void) {
-  const libraries = new Map<Owner, Library>();
-  const present: Partial<Record<Role, Library>> = {};
+export function createOwners({ storage, isOnScreen }: DeviceStore, onLocalChange: () => void) {
+  const repositories = new Map<Owner, OwnerRepository>();
+  const present: Partial<Record<Role, OwnerRepository>> = {};
 
-  function libraryOf(owner: Owner) {
+  function getRepository(owner: Owner) {
     const onChange = (concern: Concern): void => shown[concern].refresh();
-    const library = libraries.get(owner) ?? createLibrary(owner, { disk, isOnScreen, onChange });
-    libraries.set(owner, library);
-    return library;
+    const repository =
+      repositories.get(owner) ?? createOwnerRepository(owner, { storage, isOnScreen, onChange });
+    repositories.set(owner, repository);
+    return repository;
   }
 
-  const guest = libraryOf('guest');
+  const guest = getRepository('guest');
   /** Where two hold one id, as when organizers scan their own pass, the first counts. */
   const visible = () => [present.account, guest, present.pass].filter((each) => each !== undefined);
   const home = () => present.account ?? guest;
 
-  function show<E>(entriesOf: (library: Library) => ReadonlyMap<string, E>) {
-    const join = (some: Library[]) =>
+  function show<E>(entriesOf: (repository: OwnerRepository) => ReadonlyMap<string, E>) {
+    const join = (some: OwnerRepository[]) =>
       new Map(some.reverse().flatMap((each) => [...entriesOf(each)]));
     function current(): Shown<E> {
-      const own = join(visible().filter((library) => library !== present.pass));
+      const own = join(visible().filter((repository) => repository !== present.pass));
       return { own, all: present.pass ? join(visible()) : own, guestCount: entriesOf(guest).size };
     }
     const state = createStore(current);
@@ -50,16 +56,16 @@ export function createOwners({ disk, isOnScreen }: DeviceStore, onLocalChange: (
     log: show(({ log }) => log.entries),
   };
 
-  /** The library that holds any of these records, or else the one that new records go to. */
+  /** The repository that holds any of these records, or else the one that new records go to. */
   const holderOf = ({ team, tournament, match }: Ids) =>
     visible().find(
-      (library) =>
-        library.match.entries.has(match ?? '') ||
-        library.tournament.entries.has(tournament ?? '') ||
-        library.team.entries.has(team ?? ''),
+      (repository) =>
+        repository.match.entries.has(match ?? '') ||
+        repository.tournament.entries.has(tournament ?? '') ||
+        repository.team.entries.has(team ?? ''),
     ) ?? home();
 
-  disk.whenFull(async () => present.account?.log.evict());
+  storage.whenFull(async () => present.account?.log.evict());
 
   return {
     shown,
@@ -69,23 +75,23 @@ export function createOwners({ disk, isOnScreen }: DeviceStore, onLocalChange: (
     inRole: (role: Role) => present[role],
 
     load: () =>
-      disk.inTurn(async () => {
-        for (const library of visible()) await library.load();
+      storage.runExclusive(async () => {
+        for (const repository of visible()) await repository.load();
       }),
 
     /** Shows this owner's records, or none, in place of those of the role's last owner. */
     assign: (role: Role, owner: Owner | null) =>
-      disk.inTurn(async () => {
-        const library = owner ? libraryOf(owner) : undefined;
-        await library?.load();
-        present[role] = library;
+      storage.runExclusive(async () => {
+        const repository = owner ? getRepository(owner) : undefined;
+        await repository?.load();
+        present[role] = repository;
         for (const { refresh } of Object.values(shown)) refresh();
-        return library;
+        return repository;
       }),
 
-    /** Runs a change in the write queue, on the library that it belongs to. */
-    change: <T>(ids: Ids, work: (library: Library) => Promise<T>) =>
-      disk.inTurn(() => work(holderOf(ids)).finally(onLocalChange)),
+    /** Runs a change in the write queue, on the repository that it belongs to. */
+    change: <T>(ids: Ids, work: (repository: OwnerRepository) => Promise<T>) =>
+      storage.runExclusive(() => work(holderOf(ids)).finally(onLocalChange)),
   };
 }
 

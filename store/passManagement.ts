@@ -1,14 +1,14 @@
-import { outcomeOf } from '@/lib/storage/outcome';
+import { toResult } from '@/lib/errors';
 import type { SyncStore } from './syncStore';
 
 /** The organizer's operations on a tournament's court passes. Each needs a connection. */
 export const createPassManagement = (sync: SyncStore) => ({
   listPasses: (tournamentId: string) =>
-    outcomeOf(sync.asAccount(({ api }) => api.passes(tournamentId))),
+    toResult(sync.asAccount(({ api }) => api.passes(tournamentId))),
 
   createPass: (tournamentId: string, court: number) =>
-    outcomeOf(sync.asAccount(({ api }) => api.makePass(tournamentId, court))),
+    toResult(sync.asAccount(({ api }) => api.makePass(tournamentId, court))),
 
   revokePass: (tournamentId: string, court: number) =>
-    outcomeOf(sync.asAccount(({ api }) => api.revokePass(tournamentId, court))),
+    toResult(sync.asAccount(({ api }) => api.revokePass(tournamentId, court))),
 });

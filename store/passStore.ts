@@ -2,17 +2,17 @@ import { createStore } from 'zustand/vanilla';
 import { courtPassSchema, type CourtPass } from '@/core/schemas/account';
 import { fixtureOfMatch } from '@/core/tournament/ids';
 import { secretSlot } from '@/lib/account/secrets';
-import { outcomeOf, ProblemError } from '@/lib/storage/outcome';
+import { toResult, AppError } from '@/lib/errors';
 import { keepUnsent } from '@/lib/sync/deletions';
 import { mergeKeptCopies } from '@/lib/sync/passMatches';
 import type { Owners } from './owners';
-import { apiOf, type Parts } from './parts';
+import { apiOf, type Dependencies } from './dependencies';
 import type { SyncStore } from './syncStore';
 
-export function createPassStore(owners: Owners, sync: SyncStore, parts: Parts) {
+export function createPassStore(owners: Owners, sync: SyncStore, dependencies: Dependencies) {
   /** The pass that this device scores with. */
   const state = createStore<{ pass: CourtPass | null }>(() => ({ pass: null }));
-  const stored = secretSlot(parts.secrets, 'pass', courtPassSchema);
+  const stored = secretSlot(dependencies.secrets, 'pass', courtPassSchema);
 
   async function enter(pass: CourtPass, { isNew = false } = {}) {
     await sync.begin('pass', {
@@ -26,29 +26,29 @@ export function createPassStore(owners: Owners, sync: SyncStore, parts: Parts) {
         return record !== undefined && fixtureOfMatch(record, id)?.court === pass.court;
       },
     });
-    await outcomeOf(mergeCopies());
+    await toResult(mergeCopies());
     state.setState({ pass });
   }
 
   /**
-   * Copies the matches with unsent events to the device's own library, since no later pass may
+   * Copies the matches with unsent events to the device's own repository, since no later pass may
    * come. Sync stops in the same turn: a later acknowledgement would let the original be erased.
    */
   const copyUnsentMatches = () =>
     owners.change({}, async () => {
-      const library = owners.inRole('pass');
-      if (!library) return;
-      for (const id of library.log.entries.keys()) {
-        await keepUnsent({ library, keeper: owners.home }, { entity: 'match', id });
+      const repository = owners.inRole('pass');
+      if (!repository) return;
+      for (const id of repository.log.entries.keys()) {
+        await keepUnsent({ repository, keeper: owners.home }, { entity: 'match', id });
       }
       sync.stopEngine('pass');
     });
 
   const mergeCopies = () =>
     owners.change({}, async (home) => {
-      const library = owners.inRole('pass');
-      if (!library) return;
-      for (const holder of new Set([owners.guest, home])) await mergeKeptCopies(library, holder);
+      const repository = owners.inRole('pass');
+      if (!repository) return;
+      for (const holder of new Set([owners.guest, home])) await mergeKeptCopies(repository, holder);
     });
 
   /** Replaces the stored pass with `next`. If that fails, the current pass resumes. */
@@ -73,13 +73,13 @@ export function createPassStore(owners: Owners, sync: SyncStore, parts: Parts) {
 
     /** Joining again with the same secret, as a reload does, needs no connection. */
     join: (secret: string) =>
-      outcomeOf(async () => {
+      toResult(async () => {
         const current = state.getState().pass;
         const hasLapsed = sync.state.getState().pass?.phase === 'paused';
         if (secret === current?.secret && !hasLapsed) return;
         // A mangled link may hold what no header can.
-        if (!/^[\w.~-]{1,200}$/.test(secret)) throw new ProblemError('unauthorized');
-        const pass = { ...(await apiOf(parts).as(secret).passScope()), secret };
+        if (!/^[\w.~-]{1,200}$/.test(secret)) throw new AppError('unauthorized');
+        const pass = { ...(await apiOf(dependencies).as(secret).passScope()), secret };
         // The pass in use may cover points that the new one does not.
         await sync.syncNow();
         await replaceStoredPass(pass);
@@ -89,7 +89,7 @@ export function createPassStore(owners: Owners, sync: SyncStore, parts: Parts) {
 
     /** Unsent points stay on the device for the tournament's next pass. */
     leave: () =>
-      outcomeOf(async () => {
+      toResult(async () => {
         await replaceStoredPass(null);
         state.setState({ pass: null });
         await sync.endRole('pass');

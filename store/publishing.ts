@@ -1,7 +1,7 @@
 import type { Publication } from '@/core/schemas/sync';
 import type { CallerApi, Publishable } from '@/lib/api/syncApi';
-import { moveMatch } from '@/lib/storage/adopt';
-import { outcomeOf } from '@/lib/storage/outcome';
+import { moveMatch } from '@/lib/storage/importing';
+import { toResult } from '@/lib/errors';
 import type { Owners } from './owners';
 import type { SyncStore } from './syncStore';
 
@@ -11,16 +11,16 @@ export function createPublishing(owners: Owners, sync: SyncStore) {
     id: string,
     call: (api: CallerApi) => Promise<Publication>,
   ) =>
-    sync.asAccount(async ({ api, library }) => {
+    sync.asAccount(async ({ api, repository }) => {
       const publication = await call(api);
-      await library.inTurn(() => library[entity].patch(id, { publication }));
+      await repository.runExclusive(() => repository[entity].patch(id, { publication }));
       return publication;
     });
 
   return {
     /** A match that is still the guest's joins the account first. */
     publish: (entity: Publishable, id: string, { showNames = false } = {}) =>
-      outcomeOf(async () => {
+      toResult(async () => {
         await owners.change({}, async (home) => {
           if (home !== owners.guest) await moveMatch(owners.guest, home, id);
         });
@@ -28,6 +28,6 @@ export function createPublishing(owners: Owners, sync: SyncStore) {
       }),
 
     unpublish: (entity: Publishable, id: string) =>
-      outcomeOf(change(entity, id, (api) => api.unpublish(entity, id))),
+      toResult(change(entity, id, (api) => api.unpublish(entity, id))),
   };
 }

@@ -5,7 +5,7 @@ import type { MatchLog } from '@/core/schemas/event';
 import { refusalToChange } from '@/core/tournament/guards';
 import { fixtureOfMatch } from '@/core/tournament/ids';
 import { resolveTournament } from '@/core/tournament/resolve';
-import type { Library } from '@/lib/storage/library';
+import type { OwnerRepository } from '@/lib/storage/repository';
 import type { StoredLog } from '@/lib/storage/packedLog';
 
 function getResult(events: MatchLog) {
@@ -17,16 +17,16 @@ function getResult(events: MatchLog) {
  * Returns a refusal if extending `log` to `nextEvents` would change a fixture's result after a
  * dependent match has begun, otherwise null. Settling a conflict is exempt.
  */
-export function checkResultLock(library: Library, log: StoredLog, nextEvents: MatchLog) {
+export function checkResultLock(repository: OwnerRepository, log: StoredLog, nextEvents: MatchLog) {
   const { id, tournamentId } = log.record;
-  const getSummary = (matchId: string) => library.match.entries.get(matchId)?.summary;
+  const getSummary = (matchId: string) => repository.match.entries.get(matchId)?.summary;
   if (!tournamentId || !getSummary(id)?.ending) return null;
 
   const appended = nextEvents.slice(log.events.length);
   if (appended.every((event) => isLogCorrection(event, 'conflict'))) return null;
   if (dequal(getResult(log.events), getResult(nextEvents))) return null;
 
-  const tournament = library.tournament.entries.get(tournamentId)?.record;
+  const tournament = repository.tournament.entries.get(tournamentId)?.record;
   const fixture = tournament && fixtureOfMatch(tournament, id);
   if (!fixture) return null;
   const view = resolveTournament(tournament, getSummary);

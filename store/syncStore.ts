@@ -1,15 +1,15 @@
 import { dequal } from 'dequal';
 import { createStore } from 'zustand/vanilla';
 import type { RecordRef } from '@/lib/storage/entries';
-import type { Library, Owner } from '@/lib/storage/library';
-import { outcomeOf, ProblemError } from '@/lib/storage/outcome';
+import type { OwnerRepository, Owner } from '@/lib/storage/repository';
+import { toResult, AppError } from '@/lib/errors';
 import type { SyncContext } from '@/lib/sync/context';
 import { createSyncEngine, type SyncEngine } from '@/lib/sync/engine';
 import { rehomePassMatches } from '@/lib/sync/passMatches';
 import { requeueSetAside } from '@/lib/sync/queue';
 import { isAllSent, type SyncStatus } from '@/lib/sync/status';
 import type { Owners, Role } from './owners';
-import type { Parts } from './parts';
+import type { Dependencies } from './dependencies';
 
 /** A role's status is null while nobody has that role. */
 export interface SyncState extends Record<Role, SyncStatus | null> {
@@ -21,11 +21,11 @@ interface Caller {
   token: string;
   /** Ask for every record again, not only for what changed. */
   fromScratch?: boolean;
-  covers?: (library: Library, ref: RecordRef) => boolean;
+  covers?: (repository: OwnerRepository, ref: RecordRef) => boolean;
 }
 
 /** Runs one sync engine for the account and one for the court pass. */
-export function createSyncStore(owners: Owners, { server, now }: Parts) {
+export function createSyncStore(owners: Owners, { server, now }: Dependencies) {
   const state = createStore<SyncState>(() => ({ online: !!server, account: null, pass: null }));
   const engines = new Map<Role, SyncEngine>();
   let isClosed = false;
@@ -44,7 +44,7 @@ export function createSyncStore(owners: Owners, { server, now }: Parts) {
 
   function engineOf(role: Role) {
     const engine = engines.get(role);
-    if (!engine) throw new ProblemError('unauthorized');
+    if (!engine) throw new AppError('unauthorized');
     return engine;
   }
 
@@ -53,13 +53,13 @@ export function createSyncStore(owners: Owners, { server, now }: Parts) {
    * regardless, including unreadable ones.
    */
   async function endRole(role: Role, { eraseUnsent = false } = {}) {
-    const library = owners.inRole(role);
+    const repository = owners.inRole(role);
     stopEngine(role);
     await owners.assign(role, null);
     state.setState({ [role]: null });
-    await library?.inTurn(async () => {
-      if (eraseUnsent) await library.discardUnreadable();
-      if (eraseUnsent || isAllSent(library)) await library.erase();
+    await repository?.runExclusive(async () => {
+      if (eraseUnsent) await repository.discardUnreadable();
+      if (eraseUnsent || isAllSent(repository)) await repository.erase();
     });
   }
 
@@ -83,17 +83,17 @@ export function createSyncStore(owners: Owners, { server, now }: Parts) {
     async begin(role: Role, { owner, token, fromScratch, covers = () => true }: Caller) {
       if (owners.inRole(role)?.owner === owner) stopEngine(role);
       else await endRole(role);
-      const library = await owners.assign(role, owner);
-      if (fromScratch) await library?.inTurn(library.resetCursor);
-      if (!library || !server || isClosed) return;
+      const repository = await owners.assign(role, owner);
+      if (fromScratch) await repository?.runExclusive(repository.resetCursor);
+      if (!repository || !server || isClosed) return;
       const engine = createSyncEngine(
         {
-          library,
+          repository,
           now,
           api: server.api.as(token),
           keeper: owners.home,
           afterChanges,
-          covers: (ref) => covers(library, ref),
+          covers: (ref) => covers(repository, ref),
         },
         (status) => dequal(status, state.getState()[role]) || state.setState({ [role]: status }),
       );
@@ -114,8 +114,8 @@ export function createSyncStore(owners: Owners, { server, now }: Parts) {
     /** Offers the server again what it refused. */
     async retrySetAside() {
       for (const role of engines.keys()) {
-        const library = owners.inRole(role);
-        if (library) await outcomeOf(library.inTurn(() => requeueSetAside(library)));
+        const repository = owners.inRole(role);
+        if (repository) await toResult(repository.runExclusive(() => requeueSetAside(repository)));
       }
       await syncNow();
     },

@@ -1,49 +1,43 @@
+import { err, ok } from '@/core/result';
 import type { Tournament } from '@/core/schemas/tournament';
-import type { Decision, TournamentRefusal } from '@/core/tournament/refusal';
+import type { Decision } from '@/core/tournament/refusal';
 import { stamped } from '@/lib/storage/entries';
-import {
-  failed,
-  failureOf,
-  outcomeOf,
-  refused,
-  succeeded,
-  type Ruled,
-} from '@/lib/storage/outcome';
+import { toErrorResult, toResult, type ActionResult } from '@/lib/errors';
 import type { Owners } from './owners';
-import type { Parts } from './parts';
+import type { Dependencies } from './dependencies';
 
 type Edit = (current: Tournament) => Tournament | Decision<Tournament>;
 
-export function createTournamentStore(owners: Owners, parts: Parts) {
+export function createTournamentStore(owners: Owners, dependencies: Dependencies) {
   return {
     state: owners.shown.tournament.state,
 
     save: (record: Tournament) =>
-      outcomeOf(
+      toResult(
         owners.change({ tournament: record.id }, ({ tournament }) =>
-          tournament.save(stamped(record, parts)),
+          tournament.save(stamped(record, dependencies)),
         ),
       ),
 
     /** Edits the record as it stands when its turn comes, so a change just synced is kept. */
-    update: (id: string, edit: Edit): Promise<Ruled<Tournament, TournamentRefusal>> =>
+    update: (id: string, edit: Edit): Promise<ActionResult<Tournament>> =>
       owners
         .change({ tournament: id }, async ({ tournament }) => {
           const current = tournament.entries.get(id);
-          if (!current) return failed('notFound');
+          if (!current) return err('notFound');
           const edited = edit(current.record);
-          const decision = 'ok' in edited ? edited : succeeded(edited);
-          if (!decision.ok) return refused(decision.refusal);
-          await tournament.save(stamped(decision.value, parts));
+          const decision = 'ok' in edited ? edited : ok(edited);
+          if (!decision.ok) return err(decision.error);
+          await tournament.save(stamped(decision.value, dependencies));
           return decision;
         })
-        .catch(failureOf),
+        .catch(toErrorResult),
 
     /** Deletes the matches of its fixtures too. */
     remove: (id: string) =>
-      outcomeOf(
-        owners.change({ tournament: id }, (library) =>
-          library.delete({ entity: 'tournament', id }),
+      toResult(
+        owners.change({ tournament: id }, (repository) =>
+          repository.delete({ entity: 'tournament', id }),
         ),
       ),
   };

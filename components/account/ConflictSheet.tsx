@@ -1,7 +1,7 @@
 import { usePress } from '@/components/match/usePress';
 import { Button, Card, SectionTitle, Sheet, Text } from '@/components/ui';
 import { settleConflict, type Conflict } from '@/core/log/conflict';
-import { previewPress } from '@/core/log/press';
+import { previewLog } from '@/core/log/applyAction';
 import { isRefusal } from '@/core/log/refusal';
 import { summarize } from '@/core/log/summary';
 import type { MatchLog } from '@/core/schemas/event';
@@ -34,7 +34,7 @@ export function ConflictSheet({ id, log, conflict, onClose }: Props) {
 
   function choiceButton(label: string, kept: string[]) {
     const choice = settleConflict(conflict, kept);
-    const after = previewPress(log, choice);
+    const after = previewLog(log, choice);
     return (
       <Button label={label} onPress={() => press(choice)}>
         <Text variant="score" tone="accent">

@@ -28,15 +28,13 @@ export function SignInScreen() {
   if (outcome?.ok) return <AfterSignIn returnTo={outcome.value.returnTo} />;
   if (sync && sync.phase !== 'paused') return <AfterSignIn />;
 
-  const problem = outcome?.problem;
+  const problem = outcome?.error;
   return (
     <Screen title={t('account.signIn')} footer={<ProviderButton onPress={begin} />}>
       {problem && problem !== 'cancelled' && (
         <Notice
           kind="error"
-          message={
-            problem === 'unauthorized' ? t('account.refused') : getFailureText(t, { problem })
-          }
+          message={problem === 'unauthorized' ? t('account.refused') : getFailureText(t, problem)}
         />
       )}
       <EmptyState title={t('account.heading')} message={t('account.optional')}>

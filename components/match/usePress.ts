@@ -1,11 +1,11 @@
 import { attempt } from '@/components/ui';
-import type { Press } from '@/core/log/press';
+import type { LogAction } from '@/core/log/applyAction';
 import { buzz } from '@/lib/haptics';
 import { useWords } from '@/lib/i18n/useWords';
 import { useStores } from '@/store/StoresProvider';
 
 /** Resolves to whether the press was saved. If it was not, the scorer has been told why. */
-export type SendPress = (pressed: Press) => Promise<boolean>;
+export type SendPress = (pressed: LogAction) => Promise<boolean>;
 
 export function usePress(matchId: string): SendPress {
   const { t } = useWords();

@@ -3,20 +3,20 @@ import { useEffect, useState } from 'react';
 import { Button, EmptyState, Loading, Screen } from '@/components/ui';
 import { getFailureText } from '@/lib/i18n/failureWords';
 import { useWords } from '@/lib/i18n/useWords';
-import type { Problem } from '@/lib/storage/outcome';
+import type { ErrorCode } from '@/lib/errors';
 import { useStores } from '@/store/StoresProvider';
 
 /** Takes up the pass of a scanned link, then drops its secret from the address. */
 export function JoinCourt({ secret }: { secret: string }) {
   const { t } = useWords();
   const { passes } = useStores();
-  const [problem, setProblem] = useState<Problem>();
+  const [problem, setProblem] = useState<ErrorCode>();
 
   useEffect(() => {
     if (problem) return;
     void passes
       .join(secret)
-      .then((joined) => (joined.ok ? router.replace('/pass') : setProblem(joined.problem)));
+      .then((joined) => (joined.ok ? router.replace('/pass') : setProblem(joined.error)));
   }, [passes, secret, problem]);
 
   return (
@@ -25,7 +25,7 @@ export function JoinCourt({ secret }: { secret: string }) {
         <EmptyState
           icon="ticket-outline"
           title={t('pass.notOpened')}
-          message={problem === 'unauthorized' ? t('pass.invalid') : getFailureText(t, { problem })}
+          message={problem === 'unauthorized' ? t('pass.invalid') : getFailureText(t, problem)}
         >
           <Button label={t('common.retry')} onPress={() => setProblem(undefined)} />
         </EmptyState>

@@ -7,7 +7,7 @@ import { passLink } from '@/lib/account/passLink';
 import { getFailureText } from '@/lib/i18n/failureWords';
 import { courtName } from '@/lib/i18n/tournamentWords';
 import { useWords } from '@/lib/i18n/useWords';
-import type { Outcome } from '@/lib/storage/outcome';
+import type { AppResult } from '@/lib/errors';
 import { useStores } from '@/store/StoresProvider';
 
 type Props = { tournamentId: string; court: Court; onClose: () => void };
@@ -16,7 +16,7 @@ type Props = { tournamentId: string; court: Court; onClose: () => void };
 export function PassSheet({ tournamentId, court, onClose }: Props) {
   const { t } = useWords();
   const { passes, serverUrl } = useStores();
-  const [pass, setPass] = useState<Outcome<CourtPass>>();
+  const [pass, setPass] = useState<AppResult<CourtPass>>();
 
   useEffect(
     () => void passes.createPass(tournamentId, court.id).then(setPass),
@@ -36,7 +36,7 @@ export function PassSheet({ tournamentId, court, onClose }: Props) {
   return (
     <Sheet open onClose={onClose} title={courtName(t, court)} subtitle={t('pass.single')}>
       {!pass && <Loading />}
-      {pass && !pass.ok && <Notice kind="error" message={getFailureText(t, pass)} />}
+      {pass && !pass.ok && <Notice kind="error" message={getFailureText(t, pass.error)} />}
       {pass?.ok && (
         <>
           <SharedLink link={passLink(serverUrl, pass.value.secret)} />

@@ -8,7 +8,7 @@ import { getFailureText } from '@/lib/i18n/failureWords';
 import { formatDateTime } from '@/lib/i18n/format';
 import { courtName } from '@/lib/i18n/tournamentWords';
 import { useWords } from '@/lib/i18n/useWords';
-import type { Outcome } from '@/lib/storage/outcome';
+import type { AppResult } from '@/lib/errors';
 import { useStores } from '@/store/StoresProvider';
 import { PassSheet } from './PassSheet';
 
@@ -17,7 +17,7 @@ export function PassesScreen() {
   const { t, language } = useWords();
   const { passes } = useStores();
   const { id, name, courts, timeZone } = useScope().tournament;
-  const [listed, setListed] = useState<Outcome<CourtPass[]>>();
+  const [listed, setListed] = useState<AppResult<CourtPass[]>>();
   const [shown, setShown] = useState<Court>();
 
   const reload = useCallback(() => void passes.listPasses(id).then(setListed), [passes, id]);
@@ -28,7 +28,7 @@ export function PassesScreen() {
     reload();
   }
 
-  const problem = listed && !listed.ok && getFailureText(t, listed);
+  const problem = listed && !listed.ok && getFailureText(t, listed.error);
   const footer = (
     <Button
       variant="primary"

@@ -1,11 +1,12 @@
 import { useEffect, useState } from 'react';
 import { Button, EmptyState, Loading, Screen } from '@/components/ui';
+import { ok } from '@/core/result';
 import type { Tournament } from '@/core/schemas/tournament';
 import { passLink } from '@/lib/account/passLink';
 import { getFailureText } from '@/lib/i18n/failureWords';
 import { useWords } from '@/lib/i18n/useWords';
 import { passSheet, type PrintedPass } from '@/lib/report/tournament/passSheet';
-import { succeeded, type Outcome } from '@/lib/storage/outcome';
+import { type AppResult } from '@/lib/errors';
 import type { Stores } from '@/store/openStores';
 import { useStores } from '@/store/StoresProvider';
 import { ReportScreen } from './ReportScreen';
@@ -19,14 +20,14 @@ async function everyPass({ passes, serverUrl }: Stores, { id, courts }: Tourname
     const { secret, expiresAt } = made.value;
     printed.push({ court, expiresAt, link: passLink(serverUrl, secret) });
   }
-  return succeeded(printed);
+  return ok(printed);
 }
 
 export function PassSheetScreen({ tournament }: { tournament: Tournament }) {
   const words = useWords();
   const { t } = words;
   const stores = useStores();
-  const [passes, setPasses] = useState<Outcome<PrintedPass[]> | null>(null);
+  const [passes, setPasses] = useState<AppResult<PrintedPass[]> | null>(null);
   const title = t('report.passes');
 
   useEffect(() => {
@@ -42,7 +43,7 @@ export function PassSheetScreen({ tournament }: { tournament: Tournament }) {
         <EmptyState
           icon="qr-code-outline"
           title={t('report.noPasses')}
-          message={getFailureText(t, passes)}
+          message={getFailureText(t, passes.error)}
         >
           <Button variant="primary" label={t('common.retry')} onPress={() => setPasses(null)} />
         </EmptyState>

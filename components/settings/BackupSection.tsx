@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { Button, Card, Notice, Row, SectionTitle, Text } from '@/components/ui';
+import { err } from '@/core/result';
 import { MAX_BACKUP_MEGABYTES, MAX_BACKUP_SIZE } from '@/lib/backup/backup';
 import { offerBackupFile, pickBackupFile } from '@/lib/backup/backupFile';
 import { useWords } from '@/lib/i18n/useWords';
-import { failed } from '@/lib/storage/outcome';
 import { useAccount, useGuestData } from '@/store/accountHooks';
 import { useStores } from '@/store/StoresProvider';
 
@@ -28,11 +28,11 @@ export function BackupSection() {
     const file = await pickBackupFile();
     if (!file) return;
     const outcome =
-      file.size > MAX_BACKUP_SIZE ? failed('tooLarge') : await backups.restore(await file.text());
+      file.size > MAX_BACKUP_SIZE ? err('tooLarge') : await backups.restore(await file.text());
     if (!outcome.ok) {
       return {
         kind: 'error',
-        message: t(`backup.${outcome.problem}`, { limit: MAX_BACKUP_MEGABYTES }),
+        message: t(`backup.${outcome.error}`, { limit: MAX_BACKUP_MEGABYTES }),
       };
     }
     const added = outcome.value.teams + outcome.value.matches;

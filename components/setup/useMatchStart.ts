@@ -1,6 +1,6 @@
 import { useRef } from 'react';
 import { toast } from '@/components/ui';
-import type { Press } from '@/core/log/press';
+import type { LogAction } from '@/core/log/applyAction';
 import { likelyOpening } from '@/core/match/lineup';
 import type { MatchState } from '@/core/match/state';
 import type { SetOpening } from '@/core/schemas/setup';
@@ -10,7 +10,7 @@ import type { MatchDetails } from '@/store/matchStore';
 import { useStores } from '@/store/StoresProvider';
 
 /** A match's first press. Whatever `opening` leaves out takes its likely value. */
-export const startOf = (state: MatchState, opening: Partial<SetOpening>): Press => ({
+export const startOf = (state: MatchState, opening: Partial<SetOpening>): LogAction => ({
   type: 'matchStart',
   payload: {
     format: state.format,
@@ -25,13 +25,13 @@ export function useMatchStart() {
   const { matches } = useStores();
   const starting = useRef(false);
 
-  return async (details: MatchDetails, start: Press) => {
+  return async (details: MatchDetails, start: LogAction) => {
     if (starting.current) return null;
     starting.current = true;
     const outcome = await matches.start(details, start);
     starting.current = false;
     if (outcome.ok) return outcome.value;
-    toast(getFailureText(t, outcome), 'error');
+    toast(getFailureText(t, outcome.error), 'error');
     return null;
   };
 }

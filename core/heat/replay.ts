@@ -1,6 +1,6 @@
-import { isLogCorrection, isStart, perLog } from '@/core/log/log';
+import { isLogCorrection, isStart, memoizeByLog } from '@/core/log/log';
 import { isRefusal, type Refusal, type SkippedEvent } from '@/core/log/refusal';
-import { standingEvents } from '@/core/log/standing';
+import { getEffectiveEvents } from '@/core/log/effectiveEvents';
 import { heatActionSchema } from '@/core/schemas/action';
 import type { MatchEvent, MatchLog } from '@/core/schemas/event';
 import { decideInHeat, startHeat, type HeatState } from './heat';
@@ -15,7 +15,7 @@ export interface Heat {
 }
 
 export const isHeat = (log: MatchLog) =>
-  standingEvents(log).find(isStart)?.payload.pairs !== undefined;
+  getEffectiveEvents(log).find(isStart)?.payload.pairs !== undefined;
 
 function advance(state: HeatState | undefined, event: MatchEvent): HeatState | Refusal {
   const action = heatActionSchema.safeParse(event).data;
@@ -25,10 +25,10 @@ function advance(state: HeatState | undefined, event: MatchEvent): HeatState | R
 }
 
 /** Never throws. `heat` is null for a log without a standing start, and for a match's. */
-export const replayHeat = perLog((log): { heat: Heat | null; skipped: SkippedEvent[] } => {
+export const replayHeat = memoizeByLog((log): { heat: Heat | null; skipped: SkippedEvent[] } => {
   const skipped: SkippedEvent[] = [];
   const history: Heat['history'][number][] = [];
-  for (const event of standingEvents(log)) {
+  for (const event of getEffectiveEvents(log)) {
     if (isLogCorrection(event, 'conflict')) continue;
     const next = advance(history.at(-1)?.state, event);
     if (isRefusal(next)) skipped.push({ event, refusal: next });

@@ -40,7 +40,7 @@ export function appendEvent(
 }
 
 /** Logs never change in place, so what is derived from one is worked out once. */
-export function perLog<T extends object>(derive: (log: MatchLog) => T): (log: MatchLog) => T {
+export function memoizeByLog<T extends object>(derive: (log: MatchLog) => T): (log: MatchLog) => T {
   const derived = new WeakMap<MatchLog, T>();
   return (log) => {
     const value = derived.get(log) ?? derive(log);

@@ -1,13 +1,13 @@
 import type { MatchEvent, MatchLog } from '@/core/schemas/event';
 import { isStart, isUndo } from './log';
 import type { Refusal } from './refusal';
-import { standingEvents } from './standing';
+import { getEffectiveEvents } from './effectiveEvents';
 
 export const MAX_UNDOS = 5;
 
 /** What Undo would take back and how many are available, or why there are none. */
 export function nextUndo(log: MatchLog): { target: MatchEvent; available: number } | Refusal {
-  const actions = standingEvents(log).filter((event) => !isStart(event));
+  const actions = getEffectiveEvents(log).filter((event) => !isStart(event));
   const target = actions.at(-1);
   if (!target) return { refused: 'nothingToUndo' };
   const justMade = log.length - 1 - log.findLastIndex((event) => !isUndo(event));

@@ -1,6 +1,6 @@
-import { isStart, perLog } from '@/core/log/log';
+import { isStart, memoizeByLog } from '@/core/log/log';
 import { isRefusal, type Refusal, type SkippedEvent } from '@/core/log/refusal';
-import { standingEvents } from '@/core/log/standing';
+import { getEffectiveEvents } from '@/core/log/effectiveEvents';
 import { MAX_UNDOS } from '@/core/log/undo';
 import { actionSchema } from '@/core/schemas/action';
 import type { MatchEvent, MatchLog } from '@/core/schemas/event';
@@ -134,9 +134,9 @@ function getReusablePrefix(cached: Fold, events: MatchLog): Fold {
 const foldCache = new WeakMap<object, Fold>();
 
 /** Derives the match from `log`. Never throws: an illegal event is skipped and listed in `skipped`. */
-export const replay = perLog((log): Replay => {
+export const replay = memoizeByLog((log): Replay => {
   const cacheKey = log[0] ?? log;
-  const events = standingEvents(log);
+  const events = getEffectiveEvents(log);
   const fold = foldEvents(events, getReusablePrefix(foldCache.get(cacheKey) ?? EMPTY_FOLD, events));
   foldCache.set(cacheKey, fold);
 

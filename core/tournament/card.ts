@@ -1,9 +1,10 @@
+import { ok } from '@/core/result';
 import type { Fixture, Source, Tournament, TournamentFormat } from '@/core/schemas/tournament';
 import { getFinishTime } from './clock';
 import { inDependencyOrder } from './dependencies';
 import { pairingsOf } from './generate';
 import { addTo, range, sum } from './lists';
-import { allow, type Decision } from './refusal';
+import { type Decision } from './refusal';
 import { timetable } from './timetable';
 
 export interface FormatCard {
@@ -65,7 +66,7 @@ export function buildFormatCard(
   const played = certain.filter(({ time }) => time);
   const heats = played.filter(({ stage }) => stage === 'heat').length;
   const last = played.at(-1);
-  return allow({
+  return ok({
     matches: played.length - heats,
     heats,
     // Swiss fixtures name no teams yet, but each plays every round except for one bye.

@@ -1,4 +1,5 @@
 import { dequal } from 'dequal';
+import { err, ok } from '@/core/result';
 import {
   MAX_FIXTURES,
   type Fixture,
@@ -8,7 +9,7 @@ import {
 import { slotTimes } from './clock';
 import { awaitedBy, dependentsOf, inDependencyOrder, type Milestone } from './dependencies';
 import { refusalIfBegun, refusalToChange } from './guards';
-import { allow, refuse, type Decision, type TournamentRefusal } from './refusal';
+import { type Decision, type TournamentRefusal } from './refusal';
 import { fixturesOf, withFixtures } from './schedule';
 import type { TournamentView } from './types';
 
@@ -90,23 +91,23 @@ export function saveCustomFixture(
 ): Decision<Tournament> {
   const fixtures = fixturesOf(tournament);
   const before = fixtures.find(({ id }) => id === draft.id);
-  if (tournament.schedule?.locked) return refuse({ code: 'locked' });
+  if (tournament.schedule?.locked) return err({ code: 'locked' });
   if (!before && fixtures.length >= MAX_FIXTURES) {
-    return refuse({ code: 'tooManyFixtures', count: fixtures.length + 1, limit: MAX_FIXTURES });
+    return err({ code: 'tooManyFixtures', count: fixtures.length + 1, limit: MAX_FIXTURES });
   }
   const refusal =
     !dequal(before?.sides, draft.sides) &&
     (refusalOfSides(tournament, draft) ??
       refusalIfBegun(view.fixtures.filter(({ id }) => id === draft.id)) ??
       refusalToChange(tournament, view, draft.id));
-  if (refusal) return refuse(refusal);
+  if (refusal) return err(refusal);
 
   const saved = asFinal(draft, draft.isFinal);
   const others = fixtures.map((fixture) => {
     if (fixture === before) return saved;
     return draft.isFinal ? asFinal(fixture, false) : fixture;
   });
-  return allow(withFixtures(tournament, withRounds(before ? others : [...others, saved])));
+  return ok(withFixtures(tournament, withRounds(before ? others : [...others, saved])));
 }
 
 export function removeCustomFixture(
@@ -114,15 +115,15 @@ export function removeCustomFixture(
   view: TournamentView,
   fixtureId: string,
 ): Decision<Tournament> {
-  if (tournament.schedule?.locked) return refuse({ code: 'locked' });
+  if (tournament.schedule?.locked) return err({ code: 'locked' });
   const refusal = refusalIfBegun(view.fixtures.filter(({ id }) => id === fixtureId));
-  if (refusal) return refuse(refusal);
+  if (refusal) return err(refusal);
 
   const fixtures = fixturesOf(tournament);
   const dependents = dependentsOf(fixtures, [fixtureId]);
   const fed = view.fixtures.find(({ id }) => id !== fixtureId && dependents.has(id));
-  if (fed) return refuse({ code: 'feedsAnother', number: fed.number ?? 0 });
+  if (fed) return err({ code: 'feedsAnother', number: fed.number ?? 0 });
 
   const kept = fixtures.filter(({ id }) => id !== fixtureId);
-  return allow(withFixtures(tournament, kept));
+  return ok(withFixtures(tournament, kept));
 }

@@ -1,4 +1,5 @@
 import { dequal } from 'dequal';
+import { err, ok } from '@/core/result';
 import {
   MAX_COURTS,
   MAX_FIXTURES,
@@ -10,7 +11,7 @@ import { createSheet, isBye, teamSource } from './draw/sheet';
 import { FORMATS } from './formats';
 import { fittedOptions } from './options';
 import { hasBegun } from './queries';
-import { allow, refuse, type Decision, type TournamentRefusal } from './refusal';
+import { type Decision, type TournamentRefusal } from './refusal';
 import { timetable } from './timetable';
 import { isKnownTimeZone } from './timeZone';
 import type { TournamentView } from './types';
@@ -29,27 +30,27 @@ function findDrawRefusal(tournament: Tournament): TournamentRefusal | null {
 /** The format's pairings, still without courts and times, or why it does not fit. */
 export function pairingsOf(tournament: Tournament, scheduleId: string): Decision<Fixture[]> {
   const refusal = findDrawRefusal(tournament);
-  if (refusal) return refuse(refusal);
+  if (refusal) return err(refusal);
 
   const sheet = createSheet(scheduleId);
   const seeds = tournament.teams.map(teamSource);
   FORMATS[tournament.format].draw?.(sheet, seeds, fittedOptions(tournament));
   const count = sheet.fixtures.filter(({ sides }) => !sides.some(isBye)).length;
   return count > MAX_FIXTURES
-    ? refuse({ code: 'tooManyFixtures', count, limit: MAX_FIXTURES })
-    : allow(sheet.fixtures);
+    ? err({ code: 'tooManyFixtures', count, limit: MAX_FIXTURES })
+    : ok(sheet.fixtures);
 }
 
 /** `id` is random, and new for each schedule. */
 export function generateSchedule(tournament: Tournament, id: string): Decision<Tournament> {
-  if (tournament.schedule?.locked) return refuse({ code: 'locked' });
+  if (tournament.schedule?.locked) return err({ code: 'locked' });
   const pairings = pairingsOf(tournament, id);
   if (!pairings.ok) return pairings;
 
   const { format } = tournament;
   const options = fittedOptions(tournament);
   const fixtures = timetable(tournament, pairings.value);
-  return allow({ ...tournament, schedule: { id, locked: false, format, options, fixtures } });
+  return ok({ ...tournament, schedule: { id, locked: false, format, options, fixtures } });
 }
 
 /** The matches that a new schedule would take out of the tournament. */

@@ -1,4 +1,4 @@
-import type { Press } from '@/core/log/press';
+import type { LogAction } from '@/core/log/applyAction';
 import { teamForMatch } from '@/core/match/roster';
 import type { MatchSetup } from '@/core/schemas/setup';
 import type { Team, TeamBadge } from '@/core/schemas/team';
@@ -15,7 +15,7 @@ export const heatTargetOf = (tournament: Tournament) =>
 export const areUsualTotals = (totals: number[], target: number) =>
   Math.max(...totals) === target && totals.indexOf(target) === totals.lastIndexOf(target);
 
-export const heatStart = (tournament: Tournament, fixture: FixtureView): Press => ({
+export const heatStart = (tournament: Tournament, fixture: FixtureView): LogAction => ({
   type: 'matchStart',
   payload: {
     pairs: teamsToPlay(fixture).map(({ id, name, colour }) => ({ id, name, colour })),

@@ -1,3 +1,5 @@
+import type { Result } from '@/core/result';
+
 export type TournamentRefusal =
   | { code: 'tooFewTeams' | 'tooManyTeams' | 'tooManyCourts'; count: number }
   | { code: 'tooManyFixtures'; count: number; limit: number }
@@ -25,8 +27,4 @@ export type TournamentRefusal =
         | 'circular';
     };
 
-export type Decision<T> = { ok: true; value: T } | { ok: false; refusal: TournamentRefusal };
-
-export const allow = <T>(value: T): Decision<T> => ({ ok: true, value });
-
-export const refuse = (refusal: TournamentRefusal): Decision<never> => ({ ok: false, refusal });
+export type Decision<T> = Result<T, TournamentRefusal>;

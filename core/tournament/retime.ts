@@ -1,3 +1,4 @@
+import { err, ok } from '@/core/result';
 import type { Fixture, Tournament } from '@/core/schemas/tournament';
 import { isPlayedInAdvance } from './clashes';
 import { isBye } from './draw/sheet';
@@ -5,7 +6,7 @@ import { FORMATS } from './formats';
 import { UNPAIRED } from './formats/swiss';
 import { indexInDraw } from './ids';
 import { hasBegun, isUnplayed } from './queries';
-import { allow, refuse, type Decision } from './refusal';
+import { type Decision } from './refusal';
 import { compareByTimeAndCourt, fixturesOf, withFixtures } from './schedule';
 import { timetable } from './timetable';
 import { isKnownTimeZone } from './timeZone';
@@ -58,15 +59,15 @@ function assignSlots(tournament: Tournament, fixtures: Fixture[], after: string)
 
 /** Reschedules the fixtures that have not begun on the current courts and times. */
 export function retimeSchedule(tournament: Tournament, view: TournamentView): Decision<Tournament> {
-  if (tournament.schedule?.locked) return refuse({ code: 'locked' });
-  if (tournament.courts.length === 0) return refuse({ code: 'noCourts' });
-  if (!isKnownTimeZone(tournament.timeZone)) return refuse({ code: 'unknownTimeZone' });
+  if (tournament.schedule?.locked) return err({ code: 'locked' });
+  if (tournament.courts.length === 0) return err({ code: 'noCourts' });
+  if (!isKnownTimeZone(tournament.timeZone)) return err({ code: 'unknownTimeZone' });
 
   const movable = new Set(listMovableFixtures(tournament, view));
   const unmoved = fixturesOf(tournament).filter((fixture) => !movable.has(fixture));
   const moved = assignSlots(tournament, [...movable], findLastUsedSlot(tournament, view));
   // A fixture's index in the record determines its match number.
-  return allow(withFixtures(tournament, [...unmoved, ...moved].sort(compareByTimeAndCourt)));
+  return ok(withFixtures(tournament, [...unmoved, ...moved].sort(compareByTimeAndCourt)));
 }
 
 /** Allows `tournament` without a retime, unless a fixture that has not begun is on a removed court. */
@@ -75,7 +76,7 @@ export function keepSchedule(tournament: Tournament, view: TournamentView): Deci
   const fixtureOnRemovedCourt = listMovableFixtures(tournament, view).find(
     ({ court }) => court !== null && !courtIds.has(court),
   );
-  if (!fixtureOnRemovedCourt) return allow(tournament);
+  if (!fixtureOnRemovedCourt) return ok(tournament);
   const number = view.fixtures.find(({ id }) => id === fixtureOnRemovedCourt.id)?.number ?? 0;
-  return refuse({ code: 'courtRemoved', number });
+  return err({ code: 'courtRemoved', number });
 }

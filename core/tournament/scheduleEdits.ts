@@ -1,8 +1,9 @@
+import { err, ok } from '@/core/result';
 import type { Court, Tournament } from '@/core/schemas/tournament';
 import { overlap } from './clashes';
 import { minutesAfter } from './clock';
 import { getCourtStatus, isInPlay, isSettled, upcomingFixtures } from './queries';
-import { allow, refuse, type Decision } from './refusal';
+import { type Decision } from './refusal';
 import { changeFixtures } from './schedule';
 import type { TournamentView } from './types';
 
@@ -17,8 +18,8 @@ export function placeFixture(
   fixtureId: string,
   to: { time?: string; court?: number },
 ): Decision<Tournament> {
-  if (tournament.schedule?.locked) return refuse({ code: 'locked' });
-  return allow(
+  if (tournament.schedule?.locked) return err({ code: 'locked' });
+  return ok(
     changeFixtures(
       tournament,
       ({ id, time, court }) =>
@@ -63,6 +64,6 @@ export function moveToCourt(
   court: number,
 ): Decision<Tournament> {
   return freeCourts(tournament, view, fixtureId).some(({ id }) => id === court)
-    ? allow(changeFixtures(tournament, ({ id }) => id === fixtureId && { court }))
-    : refuse({ code: 'courtBusy' });
+    ? ok(changeFixtures(tournament, ({ id }) => id === fixtureId && { court }))
+    : err({ code: 'courtBusy' });
 }

@@ -1,10 +1,11 @@
+import { err, ok } from '@/core/result';
 import type { Tournament } from '@/core/schemas/tournament';
 import { BYE, teamSource } from './draw/sheet';
 import { pairSwiss, type Contender } from './draw/swissPairing';
 import { UNPAIRED } from './formats/swiss';
 import { refusalIfBegun } from './guards';
 import { knownTeams } from './queries';
-import { allow, refuse, type Decision } from './refusal';
+import { type Decision } from './refusal';
 import { changeFixtures } from './schedule';
 import type { TournamentView } from './types';
 
@@ -37,9 +38,9 @@ function byRest(pairs: Contender[][], { fixtures }: TournamentView): Contender[]
 
 /** Fills the round's waiting fixtures, so two devices that pair it apart write to the same ones. */
 export function pairNextRound(tournament: Tournament, view: TournamentView): Decision<Tournament> {
-  if (view.roundToPair === null) return refuse({ code: 'roundUnfinished' });
+  if (view.roundToPair === null) return err({ code: 'roundUnfinished' });
   const pairing = pairSwiss(contendersOf(view));
-  if (!pairing) return refuse({ code: 'noPairing' });
+  if (!pairing) return err({ code: 'noPairing' });
 
   const drawn = byRest(pairing.pairs, view).map((pair) => pair.map(teamSource));
   if (pairing.bye) drawn.push([teamSource(pairing.bye), BYE]);
@@ -49,7 +50,7 @@ export function pairNextRound(tournament: Tournament, view: TournamentView): Dec
       // Withdrawals leave fixtures over.
       .map(({ id }, index) => [id, { sides: drawn[index] ?? [BYE, BYE] }]),
   );
-  return allow(changeFixtures(tournament, ({ id }) => changes.get(id)));
+  return ok(changeFixtures(tournament, ({ id }) => changes.get(id)));
 }
 
 /** Takes back the latest pairing, to make it afresh after a corrected result or a withdrawal. */
@@ -59,10 +60,10 @@ export function unpairLastRound(
 ): Decision<Tournament> {
   const paired = view.fixtures.filter(({ sides }) => knownTeams(sides).length > 0);
   const last = Math.max(...paired.map(({ round }) => round));
-  if (last < 2) return refuse({ code: 'firstRound' });
+  if (last < 2) return err({ code: 'firstRound' });
   const refusal = refusalIfBegun(paired.filter(({ round }) => round === last));
-  if (refusal) return refuse(refusal);
-  return allow(
+  if (refusal) return err(refusal);
+  return ok(
     changeFixtures(
       tournament,
       ({ stage, round, time }) =>

@@ -1,10 +1,11 @@
+import { err, ok } from '@/core/result';
 import type { TeamBadge } from '@/core/schemas/team';
 import type { Entrant, Tournament } from '@/core/schemas/tournament';
 import { toEntrant } from './entrants';
 import { teamSource } from './draw/sheet';
 import { refusalIfBegun, refusalToChange } from './guards';
 import { hasBegun, listedFixtures } from './queries';
-import { allow, refuse, type Decision } from './refusal';
+import { type Decision } from './refusal';
 import { changeFixtures } from './schedule';
 import type { TournamentView } from './types';
 
@@ -34,7 +35,7 @@ export function reinstateTeam(
   const refusal =
     refusalIfBegun(missedHeats) ??
     refusalToChange(tournament, view, ...defaults.map(({ id }) => id));
-  return refusal ? refuse(refusal) : allow(changeTeam(tournament, teamId, { withdrawnAt: null }));
+  return refusal ? err(refusal) : ok(changeTeam(tournament, teamId, { withdrawnAt: null }));
 }
 
 /** The newcomer takes the seed and the fixtures of a team that has not played, lock or no lock. */
@@ -45,15 +46,15 @@ export function replaceTeam(
   newcomer: TeamBadge,
 ): Decision<Tournament> {
   const team = tournament.teams.find(({ id }) => id === teamId);
-  if (!team) return refuse({ code: 'gone' });
-  if (scoredFor(view, teamId).some(hasBegun)) return refuse({ code: 'hasPlayed', team: team.name });
+  if (!team) return err({ code: 'gone' });
+  if (scoredFor(view, teamId).some(hasBegun)) return err({ code: 'hasPlayed', team: team.name });
   if (tournament.teams.some(({ id }) => id === newcomer.id)) {
-    return refuse({ code: 'alreadyEntered', team: newcomer.name });
+    return err({ code: 'alreadyEntered', team: newcomer.name });
   }
   const reinstated = reinstateTeam(tournament, view, teamId);
   if (!reinstated.ok) return reinstated;
 
-  return allow(
+  return ok(
     changeFixtures(changeTeam(tournament, teamId, toEntrant(newcomer)), ({ sides }) => ({
       sides: sides.map((side) =>
         side.kind === 'team' && side.teamId === teamId ? teamSource(newcomer) : side,
@@ -69,14 +70,14 @@ export function acceptRecordedTeams(
   fixtureId: string,
 ): Decision<Tournament> {
   const fixture = view.fixtures.find(({ id }) => id === fixtureId);
-  if (!fixture?.score) return refuse({ code: 'gone' });
+  if (!fixture?.score) return err({ code: 'gone' });
 
   const table = view.tables.find(({ group }) => group === fixture.group);
   const eligible = table?.lines.map(({ team }) => team) ?? tournament.teams;
   const recorded = fixture.score.teams;
   if (!recorded.every(({ id }) => eligible.some((team) => team.id === id))) {
-    return refuse({ code: 'outsiders' });
+    return err({ code: 'outsiders' });
   }
   const sides = recorded.map(teamSource);
-  return allow(changeFixtures(tournament, ({ id }) => id === fixtureId && { sides }));
+  return ok(changeFixtures(tournament, ({ id }) => id === fixtureId && { sides }));
 }

@@ -40,7 +40,7 @@ function sampleTournament(teams: Team[], now: Date): Tournament {
     },
     randomUUID(),
   );
-  if (!drawn.ok) throw new Error(`The sample tournament was refused: ${drawn.refusal.code}`);
+  if (!drawn.ok) throw new Error(`The sample tournament was refused: ${drawn.error.code}`);
   return drawn.value;
 }
 

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { press, type Press } from '@/core/log/press';
+import { applyAction, type LogAction } from '@/core/log/applyAction';
 import { isRefusal } from '@/core/log/refusal';
 import { likelyOpening } from '@/core/match/lineup';
 import { replay } from '@/core/match/replay';
@@ -10,7 +10,7 @@ import type { MatchSetup } from '@/core/schemas/setup';
 const MS_A_PRESS = 25_000;
 const TIMEOUT_CHANCE = 0.04;
 
-function nextPress(log: MatchLog, setup: Omit<MatchSetup, 'opening'>): Press {
+function nextPress(log: MatchLog, setup: Omit<MatchSetup, 'opening'>): LogAction {
   const state = replay(log).match?.state;
   if (!state)
     return {
@@ -34,7 +34,12 @@ export function playBetween(
   const deviceId = randomUUID();
   let log: MatchLog = [];
   for (let now = from; now < until; now += MS_A_PRESS) {
-    const next = press(log, nextPress(log, setup), { id: randomUUID(), matchId, deviceId, now });
+    const next = applyAction(log, nextPress(log, setup), {
+      id: randomUUID(),
+      matchId,
+      deviceId,
+      now,
+    });
     if (!isRefusal(next)) log = next;
   }
   return log;

@@ -3,7 +3,7 @@ import { utf8ToBytes } from '@noble/hashes/utils.js';
 import { base64urlnopad } from '@scure/base';
 import * as z from 'zod';
 import type { SyncApi } from '@/lib/api/syncApi';
-import { ProblemError } from '@/lib/storage/outcome';
+import { AppError } from '@/lib/errors';
 import { secretSlot, type SecretStorage } from './secrets';
 
 /** The query that the server's redirect brings back. */
@@ -48,9 +48,9 @@ export async function visitProvider(parts: SignInParts, api: SyncApi, returnTo?:
 /** Trades the one-time code for a session, if this device asked for it. */
 export async function redeemReply({ secrets }: SignInParts, api: SyncApi, reply: SignInReply) {
   const attempt = await attemptIn(secrets).read();
-  if (!attempt || attempt.state !== reply.state) throw new ProblemError('unauthorized');
+  if (!attempt || attempt.state !== reply.state) throw new AppError('unauthorized');
   await attemptIn(secrets).clear();
-  if (typeof reply.code !== 'string') throw new ProblemError('unauthorized');
+  if (typeof reply.code !== 'string') throw new AppError('unauthorized');
   const session = await api.openSession({ code: reply.code, verifier: attempt.verifier });
   return { session, returnTo: attempt.returnTo };
 }

@@ -18,7 +18,7 @@ import {
   tournamentEntrySchema,
   type Entity,
 } from '@/core/schemas/sync';
-import { ProblemError } from '@/lib/storage/outcome';
+import { AppError } from '@/lib/errors';
 import type { CallerApi, Entry, PutReply, SyncApi } from './syncApi';
 import { openSyncSocket } from './syncSocket';
 
@@ -42,7 +42,7 @@ const passesOf = (tournamentId: string) => `${pathOf('tournament', tournamentId)
 function problemOf(response?: AxiosResponse) {
   const failure = failureSchema.safeParse(response?.data).data?.error;
   const byProxy = response?.status === FAILURE_STATUS.tooLarge ? 'tooLarge' : 'unreachable';
-  return new ProblemError(failure?.code ?? byProxy, { cause: failure?.message });
+  return new AppError(failure?.code ?? byProxy, { cause: failure?.message });
 }
 
 async function reply<T>(request: Promise<AxiosResponse>, schema: z.ZodType<T>): Promise<T> {

@@ -1,11 +1,10 @@
-import type { Refusal } from '@/core/log/refusal';
-import type { TournamentRefusal } from '@/core/tournament/refusal';
-import type { Problem } from '@/lib/storage/outcome';
+import type { RuleViolation } from '@/core/ruleViolation';
+import type { ErrorCode } from '@/lib/errors';
 import { refusalText } from './matchWords';
 import { tournamentRefusalText } from './tournamentWords';
 import type { TextKey, Translate } from './translate';
 
-const PROBLEMS: Record<Problem, TextKey> = {
+const ERROR_TEXTS: Record<ErrorCode, TextKey> = {
   notSaved: 'common.saveFailed',
   unreachable: 'failure.unreachable',
   invalid: 'failure.invalid',
@@ -20,11 +19,8 @@ const PROBLEMS: Record<Problem, TextKey> = {
   unavailable: 'failure.unavailable',
 };
 
-type Failure = { problem: Problem } | { problem: 'refused'; refusal: Refusal | TournamentRefusal };
-
-/** Returns the user-facing message for `failure`, the outcome of a store action. */
-export function getFailureText(t: Translate, failure: Failure) {
-  if (failure.problem !== 'refused') return t(PROBLEMS[failure.problem]);
-  const { refusal } = failure;
-  return 'code' in refusal ? tournamentRefusalText(t, refusal) : refusalText(t, refusal);
+/** Returns the user-facing message for the `error` of a store action's result. */
+export function getFailureText(t: Translate, error: ErrorCode | RuleViolation) {
+  if (typeof error === 'string') return t(ERROR_TEXTS[error]);
+  return 'code' in error ? tournamentRefusalText(t, error) : refusalText(t, error);
 }

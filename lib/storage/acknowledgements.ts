@@ -1,8 +1,8 @@
 import * as z from 'zod';
 import { cursorSchema } from '@/core/schemas/sync';
-import type { Disk } from './disk';
+import type { VersionedStorage } from './versionedStorage';
 import { deletionsSchema, type RecordRef } from './entries';
-import { outcomeOf } from './outcome';
+import { toResult } from '@/lib/errors';
 
 const MAX_DELETIONS = 1000;
 
@@ -12,7 +12,7 @@ const receiptsSchema = z.array(cursorSchema);
  * What the server has acknowledged to one owner, for detecting and repairing a database restore.
  * A failed write keeps the value in memory, so that full storage does not block uploads.
  */
-export function createAcknowledgements(disk: Disk, keyPrefix: string) {
+export function createAcknowledgements(storage: VersionedStorage, keyPrefix: string) {
   const receiptsKey = `${keyPrefix}/receipts`;
   const deletionsKey = `${keyPrefix}/deleted`;
   let receipts: number[] = [];
@@ -20,7 +20,7 @@ export function createAcknowledgements(disk: Disk, keyPrefix: string) {
 
   async function saveReceipts(next: number[]) {
     receipts = next;
-    await outcomeOf(disk.write(receiptsKey, receipts));
+    await toResult(storage.write(receiptsKey, receipts));
   }
 
   return {
@@ -30,8 +30,8 @@ export function createAcknowledgements(disk: Disk, keyPrefix: string) {
     getDeletions: (): readonly RecordRef[] => deletions,
 
     async load() {
-      receipts = (await disk.read(receiptsKey, receiptsSchema)) ?? [];
-      deletions = (await disk.read(deletionsKey, deletionsSchema)) ?? [];
+      receipts = (await storage.read(receiptsKey, receiptsSchema)) ?? [];
+      deletions = (await storage.read(deletionsKey, deletionsSchema)) ?? [];
     },
 
     addReceipt: (changeNumber: number) => saveReceipts([...receipts, changeNumber]),
@@ -44,7 +44,7 @@ export function createAcknowledgements(disk: Disk, keyPrefix: string) {
     async addDeletion(ref: RecordRef) {
       if (deletions.some(({ entity, id }) => entity === ref.entity && id === ref.id)) return;
       deletions = [...deletions, ref].slice(-MAX_DELETIONS);
-      await outcomeOf(disk.write(deletionsKey, deletions));
+      await toResult(storage.write(deletionsKey, deletions));
     },
   };
 }

@@ -1,5 +1,5 @@
 import type * as z from 'zod';
-import { ProblemError, type Problem } from './outcome';
+import { AppError, type ErrorCode } from '@/lib/errors';
 
 /** Undefined where the text is not JSON of that shape. */
 export function parseJson<T>(text: string, schema: z.ZodType<T>): T | undefined {
@@ -10,8 +10,12 @@ export function parseJson<T>(text: string, schema: z.ZodType<T>): T | undefined 
   }
 }
 
-export function checked<T>(value: unknown, schema: z.ZodType<T>, problem: Problem = 'invalid'): T {
+export function checked<T>(
+  value: unknown,
+  schema: z.ZodType<T>,
+  problem: ErrorCode = 'invalid',
+): T {
   const result = schema.safeParse(value);
-  if (!result.success) throw new ProblemError(problem, { cause: result.error });
+  if (!result.success) throw new AppError(problem, { cause: result.error });
   return result.data;
 }

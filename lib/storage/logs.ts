@@ -2,16 +2,16 @@ import { dequal } from 'dequal';
 import { summarize } from '@/core/log/summary';
 import type { MatchLog } from '@/core/schemas/event';
 import type { MatchSummary } from '@/core/schemas/match';
-import type { Disk } from './disk';
+import type { VersionedStorage } from './versionedStorage';
 import type { StoredMatch } from './entries';
-import { outcomeOf } from './outcome';
+import { toResult } from '@/lib/errors';
 import { packedLogSchema, packLog, type StoredLog } from './packedLog';
-import type { Shelf } from './shelf';
+import type { RecordCollection } from './collection';
 
-interface LogsParts {
-  disk: Disk;
+interface LogsDependencies {
+  storage: VersionedStorage;
   folder: string;
-  matches: Shelf<StoredMatch>;
+  matches: RecordCollection<StoredMatch>;
   /** False for the guest, whose matches wait for no acknowledgement. */
   uploads: boolean;
   isOnScreen: (matchId: string) => boolean;
@@ -33,7 +33,14 @@ export function fullerSummary(theirs: MatchSummary | null, events: MatchLog) {
 }
 
 /** One owner's match logs, a key each, and the summaries that follow from them. */
-export function createLogs({ disk, folder, matches, uploads, isOnScreen, onChange }: LogsParts) {
+export function createLogs({
+  storage,
+  folder,
+  matches,
+  uploads,
+  isOnScreen,
+  onChange,
+}: LogsDependencies) {
   const onDevice = new Set<string>();
   /** In memory: the logs of open matches, and those that a screen has asked for. */
   const entries = new Map<string, StoredLog>();
@@ -59,8 +66,8 @@ export function createLogs({ disk, folder, matches, uploads, isOnScreen, onChang
     const entry = entryFor(log);
     if (before?.open !== entry.open) {
       matches.show(entry);
-      // If this fails the match stays open on the disk, and the next launch closes it.
-      await outcomeOf(matches.put([entry]));
+      // If this fails the match stays open on the storage, and the next launch closes it.
+      await toResult(matches.put([entry]));
     } else if (!isOnScreen(log.record.id) || !dequal(standingOf(before), standingOf(entry))) {
       matches.show(entry);
     }
@@ -68,7 +75,7 @@ export function createLogs({ disk, folder, matches, uploads, isOnScreen, onChang
 
   async function read(id: string) {
     if (!onDevice.has(id)) return undefined;
-    const log = entries.get(id) ?? (await disk.read(keyOf(id), packedLogSchema));
+    const log = entries.get(id) ?? (await storage.read(keyOf(id), packedLogSchema));
     if (!log) onDevice.delete(id);
     return log;
   }
@@ -88,7 +95,7 @@ export function createLogs({ disk, folder, matches, uploads, isOnScreen, onChang
       }
       const isWanted = (id: string) => held.has(id) || matches.entries.get(id)?.open !== false;
       const wantedKeys = [...onDevice].filter(isWanted).map(keyOf);
-      for (const log of await disk.readAll(wantedKeys, packedLogSchema)) {
+      for (const log of await storage.readAll(wantedKeys, packedLogSchema)) {
         entries.set(log.record.id, log);
         await summarizeLog(log);
       }
@@ -109,7 +116,7 @@ export function createLogs({ disk, folder, matches, uploads, isOnScreen, onChang
       if (entry?.version && !onDevice.has(id))
         await matches.patch(id, { open: true, behind: true });
       else if (entry?.open === false) await matches.patch(id, { open: true });
-      await disk.write(keyOf(id), packLog({ ...log, record: entry?.record ?? log.record }));
+      await storage.write(keyOf(id), packLog({ ...log, record: entry?.record ?? log.record }));
       onDevice.add(id);
       if (entries.has(id) || entryFor(log).open) hold(log);
       await summarizeLog(log);
@@ -127,14 +134,14 @@ export function createLogs({ disk, folder, matches, uploads, isOnScreen, onChang
         .filter((id) => uploads && !entries.has(id) && matches.entries.get(id)?.open === false)
         .sort((a, b) => lastEventOf(a).localeCompare(lastEventOf(b)))
         .slice(0, LOGS_EVICTED_AT_ONCE);
-      await disk.remove(ids.map(keyOf));
+      await storage.remove(ids.map(keyOf));
       for (const id of ids) onDevice.delete(id);
       return ids.length > 0;
     },
 
     async remove(id: string) {
       if (!onDevice.has(id)) return;
-      await disk.remove([keyOf(id)]);
+      await storage.remove([keyOf(id)]);
       onDevice.delete(id);
       if (entries.delete(id)) onChange();
     },

@@ -1,16 +1,16 @@
 import type { CallerApi } from '@/lib/api/syncApi';
 import type { RecordRef } from '@/lib/storage/entries';
-import type { Library } from '@/lib/storage/library';
+import type { OwnerRepository } from '@/lib/storage/repository';
 
 /** What each step of sync works with. */
 export interface SyncContext {
-  library: Library;
+  repository: OwnerRepository;
   api: CallerApi;
   now: () => number;
   /** Whether the caller may write this record. A pass covers only its own court's matches. */
   covers: (ref: RecordRef) => boolean;
   /** Where unsent events go when their match is deleted elsewhere. */
-  keeper: () => Library;
+  keeper: () => OwnerRepository;
   /** Runs in the same turn as each page of the server's changes. */
   afterChanges: () => Promise<void>;
 }

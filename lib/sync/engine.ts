@@ -1,5 +1,5 @@
 import pLimit from 'p-limit';
-import { hasProblem, outcomeOf, ProblemError, type Problem } from '@/lib/storage/outcome';
+import { hasErrorCode, toResult, AppError, type ErrorCode } from '@/lib/errors';
 import { pullChanges } from './changes';
 import type { SyncContext } from './context';
 import { openLiveLink } from './liveLink';
@@ -8,13 +8,13 @@ import { createRetries } from './retries';
 import { getBacklog, type SyncStatus } from './status';
 
 const SERVER = 'server';
-const SILENCES: Problem[] = ['unreachable', 'unavailable', 'rateLimited'];
+const TRANSIENT_ERRORS: ErrorCode[] = ['unreachable', 'unavailable', 'rateLimited'];
 /** One silence may be the item's fault. After two in a row, the whole queue rests. */
 const SILENCES_BEFORE_REST = 2;
 
-/** Keeps one owner's library and the server the same, for as long as its token is good. */
+/** Keeps one owner's repository and the server the same, for as long as its token is good. */
 export function createSyncEngine(parts: SyncContext, onStatus: (status: SyncStatus) => void) {
-  const { library, now } = parts;
+  const { repository, now } = parts;
   let state: 'offline' | 'online' | 'paused' | 'stopped' = 'offline';
   let link: ReturnType<typeof openLiveLink> | undefined;
   let nextRound: Promise<void> | undefined;
@@ -22,12 +22,12 @@ export function createSyncEngine(parts: SyncContext, onStatus: (status: SyncStat
   let mustPull = true;
 
   // A reply that comes after a sign-out must not bring the account's records back.
-  const inTurn = <T>(work: () => Promise<T>) =>
-    library.inTurn(async () => {
-      if (state === 'stopped') throw new ProblemError('unauthorized');
+  const runExclusive = <T>(work: () => Promise<T>) =>
+    repository.runExclusive(async () => {
+      if (state === 'stopped') throw new AppError('unauthorized');
       return work();
     });
-  const context = { ...parts, library: { ...library, inTurn } };
+  const context = { ...parts, repository: { ...repository, runExclusive } };
   const oneAtATime = pLimit(1);
   const retries = createRetries(run);
 
@@ -63,10 +63,10 @@ export function createSyncEngine(parts: SyncContext, onStatus: (status: SyncStat
   }
 
   async function request<T>(work: () => Promise<T>) {
-    if (state === 'offline') throw new ProblemError('unreachable');
-    if (state !== 'online') throw new ProblemError('unauthorized');
+    if (state === 'offline') throw new AppError('unreachable');
+    if (state !== 'online') throw new AppError('unauthorized');
     return work().catch((error: unknown) => {
-      if (hasProblem(error, 'unauthorized')) enter('paused');
+      if (hasErrorCode(error, 'unauthorized')) enter('paused');
       throw error;
     });
   }
@@ -77,7 +77,7 @@ export function createSyncEngine(parts: SyncContext, onStatus: (status: SyncStat
     const untried = outgoing.filter(({ id }) => retries.attemptsAt(id) === 0);
     if (untried.length > 0) return untried;
     return [...outgoing, ...(mustPull ? [pull] : []), ...downloads(context)]
-      .filter(({ id }) => !retries.isResting(id))
+      .filter(({ id }) => !retries.isBackingOff(id))
       .sort((a, b) => retries.attemptsAt(a.id) - retries.attemptsAt(b.id));
   }
 
@@ -85,18 +85,18 @@ export function createSyncEngine(parts: SyncContext, onStatus: (status: SyncStat
     let silences = 0;
     for (let due = dueItems(); due.length > 0; due = dueItems()) {
       for (const item of due) {
-        if (state !== 'online' || retries.isResting(SERVER)) return;
-        const outcome = await outcomeOf(request(item.run));
+        if (state !== 'online' || retries.isBackingOff(SERVER)) return;
+        const outcome = await toResult(request(item.run));
         if (state !== 'online') return;
         if (outcome.ok) retries.succeeded(item.id);
         else retries.failed(item.id);
-        silences = !outcome.ok && SILENCES.includes(outcome.problem) ? silences + 1 : 0;
+        silences = !outcome.ok && TRANSIENT_ERRORS.includes(outcome.error) ? silences + 1 : 0;
         if (silences === 0) retries.succeeded(SERVER);
         if (silences >= SILENCES_BEFORE_REST) retries.failed(SERVER);
         report();
       }
     }
-    if (!retries.isResting(SERVER)) retries.forgetDeparted();
+    if (!retries.isBackingOff(SERVER)) retries.forgetDeparted();
   }
 
   /** Resolves after a round that began after this call. */

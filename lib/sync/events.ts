@@ -2,7 +2,7 @@ import { isStart, mergeEvents } from '@/core/log/log';
 import { summarize } from '@/core/log/summary';
 import type { MatchEvent } from '@/core/schemas/event';
 import { MAX_EVENTS_PER_PUSH, type PushReply } from '@/core/schemas/sync';
-import { hasProblem, ProblemError } from '@/lib/storage/outcome';
+import { hasErrorCode, AppError } from '@/lib/errors';
 import { emptyLog, type StoredLog } from '@/lib/storage/packedLog';
 import type { SyncContext } from './context';
 
@@ -24,8 +24,9 @@ export function queueOf(log: StoredLog) {
 }
 
 /** The server takes a match's events only once it has the record. */
-export const canAppend = ({ library, covers }: SyncContext, matchId: string) =>
-  Boolean(library.match.entries.get(matchId)?.version) && covers({ entity: 'match', id: matchId });
+export const canAppend = ({ repository, covers }: SyncContext, matchId: string) =>
+  Boolean(repository.match.entries.get(matchId)?.version) &&
+  covers({ entity: 'match', id: matchId });
 
 /** The log with the server's events merged in. Those and `storedIds` are no longer unsent. */
 function confirmed(log: StoredLog, events: MatchEvent[], storedIds: string[] = []): StoredLog {
@@ -40,16 +41,20 @@ function confirmed(log: StoredLog, events: MatchEvent[], storedIds: string[] = [
   };
 }
 
-const updateLog = ({ library }: SyncContext, id: string, update: (log: StoredLog) => StoredLog) =>
-  library.inTurn(async () => {
-    const log = await library.log.read(id);
-    if (log) await library.log.write(update(log));
+const updateLog = (
+  { repository }: SyncContext,
+  id: string,
+  update: (log: StoredLog) => StoredLog,
+) =>
+  repository.runExclusive(async () => {
+    const log = await repository.log.read(id);
+    if (log) await repository.log.write(update(log));
   });
 
 /** Marks the events of `reply` as sent, after saving the receipt that the next pull verifies. */
 export async function acknowledgeEvents(context: SyncContext, reply: PushReply) {
-  const { inTurn, acknowledgements } = context.library;
-  await inTurn(() => acknowledgements.addReceipt(reply.change));
+  const { runExclusive, acknowledgements } = context.repository;
+  await runExclusive(() => acknowledgements.addReceipt(reply.change));
   await updateLog(context, reply.matchId, (log) =>
     confirmed(log, reply.merged ?? [], reply.stored),
   );
@@ -62,9 +67,9 @@ export async function sendEvents(context: SyncContext, matchId: string, queued: 
     const reply = await context.api.push({ matchId, events });
     await acknowledgeEvents(context, reply);
     const stored = new Set(reply.matchId === matchId ? reply.stored : []);
-    if (events.some(({ id }) => !stored.has(id))) throw new ProblemError('unreachable');
+    if (events.some(({ id }) => !stored.has(id))) throw new AppError('unreachable');
   } catch (error) {
-    if (!hasProblem(error, 'invalid', 'tooLarge')) throw error;
+    if (!hasErrorCode(error, 'invalid', 'tooLarge')) throw error;
     const half = Math.floor(events.length / 2);
     if (half > 0) {
       await sendEvents(context, matchId, events.slice(0, half));
@@ -78,18 +83,18 @@ export async function sendEvents(context: SyncContext, matchId: string, queued: 
   }
 }
 
-export async function fetchLog({ library, api }: SyncContext, id: string) {
-  const knownSummary = library.match.entries.get(id)?.summary;
-  const since = (await library.log.read(id))?.cursor ?? 0;
+export async function fetchLog({ repository, api }: SyncContext, id: string) {
+  const knownSummary = repository.match.entries.get(id)?.summary;
+  const since = (await repository.log.read(id))?.cursor ?? 0;
   const { events, cursor } = await api.download(id, since);
-  await library.inTurn(async () => {
-    const [entry, before] = [library.match.entries.get(id), await library.log.read(id)];
+  await repository.runExclusive(async () => {
+    const [entry, before] = [repository.match.entries.get(id), await repository.log.read(id)];
     // The match, or the part of its log that these events follow, has gone meanwhile.
     if (!entry || (before?.cursor ?? 0) < since) return;
     const log = confirmed(before ?? emptyLog(entry.record), events);
-    await library.log.write({ ...log, cursor });
+    await repository.log.write({ ...log, cursor });
     // A summary that came meanwhile may tell of events that this reply lacks.
     if (entry.summary !== knownSummary) return;
-    await library.match.patch(id, { behind: false, summary: summarize(log.events) });
+    await repository.match.patch(id, { behind: false, summary: summarize(log.events) });
   });
 }

@@ -1,5 +1,5 @@
 import type { ServerMessage } from '@/core/schemas/sync';
-import { outcomeOf } from '@/lib/storage/outcome';
+import { toResult } from '@/lib/errors';
 import type { SyncContext } from './context';
 import { acknowledgeEvents, canAppend, queueOf } from './events';
 
@@ -32,7 +32,7 @@ export function openLiveLink(context: SyncContext, { onChanged, onSettled }: Lin
   async function onMessage(message: ServerMessage) {
     if (message.type === 'ready') isReady = true;
     if (message.type === 'stored') {
-      await outcomeOf(acknowledgeEvents(context, message.reply));
+      await toResult(acknowledgeEvents(context, message.reply));
       message.reply.stored.forEach(settle);
     } else if (message.type === 'refused' && message.eventId) {
       settle(message.eventId);
@@ -54,7 +54,7 @@ export function openLiveLink(context: SyncContext, { onChanged, onSettled }: Lin
     /** Sends an event that was just saved. A backlog is left to the queue, which sends it whole. */
     sendNew() {
       if (!isReady) return;
-      for (const [id, log] of context.library.log.entries) {
+      for (const [id, log] of context.repository.log.entries) {
         const { events } = queueOf(log);
         const event = events.find((each) => !awaited.has(each.id));
         const isNew = event && event === events.at(-1) && !tried.has(event);

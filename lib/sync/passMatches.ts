@@ -1,20 +1,20 @@
 import { fixtureOfMatch } from '@/core/tournament/ids';
 import {
-  adoptMatch,
+  importMatch,
   copyAsOrdinary,
   keptIdOf,
   moveMatch,
   readWholeMatch,
-} from '@/lib/storage/adopt';
-import type { Library } from '@/lib/storage/library';
+} from '@/lib/storage/importing';
+import type { OwnerRepository } from '@/lib/storage/repository';
 
 const MAX_COPIES_PER_MATCH = 32;
 
 /**
- * Hands the device's own library the matches that a pass should no longer hold: those of a discarded
+ * Hands the device's own repository the matches that a pass should no longer hold: those of a discarded
  * schedule, which no pass will ever cover, and unsent ones once the organizer has signed in here.
  */
-export async function rehomePassMatches(pass: Library, home: Library) {
+export async function rehomePassMatches(pass: OwnerRepository, home: OwnerRepository) {
   for (const [tournamentId, tournament] of pass.tournament.entries) {
     const isOrganizer = home.tournament.entries.has(tournamentId);
     for (const [id, { unsent }] of [...pass.log.entries]) {
@@ -39,13 +39,13 @@ function listCopyIds(matchId: string) {
 }
 
 /** Merges the copies that `home` got on leaving the tournament back into the matches of `pass`. */
-export async function mergeKeptCopies(pass: Library, home: Library) {
+export async function mergeKeptCopies(pass: OwnerRepository, home: OwnerRepository) {
   for (const [id, { record }] of [...pass.log.entries]) {
     const { tournamentId, fixtureId } = record;
     for (const copyId of listCopyIds(id)) {
       const copy = await readWholeMatch(home, copyId);
       if (!copy) continue;
-      await adoptMatch(pass, { ...copy, record: { ...copy.record, id, tournamentId, fixtureId } });
+      await importMatch(pass, { ...copy, record: { ...copy.record, id, tournamentId, fixtureId } });
       const isPublished = home.match.entries.get(copyId)?.publication.published;
       if (!isPublished) await home.delete({ entity: 'match', id: copyId });
     }

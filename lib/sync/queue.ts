@@ -1,7 +1,7 @@
 import type { RecordRef, Stored } from '@/lib/storage/entries';
-import type { Library } from '@/lib/storage/library';
-import { hasProblem } from '@/lib/storage/outcome';
-import type { Shelf } from '@/lib/storage/shelf';
+import type { OwnerRepository } from '@/lib/storage/repository';
+import { hasErrorCode } from '@/lib/errors';
+import type { RecordCollection } from '@/lib/storage/collection';
 import { pullChanges } from './changes';
 import type { SyncContext } from './context';
 import { acceptDeletion } from './deletions';
@@ -19,56 +19,56 @@ export interface QueueItem {
 function item(context: SyncContext, op: string, ref: RecordRef, work: () => Promise<void>) {
   const run = () =>
     work().catch(async (error: unknown) => {
-      const { inTurn } = context.library;
-      if (hasProblem(error, 'deleted')) return inTurn(() => acceptDeletion(context, ref));
-      if (hasProblem(error, 'notFound')) await inTurn(() => requeueRecord(context, ref));
+      const { runExclusive } = context.repository;
+      if (hasErrorCode(error, 'deleted')) return runExclusive(() => acceptDeletion(context, ref));
+      if (hasErrorCode(error, 'notFound')) await runExclusive(() => requeueRecord(context, ref));
       throw error;
     });
   return { id: `${op} ${ref.entity} ${ref.id}`, run };
 }
 
 async function upsert(context: SyncContext, { entity, id }: RecordRef) {
-  const shelf: Shelf<Stored> = context.library[entity];
-  const sent = shelf.entries.get(id)?.record;
+  const collection: RecordCollection<Stored> = context.repository[entity];
+  const sent = collection.entries.get(id)?.record;
   try {
     await sendRecord(context, entity, id);
   } catch (error) {
-    if (!hasProblem(error, 'invalid', 'tooLarge')) throw error;
-    await context.library.inTurn(() =>
-      shelf.patch(id, { setAside: shelf.entries.get(id)?.record === sent }),
+    if (!hasErrorCode(error, 'invalid', 'tooLarge')) throw error;
+    await context.repository.runExclusive(() =>
+      collection.patch(id, { setAside: collection.entries.get(id)?.record === sent }),
     );
   }
 }
 
 async function sendDeletion(context: SyncContext, ref: RecordRef) {
-  const { library, api } = context;
+  const { repository, api } = context;
   try {
     await api.remove(ref.entity, ref.id);
-    await library.inTurn(() => library.acknowledgements.addDeletion(ref));
+    await repository.runExclusive(() => repository.acknowledgements.addDeletion(ref));
   } catch (error) {
-    if (!hasProblem(error, 'forbidden')) throw error;
+    if (!hasErrorCode(error, 'forbidden')) throw error;
     // The server keeps the record, so a pull from cursor 0 downloads it again.
-    await library.inTurn(library.resetCursor);
+    await repository.runExclusive(repository.resetCursor);
   }
-  await library.inTurn(() => library.forgetDeletion(ref));
-  if (library.cursor() === 0) await pullChanges(context);
+  await repository.runExclusive(() => repository.forgetDeletion(ref));
+  if (repository.cursor() === 0) await pullChanges(context);
 }
 
 /** What waits to go up. `isOnItsWay` names the events that the socket is carrying. */
 export function uploads(context: SyncContext, isOnItsWay: (id: string) => boolean): QueueItem[] {
-  const { library, covers } = context;
-  const unsent = library.unsentRecords({ setAside: false }).filter(covers);
+  const { repository, covers } = context;
+  const unsent = repository.unsentRecords({ setAside: false }).filter(covers);
   const records = unsent.map((ref) => item(context, 'upsert', ref, () => upsert(context, ref)));
-  const logs = [...library.log.entries].flatMap(([id, log]) => {
+  const logs = [...repository.log.entries].flatMap(([id, log]) => {
     const { events } = queueOf(log);
     if (events.every((event) => isOnItsWay(event.id)) || !canAppend(context, id)) return [];
     return item(context, 'append', { entity: 'match', id }, () => sendEvents(context, id, events));
   });
   // The server refuses to delete a match while its copy of the tournament still has the fixture.
-  const matchesWait = [...unsent, ...library.deletions()].some(
+  const matchesWait = [...unsent, ...repository.deletions()].some(
     ({ entity }) => entity === 'tournament',
   );
-  const deletions = library
+  const deletions = repository
     .deletions()
     .filter(({ entity }) => entity !== 'match' || !matchesWait)
     .map((ref) => item(context, 'delete', ref, () => sendDeletion(context, ref)));
@@ -79,15 +79,15 @@ export const download = (context: SyncContext, id: string): QueueItem =>
   item(context, 'download', { entity: 'match', id }, () => fetchLog(context, id));
 
 export const downloads = (context: SyncContext): QueueItem[] =>
-  [...context.library.match.unsynced]
+  [...context.repository.match.unsynced]
     .filter(([id, { behind }]) => behind && context.covers({ entity: 'match', id }))
     .map(([id]) => download(context, id));
 
 /** Queues the records and events that the server rejected as invalid for another attempt. */
-export async function requeueSetAside(library: Library) {
-  for (const { entity, id } of listSetAside(library)) {
-    await library[entity].patch(id, { setAside: false });
-    const log = library.log.entries.get(id);
-    if (log) await library.log.write({ ...log, setAside: new Set() });
+export async function requeueSetAside(repository: OwnerRepository) {
+  for (const { entity, id } of listSetAside(repository)) {
+    await repository[entity].patch(id, { setAside: false });
+    const log = repository.log.entries.get(id);
+    if (log) await repository.log.write({ ...log, setAside: new Set() });
   }
 }

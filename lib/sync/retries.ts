@@ -12,7 +12,7 @@ export function createRetries(onRested: () => void) {
   }
 
   return {
-    isResting: (id: string) => resting.has(id),
+    isBackingOff: (id: string) => resting.has(id),
     attemptsAt: (id: string) => attempts.get(id) ?? 0,
     mostAttempts: () => Math.max(0, ...attempts.values()),
     succeeded: (id: string) => attempts.delete(id),

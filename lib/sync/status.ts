@@ -1,6 +1,6 @@
 import { pairingText } from '@/lib/i18n/text';
 import type { RecordRef } from '@/lib/storage/entries';
-import type { Library } from '@/lib/storage/library';
+import type { OwnerRepository } from '@/lib/storage/repository';
 import type { SyncContext } from './context';
 import { queueOf } from './events';
 
@@ -26,46 +26,46 @@ export interface SyncStatus extends Backlog {
   lastSyncedAt: string | null;
 }
 
-function nameOf(library: Library, { entity, id }: RecordRef) {
-  if (entity !== 'match') return library[entity].entries.get(id)?.record.name ?? '';
-  const teams = library.match.entries.get(id)?.summary?.teams ?? [];
+function nameOf(repository: OwnerRepository, { entity, id }: RecordRef) {
+  if (entity !== 'match') return repository[entity].entries.get(id)?.record.name ?? '';
+  const teams = repository.match.entries.get(id)?.summary?.teams ?? [];
   return pairingText(teams);
 }
 
-export const listSetAside = (library: Library): RecordRef[] => [
-  ...library.unsentRecords({ setAside: true }),
-  ...[...library.log.entries]
-    .filter(([id, log]) => log.setAside.size > 0 && !library.match.entries.get(id)?.setAside)
+export const listSetAside = (repository: OwnerRepository): RecordRef[] => [
+  ...repository.unsentRecords({ setAside: true }),
+  ...[...repository.log.entries]
+    .filter(([id, log]) => log.setAside.size > 0 && !repository.match.entries.get(id)?.setAside)
     .map(([id]) => ({ entity: 'match' as const, id })),
 ];
 
-function getUnsentItems(library: Library) {
-  const records = library.unsentRecords({ setAside: false });
-  const setAside = listSetAside(library);
+function getUnsentItems(repository: OwnerRepository) {
+  const records = repository.unsentRecords({ setAside: false });
+  const setAside = listSetAside(repository);
   const hasUnsent =
     records.length > 0 ||
     setAside.length > 0 ||
-    library.deletions().length > 0 ||
-    [...library.log.entries.values()].some(({ unsent }) => unsent.size > 0);
+    repository.deletions().length > 0 ||
+    [...repository.log.entries.values()].some(({ unsent }) => unsent.size > 0);
   return { records, setAside, hasUnsent };
 }
 
-export function getBacklog({ library, covers }: SyncContext): Backlog {
+export function getBacklog({ repository, covers }: SyncContext): Backlog {
   let [pendingEvents, uncoveredEvents] = [0, 0];
-  for (const [id, log] of library.log.entries) {
+  for (const [id, log] of repository.log.entries) {
     const { pending } = queueOf(log);
     pendingEvents += pending;
     if (pending > 0 && !covers({ entity: 'match', id })) uncoveredEvents += pending;
   }
-  const { records, setAside, hasUnsent } = getUnsentItems(library);
+  const { records, setAside, hasUnsent } = getUnsentItems(repository);
   return {
     pendingEvents,
     uncoveredEvents,
-    pendingRecords: records.filter(covers).length + library.deletions().length,
-    setAside: setAside.map((ref) => ({ ...ref, name: nameOf(library, ref) })),
+    pendingRecords: records.filter(covers).length + repository.deletions().length,
+    setAside: setAside.map((ref) => ({ ...ref, name: nameOf(repository, ref) })),
     hasUnsent,
   };
 }
 
-/** Whether the server has every record, event and deletion of `library`. */
-export const isAllSent = (library: Library) => !getUnsentItems(library).hasUnsent;
+/** Whether the server has every record, event and deletion of `repository`. */
+export const isAllSent = (repository: OwnerRepository) => !getUnsentItems(repository).hasUnsent;

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { press, type Press } from '@/core/log/press';
+import { applyAction, type LogAction } from '@/core/log/applyAction';
 import { isRefusal } from '@/core/log/refusal';
 import { placesOf, serverOf } from '@/core/match/court';
 import { PRESETS } from '@/core/match/presets';
@@ -51,7 +51,7 @@ function openingOf(recorded: RecordedMatch, set: RecordedSet, maxLiberos: number
   return { lineups, firstServer: set.firstServer, left: 'A' };
 }
 
-function pressOf(action: RecordedSet['actions'][number]): Press {
+function pressOf(action: RecordedSet['actions'][number]): LogAction {
   if ('point' in action) return { type: 'point', team: action.point };
   if ('timeout' in action) return { type: 'timeout', team: action.timeout };
   return {
@@ -89,8 +89,8 @@ export function firstDifference(recorded: RecordedMatch): string | null {
   let log: MatchLog = [];
   let place = 'the start';
 
-  function enter(pressed: Press): MatchState {
-    const next = press(log, pressed, { ...ids, id: randomUUID(), now: Date.now() });
+  function enter(pressed: LogAction): MatchState {
+    const next = applyAction(log, pressed, { ...ids, id: randomUUID(), now: Date.now() });
     if (isRefusal(next))
       throw new Error(`${pressed.type} refused: ${refusalText(translatorFor('en'), next)}`);
     const { match } = replay((log = next));

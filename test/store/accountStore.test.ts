@@ -32,7 +32,7 @@ describe('signing in', () => {
     const { redirect, open } = world.server.browserOf('ana');
     const browser = { redirect, open: async (url) => void (reply = await open(url)) };
     const phone = await world.device(null, { browser });
-    expect(await phone.account.signIn()).toEqual({ ok: false, problem: 'cancelled' });
+    expect(await phone.account.signIn()).toEqual({ ok: false, error: 'cancelled' });
     await phone.restart();
     await Promise.all([reply, reply].map((each) => done(phone.account.finishSignIn(each))));
     expect(accountOn(phone)).toBe('ana');
@@ -46,21 +46,21 @@ describe('signing in', () => {
     const { redirect, open } = world.server.browserOf('ana');
     const browser = { redirect, open: async (url) => ({ ...(await open(url)), ...change }) };
     const phone = await world.device(null, { browser });
-    expect(await phone.account.signIn()).toEqual({ ok: false, problem: 'unauthorized' });
+    expect(await phone.account.signIn()).toEqual({ ok: false, error: 'unauthorized' });
     expect(accountOn(phone)).toBeUndefined();
   });
 
   test('is not possible in a build without a server', async () => {
     const phone = await openDevice();
     expect(phone.serverUrl).toBeNull();
-    expect(await phone.account.signIn()).toEqual({ ok: false, problem: 'unreachable' });
+    expect(await phone.account.signIn()).toEqual({ ok: false, error: 'unreachable' });
   });
 });
 
 describe("a guest's data", () => {
   test('goes nowhere until it is attached', async () => {
     const { phone, id } = await guestWithData();
-    expect(await phone.publishing.publish('match', id)).toMatchObject({ problem: 'unauthorized' });
+    expect(await phone.publishing.publish('match', id)).toMatchObject({ error: 'unauthorized' });
     expect(phone.api.calls).toEqual([]);
     await done(phone.account.signIn());
     await phone.play(id, 'A');
@@ -98,7 +98,7 @@ describe("a guest's data", () => {
     expect(matchesOnServer()).toMatchObject([{ publication, summary: { eventCount: 4 } }]);
 
     await phone.restart({ online: false });
-    expect(await phone.publishing.unpublish('match', id)).toMatchObject({ problem: 'unreachable' });
+    expect(await phone.publishing.unpublish('match', id)).toMatchObject({ error: 'unreachable' });
     expect(phone.match(id).publication).toEqual(publication);
   });
 });
@@ -125,7 +125,7 @@ test("after sign-out an account's unsent records are hidden, and wait for that a
   const id = await phone.startMatch();
   await done(phone.account.signOut());
   expect(phone.matchIds()).toEqual([]);
-  expect(await phone.matches.open(id)).toMatchObject({ problem: 'notFound' });
+  expect(await phone.matches.open(id)).toMatchObject({ error: 'notFound' });
 
   const ben = world.server.signIn('ben');
   await phone.restart({ session: ben, online: true });

@@ -1,11 +1,11 @@
 import { describe, expect, test, vi } from 'vitest';
-import { RESET } from '@/core/log/press';
+import { RESET } from '@/core/log/applyAction';
 import { summarize } from '@/core/log/summary';
 import { done, newTeam, openDevice, point, pressesOf } from '@/test/support/device';
 import { DEFAULTED, elapse, fakeWorld } from '@/test/support/fakeWorld';
 import { fiveSetMatch, setupFor, start } from '@/test/support/table';
 
-const NOT_SAVED = { ok: false, problem: 'notSaved' };
+const NOT_SAVED = { ok: false, error: 'notSaved' };
 
 async function liveMatch() {
   const phone = await openDevice();
@@ -44,13 +44,13 @@ test('a failed write leaves the score as it was and says so', async () => {
 test('of several presses, a refused one saves none', async () => {
   const { phone, id } = await liveMatch();
   const outcome = await phone.matches.press(id, Array(3).fill({ type: 'timeout', team: 'A' }));
-  expect(outcome).toMatchObject({ problem: 'refused', refusal: { refused: 'noTimeoutsLeft' } });
+  expect(outcome).toMatchObject({ error: { refused: 'noTimeoutsLeft' } });
   expect(await phone.log(id)).toHaveLength(1);
 });
 
 test('what could not be read back is not stored', async () => {
   const { phone, id } = await liveMatch();
-  const invalid = { ok: false, problem: 'invalid' };
+  const invalid = { ok: false, error: 'invalid' };
   expect(await phone.matches.edit(id, { court: 'x'.repeat(61) })).toEqual(invalid);
   expect(await phone.teams.save(newTeam(' '))).toEqual(invalid);
   expect((await phone.restart()).device.state.getState().unreadableCount).toBe(0);
@@ -68,7 +68,7 @@ test('a team in an unfinished match cannot be deleted', async () => {
   const team = { ...newTeam(), id: setup.teams.A.id };
   await phone.teams.save(team);
   const id = await phone.startMatch({}, setup);
-  expect(await phone.teams.remove(team.id)).toEqual({ ok: false, problem: 'forbidden' });
+  expect(await phone.teams.remove(team.id)).toEqual({ ok: false, error: 'forbidden' });
   await phone.matches.press(id, DEFAULTED);
   await done(phone.teams.remove(team.id));
   expect((await phone.restart()).team(team.id)).toBeUndefined();

@@ -49,7 +49,7 @@ test('a volunteer scores through a reload without a signal, and uploads later', 
 });
 
 test.each(['', 'guess', 'new\nline'])('the secret %j opens nothing', async (secret) => {
-  expect(await volunteer.passes.join(secret)).toEqual({ ok: false, problem: 'unauthorized' });
+  expect(await volunteer.passes.join(secret)).toEqual({ ok: false, error: 'unauthorized' });
   expect(volunteer.passes.state.getState().pass).toBeNull();
 });
 
@@ -206,7 +206,7 @@ test('a pass keeps syncing if leaving it fails', async () => {
   volunteer.storage.removeItem = () => Promise.reject(new Error('The keychain is locked'));
   await apart([volunteer], async () => {
     await volunteer.play(await volunteer.startMatch(fixture), 'A');
-    expect(await volunteer.passes.leave()).toEqual({ ok: false, problem: 'notSaved' });
+    expect(await volunteer.passes.leave()).toEqual({ ok: false, error: 'notSaved' });
   });
   expect([await organizer.score(fixture.id), volunteer.matchIds()]).toEqual(['1–0', []]);
 });

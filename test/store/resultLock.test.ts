@@ -1,6 +1,6 @@
 import { beforeEach, expect, test } from 'vitest';
 import { openConflict, settleConflict } from '@/core/log/conflict';
-import { RESET } from '@/core/log/press';
+import { RESET } from '@/core/log/applyAction';
 import { setupWithoutPlay } from '@/core/tournament/presses';
 import { resolveTournament } from '@/core/tournament/resolve';
 import { done } from '@/test/support/device';
@@ -45,8 +45,7 @@ test.each([
   await finishNextFixture();
   expect(await phone.matches.press(semifinalId, press)).toEqual({
     ok: false,
-    problem: 'refused',
-    refusal: { code: 'dependentBegun', number: 3 },
+    error: { code: 'dependentBegun', number: 3 },
   });
   expect(await phone.log(semifinalId)).toHaveLength(2);
 });

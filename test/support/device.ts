@@ -1,20 +1,22 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 import WebSocket from 'ws';
-import type { Press } from '@/core/log/press';
+import type { LogAction } from '@/core/log/applyAction';
 import type { Side } from '@/core/match/sides';
 import type { Session } from '@/core/schemas/account';
 import type { MatchLog } from '@/core/schemas/event';
 import type { Team } from '@/core/schemas/team';
 import { createHttpApi } from '@/lib/api/httpApi';
 import type { SyncApi } from '@/lib/api/syncApi';
-import type { Outcome } from '@/lib/storage/outcome';
+import type { Result } from '@/core/result';
 import type { MatchDetails } from '@/store/matchStore';
 import { openStores } from '@/store/openStores';
-import type { Parts } from '@/store/parts';
+import type { Dependencies } from '@/store/dependencies';
 import { createFakeStorage } from './fakeStorage';
 import { setupFor, Table } from './table';
 
-interface Options extends Partial<Pick<Parts, 'now' | 'newId' | 'browser' | 'takeOverTabs'>> {
+interface Options extends Partial<
+  Pick<Dependencies, 'now' | 'newId' | 'browser' | 'takeOverTabs'>
+> {
   api?: SyncApi;
   /** Signed in from the start. */
   session?: Session;
@@ -26,17 +28,17 @@ interface Options extends Partial<Pick<Parts, 'now' | 'newId' | 'browser' | 'tak
 export const realApi = (serverUrl: string) => createHttpApi(serverUrl, WebSocket);
 
 /** The value of an action that has to succeed. */
-export async function done<T>(action: Promise<Outcome<T, string>>): Promise<T> {
+export async function done<T>(action: Promise<Result<T, unknown>>): Promise<T> {
   const outcome = await action;
   if (!outcome.ok) throw new Error(JSON.stringify(outcome));
   return outcome.value;
 }
 
-export const point = (team: Side): Press => ({ type: 'point', team });
+export const point = (team: Side): LogAction => ({ type: 'point', team });
 
 /** The presses that would write this log, which must hold no undo or correction. */
 export const pressesOf = (log: MatchLog) =>
-  log.map(({ type, team, payload }) => ({ type, team, payload }) as Press);
+  log.map(({ type, team, payload }) => ({ type, team, payload }) as LogAction);
 
 export const newTeam = (name = 'Harbour City', playerNames = ['Ana', 'Bea']): Team => ({
   id: randomUUID(),

@@ -8,12 +8,12 @@ import { fixtureOfMatch } from '@/core/tournament/ids';
 import { ENTRY_SCHEMAS } from '@/lib/api/httpApi';
 import { NEW_ENTRY } from '@/lib/storage/entries';
 import { checked } from '@/lib/storage/json';
-import { ProblemError } from '@/lib/storage/outcome';
+import { AppError } from '@/lib/errors';
 
 export const PAGE_SIZE = 20;
 
 export function refuse(problem) {
-  throw new ProblemError(problem);
+  throw new AppError(problem);
 }
 
 const entryOf = (row) =>

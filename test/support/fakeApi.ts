@@ -49,7 +49,7 @@ export function createFakeApi(server, switches = {}) {
           server.answer(token, 'push', request),
         ).then(
           (reply) => say({ type: 'stored', reply }),
-          ({ problem }) => problem !== 'unreachable' && say(refusal(problem, event.id)),
+          ({ code }) => code !== 'unreachable' && say(refusal(code, event.id)),
         ),
     };
   }

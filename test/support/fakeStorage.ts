@@ -1,5 +1,5 @@
 import type { SecretStorage } from '@/lib/account/secrets';
-import type { KeyValueStorage } from '@/lib/storage/disk';
+import type { KeyValueStorage } from '@/lib/storage/versionedStorage';
 
 /** AsyncStorage and the keychain, in memory. As in a browser, a batch is written key by key. */
 export function createFakeStorage(values = new Map<string, string>()) {

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { press, type Press } from '@/core/log/press';
+import { applyAction, type LogAction } from '@/core/log/applyAction';
 import { isRefusal } from '@/core/log/refusal';
 import { summarize } from '@/core/log/summary';
 import type { MatchLog } from '@/core/schemas/event';
@@ -8,10 +8,15 @@ import { accepted, type Api } from './api';
 import type { Desk } from './tournaments';
 import { putRecord, uploadMatch } from './uploads';
 
-function logOf(matchId: string, presses: Press[]) {
+function logOf(matchId: string, presses: LogAction[]) {
   const deviceId = randomUUID();
   return presses.reduce<MatchLog>((log, pressed) => {
-    const next = press(log, pressed, { id: randomUUID(), matchId, deviceId, now: Date.now() });
+    const next = applyAction(log, pressed, {
+      id: randomUUID(),
+      matchId,
+      deviceId,
+      now: Date.now(),
+    });
     if (isRefusal(next)) throw new Error(next.refused);
     return next;
   }, []);

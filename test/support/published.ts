@@ -1,4 +1,4 @@
-import type { Press } from '@/core/log/press';
+import type { LogAction } from '@/core/log/applyAction';
 import { likelyOpening } from '@/core/match/lineup';
 import { teamForMatch } from '@/core/match/roster';
 import { unstartedMatch } from '@/core/match/state';
@@ -44,7 +44,7 @@ export async function publishTournament(api: Api, tournament: Tournament) {
   return publish(api, `/tournaments/${tournament.id}`);
 }
 
-function firstPress(tournament: Tournament, fixture: FixtureView): Press {
+function firstPress(tournament: Tournament, fixture: FixtureView): LogAction {
   const pairs = teamsToPlay(fixture);
   const [a, b] = pairs;
   if (fixture.stage === 'heat' || !a || !b)

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { press, type Press } from '@/core/log/press';
+import { applyAction, type LogAction } from '@/core/log/applyAction';
 import { isRefusal, type Refusal } from '@/core/log/refusal';
 import { placesOf, serverOf } from '@/core/match/court';
 import { likelyOpening } from '@/core/match/lineup';
@@ -78,9 +78,9 @@ export class Table {
     return placesOf(this.state, side).map(({ player }) => player);
   }
 
-  private attempt(pressed: Press) {
+  private attempt(pressed: LogAction) {
     const { log, matchId, deviceId } = this;
-    return press(log, pressed, {
+    return applyAction(log, pressed, {
       id: randomUUID(),
       matchId,
       deviceId,
@@ -88,12 +88,12 @@ export class Table {
     });
   }
 
-  refusal(pressed: Press): Refusal | null {
+  refusal(pressed: LogAction): Refusal | null {
     const outcome = this.attempt(pressed);
     return isRefusal(outcome) ? outcome : null;
   }
 
-  press(pressed: Press): Table {
+  press(pressed: LogAction): Table {
     const outcome = this.attempt(pressed);
     if (isRefusal(outcome)) throw new Error(outcome.refused);
     return new Table(outcome, this.deviceId);

@@ -21,7 +21,7 @@ const NOW = '2027-06-05T06:00:00.000Z';
 const COLOURS = ['#1F66E0', '#CF3238', '#13975A', '#F08A1D'];
 
 export function granted<T>(decision: Decision<T>): T {
-  if (!decision.ok) throw new Error(decision.refusal.code);
+  if (!decision.ok) throw new Error(decision.error.code);
   return decision.value;
 }
 

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { Controller, useFormState, useWatch } from 'react-hook-form';
 import { Button, FormNumber, FormText, Sheet, SwitchRow } from '@/components/ui';
 import { isRefusal } from '@/core/log/refusal';
-import { foresee } from '@/core/match/foresee';
+import { previewAction } from '@/core/match/previewAction';
 import type { Action } from '@/core/schemas/action';
 import { rosterEntrySchema, type RosterEntry } from '@/core/schemas/setup';
 import { useSchemaForm } from '@/lib/hooks/useSchemaForm';
@@ -24,7 +24,7 @@ export function LatePlayerSheet({ match: { state, log }, press, close }: Desk) {
   });
 
   const entered = rosterEntrySchema.safeParse(useWatch({ control })).data;
-  const outcome = entered && foresee(log, adding(entered));
+  const outcome = entered && previewAction(log, adding(entered));
   const refusal = outcome && isRefusal(outcome) && refusalText(t, outcome);
   const save = handleSubmit(async (player) => {
     if (await press(adding(player))) close();

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Button, Column, Notice, Sheet } from '@/components/ui';
 import { isRefusal } from '@/core/log/refusal';
-import { foresee } from '@/core/match/foresee';
+import { previewAction } from '@/core/match/previewAction';
 import type { Action } from '@/core/schemas/action';
 import { changesBetween } from '@/lib/i18n/changeWords';
 import { eventText } from '@/lib/i18n/eventWords';
@@ -31,7 +31,7 @@ export function ChangeSheet({ desk, action, confirmLabel, dirty, children, ...ti
   const { t } = useWords();
   const { state, log } = desk.match;
   const lockedReason = useResultLock(desk.id);
-  const outcome = action && foresee(log, action);
+  const outcome = action && previewAction(log, action);
   const forecast = outcome && isRefusal(outcome) ? null : outcome;
   const reason = lockedReason ?? (outcome && isRefusal(outcome) && refusalText(t, outcome));
   const changes = forecast ? changesBetween(t, state, forecast.after) : [];

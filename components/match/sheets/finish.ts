@@ -1,8 +1,8 @@
-import type { Press } from '@/core/log/press';
+import type { LogAction } from '@/core/log/applyAction';
 import type { Desk } from '../desk';
 
 /** Closes the sheet before the press is saved, so that a double tap cannot record it twice. */
-export function finish({ close, press }: Desk, pressed: Press) {
+export function finish({ close, press }: Desk, pressed: LogAction) {
   close();
   return press(pressed);
 }

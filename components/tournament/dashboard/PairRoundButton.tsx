@@ -16,7 +16,7 @@ export function PairRoundButton({ round }: { round: number }) {
     if (trial.ok) return edit(pairNextRound);
     const agreed = await confirm({
       title: t('dashboard.endEarlyTitle'),
-      message: tournamentRefusalText(t, trial.refusal),
+      message: tournamentRefusalText(t, trial.error),
       confirmLabel: t('dashboard.endEarly'),
     });
     if (agreed) await edit(dropUnpairedRounds);

@@ -48,7 +48,7 @@ export function FormatChoice({ draft, format, chosen, onChoose, children }: Prop
           <FormatFigures draft={draft} card={card.value} />
         ) : (
           <Text variant="label" tone="live">
-            {tournamentRefusalText(t, card.refusal)}
+            {tournamentRefusalText(t, card.error)}
           </Text>
         )}
       </Touchable>

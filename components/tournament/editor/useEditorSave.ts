@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import { attempt, confirm, goBack, toast, type useLeaveGuard } from '@/components/ui';
+import { err } from '@/core/result';
 import type { Tournament } from '@/core/schemas/tournament';
 import { discardedBy, generateSchedule, pairingsOf } from '@/core/tournament/generate';
 import type { Decision } from '@/core/tournament/refusal';
@@ -8,7 +9,6 @@ import { revisionFor } from '@/core/tournament/revision';
 import { setLocked } from '@/core/tournament/scheduleEdits';
 import type { TournamentView } from '@/core/tournament/types';
 import { useWords } from '@/lib/i18n/useWords';
-import { refused } from '@/lib/storage/outcome';
 import { mergeEdits } from '@/lib/sync/merge';
 import { useStores } from '@/store/StoresProvider';
 import { useTournamentItem, useTournamentSummaries } from '@/store/tournamentHooks';
@@ -35,7 +35,7 @@ export function useEditorSave(opened: Tournament, leave: ReturnType<typeof useLe
       updateSchedule(mergeDraft(draft, latest), viewOf(latest, summaries));
     if (stored) return tournaments.update(opened.id, applyDraft);
     const decision = applyDraft(opened);
-    return decision.ok ? tournaments.save(decision.value) : refused(decision.refusal);
+    return decision.ok ? tournaments.save(decision.value) : err(decision.error);
   }
 
   async function saveAndLeave(

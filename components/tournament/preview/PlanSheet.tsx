@@ -34,7 +34,7 @@ export function PlanSheet({ fixtureId, onClose }: { fixtureId: string; onClose: 
     !tournamentSchema.shape.startDate.safeParse(plan.day).success && t('field.invalid');
   const unfinished = badDay || (plan.sides.includes(undefined) && t('preview.chooseSides'));
   const trial = unfinished ? null : applyPlan(tournament, view, plan);
-  const refusal = trial?.ok === false && tournamentRefusalText(t, trial.refusal);
+  const refusal = trial?.ok === false && tournamentRefusalText(t, trial.error);
   const tried = trial?.ok && trial.value;
   const removal = isCustom && fixture && removeCustomFixture(tournament, view, fixtureId);
   const clashes = tried && findClashes(tried, viewOf(tried, summaries)).get(fixtureId);
@@ -65,7 +65,7 @@ export function PlanSheet({ fixtureId, onClose }: { fixtureId: string; onClose: 
                 grow
                 variant="danger"
                 label={t('common.delete')}
-                disabledReason={!removal.ok && tournamentRefusalText(t, removal.refusal)}
+                disabledReason={!removal.ok && tournamentRefusalText(t, removal.error)}
                 onPress={() => deleteFixture(fixture)}
               />
             )}

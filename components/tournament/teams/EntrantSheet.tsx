@@ -52,7 +52,7 @@ export function EntrantSheet({ teamId, onClose }: { teamId: string; onClose: () 
           icon="swap-horizontal"
           title={t('entrant.replace')}
           subtitle={t('entrant.replaceHint')}
-          disabledReason={!trial.ok && tournamentRefusalText(t, trial.refusal)}
+          disabledReason={!trial.ok && tournamentRefusalText(t, trial.error)}
           onPress={() => setReplacing(true)}
         />
         {team.withdrawnAt ? (

@@ -54,7 +54,7 @@ async function restoreBackups(numRuns: number) {
     const before = new Map(device.storage.values);
     const outcome = await device.backups.restore(text);
     if (!outcome.ok) {
-      assert.notEqual(outcome.problem, 'notSaved');
+      assert.notEqual(outcome.error, 'notSaved');
       return assert.deepEqual(device.storage.values, before);
     }
     await device.restart();
@@ -63,7 +63,7 @@ async function restoreBackups(numRuns: number) {
   });
   await fc.assert(allOrNothing, { numRuns });
   const tooMuch = '['.repeat(MAX_BACKUP_SIZE + 1);
-  assert.deepEqual(await source.backups.restore(tooMuch), { ok: false, problem: 'tooLarge' });
+  assert.deepEqual(await source.backups.restore(tooMuch), { ok: false, error: 'tooLarge' });
 }
 
 const [reader, runs] = process.argv.slice(2);

@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import type { Press } from '@/core/log/press';
+import type { LogAction } from '@/core/log/applyAction';
 import { likelyOpening } from '@/core/match/lineup';
 import type { MatchLog } from '@/core/schemas/event';
 import { done, point, type Device } from '@/test/support/device';
@@ -18,8 +18,8 @@ export interface Scorer {
 
 function anyPress({ below }: Rig, table: Table) {
   const team = below(2) ? 'A' : 'B';
-  const rare: Press[] = [{ type: 'undo' }, { type: 'timeout', team }, { type: 'sideSwitch' }];
-  const choices: Press[] = [
+  const rare: LogAction[] = [{ type: 'undo' }, { type: 'timeout', team }, { type: 'sideSwitch' }];
+  const choices: LogAction[] = [
     rare[below(20)] ?? point(team),
     point(team),
     { type: 'setStart', payload: likelyOpening(table.state) },

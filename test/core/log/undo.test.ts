@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { RESET } from '@/core/log/press';
+import { RESET } from '@/core/log/applyAction';
 import { summarize } from '@/core/log/summary';
 import { nextUndo } from '@/core/log/undo';
 import { setupFor, start } from '@/test/support/table';

@@ -60,7 +60,7 @@ describe('a locked schedule', () => {
   it('refuses new times and a new draw', () => {
     const desk = locked(organize('singleElim', 4));
     expect(() => place(desk, 1, { court: 2 })).toThrow('locked');
-    expect(generateSchedule(desk.tournament, randomUUID()).refusal).toEqual({ code: 'locked' });
+    expect(generateSchedule(desk.tournament, randomUUID()).error).toEqual({ code: 'locked' });
   });
 
   it('lets a team that has not played be replaced', () => {
@@ -170,7 +170,7 @@ describe('custom fixtures', () => {
   it('can be removed unless another needs the result', () => {
     const { desk, first, final } = ladder();
     const remove = (id) => removeCustomFixture(desk.tournament, desk.view, id);
-    expect(remove(first).refusal).toEqual({ code: 'feedsAnother', number: 2 });
+    expect(remove(first).error).toEqual({ code: 'feedsAnother', number: 2 });
     expect(remove(final).value.schedule.fixtures).toHaveLength(2);
   });
 });

@@ -199,7 +199,7 @@ describe('a format’s card', () => {
     ['singleElim', 8, { courts: 65 }, { code: 'tooManyCourts', count: 64 }],
     ['roundRobin', 101, {}, { code: 'tooManyFixtures', count: 5050, limit: 5000 }],
   ])('says why %s does not fit %i teams with %o', (format, teams, settings, refusal) => {
-    expect(cardOf(format, teams, settings).refusal).toEqual(refusal);
+    expect(cardOf(format, teams, settings).error).toEqual(refusal);
   });
 });
 

@@ -141,8 +141,8 @@ describe('a withdrawal', () => {
 
   it('cannot be taken back once the pair’s heat has gone ahead without it', () => {
     const desk = organize('sideOutQualification', 4).withdraw('T1').record(1, '0-15-4');
-    const { refusal } = reinstateTeam(desk.tournament, desk.view, desk.team('T1').id);
-    expect(refusal).toEqual({ code: 'begun', number: 1 });
+    const { error } = reinstateTeam(desk.tournament, desk.view, desk.team('T1').id);
+    expect(error).toEqual({ code: 'begun', number: 1 });
   });
 
   it('does not take back a default that the team had already won', () => {
@@ -157,7 +157,7 @@ describe('a withdrawal', () => {
     const reinstate = () => reinstateTeam(desk.tournament, desk.view, desk.team('T1').id);
     expect(new Desk(reinstate().value).match(1).state).toBe('ready');
     desk.begin(3);
-    expect(reinstate().refusal).toEqual({ code: 'dependentBegun', number: 3 });
+    expect(reinstate().error).toEqual({ code: 'dependentBegun', number: 3 });
   });
 });
 

@@ -95,7 +95,7 @@ describe('removing a court', () => {
     const { tournament, view } = organize('singleElim', 4);
     expect(keepSchedule(removeSecondCourt(tournament), view)).toEqual({
       ok: false,
-      refusal: { code: 'courtRemoved', number: 2 },
+      error: { code: 'courtRemoved', number: 2 },
     });
   });
 

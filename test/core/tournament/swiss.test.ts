@@ -24,7 +24,7 @@ it.each([
 it('pairs one round at a time, and equal records together', () => {
   const desk = organize('swiss', 4).win('T1');
   expect(roundOf(desk, 1)).toEqual(['T1 v T3', 'T2 v T4']);
-  expect(pairNextRound(desk.tournament, desk.view).refusal).toEqual({ code: 'roundUnfinished' });
+  expect(pairNextRound(desk.tournament, desk.view).error).toEqual({ code: 'roundUnfinished' });
   expect(roundOf(desk.win('T4').edit(pairNextRound), 2)).toEqual(['T1 v T4', 'T2 v T3']);
 });
 
@@ -81,7 +81,7 @@ it('pairs a round again after a corrected result, until it has begun', () => {
   ]);
 
   const { tournament, view } = desk.begin(3);
-  expect(unpairLastRound(tournament, view).refusal).toEqual({ code: 'begun', number: 3 });
+  expect(unpairLastRound(tournament, view).error).toEqual({ code: 'begun', number: 3 });
   expect(refusalToChange(tournament, view, desk.match(1).id)).toEqual({
     code: 'dependentBegun',
     number: 3,
@@ -90,12 +90,12 @@ it('pairs a round again after a corrected result, until it has begun', () => {
 
 it('leaves the first round to the seeding', () => {
   const { tournament, view } = organize('swiss', 4);
-  expect(unpairLastRound(tournament, view).refusal).toEqual({ code: 'firstRound' });
+  expect(unpairLastRound(tournament, view).error).toEqual({ code: 'firstRound' });
 });
 
 it('can end early when withdrawals leave only rematches', () => {
   const desk = organize('swiss', 4).win('T1', 'T2').withdraw('T2').withdraw('T4');
-  expect(pairNextRound(desk.tournament, desk.view).refusal).toEqual({ code: 'noPairing' });
+  expect(pairNextRound(desk.tournament, desk.view).error).toEqual({ code: 'noPairing' });
   desk.tournament = dropUnpairedRounds(desk.tournament);
   expect(desk.ranking).toEqual(['1 T1', '2 T2', '3 T3', '4 T4']);
 });

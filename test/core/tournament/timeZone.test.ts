@@ -53,7 +53,7 @@ describe('a time zone that Intl supports only under another name', () => {
 
 describe('a time zone that Intl supports under no name', () => {
   const timeZone = 'Europe/Atlantis';
-  const expected = { ok: false, refusal: { code: 'unknownTimeZone' } };
+  const expected = { ok: false, error: { code: 'unknownTimeZone' } };
 
   it('formats times in the device time zone, and names that zone', () => {
     expect(formatTime('en', INSTANT, timeZone)).toBe('21:30 UTC');

@@ -33,7 +33,7 @@ const SERVERS = {
 const problemOf = (call) =>
   call.then(
     () => 'none',
-    ({ problem }) => problem,
+    ({ code }) => code,
   );
 
 describe.each(Object.keys(SERVERS))('%s', (name) => {

@@ -25,7 +25,7 @@ test.each([
   const team = newTeam();
   const calls = [api.put('team', team, 0), api.remove('team', team.id), api.changes(0)];
   const outcomes = await Promise.allSettled(calls);
-  expect(outcomes.map(({ reason }) => reason?.problem)).toEqual(calls.map(() => 'unreachable'));
+  expect(outcomes.map(({ reason }) => reason?.code)).toEqual(calls.map(() => 'unreachable'));
 });
 
 test("a hotel's sign-in page acknowledges nothing", async () => {
@@ -37,5 +37,5 @@ test("a hotel's sign-in page acknowledges nothing", async () => {
   await phone.play(await phone.startMatch(), 'AABA');
   await phone.sync.syncNow();
   expect(phone.status()).toMatchObject({ phase: 'retrying', pendingEvents: 4, setAside: [] });
-  expect(await phone.account.provider()).toEqual({ ok: false, problem: 'unreachable' });
+  expect(await phone.account.provider()).toEqual({ ok: false, error: 'unreachable' });
 });

@@ -51,7 +51,7 @@ test.each([
   ["a later release's backup", 'newerFormat', () => text.replace('"format":1', '"format":2')],
   ['a huge file', 'tooLarge', () => text.padEnd(MAX_BACKUP_SIZE + 1)],
 ])('%s is refused as %s, and nothing is stored', async (_, problem, make) => {
-  expect(await fresh.backups.restore(make())).toEqual({ ok: false, problem });
+  expect(await fresh.backups.restore(make())).toEqual({ ok: false, error: problem });
   expect([...fresh.storage.values.keys()]).toEqual(['device/id']);
 });
 

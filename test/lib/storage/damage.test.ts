@@ -53,7 +53,7 @@ describe.each([
     const phone = await openDevice();
     const [id, other] = [await phone.startMatch(), await phone.startMatch()];
     await damage(phone, `log/${id}`);
-    expect(await phone.matches.open(id)).toEqual({ ok: false, problem: 'notFound' });
+    expect(await phone.matches.open(id)).toEqual({ ok: false, error: 'notFound' });
     expect([await phone.score(other), unreadableOn(phone)]).toEqual(['0–0', 1]);
   });
 

@@ -30,7 +30,7 @@ test("a newer tab takes over, with the older one's last point and no later one",
     true,
     false,
   ]);
-  expect(await older.matches.press(id, point('A'))).toEqual({ ok: false, problem: 'notSaved' });
+  expect(await older.matches.press(id, point('A'))).toEqual({ ok: false, error: 'notSaved' });
   await newer.play(id, 'B');
   expect(await (await openTab()).score(id)).toBe('1–1');
 });

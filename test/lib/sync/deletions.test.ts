@@ -58,7 +58,7 @@ test('a tournament takes its matches with it, but for those with unsent events',
     await phone.startMatch(firstMatchOn(tournament, 2)),
   ];
   await elapse();
-  expect(await phone.matches.remove(synced)).toEqual({ ok: false, problem: 'forbidden' });
+  expect(await phone.matches.remove(synced)).toEqual({ ok: false, error: 'forbidden' });
 
   await apart([phone, tablet], async () => {
     await done(phone.tournaments.remove(tournament.id));

@@ -1,6 +1,6 @@
 import { beforeEach, expect, test } from 'vitest';
 import { openConflict, settleConflict } from '@/core/log/conflict';
-import { RESET } from '@/core/log/press';
+import { RESET } from '@/core/log/applyAction';
 import { done, newTeam, pressesOf } from '@/test/support/device';
 import { apart, DEFAULTED, elapse, fakeWorld } from '@/test/support/fakeWorld';
 import { fiveSetMatch } from '@/test/support/table';
@@ -169,8 +169,8 @@ test('an unfinished log comes at once, and a finished one when it is first opene
   tablet.setOnline(false);
   await tablet.play(id, 'A');
   expect(tablet.match(finished).summary.status).toBe('finished');
-  expect(await tablet.matches.open(finished)).toEqual({ ok: false, problem: 'unreachable' });
-  expect(await tablet.matches.press(finished, RESET)).toMatchObject({ problem: 'unreachable' });
+  expect(await tablet.matches.open(finished)).toEqual({ ok: false, error: 'unreachable' });
+  expect(await tablet.matches.press(finished, RESET)).toMatchObject({ error: 'unreachable' });
 
   tablet.setOnline(true);
   expect(await tablet.log(finished)).toHaveLength(2);

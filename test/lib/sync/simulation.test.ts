@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { v4 } from 'uuid';
 import { expect, test } from 'vitest';
 import { openConflict, settleConflict } from '@/core/log/conflict';
-import { RESET } from '@/core/log/press';
+import { RESET } from '@/core/log/applyAction';
 import { seededLots } from '@/core/tournament/lots';
 import { newTeam, point } from '@/test/support/device';
 import { elapse, fakeWorld } from '@/test/support/fakeWorld';

@@ -6,9 +6,9 @@ import { appendEvent, isLogCorrection, type EventContent, type Stamp } from './l
 import { isRefusal, type Refusal } from './refusal';
 import { nextUndo } from './undo';
 
-export type Press = Action | HeatAction | { type: 'undo' };
+export type LogAction = Action | HeatAction | { type: 'undo' };
 
-export const RESET: Press = { type: 'correction', payload: { kind: 'reset' } };
+export const RESET: LogAction = { type: 'correction', payload: { kind: 'reset' } };
 
 const skippedIn = (log: MatchLog) => (isHeat(log) ? replayHeat(log) : replay(log)).skipped;
 
@@ -22,7 +22,7 @@ function checkAppended(before: MatchLog, after: MatchLog): Refusal | null {
 }
 
 /** The log of a match or a heat with one more press at its end, or why the press is refused. */
-export function press(log: MatchLog, pressed: Press, stamp: Stamp): MatchLog | Refusal {
+export function applyAction(log: MatchLog, pressed: LogAction, stamp: Stamp): MatchLog | Refusal {
   const content: EventContent = {
     set: replay(log).match?.state.set ?? 1,
     team: null,
@@ -41,5 +41,5 @@ export function press(log: MatchLog, pressed: Press, stamp: Stamp): MatchLog | R
 }
 
 /** The log as it would be after a press, to show what would change. Not for storing. */
-export const previewPress = (log: MatchLog, pressed: Press) =>
-  press(log, pressed, { id: 'preview', matchId: 'preview', deviceId: 'preview', now: 0 });
+export const previewLog = (log: MatchLog, pressed: LogAction) =>
+  applyAction(log, pressed, { id: 'preview', matchId: 'preview', deviceId: 'preview', now: 0 });

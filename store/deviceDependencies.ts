@@ -7,16 +7,16 @@ import { signInBrowser } from '@/lib/account/signInBrowser';
 import { createHttpApi } from '@/lib/api/httpApi';
 import { serverAddress, watchConnection } from '@/lib/api/network';
 import { takeOverTabs } from '@/lib/storage/tabs';
-import type { Parts } from './parts';
+import type { Dependencies } from './dependencies';
 
 const randomBytes = (length: number) => getRandomValues(new Uint8Array(length));
 
-const serverAt = (address: string): Parts['server'] => ({
+const serverAt = (address: string): Dependencies['server'] => ({
   api: createHttpApi(address),
   watchConnection: (report) => watchConnection(address, report),
 });
 
-export function deviceParts(): Parts {
+export function createDeviceDependencies(): Dependencies {
   const address = serverAddress();
   return {
     storage: AsyncStorage,

@@ -2,7 +2,7 @@ import type { AsyncStorageStatic } from '@react-native-async-storage/async-stora
 import pLimit from 'p-limit';
 import * as z from 'zod';
 import { parseJson } from './json';
-import { ProblemError } from './outcome';
+import { AppError } from '@/lib/errors';
 
 export type KeyValueStorage = Pick<
   AsyncStorageStatic,
@@ -20,7 +20,10 @@ const getOriginalKey = (asideKey: string) => asideKey.split('/').slice(2).join('
 const envelopeSchema = z.object({ format: z.literal(FORMAT), data: z.unknown() });
 
 /** Versioned, checked values under their keys. `onUnreadable` gets the keys that are set aside. */
-export function createDisk(storage: KeyValueStorage, onUnreadable: (keys: string[]) => void) {
+export function createVersionedStorage(
+  storage: KeyValueStorage,
+  onUnreadable: (keys: string[]) => void,
+) {
   /** An unreadable value stays where it is, for a later release, until its key is needed. */
   const unreadable = new Map<string, string>();
   let movedAside: string[] = [];
@@ -31,7 +34,7 @@ export function createDisk(storage: KeyValueStorage, onUnreadable: (keys: string
 
   /** Copies the unreadable values of `keys` under `ASIDE`, before they are overwritten or removed. */
   async function preserveUnreadable(keys: string[]) {
-    if (isClosed) throw new ProblemError('notSaved');
+    if (isClosed) throw new AppError('notSaved');
     for (const key of keys) {
       const text = unreadable.get(key);
       if (text === undefined) continue;
@@ -61,8 +64,7 @@ export function createDisk(storage: KeyValueStorage, onUnreadable: (keys: string
     const pairs = values.map(
       ([key, data]) => [key, JSON.stringify({ format: FORMAT, data })] as const,
     );
-    if (pairs.some(([, text]) => text.length > MAX_VALUE_LENGTH))
-      throw new ProblemError('notSaved');
+    if (pairs.some(([, text]) => text.length > MAX_VALUE_LENGTH)) throw new AppError('notSaved');
     await storage.multiSet(pairs).catch(async (error: unknown) => {
       if (!(await makeRoom?.())) throw error;
       await storage.multiSet(pairs);
@@ -73,7 +75,7 @@ export function createDisk(storage: KeyValueStorage, onUnreadable: (keys: string
 
   return {
     /** The one write queue. Whatever reads, decides and writes does all three in one turn. */
-    inTurn: <T>(work: () => Promise<T>) => queue(work),
+    runExclusive: <T>(work: () => Promise<T>) => queue(work),
     readAll,
     writeAll,
     read: async <T>(key: string, schema: z.ZodType<T>) => (await readAll([key], schema))[0],
@@ -117,4 +119,4 @@ export function createDisk(storage: KeyValueStorage, onUnreadable: (keys: string
   };
 }
 
-export type Disk = ReturnType<typeof createDisk>;
+export type VersionedStorage = ReturnType<typeof createVersionedStorage>;

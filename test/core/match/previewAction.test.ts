@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { foresee } from '@/core/match/foresee';
+import { previewAction } from '@/core/match/previewAction';
 import { changesBetween } from '@/lib/i18n/changeWords';
 import { translatorFor } from '@/lib/i18n/translate';
 import { start } from '@/test/support/table';
@@ -11,7 +11,7 @@ const rallyTo = (winner, { id }) => ({
 
 test('a forecast is what its action then does, striking out rallies after the set would have ended', () => {
   const table = start().playTo(24, 24).play('AB');
-  const { action, after, struck } = foresee(table.log, rallyTo('A', table.log[1]));
+  const { action, after, struck } = previewAction(table.log, rallyTo('A', table.log[1]));
   expect(struck.map(({ event }) => event)).toEqual(table.log.slice(-2));
   expect(after.finishedSets).toEqual([{ A: 25, B: 23 }]);
   expect(table.press(action).state).toEqual(after);
@@ -22,7 +22,7 @@ test('a lineup that is wrong in itself is refused, and its set is not struck out
   const handedIn = table.state.openings[2];
   const lineups = { ...handedIn.lineups, A: { positions: [1, 2, 3, 4, 5, 77], liberos: [] } };
   const payload = { kind: 'opening', set: 2, opening: { ...handedIn, lineups } };
-  expect(foresee(table.log, { type: 'correction', payload })).toEqual({
+  expect(previewAction(table.log, { type: 'correction', payload })).toEqual({
     refused: 'notOnRoster',
     player: 77,
   });
@@ -30,7 +30,7 @@ test('a lineup that is wrong in itself is refused, and its set is not struck out
 
 test('the changes list what differs and nothing else, with the left team first', () => {
   const table = start('beach', { opening: { left: 'B' } }).play('AA');
-  const { after } = foresee(table.log, rallyTo('B', table.log[2]));
+  const { after } = previewAction(table.log, rallyTo('B', table.log[2]));
   expect(changesBetween(translatorFor('en'), table.state, after)).toEqual([
     { label: 'Set 1', before: '0–2', after: '1–1' },
     { label: 'Next server', before: 'No. 1 · Harbour City', after: 'No. 1 · Northside' },

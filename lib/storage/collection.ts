@@ -1,12 +1,12 @@
 import * as z from 'zod';
-import type { Disk } from './disk';
+import type { VersionedStorage } from './versionedStorage';
 import { NEW_ENTRY, type Stored } from './entries';
 import { checked } from './json';
 
 const EDITS_REMEMBERED = 20;
 
 /** One owner's records of one kind, a key each. Every change is written first, then shown. */
-export interface Shelf<E extends Stored> {
+export interface RecordCollection<E extends Stored> {
   entries: ReadonlyMap<string, E>;
   /** Those with anything to send or fetch, so that sync need not look at the rest. */
   unsynced: ReadonlyMap<string, E>;
@@ -26,12 +26,12 @@ export interface Shelf<E extends Stored> {
   writeBase(entry: Pick<Stored, 'record' | 'version'>): Promise<void>;
 }
 
-export function createShelf<E extends Stored>(
-  disk: Disk,
+export function createRecordCollection<E extends Stored>(
+  storage: VersionedStorage,
   folder: string,
   schema: z.ZodType<E>,
   onChange: () => void,
-): Shelf<E> {
+): RecordCollection<E> {
   const entries = new Map<string, E>();
   const unsynced = new Map<string, E>();
 
@@ -51,19 +51,19 @@ export function createShelf<E extends Stored>(
     onChange();
   }
 
-  const shelf: Shelf<E> = {
+  const collection: RecordCollection<E> = {
     entries,
     unsynced,
     show: (entry) => show([entry]),
-    readBase: (entry) => disk.read(baseKeyOf(entry), z.unknown().nonoptional()),
-    writeBase: (entry) => disk.write(baseKeyOf(entry), entry.record),
+    readBase: (entry) => storage.read(baseKeyOf(entry), z.unknown().nonoptional()),
+    writeBase: (entry) => storage.write(baseKeyOf(entry), entry.record),
 
     entryWith: (fields) =>
       checked({ ...NEW_ENTRY, ...entries.get(fields.record.id), ...fields }, schema),
 
     async load(keys) {
       const ownKeys = keys.filter((key) => key.startsWith(keyOf('')));
-      const loaded = await disk.readAll(ownKeys, schema);
+      const loaded = await storage.readAll(ownKeys, schema);
       entries.clear();
       unsynced.clear();
       show(loaded);
@@ -72,9 +72,9 @@ export function createShelf<E extends Stored>(
     async save(record) {
       const before = entries.get(record.id);
       const edits = [...(before?.edits ?? []), record.updatedAt].slice(-EDITS_REMEMBERED);
-      const entry = shelf.entryWith({ record, edits, setAside: false });
-      if (before?.edits.length === 0) await shelf.writeBase(before);
-      await shelf.put([entry]);
+      const entry = collection.entryWith({ record, edits, setAside: false });
+      if (before?.edits.length === 0) await collection.writeBase(before);
+      await collection.put([entry]);
     },
 
     async put(changed) {
@@ -82,23 +82,23 @@ export function createShelf<E extends Stored>(
       const spentBases = changed.flatMap((entry) =>
         baseKeysOf(entries.get(entry.record.id)).filter((key) => !baseKeysOf(entry).includes(key)),
       );
-      await disk.writeAll(changed.map((entry) => [keyOf(entry.record.id), entry]));
+      await storage.writeAll(changed.map((entry) => [keyOf(entry.record.id), entry]));
       show(changed);
-      await disk.remove(spentBases);
+      await storage.remove(spentBases);
     },
 
     async patch(id, fields) {
       const entry = entries.get(id);
-      if (entry) await shelf.put([{ ...entry, ...fields }]);
+      if (entry) await collection.put([{ ...entry, ...fields }]);
     },
 
     async remove(id) {
       if (!entries.has(id)) return;
-      await disk.remove([keyOf(id), ...baseKeysOf(entries.get(id))]);
+      await storage.remove([keyOf(id), ...baseKeysOf(entries.get(id))]);
       entries.delete(id);
       unsynced.delete(id);
       onChange();
     },
   };
-  return shelf;
+  return collection;
 }

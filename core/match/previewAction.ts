@@ -1,4 +1,4 @@
-import { previewPress } from '@/core/log/press';
+import { previewLog } from '@/core/log/applyAction';
 import { isRefusal, type Refusal, type SkippedEvent } from '@/core/log/refusal';
 import type { Action } from '@/core/schemas/action';
 import type { MatchLog } from '@/core/schemas/event';
@@ -21,12 +21,12 @@ function striking(action: Action, broken: readonly SkippedEvent[]): Action | nul
 }
 
 /** What an action would lead to, for the scorer to see before it is applied. */
-export function foresee(
+export function previewAction(
   log: MatchLog,
   action: Action,
   struck: readonly SkippedEvent[] = [],
 ): Forecast | Refusal {
-  const next = previewPress(log, action);
+  const next = previewLog(log, action);
   if (!isRefusal(next)) {
     const { match } = replay(next);
     return match ? { action, after: match.state, struck } : { refused: 'notStarted' };
@@ -38,5 +38,5 @@ export function foresee(
   );
   if (start) return start.refusal;
   const retry = broken.length > 0 && struck.length === 0 && striking(action, broken);
-  return retry ? foresee(log, retry, broken) : next;
+  return retry ? previewAction(log, retry, broken) : next;
 }

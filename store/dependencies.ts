@@ -1,11 +1,11 @@
 import type { SignInParts } from '@/lib/account/signIn';
 import type { SyncApi } from '@/lib/api/syncApi';
-import type { KeyValueStorage } from '@/lib/storage/disk';
-import { ProblemError } from '@/lib/storage/outcome';
+import type { KeyValueStorage } from '@/lib/storage/versionedStorage';
+import { AppError } from '@/lib/errors';
 import type { TabHandlers } from '@/lib/storage/tabs';
 
 /** What the stores need from outside. The app passes the real things, and tests stand-ins. */
-export interface Parts extends SignInParts {
+export interface Dependencies extends SignInParts {
   storage: KeyValueStorage;
   /** Milliseconds since 1970. */
   now: () => number;
@@ -19,7 +19,7 @@ export interface Parts extends SignInParts {
   takeOverTabs?: (handlers: TabHandlers) => () => void;
 }
 
-export function apiOf({ server }: Parts): SyncApi {
-  if (!server) throw new ProblemError('unreachable');
+export function apiOf({ server }: Dependencies): SyncApi {
+  if (!server) throw new AppError('unreachable');
   return server.api;
 }

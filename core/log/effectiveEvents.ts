@@ -1,9 +1,9 @@
 import type { MatchLog } from '@/core/schemas/event';
 import { keptEvents } from './conflict';
-import { isLogCorrection, isUndo, perLog, undoneIds } from './log';
+import { isLogCorrection, isUndo, memoizeByLog, undoneIds } from './log';
 
 /** The events that count: not dropped in a conflict, not undone, and later than the last reset. */
-export const standingEvents = perLog((log): MatchLog => {
+export const getEffectiveEvents = memoizeByLog((log): MatchLog => {
   const kept = keptEvents(log);
   const undone = undoneIds(kept);
   const standing = kept.filter((event) => !isUndo(event) && !undone.has(event.id));

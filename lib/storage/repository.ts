@@ -1,7 +1,7 @@
 import { cursorSchema, type Entity } from '@/core/schemas/sync';
 import { matchIdOf } from '@/core/tournament/ids';
 import { createAcknowledgements } from './acknowledgements';
-import type { Disk } from './disk';
+import type { VersionedStorage } from './versionedStorage';
 import {
   deletionsSchema,
   storedMatchSchema,
@@ -11,62 +11,72 @@ import {
   type Stored,
 } from './entries';
 import { createLogs } from './logs';
-import { createShelf, type Shelf } from './shelf';
+import { createRecordCollection, type RecordCollection } from './collection';
 
 /** The guest, an account by its id, or a tournament scored by pass, by the tournament's id. */
 export type Owner = 'guest' | `account.${string}` | `pass.${string}`;
 
 export type Concern = Entity | 'log';
 
-export interface LibraryParts {
-  disk: Disk;
+export interface RepositoryDependencies {
+  storage: VersionedStorage;
   isOnScreen: (matchId: string) => boolean;
   onChange: (concern: Concern) => void;
 }
 
-/** All that one owner has on this device. Whatever changes it runs inside `inTurn`. */
-export function createLibrary(owner: Owner, { disk, isOnScreen, onChange }: LibraryParts) {
+/** All that one owner has on this device. Whatever changes it runs inside `runExclusive`. */
+export function createOwnerRepository(
+  owner: Owner,
+  { storage, isOnScreen, onChange }: RepositoryDependencies,
+) {
   const uploads = owner !== 'guest';
   const [cursorKey, deletionsKey] = [`${owner}/cursor`, `${owner}/deletions`];
-  const team = createShelf(disk, `${owner}/team`, storedTeamSchema, () => onChange('team'));
-  const match = createShelf(disk, `${owner}/match`, storedMatchSchema, () => onChange('match'));
-  const tournament = createShelf(disk, `${owner}/tournament`, storedTournamentSchema, () =>
-    onChange('tournament'),
+  const team = createRecordCollection(storage, `${owner}/team`, storedTeamSchema, () =>
+    onChange('team'),
   );
-  const shelves = { team, tournament, match };
+  const match = createRecordCollection(storage, `${owner}/match`, storedMatchSchema, () =>
+    onChange('match'),
+  );
+  const tournament = createRecordCollection(
+    storage,
+    `${owner}/tournament`,
+    storedTournamentSchema,
+    () => onChange('tournament'),
+  );
+  const collections = { team, tournament, match };
   const log = createLogs({
-    disk,
+    storage,
     folder: `${owner}/log`,
     matches: match,
     uploads,
     isOnScreen,
     onChange: () => onChange('log'),
   });
-  const acknowledgements = createAcknowledgements(disk, owner);
+  const acknowledgements = createAcknowledgements(storage, owner);
   let cursor = 0;
   let deletions: RecordRef[] = [];
 
   async function saveDeletions(next: RecordRef[]) {
-    await disk.write(deletionsKey, next);
+    await storage.write(deletionsKey, next);
     deletions = next;
   }
 
   const queueDeletions = (refs: RecordRef[]) => saveDeletions([...deletions, ...refs]);
 
   async function saveCursor(next: number) {
-    if (next !== cursor) await disk.write(cursorKey, next);
+    if (next !== cursor) await storage.write(cursorKey, next);
     cursor = next;
   }
 
   /** Makes the next pull start from 0. That pull still verifies the old cursor, as a receipt. */
   async function resetCursor() {
     if (cursor > 0) await acknowledgements.addReceipt(cursor);
-    await disk.remove([cursorKey]);
+    await storage.remove([cursorKey]);
     cursor = 0;
   }
 
   async function drop({ entity, id }: RecordRef) {
-    await shelves[entity].remove(id);
+    await collections[entity].remove(id);
     // The log goes last: a crash then leaves a whole match, not a list entry that opens nothing.
     if (entity === 'match') await log.remove(id);
   }
@@ -80,36 +90,36 @@ export function createLibrary(owner: Owner, { disk, isOnScreen, onChange }: Libr
   }
 
   /** Each kind comes before the kinds that refer to it, which is the order of uploading. */
-  const refsTo = (pick: (shelf: Shelf<Stored>) => Stored[]): RecordRef[] =>
+  const refsTo = (pick: (collection: RecordCollection<Stored>) => Stored[]): RecordRef[] =>
     (['team', 'tournament', 'match'] as const).flatMap((entity) =>
-      pick(shelves[entity]).map(({ record }) => ({ entity, id: record.id })),
+      pick(collections[entity]).map(({ record }) => ({ entity, id: record.id })),
     );
 
   async function load() {
-    const keys = await disk.keysUnder(`${owner}/`);
-    for (const shelf of Object.values(shelves)) await shelf.load(keys);
-    deletions = (await disk.read(deletionsKey, deletionsSchema)) ?? [];
+    const keys = await storage.keysUnder(`${owner}/`);
+    for (const collection of Object.values(collections)) await collection.load(keys);
+    deletions = (await storage.read(deletionsKey, deletionsSchema)) ?? [];
     await acknowledgements.load();
-    cursor = (await disk.read(cursorKey, cursorSchema)) ?? 0;
+    cursor = (await storage.read(cursorKey, cursorSchema)) ?? 0;
     // A pull from cursor 0 replaces unreadable records with the server's copies.
-    if (uploads && disk.isDamagedUnder(`${owner}/`)) await resetCursor();
+    if (uploads && storage.isDamagedUnder(`${owner}/`)) await resetCursor();
     await log.load(keys);
     for (const ref of deletions) await drop(ref);
   }
 
   return {
-    ...shelves,
+    ...collections,
     log,
     owner,
     acknowledgements,
-    inTurn: disk.inTurn,
+    runExclusive: storage.runExclusive,
     load,
     drop,
     dependantsOf,
     queueDeletions,
     saveCursor,
     resetCursor,
-    discardUnreadable: () => disk.discardUnreadable(`${owner}/`),
+    discardUnreadable: () => storage.discardUnreadable(`${owner}/`),
     records: () => refsTo(({ entries }) => [...entries.values()]),
     unsentRecords: ({ setAside }: Pick<Stored, 'setAside'>) =>
       refsTo(({ unsynced }) =>
@@ -139,11 +149,11 @@ export function createLibrary(owner: Owner, { disk, isOnScreen, onChange }: Libr
 
     async erase() {
       // The cursor goes first, or an interrupted erase would leave gaps that no sync fills.
-      await disk.remove([cursorKey]);
-      await disk.remove(await disk.keysUnder(`${owner}/`));
+      await storage.remove([cursorKey]);
+      await storage.remove(await storage.keysUnder(`${owner}/`));
       await load();
     },
   };
 }
 
-export type Library = ReturnType<typeof createLibrary>;
+export type OwnerRepository = ReturnType<typeof createOwnerRepository>;
