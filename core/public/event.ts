@@ -1,49 +1,28 @@
 import { isUndo } from '@/core/log/log';
-import { bySide, type Sides } from '@/core/match/sides';
-import {
-  actionSchema,
-  heatActionSchema,
-  type Action,
-  type Correction,
-} from '@/core/schemas/action';
+import { actionSchema, heatActionSchema } from '@/core/schemas/action';
 import type { MatchEvent } from '@/core/schemas/event';
+import { toPublicAction, toPublicHeatAction } from './action';
+import { pickFields } from './pickFields';
 
-export type PublicEvent = Omit<MatchEvent, 'deviceId'>;
+const ENVELOPE_FIELDS = ['id', 'matchId', 'seq', 'type', 'set', 'team', 'createdAt'] as const;
 
-const withoutRosters = <T>(teams: Sides<T>) => bySide((side) => ({ ...teams[side], players: [] }));
+export type PublicEvent = Pick<MatchEvent, (typeof ENVELOPE_FIELDS)[number] | 'payload'>;
 
-function publicCorrection(correction: Correction): Correction {
-  switch (correction.kind) {
-    case 'addPlayer':
-      return { ...correction, player: { ...correction.player, name: '' } };
-    case 'names':
-      return { ...correction, teams: withoutRosters(correction.teams) };
-    case 'conflict':
-      return { ...correction, seen: {}, drop: [] };
-    case 'opening':
-    case 'rally':
-    case 'cancelPoints':
-    case 'reset':
-      return correction;
-  }
-}
-
-/** The action without players' names and devices' ids. */
-export function publicAction(action: Action): Action {
-  if (action.type === 'correction') return { ...action, payload: publicCorrection(action.payload) };
-  if (action.type !== 'matchStart') return action;
-  return { ...action, payload: { ...action.payload, teams: withoutRosters(action.payload.teams) } };
-}
-
-/** A payload that this version cannot read might hold anything, so none of it is shown. */
-function publicPayload(event: MatchEvent): PublicEvent['payload'] {
-  if (isUndo(event)) return { targetSeq: Number(event.payload.targetSeq) };
+function parsePublicAction(event: MatchEvent) {
   const action = actionSchema.safeParse(event).data;
-  const known = action ? publicAction(action) : heatActionSchema.safeParse(event).data;
-  return known && 'payload' in known ? known.payload : {};
+  if (action) return toPublicAction(action);
+  const heatAction = heatActionSchema.safeParse(event).data;
+  return heatAction ? toPublicHeatAction(heatAction) : null;
 }
 
-export function publicEvent(event: MatchEvent): PublicEvent {
-  const { id, matchId, seq, type, set, team, createdAt } = event;
-  return { id, matchId, seq, type, set, team, createdAt, payload: publicPayload(event) };
+function getPublicPayload(event: MatchEvent): PublicEvent['payload'] | null {
+  if (isUndo(event)) return { targetSeq: Number(event.payload.targetSeq) };
+  const action = parsePublicAction(event);
+  return action && ('payload' in action && action.payload ? action.payload : {});
+}
+
+/** Returns null for an event that is unreadable or not on the allow-list. */
+export function toPublicEvent(event: MatchEvent): PublicEvent | null {
+  const payload = getPublicPayload(event);
+  return payload && { ...pickFields(event, ENVELOPE_FIELDS), payload };
 }

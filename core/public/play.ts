@@ -1,44 +1,42 @@
 import { heatRanking } from '@/core/heat/heat';
 import { isHeat, replayHeat, type Heat } from '@/core/heat/replay';
 import { placesOf, serverOf } from '@/core/match/court';
-import { currentPause, pointAtStake } from '@/core/match/prompts';
+import { currentPause, pointAtStake, type Pause } from '@/core/match/prompts';
 import { isBareStart, replay, type Match } from '@/core/match/replay';
 import { bySide, type Side } from '@/core/match/sides';
 import type { MatchState } from '@/core/match/state';
 import { statisticsOf } from '@/core/match/statistics';
 import type { MatchLog } from '@/core/schemas/event';
-import { publicAction } from './event';
+import { toPublicHistory } from './history';
+import { pickFields } from './pickFields';
+import { toPublicStatistics } from './statistics';
 import type { HeatBoard, MatchBoard, Pair, Play } from './types';
 
 export const NO_PLAY: Play = { board: null, history: [], statistics: null };
+
+const PUBLIC_PAUSE_KINDS: readonly Pause['kind'][] = ['timeout', 'technicalTimeout', 'interval'];
 
 /** From an event's `createdAt` to milliseconds on the server's clock. */
 type ServerTime = (createdAt: string) => number;
 
 const pair = <T>(valueOf: (side: Side) => T): Pair<T> => [valueOf('A'), valueOf('B')];
 
-function withoutNames({ state, ...match }: Match): Match {
-  const teams = bySide((side) => ({
-    ...state.teams[side],
-    players: state.teams[side].players.map((player) => ({ ...player, name: '' })),
-  }));
-  return { ...match, state: { ...state, teams } };
-}
-
-function servingPlayer(state: MatchState): MatchBoard['servingPlayer'] {
+function getServingPlayer(state: MatchState, showNames: boolean): MatchBoard['servingPlayer'] {
   const number = serverOf(state);
   const player = state.teams[state.serving].players.find((other) => other.number === number);
-  return { number, name: player?.name ?? '' };
+  return { number, name: showNames && player ? player.name : '' };
 }
 
 function runningPause(match: Match, serverTime: ServerTime): MatchBoard['pause'] {
   const pause = currentPause(match);
-  if (!pause) return null;
-  const { since, ...rest } = pause;
-  return { ...rest, endsAt: serverTime(since) + pause.seconds * 1000 };
+  if (!pause || !PUBLIC_PAUSE_KINDS.includes(pause.kind)) return null;
+  return {
+    ...pickFields(pause, ['kind', 'team', 'seconds']),
+    endsAt: serverTime(pause.since) + pause.seconds * 1000,
+  };
 }
 
-function matchBoard(match: Match, serverTime: ServerTime): MatchBoard {
+function matchBoard(match: Match, showNames: boolean, serverTime: ServerTime): MatchBoard {
   const { state, endedAt } = match;
   const { phase, set, teams, courts, left, winner, ending, format } = state;
   return {
@@ -53,7 +51,7 @@ function matchBoard(match: Match, serverTime: ServerTime): MatchBoard {
     setsWon: pair((side) => state.setsWon[side]),
     finishedSets: state.finishedSets.map((score) => pair((side) => score[side])),
     server: phase === 'playing' ? state.serving : null,
-    servingPlayer: phase === 'playing' ? servingPlayer(state) : null,
+    servingPlayer: phase === 'playing' ? getServingPlayer(state, showNames) : null,
     rotations: pair((side) => placesOf(state, side).map(({ player }) => player)),
     timeoutsUsed: pair((side) => courts[side].timeouts),
     subsUsed: pair((side) => courts[side].substitutions.length),
@@ -91,19 +89,11 @@ export function publicPlay(log: MatchLog, showNames: boolean, serverTime: Server
     const { heat } = replayHeat(log);
     return { ...NO_PLAY, board: heat && heatBoard(heat, serverTime) };
   }
-  const { match: played } = replay(log);
-  if (!played || isBareStart(played.history)) return NO_PLAY;
-  const match = showNames ? played : withoutNames(played);
-  const { durationMs, teams, sets } = statisticsOf(match);
+  const { match } = replay(log);
+  if (!match || isBareStart(match.history)) return NO_PLAY;
   return {
-    board: matchBoard(match, serverTime),
-    history: match.history.map(({ set, action, mark, score, effects }) => ({
-      set,
-      action: publicAction(action),
-      mark,
-      score,
-      effects,
-    })),
-    statistics: { durationMs, teams, sets: sets.map(({ set, leads }) => ({ set, leads })) },
+    board: matchBoard(match, showNames, serverTime),
+    history: toPublicHistory(match.history),
+    statistics: toPublicStatistics(statisticsOf(match), showNames),
   };
 }

@@ -1,15 +1,14 @@
 import type { Pause } from '@/core/match/prompts';
 import type { HistoryEntry } from '@/core/match/replay';
-import type { SetRecord } from '@/core/match/setRecord';
 import type { Side } from '@/core/match/sides';
 import type { MatchState } from '@/core/match/state';
-import type { MatchStatistics } from '@/core/match/statistics';
 import type { MatchFormat } from '@/core/schemas/format';
 import type { TeamBadge } from '@/core/schemas/team';
 import type { Court, Tournament } from '@/core/schemas/tournament';
 import type { FixtureView, TournamentView } from '@/core/tournament/types';
+import type { PublicStatistics } from './statistics';
 
-export type PublicTeam = Omit<TeamBadge, 'id'>;
+export type PublicTeam = Pick<TeamBadge, 'name' | 'colour'>;
 
 /** Team A's, then team B's. */
 export type Pair<T> = [T, T];
@@ -31,7 +30,7 @@ export interface MatchBoard
   timeoutsUsed: Pair<number>;
   subsUsed: Pair<number>;
   atStake: Pair<'setPoint' | 'matchPoint' | null>;
-  pause: (Omit<Pause, 'since'> & { endsAt: number }) | null;
+  pause: (Pick<Pause, 'kind' | 'team' | 'seconds'> & { endsAt: number }) | null;
   endedAt: number | null;
 }
 
@@ -45,11 +44,7 @@ export interface HeatBoard {
 
 export type Board = MatchBoard | HeatBoard;
 
-export type HistoryLine = Omit<HistoryEntry, 'event'>;
-
-export interface PublicStatistics extends Pick<MatchStatistics, 'durationMs' | 'teams'> {
-  sets: Pick<SetRecord, 'set' | 'leads'>[];
-}
+export type HistoryLine = Pick<HistoryEntry, 'set' | 'action' | 'mark' | 'score' | 'effects'>;
 
 /** All that spectators learn from a log. */
 export interface Play {

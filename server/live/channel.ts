@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { Duplex } from 'node:stream';
 import { dequal } from 'dequal';
 import type { WebSocket } from 'ws';
-import { publicEvent } from '@/core/public/event';
+import { toPublicEvent } from '@/core/public/event';
 import type { LiveMessage } from '@/core/public/messages';
 import type { PublicView } from '@/core/public/types';
 import type { MatchEvent } from '@/core/schemas/event';
@@ -65,14 +65,15 @@ export class Channel {
   /** Tells everyone of the new events and of the view that they led to. */
   show(view: PublicView | null, events: readonly MatchEvent[]) {
     const before = this.view;
-    const news = view ? events.slice(-MAX_EVENTS_AT_ONCE) : [];
-    if (news.length === 0 && dequal(before, view)) return;
+    const latestEvents = view ? events.slice(-MAX_EVENTS_AT_ONCE) : [];
+    const publicEvents = latestEvents.flatMap((event) => toPublicEvent(event) ?? []);
+    if (publicEvents.length === 0 && dequal(before, view)) return;
     this.view = view;
     this.version = randomUUID();
     this.encoded = undefined;
     if (!this.isWatched) return;
     this.broadcast([
-      ...news.map((event) => encode({ type: 'event', event: publicEvent(event) })),
+      ...publicEvents.map((event) => encode({ type: 'event', event })),
       before && view ? this.encodeUpdate(before, view) : this.snapshot(),
     ]);
   }

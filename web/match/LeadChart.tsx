@@ -1,7 +1,8 @@
 import { useState } from 'react';
 import { leadChart } from '@/core/match/leadChart';
 import { SIDES, type Sides } from '@/core/match/sides';
-import type { PublicStatistics, PublicTeam } from '@/core/public/types';
+import type { PublicStatistics } from '@/core/public/statistics';
+import type { PublicTeam } from '@/core/public/types';
 import { usePage } from '../pageContext';
 import { Section } from '../ui/Section';
 import { Tabs } from '../ui/Tabs';

@@ -1,10 +1,16 @@
-import type { PlayerStatistics } from '@/core/match/statistics';
+import type { PublicPlayerStatistics } from '@/core/public/statistics';
 import { namedPerson } from '@/lib/i18n/playerWords';
 import { playerFigures, rolesText } from '@/lib/i18n/statisticsWords';
 import { usePage } from '../pageContext';
 import { Section } from '../ui/Section';
 
-export function PlayerTable({ team, players }: { team: string; players: PlayerStatistics[] }) {
+export function PlayerTable({
+  team,
+  players,
+}: {
+  team: string;
+  players: PublicPlayerStatistics[];
+}) {
   const { t } = usePage();
   return (
     <Section title={team}>
@@ -28,7 +34,7 @@ export function PlayerTable({ team, players }: { team: string; players: PlayerSt
   );
 }
 
-function PlayerRow({ player }: { player: PlayerStatistics }) {
+function PlayerRow({ player }: { player: PublicPlayerStatistics }) {
   const { t } = usePage();
   return (
     <tr>

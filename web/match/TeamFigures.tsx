@@ -1,5 +1,6 @@
 import { SIDES, type Sides } from '@/core/match/sides';
-import type { PublicStatistics, PublicTeam } from '@/core/public/types';
+import type { PublicStatistics } from '@/core/public/statistics';
+import type { PublicTeam } from '@/core/public/types';
 import { formatDuration } from '@/lib/i18n/format';
 import { TEAM_FIGURES, teamFigures } from '@/lib/i18n/statisticsWords';
 import { dotted } from '@/lib/i18n/text';

@@ -65,7 +65,7 @@ test('nothing private is in any page or message of a match', async () => {
     table.correct({ kind: 'reset' }).press(opening.match.history[0].action),
   );
   await sendSecrets(scorer);
-  await soon(() => spectator.messages.filter(({ event }) => event).length).toBe(8);
+  await soon(() => spectator.messages.filter(({ event }) => event).length).toBe(7);
 
   const everything = JSON.stringify([spectator.messages, await replies(matchPaths(slug))]);
   for (const secret of [account.id, account.email, token, opening.deviceId, 'Secret', 'Player 2'])
@@ -89,7 +89,7 @@ test('nor of a tournament', async () => {
   const spectators = await Promise.all(feeds.map((feed) => connectSpectator(server.url, feed)));
   const scorer = await startFixture(api, desk.tournament, desk.match(1));
   await sendSecrets(scorer);
-  await soon(() => spectators[2].messages.at(-2)?.event?.type).toBe('fromTheFuture');
+  await soon(() => spectators[2].messages.at(-2)?.event?.type).toBe('undo');
 
   const heard = spectators.map(({ messages }) => messages);
   const everything = JSON.stringify([heard, await replies(tournamentPaths(slug, matchId))]);
