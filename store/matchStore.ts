@@ -1,6 +1,5 @@
 import { dequal } from 'dequal';
 import { applyAction, type LogAction } from '@/core/log/applyAction';
-import { isRefusal } from '@/core/log/refusal';
 import { err, ok } from '@/core/result';
 import { matchEventSchema, type MatchLog } from '@/core/schemas/event';
 import { matchRecordSchema, type MatchRecord } from '@/core/schemas/match';
@@ -48,9 +47,9 @@ export function createMatchStore(
         now: dependencies.now(),
       };
       const next = applyAction(events, pressed, stamp);
-      if (isRefusal(next)) return err(next);
-      unsent.add(checked(next.at(-1), matchEventSchema).id);
-      events = next;
+      if (!next.ok) return next;
+      unsent.add(checked(next.value.at(-1), matchEventSchema).id);
+      events = next.value;
     }
     const refusal = checkResultLock(repository, log, events);
     if (refusal) return err(refusal);

@@ -2,7 +2,6 @@ import { usePress } from '@/components/match/usePress';
 import { Button, Card, SectionTitle, Sheet, Text } from '@/components/ui';
 import { settleConflict, type Conflict } from '@/core/log/conflict';
 import { previewLog } from '@/core/log/applyAction';
-import { isRefusal } from '@/core/log/refusal';
 import { summarize } from '@/core/log/summary';
 import type { MatchLog } from '@/core/schemas/event';
 import { useWords } from '@/lib/i18n/useWords';
@@ -38,7 +37,7 @@ export function ConflictSheet({ id, log, conflict, onClose }: Props) {
     return (
       <Button label={label} onPress={() => press(choice)}>
         <Text variant="score" tone="accent">
-          {!isRefusal(after) && summarize(after)?.sets.at(-1)?.join('–')}
+          {after.ok && summarize(after.value)?.sets.at(-1)?.join('–')}
         </Text>
       </Button>
     );

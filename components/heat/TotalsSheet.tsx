@@ -4,7 +4,7 @@ import type { SendPress } from '@/components/match/usePress';
 import { NumberRow } from '@/components/setup/NumberRow';
 import { confirmOdd } from '@/components/tournament/fixture/confirmOdd';
 import { Button, Sheet } from '@/components/ui';
-import { typedPointsSchema } from '@/core/schemas/action';
+import { typedPointsSchema } from '@/core/schemas/matchResult';
 import type { TeamBadge } from '@/core/schemas/team';
 import { areUsualTotals } from '@/core/tournament/presses';
 import { useSchemaForm } from '@/lib/hooks/useSchemaForm';

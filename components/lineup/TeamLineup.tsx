@@ -6,7 +6,7 @@ import { whyIneligible } from '@/core/match/eligibility';
 import { previousLineup, rotated } from '@/core/match/lineup';
 import { shirtNumbers } from '@/core/match/roster';
 import type { Side } from '@/core/match/sides';
-import { refusalText } from '@/lib/i18n/matchWords';
+import { getViolationText } from '@/lib/i18n/matchWords';
 import { namedPerson } from '@/lib/i18n/playerWords';
 import { useWords } from '@/lib/i18n/useWords';
 import { Bench } from './Bench';
@@ -30,8 +30,8 @@ export function TeamLineup({ draft, side }: { draft: OpeningDraft; side: Side })
   const bench = shirtNumbers(team)
     .filter((player) => !positions.includes(player) && !liberos.includes(player))
     .map((value) => {
-      const refusal = whyIneligible(state, side, value);
-      const disabledReason = refusal && refusalText(t, refusal);
+      const violation = whyIneligible(state, side, value);
+      const disabledReason = violation && getViolationText(t, violation);
       return { value, label: namedPerson(t, team, value), disabledReason };
     });
 

@@ -4,7 +4,7 @@ import { checkLineup, withoutHindsight } from '@/core/match/lineup';
 import { bySide, SIDES, type Side, type Sides } from '@/core/match/sides';
 import type { MatchState } from '@/core/match/state';
 import type { SetOpening } from '@/core/schemas/setup';
-import { refusalText } from '@/lib/i18n/matchWords';
+import { getViolationText } from '@/lib/i18n/matchWords';
 import { useWords } from '@/lib/i18n/useWords';
 import {
   filled,
@@ -41,9 +41,9 @@ export function useOpeningDraft(matchState: MatchState, recordedOpening?: SetOpe
     lineups: bySide((side) => ({ ...lineups[side], positions: filled(lineups[side].positions) })),
   };
   const [validationError = null] = SIDES.flatMap((side) => {
-    const refusal = checkLineup(state, side, opening.lineups[side]);
+    const violation = checkLineup(state, side, opening.lineups[side]);
     const team = state.teams[side].name;
-    return refusal ? t('lineup.problem', { team, reason: refusalText(t, refusal) }) : [];
+    return violation ? t('lineup.problem', { team, reason: getViolationText(t, violation) }) : [];
   });
 
   function editLineup(side: Side, change: Partial<LineupDraft>) {

@@ -1,5 +1,5 @@
 import Svg, { Rect } from 'react-native-svg';
-import type { Sanction } from '@/core/schemas/action';
+import type { Sanction } from '@/core/schemas/playAction';
 
 const YELLOW = '#F5B800';
 const RED = '#E5383B';

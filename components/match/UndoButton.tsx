@@ -2,13 +2,12 @@ import { StyleSheet, View } from 'react-native';
 import { Badge, Icon, Text, Touchable } from '@/components/ui';
 import { RADIUS, SPACE } from '@/constants/layout';
 import { replayHeat } from '@/core/heat/replay';
-import { isRefusal } from '@/core/log/refusal';
 import { nextUndo } from '@/core/log/undo';
 import { replay } from '@/core/match/replay';
 import type { MatchEvent, MatchLog } from '@/core/schemas/event';
 import { useIsNarrow } from '@/lib/hooks/useIsNarrow';
 import { eventText, eventTypeText } from '@/lib/i18n/eventWords';
-import { refusalText } from '@/lib/i18n/matchWords';
+import { getViolationText } from '@/lib/i18n/matchWords';
 import { dotted } from '@/lib/i18n/text';
 import type { Translate } from '@/lib/i18n/translate';
 import { useWords } from '@/lib/i18n/useWords';
@@ -40,14 +39,14 @@ export function UndoButton({ log, onPress, lockedReason, grow, pressOnTouchEnd }
   const palette = usePalette();
   const isNarrow = useIsNarrow();
   const undo = nextUndo(log);
-  const action = isRefusal(undo) ? null : actionText(t, log, undo.target);
-  const available = isRefusal(undo) ? 0 : undo.available;
+  const action = undo.ok ? actionText(t, log, undo.value.target) : null;
+  const available = undo.ok ? undo.value.available : 0;
   const counted = `${t('eventType.undo')} (${available})`;
   return (
     <Touchable
       pressOnTouchEnd={pressOnTouchEnd}
       aria-label={action ? `${counted}: ${action}` : counted}
-      disabledReason={lockedReason ?? (isRefusal(undo) && refusalText(t, undo))}
+      disabledReason={lockedReason ?? (!undo.ok && getViolationText(t, undo.error))}
       onPress={onPress}
       style={[styles.button, { backgroundColor: palette.raised }, grow && styles.grow]}
     >

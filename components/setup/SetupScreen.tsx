@@ -8,9 +8,9 @@ import { useOpeningDraft } from '@/components/lineup/useOpeningDraft';
 import { Button, FormText, Row, Screen, SectionTitle, useLeaveGuard } from '@/components/ui';
 import { SIDES } from '@/core/match/sides';
 import type { SetOpening } from '@/core/schemas/setup';
-import { rosterRefusal } from '@/core/team/rosterRefusal';
+import { checkRoster } from '@/core/team/checkRoster';
 import { useSchemaForm } from '@/lib/hooks/useSchemaForm';
-import { refusalText } from '@/lib/i18n/matchWords';
+import { getViolationText } from '@/lib/i18n/matchWords';
 import { useWords } from '@/lib/i18n/useWords';
 import type { MatchDetails } from '@/store/matchStore';
 import { FormatEditor } from './FormatEditor';
@@ -65,8 +65,8 @@ export function SetupScreen({ initial, subtitle, fixture }: Props) {
     );
   }
 
-  const refusal = rosterRefusal(teams.A.players) ?? rosterRefusal(teams.B.players);
-  const rosterError = refusal && refusalText(t, refusal);
+  const violation = checkRoster(teams.A.players) ?? checkRoster(teams.B.players);
+  const rosterError = violation && getViolationText(t, violation);
   // Unedited lineups can be empty, so they are omitted and the match starts with default ones.
   const directStartOpening = draft.hasLineupEdits ? draft.opening : draft.toss;
   const footer = (

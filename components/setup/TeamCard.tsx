@@ -3,8 +3,8 @@ import { useController, useWatch, type Control } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { Button, Card, IconButton, Notice, Row, Select, TeamLine } from '@/components/ui';
 import type { Side } from '@/core/match/sides';
-import { rosterRefusal } from '@/core/team/rosterRefusal';
-import { refusalText } from '@/lib/i18n/matchWords';
+import { checkRoster } from '@/core/team/checkRoster';
+import { getViolationText } from '@/lib/i18n/matchWords';
 import { namedPerson } from '@/lib/i18n/playerWords';
 import { useWords } from '@/lib/i18n/useWords';
 import { enteredTeam, type SetupValues } from './setupForm';
@@ -23,7 +23,7 @@ export function TeamCard({ control, side, fixed }: Props) {
   const [numbering, setNumbering] = useState(false);
   const { value: entry, onChange } = useController({ control, name: `teams.${side}` }).field;
   const team = enteredTeam(t, side, entry, useWatch({ control, name: 'format' }));
-  const refusal = rosterRefusal(entry.players);
+  const violation = checkRoster(entry.players);
   const shirts = {
     icon: 'shirt-outline',
     label: t('setup.shirts'),
@@ -37,12 +37,12 @@ export function TeamCard({ control, side, fixed }: Props) {
       ) : (
         <TeamChoice control={control} side={side} />
       )}
-      {refusal && (
-        <Notice kind="error" message={refusalText(t, refusal)}>
+      {violation && (
+        <Notice kind="error" message={getViolationText(t, violation)}>
           <Button {...shirts} />
         </Notice>
       )}
-      {!refusal && entry.players.length > 0 && (
+      {!violation && entry.players.length > 0 && (
         <Row style={styles.captain}>
           <Select
             grow

@@ -1,4 +1,5 @@
-import type { Refusal } from '@/core/log/refusal';
+import type { MatchViolation } from '@/core/log/violation';
+import { err, ok, type Result } from '@/core/result';
 import type { HeatAction } from '@/core/schemas/action';
 import type { HeatSetup } from '@/core/schemas/setup';
 import type { TeamBadge } from '@/core/schemas/team';
@@ -62,23 +63,31 @@ function playRally(state: HeatState, holdersWon: boolean): HeatState {
   return { ...state, pairs, rallies, run, queue: [...waiting, challenger], ending };
 }
 
-function typeTotals(state: HeatState, totals: readonly number[]): HeatState | Refusal {
-  if (totals.length !== state.pairs.length) return { refused: 'totalForEachPair' };
+function typeTotals(
+  state: HeatState,
+  totals: readonly number[],
+): Result<HeatState, MatchViolation> {
+  if (totals.length !== state.pairs.length) return err({ code: 'totalForEachPair' });
   const pairs = state.pairs.map((pair) => ({
     ...pair,
     ...UNPLAYED,
     points: totals[pair.seed] ?? 0,
   }));
-  return { ...state, pairs, ending: 'typed' };
+  return ok({ ...state, pairs, ending: 'typed' });
 }
 
-export function decideInHeat(state: HeatState, action: HeatAction): HeatState | Refusal {
-  if (action.type === 'matchStart') return { refused: 'alreadyStarted' };
+export function decideInHeat(
+  state: HeatState,
+  action: HeatAction,
+): Result<HeatState, MatchViolation> {
+  if (action.type === 'matchStart') return err({ code: 'alreadyStarted' });
   if (action.type === 'result') return typeTotals(state, action.payload.totals);
-  if (state.ending) return { refused: 'matchOver' };
-  return action.type === 'point'
-    ? playRally(state, action.team === HOLDERS)
-    : { ...state, ending: 'played' };
+  if (state.ending) return err({ code: 'matchOver' });
+  return ok(
+    action.type === 'point'
+      ? playRally(state, action.team === HOLDERS)
+      : { ...state, ending: 'played' },
+  );
 }
 
 /** By points, then longest run, then who reached the total first. The seeding settles the rest. */

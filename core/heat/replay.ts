@@ -1,6 +1,7 @@
 import { isLogCorrection, isStart, memoizeByLog } from '@/core/log/log';
-import { isRefusal, type Refusal, type SkippedEvent } from '@/core/log/refusal';
+import type { MatchViolation, SkippedEvent } from '@/core/log/violation';
 import { getEffectiveEvents } from '@/core/log/effectiveEvents';
+import { err, ok, type Result } from '@/core/result';
 import { heatActionSchema } from '@/core/schemas/action';
 import type { MatchEvent, MatchLog } from '@/core/schemas/event';
 import { decideInHeat, startHeat, type HeatState } from './heat';
@@ -17,11 +18,14 @@ export interface Heat {
 export const isHeat = (log: MatchLog) =>
   getEffectiveEvents(log).find(isStart)?.payload.pairs !== undefined;
 
-function advance(state: HeatState | undefined, event: MatchEvent): HeatState | Refusal {
+function advance(
+  state: HeatState | undefined,
+  event: MatchEvent,
+): Result<HeatState, MatchViolation> {
   const action = heatActionSchema.safeParse(event).data;
-  if (!action) return { refused: 'unreadable' };
+  if (!action) return err({ code: 'unreadable' });
   if (state) return decideInHeat(state, action);
-  return action.type === 'matchStart' ? startHeat(action.payload) : { refused: 'notStarted' };
+  return action.type === 'matchStart' ? ok(startHeat(action.payload)) : err({ code: 'notStarted' });
 }
 
 /** Never throws. `heat` is null for a log without a standing start, and for a match's. */
@@ -31,8 +35,8 @@ export const replayHeat = memoizeByLog((log): { heat: Heat | null; skipped: Skip
   for (const event of getEffectiveEvents(log)) {
     if (isLogCorrection(event, 'conflict')) continue;
     const next = advance(history.at(-1)?.state, event);
-    if (isRefusal(next)) skipped.push({ event, refusal: next });
-    else history.push({ event, state: next });
+    if (next.ok) history.push({ event, state: next.value });
+    else skipped.push({ event, violation: next.error });
   }
   const [first, last] = [history[0], history.at(-1)];
   if (!first || !last) return { heat: null, skipped };

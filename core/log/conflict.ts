@@ -1,4 +1,5 @@
-import { conflictChoiceSchema, type ActionOf, type ConflictChoice } from '@/core/schemas/action';
+import type { ActionOf } from '@/core/schemas/action';
+import { conflictChoiceSchema, type ConflictChoice } from '@/core/schemas/correction';
 import type { MatchEvent, MatchLog } from '@/core/schemas/event';
 import { isLogCorrection, isUndo, undoneIds } from './log';
 

@@ -1,5 +1,6 @@
-import type { Refusal } from '@/core/log/refusal';
-import type { Action, ActionOf, Correction, CorrectionOf } from '@/core/schemas/action';
+import type { MatchViolation } from '@/core/log/violation';
+import type { Action, ActionOf } from '@/core/schemas/action';
+import type { Correction, CorrectionOf } from '@/core/schemas/correction';
 import type { MatchEvent } from '@/core/schemas/event';
 import { MAX_ROSTER } from '@/core/schemas/team';
 import { shirtNumbers, withPlayer } from './roster';
@@ -42,13 +43,13 @@ function correctOpening(
   earlier: Step[],
   start: StartStep,
   { set, opening, strike }: CorrectionOf<'opening'>,
-): Refusal | null {
+): MatchViolation | null {
   const setup = start.action.payload;
   const target =
     set === 1 && setup.opening
       ? start
       : earlier.find(({ event }) => event.type === 'setStart' && event.set === set);
-  if (!target) return { refused: 'nothingToCorrect' };
+  if (!target) return { code: 'nothingToCorrect' };
 
   // Someone added later who was in this lineup was not late after all, only left off the roster.
   setup.teams = bySide((side) => {
@@ -67,11 +68,11 @@ function correctOpening(
 function correctRally(
   earlier: Step[],
   { targetId, winner, strike }: CorrectionOf<'rally'>,
-): Refusal | null {
+): MatchViolation | null {
   const target = earlier.find(({ event }) => event.id === targetId);
-  if (target?.action.type !== 'point') return { refused: 'nothingToCorrect' };
+  if (target?.action.type !== 'point') return { code: 'nothingToCorrect' };
   if (earlier.some(({ event }) => event.type === 'setStart' && event.set > target.event.set)) {
-    return { refused: 'notCurrentSet' };
+    return { code: 'notCurrentSet' };
   }
   return rewrite(earlier, target, { type: 'point', team: winner }, strike);
 }
@@ -80,18 +81,18 @@ function checkLatePlayer(
   earlier: Step[],
   start: StartStep,
   { team, player }: CorrectionOf<'addPlayer'>,
-): Refusal | null {
+): MatchViolation | null {
   const roster = latePlayers(earlier, team).reduce(withPlayer, start.action.payload.teams[team]);
   if (shirtNumbers(roster).includes(player.number))
-    return { refused: 'numberTaken', player: player.number };
-  return roster.players.length < MAX_ROSTER ? null : { refused: 'rosterFull', limit: MAX_ROSTER };
+    return { code: 'numberTaken', player: player.number };
+  return roster.players.length < MAX_ROSTER ? null : { code: 'rosterFull', limit: MAX_ROSTER };
 }
 
 /** Applies a correction to the steps before it, in place: they are replay's own copies. */
-export function amend(steps: readonly Step[], correction: Correction): Refusal | null {
+export function amend(steps: readonly Step[], correction: Correction): MatchViolation | null {
   const earlier = steps.filter(({ mark }) => mark !== 'struck');
   const start = earlier.find(isStart);
-  if (!start) return { refused: 'notStarted' };
+  if (!start) return { code: 'notStarted' };
 
   switch (correction.kind) {
     case 'opening':

@@ -1,5 +1,7 @@
-import { isRefusal, type Refusal } from '@/core/log/refusal';
-import type { Action, Correction } from '@/core/schemas/action';
+import type { MatchViolation } from '@/core/log/violation';
+import { err, ok, type Result } from '@/core/result';
+import type { Action } from '@/core/schemas/action';
+import type { Correction } from '@/core/schemas/correction';
 import { endSetOnTime, forfeitIfIncomplete, forfeitSet } from './endings';
 import { admitLateLibero, changeLibero } from './libero';
 import { declareResult } from './results';
@@ -11,10 +13,10 @@ import { bySide, withSide, type Side } from './sides';
 import { updated, withCourt, type MatchState } from './state';
 import { substitute } from './substitution';
 
-function takeTimeout(state: MatchState, side: Side): MatchState | Refusal {
+function takeTimeout(state: MatchState, side: Side): Result<MatchState, MatchViolation> {
   const { timeouts } = state.courts[side];
-  if (timeouts >= state.format.timeoutsPerSet) return { refused: 'noTimeoutsLeft' };
-  return withCourt(state, side, { timeouts: timeouts + 1 });
+  if (timeouts >= state.format.timeoutsPerSet) return err({ code: 'noTimeoutsLeft' });
+  return ok(withCourt(state, side, { timeouts: timeouts + 1 }));
 }
 
 /** From here on, so a late player takes back no forfeit. Other corrections reach back: see amend.ts. */
@@ -30,14 +32,14 @@ function correctTeams(state: MatchState, correction: Correction): MatchState {
   return admitLateLibero(updated(state, { teams: joined }), correction);
 }
 
-const countingPlayers = (outcome: MatchState | Refusal) =>
-  isRefusal(outcome) ? outcome : forfeitIfIncomplete(outcome);
+const applyForfeits = (result: Result<MatchState, MatchViolation>) =>
+  result.ok ? ok(forfeitIfIncomplete(result.value)) : result;
 
 /** The one place that decides an action: the next state, or why not. */
-export function decide(before: MatchState, action: Action): MatchState | Refusal {
+export function decide(before: MatchState, action: Action): Result<MatchState, MatchViolation> {
   const state = updated(before, { effects: [] });
-  const over: Refusal | null = state.phase === 'over' ? { refused: 'matchOver' } : null;
-  const notInPlay: Refusal | null = state.phase === 'beforeSet' ? { refused: 'betweenSets' } : over;
+  const over = state.phase === 'over' ? err({ code: 'matchOver' }) : null;
+  const notInPlay = state.phase === 'beforeSet' ? err({ code: 'betweenSets' }) : over;
 
   switch (action.type) {
     case 'point':
@@ -45,30 +47,30 @@ export function decide(before: MatchState, action: Action): MatchState | Refusal
     case 'timeout':
       return notInPlay ?? takeTimeout(state, action.team);
     case 'sideSwitch':
-      return notInPlay ?? swapSides(state);
+      return notInPlay ?? ok(swapSides(state));
     case 'substitution':
-      return notInPlay ?? countingPlayers(substitute(state, action.team, action.payload));
+      return notInPlay ?? applyForfeits(substitute(state, action.team, action.payload));
     case 'libero':
-      return notInPlay ?? countingPlayers(changeLibero(state, action));
+      return notInPlay ?? applyForfeits(changeLibero(state, action));
     case 'sanction':
-      return over ?? countingPlayers(giveSanction(state, action.team, action.payload));
+      return over ?? applyForfeits(giveSanction(state, action.team, action.payload));
     case 'matchStart':
-      return { refused: 'alreadyStarted' };
+      return err({ code: 'alreadyStarted' });
     case 'setStart':
       return over ?? startSet(state, action.payload);
     case 'setEnd':
-      if (action.payload.kind === 'time') return notInPlay ?? endSetOnTime(state);
-      return over ?? forfeitSet(state, action.payload.loser);
+      if (action.payload.kind === 'time') return notInPlay ?? ok(endSetOnTime(state));
+      return over ?? ok(forfeitSet(state, action.payload.loser));
     case 'result':
       return declareResult(state, action.payload);
     case 'correction':
-      if (action.payload.kind !== 'cancelPoints') return correctTeams(state, action.payload);
+      if (action.payload.kind !== 'cancelPoints') return ok(correctTeams(state, action.payload));
       return notInPlay ?? cancelPoints(state, action.payload);
   }
 }
 
-/** What a button asks: why it is disabled, or null. */
-export function refusalOf(state: MatchState, action: Action): Refusal | null {
-  const outcome = decide(state, action);
-  return isRefusal(outcome) ? outcome : null;
+/** Returns the violation that `action` would cause, or null if it is legal. */
+export function checkAction(state: MatchState, action: Action): MatchViolation | null {
+  const result = decide(state, action);
+  return result.ok ? null : result.error;
 }

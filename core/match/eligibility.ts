@@ -1,4 +1,4 @@
-import type { Refusal } from '@/core/log/refusal';
+import type { MatchViolation } from '@/core/log/violation';
 import { shirtNumbers } from './roster';
 import { SIDES, withSide, type Side } from './sides';
 import { updated, type Ban, type MatchState } from './state';
@@ -19,15 +19,23 @@ export const withBan = (
     bans: withSide(state.bans, side, [...state.bans[side], { player, reason, set: state.set }]),
   });
 
-export const whyNotListed = (state: MatchState, side: Side, player: number): Refusal | null =>
+export const whyNotListed = (
+  state: MatchState,
+  side: Side,
+  player: number,
+): MatchViolation | null =>
   state.teams[side].players.some(({ number }) => number === player)
     ? null
-    : { refused: 'notOnRoster', player };
+    : { code: 'notOnRoster', player };
 
 /** Why this player cannot take the court in this set, if so. */
-export function whyIneligible(state: MatchState, side: Side, player: number): Refusal | null {
+export function whyIneligible(
+  state: MatchState,
+  side: Side,
+  player: number,
+): MatchViolation | null {
   const ban = banOn(state, side, player);
-  return ban ? { refused: ban.reason, player } : whyNotListed(state, side, player);
+  return ban ? { code: ban.reason, player } : whyNotListed(state, side, player);
 }
 
 export const eligibleAmong = (state: MatchState, side: Side, players: readonly number[]) =>

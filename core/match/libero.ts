@@ -1,5 +1,7 @@
-import type { Refusal } from '@/core/log/refusal';
-import type { ActionOf, CorrectionOf } from '@/core/schemas/action';
+import type { MatchViolation } from '@/core/log/violation';
+import { err, ok, type Result } from '@/core/result';
+import type { ActionOf } from '@/core/schemas/action';
+import type { CorrectionOf } from '@/core/schemas/correction';
 import { isBackRow, regularIn, servingSlot } from './court';
 import { eligibleAmong, whyIneligible, withBan } from './eligibility';
 import type { Side } from './sides';
@@ -60,18 +62,18 @@ function checkPartner(
   side: Side,
   slot: number,
   { playerIn, playerOut }: Exchange,
-): Refusal | null {
+): MatchViolation | null {
   const court = state.courts[side];
   const acting = court.actingLibero;
-  if (slot < 0) return { refused: 'notOnCourt', player: playerOut };
-  if (!isBackRow(court, slot)) return { refused: 'liberoBackRowOnly' };
+  if (slot < 0) return { code: 'notOnCourt', player: playerOut };
+  if (!isBackRow(court, slot)) return { code: 'liberoBackRowOnly' };
   if (acting && acting.player !== playerOut)
-    return { refused: 'liberoOnCourt', player: acting.player };
+    return { code: 'liberoOnCourt', player: acting.player };
   if (liberoPartners(state, side, playerOut).includes(playerIn))
     return whyIneligible(state, side, playerIn);
   return acting
-    ? { refused: 'liberoLeavesFor', player: regularIn(court, slot) }
-    : { refused: 'notLibero', player: playerIn };
+    ? { code: 'liberoLeavesFor', player: regularIn(court, slot) }
+    : { code: 'notLibero', player: playerIn };
 }
 
 function checkMoment(
@@ -79,29 +81,34 @@ function checkMoment(
   side: Side,
   slot: number,
   liberoEnters: boolean,
-): Refusal | null {
+): MatchViolation | null {
   const court = state.courts[side];
   if (liberoEnters && state.serving === side && slot === servingSlot(court)) {
-    if (!state.format.liberoServes) return { refused: 'liberoCannotServe' };
-    if ((court.liberoServesFor ?? slot) !== slot) return { refused: 'liberoServesElsewhere' };
+    if (!state.format.liberoServes) return { code: 'liberoCannotServe' };
+    if ((court.liberoServesFor ?? slot) !== slot) return { code: 'liberoServesElsewhere' };
     // A libero whom the rotation has just taken off goes straight to serve, without sitting out.
     if (!court.actingLibero) return null;
   }
-  return court.liberoChangedAt === state.rallies ? { refused: 'liberoNeedsRally' } : null;
+  return court.liberoChangedAt === state.rallies ? { code: 'liberoNeedsRally' } : null;
 }
 
-function replace(state: MatchState, side: Side, exchange: Exchange): MatchState | Refusal {
+function replace(
+  state: MatchState,
+  side: Side,
+  exchange: Exchange,
+): Result<MatchState, MatchViolation> {
   const { actingLibero, slots, liberos } = state.courts[side];
   const { playerIn, playerOut } = exchange;
   const slot = actingLibero?.player === playerOut ? actingLibero.slot : slots.indexOf(playerOut);
   const liberoEnters = liberos.includes(playerIn);
-  return (
-    checkPartner(state, side, slot, exchange) ??
-    checkMoment(state, side, slot, liberoEnters) ??
+  const violation =
+    checkPartner(state, side, slot, exchange) ?? checkMoment(state, side, slot, liberoEnters);
+  if (violation) return err(violation);
+  return ok(
     withCourt(state, side, {
       actingLibero: liberoEnters ? { player: playerIn, slot } : null,
       liberoChangedAt: state.rallies,
-    })
+    }),
   );
 }
 
@@ -113,13 +120,16 @@ export function mayNameLibero(state: MatchState, side: Side): boolean {
   return hadOne && eligibleAmong(state, side, state.courts[side].liberos).length === 0;
 }
 
-function designate(state: MatchState, side: Side, player: number): MatchState | Refusal {
+function designate(
+  state: MatchState,
+  side: Side,
+  player: number,
+): Result<MatchState, MatchViolation> {
   const { slots, liberos } = state.courts[side];
-  if (!mayNameLibero(state, side)) return { refused: 'cannotNameLibero' };
-  if (slots.includes(player)) return { refused: 'alreadyOnCourt', player };
-  return (
-    whyIneligible(state, side, player) ?? withCourt(state, side, { liberos: [...liberos, player] })
-  );
+  if (!mayNameLibero(state, side)) return err({ code: 'cannotNameLibero' });
+  if (slots.includes(player)) return err({ code: 'alreadyOnCourt', player });
+  const violation = whyIneligible(state, side, player);
+  return violation ? err(violation) : ok(withCourt(state, side, { liberos: [...liberos, player] }));
 }
 
 /** A libero added to the roster during play acts at once, if the team has room for one. */
@@ -133,15 +143,16 @@ export function admitLateLibero(
   return withCourt(state, team, { liberos: [...liberos, player.number] });
 }
 
-function retire(state: MatchState, side: Side, player: number): MatchState | Refusal {
-  if (!state.courts[side].liberos.includes(player)) return { refused: 'notLibero', player };
-  return whyIneligible(state, side, player) ?? sendOff(state, side, player, 'outForMatch');
+function retire(state: MatchState, side: Side, player: number): Result<MatchState, MatchViolation> {
+  if (!state.courts[side].liberos.includes(player)) return err({ code: 'notLibero', player });
+  const violation = whyIneligible(state, side, player);
+  return violation ? err(violation) : ok(sendOff(state, side, player, 'outForMatch'));
 }
 
 export function changeLibero(
   state: MatchState,
   { team, payload }: ActionOf<'libero'>,
-): MatchState | Refusal {
+): Result<MatchState, MatchViolation> {
   if (payload.kind === 'replace') return replace(state, team, payload);
   return (payload.kind === 'injury' ? retire : designate)(state, team, payload.player);
 }

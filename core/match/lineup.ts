@@ -1,4 +1,4 @@
-import type { Refusal } from '@/core/log/refusal';
+import type { MatchViolation } from '@/core/log/violation';
 import type { Lineup, SetOpening } from '@/core/schemas/setup';
 import { eligibleAmong, regularsOf, whyIneligible } from './eligibility';
 import { firstRepeated } from './roster';
@@ -23,18 +23,18 @@ export function checkLineup(
   state: MatchState,
   side: Side,
   { positions, liberos }: Lineup,
-): Refusal | null {
+): MatchViolation | null {
   const { playersOnCourt, maxLiberos } = state.format;
-  if (positions.length !== playersOnCourt) return { refused: 'lineupIncomplete' };
-  if (liberos.length > maxLiberos) return { refused: 'tooManyLiberos', limit: maxLiberos };
+  if (positions.length !== playersOnCourt) return { code: 'lineupIncomplete' };
+  if (liberos.length > maxLiberos) return { code: 'tooManyLiberos', limit: maxLiberos };
   const everyone = [...positions, ...liberos];
   const repeated = firstRepeated(everyone);
-  if (repeated !== undefined) return { refused: 'listedTwice', player: repeated };
+  if (repeated !== undefined) return { code: 'listedTwice', player: repeated };
   const dropped = lastingLiberos(state, side).filter((player) => !liberos.includes(player));
   const displaced = dropped.find(
     (player) => positions.includes(player) || liberos.length + dropped.length > maxLiberos,
   );
-  if (displaced !== undefined) return { refused: 'staysLibero', player: displaced };
+  if (displaced !== undefined) return { code: 'staysLibero', player: displaced };
   return everyone.map((player) => whyIneligible(state, side, player)).find(Boolean) ?? null;
 }
 

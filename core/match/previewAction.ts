@@ -1,5 +1,6 @@
 import { previewLog } from '@/core/log/applyAction';
-import { isRefusal, type Refusal, type SkippedEvent } from '@/core/log/refusal';
+import type { MatchViolation, SkippedEvent } from '@/core/log/violation';
+import { err, ok, type Result } from '@/core/result';
 import type { Action } from '@/core/schemas/action';
 import type { MatchLog } from '@/core/schemas/event';
 import { replay } from './replay';
@@ -25,18 +26,18 @@ export function previewAction(
   log: MatchLog,
   action: Action,
   struck: readonly SkippedEvent[] = [],
-): Forecast | Refusal {
+): Result<Forecast, MatchViolation> {
   const next = previewLog(log, action);
-  if (!isRefusal(next)) {
-    const { match } = replay(next);
-    return match ? { action, after: match.state, struck } : { refused: 'notStarted' };
+  if (next.ok) {
+    const { match } = replay(next.value);
+    return match ? ok({ action, after: match.state, struck }) : err({ code: 'notStarted' });
   }
-  const { broken = [] } = next;
+  const { broken = [] } = next.error;
   // A set's start cannot be struck out: a lineup that breaks it is wrong in itself.
   const start = broken.find(
     ({ event }) => event.type === 'matchStart' || event.type === 'setStart',
   );
-  if (start) return start.refusal;
+  if (start) return err(start.violation);
   const retry = broken.length > 0 && struck.length === 0 && striking(action, broken);
   return retry ? previewAction(log, retry, broken) : next;
 }

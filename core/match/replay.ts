@@ -1,7 +1,8 @@
 import { isStart, memoizeByLog } from '@/core/log/log';
-import { isRefusal, type Refusal, type SkippedEvent } from '@/core/log/refusal';
+import type { MatchViolation, SkippedEvent } from '@/core/log/violation';
 import { getEffectiveEvents } from '@/core/log/effectiveEvents';
 import { MAX_UNDOS } from '@/core/log/undo';
+import { err, ok, type Result } from '@/core/result';
 import { actionSchema } from '@/core/schemas/action';
 import type { MatchEvent, MatchLog } from '@/core/schemas/event';
 import { amend, type Step } from './amend';
@@ -60,9 +61,9 @@ function readSteps(events: MatchLog, skipped: SkippedEvent[]): Step[] {
   for (const event of events) {
     const action = sharedRally(event) ?? actionSchema.safeParse(event).data;
     if (action?.type === 'matchStart' && isBareStart(steps)) steps.pop();
-    const refusal = action?.type === 'correction' ? amend(steps, action.payload) : null;
-    if (action && !refusal) steps.push({ event, action, mark: null });
-    else skipped.push({ event, refusal: refusal ?? { refused: 'unreadable' } });
+    const violation = action?.type === 'correction' ? amend(steps, action.payload) : null;
+    if (action && !violation) steps.push({ event, action, mark: null });
+    else skipped.push({ event, violation: violation ?? { code: 'unreadable' } });
   }
   return steps;
 }
@@ -71,13 +72,13 @@ function readSteps(events: MatchLog, skipped: SkippedEvent[]): Step[] {
 const isBoundToSet = ({ action }: Step) =>
   action.type === 'correction' ? action.payload.kind === 'cancelPoints' : action.type !== 'result';
 
-function advance(state: MatchState | null, step: Step): MatchState | Refusal {
+function advance(state: MatchState | null, step: Step): Result<MatchState, MatchViolation> {
   const { action, event, mark } = step;
   if (!state)
-    return action.type === 'matchStart' ? startMatch(action.payload) : { refused: 'notStarted' };
-  if (mark === 'struck') return updated(state, { effects: [] });
+    return action.type === 'matchStart' ? startMatch(action.payload) : err({ code: 'notStarted' });
+  if (mark === 'struck') return ok(updated(state, { effects: [] }));
   return event.set !== state.set && isBoundToSet(step)
-    ? { refused: 'otherSet' }
+    ? err({ code: 'otherSet' })
     : decide(state, action);
 }
 
@@ -90,11 +91,12 @@ function foldEvents(events: MatchLog, prefix: Fold): Fold {
 
   for (const step of readSteps(events.slice(prefix.events.length), skipped)) {
     const { event, action, mark } = step;
-    const next = advance(state, step);
-    if (isRefusal(next)) {
-      skipped.push({ event, refusal: next });
+    const result = advance(state, step);
+    if (!result.ok) {
+      skipped.push({ event, violation: result.error });
       continue;
     }
+    const next = result.value;
     const set = state?.set ?? 1;
     state = next;
     endedAt = next.phase === 'over' ? (endedAt ?? event.createdAt) : null;

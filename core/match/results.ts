@@ -1,5 +1,6 @@
-import type { Refusal } from '@/core/log/refusal';
-import type { MatchResult } from '@/core/schemas/action';
+import type { MatchViolation } from '@/core/log/violation';
+import { err, ok, type Result } from '@/core/result';
+import type { MatchResult } from '@/core/schemas/matchResult';
 import type { MatchFormat } from '@/core/schemas/format';
 import { closeSet, forfeitMatch } from './endings';
 import { pointsToBeat } from './setRules';
@@ -19,17 +20,17 @@ const withoutPlay = (state: MatchState): MatchState =>
     winner: null,
   });
 
-function typeResult(state: MatchState, sets: readonly Score[]): MatchState | Refusal {
+function typeResult(state: MatchState, sets: readonly Score[]): Result<MatchState, MatchViolation> {
   let next = withoutPlay(state);
   for (const [index, score] of sets.entries()) {
     const leader = leaderOf(score);
-    if (next.phase === 'over') return { refused: 'setAfterTheEnd', set: index + 1 };
-    if (!leader) return { refused: 'levelSet', set: index + 1 };
+    if (next.phase === 'over') return err({ code: 'setAfterTheEnd', set: index + 1 });
+    if (!leader) return err({ code: 'levelSet', set: index + 1 });
     next = updated(closeSet(updated(next, { score }), leader), { score });
   }
   const winner = leaderOf(next.setsWon);
-  if (!winner) return { refused: 'noWinner' };
-  return updated(next, { phase: 'over', set: sets.length, winner, ending: 'typed' });
+  if (!winner) return err({ code: 'noWinner' });
+  return ok(updated(next, { phase: 'over', set: sets.length, winner, ending: 'typed' }));
 }
 
 /** What is possible in a typed result but does not fit the format, to be queried first. */
@@ -44,21 +45,24 @@ export function typedResultDoubts(format: MatchFormat, sets: readonly Score[]) {
 }
 
 /** A typed result, a default and a void replace any earlier result. The others end a match that has no winner. */
-export function declareResult(state: MatchState, result: MatchResult): MatchState | Refusal {
+export function declareResult(
+  state: MatchState,
+  result: MatchResult,
+): Result<MatchState, MatchViolation> {
   switch (result.kind) {
     case 'typed':
       return typeResult(state, result.sets);
     case 'void':
-      return updated(withoutPlay(state), { phase: 'over', ending: 'void' });
+      return ok(updated(withoutPlay(state), { phase: 'over', ending: 'void' }));
     case 'default':
-      if (state.phase !== 'over' && state.rallies > 0) return { refused: 'playHasBegun' };
-      return updated(forfeitMatch(withoutPlay(state), result.loser), { ending: 'default' });
+      if (state.phase !== 'over' && state.rallies > 0) return err({ code: 'playHasBegun' });
+      return ok(updated(forfeitMatch(withoutPlay(state), result.loser), { ending: 'default' }));
     case 'incomplete':
     case 'awarded':
-      if (state.winner) return { refused: 'matchOver' };
-      return updated(forfeitMatch(state, result.loser), { ending: result.kind });
+      if (state.winner) return err({ code: 'matchOver' });
+      return ok(updated(forfeitMatch(state, result.loser), { ending: result.kind }));
     case 'abandoned':
-      if (state.phase === 'over') return { refused: 'matchOver' };
-      return updated(state, { phase: 'over', ending: 'abandoned' });
+      if (state.phase === 'over') return err({ code: 'matchOver' });
+      return ok(updated(state, { phase: 'over', ending: 'abandoned' }));
   }
 }

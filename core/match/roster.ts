@@ -1,4 +1,4 @@
-import type { CorrectionOf } from '@/core/schemas/action';
+import type { CorrectionOf } from '@/core/schemas/correction';
 import type { MatchFormat } from '@/core/schemas/format';
 import type { MatchTeam, RosterEntry } from '@/core/schemas/setup';
 import type { Player, TeamBadge } from '@/core/schemas/team';

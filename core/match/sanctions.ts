@@ -1,10 +1,11 @@
-import type { Refusal } from '@/core/log/refusal';
+import type { MatchViolation } from '@/core/log/violation';
+import { err, ok, type Result } from '@/core/result';
 import {
   MISCONDUCT_KINDS,
   type Misconduct,
   type Person,
   type Sanction,
-} from '@/core/schemas/action';
+} from '@/core/schemas/playAction';
 import { whyNotListed } from './eligibility';
 import { sendOff } from './libero';
 import { awardPoint } from './scoring';
@@ -32,16 +33,16 @@ export function nextSanction(state: MatchState, side: Side, person: Person): Mis
 export const nextDelaySanction = (state: MatchState, side: Side) =>
   teamHad(state, side, 'delayWarning') ? 'delayPenalty' : 'delayWarning';
 
-function checkSanction(state: MatchState, side: Side, sanction: Sanction): Refusal | null {
+function checkSanction(state: MatchState, side: Side, sanction: Sanction): MatchViolation | null {
   if (!('person' in sanction)) {
     if (sanction.kind === nextDelaySanction(state, side)) return null;
-    return { refused: sanction.kind === 'delayWarning' ? 'alreadyWarned' : 'delayWarningFirst' };
+    return { code: sanction.kind === 'delayWarning' ? 'alreadyWarned' : 'delayWarningFirst' };
   }
   const { kind, person } = sanction;
-  if (kind === 'warning' && teamHad(state, side, kind)) return { refused: 'alreadyWarned' };
+  if (kind === 'warning' && teamHad(state, side, kind)) return { code: 'alreadyWarned' };
   const lightest = nextSanction(state, side, person);
   if (!lightest || MISCONDUCT_KINDS.indexOf(kind) < MISCONDUCT_KINDS.indexOf(lightest)) {
-    return { refused: 'sanctionTooLight' };
+    return { code: 'sanctionTooLight' };
   }
   return typeof person === 'number' ? whyNotListed(state, side, person) : null;
 }
@@ -50,9 +51,9 @@ export function giveSanction(
   state: MatchState,
   team: Side,
   sanction: Sanction,
-): MatchState | Refusal {
-  const refusal = checkSanction(state, team, sanction);
-  if (refusal) return refusal;
+): Result<MatchState, MatchViolation> {
+  const violation = checkSanction(state, team, sanction);
+  if (violation) return err(violation);
 
   const { set, score } = state;
   const next = updated(state, {
@@ -61,17 +62,19 @@ export function giveSanction(
   switch (sanction.kind) {
     case 'penalty':
     case 'delayPenalty':
-      return awardPoint(next, opponentOf(team));
+      return ok(awardPoint(next, opponentOf(team)));
     case 'expulsion':
     case 'disqualification':
-      if (typeof sanction.person !== 'number') return next;
-      return sendOff(
-        next,
-        team,
-        sanction.person,
-        sanction.kind === 'expulsion' ? 'expelled' : 'disqualified',
+      if (typeof sanction.person !== 'number') return ok(next);
+      return ok(
+        sendOff(
+          next,
+          team,
+          sanction.person,
+          sanction.kind === 'expulsion' ? 'expelled' : 'disqualified',
+        ),
       );
     default:
-      return next;
+      return ok(next);
   }
 }

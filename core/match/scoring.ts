@@ -1,5 +1,6 @@
-import type { Refusal } from '@/core/log/refusal';
-import type { CorrectionOf } from '@/core/schemas/action';
+import type { MatchViolation } from '@/core/log/violation';
+import { err, ok, type Result } from '@/core/result';
+import type { CorrectionOf } from '@/core/schemas/correction';
 import { serverOf } from './court';
 import { awaitedReplacement } from './eligibility';
 import { closeSet } from './endings';
@@ -39,11 +40,11 @@ function addPoint(state: MatchState, point: Extract<Effect, { kind: 'point' }>):
   return next;
 }
 
-export function playRally(state: MatchState, team: Side): MatchState | Refusal {
+export function playRally(state: MatchState, team: Side): Result<MatchState, MatchViolation> {
   const awaited = awaitedReplacement(state);
-  if (awaited) return { refused: 'replaceFirst', player: awaited.player };
+  if (awaited) return err({ code: 'replaceFirst', player: awaited.player });
   const serve = { team: state.serving, player: serverOf(state) };
-  return addPoint(noteLiberoServe(state), { kind: 'point', team, serve });
+  return ok(addPoint(noteLiberoServe(state), { kind: 'point', team, serve }));
 }
 
 /** A point that nobody served for. Between sets it waits for the next one. */
@@ -56,11 +57,11 @@ export const awardPoint = (state: MatchState, team: Side): MatchState =>
 export function cancelPoints(
   state: MatchState,
   { team, count, pointToOpponent }: CorrectionOf<'cancelPoints'>,
-): MatchState | Refusal {
+): Result<MatchState, MatchViolation> {
   const points = state.score[team];
-  if (count > points) return { refused: 'tooManyPoints', limit: points };
+  if (count > points) return err({ code: 'tooManyPoints', limit: points });
   const opponent = opponentOf(team);
   const next = updated(state, { score: withSide(state.score, team, points - count) });
-  if (winsSet(next, next.score, opponent)) return closeSet(next, opponent);
-  return pointToOpponent ? awardPoint(next, opponent) : next;
+  if (winsSet(next, next.score, opponent)) return ok(closeSet(next, opponent));
+  return ok(pointToOpponent ? awardPoint(next, opponent) : next);
 }

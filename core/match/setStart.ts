@@ -1,4 +1,5 @@
-import type { Refusal } from '@/core/log/refusal';
+import type { MatchViolation } from '@/core/log/violation';
+import { err, ok, type Result } from '@/core/result';
 import type { MatchSetup, SetOpening } from '@/core/schemas/setup';
 import { whyIneligible } from './eligibility';
 import { checkLineup, lastingLiberos } from './lineup';
@@ -7,11 +8,14 @@ import { awardPoint } from './scoring';
 import { bySide } from './sides';
 import { updated, courtFor, unstartedMatch, type MatchState } from './state';
 
-export function startSet(state: MatchState, opening: SetOpening): MatchState | Refusal {
-  if (state.phase === 'playing') return { refused: 'setInPlay' };
+export function startSet(
+  state: MatchState,
+  opening: SetOpening,
+): Result<MatchState, MatchViolation> {
+  if (state.phase === 'playing') return err({ code: 'setInPlay' });
   const { lineups, firstServer, left } = opening;
-  const refusal = checkLineup(state, 'A', lineups.A) ?? checkLineup(state, 'B', lineups.B);
-  if (refusal) return refusal;
+  const violation = checkLineup(state, 'A', lineups.A) ?? checkLineup(state, 'B', lineups.B);
+  if (violation) return err(violation);
 
   // Indoors the receivers rotate before their first serve. Elsewhere their first in order serves.
   const receiversTurn = state.format.rotates ? 0 : -1;
@@ -26,25 +30,23 @@ export function startSet(state: MatchState, opening: SetOpening): MatchState | R
       side === firstServer ? 0 : receiversTurn,
     );
   });
-  return state.owedPoints.reduce(
-    awardPoint,
-    updated(state, {
-      phase: 'playing',
-      openings: { ...state.openings, [state.set]: opening },
-      serving: firstServer,
-      left,
-      courts,
-      switchedAt: 0,
-      technicalTimeoutTaken: false,
-      owedPoints: [],
-    }),
-  );
+  const started = updated(state, {
+    phase: 'playing',
+    openings: { ...state.openings, [state.set]: opening },
+    serving: firstServer,
+    left,
+    courts,
+    switchedAt: 0,
+    technicalTimeoutTaken: false,
+    owedPoints: [],
+  });
+  return ok(state.owedPoints.reduce(awardPoint, started));
 }
 
-export function startMatch(setup: MatchSetup): MatchState | Refusal {
+export function startMatch(setup: MatchSetup): Result<MatchState, MatchViolation> {
   const player =
     firstRepeated(shirtNumbers(setup.teams.A)) ?? firstRepeated(shirtNumbers(setup.teams.B));
-  if (player !== undefined) return { refused: 'numberTaken', player };
+  if (player !== undefined) return err({ code: 'numberTaken', player });
   const state = unstartedMatch(setup);
-  return setup.opening ? startSet(state, setup.opening) : state;
+  return setup.opening ? startSet(state, setup.opening) : ok(state);
 }

@@ -1,4 +1,4 @@
-import type { Sanction } from '@/core/schemas/action';
+import type { Sanction } from '@/core/schemas/playAction';
 import type { MatchFormat } from '@/core/schemas/format';
 import type { Ending } from '@/core/schemas/match';
 import type { Lineup, MatchSetup, MatchTeam, SetOpening } from '@/core/schemas/setup';

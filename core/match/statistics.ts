@@ -1,4 +1,4 @@
-import type { Misconduct } from '@/core/schemas/action';
+import type { Misconduct } from '@/core/schemas/playAction';
 import type { RosterEntry } from '@/core/schemas/setup';
 import type { Match } from './replay';
 import { millisecondsBetween, setRecords, type SetRecord } from './setRecord';

@@ -1,4 +1,5 @@
-import type { Refusal } from '@/core/log/refusal';
+import type { MatchViolation } from '@/core/log/violation';
+import { err, ok, type Result } from '@/core/result';
 import { benchOf, whyIneligible, withBan } from './eligibility';
 import type { Side } from './sides';
 import { withCourt, type Exchange, type MatchState } from './state';
@@ -8,39 +9,42 @@ function checkPlayers(
   state: MatchState,
   side: Side,
   { playerIn, playerOut }: Exchange,
-): Refusal | null {
+): MatchViolation | null {
   const { slots, liberos } = state.courts[side];
   const libero = [playerIn, playerOut].find((player) => liberos.includes(player));
-  if (libero !== undefined) return { refused: 'liberoSubstituted', player: libero };
-  if (slots.includes(playerIn)) return { refused: 'alreadyOnCourt', player: playerIn };
-  if (!slots.includes(playerOut)) return { refused: 'notOnCourt', player: playerOut };
+  if (libero !== undefined) return { code: 'liberoSubstituted', player: libero };
+  if (slots.includes(playerIn)) return { code: 'alreadyOnCourt', player: playerIn };
+  if (!slots.includes(playerOut)) return { code: 'notOnCourt', player: playerOut };
   return whyIneligible(state, side, playerIn);
 }
 
 function checkPairing(
   made: readonly Exchange[],
   { playerIn, playerOut }: Exchange,
-): Refusal | null {
+): MatchViolation | null {
   const entryOf = (player: number) => made.find((exchange) => exchange.playerIn === player);
   const exitOf = (player: number) => made.find((exchange) => exchange.playerOut === player);
-  if (entryOf(playerIn)) return { refused: 'alreadyEntered', player: playerIn };
+  if (entryOf(playerIn)) return { code: 'alreadySubstitutedIn', player: playerIn };
 
   const substitute = exitOf(playerIn)?.playerIn;
   if (substitute === playerOut) return null;
   if (substitute !== undefined)
-    return { refused: 'returnsOnlyFor', player: playerIn, other: substitute };
+    return { code: 'returnsOnlyFor', player: playerIn, other: substitute };
 
-  if (exitOf(playerOut)) return { refused: 'alreadyLeft', player: playerOut };
+  if (exitOf(playerOut)) return { code: 'alreadyLeft', player: playerOut };
   const entry = entryOf(playerOut);
-  return entry ? { refused: 'leavesOnlyFor', player: playerOut, other: entry.playerOut } : null;
+  return entry ? { code: 'leavesOnlyFor', player: playerOut, other: entry.playerOut } : null;
 }
 
 /** Why a team can make no ordinary substitution in this set, whoever the players. */
-export function checkSubstitutionLimit({ format, courts }: MatchState, side: Side): Refusal | null {
-  if (format.subsPerSet === null) return { refused: 'noSubstitutions' };
+export function checkSubstitutionLimit(
+  { format, courts }: MatchState,
+  side: Side,
+): MatchViolation | null {
+  if (format.subsPerSet === null) return { code: 'noSubstitutions' };
   return courts[side].substitutions.length < format.subsPerSet
     ? null
-    : { refused: 'substitutionLimit' };
+    : { code: 'substitutionLimit' };
 }
 
 const checkLegal = (state: MatchState, side: Side, exchange: Exchange) =>
@@ -52,11 +56,15 @@ const checkLegal = (state: MatchState, side: Side, exchange: Exchange) =>
 export const legalSubstitutes = (state: MatchState, side: Side, playerOut: number) =>
   benchOf(state, side).filter((playerIn) => !checkLegal(state, side, { playerIn, playerOut }));
 
-function checkExceptional(state: MatchState, side: Side, exchange: Exchange): Refusal | null {
+function checkExceptional(
+  state: MatchState,
+  side: Side,
+  exchange: Exchange,
+): MatchViolation | null {
   const [player] = legalSubstitutes(state, side, exchange.playerOut);
   return (
     checkPlayers(state, side, exchange) ??
-    (player === undefined ? null : { refused: 'legalSubstitutionExists', player })
+    (player === undefined ? null : { code: 'legalSubstitutionExists', player })
   );
 }
 
@@ -64,15 +72,17 @@ export function substitute(
   state: MatchState,
   side: Side,
   exchange: Exchange & { exceptional?: boolean },
-): MatchState | Refusal {
-  if (state.format.subsPerSet === null) return { refused: 'noSubstitutions' };
+): Result<MatchState, MatchViolation> {
+  if (state.format.subsPerSet === null) return err({ code: 'noSubstitutions' });
   const { playerIn, playerOut, exceptional } = exchange;
-  const refusal = (exceptional ? checkExceptional : checkLegal)(state, side, exchange);
-  if (refusal) return refusal;
+  const violation = (exceptional ? checkExceptional : checkLegal)(state, side, exchange);
+  if (violation) return err(violation);
 
   const court = state.courts[side];
   const slots = court.slots.map((player) => (player === playerOut ? playerIn : player));
-  return exceptional
-    ? withBan(withCourt(state, side, { slots }), side, playerOut, 'outForMatch')
-    : withCourt(state, side, { slots, substitutions: [...court.substitutions, exchange] });
+  return ok(
+    exceptional
+      ? withBan(withCourt(state, side, { slots }), side, playerOut, 'outForMatch')
+      : withCourt(state, side, { slots, substitutions: [...court.substitutions, exchange] }),
+  );
 }

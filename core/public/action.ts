@@ -1,12 +1,8 @@
 import { bySide } from '@/core/match/sides';
-import type {
-  Action,
-  ActionOf,
-  Correction,
-  HeatAction,
-  MatchResult,
-  Sanction,
-} from '@/core/schemas/action';
+import type { Action, ActionOf, HeatAction } from '@/core/schemas/action';
+import type { Correction } from '@/core/schemas/correction';
+import type { MatchResult } from '@/core/schemas/matchResult';
+import type { Sanction } from '@/core/schemas/playAction';
 import type { MatchSetup, SetOpening } from '@/core/schemas/setup';
 import { pickFields } from './pickFields';
 

@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
 import { applyAction, type LogAction } from '@/core/log/applyAction';
-import { isRefusal } from '@/core/log/refusal';
 import { likelyOpening } from '@/core/match/lineup';
 import { replay } from '@/core/match/replay';
 import { unstartedMatch } from '@/core/match/state';
@@ -40,7 +39,7 @@ export function playBetween(
       deviceId,
       now,
     });
-    if (!isRefusal(next)) log = next;
+    if (next.ok) log = next.value;
   }
   return log;
 }

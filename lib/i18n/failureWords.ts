@@ -1,6 +1,6 @@
-import type { RuleViolation } from '@/core/ruleViolation';
+import { isMatchViolation, type RuleViolation } from '@/core/ruleViolation';
 import type { ErrorCode } from '@/lib/errors';
-import { refusalText } from './matchWords';
+import { getViolationText } from './matchWords';
 import { tournamentRefusalText } from './tournamentWords';
 import type { TextKey, Translate } from './translate';
 
@@ -22,5 +22,5 @@ const ERROR_TEXTS: Record<ErrorCode, TextKey> = {
 /** Returns the user-facing message for the `error` of a store action's result. */
 export function getFailureText(t: Translate, error: ErrorCode | RuleViolation) {
   if (typeof error === 'string') return t(ERROR_TEXTS[error]);
-  return 'code' in error ? tournamentRefusalText(t, error) : refusalText(t, error);
+  return isMatchViolation(error) ? getViolationText(t, error) : tournamentRefusalText(t, error);
 }

@@ -1,14 +1,16 @@
-import type { Refusal } from '@/core/log/refusal';
+import type { MatchViolation } from '@/core/log/violation';
 import type { HistoryEntry } from '@/core/match/replay';
 import { scoreText, type Side, type Sides } from '@/core/match/sides';
 import type { Effect } from '@/core/match/state';
-import type { Action, Correction, Person } from '@/core/schemas/action';
+import type { Action } from '@/core/schemas/action';
+import type { Correction } from '@/core/schemas/correction';
+import type { Person } from '@/core/schemas/playAction';
 import type { Translate } from './translate';
 
 export type Names = Sides<{ name: string }>;
 
-export const refusalText = (t: Translate, { refused, broken, ...values }: Refusal) =>
-  t(`refusal.${refused}`, values);
+export const getViolationText = (t: Translate, { code, broken, ...values }: MatchViolation) =>
+  t(`refusal.${code}`, values);
 
 export const personText = (t: Translate, person: Person) =>
   typeof person === 'number' ? t('person.player', { player: person }) : t(`person.${person}`);

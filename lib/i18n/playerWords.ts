@@ -1,4 +1,4 @@
-import type { Person } from '@/core/schemas/action';
+import type { Person } from '@/core/schemas/playAction';
 import type { MatchTeam } from '@/core/schemas/setup';
 import { personText } from './matchWords';
 import type { Translate } from './translate';

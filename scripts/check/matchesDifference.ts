@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
 import { applyAction, type LogAction } from '@/core/log/applyAction';
-import { isRefusal } from '@/core/log/refusal';
 import { placesOf, serverOf } from '@/core/match/court';
 import { PRESETS } from '@/core/match/presets';
 import { replay } from '@/core/match/replay';
@@ -9,7 +8,7 @@ import { bySide, scoreText, SIDES, type Side, type Sides } from '@/core/match/si
 import { setScores, type MatchState } from '@/core/match/state';
 import type { MatchLog } from '@/core/schemas/event';
 import type { MatchSetup, SetOpening } from '@/core/schemas/setup';
-import { refusalText } from '@/lib/i18n/matchWords';
+import { getViolationText } from '@/lib/i18n/matchWords';
 import { translatorFor } from '@/lib/i18n/translate';
 import type { RecordedMatch, RecordedRally, RecordedSet } from './recordedMatch';
 
@@ -91,9 +90,11 @@ export function firstDifference(recorded: RecordedMatch): string | null {
 
   function enter(pressed: LogAction): MatchState {
     const next = applyAction(log, pressed, { ...ids, id: randomUUID(), now: Date.now() });
-    if (isRefusal(next))
-      throw new Error(`${pressed.type} refused: ${refusalText(translatorFor('en'), next)}`);
-    const { match } = replay((log = next));
+    if (!next.ok)
+      throw new Error(
+        `${pressed.type} refused: ${getViolationText(translatorFor('en'), next.error)}`,
+      );
+    const { match } = replay((log = next.value));
     if (!match) throw new Error('the match did not start');
     return match.state;
   }

@@ -44,7 +44,7 @@ test('a failed write leaves the score as it was and says so', async () => {
 test('of several presses, a refused one saves none', async () => {
   const { phone, id } = await liveMatch();
   const outcome = await phone.matches.press(id, Array(3).fill({ type: 'timeout', team: 'A' }));
-  expect(outcome).toMatchObject({ error: { refused: 'noTimeoutsLeft' } });
+  expect(outcome).toMatchObject({ error: { code: 'noTimeoutsLeft' } });
   expect(await phone.log(id)).toHaveLength(1);
 });
 

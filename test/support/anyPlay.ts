@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { likelyOpening, rotated } from '@/core/match/lineup';
 import { PRESETS } from '@/core/match/presets';
-import { DELAY_KINDS, MISCONDUCT_KINDS } from '@/core/schemas/action';
+import { DELAY_KINDS, MISCONDUCT_KINDS } from '@/core/schemas/playAction';
 import { start } from './table';
 
 const pick = (list, index) => list[index % list.length];
@@ -131,7 +131,7 @@ export const anyPlay = fc
     for (const [index, ...choices] of moves) {
       const table = tables.at(-1);
       const pressed = MOVES[index][1](table, ...choices);
-      if (!table.refusal(pressed)) tables.push(table.press(pressed));
+      if (!table.checkAction(pressed)) tables.push(table.press(pressed));
     }
     return Object.assign(tables, { [fc.toStringMethod]: () => fc.stringify([preset, moves]) });
   });

@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
 import { applyAction, type LogAction } from '@/core/log/applyAction';
-import { isRefusal } from '@/core/log/refusal';
 import { summarize } from '@/core/log/summary';
 import type { MatchLog } from '@/core/schemas/event';
 import { setupWithoutPlay } from '@/core/tournament/presses';
@@ -17,8 +16,8 @@ function logOf(matchId: string, presses: LogAction[]) {
       deviceId,
       now: Date.now(),
     });
-    if (isRefusal(next)) throw new Error(next.refused);
-    return next;
+    if (!next.ok) throw new Error(next.error.code);
+    return next.value;
   }, []);
 }
 

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { applyAction, type LogAction } from '@/core/log/applyAction';
-import { isRefusal, type Refusal } from '@/core/log/refusal';
+import type { MatchViolation } from '@/core/log/violation';
 import { placesOf, serverOf } from '@/core/match/court';
 import { likelyOpening } from '@/core/match/lineup';
 import { PRESETS, type PresetName } from '@/core/match/presets';
@@ -8,7 +8,9 @@ import { replay, type Match } from '@/core/match/replay';
 import { teamForMatch } from '@/core/match/roster';
 import { bySide, scoreText, type Side } from '@/core/match/sides';
 import { unstartedMatch } from '@/core/match/state';
-import type { Correction, MatchResult, Misconduct, Person } from '@/core/schemas/action';
+import type { Correction } from '@/core/schemas/correction';
+import type { MatchResult } from '@/core/schemas/matchResult';
+import type { Misconduct, Person } from '@/core/schemas/playAction';
 import type { MatchLog } from '@/core/schemas/event';
 import type { MatchFormat } from '@/core/schemas/format';
 import type { MatchSetup, SetOpening } from '@/core/schemas/setup';
@@ -88,15 +90,15 @@ export class Table {
     });
   }
 
-  refusal(pressed: LogAction): Refusal | null {
-    const outcome = this.attempt(pressed);
-    return isRefusal(outcome) ? outcome : null;
+  checkAction(pressed: LogAction): MatchViolation | null {
+    const result = this.attempt(pressed);
+    return result.ok ? null : result.error;
   }
 
   press(pressed: LogAction): Table {
-    const outcome = this.attempt(pressed);
-    if (isRefusal(outcome)) throw new Error(outcome.refused);
-    return new Table(outcome, this.deviceId);
+    const result = this.attempt(pressed);
+    if (!result.ok) throw new Error(result.error.code);
+    return new Table(result.value, this.deviceId);
   }
 
   /** Each letter is the winner of one rally. */

@@ -4,7 +4,7 @@ import { useWords } from '@/lib/i18n/useWords';
 import { Cards } from '../Cards';
 import type { Desk } from '../desk';
 import { UndoButton } from '../UndoButton';
-import { whyNot } from '../whyNot';
+import { getDisabledReason } from '../getDisabledReason';
 import { Control } from './Control';
 import { useFit } from './fit';
 
@@ -26,7 +26,7 @@ export function CommonControls({ match: { log, state }, press, open }: Omit<Desk
         <Control
           label={t('eventType.sideSwitch')}
           picture={<Icon name="swap-horizontal" />}
-          disabledReason={whyNot(t, state, { type: 'sideSwitch' })}
+          disabledReason={getDisabledReason(t, state, { type: 'sideSwitch' })}
           onPress={() => press({ type: 'sideSwitch' })}
         />
       </View>

@@ -2,7 +2,7 @@ import type { Side } from '@/core/match/sides';
 import type { MatchState } from '@/core/match/state';
 import { useWords } from '@/lib/i18n/useWords';
 import type { Desk } from '../desk';
-import { whyNot } from '../whyNot';
+import { getDisabledReason } from '../getDisabledReason';
 import { Control } from './Control';
 
 type Props = Pick<Desk, 'press' | 'open'> & { state: MatchState; side: Side };
@@ -20,7 +20,7 @@ export function TeamControls({ state, side, press, open }: Props) {
         label={t('eventType.timeout')}
         detail={t('match.used', { used: timeouts, limit: timeoutsPerSet })}
         team={team}
-        disabledReason={whyNot(t, state, { type: 'timeout', team: side })}
+        disabledReason={getDisabledReason(t, state, { type: 'timeout', team: side })}
         onPress={() => press({ type: 'timeout', team: side })}
       />
       {subsPerSet !== null && (

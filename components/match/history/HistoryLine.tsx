@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Badge, Icon, TeamMark, Text, Touchable } from '@/components/ui';
 import { SPACE, TOUCH } from '@/constants/layout';
-import type { SkippedEvent } from '@/core/log/refusal';
+import type { SkippedEvent } from '@/core/log/violation';
 import { getAvailableCorrection } from '@/core/match/correctable';
 import type { HistoryEntry } from '@/core/match/replay';
 import { scoreText } from '@/core/match/sides';
@@ -11,7 +11,7 @@ import { eventText } from '@/lib/i18n/eventWords';
 import {
   consequenceTexts,
   entryText,
-  refusalText,
+  getViolationText,
   teamNamedBy,
   type Names,
 } from '@/lib/i18n/matchWords';
@@ -43,13 +43,13 @@ export function EntryLine({ state, entry, open }: EntryProps) {
   );
 }
 
-export function SkippedLine({ teams, event, refusal }: SkippedEvent & { teams: Names }) {
+export function SkippedLine({ teams, event, violation }: SkippedEvent & { teams: Names }) {
   const { t } = useWords();
   return (
     <Line
       score="—"
       text={eventText(t, teams, event)}
-      notes={[refusalText(t, refusal)]}
+      notes={[getViolationText(t, violation)]}
       mark="skipped"
     />
   );

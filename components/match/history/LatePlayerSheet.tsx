@@ -1,13 +1,12 @@
 import { useState } from 'react';
 import { Controller, useFormState, useWatch } from 'react-hook-form';
 import { Button, FormNumber, FormText, Sheet, SwitchRow } from '@/components/ui';
-import { isRefusal } from '@/core/log/refusal';
 import { previewAction } from '@/core/match/previewAction';
 import type { Action } from '@/core/schemas/action';
 import { rosterEntrySchema, type RosterEntry } from '@/core/schemas/setup';
 import { useSchemaForm } from '@/lib/hooks/useSchemaForm';
 import { changesBetween } from '@/lib/i18n/changeWords';
-import { refusalText } from '@/lib/i18n/matchWords';
+import { getViolationText } from '@/lib/i18n/matchWords';
 import { useWords } from '@/lib/i18n/useWords';
 import type { Desk } from '../desk';
 import { ChangeList } from '../sheets/ChangeList';
@@ -25,7 +24,7 @@ export function LatePlayerSheet({ match: { state, log }, press, close }: Desk) {
 
   const entered = rosterEntrySchema.safeParse(useWatch({ control })).data;
   const outcome = entered && previewAction(log, adding(entered));
-  const refusal = outcome && isRefusal(outcome) && refusalText(t, outcome);
+  const violation = outcome?.ok === false && getViolationText(t, outcome.error);
   const save = handleSubmit(async (player) => {
     if (await press(adding(player))) close();
   });
@@ -41,7 +40,7 @@ export function LatePlayerSheet({ match: { state, log }, press, close }: Desk) {
           variant="primary"
           label={t('team.addPlayer')}
           busy={isSubmitting}
-          disabledReason={refusal}
+          disabledReason={violation}
           onPress={save}
         />
       }
@@ -51,7 +50,7 @@ export function LatePlayerSheet({ match: { state, log }, press, close }: Desk) {
         control={control}
         name="number"
         label={t('match.latePlayer.number')}
-        {...(refusal && { error: refusal })}
+        {...(violation && { error: violation })}
       />
       <FormText control={control} name="name" label={t('team.playerName')} autoCapitalize="words" />
       {state.format.maxLiberos > 0 && (
@@ -67,9 +66,7 @@ export function LatePlayerSheet({ match: { state, log }, press, close }: Desk) {
           )}
         />
       )}
-      {outcome && !isRefusal(outcome) && (
-        <ChangeList changes={changesBetween(t, state, outcome.after)} />
-      )}
+      {outcome?.ok && <ChangeList changes={changesBetween(t, state, outcome.value.after)} />}
     </Sheet>
   );
 }

@@ -1,4 +1,4 @@
-import type { SkippedEvent } from '@/core/log/refusal';
+import type { SkippedEvent } from '@/core/log/violation';
 import { replay, type HistoryEntry, type Match } from '@/core/match/replay';
 
 export type HistoryItem =

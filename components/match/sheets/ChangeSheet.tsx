@@ -1,11 +1,10 @@
 import type { ReactNode } from 'react';
 import { Button, Column, Notice, Sheet } from '@/components/ui';
-import { isRefusal } from '@/core/log/refusal';
 import { previewAction } from '@/core/match/previewAction';
 import type { Action } from '@/core/schemas/action';
 import { changesBetween } from '@/lib/i18n/changeWords';
 import { eventText } from '@/lib/i18n/eventWords';
-import { refusalText } from '@/lib/i18n/matchWords';
+import { getViolationText } from '@/lib/i18n/matchWords';
 import { useWords } from '@/lib/i18n/useWords';
 import { TapShield } from '../board/TapShield';
 import type { Desk } from '../desk';
@@ -32,11 +31,12 @@ export function ChangeSheet({ desk, action, confirmLabel, dirty, children, ...ti
   const { state, log } = desk.match;
   const lockedReason = useResultLock(desk.id);
   const outcome = action && previewAction(log, action);
-  const forecast = outcome && isRefusal(outcome) ? null : outcome;
-  const reason = lockedReason ?? (outcome && isRefusal(outcome) && refusalText(t, outcome));
+  const forecast = outcome?.ok ? outcome.value : null;
+  const reason = lockedReason ?? (outcome?.ok === false && getViolationText(t, outcome.error));
   const changes = forecast ? changesBetween(t, state, forecast.after) : [];
   const struck = (forecast?.struck ?? []).map(
-    ({ event, refusal }) => `${eventText(t, state.teams, event)}. ${refusalText(t, refusal)}`,
+    ({ event, violation }) =>
+      `${eventText(t, state.teams, event)}. ${getViolationText(t, violation)}`,
   );
 
   return (

@@ -5,7 +5,7 @@ import type { Side } from '@/core/match/sides';
 import type { Action } from '@/core/schemas/action';
 import { useWords } from '@/lib/i18n/useWords';
 import type { Desk } from '../desk';
-import { whyNot } from '../whyNot';
+import { getDisabledReason } from '../getDisabledReason';
 import { finish } from './finish';
 import { PlayerPicker } from './PlayerPicker';
 
@@ -34,7 +34,7 @@ export function LiberosSheet({ side, ...desk }: Desk & { side: Side }) {
       players={players}
       value={choice?.player}
       onChange={(player) => setChoice({ kind, player })}
-      whyNot={(player) => whyNot(t, state, actionFor({ kind, player }))}
+      whyNot={(player) => getDisabledReason(t, state, actionFor({ kind, player }))}
     />
   );
 

@@ -3,7 +3,7 @@ import { Divider, goBack, ListRow, Sheet, Text, type IconName } from '@/componen
 import { useWords } from '@/lib/i18n/useWords';
 import type { Desk, EndingKind } from '../desk';
 import { useDeleteMatch } from '../useDeleteMatch';
-import { whyNot } from '../whyNot';
+import { getDisabledReason } from '../getDisabledReason';
 import { endingAction } from './EndingSheet';
 
 const ENDINGS: [EndingKind, IconName][] = [
@@ -48,7 +48,7 @@ export function MenuSheet({ id, match: { state }, open, close }: Desk) {
             key={ending}
             icon={icon}
             title={t(`match.end.${ending}.title`)}
-            disabledReason={whyNot(t, state, endingAction(ending, state.left, false))}
+            disabledReason={getDisabledReason(t, state, endingAction(ending, state.left, false))}
             onPress={() => open({ kind: 'ending', ending })}
           />
         ))}

@@ -8,7 +8,7 @@ import { useWords } from '@/lib/i18n/useWords';
 import { playerName } from '../board/shown';
 import { TapShield } from '../board/TapShield';
 import type { Desk } from '../desk';
-import { whyNot } from '../whyNot';
+import { getDisabledReason } from '../getDisabledReason';
 import { finish } from './finish';
 
 /** What can happen to a player tapped in the grid. A libero replacement is the second tap. */
@@ -23,7 +23,7 @@ export function PlayerSheet({ side, player, ...desk }: Desk & { side: Side; play
   function replacementBy(playerIn: number) {
     const payload = { kind: 'replace', playerIn, playerOut: player } as const;
     const action: Action = { type: 'libero', team: side, payload };
-    const reason = whyNot(t, state, action);
+    const reason = getDisabledReason(t, state, action);
     const isLibero = liberos.includes(playerIn);
     const title = t(isLibero ? 'match.libero.on' : 'match.libero.back', { player: playerIn });
     return (

@@ -10,14 +10,14 @@ import {
   STAFF_ROLES,
   type Person,
   type Sanction,
-} from '@/core/schemas/action';
+} from '@/core/schemas/playAction';
 import { namedPerson } from '@/lib/i18n/playerWords';
 import { dotted } from '@/lib/i18n/text';
 import { useWords } from '@/lib/i18n/useWords';
 import { TapShield } from '../board/TapShield';
 import { Cards } from '../Cards';
 import type { Desk } from '../desk';
-import { whyNot } from '../whyNot';
+import { getDisabledReason } from '../getDisabledReason';
 import { ButtonPair } from './ButtonPair';
 import { finish } from './finish';
 import { PlayerPicker } from './PlayerPicker';
@@ -108,7 +108,7 @@ export function SanctionSheet({ side: firstSide, player, ...desk }: Props) {
         value={chosen?.kind}
         onChange={setHeavier}
         options={steps.map((step) => {
-          const disabledReason = whyNot(t, state, giving(step));
+          const disabledReason = getDisabledReason(t, state, giving(step));
           return {
             value: step.kind,
             label: t(`sanction.${step.kind}`),

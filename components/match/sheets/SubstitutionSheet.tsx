@@ -10,7 +10,7 @@ import { dotted } from '@/lib/i18n/text';
 import { useWords } from '@/lib/i18n/useWords';
 import type { Desk } from '../desk';
 import { UndoButton } from '../UndoButton';
-import { whyNot } from '../whyNot';
+import { getDisabledReason } from '../getDisabledReason';
 import { ButtonPair } from './ButtonPair';
 import { finish } from './finish';
 import { PlayerPicker } from './PlayerPicker';
@@ -41,7 +41,7 @@ export function SubstitutionSheet({ side, player, ...desk }: Props) {
 
   function whyNotOn(playerIn?: number) {
     const substitution = substitutionBy(playerIn);
-    return substitution && whyNot(t, state, substitution);
+    return substitution && getDisabledReason(t, state, substitution);
   }
 
   const action = substitutionBy(picked.on);

@@ -4,7 +4,7 @@ import { nameSchema } from '@/core/schemas/common';
 import { playerSchema } from '@/core/schemas/team';
 import { MAX_PASTE_LENGTH } from '@/core/team/pastedLines';
 import { readRoster } from '@/core/team/roster';
-import { rosterRefusal } from '@/core/team/rosterRefusal';
+import { checkRoster } from '@/core/team/checkRoster';
 import { readTeamNames } from '@/core/team/teamNames';
 import { MAX_BACKUP_SIZE } from '@/lib/backup/backup';
 import { done, newTeam, openDevice } from '@/test/support/device';
@@ -32,7 +32,7 @@ function readPastes(numRuns: number) {
   const readsCleanly = fc.property(paste, (text) => {
     const { items } = readRoster(text);
     for (const player of items) playerSchema.omit({ id: true }).parse(player);
-    assert.equal(rosterRefusal(items), null);
+    assert.equal(checkRoster(items), null);
     for (const { name } of readTeamNames(text).items) nameSchema.parse(name);
   });
   fc.assert(readsCleanly, { numRuns });

@@ -24,7 +24,7 @@ function anyPress({ below }: Rig, table: Table) {
     point(team),
     { type: 'setStart', payload: likelyOpening(table.state) },
   ];
-  return choices.find((pressed) => !table.refusal(pressed));
+  return choices.find((pressed) => !table.checkAction(pressed));
 }
 
 /** The app's own stores and sync without the screens, since twenty browsers would be too many. */

@@ -5,7 +5,7 @@ import { start, Table } from '@/test/support/table';
 
 const linesOf = ({ match }) =>
   historyItems(match).map(
-    (item) => item.set ?? item.entry?.action.type ?? item.skipped.refusal.refused,
+    (item) => item.set ?? item.entry?.action.type ?? item.skipped.violation.code,
   );
 
 test('the history is newest first under each set, without what was undone', () => {

@@ -34,7 +34,7 @@ test('an event of an unknown type is kept, reported, and can be undone', () => {
     ),
   );
   expect(table.play('A').score).toBe('1–0');
-  expect(replay(table.log).skipped).toMatchObject([{ refusal: { refused: 'unreadable' } }]);
+  expect(replay(table.log).skipped).toMatchObject([{ violation: { code: 'unreadable' } }]);
   expect(replay(table.undo().log).skipped).toEqual([]);
 });
 
@@ -53,7 +53,7 @@ test('a point counts in its own set only', () => {
   expect([table.state.set, table.score]).toEqual([2, '0–0']);
   expect(replay(table.log).skipped.at(-1)).toEqual({
     event: tablet.log.at(-1),
-    refusal: { refused: 'otherSet' },
+    violation: { code: 'otherSet' },
   });
 });
 

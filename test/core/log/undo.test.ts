@@ -7,14 +7,16 @@ import { setupFor, start } from '@/test/support/table';
 test('five undos in a row are the most, and a new action restores them', () => {
   const first = start().play('AAAAAB');
   const table = first.play('AB').timeout('A').sub('B', 7, 1).play('A');
-  expect([0, 1, 4].map((undos) => nextUndo(table.undo(undos).log).available)).toEqual([5, 4, 1]);
+  expect([0, 1, 4].map((undos) => nextUndo(table.undo(undos).log).value.available)).toEqual([
+    5, 4, 1,
+  ]);
   expect(table.undo(5).state).toEqual(first.state);
   expect(() => table.undo(6)).toThrow('undoLimit');
-  expect(nextUndo(table.undo(5).play('A').log).available).toBe(5);
+  expect(nextUndo(table.undo(5).play('A').log).value.available).toBe(5);
 });
 
 test('there are no more undos than actions, and the start is not one', () => {
-  expect(nextUndo(start().play('AB').log).available).toBe(2);
+  expect(nextUndo(start().play('AB').log).value.available).toBe(2);
   expect(() => start().play('AB').undo(3)).toThrow('nothingToUndo');
 });
 

@@ -72,9 +72,9 @@ test('a correction that would make later events illegal names them, and can stri
   const before = start().play('AB').sub('A', 7, 5).play('A');
   const payload = withLineup(before, [1, 2, 3, 4, 7, 6]);
   const substitution = before.log[3];
-  expect(before.refusal({ type: 'correction', payload })).toEqual({
-    refused: 'breaksLaterEvents',
-    broken: [{ event: substitution, refusal: { refused: 'alreadyOnCourt', player: 7 } }],
+  expect(before.checkAction({ type: 'correction', payload })).toEqual({
+    code: 'breaksLaterEvents',
+    broken: [{ event: substitution, violation: { code: 'alreadyOnCourt', player: 7 } }],
   });
   const table = before.correct({ ...payload, strike: [substitution.id] });
   expect([table.score, table.state.courts.A.substitutions, table.match.history[3].mark]).toEqual([

@@ -93,8 +93,8 @@ describe('a typed result', () => {
     ['21–10 10–21', 'noWinner'],
     ['21–21', 'levelSet'],
     ['21–10 21–10 10–15', 'setAfterTheEnd'],
-  ])('of "%s" is refused: %s', (text, refusal) => {
-    expect(() => start('beach').result(typed(text))).toThrow(refusal);
+  ])('of "%s" is refused: %s', (text, violation) => {
+    expect(() => start('beach').result(typed(text))).toThrow(violation);
   });
 
   test.each([

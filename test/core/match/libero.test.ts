@@ -31,8 +31,8 @@ test.each([
     () => change(change(fresh, 'injury', 13), 'designate', 7),
     'cannotNameLibero',
   ],
-])('a replacement is refused %s', (_, attempt, refusal) => {
-  expect(attempt).toThrow(refusal);
+])('a replacement is refused %s', (_, attempt, violation) => {
+  expect(attempt).toThrow(violation);
 });
 
 test('replacements are unlimited and are no substitutions', () => {
@@ -76,14 +76,14 @@ test.each([
   ['injured', (table) => change(table, 'injury', 13), 'outForMatch'],
 ])(
   'for a libero who is %s, the replaced player or the other libero comes on at once',
-  (_, lose, refusal) => {
+  (_, lose, violation) => {
     const table = lose(fresh.libero('A', 13, 5));
     expect(table.court('A')).toEqual([1, 2, 3, 4, 5, 6]);
     expect(table.libero('A', 14, 5).play('A').state.courts.A).toMatchObject({
       actingLibero: { player: 14 },
       substitutions: [],
     });
-    expect(() => table.libero('A', 13, 5)).toThrow(refusal);
+    expect(() => table.libero('A', 13, 5)).toThrow(violation);
   },
 );
 

@@ -11,7 +11,7 @@ const rallyTo = (winner, { id }) => ({
 
 test('a forecast is what its action then does, striking out rallies after the set would have ended', () => {
   const table = start().playTo(24, 24).play('AB');
-  const { action, after, struck } = previewAction(table.log, rallyTo('A', table.log[1]));
+  const { action, after, struck } = previewAction(table.log, rallyTo('A', table.log[1])).value;
   expect(struck.map(({ event }) => event)).toEqual(table.log.slice(-2));
   expect(after.finishedSets).toEqual([{ A: 25, B: 23 }]);
   expect(table.press(action).state).toEqual(after);
@@ -22,15 +22,15 @@ test('a lineup that is wrong in itself is refused, and its set is not struck out
   const handedIn = table.state.openings[2];
   const lineups = { ...handedIn.lineups, A: { positions: [1, 2, 3, 4, 5, 77], liberos: [] } };
   const payload = { kind: 'opening', set: 2, opening: { ...handedIn, lineups } };
-  expect(previewAction(table.log, { type: 'correction', payload })).toEqual({
-    refused: 'notOnRoster',
+  expect(previewAction(table.log, { type: 'correction', payload }).error).toEqual({
+    code: 'notOnRoster',
     player: 77,
   });
 });
 
 test('the changes list what differs and nothing else, with the left team first', () => {
   const table = start('beach', { opening: { left: 'B' } }).play('AA');
-  const { after } = previewAction(table.log, rallyTo('B', table.log[2]));
+  const { after } = previewAction(table.log, rallyTo('B', table.log[2])).value;
   expect(changesBetween(translatorFor('en'), table.state, after)).toEqual([
     { label: 'Set 1', before: '0–2', after: '1–1' },
     { label: 'Next server', before: 'No. 1 · Harbour City', after: 'No. 1 · Northside' },

@@ -11,7 +11,7 @@ const replayWithoutCache = (log) => replay(structuredClone(log));
 test('a resumed replay equals a full replay after each consecutive Undo', () => {
   const property = fc.property(anyPlay, (tables) => {
     let table = tables.at(-1);
-    while (table.refusal({ type: 'undo' }) === null) {
+    while (table.checkAction({ type: 'undo' }) === null) {
       table = table.undo();
       expect(replay(table.log)).toEqual(replayWithoutCache(table.log));
     }

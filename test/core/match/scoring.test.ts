@@ -168,10 +168,10 @@ describe('lineups', () => {
     [[1, 2, 3, 4, 5, 6], [6], 'listedTwice'],
     [[1, 2, 3, 4, 5, 77], [], 'notOnRoster'],
     [[1, 2, 3, 4, 5, 6], [7, 8, 9], 'tooManyLiberos'],
-  ])('%j with liberos %j: %s', (positions, liberos, refusal) => {
+  ])('%j with liberos %j: %s', (positions, liberos, violation) => {
     const lineup = { positions, liberos };
     expect(() => start('indoor', { opening: { lineups: { A: lineup, B: lineup } } })).toThrow(
-      refusal,
+      violation,
     );
   });
 

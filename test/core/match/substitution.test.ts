@@ -37,7 +37,7 @@ test.each([
       [5, 7],
     ],
     [7, 4],
-    'alreadyEntered',
+    'alreadySubstitutedIn',
   ],
   [
     'indoor',
@@ -46,7 +46,7 @@ test.each([
       [5, 7],
     ],
     [7, 5],
-    'alreadyEntered',
+    'alreadySubstitutedIn',
   ],
   ['usCollege', backAndForth(15, 7, 1), [8, 2], 'substitutionLimit'],
   ['snow', [], [2, 1], 'alreadyOnCourt'],
@@ -61,19 +61,19 @@ test.each([
   ],
   ['snowFivb', backAndForth(2, 4, 1), [4, 3], 'substitutionLimit'],
   ['beach', [], [3, 1], 'noSubstitutions'],
-])('%s, after %j: %j is refused as %s', (preset, made, [on, off], refusal) => {
+])('%s, after %j: %j is refused as %s', (preset, made, [on, off], violation) => {
   const table = afterSubs(start(preset), made);
-  expect(() => table.sub('A', on, off)).toThrow(refusal);
+  expect(() => table.sub('A', on, off)).toThrow(violation);
 });
 
 test('7 comes on for 5: 5 may return only for 7', () => {
   const table = start().sub('A', 7, 5).sub('A', 9, 4).play('BA');
-  const refusal = table.refusal({
+  const violation = table.checkAction({
     type: 'substitution',
     team: 'A',
     payload: { playerIn: 5, playerOut: 9 },
   });
-  expect(refusal).toEqual({ refused: 'returnsOnlyFor', player: 5, other: 7 });
+  expect(violation).toEqual({ code: 'returnsOnlyFor', player: 5, other: 7 });
   expect(table.sub('A', 5, 7).court('A')).toEqual([2, 3, 9, 5, 6, 1]);
 });
 

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { eventText } from '@/lib/i18n/eventWords';
-import { consequenceTexts, entryText, refusalText } from '@/lib/i18n/matchWords';
+import { consequenceTexts, entryText, getViolationText } from '@/lib/i18n/matchWords';
 import { translatorFor } from '@/lib/i18n/translate';
 import { anyPlay } from '@/test/support/anyPlay';
 import { start } from '@/test/support/table';
@@ -32,8 +32,8 @@ test('every action has words, with each placeholder filled', () => {
   );
 });
 
-test('a refusal names the players', () => {
-  expect(refusalText(t, { refused: 'returnsOnlyFor', player: 5, other: 7 })).toBe(
+test('a violation names the players', () => {
+  expect(getViolationText(t, { code: 'returnsOnlyFor', player: 5, other: 7 })).toBe(
     'No. 5 may return only for No. 7.',
   );
 });
