@@ -1,4 +1,5 @@
-import type { Discipline, MatchFormat } from '@/core/schemas/format';
+import { dequal } from 'dequal';
+import { matchFormatSchema, MAX_POINTS, type Discipline, type MatchFormat } from '@/core/schemas/format';
 
 const indoor: MatchFormat = {
   discipline: 'indoor',
@@ -24,6 +25,21 @@ const indoor: MatchFormat = {
   sanctionScope: 'match',
 };
 
+const smallSided: MatchFormat = {
+  ...indoor,
+  setsToWin: 2,
+  pairedSubs: false,
+  maxLiberos: 0,
+};
+
+const unitedStates: MatchFormat = {
+  ...indoor,
+  pairedSubs: false,
+  reentryKeepsPosition: true,
+  liberoServes: true,
+  liberosEachSet: true,
+};
+
 const beach: MatchFormat = {
   ...indoor,
   discipline: 'beach',
@@ -42,6 +58,7 @@ const beach: MatchFormat = {
   tossEverySet: true,
   penaltiesAllowed: 2,
   sanctionScope: 'set',
+  samePlayersEverySet: true,
 };
 
 const snow: MatchFormat = {
@@ -50,6 +67,7 @@ const snow: MatchFormat = {
   playersOnCourt: 3,
   subsPerSet: 2,
   technicalTimeoutAt: null,
+  samePlayersEverySet: false,
 };
 
 /** Each discipline's default stands under the discipline's own name. */
@@ -57,13 +75,22 @@ export const PRESETS = {
   indoor,
   indoorBestOfThree: { ...indoor, setsToWin: 2 },
   indoorSingleSet: { ...indoor, setsToWin: 1 },
-  usCollege: {
+  indoorTwoSets: { ...indoor, setsToWin: 2, fixedSets: 2, decidingSetPoints: 25 },
+  indoorThreeSets: { ...indoor, setsToWin: 2, fixedSets: 3, decidingSetPoints: 25 },
+  indoorTimed: {
     ...indoor,
-    subsPerSet: 15,
-    pairedSubs: false,
-    liberoServes: true,
-    liberosEachSet: true,
+    setsToWin: 1,
+    pointsPerSet: MAX_POINTS,
+    timeoutsPerSet: 0,
+    timeLimit: { scope: 'match', minutes: 15, allowsDraw: true },
+    keepsSidesInLastSet: true,
   },
+  fourASide: { ...smallSided, playersOnCourt: 4 },
+  mini: { ...smallSided, playersOnCourt: 3, serveLimit: { serves: 3, outcome: 'rotate' } },
+  usHighSchool: { ...unitedStates, subsPerSet: 18, timeoutSeconds: 60, keepsSidesInLastSet: true },
+  usClub: { ...unitedStates, setsToWin: 2, subsPerSet: 15 },
+  usCollege: { ...unitedStates, subsPerSet: 15, timeoutSeconds: 75 },
+  usCollegeLowerDivisions: { ...unitedStates, subsPerSet: 18, timeoutSeconds: 75 },
   beach,
   beachSingleSet: { ...beach, setsToWin: 1 },
   snow,
@@ -74,12 +101,15 @@ export const PRESETS = {
 export type PresetName = keyof typeof PRESETS;
 
 const PRESET_NAMES = Object.keys(PRESETS) as PresetName[];
-const FIELDS = Object.keys(indoor) as (keyof MatchFormat)[];
+const RULE_FIELDS = matchFormatSchema.omit({ scoreOnly: true }).keyof().options;
 
 export const presetsOf = (discipline: Discipline) =>
   PRESET_NAMES.filter((name) => PRESETS[name].discipline === discipline);
 
+/** Ignores `scoreOnly`, and treats an absent field as equal to `false`. */
+export const hasSameRules = (a: MatchFormat, b: MatchFormat) =>
+  RULE_FIELDS.every((field) => dequal(a[field] ?? false, b[field] ?? false));
+
 /** Null for a format with edited values. */
 export const presetNameOf = (format: MatchFormat) =>
-  PRESET_NAMES.find((name) => FIELDS.every((field) => PRESETS[name][field] === format[field])) ??
-  null;
+  PRESET_NAMES.find((name) => hasSameRules(PRESETS[name], format)) ?? null;
