@@ -3,6 +3,9 @@ import type { MatchBoard, Pair } from '@/core/public/types';
 
 export type BoardTeam = ReturnType<typeof teamOn>;
 
+/** Whether the match has a result: a winner or a draw. */
+export const isDecided = ({ winner, ending }: MatchBoard) => winner !== null || ending === 'draw';
+
 /** One team's share of the board. */
 export function teamOn(board: MatchBoard, side: Side) {
   const own = <T>([a, b]: Pair<T>) => (side === 'A' ? a : b);
@@ -10,7 +13,7 @@ export function teamOn(board: MatchBoard, side: Side) {
     ...own(board.teams),
     side,
     /** The large number: points while the match is played, and sets at the end. */
-    figure: own(board.winner ? board.setsWon : board.scores),
+    figure: own(isDecided(board) ? board.setsWon : board.scores),
     setsWon: own(board.setsWon),
     finishedSets: board.finishedSets.map(own),
     timeoutsUsed: own(board.timeoutsUsed),

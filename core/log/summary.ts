@@ -27,6 +27,7 @@ const matchOutcome = ({ state, startedAt, endedAt }: Match): Outcome => ({
   sets: setScores(state).map(asList),
   setsWon: asList(state.setsWon),
   setsToWin: state.format.setsToWin,
+  ...(state.format.fixedSets && { fixedSets: state.format.fixedSets }),
   serving: state.phase === 'playing' ? indexOf(state.serving) : null,
   ranking: state.winner && [state.winner, opponentOf(state.winner)].map(indexOf),
   startedAt,
@@ -61,7 +62,7 @@ export function summarize(log: MatchLog): MatchSummary | null {
   const outcome = outcomeOf(log);
   const last = log.at(-1);
   if (!outcome || !last) return null;
-  const statusWhenOver = outcome.ranking ? 'finished' : 'abandoned';
+  const statusWhenOver = outcome.ranking || outcome.ending === 'draw' ? 'finished' : 'abandoned';
   return {
     ...outcome,
     status: outcome.ending ? statusWhenOver : 'live',

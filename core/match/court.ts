@@ -26,10 +26,10 @@ export const regularIn = (court: Court, slot: number) => court.slots[slot] as nu
 const standingIn = (court: Court, slot: number) =>
   court.actingLibero?.slot === slot ? court.actingLibero.player : regularIn(court, slot);
 
-/** The shirt number of the next server, while a set is in play. */
-export function serverOf(state: MatchState): number {
+/** The shirt number of the next server, while a set is in play. Null in a score-only match. */
+export function serverOf(state: MatchState): number | null {
   const court = state.courts[state.serving];
-  return standingIn(court, servingSlot(court));
+  return court.slots.length === 0 ? null : standingIn(court, servingSlot(court));
 }
 
 /** Positions I to VI indoors; the declared service order on beach and snow. */

@@ -2,13 +2,17 @@ import type { MatchViolation } from '@/core/log/violation';
 import { err, ok, type Result } from '@/core/result';
 import type { Action } from '@/core/schemas/action';
 import type { Correction } from '@/core/schemas/correction';
-import { endSetOnTime, forfeitIfIncomplete, forfeitSet } from './endings';
+import { setClockPaused } from './clock';
+import { endSetOnTime } from './endings';
+import { forfeitIfIncomplete, forfeitSet } from './forfeits';
+import { changeLength } from './lengthChange';
 import { admitLateLibero, changeLibero } from './libero';
 import { declareResult } from './results';
 import { renamed, withPlayer } from './roster';
 import { giveSanction } from './sanctions';
 import { cancelPoints, playRally, swapSides } from './scoring';
 import { startSet } from './setStart';
+import { changePlayerCount, removeIrreplaceablePlayer } from './shortHanded';
 import { bySide, withSide, type Side } from './sides';
 import { updated, withCourt, type MatchState } from './state';
 import { substitute } from './substitution';
@@ -33,7 +37,7 @@ function correctTeams(state: MatchState, correction: Correction): MatchState {
 }
 
 const applyForfeits = (result: Result<MatchState, MatchViolation>) =>
-  result.ok ? ok(forfeitIfIncomplete(result.value)) : result;
+  result.ok ? ok(removeIrreplaceablePlayer(forfeitIfIncomplete(result.value))) : result;
 
 /** The one place that decides an action: the next state, or why not. */
 export function decide(before: MatchState, action: Action): Result<MatchState, MatchViolation> {
@@ -52,6 +56,12 @@ export function decide(before: MatchState, action: Action): Result<MatchState, M
       return notInPlay ?? applyForfeits(substitute(state, action.team, action.payload));
     case 'libero':
       return notInPlay ?? applyForfeits(changeLibero(state, action));
+    case 'shortHanded':
+      return notInPlay ?? changePlayerCount(state, action);
+    case 'clock':
+      return over ?? setClockPaused(state, action.payload.kind === 'pause');
+    case 'lengthChange':
+      return over ?? changeLength(state, action.payload);
     case 'sanction':
       return over ?? applyForfeits(giveSanction(state, action.team, action.payload));
     case 'matchStart':
@@ -59,8 +69,9 @@ export function decide(before: MatchState, action: Action): Result<MatchState, M
     case 'setStart':
       return over ?? startSet(state, action.payload);
     case 'setEnd':
-      if (action.payload.kind === 'time') return notInPlay ?? ok(endSetOnTime(state));
-      return over ?? ok(forfeitSet(state, action.payload.loser));
+      if (action.payload.kind === 'incomplete') return over ?? ok(forfeitSet(state, action.payload.loser));
+      if (state.nextRallyDecidesMatch) return err({ code: 'timeIsUp' });
+      return notInPlay ?? ok(endSetOnTime(state));
     case 'result':
       return declareResult(state, action.payload);
     case 'correction':

@@ -1,5 +1,5 @@
 import type { MatchViolation } from '@/core/log/violation';
-import { shirtNumbers } from './roster';
+import { getMinPlayers, shirtNumbers } from './roster';
 import { SIDES, withSide, type Side } from './sides';
 import { updated, type Ban, type MatchState } from './state';
 
@@ -68,5 +68,5 @@ export function isIncomplete(state: MatchState, side: Side): boolean {
   const liberosMayStart = phase === 'beforeSet' && format.liberosEachSet;
   const roster = liberosMayStart ? shirtNumbers(teams[side]) : regularsOf(state, side);
   const squad = format.subsPerSet === null && slots.length > 0 ? slots : roster;
-  return eligibleAmong(state, side, squad).length < state.format.playersOnCourt;
+  return eligibleAmong(state, side, squad).length < getMinPlayers(format);
 }

@@ -1,53 +1,68 @@
-import { isIncomplete } from './eligibility';
-import { pointsToBeat } from './setRules';
-import { leaderOf, NIL_ALL, opponentOf, plusOne, SIDES, withSide, type Side } from './sides';
+import { allowsDrawnSets, canEndInDraw } from './draws';
+import { mostSets } from './setRules';
+import { bySide, leaderOf, NIL_ALL, plusOne, type Side } from './sides';
 import { updated, withEffect, type MatchState } from './state';
 
-export function closeSet(state: MatchState, team: Side): MatchState {
-  const { set, score } = state;
-  const setsWon = plusOne(state.setsWon, team);
-  const closed = withEffect(
+/** The team with more sets or, in a timed format, with level sets and more points. */
+export function findMatchLeader({ format, setsWon, finishedSets }: MatchState): Side | null {
+  const totalPoints = bySide((side) => finishedSets.reduce((sum, score) => sum + score[side], 0));
+  return leaderOf(setsWon) ?? (format.timeLimit ? leaderOf(totalPoints) : null);
+}
+
+export const hasSetsLeft = ({ format, setsWon, finishedSets }: MatchState) =>
+  finishedSets.length < mostSets(format) &&
+  (!!format.fixedSets || Math.max(setsWon.A, setsWon.B) < format.setsToWin);
+
+function recordSet(state: MatchState, winner: Side | null): MatchState {
+  const { set, score, setsWon } = state;
+  return withEffect(
     updated(state, {
-      setsWon,
+      setsWon: winner ? plusOne(setsWon, winner) : setsWon,
       finishedSets: [...state.finishedSets, score],
       nextRallyDecides: false,
+      nextRallyDecidesMatch: false,
     }),
-    { kind: 'setWon', team, set, score },
+    winner ? { kind: 'setWon', team: winner, set, score } : { kind: 'setDrawn', set, score },
   );
-  return setsWon[team] < state.format.setsToWin
-    ? updated(closed, { phase: 'beforeSet', set: set + 1, score: NIL_ALL })
-    : withEffect(updated(closed, { phase: 'over', winner: team, ending: 'played' }), {
-        kind: 'matchWon',
-        team,
-      });
+}
+
+const startInterval = (state: MatchState) =>
+  updated(state, { phase: 'beforeSet', set: state.set + 1, score: NIL_ALL });
+
+const requireDecidingRally = (state: MatchState) =>
+  withEffect(updated(state, { nextRallyDecidesMatch: true }), { kind: 'nextRallyDecidesMatch' });
+
+/** Ends the match on its finished sets. Returns null if it is level and cannot end in a draw. */
+function finishMatch(state: MatchState): MatchState | null {
+  const winner = findMatchLeader(state);
+  if (!winner && !canEndInDraw(state.format)) return null;
+  return withEffect(
+    updated(state, {
+      phase: 'over',
+      set: Math.max(1, state.finishedSets.length),
+      score: state.finishedSets.at(-1) ?? NIL_ALL,
+      winner,
+      ending: winner ? 'played' : 'draw',
+    }),
+    winner ? { kind: 'matchWon', team: winner } : { kind: 'matchDrawn' },
+  );
+}
+
+/** Ends play at the current score. A set in play goes to its leader, or is drawn. */
+export function endPlay(state: MatchState): MatchState {
+  const recorded = state.phase === 'playing' ? recordSet(state, leaderOf(state.score)) : state;
+  return finishMatch(recorded) ?? requireDecidingRally(state);
+}
+
+/** Ends the current set, and the match if no set follows. A null `winner` draws the set. */
+export function closeSet(state: MatchState, winner: Side | null): MatchState {
+  const interval = startInterval(recordSet(state, winner));
+  return hasSetsLeft(interval) && !state.nextRallyDecidesMatch ? interval : endPlay(interval);
 }
 
 export function endSetOnTime(state: MatchState): MatchState {
   const leader = leaderOf(state.score);
-  return leader
-    ? closeSet(state, leader)
-    : withEffect(updated(state, { nextRallyDecides: true }), { kind: 'nextRallyDecides' });
-}
-
-/** The loser keeps its points, and the opponent gets what it takes to win. */
-export function forfeitSet(state: MatchState, loser: Side): MatchState {
-  const winner = opponentOf(loser);
-  const earned = state.owedPoints.reduce(plusOne, state.score);
-  const score = withSide(earned, winner, pointsToBeat(state.format, state.set, earned[loser]));
-  const closed = closeSet(updated(state, { score, owedPoints: [] }), winner);
-  return closed.phase === 'over' ? updated(closed, { ending: 'incomplete' }) : closed;
-}
-
-export function forfeitMatch(state: MatchState, loser: Side): MatchState {
-  const next = forfeitSet(state, loser);
-  return next.phase === 'over' ? next : forfeitMatch(next, loser);
-}
-
-/** A team that cannot field a lineup loses each set for which that holds. */
-export function forfeitIfIncomplete(state: MatchState): MatchState {
-  const team = SIDES.find((side) => isIncomplete(state, side));
-  if (!team || state.phase === 'over') return state;
-  let next = withEffect(state, { kind: 'incomplete', team });
-  while (next.phase !== 'over' && isIncomplete(next, team)) next = forfeitSet(next, team);
-  return next;
+  if (!leader && !allowsDrawnSets(state.format))
+    return withEffect(updated(state, { nextRallyDecides: true }), { kind: 'nextRallyDecides' });
+  return state.set === mostSets(state.format) ? endPlay(state) : closeSet(state, leader);
 }

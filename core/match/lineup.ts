@@ -1,7 +1,7 @@
 import type { MatchViolation } from '@/core/log/violation';
 import type { Lineup, SetOpening } from '@/core/schemas/setup';
 import { eligibleAmong, regularsOf, whyIneligible } from './eligibility';
-import { firstRepeated } from './roster';
+import { firstRepeated, getMinPlayers } from './roster';
 import { changesSidesBetweenSets } from './setRules';
 import { bySide, opponentOf, SIDES, type Side } from './sides';
 import { updated, type MatchState } from './state';
@@ -19,13 +19,32 @@ export const lastingLiberos = (state: MatchState, side: Side) =>
 export const withoutHindsight = (state: MatchState) =>
   updated(state, { phase: 'playing', bans: { A: [], B: [] } });
 
+function checkPlayerCount({ format }: MatchState, count: number): MatchViolation | null {
+  const limit = getMinPlayers(format);
+  if (count >= limit && count <= format.playersOnCourt) return null;
+  return limit < format.playersOnCourt ? { code: 'tooFewPlayers', limit } : { code: 'lineupIncomplete' };
+}
+
+function checkSamePlayers(
+  state: MatchState,
+  side: Side,
+  positions: readonly number[],
+): MatchViolation | null {
+  const { format, phase, openings } = state;
+  if (!format.samePlayersEverySet || phase !== 'beforeSet') return null;
+  const earlier = Object.values(openings).flatMap(({ lineups }) => lineups[side].positions);
+  const player = [...new Set([...earlier, ...positions])][format.playersOnCourt];
+  return player === undefined ? null : { code: 'samePlayersEverySet', player };
+}
+
 export function checkLineup(
   state: MatchState,
   side: Side,
   { positions, liberos }: Lineup,
 ): MatchViolation | null {
-  const { playersOnCourt, maxLiberos } = state.format;
-  if (positions.length !== playersOnCourt) return { code: 'lineupIncomplete' };
+  const { maxLiberos } = state.format;
+  const violation = checkPlayerCount(state, positions.length) ?? checkSamePlayers(state, side, positions);
+  if (violation) return violation;
   if (liberos.length > maxLiberos) return { code: 'tooManyLiberos', limit: maxLiberos };
   const everyone = [...positions, ...liberos];
   const repeated = firstRepeated(everyone);
@@ -63,9 +82,14 @@ export function previousLineup(state: MatchState, side: Side) {
   return { set: last.set, positions };
 }
 
-/** Whether a team has no lineup to reuse, or one with a gap. */
+/** Whether `side` has no lineup to reuse: none at all, one with a gap, or one of another size. */
+export function needsNewLineup(state: MatchState, side: Side): boolean {
+  const positions = previousLineup(state, side)?.positions;
+  return !positions || positions.includes(null) || positions.length !== state.courts[side].slots.length;
+}
+
 export const needsNewLineups = (state: MatchState) =>
-  SIDES.some((side) => previousLineup(state, side)?.positions.includes(null) ?? true);
+  !state.format.scoreOnly && SIDES.some((side) => needsNewLineup(state, side));
 
 function likelyLineup(state: MatchState, side: Side): Lineup {
   const { playersOnCourt } = state.format;

@@ -1,7 +1,8 @@
+import { closeSet } from './endings';
 import type { HistoryEntry, Match } from './replay';
 import { winsSet } from './setRules';
 import { plusOne, type Side } from './sides';
-import type { Effect, MatchState } from './state';
+import { updated, type Effect, type MatchState } from './state';
 
 export interface Pause {
   kind: 'timeout' | 'technicalTimeout' | 'interval';
@@ -13,12 +14,17 @@ export interface Pause {
 
 /** Whether the next rally can win this team the set or the match. */
 export function pointAtStake(state: MatchState, side: Side): 'setPoint' | 'matchPoint' | null {
-  if (state.phase !== 'playing' || !winsSet(state, plusOne(state.score, side), side)) return null;
-  return state.setsWon[side] + 1 === state.format.setsToWin ? 'matchPoint' : 'setPoint';
+  if (state.phase !== 'playing') return null;
+  if (state.nextRallyDecidesMatch) return 'matchPoint';
+  const score = plusOne(state.score, side);
+  if (!winsSet(state, score, side)) return null;
+  return closeSet(updated(state, { score }), side).winner === side ? 'matchPoint' : 'setPoint';
 }
 
 const brought = ({ effects }: HistoryEntry, kind: Effect['kind']) =>
   effects.some((effect) => effect.kind === kind);
+
+const endedSet = (entry: HistoryEntry) => brought(entry, 'setWon') || brought(entry, 'setDrawn');
 
 /** The last rally, or start or end of a set, and all that followed it, newest first. */
 function currentStoppage({ history }: Match): HistoryEntry[] {
@@ -28,7 +34,7 @@ function currentStoppage({ history }: Match): HistoryEntry[] {
     if (!entry || entry.mark === 'struck') continue;
     entries.push(entry);
     const { type } = entry.action;
-    if (type === 'point' || type === 'setStart' || brought(entry, 'setWon')) break;
+    if (type === 'point' || type === 'setStart' || endedSet(entry)) break;
   }
   return entries;
 }
@@ -40,7 +46,7 @@ export function currentPause(match: Match): Pause | null {
   for (const entry of currentStoppage(match)) {
     const { event } = entry;
     const pause = { team: null, since: event.createdAt, seconds: format.timeoutSeconds };
-    if (brought(entry, 'setWon'))
+    if (endedSet(entry))
       return { ...pause, kind: 'interval', seconds: format.intervalSeconds };
     if (brought(entry, 'technicalTimeout')) return { ...pause, kind: 'technicalTimeout' };
     if (event.type === 'timeout') return { ...pause, kind: 'timeout', team: event.team };
@@ -53,10 +59,23 @@ const NOTICES: readonly Effect['kind'][] = [
   'liberoOff',
   'nextRallyDecides',
   'incomplete',
+  'serveLimitRotation',
+  'serveLimitSideOut',
 ];
 
+/** A `liberoOff` notice is obsolete once a libero or a substitute has replaced the returning player. */
+function isObsolete({ courts }: MatchState, effect: Effect): boolean {
+  if (effect.kind !== 'liberoOff') return false;
+  const { actingLibero, slots } = courts[effect.team];
+  return actingLibero !== null || !slots.includes(effect.player);
+}
+
 /** What the scorer must be told before the next rally. */
-export const currentNotices = (match: Match): Effect[] =>
-  currentStoppage(match).flatMap(({ effects }) =>
-    effects.filter(({ kind }) => NOTICES.includes(kind)),
-  );
+export function currentNotices(match: Match): Effect[] {
+  const { state } = match;
+  const notices = currentStoppage(match)
+    .flatMap(({ effects }) => effects)
+    .filter((effect) => NOTICES.includes(effect.kind) && !isObsolete(state, effect));
+  const isDecidingRally = state.nextRallyDecidesMatch && state.phase !== 'over';
+  return isDecidingRally ? [{ kind: 'nextRallyDecidesMatch' }, ...notices] : notices;
+}

@@ -8,24 +8,42 @@ function numberedSquadSize({ playersOnCourt, subsPerSet, rotates }: MatchFormat)
   return playersOnCourt + (rotates ? playersOnCourt : 1);
 }
 
+/** The fewest players with whom a team may play. */
+export const getMinPlayers = ({ scoreOnly, minPlayersOnCourt, playersOnCourt }: MatchFormat) =>
+  scoreOnly ? 0 : Math.min(playersOnCourt, minPlayersOnCourt ?? playersOnCourt);
+
+/** Returns the players in a `teamName` such as "Berg / Costa", or [] unless it names a whole lineup. */
+export function parsePlayerNames(teamName: string, { playersOnCourt }: MatchFormat): string[] {
+  const names = teamName.split('/').map((name) => name.trim());
+  return names.length === playersOnCourt && names.every(Boolean) ? names : [];
+}
+
+function createNumberedRoster(teamName: string, format: MatchFormat): RosterEntry[] {
+  const names = parsePlayerNames(teamName, format);
+  return Array.from({ length: numberedSquadSize(format) }, (_, index) => ({
+    number: index + 1,
+    name: names[index] ?? '',
+    libero: false,
+  }));
+}
+
 /**
  * A saved or typed team as it takes the court. One without a roster gets numbered players and a
- * bench; one with too few players is made up to a full lineup.
+ * bench. An entered roster is never extended, and a score-only match has no players.
  */
 export function teamForMatch(
   { id, name, colour, players = [] }: TeamBadge & { players?: readonly Omit<Player, 'id'>[] },
   format: MatchFormat,
 ): MatchTeam {
-  const roster = players.map((player) => ({
-    number: player.number,
-    name: player.name,
-    libero: player.role === 'libero',
-  }));
-  const size = roster.length === 0 ? numberedSquadSize(format) : format.playersOnCourt;
-  for (let number = 1; roster.length < size; number++) {
-    if (!roster.some((player) => player.number === number))
-      roster.push({ number, name: '', libero: false });
-  }
+  if (format.scoreOnly) return { id, name, colour, players: [], captain: null };
+  const roster =
+    players.length === 0
+      ? createNumberedRoster(name, format)
+      : players.map((player) => ({
+          number: player.number,
+          name: player.name,
+          libero: player.role === 'libero',
+        }));
   return {
     id,
     name,

@@ -5,8 +5,8 @@ import { serverOf } from './court';
 import { awaitedReplacement } from './eligibility';
 import { closeSet } from './endings';
 import { keepLiberoInBackRow, noteLiberoServe } from './libero';
-import { isSideSwitchDue, isTechnicalTimeoutDue, winsSet } from './setRules';
-import { opponentOf, plusOne, withSide, type Side } from './sides';
+import { getStartingScore, isSideSwitchDue, isTechnicalTimeoutDue, winsSet } from './setRules';
+import { leaderOf, opponentOf, plusOne, withSide, type Side } from './sides';
 import { updated, withCourt, withEffect, type Effect, type MatchState } from './state';
 
 export const swapSides = (state: MatchState): MatchState =>
@@ -17,18 +17,37 @@ function takeNextTurn(state: MatchState, team: Side): MatchState {
   return keepLiberoInBackRow(next, team);
 }
 
+/** Counts a rally that the serving team won, and applies `format.serveLimit` when it is reached. */
+function applyServeLimit(state: MatchState): MatchState {
+  const { serveLimit } = state.format;
+  if (!serveLimit) return state;
+  const consecutiveServes = state.consecutiveServes + 1;
+  if (consecutiveServes < serveLimit.serves) return updated(state, { consecutiveServes });
+
+  const keepsServe = serveLimit.outcome === 'rotate';
+  const team = keepsServe ? state.serving : opponentOf(state.serving);
+  const next = withEffect(updated(state, { serving: team, consecutiveServes: 0 }), {
+    kind: keepsServe ? 'serveLimitRotation' : 'serveLimitSideOut',
+    team,
+  });
+  return takeNextTurn(next, team);
+}
+
 function addPoint(state: MatchState, point: Extract<Effect, { kind: 'point' }>): MatchState {
   const { team } = point;
   const score = plusOne(state.score, team);
   let next = updated(state, {
     score,
     serving: team,
+    consecutiveServes: team === state.serving ? state.consecutiveServes : 0,
     rallies: state.rallies + 1,
     effects: [...state.effects, point],
   });
+  if (state.nextRallyDecidesMatch) return closeSet(next, leaderOf(score));
   if (winsSet(state, score, team)) return closeSet(next, team);
 
   if (team !== state.serving) next = takeNextTurn(next, team);
+  else if (point.serve) next = applyServeLimit(next);
   if (isSideSwitchDue(next)) {
     next = withEffect(updated(swapSides(next), { switchedAt: score.A + score.B }), {
       kind: 'sideSwitch',
@@ -59,7 +78,8 @@ export function cancelPoints(
   { team, count, pointToOpponent }: CorrectionOf<'cancelPoints'>,
 ): Result<MatchState, MatchViolation> {
   const points = state.score[team];
-  if (count > points) return err({ code: 'tooManyPoints', limit: points });
+  const pointsWon = points - getStartingScore(state.format, state.set)[team];
+  if (count > pointsWon) return err({ code: 'tooManyPoints', limit: pointsWon });
   const opponent = opponentOf(team);
   const next = updated(state, { score: withSide(state.score, team, points - count) });
   if (winsSet(next, next.score, opponent)) return ok(closeSet(next, opponent));

@@ -1,6 +1,6 @@
 import type { SetOpening } from '@/core/schemas/setup';
 import type { HistoryEntry, Match } from './replay';
-import { leaderOf, NIL_ALL, plusOne, type Score, type Side } from './sides';
+import { bySide, leaderOf, NIL_ALL, plusOne, type Score, type Side } from './sides';
 import { setScores, type Effect, type Exchange } from './state';
 
 type PointEffect = Extract<Effect, { kind: 'point' }>;
@@ -13,7 +13,9 @@ interface Moment {
 export interface SetRecord {
   set: number;
   score: Score;
-  /** Null while it is in play, or if it was abandoned. */
+  /** The score before the first rally. */
+  startingScore: Score;
+  /** Null while it is in play, or if it was drawn or abandoned. */
   winner: Side | null;
   /** As handed in. Null, like the times, for a set that was not played. */
   opening: SetOpening | null;
@@ -29,6 +31,14 @@ export interface SetRecord {
 
 export const millisecondsBetween = (from: string, to: string) => Date.parse(to) - Date.parse(from);
 
+/** Derived from the set's start, since the format can change later. It excludes penalty points. */
+function findStartingScore(entries: readonly HistoryEntry[]): Score {
+  const start = entries.findLast(({ action }) => action.type === 'matchStart' || action.type === 'setStart');
+  if (!start) return NIL_ALL;
+  const awarded = start.effects.filter((effect) => effect.kind === 'point');
+  return bySide((side) => start.score[side] - awarded.filter(({ team }) => team === side).length);
+}
+
 function standingPoints(entries: readonly HistoryEntry[]): SetRecord['points'] {
   let points: PointEffect[] = [];
   for (const { action, effects } of entries) {
@@ -39,7 +49,7 @@ function standingPoints(entries: readonly HistoryEntry[]): SetRecord['points'] {
     }
     points.push(...effects.filter((effect) => effect.kind === 'point'));
   }
-  let score = NIL_ALL;
+  let score = findStartingScore(entries);
   return points.map(({ team, serve }) => ({ team, serve, score: (score = plusOne(score, team)) }));
 }
 
@@ -59,6 +69,7 @@ export function setRecords({ state, history, endedAt }: Match): SetRecord[] {
     return {
       set,
       score,
+      startingScore: findStartingScore(entries),
       winner: set <= state.finishedSets.length ? leaderOf(score) : null,
       opening,
       startedAt: startedAt ?? null,

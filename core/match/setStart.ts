@@ -5,6 +5,7 @@ import { whyIneligible } from './eligibility';
 import { checkLineup, lastingLiberos } from './lineup';
 import { firstRepeated, shirtNumbers } from './roster';
 import { awardPoint } from './scoring';
+import { getStartingScore } from './setRules';
 import { bySide } from './sides';
 import { updated, courtFor, unstartedMatch, type MatchState } from './state';
 
@@ -33,7 +34,10 @@ export function startSet(
   const started = updated(state, {
     phase: 'playing',
     openings: { ...state.openings, [state.set]: opening },
+    score: getStartingScore(state.format, state.set),
     serving: firstServer,
+    consecutiveServes: 0,
+    isClockPaused: false,
     left,
     courts,
     switchedAt: 0,

@@ -23,5 +23,6 @@ export const sharedScore = (score: Score) =>
 export function sharedEffects(effects: readonly Effect[]) {
   const point = effects[0];
   if (effects.length > 1 || point?.kind !== 'point' || !point.serve) return effects;
+  if (point.serve.player === null) return effects;
   return (plainPoints[point.team][point.serve.team][point.serve.player] ??= effects);
 }

@@ -25,6 +25,8 @@ export interface Court {
   timeouts: number;
   /** Those that count: exceptional ones do not. */
   substitutions: readonly Exchange[];
+  /** Maps each player who was substituted out to the player who now holds that slot. */
+  replacedBy: Readonly<Record<number, number>>;
 }
 
 export type GivenSanction = Sanction & { team: Side; set: number; score: Score };
@@ -37,8 +39,12 @@ export interface Ban {
 
 /** What an action brings about by the rules alone. */
 export type Effect =
-  | { kind: 'point'; team: Side; serve: { team: Side; player: number } | null }
+  // `serve` is null for an awarded point, and `serve.player` in a score-only match.
+  | { kind: 'point'; team: Side; serve: { team: Side; player: number | null } | null }
   | { kind: 'sideSwitch' | 'technicalTimeout' | 'nextRallyDecides' }
+  | { kind: 'nextRallyDecidesMatch' | 'matchDrawn' }
+  | { kind: 'serveLimitRotation' | 'serveLimitSideOut'; team: Side }
+  | { kind: 'setDrawn'; set: number; score: Score }
   | { kind: 'liberoOff'; team: Side; libero: number; player: number }
   | { kind: 'setWon'; team: Side; set: number; score: Score }
   | { kind: 'incomplete' | 'matchWon'; team: Side };
@@ -55,6 +61,8 @@ export interface MatchState {
   /** By set number. A set that nobody played has none. */
   openings: Readonly<Record<number, SetOpening>>;
   serving: Side;
+  /** The rallies won in the current turn to serve. Counted only under `format.serveLimit`. */
+  consecutiveServes: number;
   left: Side;
   courts: Sides<Court>;
   /** Points given so far in the match, cancelled ones too. */
@@ -64,6 +72,9 @@ export interface MatchState {
   technicalTimeoutTaken: boolean;
   /** Time ran out with the score level. */
   nextRallyDecides: boolean;
+  /** Play has ended level on sets and points, in a format without draws. */
+  nextRallyDecidesMatch: boolean;
+  isClockPaused: boolean;
   /** Who gets a point at the start of the next set, for penalties in the interval. */
   owedPoints: readonly Side[];
   sanctions: readonly GivenSanction[];
@@ -83,6 +94,7 @@ export const courtFor = ({ positions, liberos }: Lineup, turn: number): Court =>
   liberoServesFor: null,
   timeouts: 0,
   substitutions: [],
+  replacedBy: {},
 });
 
 /** A match before the lineups of set 1 are in. */
@@ -96,6 +108,7 @@ export const unstartedMatch = ({ format, teams }: Omit<MatchSetup, 'opening'>): 
   finishedSets: [],
   openings: {},
   serving: 'A',
+  consecutiveServes: 0,
   left: 'A',
   courts: bySide((side) =>
     courtFor({ positions: [], liberos: rosterLiberos(teams[side], format) }, 0),
@@ -104,6 +117,8 @@ export const unstartedMatch = ({ format, teams }: Omit<MatchSetup, 'opening'>): 
   switchedAt: 0,
   technicalTimeoutTaken: false,
   nextRallyDecides: false,
+  nextRallyDecidesMatch: false,
+  isClockPaused: false,
   owedPoints: [],
   sanctions: [],
   bans: { A: [], B: [] },
@@ -124,12 +139,15 @@ export function updated(state: MatchState, change: Partial<MatchState>): MatchSt
     finishedSets: state.finishedSets,
     openings: state.openings,
     serving: state.serving,
+    consecutiveServes: state.consecutiveServes,
     left: state.left,
     courts: state.courts,
     rallies: state.rallies,
     switchedAt: state.switchedAt,
     technicalTimeoutTaken: state.technicalTimeoutTaken,
     nextRallyDecides: state.nextRallyDecides,
+    nextRallyDecidesMatch: state.nextRallyDecidesMatch,
+    isClockPaused: state.isClockPaused,
     owedPoints: state.owedPoints,
     sanctions: state.sanctions,
     bans: state.bans,

@@ -2,7 +2,7 @@ import type { MatchViolation } from '@/core/log/violation';
 import { err, ok, type Result } from '@/core/result';
 import { benchOf, whyIneligible, withBan } from './eligibility';
 import type { Side } from './sides';
-import { withCourt, type Exchange, type MatchState } from './state';
+import { withCourt, type Court, type Exchange, type MatchState } from './state';
 
 /** What holds for every substitution, exceptional ones too. */
 function checkPlayers(
@@ -36,6 +36,23 @@ function checkPairing(
   return entry ? { code: 'leavesOnlyFor', player: playerOut, other: entry.playerOut } : null;
 }
 
+function checkReentry(
+  { replacedBy, slots }: Court,
+  { playerIn, playerOut }: Exchange,
+): MatchViolation | null {
+  const other = replacedBy[playerIn];
+  if (other === undefined || other === playerOut || !slots.includes(other)) return null;
+  return { code: 'returnsOnlyFor', player: playerIn, other };
+}
+
+function recordReplacement({ replacedBy }: Court, { playerIn, playerOut }: Exchange) {
+  const next = { ...replacedBy, [playerOut]: playerIn };
+  for (const [player, holder] of Object.entries(replacedBy)) {
+    if (holder === playerOut) next[Number(player)] = playerIn;
+  }
+  return next;
+}
+
 /** Why a team can make no ordinary substitution in this set, whoever the players. */
 export function checkSubstitutionLimit(
   { format, courts }: MatchState,
@@ -50,7 +67,8 @@ export function checkSubstitutionLimit(
 const checkLegal = (state: MatchState, side: Side, exchange: Exchange) =>
   checkPlayers(state, side, exchange) ??
   checkSubstitutionLimit(state, side) ??
-  (state.format.pairedSubs ? checkPairing(state.courts[side].substitutions, exchange) : null);
+  (state.format.pairedSubs ? checkPairing(state.courts[side].substitutions, exchange) : null) ??
+  (state.format.reentryKeepsPosition ? checkReentry(state.courts[side], exchange) : null);
 
 /** Where there are none, an injured or banned player may leave by an exceptional substitution. */
 export const legalSubstitutes = (state: MatchState, side: Side, playerOut: number) =>
@@ -80,9 +98,10 @@ export function substitute(
 
   const court = state.courts[side];
   const slots = court.slots.map((player) => (player === playerOut ? playerIn : player));
+  const next = withCourt(state, side, { slots, replacedBy: recordReplacement(court, exchange) });
   return ok(
     exceptional
-      ? withBan(withCourt(state, side, { slots }), side, playerOut, 'outForMatch')
-      : withCourt(state, side, { slots, substitutions: [...court.substitutions, exchange] }),
+      ? withBan(next, side, playerOut, 'outForMatch')
+      : withCourt(next, side, { substitutions: [...court.substitutions, exchange] }),
   );
 }

@@ -1,6 +1,7 @@
 import { bySide } from '@/core/match/sides';
 import type { Action, ActionOf, HeatAction } from '@/core/schemas/action';
 import type { Correction } from '@/core/schemas/correction';
+import type { MatchFormat } from '@/core/schemas/format';
 import type { MatchResult } from '@/core/schemas/matchResult';
 import type { Sanction } from '@/core/schemas/playAction';
 import type { MatchSetup, SetOpening } from '@/core/schemas/setup';
@@ -12,13 +13,13 @@ import { pickFields } from './pickFields';
 type LiberoChange = ActionOf<'libero'>['payload'];
 type SetEnd = ActionOf<'setEnd'>['payload'];
 
+const LENGTH_FIELDS = ['setsToWin', 'fixedSets', 'pointsPerSet', 'decidingSetPoints', 'pointCap', 'decidingSetCap'] as const;
+
 const FORMAT_FIELDS = [
+  ...LENGTH_FIELDS,
   'discipline',
   'playersOnCourt',
   'rotates',
-  'setsToWin',
-  'pointsPerSet',
-  'decidingSetPoints',
   'winBy',
   'timeoutsPerSet',
   'timeoutSeconds',
@@ -34,6 +35,12 @@ const FORMAT_FIELDS = [
   'tossEverySet',
   'penaltiesAllowed',
   'sanctionScope',
+  'startingScore',
+  'minPlayersOnCourt',
+  'reentryKeepsPosition',
+  'samePlayersEverySet',
+  'keepsSidesInLastSet',
+  'scoreOnly',
 ] as const;
 
 /** Shared by the histories of all matches, to save the server's memory. */
@@ -44,8 +51,14 @@ const toPublicOpening = (opening: SetOpening): SetOpening => ({
   lineups: bySide((side) => pickFields(opening.lineups[side], ['positions', 'liberos'])),
 });
 
+const toPublicFormat = ({ timeLimit, serveLimit, ...format }: MatchFormat): MatchFormat => ({
+  ...pickFields(format, FORMAT_FIELDS),
+  ...(timeLimit && { timeLimit: pickFields(timeLimit, ['scope', 'minutes', 'allowsDraw']) }),
+  ...(serveLimit && { serveLimit: pickFields(serveLimit, ['serves', 'outcome']) }),
+});
+
 const toPublicSetup = ({ format, teams, opening }: MatchSetup): MatchSetup => ({
-  format: pickFields(format, FORMAT_FIELDS),
+  format: toPublicFormat(format),
   teams: bySide((side) => ({
     ...pickFields(teams[side], ['id', 'name', 'colour', 'captain']),
     players: [],
@@ -99,8 +112,10 @@ function toPublicResult(result: MatchResult): MatchResult | null {
     case 'incomplete':
     case 'awarded':
       return pickFields(result, ['kind', 'loser']);
+    case 'time':
     case 'abandoned':
     case 'void':
+    case 'doubleDefault':
       return { kind: result.kind };
     default:
       return null;
@@ -167,6 +182,12 @@ export function toPublicAction(action: Action): Action | null {
       const payload = toPublicLiberoChange(action.payload);
       return payload && { type, team: action.team, payload };
     }
+    case 'shortHanded':
+      return { type, team: action.team, payload: pickFields(action.payload, ['kind', 'player']) };
+    case 'clock':
+      return { type, payload: pickFields(action.payload, ['kind']) };
+    case 'lengthChange':
+      return { type, payload: pickFields(action.payload, LENGTH_FIELDS) };
     case 'setEnd': {
       const payload = toPublicSetEnd(action.payload);
       return payload && { type, payload };

@@ -15,11 +15,17 @@ function toPublicEffect(effect: Effect): Effect | null {
     case 'sideSwitch':
     case 'technicalTimeout':
     case 'nextRallyDecides':
+    case 'nextRallyDecidesMatch':
+    case 'matchDrawn':
       return { kind: effect.kind };
     case 'liberoOff':
       return pickFields(effect, ['kind', 'team', 'libero', 'player']);
     case 'setWon':
       return { ...pickFields(effect, ['kind', 'team', 'set']), score: effect.score };
+    case 'setDrawn':
+      return { ...pickFields(effect, ['kind', 'set']), score: effect.score };
+    case 'serveLimitRotation':
+    case 'serveLimitSideOut':
     case 'incomplete':
     case 'matchWon':
       return pickFields(effect, ['kind', 'team']);

@@ -1,5 +1,6 @@
 import { heatRanking } from '@/core/heat/heat';
 import { isHeat, replayHeat, type Heat } from '@/core/heat/replay';
+import { getClock } from '@/core/match/clock';
 import { placesOf, serverOf } from '@/core/match/court';
 import { currentPause, pointAtStake, type Pause } from '@/core/match/prompts';
 import { isBareStart, replay, type Match } from '@/core/match/replay';
@@ -23,6 +24,7 @@ const pair = <T>(valueOf: (side: Side) => T): Pair<T> => [valueOf('A'), valueOf(
 
 function getServingPlayer(state: MatchState, showNames: boolean): MatchBoard['servingPlayer'] {
   const number = serverOf(state);
+  if (number === null) return null;
   const player = state.teams[state.serving].players.find((other) => other.number === number);
   return { number, name: showNames && player ? player.name : '' };
 }
@@ -36,6 +38,13 @@ function runningPause(match: Match, serverTime: ServerTime): MatchBoard['pause']
   };
 }
 
+function getPublicClock(match: Match, serverTime: ServerTime): MatchBoard['clock'] {
+  const clock = getClock(match);
+  if (!clock) return null;
+  const { remainingMs, runningSince } = clock;
+  return { remainingMs, endsAt: runningSince ? serverTime(runningSince) + remainingMs : null };
+}
+
 function matchBoard(match: Match, showNames: boolean, serverTime: ServerTime): MatchBoard {
   const { state, endedAt } = match;
   const { phase, set, teams, courts, left, winner, ending, format } = state;
@@ -43,6 +52,7 @@ function matchBoard(match: Match, showNames: boolean, serverTime: ServerTime): M
     kind: 'match',
     discipline: format.discipline,
     setsToWin: format.setsToWin,
+    ...(format.fixedSets && { fixedSets: format.fixedSets }),
     timeoutsPerSet: format.timeoutsPerSet,
     teams: pair((side) => ({ name: teams[side].name, colour: teams[side].colour })),
     phase,
@@ -58,6 +68,7 @@ function matchBoard(match: Match, showNames: boolean, serverTime: ServerTime): M
     atStake: pair((side) => pointAtStake(state, side)),
     left,
     pause: runningPause(match, serverTime),
+    clock: getPublicClock(match, serverTime),
     winner,
     ending,
     endedAt: endedAt ? serverTime(endedAt) : null,

@@ -17,7 +17,7 @@ export type Pair<T> = [T, T];
 export interface MatchBoard
   extends
     Pick<MatchState, 'phase' | 'set' | 'left' | 'winner' | 'ending'>,
-    Pick<MatchFormat, 'discipline' | 'setsToWin' | 'timeoutsPerSet'> {
+    Pick<MatchFormat, 'discipline' | 'setsToWin' | 'fixedSets' | 'timeoutsPerSet'> {
   kind: 'match';
   teams: Pair<PublicTeam>;
   scores: Pair<number>;
@@ -31,6 +31,8 @@ export interface MatchBoard
   subsUsed: Pair<number>;
   atStake: Pair<'setPoint' | 'matchPoint' | null>;
   pause: (Pick<Pause, 'kind' | 'team' | 'seconds'> & { endsAt: number }) | null;
+  /** Null unless the match is timed. While it is paused, `endsAt` is null and `remainingMs` is left. */
+  clock: { remainingMs: number; endsAt: number | null } | null;
   endedAt: number | null;
 }
 

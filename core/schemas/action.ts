@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { createMatchActionSchema, createPayloadSchema } from './actionFactories';
 import { correctionSchema } from './correction';
+import { matchLengthSchema } from './format';
 import { heatResultSchema, resultSchema, setEndSchema } from './matchResult';
 import { playActionSchema, pointSchema } from './playAction';
 import { heatSetupSchema, matchSetupSchema, setOpeningSchema } from './setup';
@@ -11,6 +12,8 @@ export const actionSchema = z.discriminatedUnion('type', [
   createMatchActionSchema('matchStart', matchSetupSchema),
   createMatchActionSchema('setStart', setOpeningSchema),
   createMatchActionSchema('setEnd', setEndSchema),
+  createMatchActionSchema('clock', z.object({ kind: z.enum(['pause', 'resume']) })),
+  createMatchActionSchema('lengthChange', matchLengthSchema),
   createMatchActionSchema('result', resultSchema),
   createMatchActionSchema('correction', correctionSchema),
 ]);

@@ -20,11 +20,13 @@ export const matchRecordSchema = z.object({
 const endingSchema = z.enum([
   'played',
   'typed',
+  'draw',
   'default',
   'incomplete',
   'awarded',
   'abandoned',
   'void',
+  'doubleDefault',
 ]);
 
 /**
@@ -41,9 +43,11 @@ export const matchSummarySchema = z.object({
   sets: z.array(z.array(countSchema)),
   setsWon: z.array(countSchema),
   setsToWin: countSchema,
+  /** The number of sets in a format that plays all of them. */
+  fixedSets: countSchema.optional(),
   /** The index of the serving team; null between sets and at the end. */
   serving: countSchema.nullable(),
-  /** Indexes of the teams, winner first; null while there is no winner. */
+  /** Indexes of the teams, winner first; null while there is no winner, and for a draw. */
   ranking: z.array(countSchema).nullable(),
   /** Two devices scored at once, and nobody has chosen what stands. */
   inConflict: z.boolean(),

@@ -16,8 +16,10 @@ export const resultSchema = z.discriminatedUnion('kind', [
   createPayloadSchema('default', { loser: sideSchema }),
   createPayloadSchema('incomplete', { loser: sideSchema }),
   createPayloadSchema('awarded', { loser: sideSchema }),
+  createPayloadSchema('time', {}),
   createPayloadSchema('abandoned', {}),
   createPayloadSchema('void', {}),
+  createPayloadSchema('doubleDefault', {}),
 ]);
 
 export const heatResultSchema = createPayloadSchema('totals', {

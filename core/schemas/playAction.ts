@@ -29,6 +29,9 @@ const liberoSchema = z.discriminatedUnion('kind', [
   createPayloadSchema('designate', { player: shirtNumberSchema }),
 ]);
 
+/** A player fills an empty position, or leaves one empty. Neither is a substitution. */
+const shortHandedSchema = z.object({ kind: z.enum(['enter', 'leave']), player: shirtNumberSchema });
+
 export const pointSchema = z.object({ type: z.literal('point'), team: sideSchema });
 
 /** A rally, or an action between two rallies. */
@@ -42,6 +45,7 @@ export const playActionSchema = z.discriminatedUnion('type', [
   ),
   createTeamActionSchema('sanction', sanctionSchema),
   createTeamActionSchema('libero', liberoSchema),
+  createTeamActionSchema('shortHanded', shortHandedSchema),
 ]);
 
 export type Sanction = z.infer<typeof sanctionSchema>;

@@ -2,6 +2,7 @@ import { placesOf, serverOf } from '@/core/match/court';
 import { shirtNumbers } from '@/core/match/roster';
 import { scoreText, SIDES, type Side } from '@/core/match/sides';
 import { setScores, type MatchState } from '@/core/match/state';
+import { scoringText } from './formatWords';
 import { dotted } from './text';
 import type { Translate } from './translate';
 
@@ -21,8 +22,10 @@ function resultFacts(t: Translate, state: MatchState, first: Side): Fact[] {
     winner && t('effect.matchWon', { team: teams[winner].name }),
     ending && ending !== 'played' && t(`ending.${ending}`),
     state.nextRallyDecides && !ending && t('effect.nextRallyDecides'),
+    state.nextRallyDecidesMatch && !ending && t('effect.nextRallyDecidesMatch'),
   );
   return [
+    [t('format.title'), scoringText(t, state.format)],
     ...setScores(state).map((score, index): Fact => [
       t('stats.set', { set: index + 1 }),
       scoreText(score, first),
@@ -54,10 +57,11 @@ const rosterFacts = (t: Translate, { teams }: MatchState): Fact[] =>
 function playFacts(t: Translate, state: MatchState): Fact[] {
   const { teams, serving, left, phase } = state;
   if (phase !== 'playing') return [];
+  const player = serverOf(state);
   return [
     [
       t('match.change.server'),
-      dotted(t('person.player', { player: serverOf(state) }), teams[serving].name),
+      dotted(player !== null && t('person.player', { player }), teams[serving].name),
     ],
     [t('toss.left'), teams[left].name],
     ...SIDES.map((side): Fact => [

@@ -5,6 +5,7 @@ import type { Effect } from '@/core/match/state';
 import type { Action } from '@/core/schemas/action';
 import type { Correction } from '@/core/schemas/correction';
 import type { Person } from '@/core/schemas/playAction';
+import { getLengthText } from './formatWords';
 import type { Translate } from './translate';
 
 export type Names = Sides<{ name: string }>;
@@ -63,6 +64,12 @@ export function entryText(
     }
     case 'libero':
       return t(`event.libero.${action.payload.kind}`, { ...action.payload, team });
+    case 'shortHanded':
+      return t(`event.shortHanded.${action.payload.kind}`, { player: action.payload.player, team });
+    case 'clock':
+      return t(`event.clock.${action.payload.kind}`);
+    case 'lengthChange':
+      return t('event.lengthChange', { format: getLengthText(t, action.payload) });
     case 'setEnd':
       return t(`event.setEnd.${action.payload.kind}`, { team });
     case 'result':
@@ -76,6 +83,8 @@ export function entryText(
 }
 
 export function effectText(t: Translate, teams: Names, effect: Effect): string {
+  if (effect.kind === 'setDrawn')
+    return t('effect.setDrawn', { set: effect.set, score: scoreText(effect.score) });
   if (!('team' in effect)) return t(`effect.${effect.kind}`);
   const team = teams[effect.team].name;
   if (effect.kind === 'liberoOff') return t('effect.liberoOff', { ...effect, team });

@@ -20,6 +20,9 @@ const MOVES = [
   [6, () => ({ type: 'undo' })],
   [3, (_, team) => ({ type: 'timeout', team })],
   [2, () => ({ type: 'sideSwitch' })],
+  [2, (_, __, x) => ({ type: 'clock', payload: { kind: pick(['pause', 'resume'], x) } })],
+  [4, (_, team, player, x) => ({ type: 'shortHanded', team, payload: { kind: pick(['enter', 'leave'], x), player } })],
+  [1, (_, __, x, y) => ({ type: 'lengthChange', payload: { ...SHORT, setsToWin: 1 + (x % 3), pointsPerSet: 5 + y } })],
   [
     16,
     (_, team, playerIn, playerOut) => ({
@@ -74,7 +77,7 @@ const MOVES = [
     (_, loser, A, B) => ({
       type: 'result',
       payload: {
-        kind: pick(['typed', 'default', 'incomplete', 'awarded', 'abandoned', 'void'], A + B),
+        kind: pick(['typed', 'default', 'incomplete', 'awarded', 'abandoned', 'void', 'time'], A + B),
         loser,
         sets: [{ A, B }],
       },
@@ -120,18 +123,27 @@ const anyMove = fc.tuple(
 /** Short sets, so that random play reaches intervals, deciding sets and the end. */
 const SHORT = { pointsPerSet: 8, decidingSetPoints: 5 };
 
+/** Applied on top of a preset. */
+const HOUSE_RULES = [
+  {},
+  { pointCap: 9, startingScore: 2, minPlayersOnCourt: 2 },
+  { fixedSets: 2, timeLimit: { scope: 'set', minutes: 10, allowsDraw: false } },
+  { serveLimit: { serves: 2, outcome: 'sideOut' } },
+];
+
 /** The table after each accepted press of a random match, drawn from every kind of action. */
 export const anyPlay = fc
   .tuple(
     fc.constantFrom(...Object.keys(PRESETS)),
+    fc.constantFrom(...HOUSE_RULES),
     fc.array(anyMove, { minLength: 40, maxLength: 160, size: 'max' }),
   )
-  .map(([preset, moves]) => {
-    const tables = [start(preset, { format: SHORT, liberos: [9, 10] })];
+  .map(([preset, houseRules, moves]) => {
+    const tables = [start(preset, { format: { ...SHORT, ...houseRules }, liberos: [9, 10] })];
     for (const [index, ...choices] of moves) {
       const table = tables.at(-1);
       const pressed = MOVES[index][1](table, ...choices);
       if (!table.checkAction(pressed)) tables.push(table.press(pressed));
     }
-    return Object.assign(tables, { [fc.toStringMethod]: () => fc.stringify([preset, moves]) });
+    return Object.assign(tables, { [fc.toStringMethod]: () => fc.stringify([preset, houseRules, moves]) });
   });

@@ -9,6 +9,7 @@ import { Countdown } from '../ui/Countdown';
 import { EmptyNote } from '../ui/EmptyNote';
 import { Header } from '../ui/Header';
 import { LiveMark } from '../ui/LiveMark';
+import { MatchClock } from '../ui/MatchClock';
 import { Section } from '../ui/Section';
 import { Time } from '../ui/Time';
 import { getPhaseText, scoreLine } from '../words';
@@ -78,6 +79,7 @@ function InPlay({ board, details }: { board: MatchBoard; details: PublicMatch })
       <div className="stack">
         <div className="section">
           <ScoreHalves board={board} />
+          <MatchClock board={board} />
           <Countdown board={board} named />
           {board.finishedSets.length > 0 && <SetScores board={board} />}
         </div>

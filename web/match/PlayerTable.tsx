@@ -12,6 +12,7 @@ export function PlayerTable({
   players: PublicPlayerStatistics[];
 }) {
   const { t } = usePage();
+  if (players.length === 0) return null;
   return (
     <Section title={team}>
       <div className="card flush">

@@ -1,3 +1,4 @@
+import { getMaxSetsWon } from '@/core/match/setRules';
 import type { MatchBoard } from '@/core/public/types';
 import { range } from '@/core/tournament/lists';
 import { personText } from '@/lib/i18n/matchWords';
@@ -9,7 +10,7 @@ import { painted } from '../ui/TeamRow';
 
 export function ScoreHalves({ board }: { board: MatchBoard }) {
   const { t } = usePage();
-  const { servingPlayer, setsToWin } = board;
+  const { servingPlayer } = board;
   const player = servingPlayer && (servingPlayer.name || personText(t, servingPlayer.number));
   return (
     <div className="halves">
@@ -19,7 +20,7 @@ export function ScoreHalves({ board }: { board: MatchBoard }) {
             <span style={fitted(name, 11, 2.5)}>{name}</span>
           </p>
           <p className="dots" role="img" aria-label={t('spectator.setsWon', { sets: setsWon })}>
-            {range(setsToWin).map((set) => (
+            {range(getMaxSetsWon(board)).map((set) => (
               <i key={set} data-won={set < setsWon} />
             ))}
           </p>
@@ -27,10 +28,10 @@ export function ScoreHalves({ board }: { board: MatchBoard }) {
           <p className="pills">
             {team.won && <span>{t('spectator.winner')}</span>}
             {team.atStake && <span className="stake">{t(`match.${team.atStake}`)}</span>}
-            {team.serves && player && (
+            {team.serves && (
               <span>
                 <Ball />
-                <span className="name">{t('spectator.serves', { player })}</span>
+                <span className="name">{player ? t('spectator.serves', { player }) : t('heat.serving')}</span>
               </span>
             )}
           </p>

@@ -1,12 +1,13 @@
 import type { ReactNode } from 'react';
 import type { Board, MatchBoard, PublicCourt } from '@/core/public/types';
 import { teamsOf } from '@/lib/i18n/tournamentWords';
-import { setTexts, teamsFrom } from '../board';
+import { isDecided, setTexts, teamsFrom } from '../board';
 import { useCourtBoard } from '../hooks/useCourtBoard';
 import type { LayoutProps } from '../hooks/useLive';
 import { isMirrored, usePage } from '../pageContext';
 import { ServeMark } from '../ui/Ball';
 import { Countdown } from '../ui/Countdown';
+import { MatchClock } from '../ui/MatchClock';
 import { painted } from '../ui/TeamRow';
 import { Time } from '../ui/Time';
 import { pageTitle, getPhaseText } from '../words';
@@ -65,7 +66,7 @@ function MatchBar({ board }: { board: MatchBoard }) {
   const atStake = board.atStake.find(Boolean);
   const [left, right] = teams.map((team) => (
     <Team key={team.side} team={team}>
-      {!board.winner && <p className="tally">{team.setsWon}</p>}
+      {!isDecided(board) && <p className="tally">{team.setsWon}</p>}
       <p className="figure">{team.figure}</p>
     </Team>
   ));
@@ -74,7 +75,8 @@ function MatchBar({ board }: { board: MatchBoard }) {
       <div className="tab">
         <Countdown board={board} named />
         {atStake && <p>{t(`match.${atStake}`)}</p>}
-        {board.winner && <p>{setTexts(teams).join(', ')}</p>}
+        <MatchClock board={board} />
+        {isDecided(board) && <p>{setTexts(teams).join(', ')}</p>}
       </div>
       <div className="bar duel">
         {left}

@@ -1,9 +1,10 @@
 import type { Board, MatchBoard } from '@/core/public/types';
-import { setTexts, teamsFrom, type BoardTeam } from '../board';
+import { isDecided, setTexts, teamsFrom, type BoardTeam } from '../board';
 import { HeatList } from '../match/HeatList';
 import { isMirrored, usePage } from '../pageContext';
 import { ServeMark } from '../ui/Ball';
 import { Countdown } from '../ui/Countdown';
+import { MatchClock } from '../ui/MatchClock';
 import { Section } from '../ui/Section';
 import { painted } from '../ui/TeamRow';
 import { getPhaseText } from '../words';
@@ -27,7 +28,7 @@ export function TvBoard({ board }: { board: Board }) {
         <p className="phase">
           <span style={fitted(phase, 8, 2)}>{phase}</span>
         </p>
-        {!board.winner && (
+        {!isDecided(board) && (
           <p className="tally">
             {left.setsWon}–{right.setsWon}
           </p>
@@ -37,6 +38,7 @@ export function TvBoard({ board }: { board: Board }) {
             <li key={set}>{text}</li>
           ))}
         </ol>
+        <MatchClock board={board} />
         {!board.pause?.team && <Countdown board={board} />}
       </div>
       <Panel board={board} team={right} />

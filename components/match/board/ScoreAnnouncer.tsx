@@ -13,9 +13,11 @@ export function ScoreAnnouncer({ state }: { state: MatchState }) {
   if (state.phase === 'playing') {
     const sides = leftToRight(state);
     const stake = pointAtStake(state, 'A') ?? pointAtStake(state, 'B');
+    const player = serverOf(state);
+    const team = teams[serving].name;
     sentences.unshift(
       sides.map((side) => `${teams[side].name} ${score[side]}`).join(', '),
-      t('match.servesFor', { player: serverOf(state), team: teams[serving].name }),
+      player === null ? t('match.interval.servesNext', { team }) : t('match.servesFor', { player, team }),
       ...(stake ? [t(`match.${stake}`)] : []),
     );
   }

@@ -1,7 +1,8 @@
-import { serverOf } from '@/core/match/court';
 import { pointAtStake } from '@/core/match/prompts';
+import { getMaxSetsWon } from '@/core/match/setRules';
 import type { Side } from '@/core/match/sides';
 import type { MatchState } from '@/core/match/state';
+import { getServeText } from '@/lib/i18n/playerWords';
 import { useWords } from '@/lib/i18n/useWords';
 import { FreshPoints } from './FreshPoints';
 import { Half } from './Half';
@@ -22,9 +23,9 @@ export function TeamHalf({ state, side, onPoint }: Props) {
       points={shownScore(state)[side]}
       onPress={() => onPoint(side)}
       setsWon={state.setsWon[side]}
-      setsToWin={state.format.setsToWin}
+      setsToWin={getMaxSetsWon(state.format)}
       stake={stake && t(`match.${stake}`)}
-      serve={serves ? t('match.serves', { player: serverOf(state) }) : null}
+      serve={serves ? getServeText(t, state) : null}
     >
       <FreshPoints side={side} />
     </Half>

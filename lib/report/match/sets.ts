@@ -2,6 +2,7 @@ import { POSITION_NAMES } from '@/core/match/court';
 import type { SetRecord } from '@/core/match/setRecord';
 import { scoreText, SIDES, type Side } from '@/core/match/sides';
 import type { MatchState } from '@/core/match/state';
+import type { MatchFormat } from '@/core/schemas/format';
 import { formatDuration, formatTime } from '@/lib/i18n/format';
 import { namedPerson } from '@/lib/i18n/playerWords';
 import { dotted } from '@/lib/i18n/text';
@@ -12,6 +13,11 @@ import { letter } from './letters';
 
 const listed = (items: string[]) =>
   items.map((item, index) => [index > 0 && ', ', html`<span class="unbroken">${item}</span>`]);
+
+const listPositions = ({ scoreOnly, playersOnCourt }: MatchFormat) =>
+  scoreOnly ? [] : POSITION_NAMES.slice(0, playersOnCourt);
+
+const hasLiberos = ({ scoreOnly, maxLiberos }: MatchFormat) => !scoreOnly && maxLiberos > 0;
 
 function teamRow(t: Translate, { format, teams }: MatchState, record: SetRecord, side: Side) {
   const { positions = [], liberos = [] } = record.opening?.lineups[side] ?? {};
@@ -24,10 +30,12 @@ function teamRow(t: Translate, { format, teams }: MatchState, record: SetRecord,
     );
   return [
     letter(side),
-    ...positions.map(
-      (player) => html`<b>${format.rotates ? player : namedPerson(t, teams[side], player)}</b>`,
-    ),
-    ...(format.maxLiberos > 0 ? [liberos.join(', ')] : []),
+    ...listPositions(format).map((_, index) => {
+      const player = positions[index];
+      if (player === undefined) return null;
+      return html`<b>${format.rotates ? player : namedPerson(t, teams[side], player)}</b>`;
+    }),
+    ...(hasLiberos(format) ? [liberos.join(', ')] : []),
     listed(record.timeouts.filter(own).map(({ score }) => scoreText(score))),
     listed(substitutions),
   ];
@@ -47,13 +55,13 @@ export function setsSection(
   timeZone?: string,
 ) {
   const { format, teams } = state;
-  const hasSubstitutions = format.subsPerSet !== null;
+  const hasSubstitutions = !format.scoreOnly && format.subsPerSet !== null;
   const columns = [
     figure(t('tournament.column.team')),
-    ...POSITION_NAMES.slice(0, format.playersOnCourt).map((position, index) =>
+    ...listPositions(format).map((position, index) =>
       format.rotates ? figure(position) : words(t('lineup.server', { order: index + 1 })),
     ),
-    ...(format.maxLiberos > 0 ? [figure(t('lineup.liberos'))] : []),
+    ...(hasLiberos(format) ? [figure(t('lineup.liberos'))] : []),
     words(t('report.timeouts')),
     ...(hasSubstitutions ? [words(t('report.substitutions'))] : []),
   ];

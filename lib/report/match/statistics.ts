@@ -32,7 +32,7 @@ export function rostersSection({ t, language }: Words, names: Names, { teams }: 
     });
     return html`<div class="roster">
       <h3>${lettered(names, side)}</h3>
-      ${table(columns, rows)}${facts(TEAM_FIGURES.map((name) => [t(`stats.${name}`), totals[name]]))}
+      ${rows.length > 0 && table(columns, rows)}${facts(TEAM_FIGURES.map((name) => [t(`stats.${name}`), totals[name]]))}
     </div>`;
   });
   return section(t('report.rosters'), [html`<div class="row">${rosters}</div>`]);

@@ -3,6 +3,7 @@ import { expect, test } from 'vitest';
 import { mergeEvents } from '@/core/log/log';
 import { summarize } from '@/core/log/summary';
 import { replay } from '@/core/match/replay';
+import { getMinPlayers } from '@/core/match/roster';
 import { statisticsOf } from '@/core/match/statistics';
 import { actionSchema } from '@/core/schemas/action';
 import { matchEventSchema } from '@/core/schemas/event';
@@ -44,12 +45,15 @@ test('reopening after any event gives the same state', () => {
   }, 40);
 });
 
-test('a court always holds a full team of different players, with no libero in the front row', () => {
+test('a court always holds a legal number of different players, with no libero in the front row', () => {
   forEachTable((table) => {
     const { phase, format, courts } = table.state;
     if (phase !== 'playing') return;
     for (const side of ['A', 'B']) {
-      expect(new Set(table.court(side)).size).toBe(format.playersOnCourt);
+      const players = table.court(side);
+      expect(players).toEqual([...new Set(players)]);
+      expect(players.length).toBeGreaterThanOrEqual(getMinPlayers(format));
+      expect(players.length).toBeLessThanOrEqual(format.playersOnCourt);
       expect(
         table
           .court(side)

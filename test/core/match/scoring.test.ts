@@ -38,10 +38,10 @@ describe.each([
     expect(table.play('A').state.finishedSets).toEqual([{ A: 37, B: 35 }]);
   });
 
-  test('timeouts last 30 seconds, run out for one team, and return with the next set', () => {
+  test('timeouts count down, run out for one team, and return with the next set', () => {
     let table = start(preset);
     for (let taken = 0; taken < timeouts; taken++) table = table.timeout('A');
-    expect(currentPause(table.match)).toMatchObject({ kind: 'timeout', team: 'A', seconds: 30 });
+    expect(currentPause(table.match)).toMatchObject({ kind: 'timeout', team: 'A', seconds: preset === 'usCollege' ? 75 : 30 });
     expect(currentPause(table.play('B').match)).toBeNull();
     expect(() => table.timeout('A')).toThrow('noTimeoutsLeft');
     expect(table.timeout('B').winSets('A').nextSet().timeout('A').state.courts.A.timeouts).toBe(1);
@@ -185,10 +185,10 @@ describe('lineups', () => {
     ['indoor', [], [1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 11, 12]],
     ['beach', [], [1, 2]],
     ['snow', [], [1, 2, 3, 4]],
-    ['indoor', [2, 0, 50], [0, 1, 2, 3, 4, 50]],
+    ['indoor', [2, 0, 50], [0, 2, 50]],
   ])('%s: a roster of %j takes the court as %j', (preset, given, numbers) => {
     const players = given.map((number) => ({ number, name: '', role: 'player' }));
-    expect(teamForMatch({ players }, PRESETS[preset]).players.map(({ number }) => number)).toEqual(
+    expect(teamForMatch({ name: 'Dunes', players }, PRESETS[preset]).players.map(({ number }) => number)).toEqual(
       numbers,
     );
   });
