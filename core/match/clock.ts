@@ -16,9 +16,13 @@ const hasActiveClock = ({ format, phase, nextRallyDecides, nextRallyDecidesMatch
   return format.timeLimit.scope === 'match' || (phase === 'playing' && !nextRallyDecides);
 };
 
-export function setClockPaused(state: MatchState, isPaused: boolean): Result<MatchState, MatchViolation> {
+export function setClockPaused(
+  state: MatchState,
+  isPaused: boolean,
+): Result<MatchState, MatchViolation> {
   if (!hasActiveClock(state)) return err({ code: 'noClock' });
-  if (state.isClockPaused === isPaused) return err({ code: isPaused ? 'clockPaused' : 'clockRunning' });
+  if (state.isClockPaused === isPaused)
+    return err({ code: isPaused ? 'clockPaused' : 'clockRunning' });
   return ok(updated(state, { isClockPaused: isPaused }));
 }
 

@@ -69,7 +69,8 @@ export function decide(before: MatchState, action: Action): Result<MatchState, M
     case 'setStart':
       return over ?? startSet(state, action.payload);
     case 'setEnd':
-      if (action.payload.kind === 'incomplete') return over ?? ok(forfeitSet(state, action.payload.loser));
+      if (action.payload.kind === 'incomplete')
+        return over ?? ok(forfeitSet(state, action.payload.loser));
       if (state.nextRallyDecidesMatch) return err({ code: 'timeIsUp' });
       return notInPlay ?? ok(endSetOnTime(state));
     case 'result':

@@ -28,7 +28,10 @@ function findFinalSet(state: MatchState): number | null {
  * Applies `length` from the current set on. It may end the set or the match at the current score,
  * and is refused if either would have ended earlier.
  */
-export function changeLength(before: MatchState, length: MatchLength): Result<MatchState, MatchViolation> {
+export function changeLength(
+  before: MatchState,
+  length: MatchLength,
+): Result<MatchState, MatchViolation> {
   if (before.nextRallyDecidesMatch) return err({ code: 'timeIsUp' });
   const state = updated(before, { format: withLength(before.format, length) });
   const { format, phase, set, score } = state;

@@ -22,7 +22,9 @@ export const withoutHindsight = (state: MatchState) =>
 function checkPlayerCount({ format }: MatchState, count: number): MatchViolation | null {
   const limit = getMinPlayers(format);
   if (count >= limit && count <= format.playersOnCourt) return null;
-  return limit < format.playersOnCourt ? { code: 'tooFewPlayers', limit } : { code: 'lineupIncomplete' };
+  return limit < format.playersOnCourt
+    ? { code: 'tooFewPlayers', limit }
+    : { code: 'lineupIncomplete' };
 }
 
 function checkSamePlayers(
@@ -43,7 +45,8 @@ export function checkLineup(
   { positions, liberos }: Lineup,
 ): MatchViolation | null {
   const { maxLiberos } = state.format;
-  const violation = checkPlayerCount(state, positions.length) ?? checkSamePlayers(state, side, positions);
+  const violation =
+    checkPlayerCount(state, positions.length) ?? checkSamePlayers(state, side, positions);
   if (violation) return violation;
   if (liberos.length > maxLiberos) return { code: 'tooManyLiberos', limit: maxLiberos };
   const everyone = [...positions, ...liberos];
@@ -85,7 +88,9 @@ export function previousLineup(state: MatchState, side: Side) {
 /** Whether `side` has no lineup to reuse: none at all, one with a gap, or one of another size. */
 export function needsNewLineup(state: MatchState, side: Side): boolean {
   const positions = previousLineup(state, side)?.positions;
-  return !positions || positions.includes(null) || positions.length !== state.courts[side].slots.length;
+  return (
+    !positions || positions.includes(null) || positions.length !== state.courts[side].slots.length
+  );
 }
 
 export const needsNewLineups = (state: MatchState) =>

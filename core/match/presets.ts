@@ -1,5 +1,10 @@
 import { dequal } from 'dequal';
-import { matchFormatSchema, MAX_POINTS, type Discipline, type MatchFormat } from '@/core/schemas/format';
+import {
+  matchFormatSchema,
+  MAX_POINTS,
+  type Discipline,
+  type MatchFormat,
+} from '@/core/schemas/format';
 
 const indoor: MatchFormat = {
   discipline: 'indoor',

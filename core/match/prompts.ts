@@ -46,8 +46,7 @@ export function currentPause(match: Match): Pause | null {
   for (const entry of currentStoppage(match)) {
     const { event } = entry;
     const pause = { team: null, since: event.createdAt, seconds: format.timeoutSeconds };
-    if (endedSet(entry))
-      return { ...pause, kind: 'interval', seconds: format.intervalSeconds };
+    if (endedSet(entry)) return { ...pause, kind: 'interval', seconds: format.intervalSeconds };
     if (brought(entry, 'technicalTimeout')) return { ...pause, kind: 'technicalTimeout' };
     if (event.type === 'timeout') return { ...pause, kind: 'timeout', team: event.team };
   }

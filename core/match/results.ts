@@ -36,11 +36,13 @@ function typeResult(state: MatchState, sets: readonly Score[]): Result<MatchStat
   for (const [index, score] of sets.entries()) {
     const leader = leaderOf(score);
     if (next.phase === 'over') return err({ code: 'setAfterTheEnd', set: index + 1 });
-    if (!leader && !canEndLevel(state.format, sets, index)) return err({ code: 'levelSet', set: index + 1 });
+    if (!leader && !canEndLevel(state.format, sets, index))
+      return err({ code: 'levelSet', set: index + 1 });
     next = updated(closeSet(updated(next, { score }), leader), { score });
   }
   const winner = findMatchLeader(next);
-  if (!winner && (sets.length === 0 || !canEndInDraw(state.format))) return err({ code: 'noWinner' });
+  if (!winner && (sets.length === 0 || !canEndInDraw(state.format)))
+    return err({ code: 'noWinner' });
   const ending = winner ? 'typed' : 'draw';
   return ok(updated(next, { phase: 'over', set: sets.length, winner, ending }));
 }

@@ -33,7 +33,9 @@ export const millisecondsBetween = (from: string, to: string) => Date.parse(to) 
 
 /** Derived from the set's start, since the format can change later. It excludes penalty points. */
 function findStartingScore(entries: readonly HistoryEntry[]): Score {
-  const start = entries.findLast(({ action }) => action.type === 'matchStart' || action.type === 'setStart');
+  const start = entries.findLast(
+    ({ action }) => action.type === 'matchStart' || action.type === 'setStart',
+  );
   if (!start) return NIL_ALL;
   const awarded = start.effects.filter((effect) => effect.kind === 'point');
   return bySide((side) => start.score[side] - awarded.filter(({ team }) => team === side).length);

@@ -5,8 +5,10 @@ import type { MatchState } from './state';
 export const mostSets = ({ fixedSets, setsToWin }: MatchLength) => fixedSets ?? setsToWin * 2 - 1;
 
 /** The most sets that one team can win. */
-export const getMaxSetsWon = ({ fixedSets, setsToWin }: Pick<MatchLength, 'fixedSets' | 'setsToWin'>) =>
-  fixedSets ?? setsToWin;
+export const getMaxSetsWon = ({
+  fixedSets,
+  setsToWin,
+}: Pick<MatchLength, 'fixedSets' | 'setsToWin'>) => fixedSets ?? setsToWin;
 
 /** A single set is not a deciding set, nor is the last of `fixedSets` unless its length differs. */
 export const hasDecidingSet = (length: MatchLength) =>
@@ -16,14 +18,17 @@ const isDecidingSet = (format: MatchFormat, set: number) =>
   set === mostSets(format) && hasDecidingSet(format);
 
 /** The last of an odd number of sets: no other set balances its first serve and its sides. */
-const isUnpairedSet = (format: MatchFormat, set: number) => set >= mostSets(format) && set % 2 === 1;
+const isUnpairedSet = (format: MatchFormat, set: number) =>
+  set >= mostSets(format) && set % 2 === 1;
 
 const targetOf = (format: MatchFormat, set: number) =>
   isDecidingSet(format, set) ? format.decidingSetPoints : format.pointsPerSet;
 
 /** False for a timed format whose sets in practice end only on time. */
-export const hasPointTarget = ({ timeLimit, pointsPerSet }: Pick<MatchFormat, 'timeLimit' | 'pointsPerSet'>) =>
-  !timeLimit || pointsPerSet < MAX_POINTS;
+export const hasPointTarget = ({
+  timeLimit,
+  pointsPerSet,
+}: Pick<MatchFormat, 'timeLimit' | 'pointsPerSet'>) => !timeLimit || pointsPerSet < MAX_POINTS;
 
 export function getStartingScore(format: MatchFormat, set: number): Score {
   const points = isDecidingSet(format, set) ? 0 : (format.startingScore ?? 0);

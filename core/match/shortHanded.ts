@@ -21,14 +21,19 @@ function replaceSlots(state: MatchState, side: Side, slots: readonly number[], s
     slots,
     // A negative turn marks a beach or snow team that has not served yet.
     turn: turn < 0 ? turn : slots.indexOf(server),
-    actingLibero: actingLibero && liberoSlot !== null ? { ...actingLibero, slot: liberoSlot } : null,
+    actingLibero:
+      actingLibero && liberoSlot !== null ? { ...actingLibero, slot: liberoSlot } : null,
     liberoServesFor: findNewSlot(liberoServesFor),
   });
   return keepLiberoInBackRow(next, side);
 }
 
 /** `player` takes the last position, and everyone else keeps theirs. */
-function enterCourt(state: MatchState, side: Side, player: number): Result<MatchState, MatchViolation> {
+function enterCourt(
+  state: MatchState,
+  side: Side,
+  player: number,
+): Result<MatchState, MatchViolation> {
   const court = state.courts[side];
   const { slots, liberos } = court;
   if (slots.length >= state.format.playersOnCourt) return err({ code: 'courtFull' });
@@ -44,7 +49,11 @@ function enterCourt(state: MatchState, side: Side, player: number): Result<Match
 }
 
 /** The players after `player` in the service order each move up one position. */
-function leaveCourt(state: MatchState, side: Side, player: number): Result<MatchState, MatchViolation> {
+function leaveCourt(
+  state: MatchState,
+  side: Side,
+  player: number,
+): Result<MatchState, MatchViolation> {
   const court = state.courts[side];
   const limit = getMinPlayers(state.format);
   if (!court.slots.includes(player)) return err({ code: 'notOnCourt', player });

@@ -13,7 +13,14 @@ import { pickFields } from './pickFields';
 type LiberoChange = ActionOf<'libero'>['payload'];
 type SetEnd = ActionOf<'setEnd'>['payload'];
 
-const LENGTH_FIELDS = ['setsToWin', 'fixedSets', 'pointsPerSet', 'decidingSetPoints', 'pointCap', 'decidingSetCap'] as const;
+const LENGTH_FIELDS = [
+  'setsToWin',
+  'fixedSets',
+  'pointsPerSet',
+  'decidingSetPoints',
+  'pointCap',
+  'decidingSetCap',
+] as const;
 
 const FORMAT_FIELDS = [
   ...LENGTH_FIELDS,

@@ -18,15 +18,20 @@ export function getLengthText(t: Translate, length: MatchLength): string {
   if (sets === 1) return t('format.oneSet', { points });
   if (!length.fixedSets) return t('format.bestOf', { sets, points, deciding });
   const allSets = t('format.fixedSets', { count: sets, points });
-  return hasDecidingSet(length) ? `${allSets}, ${t('format.lastSet', { points: deciding })}` : allSets;
+  return hasDecidingSet(length)
+    ? `${allSets}, ${t('format.lastSet', { points: deciding })}`
+    : allSets;
 }
 
 /** 2 sets to 25 · from 4–4 · 40 min in all */
 export function scoringText(t: Translate, format: MatchFormat): string {
   const { startingScore, timeLimit } = format;
   return dotted(
-    hasPointTarget(format) ? getLengthText(t, format) : t('format.setCount', { count: mostSets(format) }),
-    !!startingScore && t('format.startsAt', { score: scoreText({ A: startingScore, B: startingScore }) }),
+    hasPointTarget(format)
+      ? getLengthText(t, format)
+      : t('format.setCount', { count: mostSets(format) }),
+    !!startingScore &&
+      t('format.startsAt', { score: scoreText({ A: startingScore, B: startingScore }) }),
     timeLimit && t(`format.timeLimit.${timeLimit.scope}`, { minutes: timeLimit.minutes }),
   );
 }
@@ -50,7 +55,9 @@ export function allowancesText(t: Translate, format: MatchFormat): string {
 export function listTypedResultDoubts(t: Translate, format: MatchFormat, sets: readonly Score[]) {
   const doubts = typedResultDoubts(format, sets);
   const sentences = sets.flatMap((score, index) =>
-    doubts?.oddSets.includes(index + 1) ? t('typed.oddSet', { set: index + 1, score: scoreText(score) }) : [],
+    doubts?.oddSets.includes(index + 1)
+      ? t('typed.oddSet', { set: index + 1, score: scoreText(score) })
+      : [],
   );
   if (!doubts?.tooFewSets) return sentences;
   const tooFewSets = format.fixedSets

@@ -16,5 +16,7 @@ export function getServeText(t: Translate, state: MatchState): string {
   const player = serverOf(state);
   if (player === null) return t('heat.serving');
   const name = state.teams[state.serving].players.find(({ number }) => number === player)?.name;
-  return name && !state.format.rotates ? t('spectator.serves', { player: name }) : t('match.serves', { player });
+  return name && !state.format.rotates
+    ? t('spectator.serves', { player: name })
+    : t('match.serves', { player });
 }

@@ -21,8 +21,21 @@ const MOVES = [
   [3, (_, team) => ({ type: 'timeout', team })],
   [2, () => ({ type: 'sideSwitch' })],
   [2, (_, __, x) => ({ type: 'clock', payload: { kind: pick(['pause', 'resume'], x) } })],
-  [4, (_, team, player, x) => ({ type: 'shortHanded', team, payload: { kind: pick(['enter', 'leave'], x), player } })],
-  [1, (_, __, x, y) => ({ type: 'lengthChange', payload: { ...SHORT, setsToWin: 1 + (x % 3), pointsPerSet: 5 + y } })],
+  [
+    4,
+    (_, team, player, x) => ({
+      type: 'shortHanded',
+      team,
+      payload: { kind: pick(['enter', 'leave'], x), player },
+    }),
+  ],
+  [
+    1,
+    (_, __, x, y) => ({
+      type: 'lengthChange',
+      payload: { ...SHORT, setsToWin: 1 + (x % 3), pointsPerSet: 5 + y },
+    }),
+  ],
   [
     16,
     (_, team, playerIn, playerOut) => ({
@@ -77,7 +90,10 @@ const MOVES = [
     (_, loser, A, B) => ({
       type: 'result',
       payload: {
-        kind: pick(['typed', 'default', 'incomplete', 'awarded', 'abandoned', 'void', 'time'], A + B),
+        kind: pick(
+          ['typed', 'default', 'incomplete', 'awarded', 'abandoned', 'void', 'time'],
+          A + B,
+        ),
         loser,
         sets: [{ A, B }],
       },
@@ -145,5 +161,7 @@ export const anyPlay = fc
       const pressed = MOVES[index][1](table, ...choices);
       if (!table.checkAction(pressed)) tables.push(table.press(pressed));
     }
-    return Object.assign(tables, { [fc.toStringMethod]: () => fc.stringify([preset, houseRules, moves]) });
+    return Object.assign(tables, {
+      [fc.toStringMethod]: () => fc.stringify([preset, houseRules, moves]),
+    });
   });

@@ -31,7 +31,9 @@ export function ScoreHalves({ board }: { board: MatchBoard }) {
             {team.serves && (
               <span>
                 <Ball />
-                <span className="name">{player ? t('spectator.serves', { player }) : t('heat.serving')}</span>
+                <span className="name">
+                  {player ? t('spectator.serves', { player }) : t('heat.serving')}
+                </span>
               </span>
             )}
           </p>

@@ -17,7 +17,9 @@ export function MatchClock({ board: { clock } }: { board: MatchBoard }) {
   return (
     <p className="countdown clock" role="timer">
       <span>{t(isPaused ? 'event.clock.pause' : 'eventType.clock')}</span>{' '}
-      <b className="display">{clockText(isPaused ? maxSeconds : Math.min(maxSeconds, secondsUntilEnd))}</b>
+      <b className="display">
+        {clockText(isPaused ? maxSeconds : Math.min(maxSeconds, secondsUntilEnd))}
+      </b>
     </p>
   );
 }

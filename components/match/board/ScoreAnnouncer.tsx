@@ -17,7 +17,9 @@ export function ScoreAnnouncer({ state }: { state: MatchState }) {
     const team = teams[serving].name;
     sentences.unshift(
       sides.map((side) => `${teams[side].name} ${score[side]}`).join(', '),
-      player === null ? t('match.interval.servesNext', { team }) : t('match.servesFor', { player, team }),
+      player === null
+        ? t('match.interval.servesNext', { team })
+        : t('match.servesFor', { player, team }),
       ...(stake ? [t(`match.${stake}`)] : []),
     );
   }

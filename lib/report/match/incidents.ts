@@ -29,7 +29,10 @@ function isIncident({ action, effects, mark }: HistoryEntry) {
   if (mark === 'struck') return false;
   if (action.type === 'libero') return action.payload.kind !== 'replace';
   if (action.type === 'substitution') return !!action.payload.exceptional;
-  return ['correction', 'setEnd', 'result', 'shortHanded', 'lengthChange'].includes(action.type) || effects.some(isIncomplete);
+  return (
+    ['correction', 'setEnd', 'result', 'shortHanded', 'lengthChange'].includes(action.type) ||
+    effects.some(isIncomplete)
+  );
 }
 
 export function incidentsSection(t: Translate, { history, state: { teams } }: Match) {

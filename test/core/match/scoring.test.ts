@@ -41,7 +41,11 @@ describe.each([
   test('timeouts count down, run out for one team, and return with the next set', () => {
     let table = start(preset);
     for (let taken = 0; taken < timeouts; taken++) table = table.timeout('A');
-    expect(currentPause(table.match)).toMatchObject({ kind: 'timeout', team: 'A', seconds: preset === 'usCollege' ? 75 : 30 });
+    expect(currentPause(table.match)).toMatchObject({
+      kind: 'timeout',
+      team: 'A',
+      seconds: preset === 'usCollege' ? 75 : 30,
+    });
     expect(currentPause(table.play('B').match)).toBeNull();
     expect(() => table.timeout('A')).toThrow('noTimeoutsLeft');
     expect(table.timeout('B').winSets('A').nextSet().timeout('A').state.courts.A.timeouts).toBe(1);
@@ -188,9 +192,9 @@ describe('lineups', () => {
     ['indoor', [2, 0, 50], [0, 2, 50]],
   ])('%s: a roster of %j takes the court as %j', (preset, given, numbers) => {
     const players = given.map((number) => ({ number, name: '', role: 'player' }));
-    expect(teamForMatch({ name: 'Dunes', players }, PRESETS[preset]).players.map(({ number }) => number)).toEqual(
-      numbers,
-    );
+    expect(
+      teamForMatch({ name: 'Dunes', players }, PRESETS[preset]).players.map(({ number }) => number),
+    ).toEqual(numbers);
   });
 
   test('number 0 comes on, serves, and has to be replaced like any other', () => {

@@ -18,7 +18,12 @@ const startTimed = (preset, scope, allowsDraw) =>
 // A Table records one event every 25 seconds.
 describe('the clock', () => {
   test('counts only the time between a start and a pause', () => {
-    const table = startTimed('indoor', 'match', true).play('A').press(PAUSE).timeout('A').press(RESUME).press(PAUSE);
+    const table = startTimed('indoor', 'match', true)
+      .play('A')
+      .press(PAUSE)
+      .timeout('A')
+      .press(RESUME)
+      .press(PAUSE);
     expect(getClock(table.match)).toEqual({ remainingMs: 600_000 - 75_000, runningSince: null });
   });
 
@@ -44,10 +49,14 @@ describe('the clock', () => {
 });
 
 describe('when the match clock runs out', () => {
-  const afterFirstSet = (allowsDraw) => startTimed('indoor', 'match', allowsDraw).playTo(25, 23).nextSet();
+  const afterFirstSet = (allowsDraw) =>
+    startTimed('indoor', 'match', allowsDraw).playTo(25, 23).nextSet();
 
   test('more sets win, and a level set goes to nobody', () => {
-    expect(afterFirstSet(true).playTo(9, 9).press(END_MATCH).state).toMatchObject({ winner: 'A', setsWon: { A: 1, B: 0 } });
+    expect(afterFirstSet(true).playTo(9, 9).press(END_MATCH).state).toMatchObject({
+      winner: 'A',
+      setsWon: { A: 1, B: 0 },
+    });
   });
 
   test('more points win if sets are level', () => {
@@ -88,8 +97,16 @@ describe('when a set clock runs out', () => {
   });
 
   test('the last set plays one more rally if the match is level without draws', () => {
-    const table = startTimed('indoorTwoSets', 'set', false).playTo(9, 6).press(END_SET).nextSet().playTo(6, 9).press(END_SET);
-    expect(table.play('A').state).toMatchObject({ winner: 'A', finishedSets: parseSets('9–6, 7–9') });
+    const table = startTimed('indoorTwoSets', 'set', false)
+      .playTo(9, 6)
+      .press(END_SET)
+      .nextSet()
+      .playTo(6, 9)
+      .press(END_SET);
+    expect(table.play('A').state).toMatchObject({
+      winner: 'A',
+      finishedSets: parseSets('9–6, 7–9'),
+    });
   });
 });
 
@@ -101,7 +118,10 @@ describe('a typed result', () => {
   });
 
   test('is decided on points if sets are level', () => {
-    const table = startTimed('indoor', 'match', false).result({ kind: 'typed', sets: parseSets('25–23, 4–10') });
+    const table = startTimed('indoor', 'match', false).result({
+      kind: 'typed',
+      sets: parseSets('25–23, 4–10'),
+    });
     expect(table.state.winner).toBe('B');
   });
 

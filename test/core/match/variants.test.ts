@@ -16,16 +16,30 @@ describe('fixed sets', () => {
   test('the third of three sets is played at 2–0', () => {
     const table = start('indoorThreeSets').winSets('AA');
     expect(table.state.phase).toBe('beforeSet');
-    expect(summarize(table.winSets('B').log)).toMatchObject({ setsWon: [2, 1], ranking: [0, 1], fixedSets: 3 });
+    expect(summarize(table.winSets('B').log)).toMatchObject({
+      setsWon: [2, 1],
+      ranking: [0, 1],
+      fixedSets: 3,
+    });
   });
 
   test('1–1 is a finished match with no ranking', () => {
-    expect(summarize(start('indoorTwoSets').winSets('AB').log)).toMatchObject({ ending: 'draw', status: 'finished', ranking: null });
+    expect(summarize(start('indoorTwoSets').winSets('AB').log)).toMatchObject({
+      ending: 'draw',
+      status: 'finished',
+      ranking: null,
+    });
   });
 
   test('a rally that can only draw the match is a set point', () => {
-    const { state } = start('indoorTwoSets', { format: { pointCap: 25 } }).winSets('A').nextSet().playTo(24, 24);
-    expect([pointAtStake(state, 'A'), pointAtStake(state, 'B')]).toEqual(['matchPoint', 'setPoint']);
+    const { state } = start('indoorTwoSets', { format: { pointCap: 25 } })
+      .winSets('A')
+      .nextSet()
+      .playTo(24, 24);
+    expect([pointAtStake(state, 'A'), pointAtStake(state, 'B')]).toEqual([
+      'matchPoint',
+      'setPoint',
+    ]);
   });
 
   test('the second of two sets has no toss and no side switch', () => {
@@ -35,7 +49,9 @@ describe('fixed sets', () => {
   });
 
   test('the last set can be shorter', () => {
-    const { state } = start('indoorThreeSets', { format: { decidingSetPoints: 15 } }).winSets('AAA');
+    const { state } = start('indoorThreeSets', { format: { decidingSetPoints: 15 } }).winSets(
+      'AAA',
+    );
     expect(state.finishedSets).toEqual(parseSets('25–0, 25–0, 15–0'));
   });
 
@@ -49,11 +65,16 @@ describe('fixed sets', () => {
   });
 
   test('a typed result with a set missing is queried', () => {
-    expect(typedResultDoubts(PRESETS.indoorThreeSets, parseSets('25–20, 25–18'))).toEqual({ oddSets: [], tooFewSets: true });
+    expect(typedResultDoubts(PRESETS.indoorThreeSets, parseSets('25–20, 25–18'))).toEqual({
+      oddSets: [],
+      tooFewSets: true,
+    });
   });
 
   test('a team that is incomplete after winning one of two sets keeps the draw', () => {
-    const { state } = start('indoorTwoSets').winSets('A').result({ kind: 'incomplete', loser: 'A' });
+    const { state } = start('indoorTwoSets')
+      .winSets('A')
+      .result({ kind: 'incomplete', loser: 'A' });
     expect(state).toMatchObject({ ending: 'draw', setsWon: { A: 1, B: 1 } });
   });
 
@@ -102,7 +123,10 @@ describe('starting score', () => {
 
   test('its points cannot be cancelled', () => {
     const payload = { kind: 'cancelPoints', team: 'A', count: 3, pointToOpponent: false };
-    expect(table.play('AA').checkAction({ type: 'correction', payload })).toEqual({ code: 'tooManyPoints', limit: 2 });
+    expect(table.play('AA').checkAction({ type: 'correction', payload })).toEqual({
+      code: 'tooManyPoints',
+      limit: 2,
+    });
   });
 });
 
@@ -110,7 +134,9 @@ describe('serve limit', () => {
   const sideOut = { format: { serveLimit: { serves: 2, outcome: 'sideOut' } } };
 
   test('mini rotates after every three serves and keeps the serve', () => {
-    const servers = ['AA', 'AAA', 'AAAAA', 'AAAAAA'].map((rallies) => start('mini').play(rallies).server);
+    const servers = ['AA', 'AAA', 'AAAAA', 'AAAAAA'].map(
+      (rallies) => start('mini').play(rallies).server,
+    );
     expect(servers).toEqual(['A1', 'A2', 'A2', 'A3']);
   });
 
@@ -130,7 +156,10 @@ describe('serve limit', () => {
 
   test('the statistics credit each serve to its server', () => {
     const { teams } = statisticsOf(start('beach', sideOut).play('AAAA').match);
-    expect([teams.A, teams.B].map(({ players }) => players.map(({ serves }) => serves))).toEqual([[2, 1], [1, 0]]);
+    expect([teams.A, teams.B].map(({ players }) => players.map(({ serves }) => serves))).toEqual([
+      [2, 1],
+      [1, 0],
+    ]);
   });
 });
 
@@ -141,26 +170,42 @@ describe('a change of length during the match', () => {
   });
 
   test('applies from the current set on', () => {
-    const table = start().winSets('A').nextSet().playTo(10, 5).press(createChange({ pointsPerSet: 21 }));
+    const table = start()
+      .winSets('A')
+      .nextSet()
+      .playTo(10, 5)
+      .press(createChange({ pointsPerSet: 21 }));
     expect(table.winSets('A').state.finishedSets).toEqual(parseSets('25–0, 21–5'));
   });
 
   test('ends a set that stands at the new target', () => {
-    const { state } = start().playTo(21, 15).press(createChange({ pointsPerSet: 21 }));
+    const { state } = start()
+      .playTo(21, 15)
+      .press(createChange({ pointsPerSet: 21 }));
     expect(state.finishedSets).toEqual(parseSets('21–15'));
   });
 
   test('is refused if the set is past the new target', () => {
-    expect(start().playTo(22, 15).checkAction(createChange({ pointsPerSet: 21 }))).toEqual({ code: 'setAlreadyLonger', set: 1 });
+    expect(
+      start()
+        .playTo(22, 15)
+        .checkAction(createChange({ pointsPerSet: 21 })),
+    ).toEqual({ code: 'setAlreadyLonger', set: 1 });
   });
 
   test('ends the match in an interval if a team has enough sets', () => {
-    const { state } = start().winSets('AA').press(createChange({ setsToWin: 2 }));
+    const { state } = start()
+      .winSets('AA')
+      .press(createChange({ setsToWin: 2 }));
     expect(state).toMatchObject({ winner: 'A', ending: 'played', set: 2 });
   });
 
   test('is refused if the match would have ended earlier', () => {
-    expect(start().winSets('AAB').checkAction(createChange({ setsToWin: 2 }))).toEqual({ code: 'setAfterTheEnd', set: 3 });
+    expect(
+      start()
+        .winSets('AAB')
+        .checkAction(createChange({ setsToWin: 2 })),
+    ).toEqual({ code: 'setAfterTheEnd', set: 3 });
   });
 
   test('turns fixed sets into a best-of match', () => {
@@ -199,5 +244,9 @@ test.each([
 });
 
 test('a double default has no sets and no winner', () => {
-  expect(summarize(start().result({ kind: 'doubleDefault' }).log)).toMatchObject({ ending: 'doubleDefault', ranking: null, sets: [] });
+  expect(summarize(start().result({ kind: 'doubleDefault' }).log)).toMatchObject({
+    ending: 'doubleDefault',
+    ranking: null,
+    sets: [],
+  });
 });
