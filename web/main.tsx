@@ -1,3 +1,4 @@
+import './polyfills';
 import { hydrateRoot } from 'react-dom/client';
 import { addressOf } from './address';
 import { LivePage, type PageData } from './LivePage';

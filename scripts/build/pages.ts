@@ -1,5 +1,6 @@
 import { cpSync } from 'node:fs';
 import { buildSync } from 'esbuild';
+import { OLDEST_BROWSERS } from './oldestBrowsers';
 
 buildSync({
   entryPoints: ['web/main.tsx'],
@@ -8,8 +9,7 @@ buildSync({
   minify: true,
   sourcemap: 'external',
   sourcesContent: false,
-  // Smart TVs and streaming software carry older browsers than phones do.
-  target: ['chrome94', 'safari15.4', 'firefox100'],
+  target: OLDEST_BROWSERS.pages.map(({ name, version }) => name + version),
   loader: { '.woff2': 'file', '.woff': 'file' },
   assetNames: 'fonts/[name]-[hash]',
   logLevel: 'warning',

@@ -30,7 +30,12 @@ export function TvControls({ canMirror }: { canMirror: boolean }) {
   }, []);
 
   return (
-    <div className="controls" data-awake={awake}>
+    <div
+      className="controls"
+      data-awake={awake}
+      // Focus keeps the controls visible, so a click must not move it here.
+      onMouseDown={(event) => event.preventDefault()}
+    >
       {canMirror && (
         <button aria-pressed={mirrored} onClick={() => choose('mirror', mirrored ? '' : '1')}>
           {t('spectator.mirror')}

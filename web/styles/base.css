@@ -80,7 +80,10 @@ time {
 .section {
   display: flex;
   flex-direction: column;
-  gap: 1.07em;
+}
+.site main > :not(:last-child),
+.stack > :not(:last-child) {
+  margin-bottom: 1.07em;
 }
 .site {
   max-width: 1200px;
@@ -95,15 +98,17 @@ time {
   display: flex;
   justify-content: center;
   align-items: center;
-  gap: 8px;
-  padding-top: 16px;
+  padding-top: 32px;
+}
+.site footer .ball {
+  margin-right: 8px;
 }
 .site footer .ball,
 .empty .ball {
   color: var(--accent);
 }
-.section {
-  gap: 0.6em;
+.section > :not(:last-child) {
+  margin-bottom: 0.6em;
 }
 .section > h2 {
   color: var(--muted);
@@ -122,7 +127,9 @@ time {
 .header {
   display: flex;
   align-items: center;
-  gap: 12px;
+}
+.header > * + * {
+  margin-left: 12px;
 }
 .header .display {
   font-size: clamp(1.44rem, 4vw, 2.1rem);

@@ -50,18 +50,17 @@ a[href]:active {
   background-color: var(--accentFill);
   color: var(--onAccent);
 }
-.back {
+.site main > .back {
   display: flex;
   align-self: flex-start;
   align-items: center;
-  gap: 8px;
   max-width: 100%;
   min-height: 48px;
-  margin: -12px 0 -16px;
+  margin: -12px 0 0;
   padding: 12px 4px;
   color: var(--accent);
   font-weight: 600;
-  overflow-wrap: anywhere;
+  word-break: break-word;
 }
 .back::before,
 .picker::after {
@@ -72,6 +71,9 @@ a[href]:active {
   border: solid currentColor;
   border-width: 0 0 2px 2px;
   transform: rotate(45deg);
+}
+.back::before {
+  margin-right: 8px;
 }
 .picker {
   position: relative;

@@ -1,3 +1,4 @@
+/* Chromium 79 ignores `gap` on a flex container: use a grid, or margins on the items. */
 @import '@fontsource/inter/400.css';
 @import '@fontsource/inter/600.css';
 @import '@fontsource/roboto-condensed/800-italic.css';

@@ -8,7 +8,6 @@
   position: relative;
   display: flex;
   flex-direction: column;
-  gap: 6px;
   padding: 14px 8px 60px;
   border-radius: 16px;
   text-align: center;
@@ -28,9 +27,11 @@
   line-height: 1.15;
 }
 .dots {
-  display: flex;
+  display: grid;
+  grid-auto-flow: column;
   justify-content: center;
   gap: 6px;
+  margin: 6px 0;
 }
 .dots i {
   width: 10px;
@@ -43,16 +44,17 @@
 }
 .pills {
   position: absolute;
-  inset: auto 4px 12px;
+  right: 2px;
+  bottom: 10px;
+  left: 2px;
   display: flex;
   flex-wrap: wrap;
   justify-content: center;
-  gap: 4px;
 }
 .pills > span {
   display: flex;
   align-items: center;
-  gap: 0.4em;
+  margin: 2px;
   padding: 4px 0.7em;
   border-radius: 1em;
   background: #fff;
@@ -60,6 +62,9 @@
   font-size: min(0.87em, 3.7vw);
   font-weight: 600;
   white-space: nowrap;
+}
+.pills .ball {
+  margin-right: 0.4em;
 }
 .pills > .stake,
 .countdown {
@@ -70,13 +75,13 @@
   display: flex;
   justify-content: space-between;
   align-items: center;
-  gap: 12px;
   padding: 10px 16px;
   border-radius: 14px;
   font-weight: 600;
 }
 .site .countdown b {
   flex: none;
+  margin-left: 12px;
   font-size: 1.87em;
 }
 .sets {
@@ -86,8 +91,8 @@
 .sets .name {
   white-space: nowrap;
 }
-.sets .team {
-  gap: min(0.55em, 1.6vw);
+.sets .team > :not(:last-child) {
+  margin-right: min(0.55em, 1.6vw);
 }
 .sets .score {
   min-width: 0.8em;
@@ -134,8 +139,8 @@
 .chart svg * {
   vector-effect: non-scaling-stroke;
 }
-.chart .stack {
-  gap: 4px;
+.chart .stack > :not(:last-child) {
+  margin-bottom: 4px;
 }
 .chart .team {
   font-size: 0.87em;
@@ -165,7 +170,7 @@
   font-size: min(0.8em, 3.3vw);
 }
 .shirts th:first-child {
-  overflow-wrap: normal;
+  word-break: normal;
 }
 .totals th:first-child {
   width: 40%;

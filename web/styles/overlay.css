@@ -7,7 +7,9 @@
 }
 .overlay {
   position: fixed;
-  inset: auto 3rem 3rem;
+  right: 3rem;
+  bottom: 3rem;
+  left: 3rem;
   display: flex;
   flex-direction: column;
   align-items: center;
@@ -15,7 +17,8 @@
   font-size: 1.9rem;
 }
 .overlay[data-position='top'] {
-  inset: 3rem 3rem auto;
+  top: 3rem;
+  bottom: auto;
   flex-direction: column-reverse;
 }
 .bar {
@@ -35,7 +38,6 @@
   flex: none;
   justify-content: center;
   align-items: center;
-  gap: 0.6rem;
 }
 .bar .label {
   flex: 1 1 auto;
@@ -43,11 +45,12 @@
   max-width: 24rem;
   padding: 0 1.1rem;
   line-height: 1;
-  overflow-wrap: anywhere;
+  word-break: break-word;
 }
 .serve {
   flex: none;
   width: 1.1em;
+  margin-right: 0.6rem;
   font-size: 0.8em;
 }
 .duel {
@@ -57,6 +60,9 @@
 .duel > :last-child,
 .duel > :last-child .label {
   flex-direction: row-reverse;
+}
+.duel > :last-child .serve {
+  margin: 0 0 0 0.6rem;
 }
 .duel .label {
   justify-content: space-between;
@@ -77,6 +83,7 @@
   font-size: 1.3rem;
 }
 .bar time {
+  margin-left: 0.6rem;
   color: #fff;
 }
 .tab p {

@@ -12,7 +12,6 @@
 .rows > li {
   display: flex;
   align-items: center;
-  gap: 0.55em;
   padding: 0.7em 0;
 }
 .rows > li + li {
@@ -21,8 +20,11 @@
 .team {
   display: flex;
   align-items: center;
-  gap: 0.55em;
   font-weight: 600;
+}
+.rows > li > :not(:last-child),
+.team > :not(:last-child) {
+  margin-right: 0.55em;
 }
 .swatch {
   flex: none;
@@ -48,7 +50,6 @@
   display: inline-flex;
   flex: none;
   align-items: center;
-  gap: 0.4em;
   padding: 0.2em 0.75em;
   border-radius: 1em;
   background: var(--muted-wash);
@@ -64,6 +65,7 @@
   content: '';
   width: 0.65em;
   height: 0.65em;
+  margin-right: 0.4em;
   border-radius: 50%;
   background: currentColor;
 }
@@ -128,7 +130,7 @@ tbody tr {
 th:first-child {
   padding-left: 0;
   text-align: left;
-  overflow-wrap: anywhere;
+  word-break: break-word;
 }
 abbr {
   text-decoration: none;

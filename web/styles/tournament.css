@@ -28,14 +28,18 @@
 .fixture {
   display: flex;
   flex-direction: column;
-  gap: 0.2em;
+}
+.fixture > * + * {
+  margin-top: 0.2em;
 }
 .fixture > .caption {
   display: flex;
   justify-content: space-between;
   align-items: center;
-  gap: 0.6em;
   min-height: 1.7em;
+}
+.fixture > .caption > * + * {
+  margin-left: 0.6em;
 }
 .fixture .team {
   min-height: 1.8em;
@@ -135,12 +139,12 @@
 .legend {
   display: flex;
   align-items: center;
-  gap: 8px;
   padding-left: 16px;
 }
 .legend .place {
   width: 12px;
   height: 12px;
+  margin-right: 8px;
   border-radius: 4px;
 }
 .bracket {
@@ -151,15 +155,14 @@
 @media (min-width: 800px) {
   .bracket {
     margin: 0;
-    padding-inline: 0;
+    padding: 0 0 8px;
   }
 }
 .rounds {
-  display: flex;
+  display: grid;
+  grid-auto-flow: column;
+  grid-auto-columns: 1fr;
   margin-bottom: 8px;
-}
-.rounds b {
-  flex: 1;
 }
 .draw {
   position: relative;
@@ -172,11 +175,13 @@
 }
 .draw .fixture {
   position: absolute;
-  gap: 0;
   padding: 8px 12px;
   border-radius: 14px;
   font-size: 14px;
   white-space: nowrap;
+}
+.draw .fixture > * {
+  margin-top: 0;
 }
 .draw .outcome {
   overflow: hidden;

@@ -13,7 +13,6 @@
   inset: 0;
   display: flex;
   flex-direction: column;
-  gap: 1.4rem;
   padding: 2rem;
   overflow: hidden;
   font-size: 2.4rem;
@@ -52,7 +51,7 @@
   align-items: center;
   padding: 1rem 1.6rem;
   background: var(--raised);
-  overflow-wrap: anywhere;
+  word-break: break-word;
 }
 .panel h2,
 .foot {
@@ -60,7 +59,6 @@
   flex: none;
   justify-content: center;
   align-items: center;
-  gap: 1rem;
   height: 8.4rem;
 }
 .panel h2 {
@@ -68,6 +66,7 @@
   line-height: 1;
 }
 .panel .ball {
+  margin-right: 1rem;
   font-size: 0.8em;
 }
 .panel .figure {
@@ -97,17 +96,18 @@
 .tv .countdown {
   display: flex;
   align-items: center;
-  gap: 0 1.6rem;
   font-size: 2.8rem;
 }
 .tv .countdown b {
   flex: none;
   font-size: 5.6rem;
 }
+.foot .countdown b {
+  margin-left: 1.6rem;
+}
 .middle {
-  display: flex;
-  flex-direction: column;
-  justify-content: center;
+  display: grid;
+  align-content: center;
   gap: 0.8rem;
   padding: 0 1rem;
 }
@@ -135,7 +135,9 @@
     zoom: 1.3;
   }
   .middle {
-    flex-direction: row;
+    display: grid;
+    grid-auto-flow: column;
+    justify-content: center;
     align-items: center;
     gap: 4rem;
     padding: 1rem;
@@ -144,8 +146,7 @@
 .ticker {
   display: flex;
   justify-content: space-between;
-  gap: 3rem;
-  margin-bottom: -0.6rem;
+  margin: 1.4rem 0 -0.6rem;
   font-size: 2rem;
   font-weight: 600;
 }
@@ -153,24 +154,35 @@
   flex: none;
   max-width: 55%;
 }
+.ticker > * + * {
+  margin-left: 3rem;
+}
 .ticker b {
   margin-right: 0.6rem;
   color: var(--accent);
   font-size: 1.25em;
 }
-.upcoming,
-.upcoming ul {
+.upcoming {
   display: flex;
   flex: 1;
-  gap: 1.4rem;
+  flex-direction: column;
   min-height: 0;
   text-align: center;
 }
-.upcoming,
+.upcoming ul {
+  display: grid;
+  flex: 1;
+  grid-auto-flow: column;
+  grid-auto-columns: minmax(0, 1fr);
+  grid-auto-rows: minmax(0, 1fr);
+  gap: 1.4rem;
+  min-height: 0;
+}
 .upcoming [data-heat='true'] {
-  flex-direction: column;
+  grid-auto-flow: row;
 }
 .upcoming h2 {
+  margin-bottom: 1.4rem;
   color: var(--accent);
   font-size: 6rem;
 }
@@ -179,7 +191,6 @@
   color: var(--text);
 }
 .upcoming .panel {
-  flex: 1;
   justify-content: center;
   font-size: 8rem;
 }
@@ -189,7 +200,7 @@
 }
 @media (max-aspect-ratio: 2/3) {
   .upcoming ul {
-    flex-direction: column;
+    grid-auto-flow: row;
   }
 }
 .controls {
@@ -197,7 +208,6 @@
   bottom: 16px;
   left: 50%;
   display: flex;
-  gap: 8px;
   font-size: max(15px, 1.2rem);
   white-space: nowrap;
   opacity: 0;
@@ -208,16 +218,12 @@
   opacity: 1;
   pointer-events: auto;
 }
-.controls:has(:focus-visible) {
+.controls:focus-within {
   opacity: 1;
-}
-@supports not selector(:has(a)) {
-  .controls:focus-within {
-    opacity: 1;
-  }
 }
 .controls button {
   flex: none;
+  margin: 0 4px;
   padding: 0.8em 1.2em;
   border: 1px solid var(--line);
   border-radius: 0.93em;

@@ -39,12 +39,12 @@
   overflow: hidden;
   text-overflow: ellipsis;
 }
-.coming h2 {
+.venue .coming h2 {
+  margin-bottom: 0.9rem;
   font-size: 2.2rem;
 }
 .coming .rows > li {
   display: grid;
-  gap: 0;
   padding: 0.55em 0;
 }
 .pairing {
@@ -69,7 +69,6 @@
   flex-direction: column;
   justify-content: center;
   align-items: center;
-  gap: 1rem;
   min-height: 0;
   text-align: center;
 }
@@ -81,10 +80,11 @@
   object-fit: contain;
 }
 .qr p {
+  margin-top: 1rem;
   font-size: 1.9rem;
 }
 /* A screen that stands upright. */
-@media (max-aspect-ratio: 1) {
+@media (max-aspect-ratio: 1/1) {
   .venue {
     grid-template: minmax(0, 1fr) auto / 1fr;
   }
@@ -96,8 +96,9 @@
     min-height: 22rem;
     zoom: 1.7;
   }
-  .coming {
+  .venue .coming {
     flex: 1.5;
+    margin: 0 1.07em 0 0;
   }
   .coming .card {
     flex: 1;
@@ -111,6 +112,7 @@
 }
 .tv .ranking h2,
 .tv .heat h2 {
+  margin-bottom: 0.35em;
   color: var(--accent);
   font-size: 1.7em;
 }
