@@ -1,7 +1,7 @@
 import { useEffect, useMemo, useState } from 'react';
 import type { Language } from '@/lib/i18n/translate';
 import { feedPath, viewAt, type Address } from './address';
-import { useLive, type LayoutProps } from './hooks/useLive';
+import { useLive, type Snapshot } from './hooks/useLive';
 import { ClockContext, PageContext, queryOf, type Page, type PageOptions } from './pageContext';
 import { Overlay } from './screens/Overlay';
 import { Tv } from './screens/Tv';
@@ -10,7 +10,7 @@ import { translatorFrom, type Strings } from './strings';
 import { pageTitle } from './words';
 
 /** What the server rendered the page from, and hands to the browser with it. */
-export interface PageData extends LayoutProps {
+export interface PageData extends Snapshot {
   language: Language;
   strings: Strings;
   options: PageOptions;
@@ -18,15 +18,20 @@ export interface PageData extends LayoutProps {
 
 const LAYOUTS = { page: Site, tv: Tv, overlay: Overlay };
 
+/** Midnight falls on a quarter hour of UTC in every time zone. */
+const QUARTER_HOUR_MS = 15 * 60_000;
+
 export function LivePage({ address, data }: { address: Address; data: PageData }) {
   const { language, strings } = data;
   const live = useLive(feedPath(address), data);
   const [options, setOptions] = useState(data.options);
+  const now = Math.floor(live.serverTime / QUARTER_HOUR_MS) * QUARTER_HOUR_MS;
   const page = useMemo(
     (): Page => ({
       t: translatorFrom(language, strings),
       language,
       slug: address.slug,
+      now,
       options,
       choose(name, value) {
         const chosen = { ...options, [name]: value };
@@ -34,7 +39,7 @@ export function LivePage({ address, data }: { address: Address; data: PageData }
         setOptions(chosen);
       },
     }),
-    [language, strings, address.slug, options],
+    [language, strings, address.slug, now, options],
   );
 
   const view = viewAt(address, live.view);

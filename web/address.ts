@@ -17,9 +17,9 @@ const PATH =
 /** Too short to be a real slug, so a path that cannot be read is just another unknown one. */
 const NO_SLUG = '-';
 
-/** Reads the path of a page or of its feed, on the server and in the browser alike. */
+/** Reads the path of a page or of its feed, in any letter case, on the server and in the browser alike. */
 export function addressOf(path: string): Address {
-  const [, root, slug = NO_SLUG, court, matchId, screen] = PATH.exec(path) ?? [];
+  const [, root, slug = NO_SLUG, court, matchId, screen] = PATH.exec(path.toLowerCase()) ?? [];
   const layout = screen === 'tv' || screen === 'overlay' ? screen : 'page';
   if (court) return { slug, court: +court, kind: 'court', layout: screen ? layout : 'tv' };
   return { slug, matchId, kind: root === 't' && !matchId ? 'tournament' : 'match', layout };

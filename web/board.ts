@@ -1,10 +1,8 @@
+import { selectMatchScore } from '@/core/log/mainScore';
 import { opponentOf, type Side } from '@/core/match/sides';
 import type { MatchBoard, Pair } from '@/core/public/types';
 
 export type BoardTeam = ReturnType<typeof teamOn>;
-
-/** Whether the match has a result: a winner or a draw. */
-export const isDecided = ({ winner, ending }: MatchBoard) => winner !== null || ending === 'draw';
 
 /** One team's share of the board. */
 export function teamOn(board: MatchBoard, side: Side) {
@@ -13,7 +11,7 @@ export function teamOn(board: MatchBoard, side: Side) {
     ...own(board.teams),
     side,
     /** The large number: points while the match is played, and sets at the end. */
-    figure: own(isDecided(board) ? board.setsWon : board.scores),
+    figure: own(selectMatchScore(!board.ending, board.scores, board.setsWon)),
     setsWon: own(board.setsWon),
     finishedSets: board.finishedSets.map(own),
     timeoutsUsed: own(board.timeoutsUsed),

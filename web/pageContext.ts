@@ -10,6 +10,8 @@ export interface Page {
   t: Translate;
   language: Language;
   slug: string;
+  /** The server's clock in milliseconds, rounded down to a quarter hour. */
+  now: number;
   options: PageOptions;
   /** An empty value takes the option out of the address. */
   choose: (name: keyof PageOptions, value: string) => void;

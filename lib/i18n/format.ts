@@ -36,6 +36,8 @@ export const formatDate = createDateFormatter(DATE);
 export const formatDay = createDateFormatter({ weekday: 'short', day: 'numeric', month: 'short' });
 /** 13:05 */
 export const formatTime = createDateFormatter(TIME);
+/** 13:05 CET */
+export const formatTimeWithZone = createDateFormatter({ ...TIME, timeZoneName: 'short' });
 /** 14 Mar 2027, 13:05 */
 export const formatDateTime = createDateFormatter({ ...DATE, ...TIME });
 

@@ -30,7 +30,7 @@ export function publicRoutes({ settings, folders }: Context, rooms: Rooms) {
   );
   router.use(ASSETS, express.static(folders.pages));
 
-  router.get(/^\/live\//, async ({ path }, response) => {
+  router.get(/^\/live\//i, async ({ path }, response) => {
     const channel = await rooms.channelOf(addressOf(path));
     response.status(channel.view ? 200 : 404).type('json');
     response.set(CLOCK_HEADER, String(Date.now()));
@@ -44,7 +44,7 @@ export function publicRoutes({ settings, folders }: Context, rooms: Rooms) {
     response.type('svg').send(await drawQrCode(link, { type: 'svg', margin: 3 }));
   });
 
-  router.get(/^\/[mt]\//, async (request, response) => {
+  router.get(/^\/[mt]\//i, async (request, response) => {
     const address = addressOf(request.path);
     // Even with the database down it is a page, which shows no error on air and recovers by itself.
     const channel = await rooms.channelOf(address).catch(() => undefined);
@@ -57,6 +57,8 @@ export function publicRoutes({ settings, folders }: Context, rooms: Rooms) {
       renderPage(new URL(request.path, settings.PUBLIC_URL), {
         view,
         stale: !channel,
+        // Without a view the body stays the same for every unavailable slug.
+        serverTime: view ? Date.now() : 0,
         language,
         options,
       }),

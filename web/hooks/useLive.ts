@@ -8,7 +8,12 @@ export interface LayoutProps {
   stale: boolean;
 }
 
-interface Live extends LayoutProps {
+export interface Snapshot extends LayoutProps {
+  /** The server's clock, in milliseconds, at the latest render or message. */
+  serverTime: number;
+}
+
+interface Live extends Snapshot {
   /** What to add to `performance.now()` to get the server's clock. Null until it has been heard. */
   clockOffset: number | null;
 }
@@ -27,13 +32,16 @@ function reduceLiveState(live: Live, message: News, receivedAt: number): Live {
   }
 }
 
-export function useLive(path: string, { view, stale }: LayoutProps): Live {
-  const [live, setLive] = useState<Live>({ view, stale, clockOffset: null });
+const advanceServerTime = (live: Live, receivedAt: number): Live =>
+  live.clockOffset === null ? live : { ...live, serverTime: receivedAt + live.clockOffset };
+
+export function useLive(path: string, { view, stale, serverTime }: Snapshot): Live {
+  const [live, setLive] = useState<Live>({ view, stale, serverTime, clockOffset: null });
   useEffect(
     () =>
       follow(path, (message) => {
         const receivedAt = performance.now();
-        setLive((previous) => reduceLiveState(previous, message, receivedAt));
+        setLive((previous) => advanceServerTime(reduceLiveState(previous, message, receivedAt), receivedAt));
       }),
     [path],
   );

@@ -1,6 +1,8 @@
 import { useEffect } from 'react';
 
 const RETRY_MS = 10_000;
+/** Safari grants the first lock only during a user gesture. */
+const RETRY_EVENTS = ['visibilitychange', 'pointerup'];
 
 /** Keeps the display on. Browsers let go when the tab is hidden or the battery is low. */
 export function useWakeLock() {
@@ -15,10 +17,10 @@ export function useWakeLock() {
 
     void take();
     const timer = setInterval(take, RETRY_MS);
-    document.addEventListener('visibilitychange', take);
+    for (const type of RETRY_EVENTS) document.addEventListener(type, take);
     return () => {
       clearInterval(timer);
-      document.removeEventListener('visibilitychange', take);
+      for (const type of RETRY_EVENTS) document.removeEventListener(type, take);
       void lock?.release();
     };
   }, []);

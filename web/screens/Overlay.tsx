@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import type { Board, MatchBoard, PublicCourt } from '@/core/public/types';
 import { teamsOf } from '@/lib/i18n/tournamentWords';
-import { isDecided, setTexts, teamsFrom } from '../board';
+import { setTexts, teamsFrom } from '../board';
 import { useCourtBoard } from '../hooks/useCourtBoard';
 import type { LayoutProps } from '../hooks/useLive';
 import { isMirrored, usePage } from '../pageContext';
@@ -66,7 +66,7 @@ function MatchBar({ board }: { board: MatchBoard }) {
   const atStake = board.atStake.find(Boolean);
   const [left, right] = teams.map((team) => (
     <Team key={team.side} team={team}>
-      {!isDecided(board) && <p className="tally">{team.setsWon}</p>}
+      {!board.ending && <p className="tally">{team.setsWon}</p>}
       <p className="figure">{team.figure}</p>
     </Team>
   ));
@@ -76,7 +76,7 @@ function MatchBar({ board }: { board: MatchBoard }) {
         <Countdown board={board} named />
         {atStake && <p>{t(`match.${atStake}`)}</p>}
         <MatchClock board={board} />
-        {isDecided(board) && <p>{setTexts(teams).join(', ')}</p>}
+        {board.ending && board.finishedSets.length > 0 && <p>{setTexts(teams).join(', ')}</p>}
       </div>
       <div className="bar duel">
         {left}

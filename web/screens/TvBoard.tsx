@@ -1,5 +1,5 @@
 import type { Board, MatchBoard } from '@/core/public/types';
-import { isDecided, setTexts, teamsFrom, type BoardTeam } from '../board';
+import { setTexts, teamsFrom, type BoardTeam } from '../board';
 import { HeatList } from '../match/HeatList';
 import { isMirrored, usePage } from '../pageContext';
 import { ServeMark } from '../ui/Ball';
@@ -28,7 +28,7 @@ export function TvBoard({ board }: { board: Board }) {
         <p className="phase">
           <span style={fitted(phase, 8, 2)}>{phase}</span>
         </p>
-        {!isDecided(board) && (
+        {!board.ending && (
           <p className="tally">
             {left.setsWon}–{right.setsWon}
           </p>

@@ -183,3 +183,10 @@ test.each([
   await scorer.send((table) => table.play('B'));
   await soon(() => bystander.state.scores).toEqual([0, 1]);
 });
+
+test('an address typed in capitals opens its page', async () => {
+  const { api } = await server.signIn();
+  const { slug } = await publishMatch(api, start());
+  for (const path of [`/m/${slug.toUpperCase()}`, `/m/${slug}/tv`.toUpperCase()])
+    expect((await api('GET', path)).status, path).toBe(200);
+});
