@@ -1,5 +1,5 @@
-import { useTransition } from 'react';
-import { attempt, Loading, Notice, SwitchRow } from '@/components/ui';
+import { useStore } from 'zustand';
+import { attempt, Notice, SwitchRow } from '@/components/ui';
 import { matchPath, tournamentPath } from '@/core/public/addresses';
 import type { Publishable } from '@/lib/api/syncApi';
 import { useWords } from '@/lib/i18n/useWords';
@@ -14,7 +14,8 @@ export function PublishControls({ entity, id }: { entity: Publishable; id: strin
   const { t } = useWords();
   const { publishing, serverUrl } = useStores();
   const offline = !useIsOnline() && t('publish.offline');
-  const [busy, run] = useTransition();
+  const pendingChange = useStore(publishing.state, (pendingChanges) => pendingChanges[id]);
+  const progress = pendingChange && t(`publish.progress.${pendingChange}`);
   const isMatch = entity === 'match';
   const match = useMatchItem(isMatch ? id : null);
   const tournament = useTournamentItem(isMatch ? match?.record.tournamentId : id);
@@ -24,15 +25,13 @@ export function PublishControls({ entity, id }: { entity: Publishable; id: strin
     slug,
   } = (isMatch ? match : tournament)?.publication ?? {};
 
-  const change = (wanted: { published: boolean; showNames: boolean }) =>
-    run(async () => {
-      await attempt(
-        t,
-        wanted.published
-          ? publishing.publish(entity, id, wanted)
-          : publishing.unpublish(entity, id),
-      );
-    });
+  const setPublished = (isOn: boolean) =>
+    attempt(
+      t,
+      isOn ? publishing.publish(entity, id, { showNames }) : publishing.unpublish(entity, id),
+    );
+  const setShowNames = (isOn: boolean) =>
+    attempt(t, publishing.publish(entity, id, { showNames: isOn }));
 
   return (
     <>
@@ -44,19 +43,21 @@ export function PublishControls({ entity, id }: { entity: Publishable; id: strin
         label={t('publish.switch')}
         hint={t(`publish.hint.${entity}`)}
         value={published}
-        disabledReason={offline}
-        onChange={(on) => change({ published: on, showNames })}
+        busy={pendingChange === 'opening' || pendingChange === 'closing'}
+        disabledReason={offline || progress}
+        onChange={setPublished}
       />
-      {busy && !published && <Loading />}
-      {published && !!slug && (
+      {!!progress && pendingChange !== 'updating' && <Notice message={progress} />}
+      {published && pendingChange !== 'closing' && !!slug && (
         <>
           <SharedLink link={`${serverUrl}${isMatch ? matchPath(slug) : tournamentPath(slug)}`} />
           <SwitchRow
             label={t('publish.showNames')}
             hint={t('publish.showNamesHint')}
             value={showNames}
-            disabledReason={offline}
-            onChange={(on) => change({ published, showNames: on })}
+            busy={pendingChange === 'updating'}
+            disabledReason={offline || progress}
+            onChange={setShowNames}
           />
           <ScreenLinks slug={slug} courts={isMatch ? undefined : tournament?.record.courts} />
         </>

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { RADIUS } from '@/constants/layout';
 import { usePalette } from '@/lib/theme/usePalette';
 import { ListRow, type ListRowProps } from './ListRow';
@@ -7,11 +7,13 @@ type Props = Pick<ListRowProps, 'icon' | 'disabledReason'> & {
   label: string;
   hint?: string;
   value: boolean;
+  /** Shows a spinner in place of the thumb. */
+  busy?: boolean;
   onChange: (value: boolean) => void;
 };
 
 /** The whole row is the switch, since a gloved thumb misses a small one. */
-export function SwitchRow({ label, hint, value, onChange, ...rest }: Props) {
+export function SwitchRow({ label, hint, value, busy, onChange, ...rest }: Props) {
   const palette = usePalette();
   const track = value
     ? { backgroundColor: palette.accentFill, borderColor: palette.accentFill }
@@ -22,6 +24,7 @@ export function SwitchRow({ label, hint, value, onChange, ...rest }: Props) {
       {...rest}
       role="switch"
       aria-checked={value}
+      aria-busy={busy}
       aria-label={label}
       accessibilityHint={hint}
       title={label}
@@ -29,7 +32,11 @@ export function SwitchRow({ label, hint, value, onChange, ...rest }: Props) {
       onPress={() => onChange(!value)}
       trailing={
         <View style={[styles.track, value && styles.on, track]}>
-          <View style={[styles.thumb, thumb]} />
+          {busy ? (
+            <ActivityIndicator aria-hidden color={thumb.backgroundColor} style={styles.thumb} />
+          ) : (
+            <View style={[styles.thumb, thumb]} />
+          )}
         </View>
       }
     />

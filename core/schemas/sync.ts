@@ -20,9 +20,15 @@ export const publicationSchema = z.object({
   /** Kept while unpublished, so that a printed QR code works again. */
   slug: z.string().nullable(),
   showNames: z.boolean(),
+  /** Counts publish and unpublish requests. Absent means 0. */
+  version: countSchema.optional(),
 });
 
-export const publishRequestSchema = z.object({ showNames: z.boolean().default(false) });
+/** With `baseVersion`, the request applies only to that version of the publication. */
+export const publishRequestSchema = z.object({
+  showNames: z.boolean().default(false),
+  baseVersion: countSchema.optional(),
+});
 
 /** The body of a PUT. `baseVersion` is the version that the edit started from, 0 for a new record. */
 export const putSchema = <T extends z.ZodType>(record: T) =>

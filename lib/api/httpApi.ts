@@ -94,8 +94,11 @@ export function createHttpApi(address: string, WebSocket?: unknown): SyncApi {
       download: (id, since) =>
         reply(http.get(pathOf('match', id), { params: { since } }), matchDownloadSchema),
       connect: (handlers) => openSyncSocket(address, token, handlers, WebSocket),
-      publish: (entity, id, showNames) =>
-        reply(http.post(`${pathOf(entity, id)}/publish`, { showNames }), publicationSchema),
+      publish: (entity, id, showNames, baseVersion) =>
+        reply(
+          http.post(`${pathOf(entity, id)}/publish`, { showNames, baseVersion }),
+          publicationSchema,
+        ),
       unpublish: (entity, id) =>
         reply(http.delete(`${pathOf(entity, id)}/publish`), publicationSchema),
       passes: (id) => reply(http.get(passesOf(id)), z.array(courtPassSchema)),

@@ -40,7 +40,12 @@ export interface CallerApi {
   changes(since: number, verify?: number[]): Promise<Changes>;
   download(matchId: string, since: number): Promise<MatchDownload>;
   connect(handlers: SocketHandlers): SyncSocket;
-  publish(entity: Publishable, id: string, showNames: boolean): Promise<Publication>;
+  publish(
+    entity: Publishable,
+    id: string,
+    showNames: boolean,
+    baseVersion?: number,
+  ): Promise<Publication>;
   unpublish(entity: Publishable, id: string): Promise<Publication>;
   passes(tournamentId: string): Promise<CourtPass[]>;
   makePass(tournamentId: string, court: number): Promise<CourtPass>;

@@ -8,9 +8,24 @@ import { matches } from './schema';
 import type { Revision } from './write';
 
 export function toMatchEntry(row: typeof matches.$inferSelect): MatchEntry {
-  const { ownerId, change, storedAt, version, summary, published, slug, showNames, ...record } =
-    row;
-  return { record, version, summary, publication: { published, slug, showNames } };
+  const {
+    ownerId,
+    change,
+    storedAt,
+    version,
+    summary,
+    published,
+    slug,
+    showNames,
+    publicationVersion,
+    ...record
+  } = row;
+  return {
+    record,
+    version,
+    summary,
+    publication: { published, slug, showNames, version: publicationVersion },
+  };
 }
 
 export const readMatches = async (db: Queries, where: SQL | undefined) =>

@@ -35,7 +35,7 @@ export async function readTournaments(
     return {
       record: { ...row.setup, id, name, schedule, updatedAt },
       version,
-      publication: { published, slug, showNames },
+      publication: { published, slug, showNames, version: row.publicationVersion },
     };
   });
 }

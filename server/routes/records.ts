@@ -40,8 +40,8 @@ export function recordRoutes(context: Context) {
   const publishing = (kind: Publishable) =>
     withCaller(async (caller, request) => {
       const key = ownKey(caller, idIn(request));
-      const { showNames } = await readPublishRequest(request);
-      return setPublication(context, kind, key, { published: true, showNames });
+      const options = await readPublishRequest(request);
+      return setPublication(context, kind, key, { published: true, ...options });
     });
 
   const unpublishing = (kind: Publishable) =>

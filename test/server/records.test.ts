@@ -53,7 +53,7 @@ test('a PUT sets neither owner, summary nor publication', async ({ server, club 
     version: 2,
     change: expect.any(Number),
     summary: expect.objectContaining({ status: 'live' }),
-    publication: { published: false, slug: null, showNames: false },
+    publication: { published: false, slug: null, showNames: false, version: 0 },
   });
 });
 
@@ -129,14 +129,14 @@ test('a link survives unpublishing, and reaches other devices', async ({
     const { slug, ...first } = await accepted(api('POST', path));
     expect([slug, first]).toEqual([
       expect.stringMatching(/^[a-z\d]{16}$/),
-      { published: true, showNames: false },
+      { published: true, showNames: false, version: 1 },
     ]);
     expect(await accepted(api('DELETE', path))).toMatchObject({ published: false, slug });
 
     const { cursor } = await changesOf(api);
     await accepted(api('POST', path, { showNames: true }));
     expect((await changesOf(api, cursor))[collection]).toMatchObject([
-      { version: 1, publication: { published: true, slug, showNames: true } },
+      { version: 1, publication: { published: true, slug, showNames: true, version: 3 } },
     ]);
   }
 });

@@ -42,10 +42,12 @@ export function createFakeAccount(onChange) {
     return row;
   }
 
-  function setPublication(entity, id, change) {
+  function setPublication(entity, id, change, baseVersion) {
     const row = find(entity, id);
-    return save({ ...row, publication: { ...row.publication, ...change(row.publication) } })
-      .publication;
+    const { version = 0 } = row.publication;
+    if (baseVersion !== undefined && baseVersion !== version) throw new AppError('staleVersion');
+    const publication = { ...row.publication, ...change(row.publication), version: version + 1 };
+    return save({ ...row, publication }).publication;
   }
 
   const calls = {
@@ -104,12 +106,17 @@ export function createFakeAccount(onChange) {
       return { ...entryOf(row), events, cursor: row.change };
     },
 
-    publish: (entity, id, showNames) =>
-      setPublication(entity, id, ({ slug }) => ({
-        published: true,
-        showNames,
-        slug: slug ?? randomUUID(),
-      })),
+    publish: (entity, id, showNames, baseVersion) =>
+      setPublication(
+        entity,
+        id,
+        ({ slug }) => ({
+          published: true,
+          showNames,
+          slug: slug ?? randomUUID(),
+        }),
+        baseVersion,
+      ),
 
     unpublish: (entity, id) => setPublication(entity, id, () => ({ published: false })),
   };

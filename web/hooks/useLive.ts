@@ -41,7 +41,9 @@ export function useLive(path: string, { view, stale, serverTime }: Snapshot): Li
     () =>
       follow(path, (message) => {
         const receivedAt = performance.now();
-        setLive((previous) => advanceServerTime(reduceLiveState(previous, message, receivedAt), receivedAt));
+        setLive((previous) =>
+          advanceServerTime(reduceLiveState(previous, message, receivedAt), receivedAt),
+        );
       }),
     [path],
   );

@@ -7,7 +7,8 @@ const listMatches = (text: string, pattern: RegExp) => text.match(pattern) ?? []
 const hasSibling = ({ parent }: Declaration, isMatch: (sibling: Declaration) => boolean) =>
   !!parent?.some((node) => node.type === 'decl' && isMatch(node));
 
-const isGridDisplay = ({ prop, value }: Declaration) => prop === 'display' && value.endsWith('grid');
+const isGridDisplay = ({ prop, value }: Declaration) =>
+  prop === 'display' && value.endsWith('grid');
 
 function getUnitFeature(unit: string): string {
   if (unit.startsWith('cq')) return 'css.types.length.container_query_length_units';

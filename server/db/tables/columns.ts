@@ -39,4 +39,5 @@ export const publicationColumns = () => ({
   published: boolean().notNull().default(false),
   slug: text().unique(),
   showNames: boolean().notNull().default(false),
+  publicationVersion: integer().notNull().default(0),
 });

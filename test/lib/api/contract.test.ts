@@ -197,9 +197,17 @@ describe.each(Object.keys(SERVERS))('%s', (name) => {
     const { slug } = await ana.publish('match', matchId, false);
     expect(await ana.unpublish('match', matchId)).toMatchObject({ published: false, slug });
     const publication = await ana.publish('match', matchId, true);
-    expect(publication).toEqual({ published: true, slug, showNames: true });
+    expect(publication).toEqual({ published: true, slug, showNames: true, version: 3 });
     expect((await ana.changes(0)).matches).toMatchObject([{ publication, version: 1 }]);
     expect(await problemOf(ana.publish('tournament', randomUUID(), false))).toBe('notFound');
+  });
+
+  test('rejects a publish request that a later unpublish request overtook', async () => {
+    const { matchId } = await begin();
+    const { version } = await ana.publish('match', matchId, false, 0);
+    const publication = await ana.unpublish('match', matchId);
+    expect(await problemOf(ana.publish('match', matchId, true, version))).toBe('staleVersion');
+    expect((await ana.changes(0)).matches).toMatchObject([{ publication }]);
   });
 
   test('lets a pass score its own court until it is revoked', async () => {
