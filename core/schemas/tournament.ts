@@ -1,19 +1,35 @@
 import * as z from 'zod';
-import { isKnownTimeZone } from '@/core/tournament/timeZone';
-import { idSchema, instantSchema, nameSchema, optionalNameSchema } from './common';
-import { courtIdSchema, fixtureSchema } from './fixture';
+import {
+  clockTimeSchema,
+  courtIdsSchema,
+  delaySchema,
+  MAX_COURTS,
+  MAX_DELAYS,
+  MAX_WINDOWS,
+  planningSchema,
+  playWindowSchema,
+  seasonSchema,
+  timeZoneSchema,
+  unavailabilitySchema,
+  weekdaySchema,
+} from './calendar';
+import {
+  countSchema,
+  idSchema,
+  instantSchema,
+  nameSchema,
+  optionalNameSchema,
+  textSchema,
+} from './common';
+import { courtNumberSchema } from './fixture';
 import { disciplineSchema, matchFormatSchema } from './format';
+import { MAX_LEGS, MAX_TEAMS, stageSchema, STORED_LIMIT_FACTOR } from './stage';
 import { teamBadgeSchema } from './team';
 
-export type { Fixture, Source } from './fixture';
-
-export const MAX_TEAMS = 256;
-export const MAX_COURTS = 64;
-export const MAX_FIXTURES = 5000;
-export const MATCH_MINUTES = { min: 5, max: 300 };
-
-/** Merging two devices' additions can pass a limit, so only the editor holds to it exactly. */
-const MERGE_ROOM = 2;
+export const MAX_DIVISIONS = 16;
+export const MAX_KNOCKOUTS = 3;
+export const MAX_ADDRESS_LENGTH = 200;
+export const MAX_UNAVAILABILITIES = 100;
 
 export const TOURNAMENT_FORMATS = [
   'roundRobin',
@@ -28,86 +44,83 @@ export const TOURNAMENT_FORMATS = [
   'sideOutQualification',
 ] as const;
 
-export const STANDINGS_RULES = ['spec', 'fivb'] as const;
+export const tournamentFormatSchema = z.enum(TOURNAMENT_FORMATS);
 
-const formatSchema = z.enum(TOURNAMENT_FORMATS);
-
-/** yyyy-MM-dd, in the tournament's time zone. */
-const daySchema = z.iso.date().regex(/^20/);
-
-/** HH:mm, in the tournament's time zone. */
-const clockTimeSchema = z.iso.time({ precision: -1 });
-
-const timeZoneSchema = z
-  .string()
-  .regex(/^[A-Za-z][\w+/-]{1,63}$/, { abort: true })
-  .refine(isKnownTimeZone, { params: { text: 'tournament.refusal.unknownTimeZone' } });
-
-const entrantSchema = teamBadgeSchema.extend({
+export const entrantSchema = teamBadgeSchema.extend({
   /** Of two withdrawn teams that were to meet, the first to leave loses. */
   withdrawnAt: instantSchema.nullable(),
+  unavailable: z.array(unavailabilitySchema).max(MAX_UNAVAILABILITIES),
+  /** Where and when it plays at home, in a season with home halls. */
+  home: z.object({ courtId: idSchema, weekday: weekdaySchema, time: clockTimeSchema }).nullable(),
 });
 
-/** A court with no name is called by its id. */
-const courtSchema = z.object({ id: courtIdSchema, name: optionalNameSchema });
+export const courtSchema = z.object({
+  id: idSchema,
+  number: courtNumberSchema,
+  /** A court with no name is called by its number. */
+  name: optionalNameSchema,
+  address: textSchema(MAX_ADDRESS_LENGTH).trim(),
+  isClosed: z.boolean(),
+});
 
 /** Each format reads only its own. */
-const formatOptionsSchema = z.object({
+export const formatOptionsSchema = z.object({
   groupCount: z.int().min(1).max(MAX_TEAMS),
   advancePerGroup: z.int().min(1).max(MAX_TEAMS),
   swissRounds: z.int().min(1).max(MAX_TEAMS),
   heatTarget: matchFormatSchema.shape.pointsPerSet,
+  legs: z.int().min(1).max(MAX_LEGS),
+  /** 2 is gold and silver, and 3 adds bronze. */
+  knockoutCount: z.int().min(1).max(MAX_KNOCKOUTS),
+  /** A knockout of the first teams of a Swiss table. */
+  swissKnockout: z.boolean(),
+  secondGroupPhase: z.boolean(),
+  /** The best teams of the next place fill the knockout's byes. */
+  bestThirds: z.boolean(),
+  allPlaces: z.boolean(),
+  semiFinals: z.boolean(),
   thirdPlace: z.boolean(),
   secondFinal: z.boolean(),
 });
 
-/** It keeps the format and options that it was drawn with, whatever the editor holds by now. */
-const scheduleSchema = z.object({
+export const divisionSchema = z.object({
   id: idSchema,
-  locked: z.boolean(),
-  format: formatSchema,
-  options: formatOptionsSchema,
-  fixtures: z.array(fixtureSchema).max(MAX_FIXTURES * MERGE_ROOM),
+  name: optionalNameSchema,
+  /** In seeding order. */
+  teams: z.array(entrantSchema).max(MAX_TEAMS * STORED_LIMIT_FACTOR),
+  format: tournamentFormatSchema,
+  /** One that the organizer has not set follows the number of teams. */
+  options: formatOptionsSchema.partial(),
+  courtIds: courtIdsSchema,
+  /** Each stage comes after those that it takes entries from. The first one holds the teams. */
+  stages: z.tuple([stageSchema], stageSchema),
 });
 
 export const tournamentSchema = z.object({
   id: idSchema,
   name: nameSchema,
   discipline: disciplineSchema,
-  startDate: daySchema,
-  /** Null: it ends with its last fixture. */
-  endDate: daySchema.nullable(),
-  startTime: clockTimeSchema,
-  /** After it, play goes on the next morning. Null: play never pauses. */
-  lastStart: clockTimeSchema.nullable(),
   timeZone: timeZoneSchema,
-  matchMinutes: z.int().min(MATCH_MINUTES.min).max(MATCH_MINUTES.max),
-  matchFormat: matchFormatSchema,
-  /** For the knockout after groups, or else the last rounds. Null: the same as `matchFormat`. */
-  laterMatchFormat: matchFormatSchema.nullable(),
-  standingsRule: z.enum(STANDINGS_RULES),
-  format: formatSchema,
-  /** One that the organizer has not set follows the number of teams. */
-  options: formatOptionsSchema.partial(),
-  /** In seeding order. */
-  teams: z.array(entrantSchema).max(MAX_TEAMS * MERGE_ROOM),
-  courts: z.array(courtSchema).max(MAX_COURTS * MERGE_ROOM),
-  schedule: scheduleSchema.nullable(),
+  courts: z.array(courtSchema).max(MAX_COURTS * STORED_LIMIT_FACTOR),
+  /** The highest number that any court has had. */
+  lastCourtNumber: countSchema,
+  windows: z.array(playWindowSchema).max(MAX_WINDOWS),
+  season: seasonSchema.nullable(),
+  delays: z.array(delaySchema).max(MAX_DELAYS),
+  planning: planningSchema,
+  divisions: z.array(divisionSchema).min(1).max(MAX_DIVISIONS),
+  /** False for a draft, whose stages have no fixtures. */
+  isDrawn: z.boolean(),
+  isLocked: z.boolean(),
+  /** The begun matches that the organizer took out of the tournament. No fixture reuses their ids. */
+  discardedMatchIds: z.array(idSchema),
+  commandQueues: z.record(idSchema, countSchema),
   updatedAt: instantSchema,
 });
 
-/** Stricter than `tournamentSchema`, which must accept dates merged from two devices. */
-export const tournamentSettingsSchema = tournamentSchema
-  .omit({ schedule: true })
-  .refine(({ startDate, endDate }) => !endDate || endDate >= startDate, {
-    path: ['endDate'],
-    params: { text: 'editor.endsBeforeStart' },
-  });
-
 export type Tournament = z.infer<typeof tournamentSchema>;
-export type TournamentFormat = Tournament['format'];
-export type StandingsRule = Tournament['standingsRule'];
+export type Division = z.infer<typeof divisionSchema>;
+export type TournamentFormat = z.infer<typeof tournamentFormatSchema>;
 export type FormatOptions = z.infer<typeof formatOptionsSchema>;
-export type Schedule = z.infer<typeof scheduleSchema>;
 export type Entrant = z.infer<typeof entrantSchema>;
 export type Court = z.infer<typeof courtSchema>;

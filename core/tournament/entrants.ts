@@ -8,20 +8,16 @@ export const toEntrant = ({ id, name, colour }: TeamBadge): Entrant => ({
   name,
   colour,
   withdrawnAt: null,
+  unavailable: [],
+  home: null,
 });
 
-/** Accepts the current name of `entrant`, or a name that no other member of `entrants` has. */
-export const createEntrantNameSchema = (entrant: Entrant, entrants: Entrant[]) =>
-  nameSchema.refine(
-    (name) =>
-      name === entrant.name ||
-      !entrants.some((other) => other.id !== entrant.id && fold(other.name) === fold(name)),
-    { params: { text: 'paste.reasons.nameTaken' } },
-  );
+/** Whether another member of `teams` has the name of `team`, ignoring case and accents. */
+export const isNameTaken = (team: Pick<TeamBadge, 'id' | 'name'>, teams: TeamBadge[]) =>
+  teams.some((other) => other.id !== team.id && fold(other.name) === fold(team.name));
 
-/** `random` returns numbers in [0, 1). */
-export const shuffleSeeding = <T>(teams: T[], random: () => number): T[] =>
-  teams
-    .map((team) => ({ team, sortKey: random() }))
-    .sort((a, b) => a.sortKey - b.sortKey)
-    .map(({ team }) => team);
+/** Accepts the current name of `team`, or a name that no other member of `teams` has. */
+export const createEntrantNameSchema = (team: TeamBadge, teams: TeamBadge[]) =>
+  nameSchema.refine((name) => name === team.name || !isNameTaken({ id: team.id, name }, teams), {
+    params: { text: 'paste.reasons.nameTaken' },
+  });

@@ -1,26 +1,26 @@
-import type { Fixture, Tournament } from '@/core/schemas/tournament';
+import { v5 } from 'uuid';
+import type { Fixture } from '@/core/schemas/fixture';
+import { getSourceKey } from './sources';
 
-const INDEX_AT = 9;
+/** A name-based UUID, so that every device derives the same id from `parentId` and `name`. */
+export const deriveId = (parentId: string, name: string) => v5(name, parentId);
 
-const digitsOf = (id: string, at: number) => parseInt(id.slice(at, at + 4), 16);
+/** Identifies a fixture within its stage: its position, or else its pairing and leg. */
+export const getFixtureKey = ({
+  position,
+  sides,
+  leg,
+}: Pick<Fixture, 'position' | 'sides' | 'leg'>) =>
+  position ?? `${sides.map(getSourceKey).sort().join('+')}/${leg}`;
 
-/** Flips bits in four of a UUID's random digits. Hashing 5,000 ids would take far longer. */
-function flipBits(id: string, at: number, mask: number): string {
-  const digits = (digitsOf(id, at) ^ mask).toString(16).padStart(4, '0');
-  return id.slice(0, at) + digits + id.slice(at + 4);
+/** The first id derived from `fixtureId` that is not in `takenIds`. */
+export function deriveMatchId(fixtureId: string, takenIds: ReadonlySet<string>): string {
+  const matchId = deriveId(fixtureId, 'match');
+  return takenIds.has(matchId) ? deriveMatchId(matchId, takenIds) : matchId;
 }
 
-export const nthFixtureId = (scheduleId: string, index: number) =>
-  flipBits(scheduleId, INDEX_AT, index + 1);
-
-export const indexInDraw = (scheduleId: string, fixtureId: string) =>
-  (digitsOf(scheduleId, INDEX_AT) ^ digitsOf(fixtureId, INDEX_AT)) - 1;
-
-/** The same on every device, so two that start one fixture write to one match. */
-export const matchIdOf = (fixtureId: string) => flipBits(fixtureId, 0, 0xffff);
-
-/** Undefined for a match of a discarded schedule, which is an ordinary match from then on. */
-export function fixtureOfMatch({ schedule }: Tournament, matchId: string): Fixture | undefined {
-  const fixtureId = matchIdOf(matchId); // Flipping twice gives the first id back.
-  return schedule?.fixtures.find(({ id }) => id === fixtureId);
+/** The ids of the new fixture with `key` in the stage `stageId`. */
+export function deriveFixtureIds(stageId: string, key: string, takenMatchIds: ReadonlySet<string>) {
+  const id = deriveId(stageId, key);
+  return { id, matchId: deriveMatchId(id, takenMatchIds) };
 }

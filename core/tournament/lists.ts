@@ -17,3 +17,10 @@ export function groupBy<T, K>(items: readonly T[], keyOf: (item: T, index: numbe
 
 export const inTwos = <T>(items: T[]) =>
   range(Math.ceil(items.length / 2)).map((index) => items.slice(index * 2, index * 2 + 2));
+
+/** Returns the value of `key`, after setting it to `create()` if `map` has none. */
+export function getOrCreate<K, V>(map: Map<K, V>, key: K, create: () => V): V {
+  let value = map.get(key);
+  if (value === undefined) map.set(key, (value = create()));
+  return value;
+}

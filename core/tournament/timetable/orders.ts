@@ -1,70 +1,133 @@
-import { groupBy, range } from '../lists';
-import { seededLots } from '../lots';
-import type { Booking, Gate } from './bookings';
+import { groupBy } from '../lists';
+import { createSeededRandom } from '../random';
+import { getTableKey } from '../sources';
+import type { Dependency, Task } from './types';
 
-/** How many bookings may be packed in all to try other ways of breaking ties. */
-const RETRY_BUDGET = 400;
-const MAX_RETRIES = 10;
-
-interface Urgency {
-  booking: Booking;
-  /** The longest chain of matches that must follow it. */
-  chain: number;
-  /** The same, counting the part of its round that follows it. */
-  fineChain: number;
-  /** Lets groups of different sizes take turns and finish together. */
-  turn: number;
+/** A round-robin task's distance from the end of its group. */
+interface GroupProgress {
+  roundsAfter: number;
+  roundCount: number;
+  /** The share of its group's tasks that are not before it. */
+  remainingShare: number;
 }
 
-const isRoundRobin = ({ fixture }: Booking) =>
-  fixture.stage === 'league' || fixture.stage === 'group';
+/** Gives the slots that must follow a task, beyond those of its dependents. */
+type OwnUrgency = (progress: GroupProgress) => number;
 
-/** Each measure is greater for a booking than for all that wait for it. */
-function urgencies(bookings: Booking[]): Urgency[] {
-  const groups = groupBy(bookings.filter(isRoundRobin), ({ fixture }) => fixture.group);
-  const behind = new Map<Gate, number>();
-  const following = new Map<number | undefined, number>();
-  const fromLast = [...bookings].reverse().map((booking) => {
-    const tail = Math.max(0, ...booking.opens.map((gate) => behind.get(gate) ?? 0));
-    for (const gate of booking.waitsAt) behind.set(gate, Math.max(tail + 1, behind.get(gate) ?? 0));
+export const getBestPlace = ({ fixture }: Task) => fixture.places?.[0] ?? 0;
 
-    const { group, round } = booking.fixture;
-    const peers = groups.get(group);
-    if (!peers) return { booking, chain: tail, fineChain: tail, turn: tail };
-    const rounds = peers.at(-1)?.fixture.round ?? round;
-    const after = following.get(group) ?? 0;
-    following.set(group, after + 1);
-    return {
-      booking,
-      chain: tail + Math.max(0, rounds - round),
-      fineChain: tail + ((after + 1) * rounds) / peers.length,
-      turn: bookings.length - (round - 0.5) / rounds,
-    };
-  });
-  // Where all else is equal, the match with the most at stake comes last.
-  return fromLast.reverse().sort((a, b) => bestPlace(b.booking) - bestPlace(a.booking));
+function getGroupProgress(tasks: Task[]): Map<Task, GroupProgress> {
+  const progress = new Map<Task, GroupProgress>();
+  const unordered = tasks.filter(({ fixture, isInSequence }) => fixture.leg && !isInSequence);
+  for (const members of groupBy(unordered, ({ fixture }) => getTableKey(fixture)).values()) {
+    const rounds = members.map(({ fixture }) => fixture.round);
+    const lastRound = rounds.at(-1) ?? 0;
+    const roundCount = lastRound - (rounds[0] ?? 0) + 1;
+    members.forEach((task, index) => {
+      const roundsAfter = Math.max(0, lastRound - task.fixture.round);
+      progress.set(task, { roundsAfter, roundCount, remainingShare: 1 - index / members.length });
+    });
+  }
+  return progress;
 }
 
-export const bestPlace = ({ fixture }: Booking) => fixture.places?.[0] ?? 0;
+/** The time that must follow each task's end. It is greater for a task than for its dependents. */
+function measureUrgencies(
+  tasks: Task[],
+  progress: Map<Task, GroupProgress>,
+  getOwnUrgency: OwnUrgency,
+) {
+  const tails = new Map<Dependency, number>();
+  const urgencies = new Map<Task, number>();
+  for (const task of [...tasks].reverse()) {
+    const own = progress.get(task);
+    const tail = task.outgoing.reduce(
+      (longest, dependency) => Math.max(longest, tails.get(dependency) ?? 0),
+      0,
+    );
+    const urgency = tail + (own ? getOwnUrgency(own) * task.duration : 0);
+    urgencies.set(task, urgency);
+    for (const dependency of task.incoming) {
+      tails.set(
+        dependency,
+        Math.max(tails.get(dependency) ?? 0, urgency + task.duration + dependency.gap),
+      );
+    }
+  }
+  return urgencies;
+}
 
-/** The orders worth packing, the plainest first. No one rule gives the fewest slots every time. */
-export function candidateOrders(bookings: Booking[]): Booking[][] {
-  // The circle method's own order fills every slot.
-  if (bookings.every(({ fixture }) => fixture.stage === 'league')) return [bookings];
+/** Among equally urgent tasks, the match with the most at stake comes last. */
+const sortByUrgency = (tasks: Task[], getUrgency: (task: Task) => number) =>
+  tasks
+    .map((task) => ({ task, urgency: getUrgency(task) }))
+    .sort((a, b) => b.urgency - a.urgency || getBestPlace(b.task) - getBestPlace(a.task))
+    .map(({ task }) => task);
 
-  const lot = seededLots(1);
-  const retries = Math.min(MAX_RETRIES, Math.floor(RETRY_BUDGET / bookings.length));
-  const measures = bookings.some(isRoundRobin)
-    ? (['turn', 'chain', 'fineChain'] as const)
-    : (['chain'] as const);
-  const all = urgencies(bookings);
-  const orderBy = (measure: (urgency: Urgency) => number) =>
-    all
-      .map((urgency) => ({ booking: urgency.booking, rank: measure(urgency) }))
-      .sort((a, b) => b.rank - a.rank)
-      .map(({ booking }) => booking);
-  return [
-    ...measures.map((name) => orderBy((urgency) => urgency[name])),
-    ...range(retries).map(() => orderBy(({ chain }) => chain && chain + lot())),
-  ];
+/**
+ * The orders in which to pack `tasks`, which are in dependency order. No one rule gives the fewest
+ * slots every time, so `listOrders` has several, and `createRandomOrder` breaks ties in new ways.
+ */
+export function createOrders(tasks: Task[]) {
+  const progress = getGroupProgress(tasks);
+  const chains = measureUrgencies(tasks, progress, ({ roundsAfter }) => roundsAfter);
+  const sortBy = (urgencies: Map<Task, number>) =>
+    sortByUrgency(tasks, (task) => urgencies.get(task) ?? 0);
+  const random = createSeededRandom(1);
+  const shortestDuration = tasks.reduce(
+    (shortest, { duration }) => Math.min(shortest, duration),
+    Infinity,
+  );
+  const groupCount = new Set([...progress.keys()].map(({ fixture }) => getTableKey(fixture))).size;
+
+  return {
+    getLongestChainOrder: () => sortBy(chains),
+
+    listOrders(): Task[][] {
+      if (groupCount === 0) return [sortBy(chains)];
+      // The circle method's own order fills every slot.
+      if (groupCount === 1 && progress.size === tasks.length) return [tasks];
+      const alternateGroups: OwnUrgency = (own) =>
+        (tasks.length * (own.roundsAfter + 0.5 + own.roundCount)) / own.roundCount;
+      const countPartRounds: OwnUrgency = (own) => own.remainingShare * own.roundCount;
+      return [
+        sortBy(measureUrgencies(tasks, progress, alternateGroups)),
+        sortBy(chains),
+        sortBy(measureUrgencies(tasks, progress, countPartRounds)),
+      ];
+    },
+
+    createRandomOrder: () =>
+      sortByUrgency(tasks, (task) => {
+        const chain = chains.get(task) ?? 0;
+        return chain > 0 || progress.has(task) ? chain + random() * shortestDuration : 0;
+      }),
+  };
+}
+
+/**
+ * Sorts `tasks`, which are in dependency order, by their stored starts, and keeps each after its
+ * prerequisites. A task without a start follows the rest of its stage.
+ */
+export function sortByStoredStart(tasks: Task[]): Task[] {
+  const lastStarts = new Map<string, number>();
+  for (const { fixture, storedPosition } of tasks) {
+    if (storedPosition)
+      lastStarts.set(
+        fixture.stageId,
+        Math.max(lastStarts.get(fixture.stageId) ?? 0, storedPosition.start),
+      );
+  }
+  const sortKeys = new Map<Task | Dependency, number>();
+  const getSortKey = (item: Task | Dependency) => sortKeys.get(item) ?? 0;
+  for (const task of tasks) {
+    const { storedPosition, fixture, courts, incoming, outgoing } = task;
+    const start =
+      storedPosition?.start ?? lastStarts.get(fixture.stageId) ?? Number.MAX_SAFE_INTEGER - 1;
+    // Of the tasks with one start, those that can keep their court come first.
+    const ownKey = storedPosition && courts.includes(storedPosition.court) ? start : start + 1;
+    const sortKey = Math.max(ownKey, ...incoming.map(getSortKey));
+    for (const item of [task, ...outgoing]) sortKeys.set(item, Math.max(sortKey, getSortKey(item)));
+  }
+  return [...tasks].sort((a, b) => getSortKey(a) - getSortKey(b));
 }

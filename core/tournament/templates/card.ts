@@ -1,0 +1,113 @@
+import { err, ok } from '@/core/result';
+import type { Source } from '@/core/schemas/fixture';
+import type { Stage } from '@/core/schemas/stage';
+import type { Division, Tournament, TournamentFormat } from '@/core/schemas/tournament';
+import {
+  checkDivision,
+  checkFixtureCount,
+  createTrialIds,
+  drawDivision,
+  rebuildStages,
+  toDraft,
+} from '../commands/draw';
+import { groupBy, sum } from '../lists';
+import { findDivision, replaceDivision } from '../record';
+import { getSourceKey, isBye } from '../sources';
+import { planAfresh } from '../timetable/plan';
+import { getPlayDate } from '../timetable/windows';
+import { getFinishTime, isCertainContest, isPendingSecondFinal, isUnplaced } from '../view/queries';
+import { NO_SUMMARIES, resolveTournament } from '../view/resolve';
+import type { TournamentResult } from '../violation';
+
+export interface FormatCard {
+  /** The division's matches, without heats and a possible second final. */
+  matches: number;
+  heats: number;
+  /** The fewest matches and heats that any of its teams plays. */
+  fewest: number;
+  secondFinal: boolean;
+  /** When the tournament's last placed match is due to end. */
+  endsAt: string | null;
+  /** The number of dates on which the tournament has a match. */
+  dateCount: number;
+  /** The number of the tournament's fixtures that do not fit its play windows. */
+  unplacedCount: number;
+}
+
+/** The number of rounds of `stage` that are still to be paired. */
+const countUnpairedRounds = ({ fixtures }: Stage) =>
+  groupBy(
+    fixtures.filter(({ sides }) => sides[0]?.kind === 'unpaired'),
+    ({ round }) => round,
+  ).size;
+
+/** Follows each entry's shortest way out of the division, from the last fixture back to the first. */
+function countFewestMatches({ stages, teams }: Division): number {
+  const counts = new Map<string, number>();
+  const getCount = (source: Source) => counts.get(getSourceKey(source)) ?? 0;
+  const addCount = (source: Source, count: number) =>
+    counts.set(getSourceKey(source), getCount(source) + count);
+
+  for (const stage of [...stages].reverse()) {
+    const stageId = stage.id;
+    for (const { id: fixtureId, sides } of [...stage.fixtures].reverse()) {
+      const [onWin, onLoss] = [
+        getCount({ kind: 'winner', fixtureId }),
+        getCount({ kind: 'loser', fixtureId }),
+      ];
+      for (const side of sides)
+        addCount(side, sides.some(isBye) ? onWin : 1 + Math.min(onWin, onLoss));
+    }
+    stage.entries.forEach((entries, group) => {
+      const laterCounts = entries.map((_, index) => {
+        const place = index + 1;
+        const rank = sum(stage.entries.map(({ length }) => Number(length >= place)));
+        return (
+          getCount({ kind: 'place', stageId, group, place }) +
+          getCount({ kind: 'best', stageId, place, rank })
+        );
+      });
+      for (const entry of entries)
+        addCount(entry, Math.min(...laterCounts) + countUnpairedRounds(stage));
+    });
+  }
+  return Math.min(...teams.map(({ id }) => counts.get(id) ?? 0));
+}
+
+/**
+ * Summarizes the schedule that `tournament` would get if `division` were drawn in `format`. Other
+ * divisions take part in the timetable if they can be drawn.
+ */
+export function buildFormatCard(
+  tournament: Tournament,
+  division: Division,
+  format: TournamentFormat,
+): TournamentResult<FormatCard> {
+  const trialDivision = rebuildStages(tournament, { ...division, format }, { reseed: true });
+  const violation = checkDivision(tournament, trialDivision);
+  if (violation) return err(violation);
+
+  const draft = toDraft(replaceDivision(tournament, trialDivision));
+  const divisions = draft.divisions
+    .filter((each) => !checkDivision(draft, each))
+    .map((each) => drawDivision(each, { isReseeded: true, createIds: createTrialIds }));
+  const drawn = { ...draft, divisions, isDrawn: true };
+  const excess = checkFixtureCount(drawn);
+  if (excess) return err(excess);
+
+  const planned = planAfresh(drawn, { skipsRefinement: true });
+  const { fixtures } = resolveTournament(planned, NO_SUMMARIES);
+  const ownFixtures = fixtures.filter(({ divisionId }) => divisionId === division.id);
+  const contests = ownFixtures.filter(isCertainContest);
+  const heats = contests.filter(({ kind }) => kind === 'heat').length;
+  const times = new Set(fixtures.filter(isCertainContest).flatMap(({ time }) => time ?? []));
+  return ok({
+    matches: contests.length - heats,
+    heats,
+    fewest: countFewestMatches(findDivision(drawn, division.id) ?? trialDivision),
+    secondFinal: ownFixtures.some(isPendingSecondFinal),
+    endsAt: getFinishTime(fixtures),
+    dateCount: new Set([...times].map((time) => getPlayDate(planned, time))).size,
+    unplacedCount: fixtures.filter(isUnplaced).length,
+  });
+}
