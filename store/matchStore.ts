@@ -3,7 +3,7 @@ import { applyAction, type LogAction } from '@/core/log/applyAction';
 import { err, ok } from '@/core/result';
 import { matchEventSchema, type MatchLog } from '@/core/schemas/event';
 import { matchRecordSchema, type MatchRecord } from '@/core/schemas/match';
-import { fixtureOfMatch } from '@/core/tournament/ids';
+import { findMatchFixture } from '@/core/tournament/record';
 import { stamped } from '@/lib/storage/entries';
 import { checked } from '@/lib/storage/json';
 import type { OwnerRepository } from '@/lib/storage/repository';
@@ -125,7 +125,7 @@ export function createMatchStore(
       toResult(
         owners.change({ match: id }, async (repository) => {
           const tournaments = [...repository.tournament.entries.values()];
-          if (tournaments.some(({ record }) => fixtureOfMatch(record, id))) {
+          if (tournaments.some(({ record }) => findMatchFixture(record, id))) {
             throw new AppError('forbidden');
           }
           await repository.delete({ entity: 'match', id });

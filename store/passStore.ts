@@ -1,6 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 import { courtPassSchema, type CourtPass } from '@/core/schemas/account';
-import { fixtureOfMatch } from '@/core/tournament/ids';
+import { findMatchFixture } from '@/core/tournament/record';
 import { secretSlot } from '@/lib/account/secrets';
 import { toResult, AppError } from '@/lib/errors';
 import { keepUnsent } from '@/lib/sync/deletions';
@@ -23,7 +23,7 @@ export function createPassStore(owners: Owners, sync: SyncStore, dependencies: D
       fromScratch: isNew,
       covers({ tournament }, { id }) {
         const record = tournament.entries.get(pass.tournamentId)?.record;
-        return record !== undefined && fixtureOfMatch(record, id)?.court === pass.court;
+        return record !== undefined && findMatchFixture(record, id)?.court === pass.court;
       },
     });
     await toResult(mergeCopies());

@@ -2,9 +2,9 @@ import { dequal } from 'dequal';
 import { isLogCorrection } from '@/core/log/log';
 import { summarize } from '@/core/log/summary';
 import type { MatchLog } from '@/core/schemas/event';
-import { refusalToChange } from '@/core/tournament/guards';
-import { fixtureOfMatch } from '@/core/tournament/ids';
-import { resolveTournament } from '@/core/tournament/resolve';
+import { checkResultChange } from '@/core/tournament/view/guards';
+import { findMatchFixture } from '@/core/tournament/record';
+import { resolveTournament } from '@/core/tournament/view/resolve';
 import type { OwnerRepository } from '@/lib/storage/repository';
 import type { StoredLog } from '@/lib/storage/packedLog';
 
@@ -27,8 +27,8 @@ export function checkResultLock(repository: OwnerRepository, log: StoredLog, nex
   if (dequal(getResult(log.events), getResult(nextEvents))) return null;
 
   const tournament = repository.tournament.entries.get(tournamentId)?.record;
-  const fixture = tournament && fixtureOfMatch(tournament, id);
+  const fixture = tournament && findMatchFixture(tournament, id);
   if (!fixture) return null;
   const view = resolveTournament(tournament, getSummary);
-  return refusalToChange(tournament, view, fixture.id);
+  return checkResultChange(tournament, view, fixture.id);
 }

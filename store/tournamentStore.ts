@@ -1,12 +1,12 @@
 import { err, ok } from '@/core/result';
 import type { Tournament } from '@/core/schemas/tournament';
-import type { Decision } from '@/core/tournament/refusal';
+import type { TournamentResult } from '@/core/tournament/violation';
 import { stamped } from '@/lib/storage/entries';
 import { toErrorResult, toResult, type ActionResult } from '@/lib/errors';
 import type { Owners } from './owners';
 import type { Dependencies } from './dependencies';
 
-type Edit = (current: Tournament) => Tournament | Decision<Tournament>;
+type Edit = (current: Tournament) => Tournament | TournamentResult<Tournament>;
 
 export function createTournamentStore(owners: Owners, dependencies: Dependencies) {
   return {

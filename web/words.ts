@@ -1,12 +1,12 @@
 import type { Board, MatchBoard, PublicView } from '@/core/public/types';
-import { isRegularEnding } from '@/core/tournament/queries';
+import { isRegularEnding } from '@/core/tournament/view/queries';
 import { dotted, pairingText } from '@/lib/i18n/text';
 import {
-  courtName,
-  fixtureTitle,
+  getCourtLabel,
+  getFixtureTitle,
   getCourtName,
-  stageName,
-  teamsOf,
+  getRoundName,
+  listShownTeams,
 } from '@/lib/i18n/tournamentWords';
 import type { Translate } from '@/lib/i18n/translate';
 import { teamsFrom } from './board';
@@ -35,11 +35,12 @@ export function pauseText(t: Translate, { kind }: NonNullable<MatchBoard['pause'
 
 export function pageHeading(t: Translate, { state, details }: PublicView): string {
   if (details.kind === 'tournament') return details.name;
-  if (details.kind === 'court') return dotted(courtName(t, details.court), details.tournament.name);
+  if (details.kind === 'court')
+    return dotted(getCourtLabel(t, details.court), details.tournament.name);
   if (state?.kind === 'match') return pairingText(state.teams);
   const fixture = details.partOf?.fixture;
-  if (fixture?.stage === 'heat') return stageName(t, fixture.name);
-  const teams = state?.pairs ?? (fixture && teamsOf(t, fixture));
+  if (fixture?.stage === 'heat') return getRoundName(t, fixture.name);
+  const teams = state?.pairs ?? (fixture && listShownTeams(t, fixture));
   return teams ? pairingText(teams) : t('common.appName');
 }
 
@@ -55,8 +56,12 @@ export function pageSubheading(t: Translate, { state, details }: PublicView): st
   if (!details.partOf)
     return dotted(state?.kind === 'match' && t(`discipline.${state.discipline}`), details.court);
   const { tournament, fixture } = details.partOf;
-  const stage = fixture.stage !== 'heat' && stageName(t, fixture.name);
-  return dotted(fixtureTitle(t, fixture), stage, getCourtName(t, tournament.courts, fixture.court));
+  const stage = fixture.stage !== 'heat' && getRoundName(t, fixture.name);
+  return dotted(
+    getFixtureTitle(t, fixture),
+    stage,
+    getCourtName(t, tournament.courts, fixture.court),
+  );
 }
 
 export function pageTitle(t: Translate, view: PublicView | null): string {

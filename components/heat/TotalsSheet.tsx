@@ -6,7 +6,7 @@ import { confirmOdd } from '@/components/tournament/fixture/confirmOdd';
 import { Button, Sheet } from '@/components/ui';
 import { typedPointsSchema } from '@/core/schemas/matchResult';
 import type { TeamBadge } from '@/core/schemas/team';
-import { areUsualTotals } from '@/core/tournament/presses';
+import { areUsualTotals } from '@/core/tournament/matchSetup';
 import { useSchemaForm } from '@/lib/hooks/useSchemaForm';
 import { useWords } from '@/lib/i18n/useWords';
 

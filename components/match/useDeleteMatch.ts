@@ -1,5 +1,5 @@
 import { attempt, confirm } from '@/components/ui';
-import { fixtureOfMatch } from '@/core/tournament/ids';
+import { findMatchFixture } from '@/core/tournament/record';
 import { pairingText } from '@/lib/i18n/text';
 import { useWords } from '@/lib/i18n/useWords';
 import { useMatchItem } from '@/store/matchHooks';
@@ -16,7 +16,7 @@ export function useDeleteMatch(id: string) {
     teams,
     disabledReason:
       tournament &&
-      fixtureOfMatch(tournament, id) &&
+      findMatchFixture(tournament, id) &&
       t('home.partOfTournament', { name: tournament.name }),
 
     /** Asks first. `leave` runs before the match goes, for a screen that shows it. */

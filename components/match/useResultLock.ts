@@ -1,7 +1,7 @@
 import { useResolvedTournament } from '@/components/tournament/useResolvedTournament';
-import { refusalToChange } from '@/core/tournament/guards';
-import { fixtureOfMatch } from '@/core/tournament/ids';
-import { tournamentRefusalText } from '@/lib/i18n/tournamentWords';
+import { checkResultChange } from '@/core/tournament/view/guards';
+import { findMatchFixture } from '@/core/tournament/record';
+import { getTournamentViolationText } from '@/lib/i18n/tournamentWords';
 import { useWords } from '@/lib/i18n/useWords';
 import { useMatchItem } from '@/store/matchHooks';
 
@@ -10,7 +10,7 @@ export function useResultLock(id: string): string | null {
   const { t } = useWords();
   const item = useMatchItem(id);
   const resolved = useResolvedTournament(item?.summary?.ending ? item.record.tournamentId : null);
-  const fixture = resolved && fixtureOfMatch(resolved.tournament, id);
-  const refusal = fixture && refusalToChange(resolved.tournament, resolved.view, fixture.id);
-  return refusal ? tournamentRefusalText(t, refusal) : null;
+  const fixture = resolved && findMatchFixture(resolved.tournament, id);
+  const refusal = fixture && checkResultChange(resolved.tournament, resolved.view, fixture.id);
+  return refusal ? getTournamentViolationText(t, refusal) : null;
 }

@@ -5,9 +5,14 @@ import { useFixtureNavigation } from '@/components/tournament/fixture/useFixture
 import { useScope } from '@/components/tournament/scope';
 import { Button, EmptyState, IconButton, Screen } from '@/components/ui';
 import type { CourtPass } from '@/core/schemas/account';
-import { getCourtStatus, isInPlay, isSettled, listedFixtures } from '@/core/tournament/queries';
-import type { FixtureView } from '@/core/tournament/types';
-import { courtName } from '@/lib/i18n/tournamentWords';
+import {
+  getCourtStatus,
+  isInPlay,
+  isSettled,
+  filterFixtures,
+} from '@/core/tournament/view/queries';
+import type { FixtureView } from '@/core/tournament/view/types';
+import { getCourtLabel } from '@/lib/i18n/tournamentWords';
 import { useWords } from '@/lib/i18n/useWords';
 import { CourtMenu } from './CourtMenu';
 import { FinalRanking } from './FinalRanking';
@@ -24,12 +29,12 @@ export function CourtScreen({ pass }: { pass: CourtPass }) {
   };
   const { live, next } = getCourtStatus(view.fixtures, court.id);
   const due = live ?? next;
-  const fixtures = listedFixtures(view.fixtures, { court: court.id });
+  const fixtures = filterFixtures(view.fixtures, { court: court.id });
   const toPlay = fixtures.filter((fixture) => !isSettled(fixture));
 
   return (
     <Screen
-      title={courtName(t, court)}
+      title={getCourtLabel(t, court)}
       subtitle={tournament.name}
       scroll={false}
       footer={due && <DueButton fixture={due} />}

@@ -5,7 +5,7 @@ import type { CourtPass } from '@/core/schemas/account';
 import type { Court } from '@/core/schemas/tournament';
 import { passLink } from '@/lib/account/passLink';
 import { getFailureText } from '@/lib/i18n/failureWords';
-import { courtName } from '@/lib/i18n/tournamentWords';
+import { getCourtLabel } from '@/lib/i18n/tournamentWords';
 import { useWords } from '@/lib/i18n/useWords';
 import type { AppResult } from '@/lib/errors';
 import { useStores } from '@/store/StoresProvider';
@@ -34,7 +34,7 @@ export function PassSheet({ tournamentId, court, onClose }: Props) {
   }
 
   return (
-    <Sheet open onClose={onClose} title={courtName(t, court)} subtitle={t('pass.single')}>
+    <Sheet open onClose={onClose} title={getCourtLabel(t, court)} subtitle={t('pass.single')}>
       {!pass && <Loading />}
       {pass && !pass.ok && <Notice kind="error" message={getFailureText(t, pass.error)} />}
       {pass?.ok && (

@@ -6,7 +6,7 @@ import type { CourtPass } from '@/core/schemas/account';
 import type { Court } from '@/core/schemas/tournament';
 import { getFailureText } from '@/lib/i18n/failureWords';
 import { formatDateTime } from '@/lib/i18n/format';
-import { courtName } from '@/lib/i18n/tournamentWords';
+import { getCourtLabel } from '@/lib/i18n/tournamentWords';
 import { useWords } from '@/lib/i18n/useWords';
 import type { AppResult } from '@/lib/errors';
 import { useStores } from '@/store/StoresProvider';
@@ -55,7 +55,7 @@ export function PassesScreen() {
             <Card key={court.id}>
               <ListRow
                 icon="qr-code-outline"
-                title={courtName(t, court)}
+                title={getCourtLabel(t, court)}
                 subtitle={
                   pass
                     ? t('pass.active', { date: formatDateTime(language, pass.expiresAt, timeZone) })

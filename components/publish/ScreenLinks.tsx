@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { Card, Icon, ListRow, SectionTitle, Select } from '@/components/ui';
 import { courtPath, matchPath, venuePath, type Screen } from '@/core/public/addresses';
 import type { Court } from '@/core/schemas/tournament';
-import { courtName } from '@/lib/i18n/tournamentWords';
+import { getCourtLabel } from '@/lib/i18n/tournamentWords';
 import { useWords } from '@/lib/i18n/useWords';
 import { useStores } from '@/store/StoresProvider';
 import { copyLink } from './copyLink';
@@ -38,7 +38,7 @@ export function ScreenLinks({ slug, courts }: { slug: string; courts?: Court[] }
         {courts && (
           <Select
             label={t('publish.court')}
-            options={courts.map((each) => ({ value: each.id, label: courtName(t, each) }))}
+            options={courts.map((each) => ({ value: each.id, label: getCourtLabel(t, each) }))}
             value={court}
             onChange={setCourt}
           />

@@ -3,7 +3,7 @@ import { NotFound } from '@/components/ui';
 import { replay } from '@/core/match/replay';
 import type { MatchLog } from '@/core/schemas/event';
 import { dotted } from '@/lib/i18n/text';
-import { fixtureTitle, stageName } from '@/lib/i18n/tournamentWords';
+import { getFixtureTitle, getRoundName } from '@/lib/i18n/tournamentWords';
 import { useWords } from '@/lib/i18n/useWords';
 import { buildMatchReport } from '@/lib/report/match/matchReport';
 import { useMatchItem } from '@/store/matchHooks';
@@ -19,7 +19,7 @@ export function MatchReportScreen({ id, log }: { id: string; log: MatchLog }) {
 
   const fixture = view?.fixtures.find(({ matchId }) => matchId === id);
   const occasion =
-    fixture && dotted(tournament?.name, fixtureTitle(t, fixture), stageName(t, fixture.name));
+    fixture && dotted(tournament?.name, getFixtureTitle(t, fixture), getRoundName(t, fixture.name));
   const report = buildMatchReport(words, match, {
     ...record,
     occasion,

@@ -3,13 +3,17 @@ import { getMatchDetails } from '@/components/tournament/fixture/matchDetails';
 import { useResolvedTournament } from '@/components/tournament/useResolvedTournament';
 import { Button, EmptyState, goBack, NotFound, ScoreCard, Screen, Text } from '@/components/ui';
 import type { Tournament } from '@/core/schemas/tournament';
-import { refusalToStart } from '@/core/tournament/guards';
-import { heatStart, heatTargetOf } from '@/core/tournament/presses';
-import { hasBegun, teamsToPlay } from '@/core/tournament/queries';
-import { matchFormatFor } from '@/core/tournament/stageFormat';
-import type { FixtureView } from '@/core/tournament/types';
+import { checkStart } from '@/core/tournament/view/guards';
+import { createHeatStart, getHeatTarget } from '@/core/tournament/matchSetup';
+import { hasBegun, listTeamsToPlay } from '@/core/tournament/view/queries';
+import { getFixtureMatchFormat } from '@/core/tournament/matchSetup';
+import type { FixtureView } from '@/core/tournament/view/types';
 import { dotted } from '@/lib/i18n/text';
-import { fixtureTitle, stageName, tournamentRefusalText } from '@/lib/i18n/tournamentWords';
+import {
+  getFixtureTitle,
+  getRoundName,
+  getTournamentViolationText,
+} from '@/lib/i18n/tournamentWords';
 import { useWords } from '@/lib/i18n/useWords';
 import { useSavedTeam } from '@/store/teamHooks';
 import { knownTeam } from './setupForm';
@@ -29,14 +33,14 @@ export function FixtureSetup({
   if (!resolved || !fixture) return <NotFound />;
   if (hasBegun(fixture)) return <Redirect href={`/match/${fixture.matchId}`} />;
 
-  const refusal = refusalToStart(fixture);
+  const refusal = checkStart(fixture);
   if (!refusal) return <ReadyFixture tournament={resolved.tournament} fixture={fixture} />;
   return (
     <Screen title={t('setup.title')} subtitle={resolved.tournament.name}>
       <EmptyState
         icon="hourglass-outline"
-        title={fixtureTitle(t, fixture)}
-        message={tournamentRefusalText(t, refusal)}
+        title={getFixtureTitle(t, fixture)}
+        message={getTournamentViolationText(t, refusal)}
       >
         <Button label={t('common.close')} onPress={goBack} />
       </EmptyState>
@@ -47,7 +51,7 @@ export function FixtureSetup({
 function ReadyFixture({ tournament, fixture }: { tournament: Tournament; fixture: FixtureView }) {
   const { t } = useWords();
   const startMatch = useMatchStart();
-  const entrants = teamsToPlay(fixture);
+  const entrants = listTeamsToPlay(fixture);
   const [A, B] = entrants;
   const savedA = useSavedTeam(A?.id);
   const savedB = useSavedTeam(B?.id);
@@ -55,10 +59,10 @@ function ReadyFixture({ tournament, fixture }: { tournament: Tournament; fixture
 
   const details = getMatchDetails(t, tournament, fixture);
   const { court } = details;
-  const subtitle = dotted(fixtureTitle(t, fixture), stageName(t, fixture.name), court);
+  const subtitle = dotted(getFixtureTitle(t, fixture), getRoundName(t, fixture.name), court);
 
   if (fixture.stage === 'heat') {
-    const start = () => startMatch(details, heatStart(tournament, fixture));
+    const start = () => startMatch(details, createHeatStart(tournament, fixture));
     return (
       <Screen
         title={t('setup.title')}
@@ -67,7 +71,7 @@ function ReadyFixture({ tournament, fixture }: { tournament: Tournament; fixture
       >
         <ScoreCard sides={entrants} />
         <Text tone="muted">
-          {t('setup.heatHint', { team: A.name, points: heatTargetOf(tournament) })}
+          {t('setup.heatHint', { team: A.name, points: getHeatTarget(tournament) })}
         </Text>
       </Screen>
     );
@@ -80,7 +84,7 @@ function ReadyFixture({ tournament, fixture }: { tournament: Tournament; fixture
       key={[A.id, B.id, savedA?.updatedAt, savedB?.updatedAt].join()}
       subtitle={subtitle}
       fixture={details}
-      initial={{ format: matchFormatFor(tournament, fixture), teams, court, referee: '' }}
+      initial={{ format: getFixtureMatchFormat(tournament, fixture), teams, court, referee: '' }}
     />
   );
 }

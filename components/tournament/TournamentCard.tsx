@@ -3,7 +3,7 @@ import { Badge, Card, Icon, ProgressBar, Row, Text } from '@/components/ui';
 import { championOf } from '@/core/tournament/queries';
 import { formatDate } from '@/lib/i18n/format';
 import { dotted } from '@/lib/i18n/text';
-import { formatName, statusName } from '@/lib/i18n/tournamentWords';
+import { getFormatName, getStatusName } from '@/lib/i18n/tournamentWords';
 import { useWords } from '@/lib/i18n/useWords';
 import { useResolvedTournament } from './useResolvedTournament';
 
@@ -28,12 +28,12 @@ export function TournamentCard({ id }: { id: string }) {
         <Text variant="strong" grow numberOfLines={2}>
           {name}
         </Text>
-        <Badge label={statusName(t, status)} tone={TONES[status]} />
+        <Badge label={getStatusName(t, status)} tone={TONES[status]} />
       </Row>
       <Text variant="caption" tone="muted">
         {dotted(
           t(`discipline.${discipline}`),
-          formatName(t, format),
+          getFormatName(t, format),
           status === 'running' ? played : formatDate(language, startDate),
         )}
       </Text>

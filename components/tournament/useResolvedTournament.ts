@@ -1,8 +1,8 @@
 import { shallow } from 'zustand/shallow';
 import type { MatchSummary } from '@/core/schemas/match';
 import type { Tournament } from '@/core/schemas/tournament';
-import { resolveTournament } from '@/core/tournament/resolve';
-import type { TournamentView } from '@/core/tournament/types';
+import { resolveTournament } from '@/core/tournament/view/resolve';
+import type { TournamentView } from '@/core/tournament/view/types';
 import { useTournamentItem, useTournamentSummaries } from '@/store/tournamentHooks';
 
 type Summaries = ReadonlyMap<string, MatchSummary>;

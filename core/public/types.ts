@@ -5,7 +5,7 @@ import type { MatchState } from '@/core/match/state';
 import type { MatchFormat } from '@/core/schemas/format';
 import type { TeamBadge } from '@/core/schemas/team';
 import type { Court, Tournament } from '@/core/schemas/tournament';
-import type { FixtureView, TournamentView } from '@/core/tournament/types';
+import type { FixtureView, TournamentView } from '@/core/tournament/view/types';
 import type { PublicStatistics } from './statistics';
 
 export type PublicTeam = Pick<TeamBadge, 'name' | 'colour'>;
@@ -57,7 +57,11 @@ export interface Play {
   statistics: PublicStatistics | null;
 }
 
-export type TournamentHeading = Pick<Tournament, 'name' | 'discipline' | 'timeZone' | 'courts'>;
+export type PublicCourtLabel = Pick<Court, 'number' | 'name' | 'address' | 'isClosed'>;
+
+export interface TournamentHeading extends Pick<Tournament, 'name' | 'discipline' | 'timeZone'> {
+  courts: PublicCourtLabel[];
+}
 
 export interface PublicMatch extends Omit<Play, 'board'> {
   kind: 'match';
@@ -66,15 +70,14 @@ export interface PublicMatch extends Omit<Play, 'board'> {
   partOf: { tournament: TournamentHeading; fixture: FixtureView } | null;
 }
 
-export interface PublicTournament
-  extends TournamentHeading, Pick<Tournament, 'teams'>, Omit<TournamentView, 'roundToPair'> {
+export interface PublicTournament extends TournamentHeading, TournamentView {
   kind: 'tournament';
 }
 
-export interface PublicCourt extends Pick<TournamentView, 'ranking'> {
+export interface PublicCourt extends Pick<TournamentView, 'divisions'> {
   kind: 'court';
   tournament: TournamentHeading;
-  court: Court;
+  court: PublicCourtLabel;
   /** The match in play, or else the last one. */
   fixture: FixtureView | null;
   next: FixtureView | null;

@@ -1,7 +1,7 @@
 import type { MatchRecord } from '@/core/schemas/match';
 import type { Tournament } from '@/core/schemas/tournament';
-import { getCourtStatus, isContest } from '@/core/tournament/queries';
-import type { TournamentView } from '@/core/tournament/types';
+import { getCourtStatus, isContest } from '@/core/tournament/view/queries';
+import type { TournamentView } from '@/core/tournament/view/types';
 import type { Details, Play, PublicView } from './types';
 
 /** What a slug stands for. */
@@ -36,8 +36,14 @@ function detailsOf(subject: Subject, part: Part, play: Omit<Play, 'board'>): Det
     return { kind: 'match', court: subject.record.court, partOf: null, ...play };
   }
   const { record, view } = subject;
-  const { name, discipline, timeZone, courts, teams } = record;
-  const { status, progress, fixtures, tables, ranking } = view;
+  const { name, discipline, timeZone } = record;
+  const courts = record.courts.map(({ number, name, address, isClosed }) => ({
+    number,
+    name,
+    address,
+    isClosed,
+  }));
+  const { status, progress, fixtures, tables, divisions } = view;
   const tournament = { name, discipline, timeZone, courts };
 
   if (part.matchId) {
@@ -45,10 +51,10 @@ function detailsOf(subject: Subject, part: Part, play: Omit<Play, 'board'>): Det
     return fixture && { kind: 'match', court: '', partOf: { tournament, fixture }, ...play };
   }
   if (part.court !== undefined) {
-    const court = courts.find(({ id }) => id === part.court);
-    return court && { kind: 'court', tournament, court, ranking, ...onCourt(view, court.id) };
+    const court = courts.find(({ number }) => number === part.court);
+    return court && { kind: 'court', tournament, court, divisions, ...onCourt(view, court.number) };
   }
-  return { kind: 'tournament', ...tournament, teams, status, progress, fixtures, tables, ranking };
+  return { kind: 'tournament', ...tournament, status, progress, divisions, fixtures, tables };
 }
 
 /**

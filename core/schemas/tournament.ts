@@ -114,7 +114,7 @@ export const tournamentSchema = z.object({
   isLocked: z.boolean(),
   /** The begun matches that the organizer took out of the tournament. No fixture reuses their ids. */
   discardedMatchIds: z.array(idSchema),
-  commandQueues: z.record(idSchema, countSchema),
+  commandQueues: z.record(idSchema, countSchema).optional(),
   updatedAt: instantSchema,
 });
 

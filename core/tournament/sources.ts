@@ -29,3 +29,9 @@ export function getSourceKey(source: Source | SideView): string {
       return source.kind;
   }
 }
+
+/** The source keys of the winner and the loser of `fixtureId`. */
+export const listOutcomeKeys = (fixtureId: string) => [
+  getSourceKey({ kind: 'winner', fixtureId }),
+  getSourceKey({ kind: 'loser', fixtureId }),
+];

@@ -7,8 +7,8 @@ import type { Tournament } from '@/core/schemas/tournament';
 import { createTournament } from '@/core/tournament/defaults';
 import { toEntrant } from '@/core/tournament/entrants';
 import { generateSchedule } from '@/core/tournament/generate';
-import { teamsToPlay } from '@/core/tournament/queries';
-import { resolveTournament } from '@/core/tournament/resolve';
+import { listTeamsToPlay } from '@/core/tournament/view/queries';
+import { resolveTournament } from '@/core/tournament/view/resolve';
 import { upsertAccount } from '@/server/auth/accounts';
 import type { Caller } from '@/server/auth/callers';
 import type { Context } from '@/server/context';
@@ -54,7 +54,7 @@ async function storeSample(context: Context, caller: Caller) {
 
   for (const fixture of resolveTournament(tournament, () => null).fixtures) {
     const { id: fixtureId, matchId, time } = fixture;
-    const [A, B] = teamsToPlay(fixture).map((entrant) =>
+    const [A, B] = listTeamsToPlay(fixture).map((entrant) =>
       teamForMatch(teams.find(({ id }) => id === entrant.id) ?? entrant, tournament.matchFormat),
     );
     if (!A || !B || !time || time >= updatedAt) continue;

@@ -1,7 +1,7 @@
 import { isMatchViolation, type RuleViolation } from '@/core/ruleViolation';
 import type { ErrorCode } from '@/lib/errors';
 import { getViolationText } from './matchWords';
-import { tournamentRefusalText } from './tournamentWords';
+import { getTournamentViolationText } from './tournamentWords';
 import type { TextKey, Translate } from './translate';
 
 const ERROR_TEXTS: Record<ErrorCode, TextKey> = {
@@ -22,5 +22,7 @@ const ERROR_TEXTS: Record<ErrorCode, TextKey> = {
 /** Returns the user-facing message for the `error` of a store action's result. */
 export function getFailureText(t: Translate, error: ErrorCode | RuleViolation) {
   if (typeof error === 'string') return t(ERROR_TEXTS[error]);
-  return isMatchViolation(error) ? getViolationText(t, error) : tournamentRefusalText(t, error);
+  return isMatchViolation(error)
+    ? getViolationText(t, error)
+    : getTournamentViolationText(t, error);
 }

@@ -1,4 +1,4 @@
-import { fixtureOfMatch } from '@/core/tournament/ids';
+import { findMatchFixture } from '@/core/tournament/record';
 import {
   importMatch,
   copyAsOrdinary,
@@ -20,7 +20,7 @@ export async function rehomePassMatches(pass: OwnerRepository, home: OwnerReposi
     for (const [id, { unsent }] of [...pass.log.entries]) {
       if (isOrganizer) {
         if (unsent.size > 0) await moveMatch(pass, home, id);
-      } else if (pass.match.entries.get(id)?.open && !fixtureOfMatch(tournament.record, id)) {
+      } else if (pass.match.entries.get(id)?.open && !findMatchFixture(tournament.record, id)) {
         await copyAsOrdinary(pass, home, id);
         await pass.drop({ entity: 'match', id });
       }

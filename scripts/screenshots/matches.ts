@@ -5,7 +5,7 @@ import { SIDES } from '@/core/match/sides';
 import { unstartedMatch, type MatchState } from '@/core/match/state';
 import type { MatchLog } from '@/core/schemas/event';
 import type { Team } from '@/core/schemas/team';
-import { seededLots } from '@/core/tournament/lots';
+import { createSeededRandom } from '@/core/tournament/random';
 import { Table } from '@/test/support/table';
 
 /** The browser in the pictures is this device, so that it is not asked to take matches over. */
@@ -24,7 +24,7 @@ const isOver = ({ phase }: MatchState) => phase === 'over';
 
 /** Rallies that look real, and are the same in every run. */
 export function playOn(table: Table, seed: number, isFarEnough = isOver) {
-  const random = seededLots(seed);
+  const random = createSeededRandom(seed);
   while (!isFarEnough(table.state)) {
     table =
       table.state.phase === 'beforeSet' ? table.nextSet() : table.play(random() < 0.52 ? 'A' : 'B');

@@ -7,7 +7,7 @@ import { courtPassSchema } from '@/core/schemas/account';
 import type { MatchLog } from '@/core/schemas/event';
 import type { MatchRecord } from '@/core/schemas/match';
 import { toEntrant } from '@/core/tournament/entrants';
-import { teamsToPlay } from '@/core/tournament/queries';
+import { listTeamsToPlay } from '@/core/tournament/view/queries';
 import { storageWith } from '@/test/e2e/support/storedMatches';
 import { accepted, type Api } from '@/test/support/api';
 import { openDevice, realApi } from '@/test/support/device';
@@ -16,7 +16,7 @@ import { uploadTournament } from '@/test/support/playedTournament';
 import { publish, publishTournament } from '@/test/support/published';
 import { signInAt, type SignedIn } from '@/test/support/signIn';
 import { Table } from '@/test/support/table';
-import { draftTournament, organize } from '@/test/support/tournaments';
+import { createDraft, organize } from '@/test/support/tournaments';
 import { pushEvents, putRecord, uploadMatch } from '@/test/support/uploads';
 import { begin, DEVICE_ID, endingAt, intoThirdSet, playOn } from './matches';
 import type { Names } from './names';
@@ -61,7 +61,9 @@ async function runCup(api: Api, names: Names) {
 
   for (let number = 1; number <= LIVE_MATCH; number++) {
     const fixture = desk.match(number);
-    const sides = teamsToPlay(fixture).flatMap(({ id }) => teams.filter((team) => team.id === id));
+    const sides = listTeamsToPlay(fixture).flatMap(({ id }) =>
+      teams.filter((team) => team.id === id),
+    );
     const begun = begin('indoor', sides, fixture.matchId);
     const isLive = number === LIVE_MATCH;
     const { log } = isLive ? intoThirdSet(begun) : playOn(begun, LUCK + number);
@@ -127,7 +129,7 @@ export async function createWorld(url: string, names: Names) {
   const knockout = organize('doubleElim', names.teams.length, settingsFor(names));
   await uploadTournament(referee.api, knockout, Infinity);
   const custom = organize('custom', names.teams.length, settingsFor(names)).tournament;
-  await accepted(putRecord(referee.api, 'tournaments', draftTournament('swiss', 0)));
+  await accepted(putRecord(referee.api, 'tournaments', createDraft('swiss', 0)));
   const matches = await refereeMatches(referee.api, names);
   const signedIn = await storageOf(url, newcomer);
 

@@ -2,7 +2,7 @@ import { and, eq, sql } from 'drizzle-orm';
 import type { MatchRecord } from '@/core/schemas/match';
 import type { MatchEntry, Publication, TournamentEntry } from '@/core/schemas/sync';
 import { matchIdOf } from '@/core/tournament/ids';
-import type { TournamentView } from '@/core/tournament/types';
+import type { TournamentView } from '@/core/tournament/view/types';
 import type { Queries } from '../db/database';
 import type { Notice } from '../db/feed';
 import { KEY_PLACEHOLDERS, memoizeStatement, type RecordKey } from '../db/queryHelpers';

@@ -1,7 +1,7 @@
 import { and, eq, inArray, notInArray, type SQL } from 'drizzle-orm';
 import type { TournamentEntry } from '@/core/schemas/sync';
 import type { Tournament } from '@/core/schemas/tournament';
-import { getTournamentEnd } from '@/core/tournament/clock';
+import { getTournamentEnd } from '@/core/tournament/timetable/windows';
 import { matchIdOf } from '@/core/tournament/ids';
 import { insertAll } from './bulk';
 import type { Queries } from './database';

@@ -2,7 +2,7 @@ import { eq, sql } from 'drizzle-orm';
 import type { Subject } from '@/core/public/view';
 import type { MatchSummary } from '@/core/schemas/match';
 import type { Tournament } from '@/core/schemas/tournament';
-import { resolveTournament } from '@/core/tournament/resolve';
+import { resolveTournament } from '@/core/tournament/view/resolve';
 import type { Context } from '../context';
 import type { Queries } from '../db/database';
 import type { Change } from '../db/feed';

@@ -1,5 +1,5 @@
 import { and, eq, gt, inArray, sql } from 'drizzle-orm';
-import { resolveTournament } from '@/core/tournament/resolve';
+import { resolveTournament } from '@/core/tournament/view/resolve';
 import { entryFor, matchForPass, teamIdsForPass, tournamentKeyOf } from '../auth/access';
 import type { PassCaller } from '../auth/callers';
 import type { Queries } from '../db/database';

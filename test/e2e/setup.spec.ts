@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { accepted } from '@/test/support/api';
-import { badge, organize } from '@/test/support/tournaments';
+import { createBadge, organize } from '@/test/support/tournaments';
 import { putRecord } from '@/test/support/uploads';
 import { signIn } from './support/account';
 import { Scoreboard } from './support/scoreboard';
@@ -66,7 +66,7 @@ test('what was typed survives a look at the lineups, and is not dropped without 
 
 test('a shirt number worn twice stops the match until it is mended', async ({ page }) => {
   await page.goto('/app');
-  await stockDevice(page, [], [savedTeam(badge('Dunes'), { Ana: 7, Bea: 7 })]);
+  await stockDevice(page, [], [savedTeam(createBadge('Dunes'), { Ana: 7, Bea: 7 })]);
   await button(page, 'New match').click();
   await pickTeam(page, 'A', 'Dunes');
   await expect(page.getByText('cannot both wear No. 7')).toBeVisible();
@@ -84,7 +84,7 @@ test('a shirt number worn twice stops the match until it is mended', async ({ pa
 
 test('a duplicate shirt error clears when the other player is renumbered', async ({ page }) => {
   await page.goto('/app');
-  await stockDevice(page, [], [savedTeam(badge('Dunes'), { Ana: 7, Bea: 7 })]);
+  await stockDevice(page, [], [savedTeam(createBadge('Dunes'), { Ana: 7, Bea: 7 })]);
   await button(page, 'New match').click();
   await pickTeam(page, 'A', 'Dunes');
   await button(page, 'Shirt numbers').click();

@@ -1,7 +1,7 @@
 import { teamSource } from '@/core/tournament/draw/sheet';
 import { setLocked } from '@/core/tournament/scheduleEdits';
 import { accepted } from '@/test/support/api';
-import { draftTournament, organize } from '@/test/support/tournaments';
+import { createDraft, organize } from '@/test/support/tournaments';
 import { putRecord } from '@/test/support/uploads';
 import { signIn } from './support/account';
 import { expect, test } from './support/test';
@@ -69,7 +69,7 @@ test('renaming a team keeps a withdrawal that synced while the editor was open',
 });
 
 test('a draft can be deleted in the editor', async ({ page, account }) => {
-  const organizer = await openTournament({ page, account }, draftTournament('roundRobin', 4));
+  const organizer = await openTournament({ page, account }, createDraft('roundRobin', 4));
   await organizer.field('Tournament name').fill('Unsaved name');
   await organizer.button('Delete tournament').click();
   await organizer.finishWith('Delete');

@@ -5,7 +5,7 @@ import { generateSchedule } from '@/core/tournament/generate';
 import { accepted, apiAt } from '@/test/support/api';
 import { foundClub } from '@/test/support/club';
 import { greetedSocket } from '@/test/support/syncSocket';
-import { granted, organize } from '@/test/support/tournaments';
+import { unwrap, organize } from '@/test/support/tournaments';
 import { pushEvents, putRecord } from '@/test/support/uploads';
 import { startServer, test } from './fixtures';
 
@@ -51,7 +51,7 @@ test("nor the same court of the organizer's other tournament", async ({ server, 
 });
 
 test('nor a match of a discarded schedule', async ({ server, club }) => {
-  await editTournament(club, granted(generateSchedule(club.tournament, randomUUID())));
+  await editTournament(club, unwrap(generateSchedule(club.tournament, randomUUID())));
   expect(await attempts(server, club.pass.secret, club.onCourt1)).toEqual(REFUSED);
   expect((await changesFor(club.pass)).matches).toEqual([]);
 });

@@ -1,8 +1,8 @@
 import { beforeEach, expect, test } from 'vitest';
 import { openConflict, settleConflict } from '@/core/log/conflict';
 import { RESET } from '@/core/log/applyAction';
-import { setupWithoutPlay } from '@/core/tournament/presses';
-import { resolveTournament } from '@/core/tournament/resolve';
+import { createSetupWithoutPlay } from '@/core/tournament/matchSetup';
+import { resolveTournament } from '@/core/tournament/view/resolve';
 import { done } from '@/test/support/device';
 import { apart, DEFAULTED, elapse, fakeWorld } from '@/test/support/fakeWorld';
 import { organize } from '@/test/support/tournaments';
@@ -17,7 +17,7 @@ async function finishNextFixture() {
   const { fixtures } = resolveTournament(tournament, (id) => phone.match(id)?.summary);
   const fixture = fixtures.find(({ state }) => state === 'ready');
   const details = { id: fixture.matchId, tournamentId: tournament.id, fixtureId: fixture.id };
-  const matchId = await phone.startMatch(details, setupWithoutPlay(tournament, fixture));
+  const matchId = await phone.startMatch(details, createSetupWithoutPlay(tournament, fixture));
   await done(phone.matches.press(matchId, DEFAULTED));
   return matchId;
 }

@@ -1,12 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { courtPassSchema } from '@/core/schemas/account';
 import type { Team, TeamBadge } from '@/core/schemas/team';
-import { teamsToPlay } from '@/core/tournament/queries';
-import type { FixtureView } from '@/core/tournament/types';
+import { listTeamsToPlay } from '@/core/tournament/view/queries';
+import type { FixtureView } from '@/core/tournament/view/types';
 import { accepted, apiAt } from './api';
 import type { SignedIn } from './signIn';
 import { setupFor, start, Table } from './table';
-import { badge, organize } from './tournaments';
+import { createBadge, organize } from './tournaments';
 import { putRecord, uploadMatch } from './uploads';
 
 /** A server in this process, or the built one. */
@@ -15,7 +15,7 @@ export interface AnyServer {
   signIn(login?: string): Promise<SignedIn>;
 }
 
-export const savedTeam = ({ id, name, colour }: TeamBadge = badge('Harbour City')): Team => ({
+export const savedTeam = ({ id, name, colour }: TeamBadge = createBadge('Harbour City')): Team => ({
   id,
   name,
   colour,
@@ -26,7 +26,7 @@ export const savedTeam = ({ id, name, colour }: TeamBadge = badge('Harbour City'
 
 function startFixture(fixture: FixtureView) {
   const setup = setupFor('beach');
-  const [A, B] = teamsToPlay(fixture).map(({ id, name }) => ({ id, name }));
+  const [A, B] = listTeamsToPlay(fixture).map(({ id, name }) => ({ id, name }));
   const teams = { A: { ...setup.teams.A, ...A }, B: { ...setup.teams.B, ...B } };
   return new Table([], randomUUID(), fixture.matchId).press({
     type: 'matchStart',

@@ -4,7 +4,7 @@ import { contestedSeqs } from '@/core/log/conflict';
 import { mergeEvents } from '@/core/log/log';
 import { summarize } from '@/core/log/summary';
 import { pushRequestSchema } from '@/core/schemas/sync';
-import { fixtureOfMatch } from '@/core/tournament/ids';
+import { findMatchFixture } from '@/core/tournament/record';
 import { ENTRY_SCHEMAS } from '@/lib/api/httpApi';
 import { NEW_ENTRY } from '@/lib/storage/entries';
 import { checked } from '@/lib/storage/json';
@@ -64,7 +64,7 @@ export function createFakeAccount(onChange) {
 
     remove(entity, id) {
       const tournamentOf = (matchId) =>
-        living('tournament').find(({ record }) => fixtureOfMatch(record, matchId));
+        living('tournament').find(({ record }) => findMatchFixture(record, matchId));
       if (entity === 'match' && tournamentOf(id)) refuse('forbidden');
       const played = living('match').filter((match) => tournamentOf(match.id)?.id === id);
       for (const row of [...played, { entity, id }]) save({ ...row, deleted: true });

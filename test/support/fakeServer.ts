@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { fixtureOfMatch } from '@/core/tournament/ids';
-import { resolveTournament } from '@/core/tournament/resolve';
+import { findMatchFixture } from '@/core/tournament/record';
+import { resolveTournament } from '@/core/tournament/view/resolve';
 import { challengeOf } from '@/lib/account/signIn';
 import { matchForPass, teamIdsForPass } from '@/server/auth/access';
 import { createFakeAccount, refuse } from './fakeAccount';
@@ -10,7 +10,7 @@ const NEVER = '2999-01-01T00:00:00.000Z';
 /** The calls that a court pass may make. Any other is forbidden. */
 function passCalls({ calls, find }, { secret, ...scope }) {
   const tournament = () => find('tournament', scope.tournamentId).record;
-  const courtOf = (matchId) => fixtureOfMatch(tournament(), matchId)?.court;
+  const courtOf = (matchId) => findMatchFixture(tournament(), matchId)?.court;
   const onCourt = (matchId) => courtOf(matchId) === scope.court || refuse('forbidden');
 
   return {

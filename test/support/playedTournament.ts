@@ -2,9 +2,9 @@ import { randomUUID } from 'node:crypto';
 import { applyAction, type LogAction } from '@/core/log/applyAction';
 import { summarize } from '@/core/log/summary';
 import type { MatchLog } from '@/core/schemas/event';
-import { setupWithoutPlay } from '@/core/tournament/presses';
+import { createSetupWithoutPlay } from '@/core/tournament/matchSetup';
 import { accepted, type Api } from './api';
-import type { Desk } from './tournaments';
+import type { TournamentDriver } from './tournaments';
 import { putRecord, uploadMatch } from './uploads';
 
 function logOf(matchId: string, presses: LogAction[]) {
@@ -22,12 +22,12 @@ function logOf(matchId: string, presses: LogAction[]) {
 }
 
 /** Stores a tournament on the server, with a typed result for each of its first fixtures. */
-export async function uploadTournament(api: Api, desk: Desk, results = 0) {
+export async function uploadTournament(api: Api, desk: TournamentDriver, results = 0) {
   const { tournament } = desk;
   await accepted(putRecord(api, 'tournaments', tournament));
   for (let done = 0; done < results; done++) {
     const fixture = desk.view.fixtures.find(({ state }) => state === 'ready');
-    const setup = fixture && setupWithoutPlay(tournament, fixture);
+    const setup = fixture && createSetupWithoutPlay(tournament, fixture);
     if (!setup) return;
     const sets = [7, 11].map((cycle) => ({ A: 21, B: 19 - (done % cycle) }));
     const log = logOf(fixture.matchId, [

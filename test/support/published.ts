@@ -4,9 +4,9 @@ import { teamForMatch } from '@/core/match/roster';
 import { unstartedMatch } from '@/core/match/state';
 import type { MatchRecord } from '@/core/schemas/match';
 import type { Tournament } from '@/core/schemas/tournament';
-import { teamsToPlay } from '@/core/tournament/queries';
-import { matchFormatFor } from '@/core/tournament/stageFormat';
-import type { FixtureView } from '@/core/tournament/types';
+import { listTeamsToPlay } from '@/core/tournament/view/queries';
+import { getFixtureMatchFormat } from '@/core/tournament/matchSetup';
+import type { FixtureView } from '@/core/tournament/view/types';
 import { accepted, type Api } from './api';
 import { Table } from './table';
 import { pushEvents, putRecord, uploadMatch } from './uploads';
@@ -45,11 +45,11 @@ export async function publishTournament(api: Api, tournament: Tournament) {
 }
 
 function firstPress(tournament: Tournament, fixture: FixtureView): LogAction {
-  const pairs = teamsToPlay(fixture);
+  const pairs = listTeamsToPlay(fixture);
   const [a, b] = pairs;
   if (fixture.stage === 'heat' || !a || !b)
     return { type: 'matchStart', payload: { pairs, target: 15 } };
-  const format = matchFormatFor(tournament, fixture);
+  const format = getFixtureMatchFormat(tournament, fixture);
   const teams = { A: teamForMatch(a, format), B: teamForMatch(b, format) };
   const opening = likelyOpening(unstartedMatch({ format, teams }));
   return { type: 'matchStart', payload: { format, teams, opening } };

@@ -1,7 +1,12 @@
 import type { Board, PublicCourt } from '@/core/public/types';
-import type { FixtureView } from '@/core/tournament/types';
+import type { FixtureView } from '@/core/tournament/view/types';
 import { dotted, pairingText } from '@/lib/i18n/text';
-import { courtName, fixtureTitle, stageName, teamsOf } from '@/lib/i18n/tournamentWords';
+import {
+  getCourtLabel,
+  getFixtureTitle,
+  getRoundName,
+  listShownTeams,
+} from '@/lib/i18n/tournamentWords';
 import { useCourtBoard } from '../hooks/useCourtBoard';
 import { usePage } from '../pageContext';
 import { Ranking } from '../tournament/Ranking';
@@ -27,12 +32,15 @@ export function CourtTv({ board, details }: { board: Board | null; details: Publ
       )}
       <div className="ticker">
         <p className="name">
-          <b className="display">{courtName(t, court)}</b>{' '}
-          {fixture ? dotted(fixtureTitle(t, fixture), stageName(t, fixture.name)) : tournament.name}
+          <b className="display">{getCourtLabel(t, court)}</b>{' '}
+          {fixture
+            ? dotted(getFixtureTitle(t, fixture), getRoundName(t, fixture.name))
+            : tournament.name}
         </p>
         {shown && next && (
           <p className="name">
-            <b className="display">{t('spectator.nextMatch')}</b> {pairingText(teamsOf(t, next))}
+            <b className="display">{t('spectator.nextMatch')}</b>{' '}
+            {pairingText(listShownTeams(t, next))}
           </p>
         )}
         {!shown && board && (
@@ -47,7 +55,7 @@ export function CourtTv({ board, details }: { board: Board | null; details: Publ
 
 function NextMatch({ fixture, timeZone }: { fixture: FixtureView; timeZone: string }) {
   const { t } = usePage();
-  const teams = teamsOf(t, fixture);
+  const teams = listShownTeams(t, fixture);
   return (
     <div className="upcoming display" role="group" aria-label={t('spectator.nextMatch')}>
       <h2>

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import type { Board, MatchBoard, PublicCourt } from '@/core/public/types';
-import { teamsOf } from '@/lib/i18n/tournamentWords';
+import { listShownTeams } from '@/lib/i18n/tournamentWords';
 import { setTexts, teamsFrom } from '../board';
 import { useCourtBoard } from '../hooks/useCourtBoard';
 import type { LayoutProps } from '../hooks/useLive';
@@ -39,7 +39,7 @@ function CourtBar({ board, details }: { board: Board | null; details: PublicCour
       <p className="phase">
         {t('spectator.nextMatch')} <Time time={next.time} timeZone={tournament.timeZone} />
       </p>
-      {teamsOf(t, next).map((team, index) => (
+      {listShownTeams(t, next).map((team, index) => (
         <Team key={index} team={team} />
       ))}
     </div>

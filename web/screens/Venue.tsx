@@ -1,7 +1,8 @@
 import { qrCodePath } from '@/core/public/addresses';
 import type { PublicTournament } from '@/core/public/types';
-import { isSettled, upcomingFixtures } from '@/core/tournament/queries';
-import { getCourtName, teamsOf } from '@/lib/i18n/tournamentWords';
+import { isSettled } from '@/core/tournament/view/queries';
+import { upcomingFixtures } from '@/core/tournament/queries';
+import { getCourtName, listShownTeams } from '@/lib/i18n/tournamentWords';
 import { usePage } from '../pageContext';
 import { CourtCards } from '../tournament/CourtCards';
 import { Ranking } from '../tournament/Ranking';
@@ -65,7 +66,7 @@ export function Venue({ tournament }: { tournament: PublicTournament }) {
                     {getCourtName(t, tournament.courts, fixture.court)}
                   </p>
                   <p className="pairing">
-                    {teamsOf(t, fixture).map(({ name }, index) => (
+                    {listShownTeams(t, fixture).map(({ name }, index) => (
                       <b key={index} className="name">
                         {name}
                       </b>

@@ -1,6 +1,6 @@
-import { layoutBracket, type BracketSection } from '@/core/tournament/bracket';
-import type { FixtureView } from '@/core/tournament/types';
-import { fixtureTitle, stageName } from '@/lib/i18n/tournamentWords';
+import { layoutBracket, type BracketSection } from '@/core/tournament/view/bracket';
+import type { FixtureView } from '@/core/tournament/view/types';
+import { getFixtureTitle, getRoundName } from '@/lib/i18n/tournamentWords';
 import { usePage } from '../pageContext';
 import { Section } from '../ui/Section';
 import { FixtureCard } from './FixtureCard';
@@ -12,12 +12,12 @@ export const bracketOf = (fixtures: FixtureView[]) => layoutBracket(fixtures, SI
 export function Bracket({ sections }: { sections: BracketSection[] }) {
   const { t } = usePage();
   return sections.map(({ key, name, width, height, columns, boxes, lines }) => (
-    <Section key={key} title={stageName(t, name)}>
+    <Section key={key} title={getRoundName(t, name)}>
       <div className="bracket">
         {columns.length > 1 && (
           <p className="rounds caption" style={{ width, gap: SIZES.columnGap }}>
             {columns.map((column) => (
-              <b key={column.x}>{stageName(t, column.name)}</b>
+              <b key={column.x}>{getRoundName(t, column.name)}</b>
             ))}
           </p>
         )}
@@ -33,7 +33,7 @@ export function Bracket({ sections }: { sections: BracketSection[] }) {
               fixture={fixture}
               style={{ left: x, top: y, width: SIZES.boxWidth, height: SIZES.boxHeight }}
             >
-              {fixtureTitle(t, fixture)}
+              {getFixtureTitle(t, fixture)}
             </FixtureCard>
           ))}
         </div>

@@ -1,6 +1,6 @@
 import type { PublicTournament } from '@/core/public/types';
-import { getCourtStatus } from '@/core/tournament/queries';
-import { courtName, stageName } from '@/lib/i18n/tournamentWords';
+import { getCourtStatus } from '@/core/tournament/view/queries';
+import { getCourtLabel, getRoundName } from '@/lib/i18n/tournamentWords';
 import { usePage } from '../pageContext';
 import { Time } from '../ui/Time';
 import { FixtureCard } from './FixtureCard';
@@ -11,14 +11,14 @@ export function CourtCards({ tournament }: { tournament: PublicTournament }) {
   return tournament.courts.map((court) => {
     const { live, next, last } = getCourtStatus(tournament.fixtures, court.id);
     const fixture = live ?? next ?? last;
-    const name = <b className="court">{courtName(t, court)}</b>;
+    const name = <b className="court">{getCourtLabel(t, court)}</b>;
     return fixture ? (
       <FixtureCard key={court.id} fixture={fixture}>
         {name} ·{' '}
         {fixture === next ? (
           <Time time={next.time} timeZone={tournament.timeZone} />
         ) : (
-          stageName(t, fixture.name)
+          getRoundName(t, fixture.name)
         )}
       </FixtureCard>
     ) : (

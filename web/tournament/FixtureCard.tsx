@@ -1,7 +1,7 @@
 import type { CSSProperties, ReactNode } from 'react';
 import { fixturePath } from '@/core/public/addresses';
-import { isContest, knownTeams } from '@/core/tournament/queries';
-import type { FixtureView } from '@/core/tournament/types';
+import { isContest, listKnownTeams } from '@/core/tournament/view/queries';
+import type { FixtureView } from '@/core/tournament/view/types';
 import { queryOf, usePage } from '../pageContext';
 import { FixtureNote } from './FixtureNote';
 import { FixtureTeams } from './FixtureTeams';
@@ -20,7 +20,7 @@ export function FixtureCard({ fixture, children, style }: Props) {
       className="card fixture"
       style={style}
       href={isContest(fixture) ? fixturePath(slug, fixture.matchId) + queryOf(options) : undefined}
-      data-followed={knownTeams(fixture.sides).some(({ id }) => id === options.team)}
+      data-followed={listKnownTeams(fixture.sides).some(({ id }) => id === options.team)}
     >
       <p className="caption">
         <span className="grow">{children}</span> <FixtureNote fixture={fixture} />

@@ -1,7 +1,7 @@
 import { setsText } from '@/core/match/sides';
-import { isInPlay, needsStateLabel } from '@/core/tournament/queries';
-import type { FixtureView } from '@/core/tournament/types';
-import { stateName } from '@/lib/i18n/tournamentWords';
+import { isInPlay, needsStateLabel } from '@/core/tournament/view/queries';
+import type { FixtureView } from '@/core/tournament/view/types';
+import { getStateName } from '@/lib/i18n/tournamentWords';
 import { usePage } from '../pageContext';
 import { LiveMark } from '../ui/LiveMark';
 
@@ -12,7 +12,7 @@ export function FixtureNote({ fixture }: { fixture: FixtureView }) {
   if (isInPlay(fixture)) return <LiveMark />;
   // A heat has no set scores to show.
   if (needsStateLabel(fixture) || (score && stage === 'heat')) {
-    return <span className="outcome">{stateName(t, fixture)}</span>;
+    return <span className="outcome">{getStateName(t, fixture)}</span>;
   }
   return score && <span className="outcome">{setsText(score.sets)}</span>;
 }

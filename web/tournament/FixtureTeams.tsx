@@ -1,7 +1,7 @@
-import { isInPlay } from '@/core/tournament/queries';
-import { getDisplayedScore } from '@/core/tournament/score';
-import type { FixtureView } from '@/core/tournament/types';
-import { teamsOf } from '@/lib/i18n/tournamentWords';
+import { isInPlay } from '@/core/tournament/view/queries';
+import { getDisplayedScore } from '@/core/tournament/view/score';
+import type { FixtureView } from '@/core/tournament/view/types';
+import { listShownTeams } from '@/lib/i18n/tournamentWords';
 import { usePage } from '../pageContext';
 import { ServeMark } from '../ui/Ball';
 import { TeamRow } from '../ui/TeamRow';
@@ -12,7 +12,7 @@ export function FixtureTeams({ fixture }: { fixture: FixtureView }) {
   const { score } = fixture;
   const [isHeat, live] = [fixture.stage === 'heat', isInPlay(fixture)];
   const displayedScore = getDisplayedScore(fixture);
-  const rows = teamsOf(t, fixture).map((team, index) => ({
+  const rows = listShownTeams(t, fixture).map((team, index) => ({
     team,
     index,
     rank: score?.ranking?.indexOf(index) ?? 0,

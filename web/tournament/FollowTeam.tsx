@@ -1,5 +1,5 @@
 import type { PublicTournament } from '@/core/public/types';
-import { isInPlay, findNextFixture } from '@/core/tournament/queries';
+import { isInPlay, findNextFixture } from '@/core/tournament/view/queries';
 import { sortByName } from '@/lib/i18n/text';
 import { getCourtName } from '@/lib/i18n/tournamentWords';
 import { usePage } from '../pageContext';

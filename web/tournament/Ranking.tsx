@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import type { FinalPlace } from '@/core/tournament/types';
+import type { FinalPlace } from '@/core/tournament/view/types';
 import { usePage } from '../pageContext';
 import { Section } from '../ui/Section';
 import { TeamRow } from '../ui/TeamRow';

@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import type { PublicTournament } from '@/core/public/types';
 import { groupBy } from '@/core/tournament/lists';
-import { isSettled, listedFixtures } from '@/core/tournament/queries';
+import { isSettled, filterFixtures } from '@/core/tournament/view/queries';
 import { formatDay } from '@/lib/i18n/format';
 import { dotted } from '@/lib/i18n/text';
-import { fixtureTitle, getCourtName, stageName } from '@/lib/i18n/tournamentWords';
+import { getFixtureTitle, getCourtName, getRoundName } from '@/lib/i18n/tournamentWords';
 import { usePage } from '../pageContext';
 import { Time } from '../ui/Time';
 import { FixtureCard } from './FixtureCard';
@@ -17,7 +17,7 @@ export function Schedule({ tournament }: { tournament: PublicTournament }) {
   const { t, language } = usePage();
   const { timeZone } = tournament;
   const teamId = useFollowedTeam(tournament)?.id;
-  const fixtures = listedFixtures(tournament.fixtures, { teamId });
+  const fixtures = filterFixtures(tournament.fixtures, { teamId });
   const [{ from, to }, setShown] = useState(() => {
     const current = fixtures.findIndex((fixture) => !isSettled(fixture));
     const first = Math.max(0, Math.min(current, fixtures.length - PAGE));
@@ -52,8 +52,8 @@ export function Schedule({ tournament }: { tournament: PublicTournament }) {
             {slot.map((fixture) => (
               <FixtureCard key={fixture.id} fixture={fixture}>
                 {dotted(
-                  fixtureTitle(t, fixture),
-                  stageName(t, fixture.name),
+                  getFixtureTitle(t, fixture),
+                  getRoundName(t, fixture.name),
                   getCourtName(t, tournament.courts, fixture.court),
                 )}
               </FixtureCard>

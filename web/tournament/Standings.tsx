@@ -1,7 +1,8 @@
-import { goesThrough } from '@/core/tournament/queries';
-import { lineFigures, tableColumns } from '@/core/tournament/tableFigures';
-import type { GroupTable } from '@/core/tournament/types';
-import { lineNote, tableName } from '@/lib/i18n/tournamentWords';
+import { goesThrough } from '@/core/tournament/view/queries';
+import { getLineFigures } from '@/core/tournament/standings/tableFigures';
+import { tableColumns } from '@/core/tournament/tableFigures';
+import type { GroupTable } from '@/core/tournament/view/types';
+import { getLineNote, getTableName } from '@/lib/i18n/tournamentWords';
 import { usePage } from '../pageContext';
 import { Section } from '../ui/Section';
 import { Swatch } from '../ui/TeamRow';
@@ -14,7 +15,7 @@ function Table({ table }: { table: GroupTable }) {
   const { t, options } = usePage();
   const columns = tableColumns(table);
   return (
-    <Section title={tableName(t, table)}>
+    <Section title={getTableName(t, table)}>
       <div className="card flush">
         <table className={columns.length > 3 ? 'standings wide' : 'standings'}>
           <thead>
@@ -39,12 +40,12 @@ function Table({ table }: { table: GroupTable }) {
                     <Swatch colour={line.team.colour} />
                     <div className="grow">
                       {line.team.name}
-                      <p className="caption">{lineNote(t, line)}</p>
+                      <p className="caption">{getLineNote(t, line)}</p>
                     </div>
                   </div>
                 </th>
                 {columns.map((column) => (
-                  <td key={column}>{lineFigures(table, line)[column]}</td>
+                  <td key={column}>{getLineFigures(table, line)[column]}</td>
                 ))}
               </tr>
             ))}

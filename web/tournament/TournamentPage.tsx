@@ -1,5 +1,5 @@
 import type { PublicTournament } from '@/core/public/types';
-import { statusName } from '@/lib/i18n/tournamentWords';
+import { getStatusName } from '@/lib/i18n/tournamentWords';
 import { usePage } from '../pageContext';
 import { EmptyNote } from '../ui/EmptyNote';
 import { Header } from '../ui/Header';
@@ -22,7 +22,7 @@ export function TournamentPage({ tournament }: Props) {
   return (
     <>
       <Header view={{ state: null, details: tournament }}>
-        <span className={`badge ${status}`}>{statusName(t, status)}</span>
+        <span className={`badge ${status}`}>{getStatusName(t, status)}</span>
       </Header>
       {fixtures.length === 0 ? (
         <EmptyNote title={t('spectator.noSchedule')} message={t('spectator.noScheduleText')} />

@@ -3,7 +3,7 @@ import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { Chip, EmptyState } from '@/components/ui';
 import { SPACE } from '@/constants/layout';
-import { stageName } from '@/lib/i18n/tournamentWords';
+import { getRoundName } from '@/lib/i18n/tournamentWords';
 import { useWords } from '@/lib/i18n/useWords';
 import { useScope } from '../scope';
 import { BracketWindow, roundScrollOffset } from './BracketWindow';
@@ -44,10 +44,14 @@ export function Bracket({ onPick }: { onPick?: (fixtureId: string) => void }) {
         contentContainerStyle={styles.content}
       >
         {losers && (
-          <Chip icon="arrow-down" label={stageName(t, losers.side)} onPress={() => goTo(losers)} />
+          <Chip
+            icon="arrow-down"
+            label={getRoundName(t, losers.side)}
+            onPress={() => goTo(losers)}
+          />
         )}
         {canvas.rounds.map((round) => (
-          <Chip key={round.key} label={stageName(t, round.name)} onPress={() => goTo(round)} />
+          <Chip key={round.key} label={getRoundName(t, round.name)} onPress={() => goTo(round)} />
         ))}
       </ScrollView>
       <ScrollView

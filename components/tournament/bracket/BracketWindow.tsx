@@ -3,7 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { Text } from '@/components/ui';
 import { SPACE } from '@/constants/layout';
-import { fixtureTitle, stageName } from '@/lib/i18n/tournamentWords';
+import { getFixtureTitle, getRoundName } from '@/lib/i18n/tournamentWords';
 import { useWords } from '@/lib/i18n/useWords';
 import { usePalette } from '@/lib/theme/usePalette';
 import { FixtureTile } from '../fixture/FixtureTile';
@@ -26,7 +26,7 @@ function Box({ box: { fixture, x, y }, sizes, onPick }: BoxProps) {
   return (
     <FixtureTile
       fixture={fixture}
-      title={fixtureTitle(t, fixture)}
+      title={getFixtureTitle(t, fixture)}
       onPress={onPick && (() => onPick(fixture.id))}
       style={[styles.absolute, { left: x, top: y, width: sizes.boxWidth, height: sizes.boxHeight }]}
     />
@@ -82,7 +82,7 @@ export function BracketWindow({ canvas, left, top, onPick }: Props) {
           maxFontSizeMultiplier={1}
           style={[styles.absolute, { left: x, top: y, width: boxWidth, lineHeight: TITLE_HEIGHT }]}
         >
-          {stageName(t, name)}
+          {getRoundName(t, name)}
         </Text>
       ))}
       {canvas.boxes.filter(isInWindow).map((box) => (

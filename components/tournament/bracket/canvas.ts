@@ -1,6 +1,6 @@
 import { SPACE } from '@/constants/layout';
-import { layoutBracket } from '@/core/tournament/bracket';
-import type { FixtureView } from '@/core/tournament/types';
+import { layoutBracket } from '@/core/tournament/view/bracket';
+import type { FixtureView } from '@/core/tournament/view/types';
 
 /** Two rounds fit side by side on a phone. */
 const sizesFor = (screenWidth: number) => ({

@@ -3,8 +3,8 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Button, Card, Column, Row, SectionTitle, Text } from '@/components/ui';
 import { MAX_WIDTH, RADIUS, SPACE } from '@/constants/layout';
 import type { Court } from '@/core/schemas/tournament';
-import { getCourtStatus } from '@/core/tournament/queries';
-import { courtName } from '@/lib/i18n/tournamentWords';
+import { getCourtStatus } from '@/core/tournament/view/queries';
+import { getCourtLabel } from '@/lib/i18n/tournamentWords';
 import { useWords } from '@/lib/i18n/useWords';
 import { FixtureTile } from '../fixture/FixtureTile';
 import { useScope } from '../scope';
@@ -13,7 +13,7 @@ function CourtTile({ court }: { court: Court }) {
   const { t } = useWords();
   const { live, next } = getCourtStatus(useScope().view.fixtures, court.id);
   const fixture = live ?? next;
-  const title = courtName(t, court);
+  const title = getCourtLabel(t, court);
   if (fixture) return <FixtureTile fixture={fixture} title={title} style={styles.tile} />;
   return (
     <Card style={[styles.tile, styles.free]}>

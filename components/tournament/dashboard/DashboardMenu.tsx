@@ -1,11 +1,11 @@
 import { router } from 'expo-router';
 import { View } from 'react-native';
 import { confirm, ListRow, Sheet } from '@/components/ui';
-import { isUnplayed } from '@/core/tournament/queries';
+import { isUnplayed } from '@/core/tournament/view/queries';
 import { unpairLastRound } from '@/core/tournament/swissRounds';
 import { formatDate } from '@/lib/i18n/format';
 import { dotted } from '@/lib/i18n/text';
-import { formatName } from '@/lib/i18n/tournamentWords';
+import { getFormatName } from '@/lib/i18n/tournamentWords';
 import { useWords } from '@/lib/i18n/useWords';
 import { useScope } from '../scope';
 import { useDeleteTournament } from '../useDeleteTournament';
@@ -40,7 +40,7 @@ export function DashboardMenu({ onLate, onClose }: { onLate: () => void; onClose
       title={name}
       subtitle={dotted(
         formatDate(language, tournament.startDate),
-        formatName(t, format),
+        getFormatName(t, format),
         t('organizer.progress', view.progress),
       )}
     >

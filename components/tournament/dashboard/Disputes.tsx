@@ -1,7 +1,7 @@
 import { Chip, Notice, Row } from '@/components/ui';
-import { isDisputed } from '@/core/tournament/queries';
+import { isDisputed } from '@/core/tournament/view/queries';
 import { dotted } from '@/lib/i18n/text';
-import { fixtureTitle, stateName } from '@/lib/i18n/tournamentWords';
+import { getFixtureTitle, getStateName } from '@/lib/i18n/tournamentWords';
 import { useWords } from '@/lib/i18n/useWords';
 import { useScope } from '../scope';
 
@@ -17,7 +17,7 @@ export function Disputes() {
         {disputed.map((fixture) => (
           <Chip
             key={fixture.id}
-            label={dotted(stateName(t, fixture), fixtureTitle(t, fixture))}
+            label={dotted(getStateName(t, fixture), getFixtureTitle(t, fixture))}
             onPress={() => showOptions(fixture.id)}
           />
         ))}

@@ -1,6 +1,6 @@
 import { Button, confirm } from '@/components/ui';
 import { dropUnpairedRounds, pairNextRound } from '@/core/tournament/swissRounds';
-import { tournamentRefusalText } from '@/lib/i18n/tournamentWords';
+import { getTournamentViolationText } from '@/lib/i18n/tournamentWords';
 import { useWords } from '@/lib/i18n/useWords';
 import { useScope } from '../scope';
 import { useTournamentEdit } from '../useTournamentEdit';
@@ -16,7 +16,7 @@ export function PairRoundButton({ round }: { round: number }) {
     if (trial.ok) return edit(pairNextRound);
     const agreed = await confirm({
       title: t('dashboard.endEarlyTitle'),
-      message: tournamentRefusalText(t, trial.error),
+      message: getTournamentViolationText(t, trial.error),
       confirmLabel: t('dashboard.endEarly'),
     });
     if (agreed) await edit(dropUnpairedRounds);

@@ -3,9 +3,9 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button, Chip, Column, EmptyState, Row, TeamMark } from '@/components/ui';
 import { SPACE } from '@/constants/layout';
-import { isSettled, listedFixtures } from '@/core/tournament/queries';
+import { isSettled, filterFixtures } from '@/core/tournament/view/queries';
 import { sortByName } from '@/lib/i18n/text';
-import { courtName } from '@/lib/i18n/tournamentWords';
+import { getCourtLabel } from '@/lib/i18n/tournamentWords';
 import { useWords } from '@/lib/i18n/useWords';
 import { FixtureList } from '../fixture/FixtureList';
 import { useScope } from '../scope';
@@ -22,7 +22,7 @@ export function Schedule() {
   const { tournament, view } = useScope();
   const [filter, setFilter] = useState<Filter>({});
   const running = view.status === 'running';
-  const listed = listedFixtures(view.fixtures, filter);
+  const listed = filterFixtures(view.fixtures, filter);
 
   if (view.fixtures.length === 0) {
     return (
@@ -56,7 +56,7 @@ export function Schedule() {
           label={t('preview.court')}
           options={tournament.courts.map((court) => ({
             value: court.id,
-            label: courtName(t, court),
+            label: getCourtLabel(t, court),
           }))}
           value={filter.court}
           onChange={(court) => setFilter({ ...filter, court })}

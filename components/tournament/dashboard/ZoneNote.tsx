@@ -1,8 +1,8 @@
 import { Text } from '@/components/ui';
-import { listedFixtures } from '@/core/tournament/queries';
+import { filterFixtures } from '@/core/tournament/view/queries';
 import { isKnownTimeZone } from '@/core/tournament/timeZone';
 import { formatTime } from '@/lib/i18n/format';
-import { tournamentRefusalText } from '@/lib/i18n/tournamentWords';
+import { getTournamentViolationText } from '@/lib/i18n/tournamentWords';
 import { useWords } from '@/lib/i18n/useWords';
 import { useScope } from '../scope';
 
@@ -11,7 +11,7 @@ export function ZoneNote() {
   const { t, language } = useWords();
   const { tournament, view } = useScope();
   const { timeZone } = tournament;
-  const listed = listedFixtures(view.fixtures);
+  const listed = filterFixtures(view.fixtures);
   const differs = [listed[0]?.time, listed.at(-1)?.time].some(
     (time) => time && formatTime(language, time) !== formatTime(language, time, timeZone),
   );
@@ -20,7 +20,7 @@ export function ZoneNote() {
     <Text variant="caption" tone="muted">
       {isKnownTimeZone(timeZone)
         ? t('dashboard.zone', { zone: timeZone.replaceAll('_', ' ') })
-        : tournamentRefusalText(t, { code: 'unknownTimeZone' })}
+        : getTournamentViolationText(t, { code: 'unknownTimeZone' })}
     </Text>
   );
 }

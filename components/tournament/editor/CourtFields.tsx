@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button, FormNumber, FormText, Row } from '@/components/ui';
-import { MAX_COURTS } from '@/core/schemas/tournament';
+import { MAX_COURTS } from '@/core/schemas/calendar';
 import { inTwos } from '@/core/tournament/lists';
-import { courtName } from '@/lib/i18n/tournamentWords';
+import { getCourtLabel } from '@/lib/i18n/tournamentWords';
 import { useWords } from '@/lib/i18n/useWords';
 import { toDraft, useEditorForm } from './form';
 
@@ -37,7 +37,7 @@ export function CourtFields() {
         inTwos(courts).map((pair, row) => (
           <Row key={row}>
             {pair.map((court) => {
-              const unnamed = courtName(t, { id: court.id, name: '' });
+              const unnamed = getCourtLabel(t, { id: court.id, name: '' });
               return (
                 <FormText
                   key={court.id}

@@ -3,8 +3,12 @@ import { StyleSheet } from 'react-native';
 import { Card, Icon, Row, Text, Touchable } from '@/components/ui';
 import { SPACE } from '@/constants/layout';
 import type { Tournament, TournamentFormat } from '@/core/schemas/tournament';
-import { buildFormatCard } from '@/core/tournament/card';
-import { formatExplanation, formatName, tournamentRefusalText } from '@/lib/i18n/tournamentWords';
+import { buildFormatCard } from '@/core/tournament/templates/card';
+import {
+  getFormatExplanation,
+  getFormatName,
+  getTournamentViolationText,
+} from '@/lib/i18n/tournamentWords';
 import { useWords } from '@/lib/i18n/useWords';
 import { usePalette } from '@/lib/theme/usePalette';
 import { FormatFigures } from './FormatFigures';
@@ -33,7 +37,7 @@ export function FormatChoice({ draft, format, chosen, onChoose, children }: Prop
       >
         <Row>
           <Text variant="heading" tone={card.ok ? 'text' : 'muted'} grow>
-            {formatName(t, format)}
+            {getFormatName(t, format)}
           </Text>
           <Icon
             name={chosen ? 'checkmark-circle' : 'ellipse-outline'}
@@ -42,13 +46,13 @@ export function FormatChoice({ draft, format, chosen, onChoose, children }: Prop
           />
         </Row>
         <Text variant="caption" tone="muted">
-          {formatExplanation(t, format)}
+          {getFormatExplanation(t, format)}
         </Text>
         {card.ok ? (
           <FormatFigures draft={draft} card={card.value} />
         ) : (
           <Text variant="label" tone="live">
-            {tournamentRefusalText(t, card.error)}
+            {getTournamentViolationText(t, card.error)}
           </Text>
         )}
       </Touchable>

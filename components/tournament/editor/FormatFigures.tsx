@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { Row, Text } from '@/components/ui';
 import type { Tournament } from '@/core/schemas/tournament';
-import type { FormatCard } from '@/core/tournament/card';
+import type { FormatCard } from '@/core/tournament/templates/card';
 import { getDayInZone, isAfterLastDay } from '@/core/tournament/clock';
 import { formatDay, formatNumber, formatTime } from '@/lib/i18n/format';
 import { useWords } from '@/lib/i18n/useWords';

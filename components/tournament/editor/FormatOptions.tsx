@@ -1,9 +1,9 @@
 import { FormatEditor } from '@/components/setup/FormatEditor';
 import { Divider, Field, Segmented, Select, SwitchRow } from '@/components/ui';
-import { FORMATS } from '@/core/tournament/formats';
-import type { OptionRange } from '@/core/tournament/formats/types';
+import { TEMPLATES } from '@/core/tournament/templates/index';
+import type { OptionRange } from '@/core/tournament/templates/types';
 import { range } from '@/core/tournament/lists';
-import { fittedOptions, optionChoices } from '@/core/tournament/options';
+import { getFittedOptions, getOptionChoices } from '@/core/tournament/templates/options';
 import { useWords } from '@/lib/i18n/useWords';
 import { useEditorForm } from './form';
 
@@ -36,9 +36,9 @@ export function FormatOptions() {
   const { t } = useWords();
   const { values, change } = useEditorForm();
   const { options, format, matchFormat, laterMatchFormat } = values;
-  const choices = optionChoices(values);
-  const fitted = fittedOptions(values);
-  const { laterStage } = FORMATS[format];
+  const choices = getOptionChoices(values);
+  const fitted = getFittedOptions(values);
+  const { laterStage } = TEMPLATES[format];
   if (!laterStage && Object.keys(choices).length === 0) return null;
 
   return (

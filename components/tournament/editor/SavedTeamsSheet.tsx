@@ -10,7 +10,7 @@ import {
   TeamMark,
 } from '@/components/ui';
 import type { Team } from '@/core/schemas/team';
-import { MAX_TEAMS } from '@/core/schemas/tournament';
+import { MAX_TEAMS } from '@/core/schemas/stage';
 import { toEntrant } from '@/core/tournament/entrants';
 import { matchesSearch, sortByName } from '@/lib/i18n/text';
 import { useWords } from '@/lib/i18n/useWords';

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { LeftOutLines } from '@/components/team/LeftOutLines';
 import { Button, FormText, Row } from '@/components/ui';
-import { MAX_TEAMS } from '@/core/schemas/tournament';
-import { tournamentRefusalText } from '@/lib/i18n/tournamentWords';
+import { MAX_TEAMS } from '@/core/schemas/stage';
+import { getTournamentViolationText } from '@/lib/i18n/tournamentWords';
 import { useWords } from '@/lib/i18n/useWords';
 import { useEditorForm } from './form';
 import { SavedTeamsSheet } from './SavedTeamsSheet';
@@ -15,7 +15,7 @@ export function TeamEntry() {
   const { pasted, tooMany, add } = useTypedTeams();
   const [picking, setPicking] = useState(false);
   const count = pasted.items.length;
-  const limit = tournamentRefusalText(t, { code: 'tooManyTeams', count: MAX_TEAMS });
+  const limit = getTournamentViolationText(t, { code: 'tooManyTeams', count: MAX_TEAMS });
 
   return (
     <>

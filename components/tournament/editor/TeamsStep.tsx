@@ -12,7 +12,7 @@ import {
 } from '@/components/ui';
 import { SPACE } from '@/constants/layout';
 import type { Entrant, Tournament } from '@/core/schemas/tournament';
-import { shuffleSeeding } from '@/core/tournament/entrants';
+import { shuffleItems } from '@/core/tournament/random';
 import { isInCustomFixture } from '@/core/tournament/revision';
 import { useWords } from '@/lib/i18n/useWords';
 import { EntrantRow } from '../teams/EntrantRow';
@@ -63,7 +63,7 @@ export function TeamsStep({ opened }: { opened: Tournament }) {
             variant="quiet"
             icon="shuffle"
             label={t('editor.shuffle')}
-            onPress={() => change({ teams: shuffleSeeding(teams, Math.random) })}
+            onPress={() => change({ teams: shuffleItems(teams, Math.random) })}
           />
         </SectionTitle>
       )}

@@ -1,6 +1,6 @@
 import { useFormState } from 'react-hook-form';
 import { DateTimeField, FormNumber, Row, Select, SwitchRow } from '@/components/ui';
-import { MATCH_MINUTES } from '@/core/schemas/tournament';
+import { MATCH_MINUTES } from '@/core/schemas/stage';
 import { USUAL_LAST_START } from '@/core/tournament/defaults';
 import { useWords } from '@/lib/i18n/useWords';
 import { useEditorForm } from './form';

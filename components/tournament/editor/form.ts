@@ -1,6 +1,7 @@
 import { useFormContext, useWatch } from 'react-hook-form';
 import * as z from 'zod';
-import { MAX_COURTS, tournamentSettingsSchema, type Tournament } from '@/core/schemas/tournament';
+import { MAX_COURTS } from '@/core/schemas/calendar';
+import { tournamentSettingsSchema, type Tournament } from '@/core/schemas/tournament';
 import { addCourt } from '@/core/tournament/settingsEdits';
 
 export const editorSchema = tournamentSettingsSchema.safeExtend({

@@ -3,18 +3,18 @@ import { attempt, confirm, goBack, toast, type useLeaveGuard } from '@/component
 import { err } from '@/core/result';
 import type { Tournament } from '@/core/schemas/tournament';
 import { discardedBy, generateSchedule, pairingsOf } from '@/core/tournament/generate';
-import type { Decision } from '@/core/tournament/refusal';
+import type { TournamentResult } from '@/core/tournament/violation';
 import { keepSchedule, retimeSchedule } from '@/core/tournament/retime';
 import { revisionFor } from '@/core/tournament/revision';
 import { setLocked } from '@/core/tournament/scheduleEdits';
-import type { TournamentView } from '@/core/tournament/types';
+import type { TournamentView } from '@/core/tournament/view/types';
 import { useWords } from '@/lib/i18n/useWords';
 import { mergeEdits } from '@/lib/sync/merge';
 import { useStores } from '@/store/StoresProvider';
 import { useTournamentItem, useTournamentSummaries } from '@/store/tournamentHooks';
 import { viewOf } from '../useResolvedTournament';
 
-type ScheduleUpdate = (edited: Tournament, view: TournamentView) => Decision<Tournament>;
+type ScheduleUpdate = (edited: Tournament, view: TournamentView) => TournamentResult<Tournament>;
 
 /** The editor's save actions. Each asks for confirmation before it changes a schedule. */
 export function useEditorSave(opened: Tournament, leave: ReturnType<typeof useLeaveGuard>) {

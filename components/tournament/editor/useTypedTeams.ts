@@ -1,4 +1,4 @@
-import { MAX_TEAMS } from '@/core/schemas/tournament';
+import { MAX_TEAMS } from '@/core/schemas/stage';
 import { readTeamNames } from '@/core/team/teamNames';
 import { useEntrantNamed } from '../teams/useEntrantNamed';
 import { useEditorForm } from './form';

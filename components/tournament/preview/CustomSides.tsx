@@ -1,7 +1,7 @@
 import { dequal } from 'dequal';
 import { Select, SwitchRow, TeamMark, type Option } from '@/components/ui';
-import type { Source } from '@/core/schemas/tournament';
-import { sideName } from '@/lib/i18n/tournamentWords';
+import type { Source } from '@/core/schemas/fixture';
+import { getSideName } from '@/lib/i18n/tournamentWords';
 import { useWords } from '@/lib/i18n/useWords';
 import { useFixtureWords } from '../fixture/useFixtureWords';
 import { useScope } from '../scope';
@@ -27,7 +27,7 @@ export function CustomSides({ plan: { id, sides, isFinal }, onChange }: Props) {
     .flatMap((fixture) =>
       OUTCOMES.map<Option<Source>>((kind) => ({
         value: { kind, fixtureId: fixture.id },
-        label: sideName(t, { kind, number: fixture.number ?? 0 }),
+        label: getSideName(t, { kind, number: fixture.number ?? 0 }),
         hint: pairing(fixture),
         leading: <TeamMark />,
       })),

@@ -1,8 +1,13 @@
 import { Icon, Row, ScoreCard, Text } from '@/components/ui';
-import type { Clash } from '@/core/tournament/clashes';
-import { isUnplayed } from '@/core/tournament/queries';
+import type { Clash } from '@/core/tournament/timetable/clashes';
+import { isUnplayed } from '@/core/tournament/view/queries';
 import { dotted } from '@/lib/i18n/text';
-import { clashText, fixtureTitle, stageName, stateName } from '@/lib/i18n/tournamentWords';
+import {
+  getClashText,
+  getFixtureTitle,
+  getRoundName,
+  getStateName,
+} from '@/lib/i18n/tournamentWords';
 import { useWords } from '@/lib/i18n/useWords';
 import type { FixtureCardProps } from '../fixture/FixtureCard';
 import { useFixtureWords } from '../fixture/useFixtureWords';
@@ -22,10 +27,10 @@ export function PlanCard({ fixture, withStage, clashes, onPick }: Props) {
         <>
           <Text variant="caption" tone="muted" grow>
             {dotted(
-              fixtureTitle(t, fixture),
-              withStage && stageName(t, fixture.name),
+              getFixtureTitle(t, fixture),
+              withStage && getRoundName(t, fixture.name),
               where(fixture),
-              !isUnplayed(fixture) && stateName(t, fixture),
+              !isUnplayed(fixture) && getStateName(t, fixture),
             )}
           </Text>
           <Icon name={locked ? 'lock-closed-outline' : 'pencil'} size={16} tone="muted" />
@@ -36,7 +41,7 @@ export function PlanCard({ fixture, withStage, clashes, onPick }: Props) {
         <Row key={index}>
           <Icon name="warning" size={16} tone="live" />
           <Text variant="caption" tone="live" grow>
-            {clashText(t, clash)}
+            {getClashText(t, clash)}
           </Text>
         </Row>
       ))}

@@ -1,14 +1,14 @@
 import { useState } from 'react';
 import { Button, confirm, DateTimeField, Notice, Row, Select, Sheet } from '@/components/ui';
 import { tournamentSchema } from '@/core/schemas/tournament';
-import { findClashes } from '@/core/tournament/clashes';
+import { findClashes } from '@/core/tournament/timetable/clashes';
 import { removeCustomFixture } from '@/core/tournament/customFixtures';
-import type { FixtureView } from '@/core/tournament/types';
+import type { FixtureView } from '@/core/tournament/view/types';
 import {
-  clashText,
-  courtName,
-  fixtureTitle,
-  tournamentRefusalText,
+  getClashText,
+  getCourtLabel,
+  getFixtureTitle,
+  getTournamentViolationText,
 } from '@/lib/i18n/tournamentWords';
 import { useWords } from '@/lib/i18n/useWords';
 import { useFixtureWords } from '../fixture/useFixtureWords';
@@ -34,7 +34,7 @@ export function PlanSheet({ fixtureId, onClose }: { fixtureId: string; onClose: 
     !tournamentSchema.shape.startDate.safeParse(plan.day).success && t('field.invalid');
   const unfinished = badDay || (plan.sides.includes(undefined) && t('preview.chooseSides'));
   const trial = unfinished ? null : applyPlan(tournament, view, plan);
-  const refusal = trial?.ok === false && tournamentRefusalText(t, trial.error);
+  const refusal = trial?.ok === false && getTournamentViolationText(t, trial.error);
   const tried = trial?.ok && trial.value;
   const removal = isCustom && fixture && removeCustomFixture(tournament, view, fixtureId);
   const clashes = tried && findClashes(tried, viewOf(tried, summaries)).get(fixtureId);
@@ -54,7 +54,7 @@ export function PlanSheet({ fixtureId, onClose }: { fixtureId: string; onClose: 
       open
       onClose={onClose}
       dirty={!!changes}
-      title={fixture ? fixtureTitle(t, fixture) : t('home.newMatch')}
+      title={fixture ? getFixtureTitle(t, fixture) : t('home.newMatch')}
       subtitle={fixture && pairing(fixture)}
       footer={
         <>
@@ -65,7 +65,7 @@ export function PlanSheet({ fixtureId, onClose }: { fixtureId: string; onClose: 
                 grow
                 variant="danger"
                 label={t('common.delete')}
-                disabledReason={!removal.ok && tournamentRefusalText(t, removal.error)}
+                disabledReason={!removal.ok && getTournamentViolationText(t, removal.error)}
                 onPress={() => deleteFixture(fixture)}
               />
             )}
@@ -102,13 +102,16 @@ export function PlanSheet({ fixtureId, onClose }: { fixtureId: string; onClose: 
         label={t('preview.court')}
         options={tournament.courts.map((court) => ({
           value: court.id,
-          label: courtName(t, court),
+          label: getCourtLabel(t, court),
         }))}
         value={plan.court}
         onChange={(court) => change({ court })}
       />
       {clashes && (
-        <Notice kind="warning" message={clashes.map((clash) => clashText(t, clash)).join('\n')} />
+        <Notice
+          kind="warning"
+          message={clashes.map((clash) => getClashText(t, clash)).join('\n')}
+        />
       )}
     </Sheet>
   );

@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { Card, Divider, ListRow, SwitchRow } from '@/components/ui';
 import { SPACE } from '@/constants/layout';
-import { getFinishTime } from '@/core/tournament/clock';
+import { getFinishTime } from '@/core/tournament/view/queries';
 import { setLocked } from '@/core/tournament/scheduleEdits';
 import { dotted } from '@/lib/i18n/text';
 import { useWords } from '@/lib/i18n/useWords';

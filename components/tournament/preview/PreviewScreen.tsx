@@ -10,11 +10,11 @@ import {
   Segmented,
   toast,
 } from '@/components/ui';
-import { findClashes } from '@/core/tournament/clashes';
-import { listedFixtures } from '@/core/tournament/queries';
+import { findClashes } from '@/core/tournament/timetable/clashes';
+import { filterFixtures } from '@/core/tournament/view/queries';
 import { isKnownTimeZone } from '@/core/tournament/timeZone';
 import { dotted } from '@/lib/i18n/text';
-import { formatName, tournamentRefusalText } from '@/lib/i18n/tournamentWords';
+import { getFormatName, getTournamentViolationText } from '@/lib/i18n/tournamentWords';
 import { useWords } from '@/lib/i18n/useWords';
 import { useStores } from '@/store/StoresProvider';
 import { Bracket } from '../bracket/Bracket';
@@ -39,13 +39,13 @@ export function PreviewScreen() {
 
   function editFixture(fixtureId: string) {
     if (isKnownTimeZone(timeZone)) setEditedId(fixtureId);
-    else toast(tournamentRefusalText(t, { code: 'unknownTimeZone' }), 'error');
+    else toast(getTournamentViolationText(t, { code: 'unknownTimeZone' }), 'error');
   }
 
   return (
     <Screen
       title={t('preview.title')}
-      subtitle={dotted(name, formatName(t, format))}
+      subtitle={dotted(name, getFormatName(t, format))}
       scroll={false}
       actions={
         <IconButton
@@ -61,7 +61,7 @@ export function PreviewScreen() {
               grow
               icon="add"
               label={t('preview.add')}
-              disabledReason={schedule?.locked && tournamentRefusalText(t, { code: 'locked' })}
+              disabledReason={schedule?.locked && getTournamentViolationText(t, { code: 'locked' })}
               onPress={() => editFixture(newId())}
             />
           )}
@@ -90,7 +90,7 @@ export function PreviewScreen() {
         <Bracket onPick={editFixture} />
       ) : (
         <FixtureList
-          fixtures={listedFixtures(view.fixtures)}
+          fixtures={filterFixtures(view.fixtures)}
           renderCard={(card) => (
             <PlanCard {...card} clashes={clashes.get(card.fixture.id)} onPick={editFixture} />
           )}

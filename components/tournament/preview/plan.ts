@@ -1,9 +1,10 @@
-import type { Source, Tournament } from '@/core/schemas/tournament';
+import type { Source } from '@/core/schemas/fixture';
+import type { Tournament } from '@/core/schemas/tournament';
 import { getDayInZone, toInstant } from '@/core/tournament/clock';
 import { blankFixture, saveCustomFixture } from '@/core/tournament/customFixtures';
 import { fixturesOf } from '@/core/tournament/schedule';
 import { placeFixture } from '@/core/tournament/scheduleEdits';
-import type { TournamentView } from '@/core/tournament/types';
+import type { TournamentView } from '@/core/tournament/view/types';
 import { formatTime } from '@/lib/i18n/format';
 
 /** A fixture as its sheet edits it, by the venue's calendar and clock. */

@@ -1,5 +1,5 @@
 import { Icon, SectionTitle } from '@/components/ui';
-import type { FinalPlace } from '@/core/tournament/types';
+import type { FinalPlace } from '@/core/tournament/view/types';
 import { useWords } from '@/lib/i18n/useWords';
 import { EntrantRow } from '../teams/EntrantRow';
 import { CardSlice } from './CardSlice';

@@ -1,6 +1,6 @@
 import { SectionTitle, Text } from '@/components/ui';
-import type { GroupTable } from '@/core/tournament/types';
-import { tableName } from '@/lib/i18n/tournamentWords';
+import type { GroupTable } from '@/core/tournament/view/types';
+import { getTableName } from '@/lib/i18n/tournamentWords';
 import { useWords } from '@/lib/i18n/useWords';
 import { TableHead, TableRow } from './TableRow';
 import { useColumns } from './useColumns';
@@ -14,7 +14,7 @@ export function TablePart({ table, from, to, onPick }: Props) {
     <>
       {from === 0 && (
         <>
-          <SectionTitle title={tableName(t, table)}>
+          <SectionTitle title={getTableName(t, table)}>
             {table.advancing > 0 && (
               <Text variant="caption" tone="fine">
                 {t('dashboard.advancing', { count: table.advancing })}

@@ -1,11 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 import { TeamMark, Text, Touchable } from '@/components/ui';
 import { SPACE } from '@/constants/layout';
-import { goesThrough } from '@/core/tournament/queries';
-import { lineFigures } from '@/core/tournament/tableFigures';
-import type { GroupTable, TableLine } from '@/core/tournament/types';
+import { goesThrough } from '@/core/tournament/view/queries';
+import { getLineFigures } from '@/core/tournament/standings/tableFigures';
+import type { GroupTable, TableLine } from '@/core/tournament/view/types';
 import { dotted } from '@/lib/i18n/text';
-import { lineNote } from '@/lib/i18n/tournamentWords';
+import { getLineNote } from '@/lib/i18n/tournamentWords';
 import { useWords } from '@/lib/i18n/useWords';
 import { CardSlice } from './CardSlice';
 import type { Columns } from './useColumns';
@@ -37,9 +37,9 @@ type Props = { table: GroupTable; columns: Columns; line: TableLine; onPick: (id
 export function TableRow({ table, columns, line, onPick }: Props) {
   const { t } = useWords();
   const { team, place } = line;
-  const figures = lineFigures(table, line);
+  const figures = getLineFigures(table, line);
   const spoken = dotted(...columns.map(({ name, label }) => `${label} ${figures[name]}`));
-  const note = lineNote(t, line);
+  const note = getLineNote(t, line);
 
   return (
     <CardSlice last={line === table.lines.at(-1)} style={styles.line}>

@@ -1,6 +1,6 @@
 import { useWindowDimensions } from 'react-native';
 import { tableColumns } from '@/core/tournament/tableFigures';
-import type { GroupTable } from '@/core/tournament/types';
+import type { GroupTable } from '@/core/tournament/view/types';
 import { useWords } from '@/lib/i18n/useWords';
 
 /** Each column's width, and the narrowest screen that shows it. */

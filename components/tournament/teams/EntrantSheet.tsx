@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import { confirm, Field, ListRow, ScoreCard, Sheet, Text } from '@/components/ui';
-import { findNextFixture } from '@/core/tournament/queries';
+import { findNextFixture } from '@/core/tournament/view/queries';
 import { reinstateTeam, replaceTeam, withdrawTeam } from '@/core/tournament/teamEdits';
 import { dotted } from '@/lib/i18n/text';
-import { fixtureTitle, tournamentRefusalText } from '@/lib/i18n/tournamentWords';
+import { getFixtureTitle, getTournamentViolationText } from '@/lib/i18n/tournamentWords';
 import { useWords } from '@/lib/i18n/useWords';
 import { useFixtureWords } from '../fixture/useFixtureWords';
 import { useScope } from '../scope';
@@ -41,7 +41,7 @@ export function EntrantSheet({ teamId, onClose }: { teamId: string; onClose: () 
             sides={who(next)}
             header={
               <Text variant="caption" tone="muted">
-                {dotted(when(next), where(next), fixtureTitle(t, next))}
+                {dotted(when(next), where(next), getFixtureTitle(t, next))}
               </Text>
             }
           />
@@ -52,7 +52,7 @@ export function EntrantSheet({ teamId, onClose }: { teamId: string; onClose: () 
           icon="swap-horizontal"
           title={t('entrant.replace')}
           subtitle={t('entrant.replaceHint')}
-          disabledReason={!trial.ok && tournamentRefusalText(t, trial.error)}
+          disabledReason={!trial.ok && getTournamentViolationText(t, trial.error)}
           onPress={() => setReplacing(true)}
         />
         {team.withdrawnAt ? (

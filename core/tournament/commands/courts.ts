@@ -57,11 +57,7 @@ export const editCourt: CommandHandler<'editCourt'> = (tournament, { courtId, fi
   patchCourt(tournament, courtId, fields);
 
 /** Its unplayed matches move, those placed by hand too. Played ones keep it. */
-export const closeCourt: CommandHandler<'closeCourt' | 'removeCourt'> = (
-  tournament,
-  { courtId },
-  context,
-) => {
+export const closeCourt: CommandHandler<'closeCourt'> = (tournament, { courtId }, context) => {
   const court = listOpenCourts(tournament).find(({ id }) => id === courtId);
   if (!court) return ok(tournament);
   if (isLastOpenCourt(tournament, court)) return err({ code: 'noCourts' });
@@ -80,7 +76,7 @@ export const removeCourt: CommandHandler<'removeCourt'> = (tournament, command, 
   const wasPlayedOn = listFixtures(tournament).some(
     (fixture) => fixture.court === court.number && context.getSummary(fixture.matchId),
   );
-  if (wasPlayedOn) return closeCourt(tournament, command, context);
+  if (wasPlayedOn) return closeCourt(tournament, { ...command, type: 'closeCourt' }, context);
   if (isLastOpenCourt(tournament, court)) return err({ code: 'noCourts' });
 
   const released = releaseCourt(tournament, court, context);

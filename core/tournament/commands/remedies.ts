@@ -4,7 +4,7 @@ import type { TournamentEdit } from '@/core/schemas/tournamentCommand';
 import { addDaysToDate, countDaysBetween, getClockTime } from '../clock';
 import { createCourt } from '../defaults';
 import { range } from '../lists';
-import { listStages } from '../record';
+import { listFixtures, listStages } from '../record';
 import type { PlanContext } from '../timetable/plan';
 import { getPlayDate } from '../timetable/windows';
 import { isUnplaced, isUnplayed } from '../view/queries';

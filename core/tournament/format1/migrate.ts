@@ -7,7 +7,6 @@ import { createCourt, DEFAULT_PLANNING, getFirstDivisionId } from '../defaults';
 import { toEntrant } from '../entrants';
 import { range } from '../lists';
 import { mapDivisionStages } from '../record';
-import { isBye } from '../sources';
 import { RANKING_PRESETS } from '../standings/presets';
 import { buildStages } from '../templates/buildStages';
 import { getOptionChoices, UNUSED_OPTIONS } from '../templates/options';
@@ -61,7 +60,7 @@ function migrateWindows({
 /** The options of the draw. A Swiss tournament that was ended early has only the rounds that it kept. */
 function getDrawnOptions({ options, fixtures }: Format1Schedule) {
   const keptRounds = fixtures
-    .filter(({ stage, sides }) => stage === 'swiss' && !sides.every(isBye))
+    .filter(({ stage, sides }) => stage === 'swiss' && !sides.every(({ kind }) => kind === 'bye'))
     .map(({ round }) => round);
   return { ...options, swissRounds: Math.max(1, ...keptRounds) };
 }

@@ -2,7 +2,7 @@ import { millisecondsInMinute } from 'date-fns/constants';
 import type { Tournament } from '@/core/schemas/tournament';
 import { getOrCreate } from '../lists';
 import { listFixtures, listOpenCourts, listStages } from '../record';
-import { getSourceKey } from '../sources';
+import { getSourceKey, listOutcomeKeys } from '../sources';
 import { hasBegun, isInPlay, isUnplayed } from '../view/queries';
 import type { FixtureView, TournamentView } from '../view/types';
 import { assignHomeHalls, keepGroupsOnCourts } from './courtChoices';
@@ -41,12 +41,8 @@ function createParticipantLookup(tournament: Tournament) {
         .filter(({ kind }) => kind !== 'undecided' && kind !== 'bye')
         .map((side) => getParticipant(getSourceKey(side))),
     /** Its winner and its loser, if they are sides of later fixtures. */
-    listForOutcome: ({ id: fixtureId, leg }: FixtureView) =>
-      leg
-        ? []
-        : (['winner', 'loser'] as const).flatMap(
-            (kind) => participants.get(getSourceKey({ kind, fixtureId })) ?? [],
-          ),
+    listForOutcome: ({ id, leg }: FixtureView) =>
+      leg ? [] : listOutcomeKeys(id).flatMap((key) => participants.get(key) ?? []),
   };
 }
 

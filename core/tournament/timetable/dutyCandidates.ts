@@ -1,7 +1,7 @@
 import type { Tournament } from '@/core/schemas/tournament';
 import { addTo, getOrCreate } from '../lists';
 import { listFixtures } from '../record';
-import { getSourceKey, getTableKey } from '../sources';
+import { getSourceKey, getTableKey, listOutcomeKeys } from '../sources';
 import { getAwaitedKey } from '../view/guards';
 import { isSettled, sortInQualifyingOrder } from '../view/queries';
 import type { FixtureView, GroupTable, SideView, TournamentView } from '../view/types';
@@ -113,9 +113,7 @@ export function findDutyCandidates(
   const all = [...candidates.values()];
   for (const fixture of inDependencyOrder) {
     const tableKey = getTableKey(fixture);
-    const outcomes = (['winner', 'loser'] as const).flatMap(
-      (kind) => candidates.get(getSourceKey({ kind, fixtureId: fixture.id })) ?? [],
-    );
+    const outcomes = listOutcomeKeys(fixture.id).flatMap((key) => candidates.get(key) ?? []);
     // Any team of the division can be in a match that is still to be paired.
     const isUnpaired = fixture.sides.some(({ kind }) => kind === 'undecided');
     const players = isUnpaired

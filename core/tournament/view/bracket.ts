@@ -1,4 +1,4 @@
-import { groupBy, sum } from './lists';
+import { groupBy, sum } from '../lists';
 import type { DivisionView, FixtureView, RoundName } from './types';
 
 export interface BracketSizes {

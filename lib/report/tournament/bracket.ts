@@ -1,7 +1,11 @@
-import { layoutBracket, type BracketSection, type BracketSizes } from '@/core/tournament/bracket';
+import {
+  layoutBracket,
+  type BracketSection,
+  type BracketSizes,
+} from '@/core/tournament/view/bracket';
 import { groupBy } from '@/core/tournament/lists';
-import type { FixtureView } from '@/core/tournament/types';
-import { fixtureTitle, stageName } from '@/lib/i18n/tournamentWords';
+import type { FixtureView } from '@/core/tournament/view/types';
+import { getFixtureTitle, getRoundName } from '@/lib/i18n/tournamentWords';
 import type { Translate } from '@/lib/i18n/translate';
 import { html } from '../html';
 import { TEXT_WIDTH } from '../paper';
@@ -37,18 +41,18 @@ function tiles(t: Translate, part: BracketSection, columns: number) {
 
     const titles = part.columns
       .filter(({ x }) => x >= left && x < left + width)
-      .map(({ x, name }) => html`<small style="${at(x, 0)}">${stageName(t, name)}</small>`);
+      .map(({ x, name }) => html`<small style="${at(x, 0)}">${getRoundName(t, name)}</small>`);
     const drawn = boxes.map(({ fixture, x, y }) => {
       const sides = contestants(t, fixture).map(
         (name, index) =>
           html`<p><span class="grow">${name}</span>${fixture.score?.setsWon[index]}</p>`,
       );
       return html`<div class="box" style="${at(x, y - top + TITLE_HEIGHT)};height:${boxHeight}px">
-        <small>${fixtureTitle(t, fixture)}</small>${sides}
+        <small>${getFixtureTitle(t, fixture)}</small>${sides}
       </div>`;
     });
     return html`<div class="whole spaced">
-      <h3>${stageName(t, part.name)}</h3>
+      <h3>${getRoundName(t, part.name)}</h3>
       <div class="tile" style="height:${height + TITLE_HEIGHT}px">
         <svg
           style="bottom:0"

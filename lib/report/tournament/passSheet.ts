@@ -1,7 +1,7 @@
 import type { Court, Tournament } from '@/core/schemas/tournament';
 import { formatDateTime } from '@/lib/i18n/format';
 import { dotted } from '@/lib/i18n/text';
-import { courtName } from '@/lib/i18n/tournamentWords';
+import { getCourtLabel } from '@/lib/i18n/tournamentWords';
 import { html } from '../html';
 import { report, type Words } from '../parts';
 import { qrCode } from './qrCode';
@@ -17,7 +17,7 @@ export function passSheet(wording: Words, tournament: Tournament, passes: Printe
     const time = formatDateTime(language, expiresAt, timeZone);
     return html`<div class="pass whole">
       <p class="brand">${dotted(t('common.appName'), t('report.pass'))}</p>
-      <h1>${courtName(t, court)}</h1>
+      <h1>${getCourtLabel(t, court)}</h1>
       <b>${name}</b>${qrCode(link)}
       <p>${t('report.passHint')}</p>
       <small>${t('report.passWarning', { time })}</small>

@@ -1,18 +1,29 @@
 import { setsText } from '@/core/match/sides';
 import type { Tournament } from '@/core/schemas/tournament';
 import { groupBy } from '@/core/tournament/lists';
-import { listedFixtures, needsStateLabel, winnerAsPlayed } from '@/core/tournament/queries';
-import type { FixtureView } from '@/core/tournament/types';
+import {
+  filterFixtures,
+  needsStateLabel,
+  getPlayedWinnerIndex,
+} from '@/core/tournament/view/queries';
+import type { FixtureView } from '@/core/tournament/view/types';
 import { formatDay, formatTime } from '@/lib/i18n/format';
 import { dotted } from '@/lib/i18n/text';
-import { getCourtName, stageName, stateName, teamsOf } from '@/lib/i18n/tournamentWords';
+import {
+  getCourtName,
+  getRoundName,
+  getStateName,
+  listShownTeams,
+} from '@/lib/i18n/tournamentWords';
 import type { Translate } from '@/lib/i18n/translate';
 import { html } from '../html';
 import { boldIf, figure, table, words, type Words } from '../parts';
 
 /** Who plays or played, with the winner in bold. */
 export const contestants = (t: Translate, fixture: FixtureView) =>
-  teamsOf(t, fixture).map(({ name }, index) => boldIf(index === winnerAsPlayed(fixture), name));
+  listShownTeams(t, fixture).map(({ name }, index) =>
+    boldIf(index === getPlayedWinnerIndex(fixture), name),
+  );
 
 function teamsCell(t: Translate, fixture: FixtureView) {
   const names = contestants(t, fixture);
@@ -26,9 +37,9 @@ function teamsCell(t: Translate, fixture: FixtureView) {
 
 function renderResultCell(t: Translate, fixture: FixtureView) {
   const { score, stage } = fixture;
-  const stateLabel = needsStateLabel(fixture) && stateName(t, fixture);
+  const stateLabel = needsStateLabel(fixture) && getStateName(t, fixture);
   if (!score) return stateLabel;
-  if (stage === 'heat') return stateName(t, fixture);
+  if (stage === 'heat') return getStateName(t, fixture);
   const detail = dotted(setsText(score.sets), stateLabel);
   return html`<b class="unbroken">${score.setsWon.join('–')}</b> <small>${detail}</small>`;
 }
@@ -46,12 +57,12 @@ export function renderScheduleSection(
     fixture.number,
     fixture.time && formatTime(language, fixture.time, timeZone),
     getCourtName(t, courts, fixture.court),
-    stageName(t, fixture.name),
+    getRoundName(t, fixture.name),
     teamsCell(t, fixture),
     renderResultCell(t, fixture),
   ];
   const days = groupBy(
-    listedFixtures(fixtures),
+    filterFixtures(fixtures),
     ({ time }) => time && formatDay(language, time, timeZone),
   );
   // Not a `section`: a day's table may run over several pages, and need not begin on a new one.

@@ -1,7 +1,8 @@
-import { goesThrough } from '@/core/tournament/queries';
-import { lineFigures, tableColumns } from '@/core/tournament/tableFigures';
-import type { GroupTable, TableLine } from '@/core/tournament/types';
-import { lineNote, tableName } from '@/lib/i18n/tournamentWords';
+import { goesThrough } from '@/core/tournament/view/queries';
+import { getLineFigures } from '@/core/tournament/standings/tableFigures';
+import { tableColumns } from '@/core/tournament/tableFigures';
+import type { GroupTable, TableLine } from '@/core/tournament/view/types';
+import { getLineNote, getTableName } from '@/lib/i18n/tournamentWords';
 import type { Translate } from '@/lib/i18n/translate';
 import { html } from '../html';
 import { boldIf, figure, section, table, words } from '../parts';
@@ -14,16 +15,16 @@ function groupTable(t: Translate, group: GroupTable, named: boolean) {
     ...figures.map((name) => figure(t(`tournament.column.${name}`))),
   ];
   const row = (line: TableLine) => {
-    const values = lineFigures(group, line);
+    const values = getLineFigures(group, line);
     const name = boldIf(group.complete && goesThrough(group, line), line.team.name);
     return [
       line.place,
-      html`${name} <small>${lineNote(t, line)}</small>`,
+      html`${name} <small>${getLineNote(t, line)}</small>`,
       ...figures.map((key) => values[key]),
     ];
   };
   return html`<div class="whole spaced">
-    ${named && html`<h3>${tableName(t, group)}</h3>`}${table(columns, group.lines.map(row))}
+    ${named && html`<h3>${getTableName(t, group)}</h3>`}${table(columns, group.lines.map(row))}
   </div>`;
 }
 

@@ -1,8 +1,8 @@
 import type { Tournament } from '@/core/schemas/tournament';
-import type { FinalPlace, TournamentView } from '@/core/tournament/types';
+import type { FinalPlace, TournamentView } from '@/core/tournament/view/types';
 import { formatDate } from '@/lib/i18n/format';
 import { scoringText } from '@/lib/i18n/formatWords';
-import { formatName, statusName } from '@/lib/i18n/tournamentWords';
+import { getFormatName, getStatusName } from '@/lib/i18n/tournamentWords';
 import { html } from '../html';
 import { facts, masthead, report, section, type Words } from '../parts';
 import { bracketSection } from './bracket';
@@ -34,10 +34,10 @@ export function tournamentReport(
     facts([
       [t('report.date'), formatDate(language, startDate)],
       [t('report.timeZone'), tournament.timeZone],
-      [t('report.format'), formatName(t, schedule?.format ?? tournament.format)],
+      [t('report.format'), getFormatName(t, schedule?.format ?? tournament.format)],
       [t('tabs.teams'), tournament.teams.length],
       [t(`discipline.${tournament.discipline}`), scoringText(t, tournament.matchFormat)],
-      [t('report.status'), statusName(t, view.status)],
+      [t('report.status'), getStatusName(t, view.status)],
     ]),
     ranking &&
       section(t('tournament.finalRanking'), [

@@ -1,7 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { Browser } from '@playwright/test';
 import fc from 'fast-check';
-import { seededLots } from '@/core/tournament/lots';
+import { createSeededRandom } from '@/core/tournament/random';
 import { freePort } from '@/dev/ports';
 import { startBuiltServer, type BuiltServer } from '@/test/support/builtServer';
 import type { TestDatabase } from '@/test/support/database';
@@ -32,7 +32,7 @@ export type Checks = Record<string, (rig: Rig) => Promise<unknown>>;
 
 /** Each check draws its own lots, so that it meets the same faults when run alone. */
 export async function withRig(shared: Shared, check: Checks[string]) {
-  const random = seededLots(SEED);
+  const random = createSeededRandom(SEED);
   const cleanUps: (() => unknown)[] = [];
   try {
     await check({

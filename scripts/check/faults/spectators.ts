@@ -8,7 +8,7 @@ import type { PublicView } from '@/core/public/types';
 import { publicView } from '@/core/public/view';
 import type { MatchLog } from '@/core/schemas/event';
 import type { Tournament } from '@/core/schemas/tournament';
-import { resolveTournament } from '@/core/tournament/resolve';
+import { resolveTournament } from '@/core/tournament/view/resolve';
 import { Table } from '@/test/support/table';
 import { feedPath, type Topic } from '@/web/address';
 import { applyLiveMessage } from '@/web/applyLiveMessage';

@@ -11,7 +11,8 @@ import {
   uuid,
   type AnyPgColumn,
 } from 'drizzle-orm/pg-core';
-import type { Fixture, Schedule, Tournament } from '@/core/schemas/tournament';
+import type { Fixture } from '@/core/schemas/fixture';
+import type { Schedule, Tournament } from '@/core/schemas/tournament';
 import { owner } from './accounts';
 import { changeIndex, instant, publicationColumns, recordColumns } from './columns';
 

@@ -1,10 +1,10 @@
 import { expect, test } from 'vitest';
 import { tournamentEntrySchema } from '@/core/schemas/sync';
 import { tournamentSchema } from '@/core/schemas/tournament';
-import { draftTournament } from '@/test/support/tournaments';
+import { createDraft } from '@/test/support/tournaments';
 
 test('a time zone unknown here cannot be entered, but does not stop a download', () => {
-  const record = draftTournament('roundRobin', 4, { timeZone: 'Europe/Atlantis' });
+  const record = createDraft('roundRobin', 4, { timeZone: 'Europe/Atlantis' });
   const entry = {
     record,
     version: 1,

@@ -1,13 +1,13 @@
 import { expect, it } from 'vitest';
-import { layoutBracket } from '@/core/tournament/bracket';
-import { stageName } from '@/lib/i18n/tournamentWords';
+import { layoutBracket } from '@/core/tournament/view/bracket';
+import { getRoundName } from '@/lib/i18n/tournamentWords';
 import { translatorFor } from '@/lib/i18n/translate';
-import { organize, sidesText } from '@/test/support/tournaments';
+import { organize, describeSides } from '@/test/support/tournaments';
 
 const SIZES = { boxWidth: 100, boxHeight: 40, columnGap: 20, rowGap: 10 };
 
 const bracketOf = (...draft) => layoutBracket(organize(...draft).view.fixtures, SIZES);
-const titleOf = ({ name }) => stageName(translatorFor('en'), name);
+const titleOf = ({ name }) => getRoundName(translatorFor('en'), name);
 const outlineOf = (...draft) =>
   bracketOf(...draft).map(
     (section) => `${titleOf(section)}: ${section.columns.map(titleOf).join(', ')}`,
@@ -15,7 +15,7 @@ const outlineOf = (...draft) =>
 
 it('draws byes, and each fixture midway between those that feed it', () => {
   const [{ boxes, lines, width, height }] = bracketOf('singleElim', 3);
-  expect(boxes.map(({ fixture, x, y }) => `${x},${y} ${sidesText(fixture)}`).sort()).toEqual([
+  expect(boxes.map(({ fixture, x, y }) => `${x},${y} ${describeSides(fixture)}`).sort()).toEqual([
     '0,0 T1 v Bye',
     '0,50 T2 v T3',
     '120,25 T1 v Winner of match 1',

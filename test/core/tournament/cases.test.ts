@@ -1,17 +1,17 @@
 import { describe, expect, it } from 'vitest';
 import { summarize } from '@/core/log/summary';
 import { tournamentSchema } from '@/core/schemas/tournament';
-import { refusalToStart } from '@/core/tournament/guards';
-import { seededLots } from '@/core/tournament/lots';
-import { knownTeams, teamsToPlay } from '@/core/tournament/queries';
+import { checkStart } from '@/core/tournament/view/guards';
+import { createSeededRandom } from '@/core/tournament/random';
+import { listKnownTeams, listTeamsToPlay } from '@/core/tournament/view/queries';
 import { pairNextRound } from '@/core/tournament/swissRounds';
 import { setupFor, Table } from '@/test/support/table';
-import { Desk, organize, sidesText } from '@/test/support/tournaments';
+import { TournamentDriver, organize, describeSides } from '@/test/support/tournaments';
 
 const stored = (value) => JSON.parse(JSON.stringify(value));
 
 function restarted(desk) {
-  const again = new Desk(tournamentSchema.parse(stored(desk.tournament)));
+  const again = new TournamentDriver(tournamentSchema.parse(stored(desk.tournament)));
   desk.summaries.forEach((summary, id) => again.summaries.set(id, stored(summary)));
   return again;
 }
@@ -19,7 +19,7 @@ function restarted(desk) {
 /** A real match log for the fixture. */
 function tableFor(fixture, changes = {}) {
   const setup = setupFor('beach');
-  const [A, B] = teamsToPlay(fixture).map(({ id, name }) => ({ ...setup.teams.A, id, name }));
+  const [A, B] = listTeamsToPlay(fixture).map(({ id, name }) => ({ ...setup.teams.A, id, name }));
   return new Table().press({
     type: 'matchStart',
     payload: { ...setup, teams: { A, B }, ...changes },
@@ -31,7 +31,9 @@ const inStage = (desk, stage) => desk.view.fixtures.filter((fixture) => fixture.
 describe('acceptance', () => {
   it('7: six teams on two courts play 15 fixtures in 8 slots, none twice in a slot', () => {
     const { fixtures } = organize('roundRobin', 6).view;
-    const turns = fixtures.flatMap((f) => teamsToPlay(f).map(({ name }) => `${name} ${f.time}`));
+    const turns = fixtures.flatMap((f) =>
+      listTeamsToPlay(f).map(({ name }) => `${name} ${f.time}`),
+    );
     expect(fixtures).toHaveLength(15);
     expect(new Set(turns).size).toBe(30);
     expect(new Set(fixtures.map(({ time }) => time)).size).toBe(8);
@@ -39,7 +41,7 @@ describe('acceptance', () => {
 
   it('8: five teams make an 8-slot draw with 3 byes', () => {
     const opening = organize('singleElim', 5).view.fixtures.filter(({ round }) => round === 1);
-    expect(opening.map(sidesText)).toEqual(['T4 v T5', 'T1 v Bye', 'T2 v Bye', 'T3 v Bye']);
+    expect(opening.map(describeSides)).toEqual(['T4 v T5', 'T1 v Bye', 'T2 v Bye', 'T3 v Bye']);
     expect(opening.map(({ court }) => court)).toEqual([1, null, null, null]);
   });
 });
@@ -83,8 +85,8 @@ describe('what other apps got wrong', () => {
 
   it('the final cannot be started after one semifinal', () => {
     const desk = organize('singleElim', 4).win('T1');
-    expect(refusalToStart(desk.match(3))).toEqual({ code: 'awaitsMatch', number: 2 });
-    expect(refusalToStart(desk.win('T2').match(3))).toBeNull();
+    expect(checkStart(desk.match(3))).toEqual({ code: 'awaitsMatch', number: 2 });
+    expect(checkStart(desk.win('T2').match(3))).toBeNull();
   });
 
   it('the final gets the new winner of a reversed semifinal', () => {
@@ -104,8 +106,8 @@ describe('what other apps got wrong', () => {
 
   it('the opponents of a withdrawn team advance on both sides of a double elimination', () => {
     const desk = organize('doubleElim', 4).withdraw('T4').win('T2');
-    expect(inStage(desk, 'winners').map(sidesText)).toEqual(['T1 v T4', 'T2 v T3', 'T1 v T2']);
-    expect(inStage(desk.win('T1'), 'losers').map(sidesText)).toEqual(['T4 v T3', 'T2 v T3']);
+    expect(inStage(desk, 'winners').map(describeSides)).toEqual(['T1 v T4', 'T2 v T3', 'T1 v T2']);
+    expect(inStage(desk.win('T1'), 'losers').map(describeSides)).toEqual(['T4 v T3', 'T2 v T3']);
     expect(desk.win('T3', 'T1').ranking).toEqual(['1 T1', '2 T3', '3 T2', '4 T4']);
   });
 
@@ -116,7 +118,7 @@ describe('what other apps got wrong', () => {
 
   it('seeds 1 and 2 of six have the byes', () => {
     const byes = organize('singleElim', 6).view.fixtures.filter(({ state }) => state === 'bye');
-    expect(byes.map(sidesText)).toEqual(['T1 v Bye', 'T2 v Bye']);
+    expect(byes.map(describeSides)).toEqual(['T1 v Bye', 'T2 v Bye']);
   });
 
   it('a final comes after both semifinals, though a third court is free', () => {
@@ -131,15 +133,17 @@ describe('what other apps got wrong', () => {
   });
 
   it.each([1, 2, 3, 4, 5, 6])('five Swiss teams get no rematch and no second bye (%i)', (seed) => {
-    const desk = organize('swiss', 5, { options: { swissRounds: 3 } }).playOut(seededLots(seed));
-    const pairings = desk.view.fixtures.map((f) => sidesText(f).split(' v ').sort().join());
+    const desk = organize('swiss', 5, { options: { swissRounds: 3 } }).playOut(
+      createSeededRandom(seed),
+    );
+    const pairings = desk.view.fixtures.map((f) => describeSides(f).split(' v ').sort().join());
     expect(new Set(pairings).size).toBe(9);
   });
 
   it('Swiss pairs different, active teams after a withdrawal and a restart', () => {
     const desk = restarted(organize('swiss', 6).win('T1').withdraw('T5').win('T3'));
     const round = desk.edit(pairNextRound).view.fixtures.filter((fixture) => fixture.round === 2);
-    const names = round.flatMap(({ sides }) => knownTeams(sides)).map(({ name }) => name);
+    const names = round.flatMap(({ sides }) => listKnownTeams(sides)).map(({ name }) => name);
     expect(names.sort()).toEqual(['T1', 'T2', 'T3', 'T4', 'T6']);
     expect(round.map(({ state }) => state)).toEqual(['ready', 'ready', 'bye']);
   });

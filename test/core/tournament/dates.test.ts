@@ -1,10 +1,10 @@
 import { describe, expect, it } from 'vitest';
 import { tournamentSettingsSchema } from '@/core/schemas/tournament';
-import { getFinishTime, isAfterLastDay, minutesAfter } from '@/core/tournament/clock';
-import { draftTournament, organize } from '@/test/support/tournaments';
+import { getFinishTime } from '@/core/tournament/view/queries';
+import { isAfterLastDay, minutesAfter } from '@/core/tournament/clock';
+import { createDraft, organize } from '@/test/support/tournaments';
 
-const createDraft = (endDate) =>
-  draftTournament('roundRobin', 4, { startDate: '2027-06-05', endDate });
+const createDraft = (endDate) => createDraft('roundRobin', 4, { startDate: '2027-06-05', endDate });
 
 describe('a tournament in Berlin that starts on 2027-06-05', () => {
   it.each([

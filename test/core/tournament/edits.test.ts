@@ -1,20 +1,20 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
-import { findClashes } from '@/core/tournament/clashes';
+import { findClashes } from '@/core/tournament/timetable/clashes';
 import { removeCustomFixture, saveCustomFixture } from '@/core/tournament/customFixtures';
-import { shuffleSeeding } from '@/core/tournament/entrants';
+import { shuffleItems } from '@/core/tournament/random';
 import { teamSource } from '@/core/tournament/draw/sheet';
 import { discardedBy, generateSchedule, isOutdated } from '@/core/tournament/generate';
-import { seededLots } from '@/core/tournament/lots';
+import { createSeededRandom } from '@/core/tournament/random';
+import { listFreeCourts } from '@/core/tournament/timetable/freeSlots';
 import {
-  freeCourts,
   moveToCourt,
   placeFixture,
   setLocked,
   shiftUnplayed,
 } from '@/core/tournament/scheduleEdits';
 import { replaceTeam } from '@/core/tournament/teamEdits';
-import { badge, organize } from '@/test/support/tournaments';
+import { createBadge, organize } from '@/test/support/tournaments';
 
 function locked(desk) {
   desk.tournament = setLocked(desk.tournament, true);
@@ -67,9 +67,9 @@ describe('a locked schedule', () => {
     const desk = locked(organize('singleElim', 4)).begin(1);
     const replace = (name, newcomer) =>
       desk.edit((tournament, view) => replaceTeam(tournament, view, desk.team(name).id, newcomer));
-    expect(replace('T2', badge('Reserves')).sides(2)).toBe('Reserves v T3');
+    expect(replace('T2', createBadge('Reserves')).sides(2)).toBe('Reserves v T3');
     expect(isOutdated(desk.tournament)).toBe(false);
-    expect(() => replace('T1', badge('Latecomers'))).toThrow('hasPlayed');
+    expect(() => replace('T1', createBadge('Latecomers'))).toThrow('hasPlayed');
     expect(() => replace('T3', desk.team('T4'))).toThrow('alreadyEntered');
   });
 
@@ -87,7 +87,7 @@ describe('a locked schedule', () => {
     const desk = locked(organize('singleElim', 4, { courts: 3 })).begin(1);
     const { id } = desk.match(2);
     const move = () => desk.edit((tournament, view) => moveToCourt(tournament, view, id, 1));
-    expect(freeCourts(desk.tournament, desk.view, id)).toMatchObject([{ id: 3 }]);
+    expect(listFreeCourts(desk.tournament, desk.view, id)).toMatchObject([{ id: 3 }]);
     expect(move).toThrow('courtBusy');
     desk.record(1, '21-3 21-3');
     expect(move().match(2).court).toBe(1);
@@ -107,7 +107,7 @@ it('knows a schedule that no longer follows the seeding, the teams or the option
   const { teams } = tournament;
   const changes = [
     { name: 'Renamed' },
-    { teams: shuffleSeeding(teams, seededLots(3)) },
+    { teams: shuffleItems(teams, createSeededRandom(3)) },
     { teams: teams.slice(0, 7) },
     { options: { thirdPlace: true } },
   ];

@@ -1,9 +1,9 @@
 import { describe, expect, it } from 'vitest';
 import { createEntrantNameSchema, toEntrant } from '@/core/tournament/entrants';
-import { badge } from '@/test/support/tournaments';
+import { createBadge } from '@/test/support/tournaments';
 
 function acceptsRename(existingNames, name) {
-  const entrants = existingNames.map((existing) => toEntrant(badge(existing)));
+  const entrants = existingNames.map((existing) => toEntrant(createBadge(existing)));
   return createEntrantNameSchema(entrants[0], entrants).safeParse(name).success;
 }
 

@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
-import { needsStateLabel } from '@/core/tournament/queries';
-import { getDisplayedScore } from '@/core/tournament/score';
+import { needsStateLabel } from '@/core/tournament/view/queries';
+import { getDisplayedScore } from '@/core/tournament/view/score';
 import { organize } from '@/test/support/tournaments';
 
 describe('needsStateLabel', () => {

@@ -1,13 +1,13 @@
 import { describe, expect, it } from 'vitest';
 import { PRESETS } from '@/core/match/presets';
-import { buildFormatCard } from '@/core/tournament/card';
+import { buildFormatCard } from '@/core/tournament/templates/card';
 import { qualifiersDraw } from '@/core/tournament/draw/qualifiers';
 import { groupBy, inTwos, range } from '@/core/tournament/lists';
-import { seededLots } from '@/core/tournament/lots';
-import { fittedOptions, optionChoices } from '@/core/tournament/options';
-import { listedFixtures } from '@/core/tournament/queries';
-import { matchFormatFor } from '@/core/tournament/stageFormat';
-import { draftTournament, organize, sidesText } from '@/test/support/tournaments';
+import { createSeededRandom } from '@/core/tournament/random';
+import { getFittedOptions, getOptionChoices } from '@/core/tournament/templates/options';
+import { filterFixtures } from '@/core/tournament/view/queries';
+import { getFixtureMatchFormat } from '@/core/tournament/matchSetup';
+import { createDraft, organize, describeSides } from '@/test/support/tournaments';
 
 const tablesOf = (desk) =>
   desk.view.tables.map(({ lines }) => lines.map(({ team }) => team.name).join(' '));
@@ -73,7 +73,7 @@ describe('single elimination', () => {
   it('has no match for third place without two played semifinals', () => {
     const desk = organize('singleElim', 3, { options: { thirdPlace: true } });
     expect(desk.view.progress.total).toBe(2);
-    expect(optionChoices(desk.tournament).thirdPlace).toBe(false);
+    expect(getOptionChoices(desk.tournament).thirdPlace).toBe(false);
   });
 
   it('keeps seeds 1 and 2 apart until the final', () => {
@@ -98,12 +98,12 @@ describe('double elimination', () => {
     [32, 5],
   ])('lets no two of %i teams meet again before losers’ round %i', (teams, earliest) => {
     for (const seed of range(20)) {
-      const { fixtures } = organize('doubleElim', teams).playOut(seededLots(seed)).view;
+      const { fixtures } = organize('doubleElim', teams).playOut(createSeededRandom(seed)).view;
       const early = fixtures
         .filter(
           ({ stage, round }) => stage === 'winners' || (stage === 'losers' && round < earliest),
         )
-        .map((fixture) => sidesText(fixture).split(' v ').sort().join());
+        .map((fixture) => describeSides(fixture).split(' v ').sort().join());
       expect(new Set(early).size).toBe(early.length);
     }
   });
@@ -137,7 +137,7 @@ describe('modified pools', () => {
   it('decide a pool of four by its matches, not by ratios', () => {
     const desk = organize('modifiedPool', 8);
     const pool = () => desk.view.fixtures.filter(({ group }) => group === 0);
-    expect(pool().slice(0, 2).map(sidesText).sort()).toEqual(['T1 v T8', 'T4 v T5']);
+    expect(pool().slice(0, 2).map(describeSides).sort()).toEqual(['T1 v T8', 'T4 v T5']);
     desk.win('T1', 'T5');
     pool()
       .slice(2)
@@ -147,8 +147,8 @@ describe('modified pools', () => {
 
   it('have 2 play 3 in a pool of three, and the winner play 1', () => {
     const desk = organize('modifiedPool', 6).win('T5', 'T5');
-    const pool = listedFixtures(desk.view.fixtures).filter(({ group }) => group === 0);
-    expect(pool.map(sidesText)).toEqual(['T4 v T5', 'T1 v T5']);
+    const pool = filterFixtures(desk.view.fixtures).filter(({ group }) => group === 0);
+    expect(pool.map(describeSides)).toEqual(['T4 v T5', 'T1 v T5']);
     expect(tablesOf(desk)[0]).toBe('T5 T1 T4');
   });
 
@@ -175,7 +175,7 @@ describe('side-out qualification', () => {
 
 describe('a format’s card', () => {
   const cardOf = (format, teams, settings?) =>
-    buildFormatCard(draftTournament('custom', teams, settings), format);
+    buildFormatCard(createDraft('custom', teams, settings), format);
 
   it('gives the matches, the fewest for a team and the finishing time', () => {
     expect(cardOf('roundRobin', 6).value).toEqual({
@@ -205,8 +205,8 @@ describe('a format’s card', () => {
 
 it('brings options within what the format allows for the teams', () => {
   const options = { groupCount: 3, advancePerGroup: 9 };
-  expect(fittedOptions(draftTournament('crossover', 12, { options })).groupCount).toBe(2);
-  expect(fittedOptions(draftTournament('playoffs', 5, { options }))).toMatchObject({
+  expect(getFittedOptions(createDraft('crossover', 12, { options })).groupCount).toBe(2);
+  expect(getFittedOptions(createDraft('playoffs', 5, { options }))).toMatchObject({
     groupCount: 2,
     advancePerGroup: 2,
   });
@@ -222,7 +222,7 @@ it.each([
     laterMatchFormat: PRESETS.beach,
   });
   expect(
-    view.fixtures.map((fixture) => matchFormatFor(tournament, fixture).setsToWin).join(''),
+    view.fixtures.map((fixture) => getFixtureMatchFormat(tournament, fixture).setsToWin).join(''),
   ).toBe(setsToWin);
 });
 

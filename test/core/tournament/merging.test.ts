@@ -3,16 +3,16 @@ import { tournamentSchema } from '@/core/schemas/tournament';
 import { teamSource } from '@/core/tournament/draw/sheet';
 import { pairNextRound } from '@/core/tournament/swissRounds';
 import { mergeEdits } from '@/lib/sync/merge';
-import { Desk, organize, sidesText } from '@/test/support/tournaments';
+import { TournamentDriver, organize, describeSides } from '@/test/support/tournaments';
 
 /** Two devices work on `base` apart, and then meet. */
 function merged(base, ...edits) {
   const [mine, theirs] = edits.map((edit) => {
-    const desk = new Desk(base);
+    const desk = new TournamentDriver(base);
     edit(desk);
     return desk.tournament;
   });
-  return new Desk(tournamentSchema.parse(mergeEdits(base, mine, theirs, true)));
+  return new TournamentDriver(tournamentSchema.parse(mergeEdits(base, mine, theirs, true)));
 }
 
 it('keeps one whole pairing of a Swiss round that two devices paired differently', () => {
@@ -23,7 +23,7 @@ it('keeps one whole pairing of a Swiss round that two devices paired differently
   ).view;
   const sides = fixtures
     .filter(({ round }) => round === 2)
-    .flatMap((fixture) => sidesText(fixture).split(' v '));
+    .flatMap((fixture) => describeSides(fixture).split(' v '));
   expect(sides.sort()).toEqual(['Bye', 'Bye', 'T1', 'T2', 'T3', 'T4']);
 });
 
@@ -35,5 +35,5 @@ it('keeps the custom fixtures that each of two devices added', () => {
     (desk) => desk.addFixture([a, b]),
     (desk) => desk.addFixture([c, d]),
   );
-  expect(view.fixtures.map(sidesText).sort()).toEqual(['T1 v T2', 'T3 v T4']);
+  expect(view.fixtures.map(describeSides).sort()).toEqual(['T1 v T2', 'T3 v T4']);
 });

@@ -1,21 +1,21 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { TOURNAMENT_FORMATS, tournamentSchema } from '@/core/schemas/tournament';
-import { layoutBracket } from '@/core/tournament/bracket';
-import { buildFormatCard } from '@/core/tournament/card';
-import { findClashes } from '@/core/tournament/clashes';
-import { shuffleSeeding } from '@/core/tournament/entrants';
+import { layoutBracket } from '@/core/tournament/view/bracket';
+import { buildFormatCard } from '@/core/tournament/templates/card';
+import { findClashes } from '@/core/tournament/timetable/clashes';
+import { shuffleItems } from '@/core/tournament/random';
 import { teamSource } from '@/core/tournament/draw/sheet';
-import { FORMATS } from '@/core/tournament/formats';
+import { TEMPLATES } from '@/core/tournament/templates/index';
 import { isOutdated } from '@/core/tournament/generate';
 import { retimeSchedule } from '@/core/tournament/retime';
-import { refusalToChange } from '@/core/tournament/guards';
+import { checkResultChange } from '@/core/tournament/view/guards';
 import { range } from '@/core/tournament/lists';
-import { seededLots } from '@/core/tournament/lots';
-import { listedFixtures } from '@/core/tournament/queries';
+import { createSeededRandom } from '@/core/tournament/random';
+import { filterFixtures } from '@/core/tournament/view/queries';
 import { withFixtures } from '@/core/tournament/schedule';
 import { dropUnpairedRounds, pairNextRound } from '@/core/tournament/swissRounds';
-import { Desk, granted, organize } from '@/test/support/tournaments';
+import { TournamentDriver, unwrap, organize } from '@/test/support/tournaments';
 
 const SIZES = { boxWidth: 100, boxHeight: 40, columnGap: 20, rowGap: 10 };
 
@@ -68,11 +68,11 @@ function expectEveryTeamRankedOnce({ tournament, view: { ranking } }) {
 
 function checkToTheEnd(format, teams, courts, options, seed) {
   const desk = open(format, teams, { courts, options });
-  const card = granted(buildFormatCard(desk.tournament, format));
+  const card = unwrap(buildFormatCard(desk.tournament, format));
   expect(findClashes(desk.tournament, desk.view).size).toBe(0);
 
-  const { tournament, view } = desk.playOut(seededLots(seed));
-  const played = listedFixtures(view.fixtures);
+  const { tournament, view } = desk.playOut(createSeededRandom(seed));
+  const played = filterFixtures(view.fixtures);
   expect(played.every(({ state }) => state === 'finished')).toBe(true);
   expect(
     repeats(played.flatMap(({ sides, time }) => sides.map(({ team }) => team.id + time))),
@@ -87,7 +87,7 @@ function checkToTheEnd(format, teams, courts, options, seed) {
 
   const certain = played.filter(({ stage }) => stage !== 'secondFinal');
   const fewest = Math.min(
-    ...tournament.teams.map(({ id }) => listedFixtures(played, { teamId: id }).length),
+    ...tournament.teams.map(({ id }) => filterFixtures(played, { teamId: id }).length),
   );
   expect(card.matches + card.heats).toBe(certain.length);
   expect(Date.parse(card.endsAt) - Date.parse(certain.at(-1).time)).toBe(50 * 60_000);
@@ -101,7 +101,7 @@ function checkToTheEnd(format, teams, courts, options, seed) {
 }
 
 describe.each(TOURNAMENT_FORMATS)('%s', (format) => {
-  const teamCounts = range(34).slice(FORMATS[format].minTeams);
+  const teamCounts = range(34).slice(TEMPLATES[format].minTeams);
   const samples = fc.sample(fc.tuple(anyOptions, fc.nat()), 34 * 6);
 
   it.each(teamCounts)('plays to its end with %i teams on 1 to 6 courts', (teams) => {
@@ -119,8 +119,8 @@ it('ends with every team ranked, whoever withdraws and whatever is voided', () =
       fc.nat(),
       (format, teams, options, seed) => {
         const desk = open(format, teams, { options });
-        const random = seededLots(seed);
-        const leaving = shuffleSeeding(desk.tournament.teams, random);
+        const random = createSeededRandom(seed);
+        const leaving = shuffleItems(desk.tournament.teams, random);
         for (let step = 0; desk.view.status !== 'finished'; step++) {
           desk.now = new Date(Date.UTC(2027, 5, 5, 9, step)).toISOString();
           const { tournament, view } = desk;
@@ -149,11 +149,11 @@ it('ends with every team ranked, whoever withdraws and whatever is voided', () =
 it('derives everything from whatever a merge may leave: lost teams, lost fixtures and circles', () => {
   fc.assert(
     fc.property(anyFormat, anyOptions, fc.nat(), (format, options, seed) => {
-      const random = seededLots(seed);
+      const random = createSeededRandom(seed);
       const whole = open(format, 9, { options }).playRound(random);
       const { teams, courts, schedule } = whole.tournament;
-      const some = (items) => shuffleSeeding(items, random).filter(() => random() < 0.85);
-      const sources = shuffleSeeding(
+      const some = (items) => shuffleItems(items, random).filter(() => random() < 0.85);
+      const sources = shuffleItems(
         schedule.fixtures.flatMap(({ sides }) => sides),
         random,
       );
@@ -161,7 +161,7 @@ it('derives everything from whatever a merge may leave: lost teams, lost fixture
         ...fixture,
         sides: fixture.sides.map((side) => (random() < 0.3 ? sources.pop() : side)),
       }));
-      const desk = new Desk(
+      const desk = new TournamentDriver(
         withFixtures({ ...whole.tournament, teams: some(teams), courts: some(courts) }, fixtures),
       );
       whole.summaries.forEach((summary, id) => desk.summaries.set(id, summary));
@@ -173,7 +173,7 @@ it('derives everything from whatever a merge may leave: lost teams, lost fixture
         layoutBracket(view.fixtures, SIZES);
         findClashes(tournament, view);
         retimeSchedule(tournament, view);
-        fixtures.forEach(({ id }) => refusalToChange(tournament, view, id));
+        fixtures.forEach(({ id }) => checkResultChange(tournament, view, id));
       }).not.toThrow();
     }),
     { numRuns: 300 },

@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { listResultActions } from '@/core/tournament/resultActions';
+import { listResultActions } from '@/core/tournament/view/resultActions';
 
 it.each([
   ['a ready match', 'ready', 'league', ['type', 'default', 'void']],

@@ -1,32 +1,32 @@
 import { describe, expect, it } from 'vitest';
 import { idSchema } from '@/core/schemas/common';
-import { refusalToChange } from '@/core/tournament/guards';
-import { fixtureOfMatch } from '@/core/tournament/ids';
+import { checkResultChange } from '@/core/tournament/view/guards';
+import { findMatchFixture } from '@/core/tournament/record';
+import { championOf } from '@/core/tournament/queries';
 import {
-  championOf,
   getCourtStatus,
   goesThrough,
-  listedFixtures,
+  filterFixtures,
   findNextFixture,
-} from '@/core/tournament/queries';
+} from '@/core/tournament/view/queries';
 import { acceptRecordedTeams, reinstateTeam } from '@/core/tournament/teamEdits';
 import {
-  Desk,
-  draftTournament,
-  finishedSummary,
+  TournamentDriver,
+  createDraft,
+  createFinishedSummary,
   organize,
-  setsOf,
+  parseSets,
 } from '@/test/support/tournaments';
 
 const NO_WINNER = { status: 'abandoned', ending: 'abandoned', ranking: null };
 const VOID = { ...NO_WINNER, ending: 'void' };
 
 const changing = (desk, number) =>
-  refusalToChange(desk.tournament, desk.view, desk.match(number).id);
+  checkResultChange(desk.tournament, desk.view, desk.match(number).id);
 
 it('derives the status', () => {
   const desk = organize('singleElim', 2);
-  expect(new Desk(draftTournament('singleElim', 2)).view.status).toBe('draft');
+  expect(new TournamentDriver(createDraft('singleElim', 2)).view.status).toBe('draft');
   expect(organize('custom', 2).view.status).toBe('scheduled');
   expect(desk.view.status).toBe('scheduled');
   expect(desk.begin(1).view.status).toBe('running');
@@ -36,19 +36,19 @@ it('derives the status', () => {
 it('finds a fixture by its match’s id, but not in another schedule', () => {
   const desk = organize('singleElim', 4);
   const { id, matchId } = desk.match(2);
-  expect(fixtureOfMatch(desk.tournament, idSchema.parse(matchId)).id).toBe(id);
-  expect(fixtureOfMatch(organize('singleElim', 4).tournament, matchId)).toBeUndefined();
+  expect(findMatchFixture(desk.tournament, idSchema.parse(matchId)).id).toBe(id);
+  expect(findMatchFixture(organize('singleElim', 4).tournament, matchId)).toBeUndefined();
 });
 
 it('turns round a match that was scored with the teams the other way', () => {
   const desk = organize('singleElim', 2);
   desk.summaries.set(
     desk.match(1).matchId,
-    finishedSummary([desk.team('T2'), desk.team('T1')], setsOf('21-3 21-4')),
+    createFinishedSummary([desk.team('T2'), desk.team('T1')], parseSets('21-3 21-4')),
   );
   expect(desk.match(1)).toMatchObject({
     winner: 1,
-    score: { sets: setsOf('3-21 4-21'), setsWon: [0, 2] },
+    score: { sets: parseSets('3-21 4-21'), setsWon: [0, 2] },
   });
 });
 
@@ -155,7 +155,7 @@ describe('a withdrawal', () => {
   it('can be taken back until a match that depends on its defaults has begun', () => {
     const desk = organize('singleElim', 4).withdraw('T1').win('T2');
     const reinstate = () => reinstateTeam(desk.tournament, desk.view, desk.team('T1').id);
-    expect(new Desk(reinstate().value).match(1).state).toBe('ready');
+    expect(new TournamentDriver(reinstate().value).match(1).state).toBe('ready');
     desk.begin(3);
     expect(reinstate().error).toEqual({ code: 'dependentBegun', number: 3 });
   });
@@ -164,7 +164,7 @@ describe('a withdrawal', () => {
 it('tells what a court has on, and where a team plays next', () => {
   const desk = organize('roundRobin', 4).record(1, '21-3 21-3').begin(3);
   const { fixtures } = desk.view;
-  expect(listedFixtures(fixtures, { court: 2 }).map(({ number }) => number)).toEqual([2, 4, 6]);
+  expect(filterFixtures(fixtures, { court: 2 }).map(({ number }) => number)).toEqual([2, 4, 6]);
   expect(getCourtStatus(fixtures, 1)).toMatchObject({
     last: { number: 1 },
     live: { number: 3 },

@@ -1,7 +1,8 @@
 import { describe, expect, it } from 'vitest';
-import { findClashes } from '@/core/tournament/clashes';
+import { findClashes } from '@/core/tournament/timetable/clashes';
 import { minutesAfter } from '@/core/tournament/clock';
-import { listedFixtures, upcomingFixtures } from '@/core/tournament/queries';
+import { filterFixtures } from '@/core/tournament/view/queries';
+import { upcomingFixtures } from '@/core/tournament/queries';
 import { keepSchedule, retimeSchedule } from '@/core/tournament/retime';
 import { pairNextRound, unpairLastRound } from '@/core/tournament/swissRounds';
 import { reinstateTeam } from '@/core/tournament/teamEdits';
@@ -64,7 +65,7 @@ describe('a Swiss bye caused by a withdrawal', () => {
       time: expect.any(String),
       number: expect.any(Number),
     };
-    const secondRound = listedFixtures(tournamentDriver.view.fixtures).filter(
+    const secondRound = filterFixtures(tournamentDriver.view.fixtures).filter(
       ({ round }) => round === 2,
     );
     expect(secondRound).toMatchObject([scheduled, scheduled, scheduled]);

@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { addCourt } from '@/core/tournament/settingsEdits';
 import { teamSource } from '@/core/tournament/draw/sheet';
-import { areUsualTotals } from '@/core/tournament/presses';
+import { areUsualTotals } from '@/core/tournament/matchSetup';
 import { isInCustomFixture, revisionFor } from '@/core/tournament/revision';
 import { organize } from '@/test/support/tournaments';
 

@@ -1,15 +1,15 @@
 import { expect, it } from 'vitest';
 import { toEntrant } from '@/core/tournament/entrants';
 import { standings } from '@/core/tournament/standings';
-import { badge, finishedSummary, setsOf } from '@/test/support/tournaments';
+import { createBadge, createFinishedSummary, parseSets } from '@/test/support/tournaments';
 
 /** Teams are letters, in seeding order, and `{ AB: '21-10' }` is a match. */
 function tableOf(seeding, matches, rule = 'spec') {
-  const teams = [...seeding].map((name) => toEntrant(badge(name)));
+  const teams = [...seeding].map((name) => toEntrant(createBadge(name)));
   const results = Object.entries(matches).map(([pair, score]) =>
-    finishedSummary(
+    createFinishedSummary(
       [...pair].map((name) => teams[seeding.indexOf(name)]),
-      setsOf(score),
+      parseSets(score),
     ),
   );
   return standings(teams, results, rule);

@@ -1,14 +1,14 @@
 import blossom from 'edmonds-blossom-fixed';
 import { expect, it } from 'vitest';
-import { refusalToChange } from '@/core/tournament/guards';
+import { checkResultChange } from '@/core/tournament/view/guards';
 import { sum } from '@/core/tournament/lists';
-import { seededLots } from '@/core/tournament/lots';
-import { optionChoices } from '@/core/tournament/options';
+import { createSeededRandom } from '@/core/tournament/random';
+import { getOptionChoices } from '@/core/tournament/templates/options';
 import { dropUnpairedRounds, pairNextRound, unpairLastRound } from '@/core/tournament/swissRounds';
-import { draftTournament, organize, sidesText } from '@/test/support/tournaments';
+import { createDraft, organize, describeSides } from '@/test/support/tournaments';
 
 const roundOf = (desk, number) =>
-  desk.view.fixtures.filter(({ round }) => round === number).map(sidesText);
+  desk.view.fixtures.filter(({ round }) => round === number).map(describeSides);
 
 it.each([
   [5, 3],
@@ -18,7 +18,7 @@ it.each([
   [11, 7],
   [12, 7],
 ])('offers %i teams at most %i rounds', (teams, rounds) => {
-  expect(optionChoices(draftTournament('swiss', teams)).swissRounds.max).toBe(rounds);
+  expect(getOptionChoices(createDraft('swiss', teams)).swissRounds.max).toBe(rounds);
 });
 
 it('pairs one round at a time, and equal records together', () => {
@@ -41,14 +41,14 @@ it.each([6, 10, 16, 34, 100])(
   'pairs %i teams as closely as a matching over all pairs, with no repeat',
   (teams) => {
     const desk = organize('swiss', teams, { options: { swissRounds: teams > 50 ? 8 : 99 } });
-    const random = seededLots(teams);
+    const random = createSeededRandom(teams);
     while (desk.playRound(random).view.status !== 'finished') {
       const {
         roundToPair,
         tables: [{ lines }],
         fixtures,
       } = desk.view;
-      const met = new Set(fixtures.map(sidesText));
+      const met = new Set(fixtures.map(describeSides));
       const names = lines.map(({ team }) => team.name);
       const cost = (a, b) => (lines[a].wins - lines[b].wins) ** 2;
       const edges = names.flatMap((one, a) =>
@@ -82,7 +82,7 @@ it('pairs a round again after a corrected result, until it has begun', () => {
 
   const { tournament, view } = desk.begin(3);
   expect(unpairLastRound(tournament, view).error).toEqual({ code: 'begun', number: 3 });
-  expect(refusalToChange(tournament, view, desk.match(1).id)).toEqual({
+  expect(checkResultChange(tournament, view, desk.match(1).id)).toEqual({
     code: 'dependentBegun',
     number: 3,
   });

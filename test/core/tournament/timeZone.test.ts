@@ -2,12 +2,12 @@ import { randomUUID } from 'node:crypto';
 import { rawTimeZones } from '@vvo/tzdb';
 import { afterAll, beforeAll, describe, expect, it, vi } from 'vitest';
 import { tournamentSchema } from '@/core/schemas/tournament';
-import { buildFormatCard } from '@/core/tournament/card';
+import { buildFormatCard } from '@/core/tournament/templates/card';
 import { getDayInZone } from '@/core/tournament/clock';
 import { generateSchedule } from '@/core/tournament/generate';
 import { retimeSchedule } from '@/core/tournament/retime';
 import { formatTime } from '@/lib/i18n/format';
-import { draftTournament, organize } from '@/test/support/tournaments';
+import { createDraft, organize } from '@/test/support/tournaments';
 
 const INSTANT = '2027-06-05T21:30:00.000Z';
 
@@ -46,7 +46,7 @@ describe('a time zone that Intl supports only under another name', () => {
   });
 
   it('passes validation', () => {
-    const draft = draftTournament('roundRobin', 4, { timeZone });
+    const draft = createDraft('roundRobin', 4, { timeZone });
     expect(tournamentSchema.parse(draft).timeZone).toBe(timeZone);
   });
 });
@@ -64,12 +64,12 @@ describe('a time zone that Intl supports under no name', () => {
   });
 
   it('refuses to generate a schedule', () => {
-    const draft = draftTournament('roundRobin', 4, { timeZone });
+    const draft = createDraft('roundRobin', 4, { timeZone });
     expect(generateSchedule(draft, randomUUID())).toEqual(expected);
   });
 
   it('refuses to build a format card', () => {
-    const draft = draftTournament('roundRobin', 4, { timeZone });
+    const draft = createDraft('roundRobin', 4, { timeZone });
     expect(buildFormatCard(draft, 'roundRobin')).toEqual(expected);
   });
 

@@ -1,7 +1,7 @@
 import { formatInTimeZone } from 'date-fns-tz';
 import { afterEach, describe, expect, it, vi } from 'vitest';
-import { findClashes } from '@/core/tournament/clashes';
-import { getTournamentEnd } from '@/core/tournament/clock';
+import { findClashes } from '@/core/tournament/timetable/clashes';
+import { getTournamentEnd } from '@/core/tournament/timetable/windows';
 import { addCourt } from '@/core/tournament/settingsEdits';
 import { retimeSchedule } from '@/core/tournament/retime';
 import { groupBy, range, sum } from '@/core/tournament/lists';

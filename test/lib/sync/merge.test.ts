@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { generateSchedule } from '@/core/tournament/generate';
-import { fixtureOfMatch } from '@/core/tournament/ids';
+import { findMatchFixture } from '@/core/tournament/record';
 import { placeFixture, setLocked } from '@/core/tournament/scheduleEdits';
 import { mergeEdits } from '@/lib/sync/merge';
 import { done, newTeam } from '@/test/support/device';
@@ -148,7 +148,7 @@ describe('two devices', () => {
     });
     const standing = onBoth((device) => device.tournament(tournament.id));
     expect(standing.schedule).toEqual(drawn.schedule);
-    expect([fixtureOfMatch(standing, id), await phone.score(id)]).toEqual([undefined, '2–0']);
+    expect([findMatchFixture(standing, id), await phone.score(id)]).toEqual([undefined, '2–0']);
     await done(phone.matches.remove(id));
   });
 

@@ -3,7 +3,7 @@ import { v4 } from 'uuid';
 import { expect, test } from 'vitest';
 import { openConflict, settleConflict } from '@/core/log/conflict';
 import { RESET } from '@/core/log/applyAction';
-import { seededLots } from '@/core/tournament/lots';
+import { createSeededRandom } from '@/core/tournament/random';
 import { newTeam, point } from '@/test/support/device';
 import { elapse, fakeWorld } from '@/test/support/fakeWorld';
 import { setupFor } from '@/test/support/table';
@@ -14,7 +14,7 @@ const START = { type: 'matchStart', payload: setupFor('beach') };
 const MISHAPS = ['lost', 'replyLost', 'repeated', ...Array(7)];
 
 async function simulate(seed) {
-  const random = seededLots(seed);
+  const random = createSeededRandom(seed);
   const pick = (list) => list[Math.floor(random() * list.length)];
   const newId = () => v4({ random: Uint8Array.from({ length: 16 }, () => random() * 256) });
   const world = fakeWorld();
