@@ -4,9 +4,12 @@ import { useResolvedTournament } from '@/components/tournament/useResolvedTourna
 import { Button, EmptyState, goBack, NotFound, ScoreCard, Screen, Text } from '@/components/ui';
 import type { Tournament } from '@/core/schemas/tournament';
 import { checkStart } from '@/core/tournament/view/guards';
-import { createHeatStart, getHeatTarget } from '@/core/tournament/matchSetup';
+import {
+  createHeatStart,
+  getFixtureMatchFormat,
+  getHeatTarget,
+} from '@/core/tournament/matchSetup';
 import { hasBegun, listTeamsToPlay } from '@/core/tournament/view/queries';
-import { getFixtureMatchFormat } from '@/core/tournament/matchSetup';
 import type { FixtureView } from '@/core/tournament/view/types';
 import { dotted } from '@/lib/i18n/text';
 import {
@@ -61,7 +64,7 @@ function ReadyFixture({ tournament, fixture }: { tournament: Tournament; fixture
   const { court } = details;
   const subtitle = dotted(getFixtureTitle(t, fixture), getRoundName(t, fixture.name), court);
 
-  if (fixture.stage === 'heat') {
+  if (fixture.kind === 'heat') {
     const start = () => startMatch(details, createHeatStart(tournament, fixture));
     return (
       <Screen
@@ -71,7 +74,7 @@ function ReadyFixture({ tournament, fixture }: { tournament: Tournament; fixture
       >
         <ScoreCard sides={entrants} />
         <Text tone="muted">
-          {t('setup.heatHint', { team: A.name, points: getHeatTarget(tournament) })}
+          {t('setup.heatHint', { team: A.name, points: getHeatTarget(tournament, fixture) })}
         </Text>
       </Screen>
     );

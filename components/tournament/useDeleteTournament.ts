@@ -8,10 +8,10 @@ export function useDeleteTournament(onDeleted: () => void) {
   const { t } = useWords();
   const { tournaments } = useStores();
 
-  return async ({ id, name, schedule }: Tournament) => {
+  return async ({ id, name, isDrawn }: Tournament) => {
     const confirmed = await confirm({
       title: t('dashboard.deleteTitle', { name }),
-      message: t(schedule ? 'dashboard.deleteMessage' : 'editor.deleteDraftMessage'),
+      message: t(isDrawn ? 'dashboard.deleteMessage' : 'editor.deleteDraftMessage'),
       confirmLabel: t('common.delete'),
       destructive: true,
     });

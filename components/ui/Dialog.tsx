@@ -15,7 +15,15 @@ type Props = Question & { answer: (confirmed: boolean) => void };
 const inPlace = Platform.OS === 'ios';
 const Frame = inPlace ? Scrim : Layer;
 
-export function Dialog({ title, message, confirmLabel, cancelLabel, destructive, answer }: Props) {
+export function Dialog({
+  title,
+  message,
+  details,
+  confirmLabel,
+  cancelLabel,
+  destructive,
+  answer,
+}: Props) {
   const { t } = useWords();
   const centre = useRef<View>(null);
 
@@ -33,6 +41,7 @@ export function Dialog({ title, message, confirmLabel, cancelLabel, destructive,
               {title}
             </Text>
             {!!message && <Text tone="muted">{message}</Text>}
+            {details}
           </ScrollView>
           <Row wrap>
             <Button grow label={cancelLabel ?? t('common.cancel')} onPress={() => answer(false)} />

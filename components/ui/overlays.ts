@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { create } from 'zustand';
 import type { NoticeKind } from './Notice';
@@ -5,6 +6,8 @@ import type { NoticeKind } from './Notice';
 export type Question = {
   title: string;
   message?: string;
+  /** Shown below `message`. */
+  details?: ReactNode;
   confirmLabel: string;
   cancelLabel?: string;
   destructive?: boolean;

@@ -12,7 +12,7 @@ import { canvasOf } from './canvas';
 /** It scrolls both ways, and a chip for each round leads straight there. */
 export function Bracket({ onPick }: { onPick?: (fixtureId: string) => void }) {
   const { t } = useWords();
-  const canvas = canvasOf(useScope().view.fixtures, useWindowDimensions().width);
+  const canvas = canvasOf(useScope().view, useWindowDimensions().width);
   const animated = !useReducedMotion();
   const across = useRef<ScrollView>(null);
   const down = useRef<ScrollView>(null);

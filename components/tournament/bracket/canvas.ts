@@ -1,6 +1,6 @@
 import { SPACE } from '@/constants/layout';
 import { layoutBracket } from '@/core/tournament/view/bracket';
-import type { FixtureView } from '@/core/tournament/view/types';
+import type { TournamentView } from '@/core/tournament/view/types';
 
 /** Two rounds fit side by side on a phone. */
 const sizesFor = (screenWidth: number) => ({
@@ -13,10 +13,10 @@ const sizesFor = (screenWidth: number) => ({
 export const TITLE_HEIGHT = 32;
 
 /** The sections one below the other, each round with the place of its first fixture. */
-export function canvasOf(fixtures: FixtureView[], screenWidth: number) {
+export function canvasOf(view: TournamentView, screenWidth: number) {
   const sizes = sizesFor(screenWidth);
   let height = 0;
-  const sections = layoutBracket(fixtures, sizes).map((section) => {
+  const sections = layoutBracket(view, sizes).map((section) => {
     const top = height + TITLE_HEIGHT;
     height = top + section.height + SPACE.xl;
     return { ...section, top };

@@ -3,6 +3,7 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Button, Card, Column, Row, SectionTitle, Text } from '@/components/ui';
 import { MAX_WIDTH, RADIUS, SPACE } from '@/constants/layout';
 import type { Court } from '@/core/schemas/tournament';
+import { listOpenCourts } from '@/core/tournament/record';
 import { getCourtStatus } from '@/core/tournament/view/queries';
 import { getCourtLabel } from '@/lib/i18n/tournamentWords';
 import { useWords } from '@/lib/i18n/useWords';
@@ -11,7 +12,7 @@ import { useScope } from '../scope';
 
 function CourtTile({ court }: { court: Court }) {
   const { t } = useWords();
-  const { live, next } = getCourtStatus(useScope().view.fixtures, court.id);
+  const { live, next } = getCourtStatus(useScope().view.fixtures, court.number);
   const fixture = live ?? next;
   const title = getCourtLabel(t, court);
   if (fixture) return <FixtureTile fixture={fixture} title={title} style={styles.tile} />;
@@ -33,7 +34,7 @@ export function CourtsNow() {
   const { tournament, view } = useScope();
   const [expanded, setExpanded] = useState(false);
   const fitting = useWindowDimensions().width < MAX_WIDTH.screen ? 6 : 12;
-  const { courts } = tournament;
+  const courts = listOpenCourts(tournament);
 
   return (
     <Column role="region" aria-label={t('dashboard.courts')} style={styles.section}>

@@ -3,6 +3,7 @@ import { Tabs, type BottomTabBarProps } from 'expo-router/js-tabs';
 import { StyleSheet, View } from 'react-native';
 import { Screen, Segmented } from '@/components/ui';
 import { SPACE } from '@/constants/layout';
+import { getSwissStatus } from '@/core/tournament/stages/swissRounds';
 import { useWords } from '@/lib/i18n/useWords';
 import { useScope } from '../scope';
 import { sizeText } from '../sizeText';
@@ -35,13 +36,17 @@ export function Dashboard() {
   const { t } = useWords();
   const { tournament, view } = useScope();
   const onBracket = useSegments().at(-1) === 'bracket';
+  const pairButtons = tournament.divisions.flatMap((division) => {
+    const round = getSwissStatus(division, view)?.roundToPair;
+    return round ? <PairRoundButton key={division.id} division={division} round={round} /> : [];
+  });
 
   return (
     <Screen
       title={tournament.name}
       subtitle={sizeText(t, tournament)}
       actions={<DashboardActions id={tournament.id} />}
-      footer={view.roundToPair !== null && <PairRoundButton round={view.roundToPair} />}
+      footer={pairButtons.length > 0 && pairButtons}
       scroll={false}
       wide={onBracket}
     >

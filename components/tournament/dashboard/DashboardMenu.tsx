@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { View } from 'react-native';
 import { confirm, ListRow, Sheet } from '@/components/ui';
 import { isUnplayed } from '@/core/tournament/view/queries';
-import { unpairLastRound } from '@/core/tournament/swissRounds';
+import { getSwissStatus, type SwissStatus } from '@/core/tournament/stages/swissRounds';
 import { formatDate } from '@/lib/i18n/format';
 import { dotted } from '@/lib/i18n/text';
 import { getFormatName } from '@/lib/i18n/tournamentWords';
@@ -14,23 +14,25 @@ import { useTournamentEdit } from '../useTournamentEdit';
 export function DashboardMenu({ onLate, onClose }: { onLate: () => void; onClose: () => void }) {
   const { t, language } = useWords();
   const { tournament, view } = useScope();
-  const edit = useTournamentEdit(onClose);
+  const { applyEdits } = useTournamentEdit(tournament.id);
   const deleteTournament = useDeleteTournament(() => router.dismissTo('/tournaments'));
-  const { id, name, format } = tournament;
+  const { id, name, divisions, windows } = tournament;
+  const format = divisions[0]?.format;
+  const swissStatuses = divisions.flatMap((division) => getSwissStatus(division, view) ?? []);
 
   const leadTo = (path: string) => () => {
     onClose();
     router.navigate(path);
   };
 
-  async function unpairRound() {
+  async function unpairRound({ stageId, lastPairedRound: round }: SwissStatus) {
     const confirmed = await confirm({
       title: t('dashboard.unpair'),
       message: t('dashboard.unpairMessage'),
       confirmLabel: t('common.continue'),
       destructive: true,
     });
-    if (confirmed) await edit(unpairLastRound);
+    if (confirmed && (await applyEdits([{ type: 'unpairRound', stageId, round }]))) onClose();
   }
 
   return (
@@ -39,8 +41,8 @@ export function DashboardMenu({ onLate, onClose }: { onLate: () => void; onClose
       onClose={onClose}
       title={name}
       subtitle={dotted(
-        formatDate(language, tournament.startDate),
-        getFormatName(t, format),
+        windows[0] && formatDate(language, windows[0].date),
+        format && getFormatName(t, format),
         t('organizer.progress', view.progress),
       )}
     >
@@ -73,14 +75,17 @@ export function DashboardMenu({ onLate, onClose }: { onLate: () => void; onClose
           title={t('editor.edit')}
           onPress={leadTo(`/tournament/${id}/edit`)}
         />
-        {format === 'swiss' && unpairLastRound(tournament, view).ok && !view.roundToPair && (
-          <ListRow
-            icon="arrow-undo-outline"
-            title={t('dashboard.unpair')}
-            trailing={null}
-            onPress={unpairRound}
-          />
-        )}
+        {swissStatuses
+          .filter(({ canUnpair }) => canUnpair)
+          .map((status) => (
+            <ListRow
+              key={status.stageId}
+              icon="arrow-undo-outline"
+              title={t('dashboard.unpair')}
+              trailing={null}
+              onPress={() => unpairRound(status)}
+            />
+          ))}
         <ListRow
           icon="trash-outline"
           tone="live"

@@ -4,11 +4,11 @@ import { useFormState, useWatch } from 'react-hook-form';
 import * as z from 'zod';
 import { Button, FormNumber, Notice, Segmented, Sheet } from '@/components/ui';
 import { minutesAfter } from '@/core/tournament/clock';
-import { upcomingFixtures } from '@/core/tournament/queries';
-import { shiftUnplayed } from '@/core/tournament/scheduleEdits';
+import { getPlayDate } from '@/core/tournament/timetable/windows';
+import { isUnplayed } from '@/core/tournament/view/queries';
 import { useSchemaForm } from '@/lib/hooks/useSchemaForm';
+import { formatStart } from '@/lib/i18n/scheduleWords';
 import { useWords } from '@/lib/i18n/useWords';
-import { useFixtureWords } from '../fixture/useFixtureWords';
 import { useScope } from '../scope';
 import { useTournamentEdit } from '../useTournamentEdit';
 
@@ -17,10 +17,10 @@ const SHIFT = { min: 0, max: minutesInDay, step: 5 };
 const schema = z.object({ minutes: z.int().min(SHIFT.min).max(SHIFT.max) });
 
 export function RunningLateSheet({ onClose }: { onClose: () => void }) {
-  const { t } = useWords();
-  const { when } = useFixtureWords();
-  const edit = useTournamentEdit(onClose);
-  const unplayed = upcomingFixtures(useScope().view.fixtures);
+  const { t, language } = useWords();
+  const { tournament, view } = useScope();
+  const { applyEdits } = useTournamentEdit(tournament.id);
+  const unplayed = view.fixtures.filter(isUnplayed);
   const { control, handleSubmit } = useSchemaForm(schema, { minutes: 15 });
   const { isSubmitting } = useFormState({ control });
   const [isEarly, setIsEarly] = useState(false);
@@ -28,9 +28,11 @@ export function RunningLateSheet({ onClose }: { onClose: () => void }) {
   const enteredMinutes = schema.safeParse(useWatch({ control })).data?.minutes;
   const time = unplayed[0]?.time;
 
-  const shiftSchedule = handleSubmit(({ minutes }) =>
-    edit((...latest) => shiftUnplayed(...latest, toOffset(minutes))),
-  );
+  const shiftSchedule = handleSubmit(async ({ minutes }) => {
+    if (!time) return;
+    const date = getPlayDate(tournament, time);
+    if (await applyEdits([{ type: 'runLate', date, minutes: toOffset(minutes) }])) onClose();
+  });
 
   return (
     <Sheet
@@ -66,8 +68,8 @@ export function RunningLateSheet({ onClose }: { onClose: () => void }) {
         <Notice
           icon="time"
           message={t('dashboard.shifted', {
-            from: when({ time }),
-            to: when({ time: minutesAfter(time, toOffset(enteredMinutes)) }),
+            from: formatStart(language, tournament, time),
+            to: formatStart(language, tournament, minutesAfter(time, toOffset(enteredMinutes))),
           })}
         />
       )}

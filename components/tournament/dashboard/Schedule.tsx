@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button, Chip, Column, EmptyState, Row, TeamMark } from '@/components/ui';
 import { SPACE } from '@/constants/layout';
+import { listTeams } from '@/core/tournament/record';
 import { isSettled, filterFixtures } from '@/core/tournament/view/queries';
 import { sortByName } from '@/lib/i18n/text';
 import { getCourtLabel } from '@/lib/i18n/tournamentWords';
@@ -44,7 +45,7 @@ export function Schedule() {
       <Row wrap style={styles.filters}>
         <FilterChip
           label={t('tournament.column.team')}
-          options={sortByName(language, tournament.teams).map(({ id, name, colour }) => ({
+          options={sortByName(language, listTeams(tournament)).map(({ id, name, colour }) => ({
             value: id,
             label: name,
             leading: <TeamMark colour={colour} />,
@@ -55,7 +56,7 @@ export function Schedule() {
         <FilterChip
           label={t('preview.court')}
           options={tournament.courts.map((court) => ({
-            value: court.id,
+            value: court.number,
             label: getCourtLabel(t, court),
           }))}
           value={filter.court}

@@ -2,7 +2,6 @@ import { router } from 'expo-router';
 import { StyleSheet } from 'react-native';
 import { Card, Column, FittedTitle, Icon, Row, Text } from '@/components/ui';
 import { SPACE } from '@/constants/layout';
-import { championOf } from '@/core/tournament/queries';
 import { useWords } from '@/lib/i18n/useWords';
 import { usePalette } from '@/lib/theme/usePalette';
 import { useScope } from '../scope';
@@ -12,7 +11,7 @@ export function WinnerCard() {
   const { t } = useWords();
   const { accentFill, onAccent } = usePalette();
   const { tournament, view } = useScope();
-  const winner = championOf(view);
+  const winner = view.divisions[0]?.winners[0]?.team;
   if (!winner) return null;
   return (
     <Card

@@ -1,6 +1,7 @@
 import { dequal } from 'dequal';
 import { Select, SwitchRow, TeamMark, type Option } from '@/components/ui';
 import type { Source } from '@/core/schemas/fixture';
+import { listTeams } from '@/core/tournament/record';
 import { getSideName } from '@/lib/i18n/tournamentWords';
 import { useWords } from '@/lib/i18n/useWords';
 import { useFixtureWords } from '../fixture/useFixtureWords';
@@ -17,7 +18,7 @@ export function CustomSides({ plan: { id, sides, isFinal }, onChange }: Props) {
   const { tournament, view } = useScope();
   const { pairing } = useFixtureWords();
 
-  const teams = tournament.teams.map<Option<Source>>((team) => ({
+  const teams = listTeams(tournament).map<Option<Source>>((team) => ({
     value: { kind: 'team', teamId: team.id },
     label: team.name,
     leading: <TeamMark colour={team.colour} />,
@@ -27,7 +28,7 @@ export function CustomSides({ plan: { id, sides, isFinal }, onChange }: Props) {
     .flatMap((fixture) =>
       OUTCOMES.map<Option<Source>>((kind) => ({
         value: { kind, fixtureId: fixture.id },
-        label: getSideName(t, { kind, number: fixture.number ?? 0 }),
+        label: getSideName(t, { kind, fixtureId: fixture.id, number: fixture.number ?? 0 }),
         hint: pairing(fixture),
         leading: <TeamMark />,
       })),

@@ -18,7 +18,7 @@ type Props = FixtureCardProps & { clashes?: Clash[]; onPick: (fixtureId: string)
 export function PlanCard({ fixture, withStage, clashes, onPick }: Props) {
   const { t } = useWords();
   const { where, who } = useFixtureWords();
-  const locked = useScope().tournament.schedule?.locked;
+  const locked = useScope().tournament.isLocked;
   return (
     <ScoreCard
       sides={who(fixture)}

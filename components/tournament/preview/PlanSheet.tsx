@@ -1,9 +1,13 @@
 import { useState } from 'react';
 import { Button, confirm, DateTimeField, Notice, Row, Select, Sheet } from '@/components/ui';
-import { tournamentSchema } from '@/core/schemas/tournament';
+import { dateSchema } from '@/core/schemas/calendar';
+import type { TournamentEdit } from '@/core/schemas/tournamentCommand';
+import { previewEdits } from '@/core/tournament/commands/previewEdits';
+import { listOpenCourts, listStages } from '@/core/tournament/record';
+import { STAGE_MODULES } from '@/core/tournament/stages';
 import { findClashes } from '@/core/tournament/timetable/clashes';
-import { removeCustomFixture } from '@/core/tournament/customFixtures';
 import type { FixtureView } from '@/core/tournament/view/types';
+import { useNow } from '@/lib/hooks/useNow';
 import {
   getClashText,
   getCourtLabel,
@@ -13,40 +17,52 @@ import {
 import { useWords } from '@/lib/i18n/useWords';
 import { useFixtureWords } from '../fixture/useFixtureWords';
 import { useScope } from '../scope';
-import { viewOf } from '../useResolvedTournament';
 import { useTournamentEdit } from '../useTournamentEdit';
 import { CustomSides } from './CustomSides';
-import { applyPlan, buildPlan, type Plan } from './plan';
+import { buildPlan, toPlanEdit, type Plan } from './plan';
 
 /** Each change is tried on a copy, so that a clash or a refusal shows before it is saved. */
 export function PlanSheet({ fixtureId, onClose }: { fixtureId: string; onClose: () => void }) {
   const { t } = useWords();
   const { tournament, view, summaries } = useScope();
   const { pairing } = useFixtureWords();
-  const edit = useTournamentEdit(onClose);
+  const { applyEdits } = useTournamentEdit(tournament.id);
+  const context = { at: useNow(), getSummary: (matchId: string) => summaries.get(matchId) };
+  const customStage = listStages(tournament).find(
+    ({ kind }) => STAGE_MODULES[kind].pairing === 'byHand',
+  );
+  const target = { id: fixtureId, customStage };
   const [changes, setChanges] = useState<Partial<Plan>>();
   const change = (more: Partial<Plan>) => setChanges({ ...changes, ...more });
-  const plan = buildPlan(tournament, fixtureId, changes);
+  const plan = buildPlan(tournament, target, context, changes);
   const fixture = view.fixtures.find(({ id }) => id === fixtureId);
-  const isCustom = tournament.format === 'custom';
+  const isCustom = !!customStage;
 
-  const badDay =
-    !tournamentSchema.shape.startDate.safeParse(plan.day).success && t('field.invalid');
+  const badDay = !dateSchema.safeParse(plan.day).success && t('field.invalid');
   const unfinished = badDay || (plan.sides.includes(undefined) && t('preview.chooseSides'));
-  const trial = unfinished ? null : applyPlan(tournament, view, plan);
+  const trial = unfinished
+    ? null
+    : previewEdits(tournament, [toPlanEdit(tournament, target, plan)], context);
   const refusal = trial?.ok === false && getTournamentViolationText(t, trial.error);
   const tried = trial?.ok && trial.value;
-  const removal = isCustom && fixture && removeCustomFixture(tournament, view, fixtureId);
-  const clashes = tried && findClashes(tried, viewOf(tried, summaries)).get(fixtureId);
+  const removal =
+    isCustom &&
+    fixture &&
+    previewEdits(tournament, [{ type: 'removeCustomFixture', fixtureId }], context);
+  const clashes = tried && findClashes(tried.tournament, tried.view).get(fixtureId);
 
-  async function deleteFixture(target: FixtureView) {
+  async function saveEdit(edit: TournamentEdit) {
+    if (await applyEdits([edit])) onClose();
+  }
+
+  async function deleteFixture(deleted: FixtureView) {
     const confirmed = await confirm({
       title: t('home.deleteTitle'),
-      message: t('preview.deleteMessage', { teams: pairing(target) }),
+      message: t('preview.deleteMessage', { teams: pairing(deleted) }),
       confirmLabel: t('common.delete'),
       destructive: true,
     });
-    if (confirmed) await edit((...latest) => removeCustomFixture(...latest, target.id));
+    if (confirmed) await saveEdit({ type: 'removeCustomFixture', fixtureId });
   }
 
   return (
@@ -74,7 +90,7 @@ export function PlanSheet({ fixtureId, onClose }: { fixtureId: string; onClose: 
               variant="primary"
               label={t('common.save')}
               disabledReason={unfinished || refusal}
-              onPress={() => edit((...now) => applyPlan(...now, plan))}
+              onPress={() => saveEdit(toPlanEdit(tournament, target, plan))}
             />
           </Row>
         </>
@@ -100,12 +116,12 @@ export function PlanSheet({ fixtureId, onClose }: { fixtureId: string; onClose: 
       </Row>
       <Select
         label={t('preview.court')}
-        options={tournament.courts.map((court) => ({
+        options={listOpenCourts(tournament).map((court) => ({
           value: court.id,
           label: getCourtLabel(t, court),
         }))}
-        value={plan.court}
-        onChange={(court) => change({ court })}
+        value={plan.courtId}
+        onChange={(courtId) => change({ courtId })}
       />
       {clashes && (
         <Notice

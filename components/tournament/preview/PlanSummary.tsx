@@ -2,23 +2,22 @@ import { StyleSheet } from 'react-native';
 import { Card, Divider, ListRow, SwitchRow } from '@/components/ui';
 import { SPACE } from '@/constants/layout';
 import { getFinishTime } from '@/core/tournament/view/queries';
-import { setLocked } from '@/core/tournament/scheduleEdits';
+import { formatStart } from '@/lib/i18n/scheduleWords';
 import { dotted } from '@/lib/i18n/text';
 import { useWords } from '@/lib/i18n/useWords';
-import { useFixtureWords } from '../fixture/useFixtureWords';
 import { useScope } from '../scope';
 import { useTournamentEdit } from '../useTournamentEdit';
 
 export function PlanSummary() {
-  const { t } = useWords();
+  const { t, language } = useWords();
   const { tournament, view } = useScope();
-  const { when } = useFixtureWords();
-  const edit = useTournamentEdit();
-  const finishTime = getFinishTime(tournament, view.fixtures);
+  const { applyEdits } = useTournamentEdit(tournament.id);
+  const finishTime = getFinishTime(view.fixtures);
   if (!finishTime) return null;
 
   const byes = view.fixtures.filter(({ number }) => number === null).length;
-  const locked = Boolean(tournament.schedule?.locked);
+  const locked = tournament.isLocked;
+  const formats = tournament.divisions.map(({ format }) => format);
   return (
     <Card style={styles.card}>
       <ListRow
@@ -27,7 +26,7 @@ export function PlanSummary() {
           t('preview.matchCount', { count: view.progress.total }),
           byes > 0 && t('preview.byeCount', { count: byes }),
         )}
-        subtitle={t('preview.ends', { time: when({ time: finishTime }) })}
+        subtitle={t('preview.ends', { time: formatStart(language, tournament, finishTime) })}
       />
       <Divider />
       <SwitchRow
@@ -35,7 +34,9 @@ export function PlanSummary() {
         label={t('preview.lock')}
         hint={t(locked ? 'preview.lockedHint' : 'preview.unlockedHint')}
         value={locked}
-        onChange={(lock) => edit((current) => setLocked(current, lock))}
+        onChange={(lock) =>
+          applyEdits([lock ? { type: 'lockSchedule', formats } : { type: 'unlockSchedule' }])
+        }
       />
     </Card>
   );

@@ -33,7 +33,8 @@ export function PreviewScreen() {
   const { tournament, view } = useScope();
   const [shown, setShown] = useState<(typeof VIEWS)[number]>('schedule');
   const [editedId, setEditedId] = useState<string>();
-  const { id, name, format, schedule, timeZone } = tournament;
+  const { id, name, divisions, isLocked, timeZone } = tournament;
+  const format = divisions[0]?.format;
   const clashes = findClashes(tournament, view);
   const isCustom = format === 'custom';
 
@@ -45,7 +46,7 @@ export function PreviewScreen() {
   return (
     <Screen
       title={t('preview.title')}
-      subtitle={dotted(name, getFormatName(t, format))}
+      subtitle={dotted(name, format && getFormatName(t, format))}
       scroll={false}
       actions={
         <IconButton
@@ -61,7 +62,7 @@ export function PreviewScreen() {
               grow
               icon="add"
               label={t('preview.add')}
-              disabledReason={schedule?.locked && getTournamentViolationText(t, { code: 'locked' })}
+              disabledReason={isLocked && getTournamentViolationText(t, { code: 'locked' })}
               onPress={() => editFixture(newId())}
             />
           )}

@@ -1,7 +1,6 @@
 import { useState } from 'react';
-import { EmptyState, List, Text } from '@/components/ui';
+import { EmptyState, List } from '@/components/ui';
 import { range } from '@/core/tournament/lists';
-import { standingsRuleText } from '@/lib/i18n/tournamentWords';
 import { useWords } from '@/lib/i18n/useWords';
 import { useScope } from '../scope';
 import { EntrantSheet } from '../teams/EntrantSheet';
@@ -19,9 +18,9 @@ const partsOf = (rows: unknown[]) =>
 
 export function Standings() {
   const { t } = useWords();
-  const { tournament, view } = useScope();
+  const { view } = useScope();
   const [teamId, setTeamId] = useState<string>();
-  const ranking = view.ranking ?? [];
+  const ranking = view.divisions[0]?.ranking ?? [];
 
   return (
     <>
@@ -45,13 +44,6 @@ export function Standings() {
             title={t('dashboard.noTable')}
             message={t('dashboard.noTableHint')}
           />
-        }
-        ListFooterComponent={
-          view.tables.some(({ kind }) => kind !== 'heat' && kind !== 'pool') ? (
-            <Text variant="caption" tone="muted">
-              {standingsRuleText(t, tournament.standingsRule)}
-            </Text>
-          ) : null
         }
       />
       {!!teamId && <EntrantSheet teamId={teamId} onClose={() => setTeamId(undefined)} />}

@@ -1,5 +1,4 @@
 import { useWindowDimensions } from 'react-native';
-import { tableColumns } from '@/core/tournament/tableFigures';
 import type { GroupTable } from '@/core/tournament/view/types';
 import { useWords } from '@/lib/i18n/useWords';
 
@@ -7,6 +6,7 @@ import { useWords } from '@/lib/i18n/useWords';
 const COLUMNS = {
   played: { width: 22, from: 380 },
   wins: { width: 22, from: 0 },
+  draws: { width: 22, from: 0 },
   losses: { width: 22, from: 350 },
   matchPoints: { width: 30, from: 0 },
   sets: { width: 50, from: 0 },
@@ -19,7 +19,7 @@ const TWO_DIGITS = 18;
 export function useColumns(table: GroupTable) {
   const { t } = useWords();
   const { width, fontScale } = useWindowDimensions();
-  const names = tableColumns(table);
+  const names = table.columns;
   const room = width / fontScale - (names.includes('matchPoints') ? COLUMNS.matchPoints.width : 0);
   const scale = fontScale * (room > 600 ? 1.6 : 1);
   const isLong = table.lines.some((line) => Math.max(line.pointsWon, line.pointsLost) > 999);
