@@ -122,8 +122,11 @@ export const listShownTeams = (
   score?.teams ??
   sides.map((side) => (side.kind === 'team' ? side.team : { name: getSideName(t, side) }));
 
-export const getTournamentViolationText = (t: Translate, refusal: TournamentViolation) =>
-  t(`tournament.refusal.${refusal.code}`, refusal);
+export const getTournamentViolationText = (t: Translate, violation: TournamentViolation) =>
+  t(
+    `tournament.refusal.${violation.code}`,
+    'matchIds' in violation ? { count: violation.count } : violation,
+  );
 
 export const getClashText = (t: Translate, clash: Clash) =>
   t(`tournament.clash.${clash.kind}`, clash);

@@ -33,19 +33,39 @@ function jsonFilesIn(folder: string | undefined): [name: string, path: string][]
   return names.sort().map((name) => [name, join(folder, name)]);
 }
 
-/** Checks every .json file of the folder that the command line names. */
-export async function checkJsonFolder<T>(
-  schema: z.ZodType<T>,
-  firstDifference: (content: T) => string | null,
-) {
-  const read = (path: string) =>
-    schema.parse(JSON.parse(new TextDecoder().decode(readFileSync(path))));
+const readJson = (path: string): unknown =>
+  JSON.parse(new TextDecoder().decode(readFileSync(path)));
+
+/** Exits with 2 if `listChecks` cannot read its input. */
+async function runListedChecks(listChecks: () => [name: string, check: Check][]) {
   try {
-    await runChecks(
-      jsonFilesIn(process.argv[2]).map(([name, path]) => [name, () => firstDifference(read(path))]),
-    );
+    await runChecks(listChecks());
   } catch (error) {
     console.error(describe(error));
     process.exitCode = 2;
   }
 }
+
+/** Checks every .json file of the folder that the command line names. */
+export const checkJsonFolder = <T>(
+  schema: z.ZodType<T>,
+  findDifference: (content: T) => string | null,
+) =>
+  runListedChecks(() =>
+    jsonFilesIn(process.argv[2]).map(([name, path]) => [
+      name,
+      () => findDifference(schema.parse(readJson(path))),
+    ]),
+  );
+
+/** Checks every element of the JSON array in the file that the command line names. */
+export const checkJsonList = <T>(
+  schema: z.ZodType<T>,
+  findDifference: (element: T) => string | null,
+) =>
+  runListedChecks(() => {
+    const path = process.argv[2];
+    if (!path) throw new Error('Name a .json file after "--".');
+    const elements = z.array(schema).min(1).parse(readJson(path));
+    return elements.map((element, index) => [`case ${index + 1}`, () => findDifference(element)]);
+  });

@@ -1,8 +1,10 @@
 import * as z from 'zod';
 import { countSchema } from '@/core/schemas/common';
-import { STANDINGS_RULES } from '@/core/schemas/tournament';
 import { toEntrant } from '@/core/tournament/entrants';
-import { standings, type Result } from '@/core/tournament/standings';
+import { RANKING_PRESET_NAMES, RANKING_PRESETS } from '@/core/tournament/standings/presets';
+import { rankTeams } from '@/core/tournament/standings/rankTeams';
+import type { MatchResult } from '@/core/tournament/standings/tally';
+import type { TableLine } from '@/core/tournament/view/types';
 
 const matchSchema = z.object({
   a: z.string(),
@@ -25,7 +27,7 @@ const figuresSchema = z.object({
 });
 
 export const publishedSchema = z.object({
-  ranking: z.enum(STANDINGS_RULES).default('spec'),
+  ranking: z.enum(RANKING_PRESET_NAMES).default('spec'),
   matches: z.array(matchSchema),
   expected: z.array(figuresSchema.extend({ team: z.string() })).min(1),
 });
@@ -33,13 +35,31 @@ export const publishedSchema = z.object({
 const entrantNamed = (name: string) => toEntrant({ id: name, name, colour: '#000000' });
 
 /** None for a match with no winner. */
-function resultsOf({ a, b, sets }: z.infer<typeof matchSchema>): Result[] {
+function toResults({ a, b, sets }: z.infer<typeof matchSchema>): MatchResult[] {
   const wonByA = sets.filter(([own, other]) => own > other).length;
   const wonByB = sets.filter(([other, own]) => own > other).length;
   if (wonByA === wonByB) return [];
   const ranking = wonByA > wonByB ? [0, 1] : [1, 0];
   const setsToWin = Math.max(wonByA, wonByB);
-  return [{ teams: [a, b].map(entrantNamed), sets, setsWon: [wonByA, wonByB], setsToWin, ranking }];
+  return [
+    {
+      teams: [a, b].map(entrantNamed),
+      sets,
+      setsWon: [wonByA, wonByB],
+      setsToWin,
+      ranking,
+      ending: 'played',
+    },
+  ];
+}
+
+/** Whether only the seeding orders the lines between two indexes, and all their figures are equal. */
+function areInterchangeable(lines: TableLine[], ...indexes: number[]): boolean {
+  const run = lines.slice(Math.min(...indexes), Math.max(...indexes) + 1);
+  return (
+    run.slice(0, -1).every(({ aheadBy }) => aheadBy === 'seed') &&
+    figuresSchema.keyof().options.every((key) => run.every((line) => line[key] === run[0]?.[key]))
+  );
 }
 
 export function firstDifference({ ranking, matches, expected }: z.infer<typeof publishedSchema>) {
@@ -47,14 +67,18 @@ export function firstDifference({ ranking, matches, expected }: z.infer<typeof p
   const unlisted = matches.flatMap(({ a, b }) => [a, b]).find((name) => !names.includes(name));
   if (unlisted !== undefined) return `${unlisted} played, but is not in the published table`;
 
-  // A record has no seeding, so teams that are level on every rule may stand in either order.
-  const teams = [...new Set(names)].map(entrantNamed);
-  const lines = standings(teams, matches.flatMap(resultsOf), ranking);
+  // The seeding is the published order reversed, so only the ranking rule can produce that order.
+  const teams = [...new Set(names)].reverse().map(entrantNamed);
+  const lines = rankTeams(teams, matches.flatMap(toResults), {
+    rankingRule: RANKING_PRESETS[ranking],
+    deductions: [],
+    tieOrders: [],
+  });
   if (lines.length !== expected.length) return 'a team is in the published table twice';
   for (const [index, line] of lines.entries()) {
     const { name } = line.team;
     const published = expected[index];
-    if (published?.team !== name) {
+    if (!published || !areInterchangeable(lines, index, names.indexOf(name))) {
       return `place ${line.place} is ${name}, published as ${published?.team}`;
     }
     for (const key of figuresSchema.keyof().options) {

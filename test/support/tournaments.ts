@@ -340,7 +340,7 @@ export class TournamentDriver {
   }
 
   recordRandomResult(fixture: FixtureView, random: () => number) {
-    const teams = shuffleItems(listTeamsToPlay(fixture), random);
+    const teams = shuffleItems(fixture.score?.teams ?? listTeamsToPlay(fixture), random);
     const createSet = () => teams.map((_, index) => (index === 0 ? 21 : Math.floor(random() * 20)));
     const lostSets = random() < 0.4 ? [createSet().reverse()] : [];
     const sets = fixture.kind === 'heat' ? [createSet()] : [createSet(), ...lostSets, createSet()];

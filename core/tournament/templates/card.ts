@@ -15,6 +15,7 @@ import { findDivision, replaceDivision } from '../record';
 import { getSourceKey, isBye } from '../sources';
 import { planAfresh } from '../timetable/plan';
 import { getPlayDate } from '../timetable/windows';
+import { isKnownTimeZone } from '../timeZone';
 import { getFinishTime, isCertainContest, isPendingSecondFinal, isUnplaced } from '../view/queries';
 import { NO_SUMMARIES, resolveTournament } from '../view/resolve';
 import type { TournamentResult } from '../violation';
@@ -86,6 +87,7 @@ export function buildFormatCard(
   const trialDivision = rebuildStages(tournament, { ...division, format }, { reseed: true });
   const violation = checkDivision(tournament, trialDivision);
   if (violation) return err(violation);
+  if (!isKnownTimeZone(tournament.timeZone)) return err({ code: 'unknownTimeZone' });
 
   const draft = toDraft(replaceDivision(tournament, trialDivision));
   const divisions = draft.divisions

@@ -6,7 +6,7 @@ import { organize, describeSides } from '@/test/support/tournaments';
 
 const SIZES = { boxWidth: 100, boxHeight: 40, columnGap: 20, rowGap: 10 };
 
-const bracketOf = (...draft) => layoutBracket(organize(...draft).view.fixtures, SIZES);
+const bracketOf = (...draft) => layoutBracket(organize(...draft).view, SIZES);
 const titleOf = ({ name }) => getRoundName(translatorFor('en'), name);
 const outlineOf = (...draft) =>
   bracketOf(...draft).map(

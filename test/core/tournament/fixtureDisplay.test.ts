@@ -18,7 +18,7 @@ describe('needsStateLabel', () => {
 
   it('is true for no unplayed fixture except a pending second final', () => {
     const { view } = organize('doubleElim', 5, { options: { secondFinal: true } });
-    expect(view.fixtures.filter(needsStateLabel)).toMatchObject([{ stage: 'secondFinal' }]);
+    expect(view.fixtures.filter(needsStateLabel)).toMatchObject([{ section: 'secondFinal' }]);
   });
 });
 

@@ -1,13 +1,10 @@
-import { randomUUID } from 'node:crypto';
 import { rawTimeZones } from '@vvo/tzdb';
 import { afterAll, beforeAll, describe, expect, it, vi } from 'vitest';
 import { tournamentSchema } from '@/core/schemas/tournament';
 import { buildFormatCard } from '@/core/tournament/templates/card';
 import { getDayInZone } from '@/core/tournament/clock';
-import { generateSchedule } from '@/core/tournament/generate';
-import { retimeSchedule } from '@/core/tournament/retime';
 import { formatTime } from '@/lib/i18n/format';
-import { createDraft, organize } from '@/test/support/tournaments';
+import { createDraft, organize, TournamentDriver } from '@/test/support/tournaments';
 
 const INSTANT = '2027-06-05T21:30:00.000Z';
 
@@ -65,16 +62,18 @@ describe('a time zone that Intl supports under no name', () => {
 
   it('refuses to generate a schedule', () => {
     const draft = createDraft('roundRobin', 4, { timeZone });
-    expect(generateSchedule(draft, randomUUID())).toEqual(expected);
+    expect(new TournamentDriver(draft).tryEdits({ type: 'generateSchedule' })).toEqual(expected);
   });
 
   it('refuses to build a format card', () => {
     const draft = createDraft('roundRobin', 4, { timeZone });
-    expect(buildFormatCard(draft, 'roundRobin')).toEqual(expected);
+    expect(buildFormatCard(draft, draft.divisions[0], 'roundRobin')).toEqual(expected);
   });
 
-  it('refuses to retime a schedule', () => {
-    const { tournament, view } = organize('roundRobin', 4);
-    expect(retimeSchedule({ ...tournament, timeZone }, view)).toEqual(expected);
+  it('refuses to plan a schedule again', () => {
+    const { tournament } = organize('roundRobin', 4);
+    expect(
+      new TournamentDriver({ ...tournament, timeZone }).tryEdits({ type: 'closeGaps' }),
+    ).toEqual(expected);
   });
 });
