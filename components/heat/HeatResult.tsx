@@ -5,7 +5,7 @@ import { ButtonPair } from '@/components/match/sheets/ButtonPair';
 import { UndoButton } from '@/components/match/UndoButton';
 import { useResultLock } from '@/components/match/useResultLock';
 import { Button, Column, goBack, Screen, SectionTitle, Text } from '@/components/ui';
-import { millisecondsBetween } from '@/core/match/setRecord';
+import { getClockDuration } from '@/core/match/duration';
 import { formatDuration } from '@/lib/i18n/format';
 import { useWords } from '@/lib/i18n/useWords';
 import type { HeatProps } from './HeatBoard';
@@ -22,7 +22,7 @@ export function HeatResult({ id, heat, press, onTypeTotals }: HeatProps) {
       subtitle={
         isTyped
           ? t('ending.typed')
-          : formatDuration(t, millisecondsBetween(startedAt, endedAt ?? startedAt))
+          : formatDuration(t, getClockDuration(startedAt, endedAt ?? startedAt))
       }
       actions={<PublishAction id={id} />}
       footer={

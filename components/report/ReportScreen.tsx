@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { Button, Row, Screen, Text, toast } from '@/components/ui';
 import { useWords } from '@/lib/i18n/useWords';
 import { canShareReports, printReport, shareReport } from '@/lib/report/output';
@@ -9,10 +9,16 @@ const OUTPUTS = { share: shareReport, print: printReport };
 
 type Output = keyof typeof OUTPUTS;
 
-type Props = { title: string; hint?: string; report: Report };
+type Props = {
+  title: string;
+  hint?: string;
+  report: Report;
+  /** Controls above the preview. */
+  children?: ReactNode;
+};
 
 /** Previews any report, then shares or prints it. */
-export function ReportScreen({ title, hint, report }: Props) {
+export function ReportScreen({ title, hint, report, children }: Props) {
   const { t } = useWords();
   const frame = useRef<HTMLIFrameElement>(null);
   const [busy, setBusy] = useState<Output | null>(null);
@@ -52,14 +58,16 @@ export function ReportScreen({ title, hint, report }: Props) {
       title={title}
       subtitle={[report.fileName, 'pdf'].join('.')}
       scroll={false}
+      wide={report.paper.orientation === 'landscape'}
       footer={footer}
     >
+      {children}
       {hint && (
         <Text variant="caption" tone="muted">
           {hint}
         </Text>
       )}
-      <ReportPreview title={title} html={report.html} frameRef={frame} />
+      <ReportPreview title={title} report={report} frameRef={frame} />
     </Screen>
   );
 }

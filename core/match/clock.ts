@@ -1,7 +1,6 @@
 import type { MatchViolation } from '@/core/log/violation';
 import { err, ok, type Result } from '@/core/result';
 import type { Match } from './replay';
-import { millisecondsBetween } from './setRecord';
 import { updated, type MatchState } from './state';
 
 export interface Clock {
@@ -45,7 +44,7 @@ export function getClock({ state, history }: Match): Clock | null {
     } else if (startsSet || (action.type === 'clock' && action.payload.kind === 'resume')) {
       clock.runningSince ??= event.createdAt;
     } else if (action.type === 'clock' && clock.runningSince) {
-      const elapsedMs = millisecondsBetween(clock.runningSince, event.createdAt);
+      const elapsedMs = Date.parse(event.createdAt) - Date.parse(clock.runningSince);
       clock.remainingMs = Math.max(0, clock.remainingMs - elapsedMs);
       clock.runningSince = null;
     }

@@ -1,4 +1,5 @@
 import type { SetOpening } from '@/core/schemas/setup';
+import { getClockDuration } from './duration';
 import type { HistoryEntry, Match } from './replay';
 import { bySide, leaderOf, NIL_ALL, plusOne, type Score, type Side } from './sides';
 import { setScores, type Effect, type Exchange } from './state';
@@ -28,8 +29,6 @@ export interface SetRecord {
   timeouts: Moment[];
   substitutions: (Moment & Exchange & { exceptional?: boolean })[];
 }
-
-export const millisecondsBetween = (from: string, to: string) => Date.parse(to) - Date.parse(from);
 
 /** Derived from the set's start, since the format can change later. It excludes penalty points. */
 function findStartingScore(entries: readonly HistoryEntry[]): Score {
@@ -75,7 +74,7 @@ export function setRecords({ state, history, endedAt }: Match): SetRecord[] {
       winner: set <= state.finishedSets.length ? leaderOf(score) : null,
       opening,
       startedAt: startedAt ?? null,
-      durationMs: startedAt && lastAt ? millisecondsBetween(startedAt, lastAt) : null,
+      durationMs: startedAt && lastAt ? getClockDuration(startedAt, lastAt) : null,
       points,
       leads: points.map((point) => point.score.A - point.score.B),
       timeouts: entries.flatMap(({ action, score }) =>

@@ -1,7 +1,8 @@
 import type { Misconduct } from '@/core/schemas/playAction';
 import type { RosterEntry } from '@/core/schemas/setup';
+import { getClockDuration } from './duration';
 import type { Match } from './replay';
-import { millisecondsBetween, setRecords, type SetRecord } from './setRecord';
+import { setRecords, type SetRecord } from './setRecord';
 import { bySide, type Side, type Sides } from './sides';
 import type { GivenSanction, MatchState } from './state';
 
@@ -70,7 +71,7 @@ export function statisticsOf(match: Match): MatchStatistics {
   const sets = setRecords(match);
   const wasPlayed = sets.some(({ opening }) => opening);
   return {
-    durationMs: endedAt && wasPlayed ? millisecondsBetween(startedAt, endedAt) : null,
+    durationMs: endedAt && wasPlayed ? getClockDuration(startedAt, endedAt) : null,
     sets,
     teams: bySide((side) => teamStatistics(state, sets, side)),
     sanctions: state.sanctions,

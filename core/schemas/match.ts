@@ -17,7 +17,7 @@ export const matchRecordSchema = z.object({
   updatedAt: instantSchema,
 });
 
-const endingSchema = z.enum([
+export const endingSchema = z.enum([
   'played',
   'typed',
   'draw',

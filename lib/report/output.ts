@@ -2,14 +2,13 @@ import { File, Paths } from 'expo-file-system';
 import { printAsync, printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
-import { PAPER } from './paper';
 import type { Report } from './parts';
 
 /** A browser has no file to share: its print dialog saves the PDF. */
 export const canShareReports = Platform.OS !== 'web';
 
-async function pdfFile({ html, fileName }: Report) {
-  const { width, height, margin } = PAPER.points;
+async function pdfFile({ html, fileName, paper }: Report) {
+  const { width, height, margin } = paper.points;
   // iOS takes its margins from here, and Android from the page's styles.
   const margins = { top: margin, right: margin, bottom: margin, left: margin };
   const { uri } = await printToFileAsync({ html, width, height, margins, textZoom: 100 });
@@ -36,8 +35,10 @@ function printFrame({ fileName }: Report, frame: HTMLIFrameElement) {
 /** `frame` is the preview in a browser, and null on a phone. */
 export async function printReport(report: Report, frame: HTMLIFrameElement | null) {
   if (frame) return printFrame(report, frame);
-  await printAsync({ uri: await pdfFile(report) }).catch((error) => {
-    // iOS rejects when its print dialog is merely closed.
-    if (error?.code !== 'ERR_PRINT_INCOMPLETE') throw error;
-  });
+  await printAsync({ uri: await pdfFile(report), orientation: report.paper.orientation }).catch(
+    (error) => {
+      // iOS rejects when its print dialog is merely closed.
+      if (error?.code !== 'ERR_PRINT_INCOMPLETE') throw error;
+    },
+  );
 }

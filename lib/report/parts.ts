@@ -2,13 +2,13 @@ import { BALL_PATH } from '@/constants/ball';
 import { EMPTY } from '@/lib/i18n/statisticsWords';
 import type { Language, Translate } from '@/lib/i18n/translate';
 import { html, type Content, type Html } from './html';
-import { PAPER } from './paper';
-import { PAGE_STYLES } from './styles';
+import { PAPER, type Paper } from './paper';
+import { renderPageStyles } from './styles';
 
 export type Words = { t: Translate; language: Language };
 
 /** A document that loads nothing and runs no script. Its file name has no extension. */
-export type Report = { html: string; fileName: string };
+export type Report = { html: string; fileName: string; paper: Paper };
 
 /** Two such parts and a date stay within a file name's 255 bytes in any script. */
 const LONGEST_PART = 28;
@@ -19,7 +19,13 @@ const fileNameOf = (parts: string[]) =>
     .flatMap((part) => part.match(/[\p{L}\p{M}\p{N}]+/gu)?.join('-') ?? [])
     .join('_');
 
-export function report({ language }: Words, name: string[], styles: Html, body: Content): Report {
+export function report(
+  { language }: Words,
+  name: string[],
+  styles: Html,
+  body: Content,
+  paper = PAPER,
+): Report {
   const fileName = fileNameOf(name);
   const page = html`<!doctype html>
     <html lang="${language}">
@@ -29,15 +35,15 @@ export function report({ language }: Words, name: string[], styles: Html, body: 
           http-equiv="Content-Security-Policy"
           content="default-src 'none'; style-src 'unsafe-inline'"
         />
-        <meta name="viewport" content="width=${PAPER.pixels.width}" />
+        <meta name="viewport" content="width=${paper.pixels.width}" />
         <title>${fileName}</title>
-        ${PAGE_STYLES}${styles}
+        ${renderPageStyles(paper)}${styles}
       </head>
       <body>
         ${body}
       </body>
     </html>`;
-  return { html: page.markup, fileName };
+  return { html: page.markup, fileName, paper };
 }
 
 export const masthead = (t: Translate, kind: string, title: string, aside?: Content) =>

@@ -2,14 +2,16 @@ import { randomUUID } from 'node:crypto';
 import { applyAction, type LogAction } from '@/core/log/applyAction';
 import { placesOf, serverOf } from '@/core/match/court';
 import { PRESETS } from '@/core/match/presets';
-import { replay } from '@/core/match/replay';
+import { replay, type Match } from '@/core/match/replay';
 import { teamForMatch } from '@/core/match/roster';
 import { bySide, scoreText, SIDES, type Side, type Sides } from '@/core/match/sides';
 import { setScores, type MatchState } from '@/core/match/state';
 import type { MatchLog } from '@/core/schemas/event';
 import type { MatchSetup, SetOpening } from '@/core/schemas/setup';
+import { createScoreSheet } from '@/core/scoreSheet/scoreSheet';
 import { getViolationText } from '@/lib/i18n/matchWords';
 import { translatorFor } from '@/lib/i18n/translate';
+import { readRallyOrder } from './matchesServiceRounds';
 import type { RecordedMatch, RecordedRally, RecordedSet } from './recordedMatch';
 
 const rotationOf = (set: RecordedSet, side: Side) => [
@@ -83,6 +85,32 @@ function compareRally(
   }
 }
 
+function compareScoreSheet(match: Match, recorded: RecordedMatch) {
+  const { sets } = createScoreSheet(match, {
+    court: '',
+    referee: '',
+    remarks: '',
+    scheduledAt: null,
+  });
+  for (const [index, { actions }] of recorded.sets.entries()) {
+    const rallyOrder = actions
+      .flatMap((action) => ('point' in action ? action.point : []))
+      .join('');
+    const figures = sets[index];
+    compare(
+      `the order of rallies in set ${index + 1}`,
+      figures && readRallyOrder(figures),
+      rallyOrder,
+    );
+  }
+}
+
+function getMatch(log: MatchLog): Match {
+  const { match } = replay(log);
+  if (!match) throw new Error('the match did not start');
+  return match;
+}
+
 export function firstDifference(recorded: RecordedMatch): string | null {
   const ids = { matchId: randomUUID(), deviceId: randomUUID() };
   let log: MatchLog = [];
@@ -94,9 +122,8 @@ export function firstDifference(recorded: RecordedMatch): string | null {
       throw new Error(
         `${pressed.type} refused: ${getViolationText(translatorFor('en'), next.error)}`,
       );
-    const { match } = replay((log = next.value));
-    if (!match) throw new Error('the match did not start');
-    return match.state;
+    log = next.value;
+    return getMatch(log).state;
   }
 
   try {
@@ -124,6 +151,8 @@ export function firstDifference(recorded: RecordedMatch): string | null {
         throw new Error(`the set is unfinished at ${score()}`);
     }
     if (recorded.winner !== undefined) compare('the winner', state.winner, recorded.winner);
+    place = 'the score sheet';
+    compareScoreSheet(getMatch(log), recorded);
     return null;
   } catch (error) {
     return `${place}: ${(error as Error).message}`;

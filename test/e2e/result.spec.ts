@@ -40,8 +40,8 @@ test('acceptance 9: Generate PDF previews teams, set scores and sanctions, then 
 
 test('Results shows the statistics and history, and keeps the remarks', async ({ page }) => {
   await openResult(page, leagueMatch());
-  await expect(page.getByText('Indoor · 2 h 5 min')).toBeVisible();
-  await expect(page.getByRole('group', { name: 'Final score' })).toContainText(/Set 5\s*18 min/);
+  await expect(page.getByText('Indoor · 2 h 4 min')).toBeVisible();
+  await expect(page.getByRole('group', { name: 'Final score' })).toContainText(/Set 5\s*17 min/);
   const players = page.getByRole('table', { name: 'Harbour City' });
   await expect(players.getByRole('row', { name: /^No\. 4 .*Captain 16 3 Warning$/ })).toBeVisible();
   await expect(players.getByRole('row', { name: /^No\. 13 .*Libero — — —$/ })).toBeVisible();

@@ -77,7 +77,10 @@ describe('a match played from its setup to its report', () => {
   it('prints the file, and tells a failure from a closed print dialog', async () => {
     printAsync.mockRejectedValueOnce({ code: 'ERR_PRINT_INCOMPLETE' });
     await tap(/Print/);
-    expect(printAsync).toHaveBeenCalledWith({ uri: expect.stringMatching(/\d\.pdf$/) });
+    expect(printAsync).toHaveBeenCalledWith({
+      uri: expect.stringMatching(/\d\.pdf$/),
+      orientation: 'portrait',
+    });
     expect(screen.queryByText(/could not be made/)).toBeNull();
 
     printToFileAsync.mockRejectedValueOnce(new Error('No space left'));

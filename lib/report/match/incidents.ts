@@ -1,6 +1,7 @@
 import type { HistoryEntry, Match } from '@/core/match/replay';
 import { scoreText } from '@/core/match/sides';
 import type { MatchState } from '@/core/match/state';
+import { isIncident } from '@/core/scoreSheet/incidents';
 import { effectText, entryText } from '@/lib/i18n/matchWords';
 import { namedPerson } from '@/lib/i18n/playerWords';
 import { dotted } from '@/lib/i18n/text';
@@ -23,17 +24,6 @@ export function sanctionsSection(t: Translate, { sanctions, teams }: MatchState)
 }
 
 const isIncomplete = ({ kind }: { kind: string }) => kind === 'incomplete';
-
-/** What a scorer would write in a paper sheet's remarks. */
-function isIncident({ action, effects, mark }: HistoryEntry) {
-  if (mark === 'struck') return false;
-  if (action.type === 'libero') return action.payload.kind !== 'replace';
-  if (action.type === 'substitution') return !!action.payload.exceptional;
-  return (
-    ['correction', 'setEnd', 'result', 'shortHanded', 'lengthChange'].includes(action.type) ||
-    effects.some(isIncomplete)
-  );
-}
 
 export function incidentsSection(t: Translate, { history, state: { teams } }: Match) {
   function correctedRally({ action }: HistoryEntry) {

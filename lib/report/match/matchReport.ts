@@ -8,7 +8,6 @@ import { getDayInZone } from '@/core/tournament/clock';
 import { formatDate, formatDuration, formatTime } from '@/lib/i18n/format';
 import { scoringText } from '@/lib/i18n/formatWords';
 import { namedPerson } from '@/lib/i18n/playerWords';
-import { EMPTY } from '@/lib/i18n/statisticsWords';
 import { dotted, pairingText } from '@/lib/i18n/text';
 import type { Translate } from '@/lib/i18n/translate';
 import { html, type Content } from '../html';
@@ -23,6 +22,7 @@ import {
   words,
   type Words,
 } from '../parts';
+import { renderFooterStyles } from './footer';
 import { incidentsSection, sanctionsSection } from './incidents';
 import { lettered } from './letters';
 import { setsSection } from './sets';
@@ -36,7 +36,14 @@ type Details = Pick<MatchRecord, 'court' | 'referee' | 'remarks'> & {
   timeZone?: string;
 };
 
-function result(t: Translate, { teams, setsWon, winner, ending }: MatchState, sets: SetRecord[]) {
+const getVerdict = (t: Translate, { teams, setsWon, winner, ending }: MatchState) =>
+  dotted(
+    winner && t('report.winner', { team: teams[winner].name, score: scoreText(setsWon, winner) }),
+    ending !== 'played' && t(ending ? `ending.${ending}` : 'scoreSheet.inProgress'),
+  );
+
+function result(t: Translate, state: MatchState, sets: SetRecord[]) {
+  const { teams, setsWon, winner } = state;
   const columns = [
     words(t('tournament.column.team')),
     ...sets.map(({ set }) => figure(t('stats.set', { set }))),
@@ -47,13 +54,9 @@ function result(t: Translate, { teams, setsWon, winner, ending }: MatchState, se
     ...sets.map((set) => boldIf(side === set.winner, set.score[side])),
     boldIf(side === winner, setsWon[side]),
   ]);
-  const verdict = dotted(
-    winner && t('report.winner', { team: teams[winner].name, score: scoreText(setsWon, winner) }),
-    ending !== 'played' && t(ending ? `ending.${ending}` : 'tournament.status.running'),
-  );
   return html`<div class="result">
     ${table(columns, rows)}
-    <p class="verdict">${verdict}</p>
+    <p class="verdict">${getVerdict(t, state)}</p>
   </div>`;
 }
 
@@ -69,7 +72,7 @@ function signatures(t: Translate, { teams }: MatchState, referee: string) {
   return html`<div class="row">${line(t('setup.referee'), referee)}${captains}</div>`;
 }
 
-/** Builds the score sheet of `match`. */
+/** Builds the report of `match`: its result, sets and statistics. */
 export function buildMatchReport(wording: Words, match: Match, details: Details) {
   const { t, language } = wording;
   const { court, referee, remarks, occasion, timeZone } = details;
@@ -80,17 +83,21 @@ export function buildMatchReport(wording: Words, match: Match, details: Details)
   const wasPlayed = sets.some(({ opening }) => opening);
   const time = (at: string | null) => wasPlayed && at && formatTime(language, at, timeZone);
   const day = getDayInZone(startedAt, timeZone);
+  const pairing = pairingText([teams.A, teams.B]);
+  const date = formatDate(language, startedAt, timeZone);
+  const caption = dotted(pairing, date, getVerdict(t, state));
+  const styles = html`${MATCH_STYLES}${renderFooterStyles(caption)}`;
 
-  return report(wording, [teams.A.name, teams.B.name, day], MATCH_STYLES, [
-    masthead(t, dotted(t('report.match'), occasion), pairingText([teams.A, teams.B])),
+  return report(wording, [teams.A.name, teams.B.name, day], styles, [
+    masthead(t, dotted(t('report.match'), occasion), pairing),
     facts([
-      [t('report.date'), formatDate(language, startedAt, timeZone)],
+      [t('report.date'), date],
       [t('report.start'), time(startedAt)],
       [t('report.end'), time(endedAt)],
       [t('report.duration'), durationMs !== null && formatDuration(t, durationMs)],
       [t('setup.court'), court],
       [t('setup.referee'), referee],
-      [t(`discipline.${format.discipline}`), scoringText(t, format)],
+      [t(`report.sport.${format.discipline}`), scoringText(t, format)],
     ]),
     result(t, state, sets),
     setsSection(wording, state, sets, timeZone),
@@ -98,7 +105,10 @@ export function buildMatchReport(wording: Words, match: Match, details: Details)
     sanctionsSection(t, state),
     rostersSection(wording, teams, statistics),
     incidentsSection(t, match),
-    section(t('setup.remarks'), [html`<p class="remarks">${remarks || EMPTY}</p>`]),
-    section(t('report.signatures'), [signatures(t, state, referee)]),
+    section(t('setup.remarks'), [remarks && html`<p class="remarks">${remarks}</p>`]),
+    section(t('report.signatures'), [
+      html`<p>${caption}</p>
+        ${signatures(t, state, referee)}`,
+    ]),
   ]);
 }

@@ -1,6 +1,12 @@
 import { html } from '../html';
 
 export const MATCH_STYLES = html`<style>
+  h2 {
+    margin-top: 7px;
+  }
+  dl {
+    column-gap: 16px;
+  }
   .letter {
     display: inline-block;
     width: 13px;
@@ -20,6 +26,7 @@ export const MATCH_STYLES = html`<style>
   }
   .result .figure {
     min-width: 48px;
+    white-space: nowrap;
   }
   .verdict {
     margin-top: 4px;
@@ -66,6 +73,10 @@ export const MATCH_STYLES = html`<style>
     font-weight: 700;
     text-decoration: underline;
   }
+  .roster td {
+    padding-top: 0.5px;
+    padding-bottom: 0.5px;
+  }
   .roster td:last-child {
     width: 1%;
     font-size: 9px;
@@ -80,16 +91,18 @@ export const MATCH_STYLES = html`<style>
   .chart {
     display: block;
     width: 100%;
-    height: 36px;
+    height: 30px;
   }
   .remarks {
-    min-height: 34px;
     padding: 4px 5px;
     border: 1px solid #999;
     white-space: pre-wrap;
   }
+  section:last-of-type {
+    break-before: avoid;
+  }
   .signature {
-    margin-top: 30px;
+    margin-top: 26px;
     padding-top: 2px;
     border-top: 1px solid;
   }

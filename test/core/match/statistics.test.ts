@@ -37,8 +37,8 @@ test('durations run from the start to the last point, whatever is corrected late
   const player = { number: 9, name: '', libero: false };
   const table = start('beach').winSets('AA').correct({ kind: 'addPlayer', team: 'A', player });
   const { durationMs, sets } = statisticsOf(table.match);
-  expect(sets.map((set) => set.durationMs)).toEqual([21 * 25_000, 21 * 25_000]);
-  expect(durationMs).toBe(43 * 25_000);
+  expect(sets.map((set) => set.durationMs)).toEqual([8 * 60_000, 8 * 60_000]);
+  expect(durationMs).toBe(17 * 60_000);
 });
 
 test('a default has scores and nothing else', () => {

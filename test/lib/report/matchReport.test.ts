@@ -24,10 +24,10 @@ const named = (table, names, players = []) =>
 describe('a printed five-set match', () => {
   const table = leagueMatch();
 
-  it('holds the whole score sheet', async () => {
+  it('holds the whole report', async () => {
     const { text } = await printed(table);
     for (const part of [
-      'Date 9 Jan 2027 Start 18:00 End 20:04 Duration 2 h 5 min Court Court 2 Referee Maria Rossi',
+      'Date 9 Jan 2027 Start 18:00 End 20:04 Duration 2 h 4 min Court Court 2 Referee Maria Rossi',
       'A Harbour City 25 24 26 23 15 3 B Northside 23 26 24 25 13 2',
       'Winner: Harbour City, 3–2',
       'Set 2 · 24–26 18:26 · 27 min · First serve: Northside',
@@ -113,6 +113,48 @@ it('lists a correction, and leaves out what was undone', async () => {
     '1 2–2 Correction: a rally goes to Northside · That rally now ends at 1–1',
   );
   expect(text).not.toContain('Coach');
+});
+
+describe('a two-set match', () => {
+  const playTwoSets = (rosterSize) =>
+    start('indoorBestOfThree', { rosterSize }).playTo(25, 21).nextSet().playTo(25, 23);
+
+  it.each(LANGUAGES)('fits one page with 14 players a side in %s', async (language) => {
+    expect((await printed(playTwoSets(14), {}, wordsFor(language))).pages).toBe(1);
+  });
+
+  it('has the teams, the result and the page number on a second page', async () => {
+    const pages = await printer.printPages(reportOf(playTwoSets(24)));
+    expect(pages[1]).toContain('Harbour City – Northside · 9 Jan 2027 · Winner: Harbour City, 2–0');
+    expect(pages[1]).toContain('2 / 2');
+  });
+
+  it('keeps the signature lines with the section before them', async () => {
+    const pages = await printer.printPages(reportOf(playTwoSets(22), { remarks: '' }));
+    expect(pages[1]).toContain('Player 22');
+  });
+});
+
+it('prints a duration that is the difference of the printed times', async () => {
+  const { text } = await printed(start('beachSingleSet').winSets('A'));
+  expect(text).toContain('Start 18:00 End 18:08 Duration 8 min');
+});
+
+it('does not list the naming of teams as a correction', async () => {
+  const { text } = await printed(named(start(), { A: 'Lakeside', B: 'Old Town' }));
+  expect(text).not.toContain('Names changed');
+});
+
+it('uses the printed letters A and B in the Russian key', async () => {
+  const { text } = await printed(start().play('AB'), {}, wordsFor('ru'));
+  expect(text).toContain('в порядке A–B');
+  expect(text).toContain('команда A, ниже — команда B');
+});
+
+it('keeps a team name from ending the footer’s CSS string', async () => {
+  const name = `"}</style><i>\\`;
+  const { text } = await printed(named(start(), { A: name, B: 'Northside' }));
+  expect(text).toContain(`${name} – Northside · 9 Jan 2027 · Match in progress`);
 });
 
 describe('the file name', () => {
