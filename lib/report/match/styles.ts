@@ -74,8 +74,10 @@ export const MATCH_STYLES = html`<style>
     text-decoration: underline;
   }
   .roster td {
-    padding-top: 0.5px;
-    padding-bottom: 0.5px;
+    padding-top: 1px;
+    padding-bottom: 1px;
+    font-size: 10px;
+    line-height: 1.1;
   }
   .roster td:last-child {
     width: 1%;
