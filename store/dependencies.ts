@@ -1,3 +1,4 @@
+import type { MatchLog } from '@/core/schemas/event';
 import type { SignInParts } from '@/lib/account/signIn';
 import type { SyncApi } from '@/lib/api/syncApi';
 import type { KeyValueStorage } from '@/lib/storage/versionedStorage';
@@ -9,6 +10,8 @@ export interface Dependencies extends SignInParts {
   storage: KeyValueStorage;
   /** Milliseconds since 1970. */
   now: () => number;
+  /** Monotonic milliseconds since the last event of `log` was first seen. */
+  measureLastEventAge?: (log: MatchLog) => number;
   newId: () => string;
   /** Missing in a build that has no server. */
   server?: {

@@ -6,6 +6,7 @@ import { keychain } from '@/lib/account/keychain';
 import { signInBrowser } from '@/lib/account/signInBrowser';
 import { createHttpApi } from '@/lib/api/httpApi';
 import { serverAddress, watchConnection } from '@/lib/api/network';
+import { measureLastEventAge } from '@/lib/eventAge';
 import { takeOverTabs } from '@/lib/storage/tabs';
 import type { Dependencies } from './dependencies';
 
@@ -24,6 +25,7 @@ export function createDeviceDependencies(): Dependencies {
     browser: signInBrowser,
     server: address ? serverAt(address) : undefined,
     now: () => Date.now(),
+    measureLastEventAge,
     randomBytes,
     // expo-crypto's own randomUUID throws on a page served over plain http.
     newId: () => v4({ random: randomBytes(16) }),

@@ -45,6 +45,7 @@ export function createMatchStore(
         matchId: log.record.id,
         deviceId,
         now: dependencies.now(),
+        elapsedMs: dependencies.measureLastEventAge?.(events),
       };
       const next = applyAction(events, pressed, stamp);
       if (!next.ok) return next;

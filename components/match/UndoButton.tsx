@@ -1,12 +1,15 @@
 import { StyleSheet, View } from 'react-native';
-import { Badge, Icon, Text, Touchable } from '@/components/ui';
+import { Badge, confirm, Icon, Text, Touchable } from '@/components/ui';
 import { RADIUS, SPACE } from '@/constants/layout';
 import { replayHeat } from '@/core/heat/replay';
+import { findMatchOrHeat } from '@/core/log/applyAction';
+import { isLateChange } from '@/core/log/lateChange';
 import { nextUndo } from '@/core/log/undo';
 import { replay } from '@/core/match/replay';
 import type { MatchEvent, MatchLog } from '@/core/schemas/event';
 import { useIsNarrow } from '@/lib/hooks/useIsNarrow';
 import { eventText, eventTypeText } from '@/lib/i18n/eventWords';
+import { formatDateTime } from '@/lib/i18n/format';
 import { getViolationText } from '@/lib/i18n/matchWords';
 import { dotted } from '@/lib/i18n/text';
 import type { Translate } from '@/lib/i18n/translate';
@@ -35,19 +38,36 @@ function actionText(t: Translate, log: MatchLog, event: MatchEvent) {
 
 /** Names what it would take back, and counts the undos that are left. */
 export function UndoButton({ log, onPress, lockedReason, grow, pressOnTouchEnd }: Props) {
-  const { t } = useWords();
+  const { t, language } = useWords();
   const palette = usePalette();
   const isNarrow = useIsNarrow();
   const undo = nextUndo(log);
   const action = undo.ok ? actionText(t, log, undo.value.target) : null;
   const available = undo.ok ? undo.value.available : 0;
   const counted = `${t('eventType.undo')} (${available})`;
+
+  async function confirmAndUndo() {
+    const played = findMatchOrHeat(log);
+    if (!action || !played?.endedAt || !isLateChange(played, Date.now())) return onPress();
+    const isConfirmed = await confirm({
+      title: t('match.lateUndo.title'),
+      message: t('match.lateUndo.message', {
+        action,
+        time: formatDateTime(language, played.endedAt),
+      }),
+      confirmLabel: t('eventType.undo'),
+      cancelLabel: t('common.back'),
+      destructive: true,
+    });
+    return isConfirmed && onPress();
+  }
+
   return (
     <Touchable
       pressOnTouchEnd={pressOnTouchEnd}
       aria-label={action ? `${counted}: ${action}` : counted}
       disabledReason={lockedReason ?? (!undo.ok && getViolationText(t, undo.error))}
-      onPress={onPress}
+      onPress={confirmAndUndo}
       style={[styles.button, { backgroundColor: palette.raised }, grow && styles.grow]}
     >
       <View style={styles.line}>

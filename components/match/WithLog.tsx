@@ -4,6 +4,7 @@ import { Button, EmptyState, Loading, NotFound, Screen } from '@/components/ui';
 import type { MatchLog } from '@/core/schemas/event';
 import { useWords } from '@/lib/i18n/useWords';
 import { useMatchLog } from '@/store/matchHooks';
+import { MatchTimeProvider } from './MatchTimeProvider';
 
 type Props = { id: string; children: (log: MatchLog) => ReactNode };
 
@@ -11,7 +12,8 @@ type Props = { id: string; children: (log: MatchLog) => ReactNode };
 export function WithLog({ id, children }: Props) {
   const { t } = useWords();
   const opened = useMatchLog(id);
-  if (opened.status === 'ready') return children(opened.log);
+  if (opened.status === 'ready')
+    return <MatchTimeProvider log={opened.log}>{children(opened.log)}</MatchTimeProvider>;
   if (opened.status === 'missing') {
     return opened.keptAs ? <Redirect href={`/match/${opened.keptAs}`} /> : <NotFound />;
   }

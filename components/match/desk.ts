@@ -12,7 +12,7 @@ export type SheetRequest =
   | { kind: 'player'; side: Side; player: number }
   | { kind: 'ending'; ending: EndingKind }
   | { kind: 'opening'; set: number }
-  | { kind: 'rally'; entry: HistoryEntry; winner: Side };
+  | { kind: 'entry'; entry: HistoryEntry };
 
 export type OpenSheet = (request: SheetRequest) => void;
 

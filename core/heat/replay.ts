@@ -1,3 +1,4 @@
+import { findOriginalEnd } from '@/core/log/lateChange';
 import { isLogCorrection, isStart, memoizeByLog } from '@/core/log/log';
 import type { MatchViolation, SkippedEvent } from '@/core/log/violation';
 import { getEffectiveEvents } from '@/core/log/effectiveEvents';
@@ -41,8 +42,6 @@ export const replayHeat = memoizeByLog((log): { heat: Heat | null; skipped: Skip
   const [first, last] = [history[0], history.at(-1)];
   if (!first || !last) return { heat: null, skipped };
   const endedAt = history.find(({ state }) => state.ending)?.event.createdAt ?? null;
-  return {
-    heat: { log, state: last.state, history, startedAt: first.event.createdAt, endedAt },
-    skipped,
-  };
+  const heat = { log, state: last.state, history, startedAt: first.event.createdAt, endedAt };
+  return { heat: { ...heat, endedAt: findOriginalEnd(heat) ?? endedAt }, skipped };
 });

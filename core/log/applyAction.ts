@@ -1,25 +1,62 @@
 import { isHeat, replayHeat } from '@/core/heat/replay';
+import { planEdit } from '@/core/match/corrections/planEdit';
 import { replay } from '@/core/match/replay';
 import { err, ok, type Result } from '@/core/result';
 import type { Action, HeatAction } from '@/core/schemas/action';
-import type { MatchLog } from '@/core/schemas/event';
-import { appendEvent, isLogCorrection, type EventContent, type Stamp } from './log';
-import type { MatchViolation } from './violation';
+import { isEdit, type Edit } from '@/core/schemas/correction';
+import type { MatchEvent, MatchLog } from '@/core/schemas/event';
+import { isLateChange } from './lateChange';
+import { appendEvent, isLogCorrection, PREVIEW_STAMP, type Stamp } from './log';
 import { nextUndo } from './undo';
+import { listNewlySkipped, type MatchViolation } from './violation';
 
 export type LogAction = Action | HeatAction | { type: 'undo' };
 
+type Payload = MatchEvent['payload'];
+
 export const RESET: LogAction = { type: 'correction', payload: { kind: 'reset' } };
 
-const skippedIn = (log: MatchLog) => (isHeat(log) ? replayHeat(log) : replay(log)).skipped;
+const listSkipped = (log: MatchLog) => (isHeat(log) ? replayHeat(log) : replay(log)).skipped;
+
+/** Returns the match or the heat that `log` holds, or null before its start. */
+export const findMatchOrHeat = (log: MatchLog) =>
+  isHeat(log) ? replayHeat(log).heat : replay(log).match;
 
 /** Returns a violation if the last event of `after` is illegal or makes another event illegal. */
 function checkAppended(before: MatchLog, after: MatchLog): MatchViolation | null {
-  const known = new Set(skippedIn(before).map(({ event }) => event));
-  const broken = skippedIn(after).filter(({ event }) => !known.has(event));
+  const broken = listNewlySkipped(listSkipped(before), listSkipped(after));
   if (broken.length === 0) return null;
   const own = broken.find(({ event }) => event === after.at(-1));
   return own?.violation ?? { code: 'breaksLaterEvents', broken };
+}
+
+/** An edit may strike out only the entries in its `strike`, which the scorer has seen. */
+function completeEdit(log: MatchLog, request: Edit): Result<Edit, MatchViolation> {
+  const plan = planEdit(log, request);
+  if (!plan.ok) return plan;
+  const { edit, struck } = plan.value;
+  const isConfirmed = struck.every(({ event }) => request.strike?.includes(event.id));
+  return isConfirmed ? ok(edit) : err({ code: 'breaksLaterEvents', broken: struck });
+}
+
+function createPayload(log: MatchLog, action: LogAction): Result<Payload, MatchViolation> {
+  if (action.type === 'undo') {
+    const undo = nextUndo(log);
+    return undo.ok
+      ? ok({ targetId: undo.value.target.id, targetSeq: undo.value.target.seq })
+      : undo;
+  }
+  if (action.type === 'correction' && isEdit(action.payload))
+    return completeEdit(log, action.payload);
+  return ok('payload' in action ? action.payload : {});
+}
+
+/** Returns the payload fields that record the state of `log` when an event is appended at `now`. */
+function getContextFields(log: MatchLog, now: number): Payload {
+  const played = findMatchOrHeat(log);
+  const ending = played?.state.ending;
+  const isLate = played && (ending === 'played' || ending === 'draw') && isLateChange(played, now);
+  return { ...(isLate && { originalEnd: played.endedAt }) };
 }
 
 /** Appends `action` to the log of a match or a heat, if the rules allow it. */
@@ -28,24 +65,23 @@ export function applyAction(
   action: LogAction,
   stamp: Stamp,
 ): Result<MatchLog, MatchViolation> {
-  const content: EventContent = {
+  const payload = createPayload(log, action);
+  if (!payload.ok) return payload;
+  const content = {
     set: replay(log).match?.state.set ?? 1,
     team: null,
-    payload: {},
     ...action,
+    payload: { ...payload.value, ...getContextFields(log, stamp.now) },
   };
-  if (action.type === 'undo') {
-    const undo = nextUndo(log);
-    if (!undo.ok) return undo;
-    const { id: targetId, seq: targetSeq } = undo.value.target;
-    return ok(appendEvent(log, { ...content, payload: { targetId, targetSeq } }, stamp));
-  }
   const next = appendEvent(log, content, stamp);
-  const alwaysAllowed = isLogCorrection(content, 'reset') || isLogCorrection(content, 'conflict');
-  const violation = alwaysAllowed ? null : checkAppended(log, next);
+  const isAlwaysAllowed =
+    action.type === 'undo' ||
+    isLogCorrection(content, 'reset') ||
+    isLogCorrection(content, 'conflict');
+  const violation = isAlwaysAllowed ? null : checkAppended(log, next);
   return violation ? err(violation) : ok(next);
 }
 
 /** Returns the log as it would be after `action`, for previews. It must not be stored. */
 export const previewLog = (log: MatchLog, action: LogAction) =>
-  applyAction(log, action, { id: 'preview', matchId: 'preview', deviceId: 'preview', now: 0 });
+  applyAction(log, action, PREVIEW_STAMP);

@@ -1,10 +1,16 @@
 import type { MatchEvent, MatchLog } from '@/core/schemas/event';
+import { getMatchTime, type ClockReading } from './matchTime';
 
 /** What the caller knows and `core` does not. */
-export interface Stamp extends Pick<MatchEvent, 'id' | 'matchId' | 'deviceId'> {
-  /** Milliseconds since 1970. */
-  now: number;
-}
+export type Stamp = Pick<MatchEvent, 'id' | 'matchId'> & ClockReading;
+
+/** For an event that is only previewed, and never stored. */
+export const PREVIEW_STAMP: Stamp = {
+  id: 'preview',
+  matchId: 'preview',
+  deviceId: 'preview',
+  now: 0,
+};
 
 export type EventContent = Pick<MatchEvent, 'type' | 'set' | 'team' | 'payload'>;
 
@@ -29,14 +35,17 @@ export function mergeEvents(log: MatchLog, events: readonly MatchEvent[]): Match
 export function appendEvent(
   log: MatchLog,
   content: EventContent,
-  { now, ...ids }: Stamp,
+  { id, matchId, ...clock }: Stamp,
 ): MatchLog {
+  const time = isStart(content) ? clock.now : getMatchTime(log, clock);
+  const clockOffset = time - clock.now;
+  const payload = clockOffset === 0 ? content.payload : { ...content.payload, clockOffset };
   const last = log.at(-1);
   const createdAt = new Date(
-    last ? Math.max(now, Date.parse(last.createdAt) + 1) : now,
+    last ? Math.max(time, Date.parse(last.createdAt) + 1) : time,
   ).toISOString();
   const seq = log.reduce((highest, event) => Math.max(highest, event.seq), 0) + 1;
-  return [...log, { ...ids, ...content, seq, createdAt }];
+  return [...log, { id, matchId, deviceId: clock.deviceId, ...content, payload, seq, createdAt }];
 }
 
 /** Logs never change in place, so what is derived from one is worked out once. */
@@ -49,7 +58,7 @@ export function memoizeByLog<T extends object>(derive: (log: MatchLog) => T): (l
   };
 }
 
-export const isStart = (event: MatchEvent) => event.type === 'matchStart';
+export const isStart = (event: EventContent) => event.type === 'matchStart';
 
 export const isUndo = (event: MatchEvent) => event.type === 'undo';
 

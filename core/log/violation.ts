@@ -1,3 +1,4 @@
+import type { Score } from '@/core/match/sides';
 import type { MatchEvent } from '@/core/schemas/event';
 
 export const MATCH_VIOLATION_CODES = [
@@ -61,6 +62,13 @@ export const MATCH_VIOLATION_CODES = [
   'notCurrentSet',
   'tooManyPoints',
   'breaksLaterEvents',
+  'breaksOtherSet',
+  'setUnfinished',
+  'setAlreadyOver',
+  'replacementMissing',
+  'lineupChangesScore',
+  'pointCancelled',
+  'insertionLimit',
 ] as const;
 
 /** Why an action is illegal. `code` selects the message; the other fields are its parameters. */
@@ -70,7 +78,9 @@ export interface MatchViolation {
   other?: number;
   limit?: number;
   set?: number;
-  /** With `breaksLaterEvents`: the events that would become illegal. */
+  /** With `setUnfinished`: the score at which the set would stop. */
+  score?: Score;
+  /** With `breaksLaterEvents` and `breaksOtherSet`: the events that would become illegal. */
   broken?: SkippedEvent[];
 }
 
@@ -78,4 +88,10 @@ export interface MatchViolation {
 export interface SkippedEvent {
   event: MatchEvent;
   violation: MatchViolation;
+}
+
+/** Lists the elements of `after` whose event is not in `before`. */
+export function listNewlySkipped(before: SkippedEvent[], after: SkippedEvent[]): SkippedEvent[] {
+  const knownIds = new Set(before.map(({ event }) => event.id));
+  return after.filter(({ event }) => !knownIds.has(event.id));
 }

@@ -36,7 +36,7 @@ function correctTeams(state: MatchState, correction: Correction): MatchState {
   return admitLateLibero(updated(state, { teams: joined }), correction);
 }
 
-const applyForfeits = (result: Result<MatchState, MatchViolation>) =>
+export const applyForfeits = (result: Result<MatchState, MatchViolation>) =>
   result.ok ? ok(removeIrreplaceablePlayer(forfeitIfIncomplete(result.value))) : result;
 
 /** The one place that decides an action: the next state, or why not. */

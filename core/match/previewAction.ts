@@ -2,42 +2,43 @@ import { previewLog } from '@/core/log/applyAction';
 import type { MatchViolation, SkippedEvent } from '@/core/log/violation';
 import { err, ok, type Result } from '@/core/result';
 import type { Action } from '@/core/schemas/action';
+import { isEdit } from '@/core/schemas/correction';
 import type { MatchLog } from '@/core/schemas/event';
-import { replay } from './replay';
+import { replay, type HistoryEntry, type Match } from './replay';
 import type { MatchState } from './state';
 
-export interface Forecast {
-  /** What to press: the action, with the ids of `struck` if there are any. */
+export interface ActionPreview {
+  /** The action to apply. An edit lists the ids of `struck` in `strike`. */
   action: Action;
   after: MatchState;
-  /** The later events that a correction makes illegal, and so has to strike out. */
+  /** The entries that an edit makes illegal, and therefore strikes out. */
   struck: readonly SkippedEvent[];
+  /** The struck entries that count again. */
+  restored: readonly HistoryEntry[];
 }
 
-function striking(action: Action, broken: readonly SkippedEvent[]): Action | null {
-  if (action.type !== 'correction') return null;
-  const { payload } = action;
-  if (payload.kind !== 'opening' && payload.kind !== 'rally') return null;
-  return { ...action, payload: { ...payload, strike: broken.map(({ event }) => event.id) } };
+function listRestoredEntries(before: Match | null, after: Match): HistoryEntry[] {
+  const struckEntries = before?.history.filter(({ mark }) => mark === 'struck');
+  const struckIds = new Set(struckEntries?.map(({ event }) => event.id));
+  return after.history.filter(({ event, mark }) => mark !== 'struck' && struckIds.has(event.id));
 }
 
-/** What an action would lead to, for the scorer to see before it is applied. */
+/** Returns what `action` would lead to, for the scorer to see before it is applied. */
 export function previewAction(
   log: MatchLog,
   action: Action,
   struck: readonly SkippedEvent[] = [],
-): Result<Forecast, MatchViolation> {
+): Result<ActionPreview, MatchViolation> {
   const next = previewLog(log, action);
   if (next.ok) {
     const { match } = replay(next.value);
-    return match ? ok({ action, after: match.state, struck }) : err({ code: 'notStarted' });
+    if (!match) return err({ code: 'notStarted' });
+    const restored = listRestoredEntries(replay(log).match, match);
+    return ok({ action, after: match.state, struck, restored });
   }
-  const { broken = [] } = next.error;
-  // A set's start cannot be struck out: a lineup that breaks it is wrong in itself.
-  const start = broken.find(
-    ({ event }) => event.type === 'matchStart' || event.type === 'setStart',
-  );
-  if (start) return err(start.violation);
-  const retry = broken.length > 0 && struck.length === 0 && striking(action, broken);
-  return retry ? previewAction(log, retry, broken) : next;
+  const { code, broken = [] } = next.error;
+  const canStrike = code === 'breaksLaterEvents' && struck.length === 0;
+  if (!canStrike || action.type !== 'correction' || !isEdit(action.payload)) return next;
+  const payload = { ...action.payload, strike: broken.map(({ event }) => event.id) };
+  return previewAction(log, { ...action, payload }, broken);
 }

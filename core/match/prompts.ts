@@ -1,3 +1,4 @@
+import { isEdit } from '@/core/schemas/correction';
 import { closeSet } from './endings';
 import type { HistoryEntry, Match } from './replay';
 import { winsSet } from './setRules';
@@ -69,12 +70,25 @@ function isObsolete({ courts }: MatchState, effect: Effect): boolean {
   return actingLibero !== null || !slots.includes(effect.player);
 }
 
+/** An edit states for itself whether a side switch is due, and so supersedes those before it. */
+function listCurrentEffects(match: Match): Effect[] {
+  const entries = currentStoppage(match);
+  const editIndex = entries.findIndex(
+    ({ action }) => action.type === 'correction' && isEdit(action.payload),
+  );
+  return entries.flatMap(({ effects }, index) =>
+    editIndex >= 0 && index > editIndex
+      ? effects.filter(({ kind }) => kind !== 'sideSwitch')
+      : effects,
+  );
+}
+
 /** What the scorer must be told before the next rally. */
 export function currentNotices(match: Match): Effect[] {
   const { state } = match;
-  const notices = currentStoppage(match)
-    .flatMap(({ effects }) => effects)
-    .filter((effect) => NOTICES.includes(effect.kind) && !isObsolete(state, effect));
+  const notices = listCurrentEffects(match).filter(
+    (effect) => NOTICES.includes(effect.kind) && !isObsolete(state, effect),
+  );
   const isDecidingRally = state.nextRallyDecidesMatch && state.phase !== 'over';
   return isDecidingRally ? [{ kind: 'nextRallyDecidesMatch' }, ...notices] : notices;
 }

@@ -1,18 +1,21 @@
-import { isStart, memoizeByLog } from '@/core/log/log';
-import type { MatchViolation, SkippedEvent } from '@/core/log/violation';
 import { getEffectiveEvents } from '@/core/log/effectiveEvents';
+import { findOriginalEnd } from '@/core/log/lateChange';
+import { isStart, memoizeByLog } from '@/core/log/log';
 import { MAX_UNDOS } from '@/core/log/undo';
-import { err, ok, type Result } from '@/core/result';
-import { actionSchema } from '@/core/schemas/action';
+import type { SkippedEvent } from '@/core/log/violation';
 import type { MatchEvent, MatchLog } from '@/core/schemas/event';
-import { amend, type Step } from './amend';
-import { decide } from './decide';
-import { startMatch } from './setStart';
-import { sharedEffects, sharedRally, sharedScore } from './sharedParts';
+import { applyStep, isBoundToSet } from './corrections/applyStep';
+import { resolveSteps } from './corrections/resolveSteps';
+import { getMark, type Mark, type Step } from './corrections/step';
+import { sharedEffects, sharedScore } from './sharedParts';
 import type { Score } from './sides';
-import { updated, type Effect, type MatchState } from './state';
+import type { Effect, MatchState } from './state';
 
-export interface HistoryEntry extends Step {
+export { isBareStart } from './corrections/resolveSteps';
+
+export interface HistoryEntry extends Pick<Step, 'event' | 'action'> {
+  /** What a later correction did to it. */
+  mark: Mark;
   set: number;
   /** The score of that set just after it. */
   score: Score;
@@ -22,7 +25,7 @@ export interface HistoryEntry extends Step {
 export interface Match {
   log: MatchLog;
   state: MatchState;
-  /** Oldest first, without what was undone. */
+  /** In the order of play, without what was undone. */
   history: readonly HistoryEntry[];
   startedAt: string;
   endedAt: string | null;
@@ -44,68 +47,43 @@ interface Fold {
   events: MatchLog;
   history: HistoryEntry[];
   skipped: SkippedEvent[];
-  /** One for each of the last `CHECKPOINT_COUNT` entries of `history`. */
+  /** For the last entries of `history`. A cached fold keeps `CHECKPOINT_COUNT` of them. */
   checkpoints: Checkpoint[];
 }
 
 const EMPTY_FOLD: Fold = { events: [], history: [], skipped: [], checkpoints: [] };
 const CHECKPOINT_COUNT = MAX_UNDOS + 1;
 
-/** What Undo leaves of a typed result or a default. Nothing has begun, so a new start takes its place. */
-export function isBareStart([first, second]: readonly Step[]): boolean {
-  return !second && first?.action.type === 'matchStart' && !first.action.payload.opening;
-}
-
-function readSteps(events: MatchLog, skipped: SkippedEvent[]): Step[] {
-  const steps: Step[] = [];
-  for (const event of events) {
-    const action = sharedRally(event) ?? actionSchema.safeParse(event).data;
-    if (action?.type === 'matchStart' && isBareStart(steps)) steps.pop();
-    const violation = action?.type === 'correction' ? amend(steps, action.payload) : null;
-    if (action && !violation) steps.push({ event, action, mark: null });
-    else skipped.push({ event, violation: violation ?? { code: 'unreadable' } });
-  }
-  return steps;
-}
-
-/** Results and corrections of earlier events concern the whole match. All else counts in its own set only. */
-const isBoundToSet = ({ action }: Step) =>
-  action.type === 'correction' ? action.payload.kind === 'cancelPoints' : action.type !== 'result';
-
-function advance(state: MatchState | null, step: Step): Result<MatchState, MatchViolation> {
-  const { action, event, mark } = step;
-  if (!state)
-    return action.type === 'matchStart' ? startMatch(action.payload) : err({ code: 'notStarted' });
-  if (mark === 'struck') return ok(updated(state, { effects: [] }));
-  return event.set !== state.set && isBoundToSet(step)
-    ? err({ code: 'otherSet' })
-    : decide(state, action);
+/** A step that a correction left beyond the end of its set is still listed in that set. */
+function getEntrySet(step: Step, mark: Mark, currentSet: number): number {
+  if (mark === 'struck' && isBoundToSet(step.action)) return Math.min(step.event.set, currentSet);
+  return Math.min(step.upheldThroughSet ?? currentSet, currentSet);
 }
 
 /** Folds `events`, resuming from `prefix`, the fold of their first `prefix.events.length` items. */
 function foldEvents(events: MatchLog, prefix: Fold): Fold {
-  const skipped = [...prefix.skipped];
+  const resolved = resolveSteps(events.slice(prefix.events.length));
+  const skipped = [...prefix.skipped, ...resolved.skipped];
   const history = [...prefix.history];
   const checkpoints = [...prefix.checkpoints];
   let { state = null, endedAt = null } = checkpoints.at(-1) ?? {};
 
-  for (const step of readSteps(events.slice(prefix.events.length), skipped)) {
-    const { event, action, mark } = step;
-    const result = advance(state, step);
+  for (const step of resolved.steps) {
+    const { event, action } = step;
+    const result = applyStep(state, step);
     if (!result.ok) {
       skipped.push({ event, violation: result.error });
       continue;
     }
-    const next = result.value;
-    const set = state?.set ?? 1;
-    state = next;
-    endedAt = next.phase === 'over' ? (endedAt ?? event.createdAt) : null;
-    const score = sharedScore(next.finishedSets[set - 1] ?? next.score);
-    const effects = sharedEffects(next.effects);
-    history.push({ event, action, mark, set, score, effects });
+    const mark = getMark(step);
+    const set = getEntrySet(step, mark, state?.set ?? 1);
+    state = result.value;
+    endedAt = state.phase === 'over' ? (endedAt ?? event.createdAt) : null;
+    const score = sharedScore(state.finishedSets[set - 1] ?? state.score);
+    history.push({ event, action, mark, set, score, effects: sharedEffects(state.effects) });
     checkpoints.push({ event, state, endedAt });
   }
-  return { events, skipped, history, checkpoints: checkpoints.slice(-CHECKPOINT_COUNT) };
+  return { events, skipped, history, checkpoints };
 }
 
 const canRewriteEarlierEvents = (event: MatchEvent) =>
@@ -132,6 +110,19 @@ function getReusablePrefix(cached: Fold, events: MatchLog): Fold {
   };
 }
 
+/** Moves the end of a match that was reopened late, and the entries up to it, to its original end. */
+function restoreOriginalEnd(match: Match): Match {
+  const { endedAt } = match;
+  const originalEnd = findOriginalEnd(match);
+  if (!endedAt || !originalEnd) return match;
+  const history = match.history.map((entry) =>
+    entry.event.createdAt > originalEnd && entry.event.createdAt <= endedAt
+      ? { ...entry, event: { ...entry.event, createdAt: originalEnd } }
+      : entry,
+  );
+  return { ...match, history, endedAt: originalEnd };
+}
+
 /** The latest fold of each match, keyed by its first event. A point or an Undo resumes from it. */
 const foldCache = new WeakMap<object, Fold>();
 
@@ -140,13 +131,20 @@ export const replay = memoizeByLog((log): Replay => {
   const cacheKey = log[0] ?? log;
   const events = getEffectiveEvents(log);
   const fold = foldEvents(events, getReusablePrefix(foldCache.get(cacheKey) ?? EMPTY_FOLD, events));
-  foldCache.set(cacheKey, fold);
-
   const { history, skipped, checkpoints } = fold;
+  foldCache.set(cacheKey, { ...fold, checkpoints: checkpoints.slice(-CHECKPOINT_COUNT) });
+
   const firstEntry = history[0];
   const lastCheckpoint = checkpoints.at(-1);
   if (!firstEntry || !lastCheckpoint) return { match: null, skipped };
   const { state, endedAt } = lastCheckpoint;
   const startedAt = firstEntry.event.createdAt;
-  return { match: { log, state, history, startedAt, endedAt }, skipped };
+  return { match: restoreOriginalEnd({ log, state, history, startedAt, endedAt }), skipped };
 });
+
+const listStatesByLog = memoizeByLog((log) =>
+  foldEvents(getEffectiveEvents(log), EMPTY_FOLD).checkpoints.map(({ state }) => state),
+);
+
+/** Lists the state after each entry of `match.history`. The first call replays the whole log. */
+export const listStates = (match: Match): readonly MatchState[] => listStatesByLog(match.log);

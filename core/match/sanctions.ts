@@ -53,8 +53,11 @@ export function giveSanction(
   sanction: Sanction,
 ): Result<MatchState, MatchViolation> {
   const violation = checkSanction(state, team, sanction);
-  if (violation) return err(violation);
+  return violation ? err(violation) : ok(applySanction(state, team, sanction));
+}
 
+/** Records `sanction` and applies its consequences, without checking that it is legal. */
+export function applySanction(state: MatchState, team: Side, sanction: Sanction): MatchState {
   const { set, score } = state;
   const next = updated(state, {
     sanctions: [...state.sanctions, { ...sanction, team, set, score }],
@@ -62,19 +65,17 @@ export function giveSanction(
   switch (sanction.kind) {
     case 'penalty':
     case 'delayPenalty':
-      return ok(awardPoint(next, opponentOf(team)));
+      return awardPoint(next, opponentOf(team));
     case 'expulsion':
     case 'disqualification':
-      if (typeof sanction.person !== 'number') return ok(next);
-      return ok(
-        sendOff(
-          next,
-          team,
-          sanction.person,
-          sanction.kind === 'expulsion' ? 'expelled' : 'disqualified',
-        ),
+      if (typeof sanction.person !== 'number') return next;
+      return sendOff(
+        next,
+        team,
+        sanction.person,
+        sanction.kind === 'expulsion' ? 'expelled' : 'disqualified',
       );
     default:
-      return ok(next);
+      return next;
   }
 }

@@ -1,5 +1,6 @@
 import type { SetOpening } from '@/core/schemas/setup';
 import { getClockDuration } from './duration';
+import { listCountedPoints } from './corrections/countedPoints';
 import type { HistoryEntry, Match } from './replay';
 import { bySide, leaderOf, NIL_ALL, plusOne, type Score, type Side } from './sides';
 import { setScores, type Effect, type Exchange } from './state';
@@ -41,15 +42,7 @@ function findStartingScore(entries: readonly HistoryEntry[]): Score {
 }
 
 function standingPoints(entries: readonly HistoryEntry[]): SetRecord['points'] {
-  let points: PointEffect[] = [];
-  for (const { action, effects } of entries) {
-    if (action.type === 'correction' && action.payload.kind === 'cancelPoints') {
-      const { team, count } = action.payload;
-      let kept = points.filter((point) => point.team === team).length - count;
-      points = points.filter((point) => point.team !== team || kept-- > 0);
-    }
-    points.push(...effects.filter((effect) => effect.kind === 'point'));
-  }
+  const points = listCountedPoints(entries);
   let score = findStartingScore(entries);
   return points.map(({ team, serve }) => ({ team, serve, score: (score = plusOne(score, team)) }));
 }

@@ -171,3 +171,7 @@ export function setScores(state: MatchState): readonly Score[] {
   const isOpen = state.set in state.openings && state.finishedSets.length < state.set;
   return isOpen ? [...state.finishedSets, state.score] : state.finishedSets;
 }
+
+/** Returns the number of the last set that was started. During an interval, that is the finished set. */
+export const getLastStartedSet = ({ openings }: MatchState) =>
+  Math.max(1, ...Object.keys(openings).map(Number));

@@ -1,6 +1,6 @@
 import { bySide } from '@/core/match/sides';
 import type { Action, ActionOf, HeatAction } from '@/core/schemas/action';
-import type { Correction } from '@/core/schemas/correction';
+import { editableActionSchema, type Correction } from '@/core/schemas/correction';
 import type { MatchFormat } from '@/core/schemas/format';
 import type { MatchResult } from '@/core/schemas/matchResult';
 import type { Sanction } from '@/core/schemas/playAction';
@@ -49,6 +49,8 @@ const FORMAT_FIELDS = [
   'keepsSidesInLastSet',
   'scoreOnly',
 ] as const;
+
+const CONSEQUENCE_FIELDS = ['strike', 'restore', 'missingRallies'] as const;
 
 /** Shared by the histories of all matches, to save the server's memory. */
 const POINT_ACTIONS = bySide((team): Action => ({ type: 'point', team }));
@@ -137,6 +139,28 @@ function toPublicCorrection(correction: Correction): Correction | null {
         ...pickFields(correction, ['kind', 'set', 'strike']),
         opening: toPublicOpening(correction.opening),
       };
+    case 'change':
+    case 'insert':
+    case 'remove': {
+      const fields = pickFields(correction, ['set', 'targetId', ...CONSEQUENCE_FIELDS]);
+      const { kind } = correction;
+      const action =
+        correction.action && editableActionSchema.safeParse(toPublicAction(correction.action)).data;
+      if (action) return { kind, ...fields, action };
+      return kind === 'remove' ? { kind, ...fields } : null;
+    }
+    case 'reverse':
+      return pickFields(correction, ['kind', 'set', 'targetId', ...CONSEQUENCE_FIELDS]);
+    case 'rotationFault':
+      return pickFields(correction, [
+        'kind',
+        'set',
+        'team',
+        'count',
+        'pointToOpponent',
+        'pointIds',
+        ...CONSEQUENCE_FIELDS,
+      ]);
     case 'rally':
       return pickFields(correction, ['kind', 'targetId', 'winner', 'strike']);
     case 'cancelPoints':

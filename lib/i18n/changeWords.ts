@@ -73,6 +73,14 @@ function playFacts(t: Translate, state: MatchState): Fact[] {
   ];
 }
 
+function listAllowanceFacts(t: Translate, { phase, teams, courts }: MatchState): Fact[] {
+  if (phase !== 'playing') return [];
+  return SIDES.flatMap((side): Fact[] => [
+    [dotted(t('match.timeouts'), teams[side].name), String(courts[side].timeouts)],
+    [dotted(t('match.substitutions'), teams[side].name), String(courts[side].substitutions.length)],
+  ]);
+}
+
 /** Two teams of one name give two facts of one label, which pair off in order. */
 function differences(before: Fact[], after: Fact[]): Change[] {
   const unpaired = [...before];
@@ -90,6 +98,7 @@ export function changesBetween(t: Translate, before: MatchState, after: MatchSta
     ...rosterFacts(t, state),
     ...openingFacts(t, state),
     ...playFacts(t, state),
+    ...(before.phase === after.phase ? listAllowanceFacts(t, state) : []),
   ];
   return differences(factsOf(before), factsOf(after));
 }

@@ -10,8 +10,10 @@ import type { Translate } from './translate';
 
 export type Names = Sides<{ name: string }>;
 
-export const getViolationText = (t: Translate, { code, broken, ...values }: MatchViolation) =>
-  t(`refusal.${code}`, values);
+export const getViolationText = (
+  t: Translate,
+  { code, broken, score, ...values }: MatchViolation,
+) => t(`refusal.${code}`, values);
 
 export const personText = (t: Translate, person: Person) =>
   typeof person === 'number' ? t('person.player', { player: person }) : t(`person.${person}`);
@@ -22,16 +24,42 @@ export function teamNamedBy(action: Action): Side | null {
   if (action.type === 'sideSwitch') return null;
   if (action.type === 'matchStart') return action.payload.opening?.firstServer ?? null;
   const { payload } = action;
+  if ('action' in payload && payload.action) return teamNamedBy(payload.action);
   if ('firstServer' in payload) return payload.firstServer;
   if ('loser' in payload) return payload.loser;
   if ('winner' in payload) return payload.winner;
   return 'team' in payload ? payload.team : null;
 }
 
-function correctionValues(correction: Correction): Record<string, number> {
-  if (correction.kind === 'opening') return { set: correction.set };
-  if (correction.kind === 'cancelPoints') return { count: correction.count };
-  return correction.kind === 'addPlayer' ? { player: correction.player.number } : {};
+function getCorrectionText(
+  t: Translate,
+  teams: Names,
+  team: string,
+  correction: Correction,
+): string {
+  switch (correction.kind) {
+    case 'change':
+    case 'insert':
+    case 'remove': {
+      const { kind, set, action } = correction;
+      if (!action) return t('event.correction.removeEntry', { set });
+      return t(`event.correction.${kind}`, {
+        set,
+        action: entryText(t, teams, { action, event: { set } }),
+      });
+    }
+    case 'opening':
+    case 'reverse':
+      return t(`event.correction.${correction.kind}`, { set: correction.set });
+    case 'rotationFault':
+      return t('event.correction.rotationFault', { team, points: correction.count });
+    case 'cancelPoints':
+      return t('event.correction.cancelPoints', { team, count: correction.count });
+    case 'addPlayer':
+      return t('event.correction.addPlayer', { team, player: correction.player.number });
+    default:
+      return t(`event.correction.${correction.kind}`, { team });
+  }
 }
 
 /** A line of the history. It names players by number only, so public pages can show it. */
@@ -75,10 +103,7 @@ export function entryText(
     case 'result':
       return t(`event.result.${action.payload.kind}`, { team });
     case 'correction':
-      return t(`event.correction.${action.payload.kind}`, {
-        ...correctionValues(action.payload),
-        team,
-      });
+      return getCorrectionText(t, teams, team, action.payload);
   }
 }
 

@@ -1,10 +1,18 @@
 import fc from 'fast-check';
+import {
+  createChange,
+  createInsertion,
+  createRemoval,
+  createReversal,
+} from '@/core/match/corrections/edits';
 import { likelyOpening, rotated } from '@/core/match/lineup';
 import { PRESETS } from '@/core/match/presets';
+import { getLastStartedSet } from '@/core/match/state';
 import { DELAY_KINDS, MISCONDUCT_KINDS } from '@/core/schemas/playAction';
 import { start } from './table';
 
 const pick = (list, index) => list[index % list.length];
+const pickEntry = ({ history }, fromEnd) => pick(history, history.length * 200 - 1 - fromEnd);
 const correction = (payload) => ({ type: 'correction', payload });
 
 /** How often each kind of press is drawn, and how it is made from the table, a team and two small numbers. */
@@ -113,6 +121,30 @@ const MOVES = [
     1,
     (_, team, x, y) =>
       correction({ kind: 'addPlayer', team, player: { number: x * y, name: '', libero: y > 7 } }),
+  ],
+  [
+    2,
+    ({ match }, team, x) => correction(createChange(pickEntry(match, x), { type: 'point', team })),
+  ],
+  [2, ({ match }, _, x, y) => correction(createRemoval(pickEntry(match, x * y)))],
+  [
+    2,
+    ({ match }, team, x, y) =>
+      correction(
+        createInsertion(match, pickEntry(match, x), { type: pick(['point', 'timeout'], y), team }),
+      ),
+  ],
+  [4, ({ match }, _, x) => correction(createReversal(match, pickEntry(match, x)))],
+  [
+    2,
+    ({ state }, team, x, y) =>
+      correction({
+        kind: 'rotationFault',
+        set: getLastStartedSet(state),
+        team,
+        count: x % 3,
+        pointToOpponent: y > 4,
+      }),
   ],
   [1, ({ state }) => correction({ kind: 'names', teams: { A: state.teams.B, B: state.teams.A } })],
   [

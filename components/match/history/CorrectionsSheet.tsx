@@ -1,5 +1,5 @@
 import { ListRow, Sheet } from '@/components/ui';
-import { getLastStartedSet } from '@/core/match/correctable';
+import { getLastStartedSet } from '@/core/match/state';
 import { useWords } from '@/lib/i18n/useWords';
 import type { Desk } from '../desk';
 
@@ -10,9 +10,9 @@ export function CorrectionsSheet({ match: { state }, open, close }: Desk) {
   return (
     <Sheet open onClose={close} title={t('match.correct.title')} subtitle={t('match.correct.hint')}>
       <ListRow
-        icon="swap-horizontal"
-        title={t('match.rally.title')}
-        subtitle={t('match.rally.hint')}
+        icon="list"
+        title={t('match.entry.title')}
+        subtitle={t('match.entry.hint')}
         disabledReason={unplayed}
         onPress={() => open({ kind: 'history' })}
       />

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Badge, Icon, TeamMark, Text, Touchable } from '@/components/ui';
 import { SPACE, TOUCH } from '@/constants/layout';
 import type { SkippedEvent } from '@/core/log/violation';
-import { getAvailableCorrection } from '@/core/match/correctable';
+import { isCorrectable } from '@/core/match/corrections/edits';
 import type { HistoryEntry } from '@/core/match/replay';
 import { scoreText } from '@/core/match/sides';
 import type { MatchState } from '@/core/match/state';
@@ -20,14 +20,17 @@ import { createThemedStyles } from '@/lib/theme/createThemedStyles';
 import { Cards } from '../Cards';
 import type { OpenSheet } from '../desk';
 
-type EntryProps = { state: MatchState; entry: HistoryEntry; open: OpenSheet };
+type EntryProps = Pick<MatchState, 'teams' | 'left'> & {
+  entry: HistoryEntry;
+  /** Without it the line is read-only. */
+  open?: OpenSheet;
+};
 
-export function EntryLine({ state, entry, open }: EntryProps) {
+export function EntryLine({ teams, left, entry, open }: EntryProps) {
   const { t } = useWords();
-  const { teams, left } = state;
   const { action, mark } = entry;
   const side = teamNamedBy(action);
-  const correction = getAvailableCorrection(state, entry);
+  const onPress = open && isCorrectable(entry) ? () => open({ kind: 'entry', entry }) : null;
   return (
     <Line
       colour={side ? teams[side].colour : undefined}
@@ -35,10 +38,10 @@ export function EntryLine({ state, entry, open }: EntryProps) {
       text={entryText(t, teams, entry)}
       notes={consequenceTexts(t, teams, entry)}
       mark={mark}
-      onPress={correction && (() => open(correction))}
+      onPress={onPress}
     >
       {action.type === 'sanction' && <Cards kind={action.payload.kind} />}
-      {correction && <Icon name="pencil" size={16} tone="muted" />}
+      {onPress && <Icon name="pencil" size={16} tone="muted" />}
     </Line>
   );
 }
@@ -68,7 +71,7 @@ type LineProps = {
 function Line({ colour, score, text, notes, mark, onPress, children }: LineProps) {
   const { t } = useWords();
   const styles = useStyles();
-  const isCounted = mark !== 'struck' && mark !== 'skipped';
+  const isCounted = mark !== 'struck' && mark !== 'cancelled' && mark !== 'skipped';
   const content = (
     <>
       <TeamMark colour={colour} />

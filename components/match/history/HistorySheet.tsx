@@ -1,4 +1,5 @@
 import { Button, List, SectionTitle, Sheet } from '@/components/ui';
+import { hasPlayedSet } from '@/core/match/corrections/edits';
 import { pairingText } from '@/lib/i18n/text';
 import { useWords } from '@/lib/i18n/useWords';
 import { leftToRight } from '../board/shown';
@@ -16,11 +17,12 @@ export function HistorySheet({ id, match, press, open, close }: Desk) {
   const { t } = useWords();
   const lockedReason = useResultLock(id);
   const { state, log } = match;
+  const openEntry = hasPlayedSet(match) ? open : undefined;
 
   function renderItem({ item }: { item: HistoryItem }) {
     if (item.kind === 'set') return <SectionTitle title={t('stats.set', { set: item.set })} />;
     if (item.kind === 'skipped') return <SkippedLine teams={state.teams} {...item.skipped} />;
-    return <EntryLine state={state} entry={item.entry} open={open} />;
+    return <EntryLine teams={state.teams} left={state.left} entry={item.entry} open={openEntry} />;
   }
 
   return (

@@ -23,9 +23,8 @@ export function OpeningSheet({ set, ...desk }: Desk & { set: number }) {
         desk={desk}
         dirty={isDirty}
         action={{ type: 'correction', payload: { kind: 'opening', set, opening } }}
-      >
-        <Button icon="chevron-back" label={t('unsaved.keep')} onPress={() => setReviewing(false)} />
-      </ChangeSheet>
+        onBack={() => setReviewing(false)}
+      />
     );
   }
   return (

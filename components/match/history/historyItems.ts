@@ -8,17 +8,25 @@ export type HistoryItem =
 
 /** Newest first under a heading for each set, with the events that count for nothing where they fell. */
 export function historyItems({ log, history }: Match): HistoryItem[] {
-  const entries = new Map(history.map((entry) => [entry.event.id, entry]));
-  const skips = new Map(replay(log).skipped.map((skipped) => [skipped.event.id, skipped]));
+  const rows = [...history, ...replay(log).skipped].sort(
+    ({ event: a }, { event: b }) =>
+      Number(a.createdAt > b.createdAt) - Number(a.createdAt < b.createdAt),
+  );
   const items: HistoryItem[] = [];
-  let headedSet: number | undefined;
-  for (const { id: key } of [...log].reverse()) {
-    const [entry, skipped] = [entries.get(key), skips.get(key)];
-    if (skipped) items.push({ kind: 'skipped', key, skipped });
-    if (!entry) continue;
-    if (entry.set !== headedSet) items.push({ kind: 'set', key: `set/${key}`, set: entry.set });
-    headedSet = entry.set;
-    items.push({ kind: 'entry', key, entry });
+  let headingSet = Infinity;
+  for (const row of rows.reverse()) {
+    const key = row.event.id;
+    if ('violation' in row) {
+      items.push({ kind: 'skipped', key, skipped: row });
+      continue;
+    }
+    // A correction between the struck rallies of a set counts in the next set, but gets no heading.
+    const isInsideEarlierSet = row.action.type === 'correction' && row.set > headingSet;
+    if (row.set !== headingSet && !isInsideEarlierSet) {
+      headingSet = row.set;
+      items.push({ kind: 'set', key: `set/${key}`, set: row.set });
+    }
+    items.push({ kind: 'entry', key, entry: row });
   }
   return items;
 }

@@ -1,9 +1,9 @@
 import type { Desk, SheetRequest } from '../desk';
 import { CorrectionsSheet } from '../history/CorrectionsSheet';
+import { EntrySheet } from '../history/EntrySheet';
 import { HistorySheet } from '../history/HistorySheet';
 import { LatePlayerSheet } from '../history/LatePlayerSheet';
 import { OpeningSheet } from '../history/OpeningSheet';
-import { RallySheet } from '../history/RallySheet';
 import { RotationFaultSheet } from '../history/RotationFaultSheet';
 import { EndingSheet } from './EndingSheet';
 import { LiberosSheet } from './LiberosSheet';
@@ -39,8 +39,8 @@ export function MatchSheet({ request, ...desk }: Desk & { request: SheetRequest 
       return <CorrectionsSheet {...desk} />;
     case 'opening':
       return <OpeningSheet {...desk} {...request} />;
-    case 'rally':
-      return <RallySheet {...desk} {...request} />;
+    case 'entry':
+      return <EntrySheet {...desk} {...request} />;
     case 'rotationFault':
       return <RotationFaultSheet {...desk} />;
     case 'latePlayer':

@@ -26,18 +26,20 @@ export function sanctionsSection(t: Translate, { sanctions, teams }: MatchState)
 const isIncomplete = ({ kind }: { kind: string }) => kind === 'incomplete';
 
 export function incidentsSection(t: Translate, { history, state: { teams } }: Match) {
-  function correctedRally({ action }: HistoryEntry) {
-    if (action.type !== 'correction' || action.payload.kind !== 'rally') return null;
+  function getTargetText({ action }: HistoryEntry) {
+    if (action.type !== 'correction' || !('targetId' in action.payload)) return null;
     const { targetId } = action.payload;
-    const rally = history.find(({ event }) => event.id === targetId);
-    return rally && t('report.correctedRally', { score: scoreText(rally.score) });
+    const target = history.find(({ event }) => event.id === targetId);
+    if (!target) return null;
+    const score = scoreText(target.score);
+    return action.payload.kind === 'rally' ? t('report.correctedRally', { score }) : score;
   }
 
   const rows = history.filter(isIncident).map((entry) => {
     const forfeits = entry.effects
       .filter(isIncomplete)
       .map((effect) => effectText(t, teams, effect));
-    const text = dotted(entryText(t, teams, entry), correctedRally(entry), ...forfeits);
+    const text = dotted(entryText(t, teams, entry), getTargetText(entry), ...forfeits);
     // A result's own score is the nominal one that it gave, not the one at which it came.
     return [entry.set, entry.action.type !== 'result' && scoreText(entry.score), text];
   });

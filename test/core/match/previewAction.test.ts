@@ -6,10 +6,10 @@ import { start } from '@/test/support/table';
 
 const rallyTo = (winner, { id }) => ({
   type: 'correction',
-  payload: { kind: 'rally', targetId: id, winner },
+  payload: { kind: 'change', set: 1, targetId: id, action: { type: 'point', team: winner } },
 });
 
-test('a forecast is what its action then does, striking out rallies after the set would have ended', () => {
+test('a preview is what its action then does, striking out rallies after the set would have ended', () => {
   const table = start().playTo(24, 24).play('AB');
   const { action, after, struck } = previewAction(table.log, rallyTo('A', table.log[1])).value;
   expect(struck.map(({ event }) => event)).toEqual(table.log.slice(-2));
