@@ -2,6 +2,7 @@ import { DrizzleQueryError } from 'drizzle-orm';
 import { DatabaseError } from 'pg';
 import type { Logger } from 'pino';
 import type { FailureCode } from '@/core/schemas/failure';
+import { toProtocol1Code } from './sync/protocol1';
 
 /** A refusal whose message is meant for the caller. */
 export class Failure extends Error {
@@ -13,8 +14,9 @@ export class Failure extends Error {
     super(message);
   }
 
-  get body() {
-    return { error: { code: this.code, message: this.message }, ...this.details };
+  toBody(protocol: number) {
+    const code = protocol === 1 ? toProtocol1Code(this.code) : this.code;
+    return { error: { code, message: this.message }, ...this.details };
   }
 }
 

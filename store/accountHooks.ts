@@ -14,13 +14,13 @@ export const useAccount = () => useStore(useStores().account.state, ({ account }
 /** The court pass that this device scores with, if any. */
 export const useCourtPass = () => useStore(useStores().passes.state, ({ pass }) => pass);
 
-/** How many teams and matches on this device belong to no account. */
+/** How many records on this device belong to no account. */
 export function useGuestData() {
-  const { teams, matches } = useStores();
-  return {
-    teams: useStore(teams.state, ({ guestCount }) => guestCount),
-    matches: useStore(matches.state, ({ guestCount }) => guestCount),
-  };
+  const stores = useStores();
+  const teams = useStore(stores.teams.state, ({ guestCount }) => guestCount);
+  const matches = useStore(stores.matches.state, ({ guestCount }) => guestCount);
+  const ruleSets = useStore(stores.ruleSets.state, ({ guestCount }) => guestCount);
+  return { teams, matches, ruleSets, total: teams + matches + ruleSets };
 }
 
 /** Whether signing in is possible now, and the name on its button. */

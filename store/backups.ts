@@ -1,15 +1,15 @@
-import { err, ok } from '@/core/result';
 import { mergeBackup, readBackup, writeBackup } from '@/lib/backup/backup';
 import { toResult } from '@/lib/errors';
+import type { ImportOptions } from '@/lib/storage/importing';
 import type { Owners } from './owners';
 
 export const createBackups = ({ guest, change, holderOf }: Owners) => ({
-  /** The text of a file with every team and match that no account holds. */
+  /** The text of a file with every rule set, team and match that no account holds. */
   save: () => toResult(guest.runExclusive(() => writeBackup(guest))),
 
-  async restore(text: string) {
+  async restore(text: string, options?: ImportOptions) {
     const backup = readBackup(text);
     if (!backup.ok) return backup;
-    return change({}, () => mergeBackup(backup.value, holderOf)).then(ok, () => err('notSaved'));
+    return toResult(change({}, () => mergeBackup(backup.value, holderOf, options)));
   },
 });

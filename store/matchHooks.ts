@@ -36,6 +36,9 @@ export const useMatchList = (): ListedMatch[] =>
 export const useMatchItem = (id: string | null | undefined): MatchItem | undefined =>
   useStore(useStores().matches.state, ({ all }) => all.get(id ?? ''));
 
+export const useDroppedMatchCommands = (id: string) =>
+  useStore(useStores().matches.state, ({ all }) => all.get(id)?.dropped);
+
 const GONE: ErrorCode[] = ['notFound', 'deleted', 'forbidden'];
 
 /** Reads a match's log from the device or else the server, and follows it. */

@@ -1,10 +1,11 @@
-import { dequal } from 'dequal';
+import { matchModel } from '@/core/commands/match';
+import { listMatchIds } from '@/core/commands/tournament';
 import { applyAction, type LogAction } from '@/core/log/applyAction';
 import { err, ok } from '@/core/result';
 import { matchEventSchema, type MatchLog } from '@/core/schemas/event';
 import { matchRecordSchema, type MatchRecord } from '@/core/schemas/match';
-import { fixtureOfMatch } from '@/core/tournament/ids';
-import { stamped } from '@/lib/storage/entries';
+import type { Unstamped } from '@/core/schemas/syncedRecord';
+import { saveEdit } from '@/lib/storage/editing';
 import { checked } from '@/lib/storage/json';
 import type { OwnerRepository } from '@/lib/storage/repository';
 import { toErrorResult, toResult, AppError, type ActionResult } from '@/lib/errors';
@@ -15,7 +16,7 @@ import type { Dependencies } from './dependencies';
 import { checkResultLock } from './resultLock';
 import type { SyncStore } from './syncStore';
 
-export type MatchDetails = Partial<Omit<MatchRecord, 'updatedAt'>>;
+export type MatchDetails = Partial<Unstamped<MatchRecord>>;
 
 type Presses = LogAction | readonly LogAction[];
 
@@ -54,6 +55,10 @@ export function createMatchStore(
     }
     const refusal = checkResultLock(repository, log, events);
     if (refusal) return err(refusal);
+    const { id, tournamentId } = log.record;
+    if (tournamentId && !repository.match.entries.get(id)?.summary) {
+      await repository.recordMatchStart(tournamentId, id);
+    }
     await repository.log.write({ ...log, events, unsent });
     return ok(events);
   }
@@ -97,11 +102,12 @@ export function createMatchStore(
       return withLog({ match: id, tournament: tournamentId }, async (repository) => {
         const before = repository.match.entries.get(id)?.record;
         const fields = { ...NO_DETAILS, ...before, ...Object.fromEntries(given), id };
-        const record = checked(stamped(fields, dependencies), matchRecordSchema);
+        const updatedAt = new Date(dependencies.now()).toISOString();
+        const record = checked({ ...fields, updatedAt }, matchRecordSchema);
         const log = (await repository.log.open(id)) ?? emptyLog(record);
         const outcome = await appendPresses(repository, log, presses);
         if (!outcome.ok) return outcome;
-        if (before && !dequal(before, fields)) await toResult(repository.match.save(record));
+        if (before) await toResult(saveEdit(repository.match, matchModel, record));
         return ok(id);
       }).catch(toErrorResult);
     },
@@ -112,12 +118,17 @@ export function createMatchStore(
         appendPresses(repository, await logOf(repository, id), presses),
       ).catch(toErrorResult),
 
-    edit: (id: string, details: Pick<MatchDetails, 'court' | 'referee' | 'remarks'>) =>
+    /**
+     * Sets those of `details` that differ from `original`, by default the stored record. A map field
+     * is compared key by key, so an editor passes it in `original` as it opened it.
+     */
+    edit: (id: string, details: MatchDetails, original: MatchDetails = {}) =>
       toResult(
         owners.change({ match: id }, async ({ match }) => {
           const entry = match.entries.get(id);
           if (!entry) throw new AppError('notFound');
-          await match.save(stamped({ ...entry.record, ...details }, dependencies));
+          const before = { ...entry.record, ...original };
+          await saveEdit(match, matchModel, { ...before, ...details, id }, before);
         }),
       ),
 
@@ -126,7 +137,7 @@ export function createMatchStore(
       toResult(
         owners.change({ match: id }, async (repository) => {
           const tournaments = [...repository.tournament.entries.values()];
-          if (tournaments.some(({ record }) => fixtureOfMatch(record, id))) {
+          if (tournaments.some(({ record }) => listMatchIds(record).includes(id))) {
             throw new AppError('forbidden');
           }
           await repository.delete({ entity: 'match', id });

@@ -1,12 +1,14 @@
 import { createAccountStore } from './accountStore';
 import { createBackups } from './backups';
 import { createDeviceStore } from './deviceStore';
+import { createDroppedCommands } from './droppedCommands';
 import { createMatchStore } from './matchStore';
 import { createOwners } from './owners';
 import type { Dependencies } from './dependencies';
 import { createPassManagement } from './passManagement';
 import { createPassStore } from './passStore';
 import { createPublishing } from './publishing';
+import { createRuleSetStore } from './ruleSetStore';
 import { createSyncStore } from './syncStore';
 import { createTeamStore } from './teamStore';
 import { createTournamentStore } from './tournamentStore';
@@ -14,7 +16,7 @@ import { createTournamentStore } from './tournamentStore';
 /** Builds the stores and reads the device's data into them. It never waits for the network. */
 export async function openStores(dependencies: Dependencies) {
   const device = createDeviceStore(dependencies);
-  const owners = createOwners(device, (): void => sync.sendChanges());
+  const owners = createOwners(device, dependencies, (): void => sync.sendChanges());
   const sync = createSyncStore(owners, dependencies);
   const account = createAccountStore(owners, sync, device.storage, dependencies);
   const passes = createPassStore(owners, sync, dependencies);
@@ -37,9 +39,11 @@ export async function openStores(dependencies: Dependencies) {
     sync,
     account,
     passes: { ...passes, ...createPassManagement(sync) },
+    ruleSets: createRuleSetStore(owners, dependencies),
     teams: createTeamStore(owners, dependencies),
-    tournaments: createTournamentStore(owners, dependencies),
+    tournaments: createTournamentStore(owners),
     matches: createMatchStore(owners, sync, device, dependencies),
+    droppedCommands: createDroppedCommands(owners),
     publishing: createPublishing(owners, sync),
     backups: createBackups(owners),
     newId: dependencies.newId,

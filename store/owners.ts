@@ -1,10 +1,13 @@
 import { createStore } from 'zustand/vanilla';
+import type { Entity } from '@/core/schemas/sync';
+import { evictCachedData } from '@/lib/storage/eviction';
 import {
   createOwnerRepository,
   type Concern,
   type OwnerRepository,
   type Owner,
 } from '@/lib/storage/repository';
+import type { Dependencies } from './dependencies';
 import type { DeviceStore } from './deviceStore';
 
 /** The two owners that can be present beside the guest, both at once. */
@@ -18,17 +21,22 @@ export interface Shown<E> {
   guestCount: number;
 }
 
-type Ids = Partial<Record<'team' | 'tournament' | 'match', string | null>>;
+type Ids = Partial<Record<Entity, string | null>>;
 
 /** Whose records are shown now, and which owner a change belongs to. */
-export function createOwners({ storage, isOnScreen }: DeviceStore, onLocalChange: () => void) {
+export function createOwners(
+  { storage, isOnScreen }: DeviceStore,
+  { now, newId }: Dependencies,
+  onLocalChange: () => void,
+) {
   const repositories = new Map<Owner, OwnerRepository>();
   const present: Partial<Record<Role, OwnerRepository>> = {};
 
   function getRepository(owner: Owner) {
     const onChange = (concern: Concern): void => shown[concern].refresh();
     const repository =
-      repositories.get(owner) ?? createOwnerRepository(owner, { storage, isOnScreen, onChange });
+      repositories.get(owner) ??
+      createOwnerRepository(owner, { storage, now, newId, isOnScreen, onChange });
     repositories.set(owner, repository);
     return repository;
   }
@@ -50,6 +58,7 @@ export function createOwners({ storage, isOnScreen }: DeviceStore, onLocalChange
   }
 
   const shown = {
+    ruleSet: show(({ ruleSet }) => ruleSet.entries),
     team: show(({ team }) => team.entries),
     tournament: show(({ tournament }) => tournament.entries),
     match: show(({ match }) => match.entries),
@@ -57,15 +66,16 @@ export function createOwners({ storage, isOnScreen }: DeviceStore, onLocalChange
   };
 
   /** The repository that holds any of these records, or else the one that new records go to. */
-  const holderOf = ({ team, tournament, match }: Ids) =>
+  const holderOf = ({ ruleSet, team, tournament, match }: Ids) =>
     visible().find(
       (repository) =>
         repository.match.entries.has(match ?? '') ||
         repository.tournament.entries.has(tournament ?? '') ||
-        repository.team.entries.has(team ?? ''),
+        repository.team.entries.has(team ?? '') ||
+        repository.ruleSet.entries.has(ruleSet ?? ''),
     ) ?? home();
 
-  storage.whenFull(async () => present.account?.log.evict());
+  storage.setEvictionHandler(() => evictCachedData(visible().filter((each) => each !== guest)));
 
   return {
     shown,

@@ -1,12 +1,12 @@
 import { dequal } from 'dequal';
 import { createStore } from 'zustand/vanilla';
-import type { RecordRef } from '@/lib/storage/entries';
+import type { RecordRef } from '@/core/schemas/sync';
 import type { OwnerRepository, Owner } from '@/lib/storage/repository';
 import { toResult, AppError } from '@/lib/errors';
 import type { SyncContext } from '@/lib/sync/context';
 import { createSyncEngine, type SyncEngine } from '@/lib/sync/engine';
 import { rehomePassMatches } from '@/lib/sync/passMatches';
-import { requeueSetAside } from '@/lib/sync/queue';
+import { requeueRejected } from '@/lib/sync/queue';
 import { isAllSent, type SyncStatus } from '@/lib/sync/status';
 import type { Owners, Role } from './owners';
 import type { Dependencies } from './dependencies';
@@ -84,7 +84,7 @@ export function createSyncStore(owners: Owners, { server, now }: Dependencies) {
       if (owners.inRole(role)?.owner === owner) stopEngine(role);
       else await endRole(role);
       const repository = await owners.assign(role, owner);
-      if (fromScratch) await repository?.runExclusive(repository.resetCursor);
+      if (fromScratch) await repository?.runExclusive(repository.pullState.resetCursor);
       if (!repository || !server || isClosed) return;
       const engine = createSyncEngine(
         {
@@ -112,10 +112,10 @@ export function createSyncStore(owners: Owners, { server, now }: Dependencies) {
     },
 
     /** Offers the server again what it refused. */
-    async retrySetAside() {
+    async retryRejected() {
       for (const role of engines.keys()) {
         const repository = owners.inRole(role);
-        if (repository) await toResult(repository.runExclusive(() => requeueSetAside(repository)));
+        if (repository) await toResult(repository.runExclusive(() => requeueRejected(repository)));
       }
       await syncNow();
     },

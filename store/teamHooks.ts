@@ -15,5 +15,11 @@ export const useSavedTeams = (): Team[] =>
 export const useSavedTeam = (id: string | null | undefined): Team | undefined =>
   useStore(useStores().teams.state, ({ all }) => all.get(id ?? '')?.record);
 
+export const useTeamsWithDroppedCommands = () =>
+  useStore(
+    useStores().teams.state,
+    useShallow(({ own }) => [...own.values()].filter(({ dropped }) => dropped.length > 0)),
+  );
+
 export const useIsInUnfinishedMatch = (teamId: string) =>
   useStore(useStores().matches.state, (matches) => isInUnfinishedMatch(matches, teamId));

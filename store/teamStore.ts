@@ -1,5 +1,9 @@
+import { dequal } from 'dequal';
+import { teamModel } from '@/core/commands/team';
+import type { Unstamped } from '@/core/schemas/syncedRecord';
 import type { Team } from '@/core/schemas/team';
-import { stamped, type StoredMatch } from '@/lib/storage/entries';
+import { saveEdit } from '@/lib/storage/editing';
+import type { StoredMatch } from '@/lib/storage/entries';
 import { toResult, AppError } from '@/lib/errors';
 import type { Owners, Shown } from './owners';
 import type { Dependencies } from './dependencies';
@@ -9,14 +13,33 @@ export const isInUnfinishedMatch = ({ all }: Shown<StoredMatch>, teamId: string)
     ({ summary }) => summary?.status === 'live' && summary.teams.some(({ id }) => id === teamId),
   );
 
-export function createTeamStore(owners: Owners, dependencies: Dependencies) {
+/** `original` without the players that `edited` changes and a sync has removed, so they are added again. */
+function omitRemovedPlayers(original: Unstamped<Team>, edited: Unstamped<Team>, stored?: Team) {
+  const players = original.players.filter(
+    (player) =>
+      stored?.players.some(({ id }) => id === player.id) ||
+      edited.players.some((other) => dequal(other, player)),
+  );
+  return { ...original, players };
+}
+
+export function createTeamStore(owners: Owners, { now }: Dependencies) {
   return {
     state: owners.shown.team.state,
 
-    save: (team: Omit<Team, 'updatedAt'>) =>
+    /**
+     * Creates the team, or else applies what `edited` changes of `original`. An editor passes the
+     * team as it opened it, so that changes synced meanwhile are kept.
+     */
+    save: (edited: Unstamped<Team>, original?: Unstamped<Team>) =>
       toResult(
-        owners.change({ team: team.id }, (repository) =>
-          repository.team.save(stamped(team, dependencies)),
+        owners.change({ team: edited.id }, ({ team }) =>
+          saveEdit(
+            team,
+            teamModel,
+            { ...edited, updatedAt: new Date(now()).toISOString() },
+            original && omitRemovedPlayers(original, edited, team.entries.get(edited.id)?.record),
+          ),
         ),
       ),
 

@@ -3,7 +3,7 @@ import * as z from 'zod';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 import { LANGUAGES } from '@/lib/i18n/languages';
-import { toResult } from '@/lib/errors';
+import { throwNotSaved, toResult } from '@/lib/errors';
 
 export const LANGUAGE_CHOICES = ['system', ...LANGUAGES] as const;
 export const THEMES = ['system', 'light', 'dark'] as const;
@@ -27,4 +27,4 @@ export const useSettings = create<Settings>()(
 
 /** Applies at once. The outcome is that of storing it. */
 export const changeSettings = (changes: Partial<Settings>) =>
-  toResult(Promise.resolve(useSettings.setState(changes)));
+  toResult(Promise.resolve(useSettings.setState(changes)).catch(throwNotSaved));

@@ -6,6 +6,7 @@ import { LeaveAccount } from './LeaveAccount';
 import { SignInPrompt } from './SignInPrompt';
 import { SyncStatusRow } from './SyncStatusRow';
 import { UploadButton } from './UploadButton';
+import { getUploadMessage } from './uploadMessage';
 
 export function AccountSection() {
   const { t } = useWords();
@@ -25,11 +26,8 @@ export function AccountSection() {
           <Divider />
           <SyncStatusRow status={status} />
           {status.phase === 'paused' && <SignInPrompt message={t('sync.paused.account')} />}
-          {guestData.matches + guestData.teams > 0 && (
-            <Notice
-              title={t('account.upload.title')}
-              message={t('account.upload.message', guestData)}
-            >
+          {guestData.total > 0 && (
+            <Notice title={t('account.upload.title')} message={getUploadMessage(t, guestData)}>
               <UploadButton />
             </Notice>
           )}

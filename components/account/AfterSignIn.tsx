@@ -4,6 +4,7 @@ import { Button, EmptyState, Screen } from '@/components/ui';
 import { useWords } from '@/lib/i18n/useWords';
 import { useGuestData } from '@/store/accountHooks';
 import { UploadButton } from './UploadButton';
+import { getUploadMessage } from './uploadMessage';
 
 /** `returnTo` began in an address, so it may lead to a screen of the app and nowhere else. */
 const OWN_SCREEN = /^(\/[\w-]+)+$/;
@@ -13,7 +14,7 @@ export function AfterSignIn({ returnTo = '' }: { returnTo?: string }) {
   const { t } = useWords();
   const guestData = useGuestData();
   const [declined, setDeclined] = useState(false);
-  const isDone = declined || guestData.matches + guestData.teams === 0;
+  const isDone = declined || guestData.total === 0;
 
   useEffect(() => {
     if (isDone) router.dismissTo(OWN_SCREEN.test(returnTo) ? returnTo : '/');
@@ -25,7 +26,7 @@ export function AfterSignIn({ returnTo = '' }: { returnTo?: string }) {
       <EmptyState
         icon="cloud-upload-outline"
         title={t('account.upload.title')}
-        message={t('account.upload.message', guestData)}
+        message={getUploadMessage(t, guestData)}
       >
         <UploadButton />
         <Button label={t('account.upload.decline')} onPress={() => setDeclined(true)} />

@@ -15,7 +15,7 @@ const PHASES = {
 export function SyncStatusRow({ status }: { status: SyncStatus }) {
   const { t, language } = useWords();
   const { sync } = useStores();
-  const { phase, pendingEvents, pendingRecords, lastSyncedAt, setAside } = status;
+  const { phase, pendingEvents, pendingRecords, lastSyncedAt, rejected } = status;
   const title = t(`sync.phase.${phase}`);
 
   return (
@@ -39,13 +39,13 @@ export function SyncStatusRow({ status }: { status: SyncStatus }) {
           />
         }
       />
-      {setAside.length > 0 && (
+      {rejected.length > 0 && (
         <Notice
           kind="warning"
           title={t('sync.setAsideTitle')}
-          message={t('sync.setAside', { names: setAside.map(({ name }) => name).join(', ') })}
+          message={t('sync.setAside', { names: rejected.map(({ name }) => name).join(', ') })}
         >
-          <Button label={t('common.retry')} onPress={sync.retrySetAside} />
+          <Button label={t('common.retry')} onPress={sync.retryRejected} />
         </Notice>
       )}
     </>

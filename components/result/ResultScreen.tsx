@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { useDeferredValue, useState } from 'react';
 import { ConflictBanner } from '@/components/account/ConflictBanner';
+import { DroppedMatchCommands } from '@/components/account/DroppedMatchCommands';
 import { MatchHistory } from '@/components/match/MatchHistory';
 import { UndoButton } from '@/components/match/UndoButton';
 import { useDeleteMatch } from '@/components/match/useDeleteMatch';
@@ -91,6 +92,7 @@ export function ResultScreen({ id, match }: { id: string; match: Match }) {
   return (
     <Screen title={t('result.title')} subtitle={subtitle} actions={actions} footer={footer}>
       <ConflictBanner id={id} log={log} />
+      <DroppedMatchCommands id={id} />
       <FinalScore match={match} sets={sets} />
       <UndoButton log={log} lockedReason={lockedReason} onPress={() => press({ type: 'undo' })} />
       {tournament && !byPass && (

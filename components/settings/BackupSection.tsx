@@ -1,51 +1,58 @@
 import { useState } from 'react';
 import { Button, Card, Notice, Row, SectionTitle, Text } from '@/components/ui';
-import { err } from '@/core/result';
-import { MAX_BACKUP_MEGABYTES, MAX_BACKUP_SIZE } from '@/lib/backup/backup';
+import {
+  MAX_BACKUP_MEGABYTES,
+  MAX_BACKUP_SIZE,
+  type BackupProblem,
+  type RestoreReport,
+} from '@/lib/backup/backup';
 import { offerBackupFile, pickBackupFile } from '@/lib/backup/backupFile';
 import { useWords } from '@/lib/i18n/useWords';
+import type { ImportOptions } from '@/lib/storage/importing';
 import { useAccount, useGuestData } from '@/store/accountHooks';
 import { useStores } from '@/store/StoresProvider';
+import { RestoreReportNotice } from './RestoreReportNotice';
 
-type Report = { kind: 'success' | 'error'; message: string } | undefined;
+type Outcome = { error: string } | { report: RestoreReport; fileText: string } | undefined;
+
+const KNOWN_PROBLEMS = ['tooLarge', 'notABackup', 'newerFormat', 'damaged', 'notSaved'] as const;
 
 export function BackupSection() {
   const { t } = useWords();
   const { backups } = useStores();
   const account = useAccount();
-  const { teams, matches } = useGuestData();
+  const guestData = useGuestData();
   const [running, setRunning] = useState<'save' | 'restore'>();
-  const [report, setReport] = useState<Report>();
-  const fileFailed: Report = { kind: 'error', message: t('backup.fileFailed') };
+  const [outcome, setOutcome] = useState<Outcome>();
+  const fileFailed: Outcome = { error: t('backup.fileFailed') };
 
-  async function save(): Promise<Report> {
+  async function save(): Promise<Outcome> {
     const backup = await backups.save();
     if (!backup.ok) return fileFailed;
     await offerBackupFile(backup.value);
   }
 
-  async function restore(): Promise<Report> {
-    const file = await pickBackupFile();
-    if (!file) return;
-    const outcome =
-      file.size > MAX_BACKUP_SIZE ? err('tooLarge') : await backups.restore(await file.text());
-    if (!outcome.ok) {
-      return {
-        kind: 'error',
-        message: t(`backup.${outcome.error}`, { limit: MAX_BACKUP_MEGABYTES }),
-      };
-    }
-    const added = outcome.value.teams + outcome.value.matches;
-    return {
-      kind: 'success',
-      message: t(added ? 'backup.restored' : 'backup.nothingNew', outcome.value),
-    };
+  const describeProblem = (problem: BackupProblem | 'notSaved'): Outcome => ({
+    error: t(`backup.${problem}`, { limit: MAX_BACKUP_MEGABYTES }),
+  });
+
+  async function restore(fileText: string, options?: ImportOptions): Promise<Outcome> {
+    const result = await backups.restore(fileText, options);
+    if (result.ok) return { report: result.value, fileText };
+    const problem = KNOWN_PROBLEMS.find((known) => known === result.error);
+    return problem ? describeProblem(problem) : { error: t('failure.unexpected') };
   }
 
-  async function run(job: typeof running, work: Promise<Report>) {
+  async function pickAndRestore(): Promise<Outcome> {
+    const file = await pickBackupFile();
+    if (!file) return;
+    return file.size > MAX_BACKUP_SIZE ? describeProblem('tooLarge') : restore(await file.text());
+  }
+
+  async function run(job: typeof running, work: Promise<Outcome>) {
     setRunning(job);
-    setReport(undefined);
-    setReport(await work.catch(() => fileFailed));
+    setOutcome(undefined);
+    setOutcome(await work.catch(() => fileFailed));
     setRunning(undefined);
   }
 
@@ -54,14 +61,20 @@ export function BackupSection() {
       <SectionTitle title={t('backup.title')} />
       <Card>
         <Text tone="muted">{t(account ? 'backup.accountHint' : 'backup.hint')}</Text>
-        {report && <Notice {...report} />}
+        {outcome && 'error' in outcome && <Notice kind="error" message={outcome.error} />}
+        {outcome && 'report' in outcome && (
+          <RestoreReportNotice
+            report={outcome.report}
+            onOverwrite={() => run('restore', restore(outcome.fileText, { overwrite: true }))}
+          />
+        )}
         <Row wrap>
           <Button
             grow
             icon="download-outline"
             label={t('backup.save')}
             busy={running === 'save'}
-            disabledReason={teams + matches === 0 && t('backup.nothingToSave')}
+            disabledReason={guestData.total === 0 && t('backup.nothingToSave')}
             onPress={() => run('save', save())}
           />
           <Button
@@ -69,7 +82,7 @@ export function BackupSection() {
             icon="folder-open-outline"
             label={t('backup.restore')}
             busy={running === 'restore'}
-            onPress={() => run('restore', restore())}
+            onPress={() => run('restore', pickAndRestore())}
           />
         </Row>
       </Card>

@@ -13,12 +13,11 @@ import {
 } from '@/components/ui';
 import { teamColourAt } from '@/constants/colours';
 import type { Team } from '@/core/schemas/team';
-import { editedTeamSchema, unstampedTeamSchema, type EditedTeam } from '@/core/team/editedTeam';
+import { editedTeamSchema, type EditedTeam } from '@/core/team/editedTeam';
 import { useSchemaForm } from '@/lib/hooks/useSchemaForm';
 import { useWords } from '@/lib/i18n/useWords';
-import { mergeEdits } from '@/lib/sync/merge';
 import { useStores } from '@/store/StoresProvider';
-import { useSavedTeam, useSavedTeams } from '@/store/teamHooks';
+import { useSavedTeams } from '@/store/teamHooks';
 import { DeleteTeamButton } from './DeleteTeamButton';
 import { RosterEditor } from './RosterEditor';
 
@@ -27,7 +26,6 @@ export function TeamEditor({ team }: { team?: Team }) {
   const { t } = useWords();
   const { teams, newId } = useStores();
   const colour = teamColourAt(useSavedTeams().length);
-  const latest = useSavedTeam(team?.id);
   const [opened] = useState<EditedTeam>(
     () => team ?? { id: newId(), name: '', code: '', colour, players: [] },
   );
@@ -37,10 +35,8 @@ export function TeamEditor({ team }: { team?: Team }) {
   const leave = useLeaveGuard(isDirty);
 
   async function save(edited: EditedTeam) {
-    // A sync may have changed the team since it was opened here.
-    const merged = unstampedTeamSchema.parse(mergeEdits(opened, edited, latest ?? opened, true));
-    merged.players.sort((a, b) => a.number - b.number);
-    if (await attempt(t, teams.save(merged))) leave(goBack);
+    const players = [...edited.players].sort((a, b) => a.number - b.number);
+    if (await attempt(t, teams.save({ ...edited, players }, opened))) leave(goBack);
   }
 
   return (

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
+import { DroppedTeamCommands } from '@/components/account/DroppedTeamCommands';
 import { Button, EmptyState, List, Screen, SearchField } from '@/components/ui';
 import { matchesSearch, sortByName } from '@/lib/i18n/text';
 import { useWords } from '@/lib/i18n/useWords';
@@ -40,6 +41,7 @@ export function TeamsScreen() {
         data={teams.filter(({ name, code }) => matchesSearch(query, name, code))}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => <TeamCard team={item} />}
+        ListHeaderComponent={<DroppedTeamCommands />}
         ListEmptyComponent={
           <EmptyState
             icon="search"

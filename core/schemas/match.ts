@@ -1,20 +1,20 @@
 import * as z from 'zod';
 import { countSchema, idSchema, instantSchema, optionalNameSchema, textSchema } from './common';
 import { disciplineSchema } from './format';
+import { syncedRecordFields } from './syncedRecord';
 import { teamBadgeSchema } from './team';
 
 export const MAX_REMARKS_LENGTH = 2000;
 
 /** What is known of a match besides its log. */
 export const matchRecordSchema = z.object({
-  id: idSchema,
+  ...syncedRecordFields,
   tournamentId: idSchema.nullable(),
   fixtureId: idSchema.nullable(),
   court: optionalNameSchema,
   referee: optionalNameSchema,
   remarks: textSchema(MAX_REMARKS_LENGTH),
   scheduledAt: instantSchema.nullable(),
-  updatedAt: instantSchema,
 });
 
 export const endingSchema = z.enum([

@@ -3,17 +3,23 @@ import { countSchema, idSchema } from './common';
 import { matchEventSchema } from './event';
 import { failureSchema } from './failure';
 import { matchRecordSchema, matchSummarySchema } from './match';
+import { protocolSchema } from './protocol';
+import { ruleSetSchema } from './ruleSet';
 import { teamSchema } from './team';
 import { tournamentSchema } from './tournament';
 
 export const MAX_EVENTS_PER_PUSH = 1000;
 export const MAX_EVENTS_PER_MATCH = 10_000;
-export const MAX_RECEIPTS_PER_PULL = 100;
 
-export const entitySchema = z.enum(['team', 'match', 'tournament']);
+export const entitySchema = z.enum(['team', 'match', 'tournament', 'ruleSet']);
+
+export const recordRefSchema = z.object({ entity: entitySchema, id: idSchema });
 
 /** A change number of the account. */
 export const cursorSchema = z.int().min(0);
+
+/** It changes when the server may have lost the account's data, as in a database restore. */
+export const epochSchema = z.int().min(0);
 
 export const publicationSchema = z.object({
   published: z.boolean(),
@@ -22,6 +28,8 @@ export const publicationSchema = z.object({
   showNames: z.boolean(),
   /** Counts publish and unpublish requests. Absent means 0. */
   version: countSchema.optional(),
+  /** A database restore closed the page, and its owner has not published it again. */
+  closedByRestore: z.boolean().optional(),
 });
 
 /** With `baseVersion`, the request applies only to that version of the publication. */
@@ -30,9 +38,14 @@ export const publishRequestSchema = z.object({
   baseVersion: countSchema.optional(),
 });
 
-/** The body of a PUT. `baseVersion` is the version that the edit started from, 0 for a new record. */
+/**
+ * The body of a PUT. `baseVersion` is the version that the edit started from, 0 for a new record.
+ * `discards` lists the begun matches that an edit of a tournament may discard.
+ */
 export const putSchema = <T extends z.ZodType>(record: T) =>
-  z.object({ record, baseVersion: countSchema });
+  z.object({ record, baseVersion: countSchema, discards: z.array(idSchema).optional() });
+
+export const ruleSetEntrySchema = z.object({ record: ruleSetSchema, version: countSchema });
 
 export const teamEntrySchema = z.object({ record: teamSchema, version: countSchema });
 
@@ -55,12 +68,12 @@ export const matchEntrySchema = z.object({
 export const changesSchema = z.object({
   cursor: cursorSchema,
   more: z.boolean(),
-  /** The database lacks a change number of the request's `verify`: it was restored from a backup. */
-  restored: z.boolean(),
+  epoch: epochSchema,
+  ruleSets: z.array(ruleSetEntrySchema),
   teams: z.array(teamEntrySchema),
   tournaments: z.array(tournamentEntrySchema),
   matches: z.array(matchEntrySchema),
-  deleted: z.array(z.object({ entity: entitySchema, id: idSchema })),
+  deleted: z.array(recordRefSchema),
 });
 
 /** `GET /matches/:id?since=`: the events stored after that cursor. */
@@ -87,7 +100,7 @@ export const pushReplySchema = z.object({
 
 /** What the app says on `/sync/socket`. `hello` comes first, so the token is in no URL. */
 export const appMessageSchema = z.discriminatedUnion('type', [
-  z.object({ type: z.literal('hello'), token: z.string().max(200) }),
+  z.object({ type: z.literal('hello'), token: z.string().max(200), protocol: protocolSchema }),
   z.object({ type: z.literal('event'), event: matchEventSchema }),
 ]);
 
@@ -100,6 +113,8 @@ export const serverMessageSchema = z.discriminatedUnion('type', [
 ]);
 
 export type Entity = z.infer<typeof entitySchema>;
+export type RecordRef = z.infer<typeof recordRefSchema>;
+export type RuleSetEntry = z.infer<typeof ruleSetEntrySchema>;
 export type Publication = z.infer<typeof publicationSchema>;
 export type TeamEntry = z.infer<typeof teamEntrySchema>;
 export type TournamentEntry = z.infer<typeof tournamentEntrySchema>;

@@ -1,12 +1,6 @@
 import * as z from 'zod';
-import {
-  colourSchema,
-  idSchema,
-  instantSchema,
-  nameSchema,
-  optionalNameSchema,
-  textSchema,
-} from './common';
+import { colourSchema, idSchema, nameSchema, optionalNameSchema, textSchema } from './common';
+import { syncedRecordFields } from './syncedRecord';
 
 export const MAX_ROSTER = 40;
 export const MAX_CODE_LENGTH = 4;
@@ -20,14 +14,13 @@ export const playerSchema = z.object({
   role: z.enum(['player', 'libero', 'captain']),
 });
 
-/** Merging two devices' edits can repeat a number or pass MAX_ROSTER, so only editors check those. */
+/** Two devices' edits together can repeat a number or pass MAX_ROSTER, so only editors check those. */
 export const teamSchema = z.object({
-  id: idSchema,
+  ...syncedRecordFields,
   name: nameSchema,
   code: textSchema(MAX_CODE_LENGTH),
   colour: colourSchema,
   players: z.array(playerSchema).max(MAX_ROSTER * 5),
-  updatedAt: instantSchema,
 });
 
 /** Enough of a team to tell it apart in a list. */

@@ -3,6 +3,7 @@ import { isKnownTimeZone } from '@/core/tournament/timeZone';
 import { idSchema, instantSchema, nameSchema, optionalNameSchema } from './common';
 import { courtIdSchema, fixtureSchema } from './fixture';
 import { disciplineSchema, matchFormatSchema } from './format';
+import { syncedRecordFields } from './syncedRecord';
 import { teamBadgeSchema } from './team';
 
 export type { Fixture, Source } from './fixture';
@@ -71,7 +72,7 @@ const scheduleSchema = z.object({
 });
 
 export const tournamentSchema = z.object({
-  id: idSchema,
+  ...syncedRecordFields,
   name: nameSchema,
   discipline: disciplineSchema,
   startDate: daySchema,
@@ -93,7 +94,6 @@ export const tournamentSchema = z.object({
   teams: z.array(entrantSchema).max(MAX_TEAMS * MERGE_ROOM),
   courts: z.array(courtSchema).max(MAX_COURTS * MERGE_ROOM),
   schedule: scheduleSchema.nullable(),
-  updatedAt: instantSchema,
 });
 
 /** Stricter than `tournamentSchema`, which must accept dates merged from two devices. */

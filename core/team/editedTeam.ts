@@ -16,7 +16,7 @@ const rosterSchema = z
     { when: ({ value }) => Array.isArray(value) },
   );
 
-export const unstampedTeamSchema = teamSchema.omit({ updatedAt: true });
+const unstampedTeamSchema = teamSchema.omit({ updatedAt: true, commandQueues: true });
 
 /** A team as its editor accepts it, which is stricter than what storage and sync keep. */
 export const editedTeamSchema = unstampedTeamSchema.extend({ players: rosterSchema });

@@ -86,7 +86,13 @@ export async function ensureSampleData(context: Context) {
   const { db } = context;
   const ownerId = await upsertAccount(db, testIdentity(TEST_LOGINS[0]));
   if ((await db.$count(teamTable, eq(teamTable.ownerId, ownerId))) === 0) {
-    await storeSample(context, { kind: 'account', ownerId, tokenHash: '', latestChange: 0 });
+    await storeSample(context, {
+      kind: 'account',
+      ownerId,
+      tokenHash: '',
+      latestChange: 0,
+      epoch: 0,
+    });
   }
   const owned = await readTournaments(db, eq(tournaments.ownerId, ownerId));
   return owned.find(({ publication }) => publication.published)?.publication.slug;

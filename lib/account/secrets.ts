@@ -1,4 +1,5 @@
 import type * as z from 'zod';
+import { throwNotSaved } from '@/lib/errors';
 import { parseJson } from '@/lib/storage/json';
 
 export interface SecretStorage {
@@ -11,6 +12,6 @@ export interface SecretStorage {
 export const secretSlot = <T>(storage: SecretStorage, key: string, schema: z.ZodType<T>) => ({
   // A keychain that cannot be read, as after a move to a new phone, means signing in again.
   read: async () => parseJson((await storage.getItem(key).catch(() => null)) ?? '', schema),
-  write: (value: T) => storage.setItem(key, JSON.stringify(value)),
-  clear: () => storage.removeItem(key),
+  write: (value: T) => storage.setItem(key, JSON.stringify(value)).catch(throwNotSaved),
+  clear: () => storage.removeItem(key).catch(throwNotSaved),
 });

@@ -7,18 +7,19 @@ import {
   sessionSchema,
 } from '@/core/schemas/account';
 import { FAILURE_STATUS, failureSchema } from '@/core/schemas/failure';
+import { PROTOCOL_HEADER, PROTOCOL_VERSION } from '@/core/schemas/protocol';
 import {
-  changesSchema,
-  cursorSchema,
   matchDownloadSchema,
   matchEntrySchema,
   publicationSchema,
   pushReplySchema,
+  ruleSetEntrySchema,
   teamEntrySchema,
   tournamentEntrySchema,
   type Entity,
 } from '@/core/schemas/sync';
 import { AppError } from '@/lib/errors';
+import { receivedChangesSchema } from './receivedChanges';
 import type { CallerApi, Entry, PutReply, SyncApi } from './syncApi';
 import { openSyncSocket } from './syncSocket';
 
@@ -28,18 +29,29 @@ const BULK = { timeout: 30_000 };
 const PROVIDER_TIMEOUT_MS = 5000;
 
 export const ENTRY_SCHEMAS = {
+  ruleSet: ruleSetEntrySchema,
   team: teamEntrySchema,
   tournament: tournamentEntrySchema,
   match: matchEntrySchema,
 };
 
-const FOLDERS = { team: 'teams', tournament: 'tournaments', match: 'matches' };
+const COLLECTION_PATHS = {
+  ruleSet: 'rule-sets',
+  team: 'teams',
+  tournament: 'tournaments',
+  match: 'matches',
+};
 
-const pathOf = (entity: Entity, id: string) => `/${FOLDERS[entity]}/${id}`;
+const pathOf = (entity: Entity, id: string) => `/${COLLECTION_PATHS[entity]}/${id}`;
 const passesOf = (tournamentId: string) => `${pathOf('tournament', tournamentId)}/passes`;
+
+const anyEntrySchema = z.object({ record: z.object({ id: z.string() }), version: z.int() });
+const replyWithEntrySchema = z.union([anyEntrySchema, z.object({ current: anyEntrySchema })]);
 
 /** Only a body that our server would send counts: a hotel's sign-in page can have any status. */
 function problemOf(response?: AxiosResponse) {
+  // The server sent an entry that failed this release's schema.
+  if (replyWithEntrySchema.safeParse(response?.data).success) return new AppError('updateRequired');
   const failure = failureSchema.safeParse(response?.data).data?.error;
   const byProxy = response?.status === FAILURE_STATUS.tooLarge ? 'tooLarge' : 'unreachable';
   return new AppError(failure?.code ?? byProxy, { cause: failure?.message });
@@ -59,38 +71,41 @@ async function emptyReply(request: Promise<AxiosResponse>) {
 
 const createPutReplySchema = (entrySchema: z.ZodType<Entry>) =>
   z.union([
+    entrySchema.transform((entry): PutReply => ({ accepted: true, entry })),
     z
-      .intersection(entrySchema, z.object({ change: cursorSchema }))
-      .transform(({ change, ...entry }): PutReply => ({ accepted: true, entry, change })),
-    z
-      .object({ current: entrySchema })
-      .transform(({ current }): PutReply => ({ accepted: false, entry: current })),
+      .object({ current: entrySchema, matches: z.array(matchEntrySchema).default([]) })
+      .transform(({ current, matches }): PutReply => ({
+        accepted: false,
+        entry: current,
+        matches,
+      })),
   ]);
 
 /** The real server. `WebSocket` is for a runtime that has none of its own. */
 export function createHttpApi(address: string, WebSocket?: unknown): SyncApi {
-  const settings = { baseURL: address, timeout: TIMEOUT_MS, validateStatus: null };
+  const headers = { [PROTOCOL_HEADER]: PROTOCOL_VERSION };
+  const settings = { baseURL: address, headers, timeout: TIMEOUT_MS, validateStatus: null };
   const anonymous = axios.create(settings);
 
   function as(token: string): CallerApi {
-    const http = axios.create({ ...settings, headers: { Authorization: `Bearer ${token}` } });
+    const http = axios.create({
+      ...settings,
+      headers: { ...headers, Authorization: `Bearer ${token}` },
+    });
     return {
-      put: (entity, record, baseVersion) =>
+      put: (entity, record, baseVersion, discards) =>
         reply(
           http.put(
             pathOf(entity, record.id),
-            { record, baseVersion },
+            { record, baseVersion, discards },
             entity === 'tournament' ? BULK : {},
           ),
           createPutReplySchema(ENTRY_SCHEMAS[entity]),
         ),
       remove: (entity, id) => emptyReply(http.delete(pathOf(entity, id))),
       push: (request) => reply(http.post('/sync/events', request), pushReplySchema),
-      changes: (since, verify) =>
-        reply(
-          http.get('/sync/changes', { ...BULK, params: { since, verify: verify?.join(',') } }),
-          changesSchema,
-        ),
+      changes: (since) =>
+        reply(http.get('/sync/changes', { ...BULK, params: { since } }), receivedChangesSchema),
       download: (id, since) =>
         reply(http.get(pathOf('match', id), { params: { since } }), matchDownloadSchema),
       connect: (handlers) => openSyncSocket(address, token, handlers, WebSocket),

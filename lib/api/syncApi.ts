@@ -8,17 +8,24 @@ import type {
   Publication,
   PushReply,
   PushRequest,
+  RuleSetEntry,
   ServerMessage,
   TeamEntry,
   TournamentEntry,
 } from '@/core/schemas/sync';
 
-export type Entry = TeamEntry | TournamentEntry | MatchEntry;
-export type Publishable = Exclude<Entity, 'team'>;
+export type Entry = RuleSetEntry | TeamEntry | TournamentEntry | MatchEntry;
+export type Publishable = Extract<Entity, 'match' | 'tournament'>;
 
-/** `entry` is the server's copy. A PUT is rejected if its `baseVersion` is stale. */
+/** `skippedIds` names the records of the page that this release cannot parse. */
+export type ReceivedChanges = Changes & { skippedIds: string[] };
+
+/**
+ * `entry` is the server's copy. A PUT is rejected if its `baseVersion` is stale, or if it would
+ * discard begun matches that it does not list, which are then in `matches`.
+ */
 export type PutReply =
-  { accepted: true; entry: Entry; change: number } | { accepted: false; entry: Entry };
+  { accepted: true; entry: Entry } | { accepted: false; entry: Entry; matches: MatchEntry[] };
 
 export interface SocketHandlers {
   onMessage: (message: ServerMessage) => void;
@@ -33,11 +40,15 @@ export interface SyncSocket {
 
 /** The calls made with a session's token or a court pass's secret. */
 export interface CallerApi {
-  put(entity: Entity, record: { id: string }, baseVersion: number): Promise<PutReply>;
+  put(
+    entity: Entity,
+    record: { id: string },
+    baseVersion: number,
+    discards?: string[],
+  ): Promise<PutReply>;
   remove(entity: Entity, id: string): Promise<void>;
   push(request: PushRequest): Promise<PushReply>;
-  /** The reply has `restored` set if the server lacks any change number in `verify`. */
-  changes(since: number, verify?: number[]): Promise<Changes>;
+  changes(since: number): Promise<ReceivedChanges>;
   download(matchId: string, since: number): Promise<MatchDownload>;
   connect(handlers: SocketHandlers): SyncSocket;
   publish(
@@ -55,7 +66,7 @@ export interface CallerApi {
   deleteAccount(): Promise<void>;
 }
 
-/** All that the app asks of its server. A call that fails rejects with a `ProblemError`. */
+/** All that the app asks of its server. A call that fails rejects with an `AppError`. */
 export interface SyncApi {
   /** Without a trailing slash. */
   address: string;

@@ -1,4 +1,5 @@
 import ReconnectingWebSocket from 'partysocket/ws';
+import { PROTOCOL_VERSION } from '@/core/schemas/protocol';
 import { serverMessageSchema, type AppMessage } from '@/core/schemas/sync';
 import { parseJson } from '@/lib/storage/json';
 import type { SocketHandlers, SyncSocket } from './syncApi';
@@ -24,7 +25,7 @@ export function openSyncSocket(
   });
   const say = (message: AppMessage) => void socket.send(JSON.stringify(message));
 
-  socket.onopen = () => say({ type: 'hello', token });
+  socket.onopen = () => say({ type: 'hello', token, protocol: PROTOCOL_VERSION });
   socket.onclose = onDown;
   socket.onmessage = ({ data }) => {
     const message = parseJson(String(data), serverMessageSchema);

@@ -2,19 +2,31 @@ import * as z from 'zod';
 import { err, ok, type Result } from '@/core/result';
 import { matchEventSchema } from '@/core/schemas/event';
 import { matchRecordSchema } from '@/core/schemas/match';
-import { MAX_EVENTS_PER_MATCH } from '@/core/schemas/sync';
+import { ruleSetSchema, type RuleSet } from '@/core/schemas/ruleSet';
+import { MAX_EVENTS_PER_MATCH, type RecordRef } from '@/core/schemas/sync';
 import { teamSchema, type Team } from '@/core/schemas/team';
-import { importMatch, importTeam, readWholeMatch, type WholeMatch } from '@/lib/storage/importing';
+import {
+  importMatch,
+  importRuleSet,
+  importTeam,
+  readWholeMatch,
+  type ImportOptions,
+  type ImportReport,
+  type WholeMatch,
+} from '@/lib/storage/importing';
 import { parseJson } from '@/lib/storage/json';
+import { getRecordName } from '@/lib/storage/recordName';
 import type { OwnerRepository } from '@/lib/storage/repository';
 
 export const MAX_BACKUP_MEGABYTES = 50;
 export const MAX_BACKUP_SIZE = MAX_BACKUP_MEGABYTES * 1_000_000;
 
 const APP = 'rallybook';
-const FORMAT = 1;
+/** Format 1 is format 2 without `ruleSets` and the records' optional fields. */
+const FORMAT = 2;
 
 export interface Backup {
+  ruleSets: RuleSet[];
   teams: Team[];
   matches: WholeMatch[];
 }
@@ -38,9 +50,16 @@ function parseMatch(value: unknown): WholeMatch {
 
 export async function writeBackup(repository: OwnerRepository): Promise<string> {
   const teams = [...repository.team.entries.values()].map(({ record }) => record);
+  const ruleSets = [...repository.ruleSet.entries.values()].map(({ record }) => record);
   const ids = [...repository.match.entries.keys()];
   const matches = await Promise.all(ids.map((id) => readWholeMatch(repository, id)));
-  return JSON.stringify({ app: APP, format: FORMAT, teams, matches: matches.filter(Boolean) });
+  return JSON.stringify({
+    app: APP,
+    format: FORMAT,
+    ruleSets,
+    teams,
+    matches: matches.filter(Boolean),
+  });
 }
 
 /** Checks the whole file before anything is stored. */
@@ -53,6 +72,9 @@ export function readBackup(text: string): Result<Backup, BackupProblem> {
   try {
     // Item by item, to stop at the first fault: zod would list every one.
     return ok({
+      ruleSets: listSchema
+        .parse(file.ruleSets ?? [])
+        .map((ruleSet) => ruleSetSchema.parse(ruleSet)),
       teams: listSchema.parse(file.teams).map((team) => teamSchema.parse(team)),
       matches: listSchema.parse(file.matches).map(parseMatch),
     });
@@ -61,17 +83,44 @@ export function readBackup(text: string): Result<Backup, BackupProblem> {
   }
 }
 
-/** Adds what is new and keeps what is newer here. Counts the teams and matches that changed. */
+export interface RestoreReport extends Record<'added' | 'updated', Record<keyof Backup, number>> {
+  /** The names of the records in which the device's value was kept over a different one. */
+  conflicts: string[];
+}
+
+/** Adds what `backup` has and the device lacks. It removes nothing. */
 export async function mergeBackup(
-  { teams, matches }: Backup,
-  holderOf: (ids: { team?: string; match?: string }) => OwnerRepository,
+  backup: Backup,
+  getHolder: (ids: { ruleSet?: string; team?: string; match?: string }) => OwnerRepository,
+  options?: ImportOptions,
 ) {
-  const restored = { teams: 0, matches: 0 };
-  for (const team of teams) {
-    if (await importTeam(holderOf({ team: team.id }), team)) restored.teams += 1;
+  const report: RestoreReport = {
+    added: { ruleSets: 0, teams: 0, matches: 0 },
+    updated: { ruleSets: 0, teams: 0, matches: 0 },
+    conflicts: [],
+  };
+  async function restore(
+    kind: keyof Backup,
+    ref: RecordRef,
+    importInto: (repository: OwnerRepository) => Promise<ImportReport>,
+  ) {
+    const holder = getHolder({ [ref.entity]: ref.id });
+    const { change, hasConflict } = await importInto(holder);
+    if (change !== 'none') report[change][kind] += 1;
+    if (hasConflict) report.conflicts.push(getRecordName(holder, ref));
   }
-  for (const match of matches) {
-    if (await importMatch(holderOf({ match: match.record.id }), match)) restored.matches += 1;
+
+  for (const ruleSet of backup.ruleSets) {
+    const ref = { entity: 'ruleSet', id: ruleSet.id } as const;
+    await restore('ruleSets', ref, (holder) => importRuleSet(holder, ruleSet, options));
   }
-  return restored;
+  for (const team of backup.teams) {
+    const ref = { entity: 'team', id: team.id } as const;
+    await restore('teams', ref, (holder) => importTeam(holder, team, options));
+  }
+  for (const match of backup.matches) {
+    const ref = { entity: 'match', id: match.record.id } as const;
+    await restore('matches', ref, (holder) => importMatch(holder, match, options));
+  }
+  return report;
 }

@@ -1,24 +1,24 @@
 import { dequal } from 'dequal';
+import type { MatchCommand } from '@/core/commands/match';
+import { isStart } from '@/core/log/log';
 import { summarize } from '@/core/log/summary';
 import type { MatchLog } from '@/core/schemas/event';
-import type { MatchSummary } from '@/core/schemas/match';
+import type { MatchRecord, MatchSummary } from '@/core/schemas/match';
 import type { VersionedStorage } from './versionedStorage';
-import type { StoredMatch } from './entries';
+import type { MatchMetadata, StoredMatch } from './entries';
 import { toResult } from '@/lib/errors';
 import { packedLogSchema, packLog, type StoredLog } from './packedLog';
 import type { RecordCollection } from './collection';
 
 interface LogsDependencies {
   storage: VersionedStorage;
-  folder: string;
-  matches: RecordCollection<StoredMatch>;
+  keyPrefix: string;
+  matches: RecordCollection<MatchRecord, MatchCommand, 'invalid', MatchMetadata>;
   /** False for the guest, whose matches wait for no acknowledgement. */
   uploads: boolean;
   isOnScreen: (matchId: string) => boolean;
   onChange: () => void;
 }
-
-const LOGS_EVICTED_AT_ONCE = 50;
 
 /** What standings, brackets and a list's order depend on: a summary less its running score. */
 const standingOf = ({ summary }: StoredMatch) =>
@@ -35,7 +35,7 @@ export function fullerSummary(theirs: MatchSummary | null, events: MatchLog) {
 /** One owner's match logs, a key each, and the summaries that follow from them. */
 export function createLogs({
   storage,
-  folder,
+  keyPrefix,
   matches,
   uploads,
   isOnScreen,
@@ -45,7 +45,7 @@ export function createLogs({
   /** In memory: the logs of open matches, and those that a screen has asked for. */
   const entries = new Map<string, StoredLog>();
 
-  const keyOf = (id: string) => `${folder}/${id}`;
+  const keyOf = (id: string) => `${keyPrefix}/${id}`;
 
   function hold(log: StoredLog) {
     entries.set(log.record.id, log);
@@ -53,8 +53,7 @@ export function createLogs({
   }
 
   function entryFor({ record, events, unsent }: StoredLog): StoredMatch {
-    const entry =
-      matches.entries.get(record.id) ?? matches.entryWith({ record, edits: [record.updatedAt] });
+    const entry = matches.entries.get(record.id) ?? matches.createEntry(record);
     const own = summarize(events);
     const open = own?.status === 'live' || (uploads && unsent.size > 0);
     return { ...entry, summary: entry.behind ? fullerSummary(entry.summary, events) : own, open };
@@ -127,16 +126,15 @@ export function createLogs({
       if (log) await summarizeLog(log);
     },
 
-    /** Frees the oldest logs that the server holds whole. They are fetched again when opened. */
-    async evict() {
-      const lastEventOf = (id: string) => matches.entries.get(id)?.summary?.lastEventAt ?? '';
-      const ids = [...onDevice]
-        .filter((id) => uploads && !entries.has(id) && matches.entries.get(id)?.open === false)
-        .sort((a, b) => lastEventOf(a).localeCompare(lastEventOf(b)))
-        .slice(0, LOGS_EVICTED_AT_ONCE);
-      await storage.remove(ids.map(keyOf));
-      for (const id of ids) onDevice.delete(id);
-      return ids.length > 0;
+    /** Whether the server has the whole log of a closed match, to fetch when it is next opened. */
+    isEvictable: (id: string) =>
+      uploads && onDevice.has(id) && !isOnScreen(id) && matches.entries.get(id)?.open === false,
+
+    /** Whether the match was begun here, and the server is not known to have any start of it. */
+    isStartUnsent(id: string) {
+      const log = entries.get(id);
+      const start = log?.events.findLast(isStart);
+      return Boolean(start && log?.unsent.has(start.id) && !matches.entries.get(id)?.behind);
     },
 
     async remove(id: string) {

@@ -11,7 +11,7 @@ export interface StoredLog {
   /** The ids of the events that the server has not acknowledged. */
   unsent: ReadonlySet<string>;
   /** Those of them that it refused as invalid. */
-  setAside: ReadonlySet<string>;
+  rejected: ReadonlySet<string>;
   /** The server's events up to this cursor are all here. */
   cursor: number;
 }
@@ -20,21 +20,21 @@ export const emptyLog = (record: MatchRecord): StoredLog => ({
   record,
   events: [],
   unsent: new Set(),
-  setAside: new Set(),
+  rejected: new Set(),
   cursor: 0,
 });
 
 const UNSENT = 1;
-const SET_ASIDE = 2;
+const REJECTED = 2;
 
 /** A row an event, without field names or repeated ids, takes under a third of plain JSON. */
-export function packLog({ record, events, unsent, setAside, cursor }: StoredLog) {
+export function packLog({ record, events, unsent, rejected, cursor }: StoredLog) {
   const devices = [...new Set(events.map(({ deviceId }) => deviceId))];
   let time = 0;
   const rows = events.map(({ id, seq, type, set, team, payload, createdAt, deviceId }) => {
     const elapsed = Date.parse(createdAt) - time;
     time += elapsed;
-    const mark = setAside.has(id) ? SET_ASIDE : unsent.has(id) ? UNSENT : 0;
+    const mark = rejected.has(id) ? REJECTED : unsent.has(id) ? UNSENT : 0;
     return [id, mark, elapsed, devices.indexOf(deviceId), seq, type, set, team, payload];
   });
   return { record, cursor, devices, rows };
@@ -62,6 +62,6 @@ export const packedLogSchema: z.ZodType<StoredLog> = z
     }
     const markedFrom = (least: number) =>
       new Set(rows.filter(([, mark]) => mark >= least).map(([id]) => id));
-    const [unsent, setAside] = [markedFrom(UNSENT), markedFrom(SET_ASIDE)];
-    return { record, cursor, events: events.data, unsent, setAside };
+    const [unsent, rejected] = [markedFrom(UNSENT), markedFrom(REJECTED)];
+    return { record, cursor, events: events.data, unsent, rejected };
   });

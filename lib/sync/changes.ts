@@ -1,13 +1,12 @@
 import { dequal } from 'dequal';
-import { MAX_RECEIPTS_PER_PULL, type Changes, type MatchEntry } from '@/core/schemas/sync';
-import type { Entry } from '@/lib/api/syncApi';
-import type { Stored, StoredMatch } from '@/lib/storage/entries';
-import type { OwnerRepository } from '@/lib/storage/repository';
+import { PROTOCOL_VERSION } from '@/core/schemas/protocol';
+import type { MatchEntry, Publication } from '@/core/schemas/sync';
+import type { ReceivedChanges } from '@/lib/api/syncApi';
+import type { StoredMatch } from '@/lib/storage/entries';
 import { fullerSummary } from '@/lib/storage/logs';
-import type { RecordCollection } from '@/lib/storage/collection';
+import type { OwnerRepository } from '@/lib/storage/repository';
 import type { SyncContext } from './context';
 import { acceptDeletion } from './deletions';
-import { reconcileEntry } from './records';
 import { requeueRepository } from './requeue';
 
 /** Logs only grow, so the device lacks events when the server counts more than it has confirmed. */
@@ -25,40 +24,86 @@ function withProgress(
   return { ...mine, behind: true, summary: held ? fullerSummary(summary, held.events) : summary };
 }
 
-async function applyChanges(context: SyncContext, changes: Changes) {
-  const { repository } = context;
-  const deletedHere = new Set(repository.deletions().map(({ id }) => id));
-
-  async function receive<E extends Stored, T extends Entry>(
-    collection: RecordCollection<E>,
-    entries: T[],
-    complete: (mine: E, theirs: T) => E,
-  ) {
-    const changed: E[] = [];
-    for (const theirs of entries.filter(({ record }) => !deletedHere.has(record.id))) {
-      const entry = complete(await reconcileEntry(context, collection, theirs), theirs);
-      if (!dequal(entry, collection.entries.get(theirs.record.id))) changed.push(entry);
-    }
-    await collection.put(changed);
-  }
-
-  await receive(repository.team, changes.teams, (mine) => mine);
-  await receive(repository.tournament, changes.tournaments, (mine, { publication }) => ({
-    ...mine,
-    publication,
-  }));
-  await receive(repository.match, changes.matches, (mine, theirs) => ({
-    ...withProgress(repository, mine, theirs),
-    publication: theirs.publication,
-  }));
-  for (const ref of changes.deleted) await acceptDeletion(context, ref);
-  await context.afterChanges();
-  // Last, so that a crash repeats this page and misses nothing.
-  await repository.saveCursor(changes.cursor);
+/** The server forgets a slug only in a restore from a backup that predates the publishing. */
+function withPublication<E extends { publication: Publication }>(
+  entry: E,
+  publication: Publication,
+) {
+  const { published, closedByRestore } = entry.publication;
+  const wasLost = publication.slug === null && (published || closedByRestore);
+  return {
+    ...entry,
+    publication: wasLost ? { ...publication, closedByRestore: true } : publication,
+  };
 }
 
-/** Requeues the repository after a database restore. `firstPage` is the reply that reported it. */
-async function recoverFromRestore(context: SyncContext, firstPage: Changes) {
+function omitDeleted<T extends { record: { id: string } }>(
+  repository: OwnerRepository,
+  entries: T[],
+) {
+  const deletedIds = new Set(repository.deletions().map(({ id }) => id));
+  return entries.filter(({ record }) => !deletedIds.has(record.id));
+}
+
+/** Stores the server's match entries, and returns how many local ones changed. */
+export const receiveMatches = (repository: OwnerRepository, entries: MatchEntry[]) =>
+  repository.match.putReplayed(
+    omitDeleted(repository, entries).map((entry) =>
+      withPublication(
+        withProgress(repository, repository.match.rebase(entry), entry),
+        entry.publication,
+      ),
+    ),
+  );
+
+/** Stores the records of `page`, and returns how many local entries changed. */
+async function receiveRecords(repository: OwnerRepository, page: ReceivedChanges) {
+  const { ruleSet, team, tournament } = repository;
+  const counts = [
+    await ruleSet.putReplayed(
+      omitDeleted(repository, page.ruleSets).map((entry) => ruleSet.rebase(entry)),
+    ),
+    await team.putReplayed(omitDeleted(repository, page.teams).map((entry) => team.rebase(entry))),
+    // Before the tournaments, whose commands are replayed against the summaries.
+    await receiveMatches(repository, page.matches),
+    await tournament.putReplayed(
+      omitDeleted(repository, page.tournaments).map((entry) =>
+        withPublication(tournament.rebase(entry), entry.publication),
+      ),
+    ),
+  ];
+  return counts.reduce((sum, count) => sum + count);
+}
+
+function listSkippedIds(previousIds: string[], page: ReceivedChanges) {
+  const entries = [...page.ruleSets, ...page.teams, ...page.tournaments, ...page.matches];
+  const readIds = new Set(
+    [...entries.map(({ record }) => record), ...page.deleted].map(({ id }) => id),
+  );
+  return [...new Set([...previousIds, ...page.skippedIds])].filter((id) => !readIds.has(id));
+}
+
+async function applyPage(context: SyncContext, page: ReceivedChanges) {
+  const { pullState } = context.repository;
+  const changedCount = await receiveRecords(context.repository, page);
+  for (const ref of page.deleted) await acceptDeletion(context, ref);
+  await context.afterChanges();
+
+  const previous = pullState.get();
+  const next = {
+    ...previous,
+    epoch: page.epoch,
+    protocol: page.more ? previous.protocol : PROTOCOL_VERSION,
+    skippedIds: listSkippedIds(previous.skippedIds, page),
+  };
+  const isUnchanged = changedCount + page.deleted.length === 0 && dequal(next, previous);
+  // Last, so that a crash repeats this page and misses nothing.
+  if (isUnchanged && previous.cursor > 0) pullState.advanceInMemory(page.cursor);
+  else await pullState.save({ ...next, cursor: page.cursor });
+}
+
+/** Requeues the repository after a database restore. `firstPage` is the first of the new epoch. */
+async function recoverFromRestore(context: SyncContext, firstPage: ReceivedChanges) {
   const deletions = [...firstPage.deleted];
   let page = firstPage;
   while (page.more) {
@@ -69,24 +114,33 @@ async function recoverFromRestore(context: SyncContext, firstPage: Changes) {
     // Deletions go first: a requeued log would survive its deletion as a copy.
     for (const ref of deletions) await acceptDeletion(context, ref);
     await requeueRepository(context);
+    // Last, so that the restore is detected again after a crash.
+    await context.repository.pullState.save({ cursor: 0, epoch: firstPage.epoch });
   });
 }
 
-/** Applies the server's changes, and checks that it still has every write that this device saw. */
+/** Results do not raise a tournament's version, yet they can make its unsent commands fail. */
+function replayTournaments({ tournament }: OwnerRepository, ids: ReadonlySet<string | null>) {
+  const unsent = [...tournament.unsynced.values()].filter(({ base }) => ids.has(base.id));
+  return tournament.putReplayed(unsent.map(tournament.replay));
+}
+
+/** Applies every page of the server's changes. */
 export async function pullChanges(context: SyncContext) {
   const { repository, api } = context;
-  const cursor = repository.cursor();
-  const receipts = repository.acknowledgements.getReceipts().slice(0, MAX_RECEIPTS_PER_PULL);
-  const hasMoreReceipts = receipts.length === MAX_RECEIPTS_PER_PULL;
-  const changes = await api.changes(cursor, [cursor, ...receipts]);
-  if (changes.restored) {
-    await recoverFromRestore(context, changes);
-  } else {
-    await repository.runExclusive(async () => {
-      // Until every receipt is verified, `changes` may come from a restored database.
-      if (!hasMoreReceipts) await applyChanges(context, changes);
-      await repository.acknowledgements.removeReceipts(receipts);
-    });
+  const playedTournamentIds = new Set<string | null>();
+  for (let hasMore = true; hasMore;) {
+    const { cursor, epoch } = repository.pullState.get();
+    const page = await api.changes(cursor);
+    const hasSynced = cursor > 0 || repository.records().length > 0;
+    if (page.epoch !== epoch && hasSynced) {
+      await recoverFromRestore(context, page);
+      continue;
+    }
+    await repository.runExclusive(() => applyPage(context, page));
+    for (const { record } of page.matches) playedTournamentIds.add(record.tournamentId);
+    hasMore = page.more;
   }
-  if (changes.restored || changes.more || hasMoreReceipts) await pullChanges(context);
+  // Only now: a later page may have shown that the server had applied those commands already.
+  await repository.runExclusive(() => replayTournaments(repository, playedTournamentIds));
 }

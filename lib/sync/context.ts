@@ -1,5 +1,5 @@
+import type { RecordRef } from '@/core/schemas/sync';
 import type { CallerApi } from '@/lib/api/syncApi';
-import type { RecordRef } from '@/lib/storage/entries';
 import type { OwnerRepository } from '@/lib/storage/repository';
 
 /** What each step of sync works with. */

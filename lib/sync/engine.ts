@@ -66,14 +66,17 @@ export function createSyncEngine(parts: SyncContext, onStatus: (status: SyncStat
     if (state === 'offline') throw new AppError('unreachable');
     if (state !== 'online') throw new AppError('unauthorized');
     return work().catch((error: unknown) => {
-      if (hasErrorCode(error, 'unauthorized')) enter('paused');
+      if (hasErrorCode(error, 'unauthorized', 'accountDeleted')) enter('paused');
       throw error;
     });
   }
 
   /** What is new goes up first. What has failed goes last, so that it holds up nothing else. */
   function dueItems() {
-    const outgoing = uploads(context, (id) => link?.isCarrying(id) ?? false);
+    const outgoing = uploads(context, {
+      isInFlight: (eventId) => link?.isCarrying(eventId) ?? false,
+      getAttemptCount: retries.attemptsAt,
+    });
     const untried = outgoing.filter(({ id }) => retries.attemptsAt(id) === 0);
     if (untried.length > 0) return untried;
     return [...outgoing, ...(mustPull ? [pull] : []), ...downloads(context)]

@@ -16,7 +16,7 @@ export function queueOf(log: StoredLog) {
   const known = queues.get(log);
   if (known) return known;
   const events = log.events
-    .filter(({ id }) => log.unsent.has(id) && !log.setAside.has(id))
+    .filter(({ id }) => log.unsent.has(id) && !log.rejected.has(id))
     .sort((a, b) => a.seq - b.seq);
   const queue = { events, pending: events.filter((event) => !isStart(event)).length };
   queues.set(log, queue);
@@ -37,7 +37,7 @@ function confirmed(log: StoredLog, events: MatchEvent[], storedIds: string[] = [
     ...log,
     events: events.length > 0 ? mergeEvents(log.events, events) : log.events,
     unsent: lessStored(log.unsent),
-    setAside: lessStored(log.setAside),
+    rejected: lessStored(log.rejected),
   };
 }
 
@@ -51,14 +51,8 @@ const updateLog = (
     if (log) await repository.log.write(update(log));
   });
 
-/** Marks the events of `reply` as sent, after saving the receipt that the next pull verifies. */
-export async function acknowledgeEvents(context: SyncContext, reply: PushReply) {
-  const { runExclusive, acknowledgements } = context.repository;
-  await runExclusive(() => acknowledgements.addReceipt(reply.change));
-  await updateLog(context, reply.matchId, (log) =>
-    confirmed(log, reply.merged ?? [], reply.stored),
-  );
-}
+export const acknowledgeEvents = (context: SyncContext, reply: PushReply) =>
+  updateLog(context, reply.matchId, (log) => confirmed(log, reply.merged ?? [], reply.stored));
 
 /** A refused batch is halved until the event at fault stands alone, and only that is set aside. */
 export async function sendEvents(context: SyncContext, matchId: string, queued: MatchEvent[]) {
@@ -78,7 +72,7 @@ export async function sendEvents(context: SyncContext, matchId: string, queued: 
     }
     await updateLog(context, matchId, (log) => ({
       ...log,
-      setAside: new Set([...log.setAside, ...events.map(({ id }) => id)]),
+      rejected: new Set([...log.rejected, ...events.map(({ id }) => id)]),
     }));
   }
 }

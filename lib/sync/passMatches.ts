@@ -45,7 +45,8 @@ export async function mergeKeptCopies(pass: OwnerRepository, home: OwnerReposito
     for (const copyId of listCopyIds(id)) {
       const copy = await readWholeMatch(home, copyId);
       if (!copy) continue;
-      await importMatch(pass, { ...copy, record: { ...copy.record, id, tournamentId, fixtureId } });
+      const match = { ...copy, record: { ...copy.record, id, tournamentId, fixtureId } };
+      await importMatch(pass, match, { overwrite: true });
       const isPublished = home.match.entries.get(copyId)?.publication.published;
       if (!isPublished) await home.delete({ entity: 'match', id: copyId });
     }

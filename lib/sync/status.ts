@@ -1,5 +1,5 @@
-import { pairingText } from '@/lib/i18n/text';
-import type { RecordRef } from '@/lib/storage/entries';
+import type { RecordRef } from '@/core/schemas/sync';
+import { getRecordName } from '@/lib/storage/recordName';
 import type { OwnerRepository } from '@/lib/storage/repository';
 import type { SyncContext } from './context';
 import { queueOf } from './events';
@@ -12,8 +12,8 @@ interface Backlog {
   /** Unsent teams, tournaments, match records and deletions. */
   pendingRecords: number;
   /** What the server refused as invalid: a record, or some of a match's events. */
-  setAside: (RecordRef & { name: string })[];
-  /** Whether the server lacks anything, including set-aside items and `matchStart` events. */
+  rejected: (RecordRef & { name: string })[];
+  /** Whether the server lacks anything, including rejected items and `matchStart` events. */
   hasUnsent: boolean;
 }
 
@@ -26,28 +26,22 @@ export interface SyncStatus extends Backlog {
   lastSyncedAt: string | null;
 }
 
-function nameOf(repository: OwnerRepository, { entity, id }: RecordRef) {
-  if (entity !== 'match') return repository[entity].entries.get(id)?.record.name ?? '';
-  const teams = repository.match.entries.get(id)?.summary?.teams ?? [];
-  return pairingText(teams);
-}
-
-export const listSetAside = (repository: OwnerRepository): RecordRef[] => [
-  ...repository.unsentRecords({ setAside: true }),
+export const listRejected = (repository: OwnerRepository): RecordRef[] => [
+  ...repository.unsentRecords({ isRejected: true }),
   ...[...repository.log.entries]
-    .filter(([id, log]) => log.setAside.size > 0 && !repository.match.entries.get(id)?.setAside)
+    .filter(([id, log]) => log.rejected.size > 0 && !repository.match.entries.get(id)?.isRejected)
     .map(([id]) => ({ entity: 'match' as const, id })),
 ];
 
 function getUnsentItems(repository: OwnerRepository) {
-  const records = repository.unsentRecords({ setAside: false });
-  const setAside = listSetAside(repository);
+  const records = repository.unsentRecords({ isRejected: false });
+  const rejected = listRejected(repository);
   const hasUnsent =
     records.length > 0 ||
-    setAside.length > 0 ||
+    rejected.length > 0 ||
     repository.deletions().length > 0 ||
     [...repository.log.entries.values()].some(({ unsent }) => unsent.size > 0);
-  return { records, setAside, hasUnsent };
+  return { records, rejected, hasUnsent };
 }
 
 export function getBacklog({ repository, covers }: SyncContext): Backlog {
@@ -57,12 +51,12 @@ export function getBacklog({ repository, covers }: SyncContext): Backlog {
     pendingEvents += pending;
     if (pending > 0 && !covers({ entity: 'match', id })) uncoveredEvents += pending;
   }
-  const { records, setAside, hasUnsent } = getUnsentItems(repository);
+  const { records, rejected, hasUnsent } = getUnsentItems(repository);
   return {
     pendingEvents,
     uncoveredEvents,
     pendingRecords: records.filter(covers).length + repository.deletions().length,
-    setAside: setAside.map((ref) => ({ ...ref, name: nameOf(repository, ref) })),
+    rejected: rejected.map((ref) => ({ ...ref, name: getRecordName(repository, ref) })),
     hasUnsent,
   };
 }

@@ -2,13 +2,14 @@ import type { PassScope } from '@/core/schemas/account';
 import type { Context } from '../context';
 import { Failure } from '../failure';
 import { preparePassLookup } from './passes';
-import { prepareSessionLookup } from './sessions';
+import { isDeletedSession, prepareSessionLookup } from './sessions';
 
 interface OnAccount {
   /** The account whose records the caller works on. */
   ownerId: string;
   /** Its change counter as the call began. */
   latestChange: number;
+  epoch: number;
 }
 
 export interface AccountCaller extends OnAccount {
@@ -29,7 +30,9 @@ export function prepareCallerLookup(context: Context) {
 
   return async (token: string | undefined): Promise<Caller> => {
     const caller = token && ((await findPass(token)) ?? (await findSession(token)));
-    if (!caller) throw new Failure('unauthorized', 'The token is missing, revoked or expired.');
-    return caller;
+    if (caller) return caller;
+    throw token && (await isDeletedSession(context.db, token))
+      ? new Failure('accountDeleted', 'The account has been deleted.')
+      : new Failure('unauthorized', 'The token is missing, revoked or expired.');
   };
 }

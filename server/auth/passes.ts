@@ -40,6 +40,7 @@ export function preparePassLookup(context: Context) {
       court,
       endsAt: tournaments.endsAt,
       latestChange: accounts.change,
+      epoch: accounts.epoch,
     })
     .from(passes)
     .innerJoin(tournaments, hasKey(tournaments, { ownerId, id: tournamentId }))

@@ -2,7 +2,8 @@ import { millisecondsInDay } from 'date-fns/constants';
 import { and, eq, gt, lt, sql } from 'drizzle-orm';
 import type { Session } from '@/core/schemas/account';
 import type { Context } from '../context';
-import { accounts, sessions } from '../db/schema';
+import type { Queries } from '../db/database';
+import { accounts, deletedSessions, sessions } from '../db/schema';
 import { write } from '../db/write';
 import { Failure } from '../failure';
 import type { AccountCaller } from './callers';
@@ -36,6 +37,7 @@ export function prepareSessionLookup(context: Context) {
       ownerId: sessions.ownerId,
       tokenHash: sessions.tokenHash,
       latestChange: accounts.change,
+      epoch: accounts.epoch,
     })
     .from(sessions)
     .innerJoin(accounts, eq(accounts.id, sessions.ownerId))
@@ -52,6 +54,9 @@ export function prepareSessionLookup(context: Context) {
     return session && { kind: 'account', ...session };
   };
 }
+
+export const isDeletedSession = async (db: Queries, token: string) =>
+  (await db.$count(deletedSessions, eq(deletedSessions.tokenHash, hashOf(token)))) > 0;
 
 export const signOut = (context: Context, { ownerId, tokenHash }: AccountCaller) =>
   write(context, { kind: 'access', ownerId }, (tx) =>

@@ -2,7 +2,7 @@ import { and, eq, getTableColumns, gt, lte, sql } from 'drizzle-orm';
 import type { MatchEvent } from '@/core/schemas/event';
 import type { MatchSummary } from '@/core/schemas/match';
 import { columnArrays, unnested } from './bulk';
-import { buildChangeNumberCtes } from './changeNumbers';
+import { buildCounterCte } from './changeNumbers';
 import type { Queries } from './database';
 import { hasKey, KEY_PLACEHOLDERS, type RecordKey } from './queryHelpers';
 import { events, matches } from './schema';
@@ -37,7 +37,7 @@ interface Insertion {
  * and notifies. It gives the new change number, or nothing if the match has changed meanwhile.
  */
 export function prepareEventInsert(db: Queries) {
-  const { counter, history } = buildChangeNumberCtes(db, KEY_PLACEHOLDERS.ownerId);
+  const counter = buildCounterCte(db, KEY_PLACEHOLDERS.ownerId);
   const match = db.$with('match').as(
     db
       .update(matches)
@@ -58,7 +58,7 @@ export function prepareEventInsert(db: Queries) {
       .returning({ id: events.id }),
   );
   const statement = db
-    .with(counter, history, match, inserted)
+    .with(counter, match, inserted)
     .select({ change: match.change, notified: notify(sql.placeholder('payload')) })
     .from(match)
     .prepare('insert_events');

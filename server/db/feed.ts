@@ -16,6 +16,7 @@ const noticeSchema = z.union([
   z.object({ kind: z.literal('match'), ownerId: id, id, tournamentId: id.nullable() }),
   z.object({ kind: z.literal('tournament'), ownerId: id, id }),
   z.object({ kind: z.literal('team'), ownerId: id, id }),
+  z.object({ kind: z.literal('ruleSet'), ownerId: id, id }),
   z.object({ kind: z.literal('access'), ownerId: id }),
   z.object({ kind: z.literal('account'), ownerId: id }),
 ]);

@@ -3,28 +3,19 @@ import type { MatchRecord } from '@/core/schemas/match';
 import type { MatchEntry } from '@/core/schemas/sync';
 import type { Queries } from './database';
 import type { RecordNotice } from './feed';
+import { toPublication } from './publication';
 import { hasKey, type KeyInQuery, type RecordKey } from './queryHelpers';
 import { matches } from './schema';
 import type { Revision } from './write';
 
 export function toMatchEntry(row: typeof matches.$inferSelect): MatchEntry {
-  const {
-    ownerId,
-    change,
-    storedAt,
-    version,
-    summary,
-    published,
-    slug,
-    showNames,
-    publicationVersion,
-    ...record
-  } = row;
+  const { id, updatedAt, tournamentId, fixtureId, court, referee, remarks, scheduledAt } = row;
+  const columns = { id, updatedAt, tournamentId, fixtureId, court, referee, remarks, scheduledAt };
   return {
-    record,
-    version,
-    summary,
-    publication: { published, slug, showNames, version: publicationVersion },
+    record: { ...columns, ...row.otherFields },
+    version: row.version,
+    summary: row.summary,
+    publication: toPublication(row),
   };
 }
 
@@ -38,7 +29,19 @@ export const inTournament = ({ ownerId, id }: KeyInQuery) =>
   and(eq(matches.ownerId, ownerId), eq(matches.tournamentId, id));
 
 export async function saveMatch(tx: Queries, record: MatchRecord, revision: Revision) {
-  const row = { ...record, ...revision };
+  const {
+    id,
+    updatedAt,
+    tournamentId,
+    fixtureId,
+    court,
+    referee,
+    remarks,
+    scheduledAt,
+    ...otherFields
+  } = record;
+  const columns = { id, updatedAt, tournamentId, fixtureId, court, referee, remarks, scheduledAt };
+  const row = { ...columns, otherFields, ...revision };
   await tx
     .insert(matches)
     .values(row)

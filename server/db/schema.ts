@@ -1,4 +1,5 @@
 export * from './tables/accounts';
 export * from './tables/matches';
+export * from './tables/ruleSets';
 export * from './tables/teams';
 export * from './tables/tournaments';

@@ -16,23 +16,27 @@ export async function readTeams(db: Queries, where: SQL | undefined): Promise<Te
       },
     },
   });
-  return rows.map(({ version, ...record }) => ({ record, version }));
+  return rows.map(({ version, otherFields, ...team }) => {
+    const roster = team.players.map(({ otherFields, ...player }) => ({
+      ...player,
+      ...otherFields,
+    }));
+    return { record: { ...team, ...otherFields, players: roster }, version };
+  });
 }
 
-export async function saveTeam(
-  tx: Queries,
-  { players: roster, ...team }: Team,
-  revision: Revision,
-) {
+export async function saveTeam(tx: Queries, team: Team, revision: Revision) {
   const { ownerId } = revision;
-  const row = { ...team, ...revision };
+  const { id: teamId, name, code, colour, updatedAt, players: roster, ...otherFields } = team;
+  const row = { id: teamId, name, code, colour, updatedAt, otherFields, ...revision };
   await tx
     .insert(teams)
     .values(row)
     .onConflictDoUpdate({ target: [teams.ownerId, teams.id], set: row });
-  await tx.delete(players).where(and(eq(players.ownerId, ownerId), eq(players.teamId, team.id)));
+  await tx.delete(players).where(and(eq(players.ownerId, ownerId), eq(players.teamId, teamId)));
   if (roster.length === 0) return;
-  await tx
-    .insert(players)
-    .values(roster.map((player, position) => ({ ...player, ownerId, teamId: team.id, position })));
+  const playerRows = roster.map(({ id, number, name, role, ...otherFields }, position) => {
+    return { ownerId, teamId, position, id, number, name, role, otherFields };
+  });
+  await tx.insert(players).values(playerRows);
 }

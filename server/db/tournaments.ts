@@ -5,6 +5,7 @@ import { getTournamentEnd } from '@/core/tournament/clock';
 import { matchIdOf } from '@/core/tournament/ids';
 import { insertAll } from './bulk';
 import type { Queries } from './database';
+import { toPublication } from './publication';
 import { hasKey, type KeyInQuery, type RecordKey } from './queryHelpers';
 import { fixtures, passes, tombstones, tournaments } from './schema';
 import type { Revision } from './write';
@@ -23,7 +24,7 @@ export async function readTournaments(
     },
   });
   return rows.map((row) => {
-    const { id, name, updatedAt, version, published, slug, showNames } = row;
+    const { id, name, updatedAt, version } = row;
     const schedule = row.schedule && {
       ...row.schedule,
       fixtures: row.fixtures.map(({ group, places, ...fixture }) => ({
@@ -35,7 +36,7 @@ export async function readTournaments(
     return {
       record: { ...row.setup, id, name, schedule, updatedAt },
       version,
-      publication: { published, slug, showNames, version: row.publicationVersion },
+      publication: toPublication(row),
     };
   });
 }

@@ -1,6 +1,6 @@
 import { sql, type Placeholder } from 'drizzle-orm';
 import { Failure } from '../failure';
-import { buildChangeNumberCtes } from './changeNumbers';
+import { buildCounterCte } from './changeNumbers';
 import { transaction, type Database, type Queries } from './database';
 import { CHANNEL, type Feed, type Notice } from './feed';
 
@@ -26,9 +26,9 @@ export const write = <T>(
 ) =>
   feed.announce(notice, (payload) =>
     transaction(db, async (tx) => {
-      const { counter, history } = buildChangeNumberCtes(tx, notice.ownerId);
-      const [account] = await tx.with(counter, history).select().from(counter);
-      if (!account) throw new Failure('unauthorized', 'The account has been deleted.');
+      const counter = buildCounterCte(tx, notice.ownerId);
+      const [account] = await tx.with(counter).select().from(counter);
+      if (!account) throw new Failure('accountDeleted', 'The account has been deleted.');
       const result = await work(tx, account.change);
       await tx.execute(sql`select ${notify(payload)}`);
       return result;

@@ -3,6 +3,7 @@ import type { Logger } from 'pino';
 import * as z from 'zod';
 import { FAILURE_STATUS } from '@/core/schemas/failure';
 import { asFailure, Failure } from '../failure';
+import { getProtocol } from './protocol';
 
 export const noSuchAddress = () => new Failure('notFound', 'There is nothing at this address.');
 
@@ -21,13 +22,13 @@ function asUnreadable(error: unknown) {
 
 export const sendRefusals =
   (logger: Logger): ErrorRequestHandler =>
-  (error, _request, response, _next) => {
-    const { code, body } = asUnreadable(error) ?? asFailure(error, logger);
+  (error, request, response, _next) => {
+    const failure = asUnreadable(error) ?? asFailure(error, logger);
     if (response.headersSent) response.destroy();
     else
       response
-        .status(FAILURE_STATUS[code])
+        .status(FAILURE_STATUS[failure.code])
         .type('json')
         .set('Cache-Control', 'no-store')
-        .json(body);
+        .json(failure.toBody(getProtocol(request)));
   };

@@ -1,6 +1,8 @@
 import { Router } from 'express';
 import type * as z from 'zod';
 import { matchRecordSchema } from '@/core/schemas/match';
+import { PROTOCOL_HEADER } from '@/core/schemas/protocol';
+import { ruleSetSchema } from '@/core/schemas/ruleSet';
 import { publishRequestSchema, putSchema } from '@/core/schemas/sync';
 import { teamSchema } from '@/core/schemas/team';
 import { tournamentSchema } from '@/core/schemas/tournament';
@@ -9,10 +11,11 @@ import type { Caller } from '../auth/callers';
 import type { Context } from '../context';
 import { Failure } from '../failure';
 import { bodyReader } from '../http/body';
+import { getProtocol } from '../http/protocol';
 import { callerHandlers, idIn } from '../http/requests';
-import { deleteMatch, deleteTeam, deleteTournament } from '../sync/deleting';
+import { deleteMatch, deleteRuleSet, deleteTeam, deleteTournament } from '../sync/deleting';
 import { setPublication, type Publishable } from '../sync/publishing';
-import { putMatch, putTeam, putTournament, type Put } from '../sync/saving';
+import { putMatch, putRuleSet, putTeam, putTournament, type Put } from '../sync/saving';
 
 const readPublishRequest = bodyReader(publishRequestSchema, '1kb');
 
@@ -23,14 +26,22 @@ export function recordRoutes(context: Context) {
     schema: z.ZodType<Put<T>>,
     limit: string,
     save: (context: Context, caller: Caller, put: Put<T>) => Promise<object | undefined>,
+    { minProtocol = 1 } = {},
   ) {
     const readPut = bodyReader(schema, limit);
     return withCaller(async (caller, request) => {
+      const protocol = getProtocol(request);
+      if (protocol < minProtocol) {
+        throw new Failure(
+          'updateRequired',
+          `Update the app: this call needs the header ${PROTOCOL_HEADER}: ${minProtocol}.`,
+        );
+      }
       const put = await readPut(request);
       if (put.record.id !== idIn(request)) {
         throw new Failure('invalid', 'record.id: must be the id in the address');
       }
-      return save(context, caller, put);
+      return save(context, caller, { ...put, protocol });
     });
   }
 
@@ -50,13 +61,18 @@ export function recordRoutes(context: Context) {
     );
 
   return Router()
+    .put('/rule-sets/:id', saving(putSchema(ruleSetSchema), '20kb', putRuleSet))
+    .delete('/rule-sets/:id', deleting(deleteRuleSet))
     .put('/teams/:id', saving(putSchema(teamSchema), '100kb', putTeam))
     .delete('/teams/:id', deleting(deleteTeam))
-    .put('/matches/:id', saving(putSchema(matchRecordSchema), '20kb', putMatch))
+    .put('/matches/:id', saving(putSchema(matchRecordSchema), '100kb', putMatch))
     .delete('/matches/:id', deleting(deleteMatch))
     .post('/matches/:id/publish', publishing('match'))
     .delete('/matches/:id/publish', unpublishing('match'))
-    .put('/tournaments/:id', saving(putSchema(tournamentSchema), '3mb', putTournament))
+    .put(
+      '/tournaments/:id',
+      saving(putSchema(tournamentSchema), '3mb', putTournament, { minProtocol: 2 }),
+    )
     .delete('/tournaments/:id', deleting(deleteTournament))
     .post('/tournaments/:id/publish', publishing('tournament'))
     .delete('/tournaments/:id/publish', unpublishing('tournament'));

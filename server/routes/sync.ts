@@ -1,25 +1,26 @@
 import { Router, type Request } from 'express';
 import * as z from 'zod';
-import { cursorSchema, MAX_RECEIPTS_PER_PULL, pushRequestSchema } from '@/core/schemas/sync';
+import { cursorSchema, pushRequestSchema } from '@/core/schemas/sync';
 import type { Caller } from '../auth/callers';
 import type { Context } from '../context';
-import { hasLostChanges } from '../db/changeNumbers';
 import type { Queries } from '../db/database';
 import { bodyReader } from '../http/body';
+import { getProtocol } from '../http/protocol';
 import { callerHandlers, idIn, numeral } from '../http/requests';
 import { accountChanges, noChanges } from '../sync/changes';
 import { downloadMatch, storeEvents } from '../sync/events';
 import { passChanges } from '../sync/passChanges';
+import { toProtocol1Changes, toProtocol1Match } from '../sync/protocol1';
 import { parseInput } from '../validation';
 
 const readPush = bodyReader(pushRequestSchema, '2mb');
 const sinceSchema = z.object({ since: numeral(cursorSchema).default(0) });
-/** `verify` is a comma-separated list of a device's cursor and receipts. */
+/** In protocol 1, `verify` is a comma-separated list of change numbers that the device has seen. */
 const verifySchema = z.object({
   verify: z
     .string()
     .transform((list) => list.split(','))
-    .pipe(z.array(numeral(cursorSchema)).max(MAX_RECEIPTS_PER_PULL + 1))
+    .pipe(z.array(numeral(cursorSchema)))
     .default([]),
 });
 
@@ -27,13 +28,6 @@ const verifySchema = z.object({
 function cursorIn(request: Request, { latestChange }: Caller) {
   const { since } = parseInput(sinceSchema, request.query);
   return since > latestChange ? 0 : since;
-}
-
-function detectRestore(db: Queries, { ownerId, latestChange }: Caller, request: Request) {
-  const { verify } = parseInput(verifySchema, request.query);
-  // 0 and `latestChange` are always valid, so an idle poll needs no query.
-  const numbers = verify.filter((number) => number !== 0 && number !== latestChange);
-  return hasLostChanges(db, ownerId, numbers);
 }
 
 async function readChangesPage(db: Queries, caller: Caller, since: number) {
@@ -59,14 +53,22 @@ export function syncRoutes(context: Context) {
     .get(
       '/sync/changes',
       withCaller(async (caller, request) => {
-        const restored = await detectRestore(db, caller, request);
-        return { ...(await readChangesPage(db, caller, cursorIn(request, caller))), restored };
+        const page = await readChangesPage(db, caller, cursorIn(request, caller));
+        const changes = { ...page, epoch: caller.epoch };
+        if (getProtocol(request) > 1) return changes;
+        return toProtocol1Changes(changes, parseInput(verifySchema, request.query).verify);
       }),
     )
     .get(
       '/matches/:id',
-      withCaller((caller, request) =>
-        downloadMatch(context, caller, idIn(request), cursorIn(request, caller)),
-      ),
+      withCaller(async (caller, request) => {
+        const match = await downloadMatch(
+          context,
+          caller,
+          idIn(request),
+          cursorIn(request, caller),
+        );
+        return getProtocol(request) > 1 ? match : toProtocol1Match(match);
+      }),
     );
 }

@@ -3,12 +3,14 @@ import type { Changes } from '@/core/schemas/sync';
 import type { Caller } from '../auth/callers';
 import type { Queries } from '../db/database';
 import { readMatches } from '../db/matches';
-import { accounts, matches, teams, tombstones, tournaments } from '../db/schema';
+import { readRuleSets } from '../db/ruleSets';
+import { accounts, matches, ruleSets, teams, tombstones, tournaments } from '../db/schema';
 import { readTeams } from '../db/teams';
 import { readTournaments } from '../db/tournaments';
 
 /** The most rows of each table in one page. A tournament can be a megabyte. */
 const PAGE = [
+  { table: ruleSets, rows: 200 },
   { table: teams, rows: 200 },
   { table: tournaments, rows: 5 },
   { table: matches, rows: 500 },
@@ -17,11 +19,12 @@ const PAGE = [
 
 type Changing = (typeof PAGE)[number]['table'];
 
-export type ChangesPage = Omit<Changes, 'restored'>;
+export type ChangesPage = Omit<Changes, 'epoch'>;
 
 export const noChanges = (cursor: number): ChangesPage => ({
   cursor,
   more: false,
+  ruleSets: [],
   teams: [],
   tournaments: [],
   matches: [],
@@ -55,6 +58,7 @@ export async function accountChanges(
   return {
     cursor,
     more: cursor < latestChange,
+    ruleSets: await readRuleSets(db, changedUpTo(ruleSets, cursor)),
     teams: await readTeams(db, changedUpTo(teams, cursor)),
     tournaments: await readTournaments(db, changedUpTo(tournaments, cursor)),
     matches: await readMatches(db, changedUpTo(matches, cursor)),

@@ -4,23 +4,29 @@ import { insertAll } from '../db/bulk';
 import type { Queries } from '../db/database';
 import { inTournament, matchNotice } from '../db/matches';
 import { hasKey, type RecordKey } from '../db/queryHelpers';
-import { fixtures, matches, teams, tombstones, tournaments } from '../db/schema';
+import { fixtures, matches, ruleSets, teams, tombstones, tournaments } from '../db/schema';
 import { scheduledMatchIds } from '../db/tournaments';
 import { write, type Storage } from '../db/write';
 import { Failure } from '../failure';
 
 /** An unknown id gets a tombstone too, since its PUT may still be on the way. */
-const bury = (tx: Queries, entity: Entity, keys: RecordKey[], change: number) =>
+const insertTombstones = (tx: Queries, entity: Entity, keys: RecordKey[], change: number) =>
   insertAll(
     tx,
     tombstones,
     keys.map((key) => ({ ...key, entity, change })),
   );
 
+export const deleteRuleSet = (storage: Storage, key: RecordKey) =>
+  write(storage, { kind: 'ruleSet', ...key }, async (tx, change) => {
+    await tx.delete(ruleSets).where(hasKey(ruleSets, key));
+    await insertTombstones(tx, 'ruleSet', [key], change);
+  });
+
 export const deleteTeam = (storage: Storage, key: RecordKey) =>
   write(storage, { kind: 'team', ...key }, async (tx, change) => {
     await tx.delete(teams).where(hasKey(teams, key));
-    await bury(tx, 'team', [key], change);
+    await insertTombstones(tx, 'team', [key], change);
   });
 
 export const deleteMatch = async (storage: Storage, key: RecordKey) =>
@@ -30,7 +36,7 @@ export const deleteMatch = async (storage: Storage, key: RecordKey) =>
       throw new Failure('forbidden', "A fixture's match can be reset, but not deleted alone.");
     }
     await tx.delete(matches).where(hasKey(matches, key));
-    await bury(tx, 'match', [key], change);
+    await insertTombstones(tx, 'match', [key], change);
   });
 
 /** Its fixtures' matches go with it. Those of a discarded schedule are ordinary matches, and stay. */
@@ -41,6 +47,6 @@ export const deleteTournament = (storage: Storage, key: RecordKey) =>
       .where(and(inTournament(key), inArray(matches.id, scheduledMatchIds(tx, key))))
       .returning({ ownerId: matches.ownerId, id: matches.id });
     await tx.delete(tournaments).where(hasKey(tournaments, key));
-    await bury(tx, 'match', deleted, change);
-    await bury(tx, 'tournament', [key], change);
+    await insertTombstones(tx, 'match', deleted, change);
+    await insertTombstones(tx, 'tournament', [key], change);
   });

@@ -3,6 +3,7 @@ import pLimit from 'p-limit';
 import type { RawData, WebSocket } from 'ws';
 import * as z from 'zod';
 import { idSchema } from '@/core/schemas/common';
+import { FAILURE_STATUS } from '@/core/schemas/failure';
 import { appMessageSchema, type ServerMessage } from '@/core/schemas/sync';
 import { concerns } from '../auth/access';
 import type { Caller } from '../auth/callers';
@@ -30,6 +31,7 @@ export function serveDevice(
   const inTurn = pLimit(1);
   const following = context.feed.follow(hear);
   let greeted: { token: string; caller: Caller } | undefined;
+  let protocol = 1;
   let eventInHand: string | null = null;
   let answering = true;
   let nudges: 'none' | 'sent' | 'due' = 'none';
@@ -50,9 +52,10 @@ export function serveDevice(
   }
 
   function refuse(error: unknown) {
-    const { code, body } = asFailure(error, context.logger);
-    send({ type: 'refused', eventId: eventInHand, ...body });
-    if (code === 'unauthorized' || !greeted) socket.close(POLICY_VIOLATION);
+    const failure = asFailure(error, context.logger);
+    send({ type: 'refused', eventId: eventInHand, ...failure.toBody(protocol) });
+    if (FAILURE_STATUS[failure.code] === FAILURE_STATUS.unauthorized || !greeted)
+      socket.close(POLICY_VIOLATION);
   }
 
   async function admit(token: string) {
@@ -70,6 +73,7 @@ export function serveDevice(
     eventInHand = namedEventSchema.safeParse(json).data?.event.id ?? null;
     const message = parseInput(appMessageSchema, json);
     if (message.type === 'hello') {
+      protocol = message.protocol;
       await admit(message.token);
       answering = true;
       return send({ type: 'ready' });

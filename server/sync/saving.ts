@@ -1,19 +1,23 @@
 import { dequal } from 'dequal';
+import { checkTransition } from '@/core/commands/tournament';
 import type { MatchRecord } from '@/core/schemas/match';
+import type { RuleSet } from '@/core/schemas/ruleSet';
 import type { Team } from '@/core/schemas/team';
 import type { Tournament } from '@/core/schemas/tournament';
 import { checkMatchRecord, entryFor, matchKey, ownKey } from '../auth/access';
 import type { Caller } from '../auth/callers';
 import type { Queries } from '../db/database';
 import type { RecordNotice } from '../db/feed';
-import { matchNotice, readMatchEntry, saveMatch } from '../db/matches';
+import { inTournament, matchNotice, readMatchEntry, readMatches, saveMatch } from '../db/matches';
 import { hasKey } from '../db/queryHelpers';
-import { teams } from '../db/schema';
+import { readRuleSets, saveRuleSet } from '../db/ruleSets';
+import { ruleSets, teams } from '../db/schema';
 import { readTeams, saveTeam } from '../db/teams';
 import { whyMissing } from '../db/tombstones';
 import { readTournament, saveTournament } from '../db/tournaments';
 import { write, type Revision, type Storage } from '../db/write';
 import { Failure } from '../failure';
+import { keepOmittedFields, keepOmittedTeamFields, toProtocol1Match } from './protocol1';
 
 /** The largest value of the `version` column. */
 const MAX_VERSION = 2 ** 31 - 1;
@@ -21,25 +25,38 @@ const MAX_VERSION = 2 ** 31 - 1;
 export interface Put<T> {
   record: T;
   baseVersion: number;
+  discards?: string[];
+  /** The caller's protocol version, by default the current one. */
+  protocol?: number;
 }
 
-interface Stored<T> {
-  read(tx: Queries): Promise<{ record: T; version: number } | undefined>;
+interface Entry<T> {
+  record: T;
+  version: number;
+}
+
+interface RecordStore<T> {
+  read(tx: Queries): Promise<Entry<T> | undefined>;
   save(tx: Queries, record: T, revision: Revision): Promise<void>;
+  /** Throws if the PUT may not replace `current`. */
+  check?(tx: Queries, current: Entry<T>): Promise<void>;
+  /** Completes a record sent under protocol 1 from the stored one. */
+  complete?(stored: T, sent: T): T;
 }
 
 /**
- * Stores `record` unless the stored version is above `baseVersion`. It is below only after a
+ * Stores the record unless the stored version is above `baseVersion`. It is below only after a
  * database restore; the numbering then continues from the device's version.
  */
-const putRecord = <T>(
+const putRecord = <T extends object>(
   storage: Storage,
   notice: RecordNotice,
-  { record, baseVersion }: Put<T>,
-  { read, save }: Stored<T>,
+  { record: sent, baseVersion, protocol }: Put<T>,
+  { read, save, check, complete = keepOmittedFields }: RecordStore<T>,
 ) =>
   write(storage, notice, async (tx, change) => {
     const current = await read(tx);
+    const record = current && protocol === 1 ? complete(current.record, sent) : sent;
     // A repeat of a PUT whose reply was lost.
     if (dequal(current?.record, record)) return { ...current, change };
     if (!current) {
@@ -49,6 +66,8 @@ const putRecord = <T>(
       throw new Failure('staleVersion', `The ${notice.kind} was changed on another device.`, {
         current,
       });
+    } else if (current.version === baseVersion) {
+      await check?.(tx, current);
     }
     await save(tx, record, {
       ownerId: notice.ownerId,
@@ -58,19 +77,41 @@ const putRecord = <T>(
     return { ...(await read(tx)), change };
   });
 
+export function putRuleSet(storage: Storage, caller: Caller, put: Put<RuleSet>) {
+  const key = ownKey(caller, put.record.id);
+  return putRecord(storage, { kind: 'ruleSet', ...key }, put, {
+    read: async (tx) => (await readRuleSets(tx, hasKey(ruleSets, key))).at(0),
+    save: saveRuleSet,
+  });
+}
+
 export function putTeam(storage: Storage, caller: Caller, put: Put<Team>) {
   const key = ownKey(caller, put.record.id);
   return putRecord(storage, { kind: 'team', ...key }, put, {
     read: async (tx) => (await readTeams(tx, hasKey(teams, key))).at(0),
     save: saveTeam,
+    complete: keepOmittedTeamFields,
   });
 }
 
 export function putTournament(storage: Storage, caller: Caller, put: Put<Tournament>) {
-  const key = ownKey(caller, put.record.id);
+  const { record, discards = [] } = put;
+  const key = ownKey(caller, record.id);
   return putRecord(storage, { kind: 'tournament', ...key }, put, {
     read: (tx) => readTournament(tx, key),
     save: saveTournament,
+    // Events lock the account's row too, so no match can begin between this check and the commit.
+    async check(tx, current) {
+      const entries = await readMatches(tx, inTournament(key));
+      const entryById = new Map(entries.map((entry) => [entry.record.id, entry]));
+      const getSummary = (id: string) => entryById.get(id)?.summary;
+      const violation = checkTransition(current.record, record, getSummary, discards);
+      if (!violation) return;
+      throw new Failure('staleVersion', 'The edit affects begun matches that discards omits.', {
+        current,
+        matches: violation.matchIds.flatMap((id) => entryById.get(id) ?? []),
+      });
+    },
   });
 }
 
@@ -81,7 +122,7 @@ export async function putMatch(storage: Storage, caller: Caller, put: Put<MatchR
   return putRecord(storage, await matchNotice(storage.db, key, tournamentId), put, {
     async read(tx) {
       const entry = await readMatchEntry(tx, key);
-      return entry && entryFor(caller, entry);
+      return entry && entryFor(caller, put.protocol === 1 ? toProtocol1Match(entry) : entry);
     },
     save: saveMatch,
   });

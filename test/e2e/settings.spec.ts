@@ -44,14 +44,16 @@ test('a backup carries everything to another device, and overwrites nothing newe
   const tablet = await anotherDevice();
   await tablet.goto('/app');
   await pickBackup(tablet, backup);
-  await expect(tablet.getByText('Backup restored. Teams: 1. Matches: 1.')).toBeVisible();
+  await expect(
+    tablet.getByText('Teams: 1 added, 0 updated. Matches: 1 added, 0 updated.'),
+  ).toBeVisible();
   await openTab(tablet, 'Teams');
   await button(tablet, 'Зенит 1 player').click();
   await tablet.getByLabel('Team name').fill('Zenit');
   await button(tablet, 'Save').click();
 
   await pickBackup(tablet, backup);
-  await expect(tablet.getByText('Everything in this backup is already here.')).toBeVisible();
+  await expect(tablet.getByText('Those on this device were kept for: Zenit')).toBeVisible();
   await openTab(tablet, 'Teams');
   await expect(button(tablet, 'Zenit 1 player')).toBeVisible();
   await openTab(tablet, 'Home');

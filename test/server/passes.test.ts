@@ -51,7 +51,9 @@ test("nor the same court of the organizer's other tournament", async ({ server, 
 });
 
 test('nor a match of a discarded schedule', async ({ server, club }) => {
-  await editTournament(club, granted(generateSchedule(club.tournament, randomUUID())));
+  const redrawn = granted(generateSchedule(club.tournament, randomUUID()));
+  const discards = [club.onCourt1.record.id, club.onCourt2.record.id];
+  await accepted(putRecord(club.api, 'tournaments', redrawn, 1, discards));
   expect(await attempts(server, club.pass.secret, club.onCourt1)).toEqual(REFUSED);
   expect((await changesFor(club.pass)).matches).toEqual([]);
 });

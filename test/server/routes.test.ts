@@ -3,7 +3,7 @@ import { accountRoutes } from '@/server/routes/accounts';
 import { passRoutes } from '@/server/routes/passes';
 import { recordRoutes } from '@/server/routes/records';
 import { syncRoutes } from '@/server/routes/sync';
-import { accepted, apiAt } from '@/test/support/api';
+import { accepted, apiAt, PROTOCOL_HEADERS } from '@/test/support/api';
 import { BAD_INPUT_CHECKS } from '@/test/support/badInput';
 import { CALLS, rowsOf } from '@/test/support/calls';
 import { test } from './fixtures';
@@ -76,7 +76,11 @@ describe.for(Object.entries(CALLS))('%s', ([route, callFor]) => {
         [JSON.stringify(valid), 400, 'charset', 'application/json; charset=koi8-r'],
         [JSON.stringify({ ...valid, padding: 'x'.repeat(4_000_000) }), 413, 'limit of'],
       ]) {
-        const headers = { authorization: `Bearer ${club.token}`, 'content-type': type };
+        const headers = {
+          ...PROTOCOL_HEADERS,
+          authorization: `Bearer ${club.token}`,
+          'content-type': type,
+        };
         const response = await fetch(server.url + path, { method, headers, body });
         expect([response.status, (await response.json()).error.message]).toEqual([
           status,

@@ -62,15 +62,15 @@ test("another account's match is not found", async ({ server, club }) => {
 
 test.for([
   ['POST /auth/signout', ({ token }) => token],
-  ['DELETE /account', ({ token }) => token],
+  ['DELETE /account', ({ token }) => token, 'accountDeleted'],
   ['DELETE /tournaments/:id/passes/:court', ({ pass }) => pass.secret],
 ])(
   '%s closes a socket that is open on another server',
-  async ([route, tokenOf], { server, club }) => {
+  async ([route, tokenOf, code = 'unauthorized'], { server, club }) => {
     const { url } = await startServer({ database: server.database });
     const socket = await greetedSocket(url, tokenOf(club));
     await accepted(club.api(...CALLS[route](club)));
-    expect(await socket.answer()).toMatchObject(refusal('unauthorized'));
+    expect(await socket.answer()).toMatchObject(refusal(code));
     expect(await socket.closed).toBe(1008);
   },
 );

@@ -1,3 +1,7 @@
+import { PROTOCOL_HEADER, PROTOCOL_VERSION } from '@/core/schemas/protocol';
+
+export const PROTOCOL_HEADERS = { [PROTOCOL_HEADER]: String(PROTOCOL_VERSION) };
+
 export type Api = ReturnType<typeof apiAt>;
 
 /** Plain calls to a server: `await api('PUT', path, body)`. A refusal is a reply like any other. */
@@ -7,6 +11,7 @@ export const apiAt =
       method,
       redirect: 'manual',
       headers: {
+        ...PROTOCOL_HEADERS,
         ...(token && { authorization: `Bearer ${token}` }),
         ...(body !== undefined && { 'content-type': 'application/json' }),
       },

@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import fc from 'fast-check';
 import { FAILURE_STATUS, failureSchema } from '@/core/schemas/failure';
 import { changesSchema, matchDownloadSchema } from '@/core/schemas/sync';
+import { PROTOCOL_HEADERS } from './api';
 import { CALLS, rowsOf, type Call } from './calls';
 import { foundClub, type AnyServer, type Club } from './club';
 import type { TestDatabase } from './database';
@@ -48,7 +49,11 @@ async function checkRoute({ server, database, runs }: Target, callFor: (club: Cl
     const response = await fetch(server.url + request.path, {
       method,
       body: request.body,
-      headers: { authorization: `Bearer ${club.token}`, 'content-type': 'application/json' },
+      headers: {
+        ...PROTOCOL_HEADERS,
+        authorization: `Bearer ${club.token}`,
+        'content-type': 'application/json',
+      },
       redirect: 'manual',
       signal: AbortSignal.timeout(PATIENCE_MS),
     });

@@ -15,6 +15,8 @@ const edit = <T extends { id: string }>(
 
 /** A call that works, for every route that needs a token. Only `GET /pass` needs a pass's. */
 export const CALLS = {
+  'PUT /rule-sets/:id': ({ ruleSet }) => edit('rule-sets', ruleSet, { name: 'Renamed' }),
+  'DELETE /rule-sets/:id': ({ ruleSet }) => ['DELETE', `/rule-sets/${ruleSet.id}`],
   'PUT /teams/:id': ({ team }) => edit('teams', team, { name: 'Renamed' }),
   'DELETE /teams/:id': ({ team }) => ['DELETE', `/teams/${team.id}`],
   'GET /matches/:id': ({ friendly }) => ['GET', `/matches/${friendly.record.id}?since=0`],
@@ -66,7 +68,7 @@ export const CALLS = {
 export type Route = keyof typeof CALLS;
 
 const OWNED_TABLES =
-  'sessions teams players matches events tournaments fixtures passes tombstones change_numbers'.split(
+  'sessions teams players matches events tournaments fixtures passes tombstones rule_sets'.split(
     ' ',
   );
 

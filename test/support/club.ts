@@ -7,7 +7,7 @@ import { accepted, apiAt } from './api';
 import type { SignedIn } from './signIn';
 import { setupFor, start, Table } from './table';
 import { badge, organize } from './tournaments';
-import { putRecord, uploadMatch } from './uploads';
+import { createRuleSet, putRecord, uploadMatch } from './uploads';
 
 /** A server in this process, or the built one. */
 export interface AnyServer {
@@ -48,6 +48,8 @@ export async function foundClub(server: AnyServer) {
     options: { thirdPlace: false },
   });
   const { tournament } = desk;
+  const ruleSet = createRuleSet();
+  await accepted(putRecord(api, 'rule-sets', ruleSet));
   const team = savedTeam();
   for (const record of [team, ...tournament.teams.map(savedTeam)])
     await accepted(putRecord(api, 'teams', record));
@@ -70,6 +72,7 @@ export async function foundClub(server: AnyServer) {
     ...organizer,
     desk,
     tournament,
+    ruleSet,
     team,
     friendly: await upload(start().play('AAB')),
     onCourt1: await semifinal(1),

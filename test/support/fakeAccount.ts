@@ -1,12 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { dequal } from 'dequal';
+import { checkTransition, listMatchIds } from '@/core/commands/tournament';
 import { contestedSeqs } from '@/core/log/conflict';
 import { mergeEvents } from '@/core/log/log';
 import { summarize } from '@/core/log/summary';
 import { pushRequestSchema } from '@/core/schemas/sync';
-import { fixtureOfMatch } from '@/core/tournament/ids';
 import { ENTRY_SCHEMAS } from '@/lib/api/httpApi';
-import { NEW_ENTRY } from '@/lib/storage/entries';
+import { UNPUBLISHED } from '@/lib/storage/entries';
 import { checked } from '@/lib/storage/json';
 import { AppError } from '@/lib/errors';
 
@@ -25,7 +25,7 @@ export function createFakeAccount(onChange) {
   const storedAt = new WeakMap();
   /** Never decreases, not even in a restore. */
   let counter = 0;
-  let changeNumbers = [0];
+  let epoch = 0;
 
   const living = (entity, among = [...rows.values()]) =>
     among.filter((row) => row.entity === entity && !row.deleted);
@@ -37,7 +37,6 @@ export function createFakeAccount(onChange) {
 
   function save(row) {
     rows.set(`${row.entity} ${row.id}`, { ...row, change: ++counter });
-    changeNumbers.push(counter);
     onChange();
     return row;
   }
@@ -51,20 +50,31 @@ export function createFakeAccount(onChange) {
   }
 
   const calls = {
-    put(entity, sent, baseVersion) {
+    put(entity, sent, baseVersion, discards) {
       const record = checked(sent, ENTRY_SCHEMAS[entity].shape.record);
       const row = rows.has(`${entity} ${record.id}`) ? find(entity, record.id) : undefined;
-      if (dequal(row?.record, record))
-        return { accepted: true, entry: entryOf(row), change: row.change };
-      if (row && row.version > baseVersion) return { accepted: false, entry: entryOf(row) };
-      const before = row ?? { ...NEW_ENTRY, entity, id: record.id, events: [] };
+      if (dequal(row?.record, record)) return { accepted: true, entry: entryOf(row) };
+      if (row && row.version > baseVersion)
+        return { accepted: false, entry: entryOf(row), matches: [] };
+      if (entity === 'tournament' && row?.version === baseVersion) {
+        const entries = new Map(living('match').map((match) => [match.id, entryOf(match)]));
+        const violation = checkTransition(
+          row.record,
+          record,
+          (id) => entries.get(id)?.summary,
+          discards ?? [],
+        );
+        const matches = violation?.matchIds.map((id) => entries.get(id));
+        if (violation) return { accepted: false, entry: entryOf(row), matches };
+      }
+      const before = row ?? { publication: UNPUBLISHED, entity, id: record.id, events: [] };
       const saved = save({ ...before, record, version: baseVersion + 1 });
-      return { accepted: true, entry: entryOf(saved), change: counter };
+      return { accepted: true, entry: entryOf(saved) };
     },
 
     remove(entity, id) {
       const tournamentOf = (matchId) =>
-        living('tournament').find(({ record }) => fixtureOfMatch(record, matchId));
+        living('tournament').find(({ record }) => listMatchIds(record).includes(matchId));
       if (entity === 'match' && tournamentOf(id)) refuse('forbidden');
       const played = living('match').filter((match) => tournamentOf(match.id)?.id === id);
       for (const row of [...played, { entity, id }]) save({ ...row, deleted: true });
@@ -82,17 +92,17 @@ export function createFakeAccount(onChange) {
       return { matchId, stored: events.map(({ id }) => id), change, merged };
     },
 
-    changes(since, verify = [], pageSize = PAGE_SIZE) {
-      const latestChange = changeNumbers.at(-1);
+    changes(since, pageSize = PAGE_SIZE) {
       const changed = [...rows.values()]
-        .filter(({ change }) => change > since || since > latestChange)
+        .filter(({ change }) => change > since || since > counter)
         .sort((a, b) => a.change - b.change);
       const page = changed.slice(0, pageSize);
       const more = changed.length > page.length;
       return {
         more,
-        cursor: more ? page.at(-1).change : latestChange,
-        restored: verify.some((number) => !changeNumbers.includes(number)),
+        cursor: more ? page.at(-1).change : counter,
+        epoch,
+        ruleSets: living('ruleSet', page).map(entryOf),
         teams: living('team', page).map(entryOf),
         tournaments: living('tournament', page).map(entryOf),
         matches: living('match', page).map(entryOf),
@@ -121,13 +131,13 @@ export function createFakeAccount(onChange) {
     unpublish: (entity, id) => setPublication(entity, id, () => ({ published: false })),
   };
 
-  /** Returns a function that restores the account to its current state. */
+  /** Returns a function that restores the account to its current state, under a new epoch. */
   function backUp() {
-    const [savedRows, savedNumbers] = [[...rows], [...changeNumbers]];
+    const savedRows = [...rows];
     return () => {
       rows.clear();
       for (const [key, row] of savedRows) rows.set(key, row);
-      changeNumbers = [...savedNumbers];
+      epoch = ++counter;
     };
   }
 

@@ -1,3 +1,4 @@
+import { receivedChangesSchema } from '@/lib/api/receivedChanges';
 import { refuse } from './fakeAccount';
 
 const CALLS = `put remove push changes download publish unpublish
@@ -65,7 +66,11 @@ export function createFakeApi(server, switches = {}) {
       const send = (call, values) =>
         carry(call, values, (...sent) => server.answer(token, call, ...sent));
       const calls = CALLS.map((call) => [call, (...values) => send(call, values)]);
-      return { ...Object.fromEntries(calls), connect: (handlers) => connect(token, handlers) };
+      return {
+        ...Object.fromEntries(calls),
+        changes: async (since) => receivedChangesSchema.parse(await send('changes', [since])),
+        connect: (handlers) => connect(token, handlers),
+      };
     },
   };
   return api;

@@ -18,16 +18,14 @@ function passCalls({ calls, find }, { secret, ...scope }) {
     put: (entity, record, version) => onCourt(record.id) && calls.put(entity, record, version),
     push: (request) => onCourt(request.matchId) && calls.push(request),
     download: (id, since) => onCourt(id) && calls.download(id, since),
-    changes(since, verify) {
-      const [changed, all] = [
-        calls.changes(since, verify, Infinity),
-        calls.changes(0, [], Infinity),
-      ];
+    changes(since) {
+      const [changed, all] = [calls.changes(since, Infinity), calls.changes(0, Infinity)];
       const summaryOf = (id) => all.matches.find(({ record }) => record.id === id)?.summary;
       const teamIds = teamIdsForPass(scope, resolveTournament(tournament(), summaryOf));
       return {
         ...changed,
         deleted: [],
+        ruleSets: [],
         teams: all.teams.filter(({ record }) => teamIds.includes(record.id)),
         tournaments: changed.tournaments.filter(({ record }) => record.id === scope.tournamentId),
         matches: changed.matches
@@ -43,6 +41,7 @@ export function createFakeServer() {
   const owners = new Map();
   /** By token: a session's `{owner}`, or a court pass's `{owner, pass}`. */
   const callers = new Map();
+  const deletedSessions = new Set();
   const codes = new Map();
   const listeners = new Set();
   const notify = () => listeners.forEach((listener) => listener());
@@ -88,6 +87,9 @@ export function createFakeServer() {
       signOut: () => revoke((_, other) => other === token),
       deleteAccount() {
         owners.delete(owner.account.name);
+        for (const [other, caller] of callers) {
+          if (caller.owner === owner && !caller.pass) deletedSessions.add(other);
+        }
         revoke((caller) => caller.owner === owner);
       },
     };
@@ -119,6 +121,7 @@ export function createFakeServer() {
     },
 
     answer(token, call, ...values) {
+      if (deletedSessions.has(token)) refuse('accountDeleted');
       const { owner, pass } = callers.get(token) ?? refuse('unauthorized');
       const calls = pass ? passCalls(owner, pass) : accountCalls(owner, token);
       return (calls[call] ?? refuse('forbidden'))(...values);

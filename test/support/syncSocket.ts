@@ -1,6 +1,7 @@
 import { on, once } from 'node:events';
 import { WebSocket } from 'ws';
 import type { MatchEvent } from '@/core/schemas/event';
+import { PROTOCOL_VERSION } from '@/core/schemas/protocol';
 import { serverMessageSchema, type ServerMessage } from '@/core/schemas/sync';
 
 /** The app's side of /sync/socket, with nothing sent yet. */
@@ -36,7 +37,7 @@ export async function openSyncSocket(serverUrl: string) {
     answer,
     ask,
     closed,
-    hello: (token: string) => ask({ type: 'hello', token }),
+    hello: (token: string) => ask({ type: 'hello', token, protocol: PROTOCOL_VERSION }),
     sendEvent: (event: MatchEvent | undefined) => ask({ type: 'event', event }),
     close: () => socket.terminate(),
   };

@@ -1,7 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import type { MatchLog } from '@/core/schemas/event';
 import type { MatchRecord } from '@/core/schemas/match';
+import type { RuleSet } from '@/core/schemas/ruleSet';
 import { accepted, type Api } from './api';
+import { setupFor } from './table';
 
 export const blankMatchRecord = (fields: Partial<MatchRecord> = {}): MatchRecord => ({
   id: randomUUID(),
@@ -15,12 +17,20 @@ export const blankMatchRecord = (fields: Partial<MatchRecord> = {}): MatchRecord
   ...fields,
 });
 
+export const createRuleSet = (name = 'Club night'): RuleSet => ({
+  id: randomUUID(),
+  name,
+  format: setupFor().format,
+  updatedAt: new Date().toISOString(),
+});
+
 export const putRecord = (
   api: Api,
-  collection: 'teams' | 'matches' | 'tournaments',
+  collection: 'rule-sets' | 'teams' | 'matches' | 'tournaments',
   record: { id: string },
   baseVersion = 0,
-) => api('PUT', `/${collection}/${record.id}`, { record, baseVersion });
+  discards?: string[],
+) => api('PUT', `/${collection}/${record.id}`, { record, baseVersion, discards });
 
 export const pushEvents = (api: Api, events: MatchLog) =>
   api('POST', '/sync/events', { matchId: events[0]?.matchId, events });

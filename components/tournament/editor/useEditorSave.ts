@@ -1,7 +1,8 @@
 import { router } from 'expo-router';
 import { attempt, confirm, goBack, toast, type useLeaveGuard } from '@/components/ui';
+import { listFieldChanges } from '@/core/commands/fields';
 import { err } from '@/core/result';
-import type { Tournament } from '@/core/schemas/tournament';
+import { tournamentSchema, type Tournament } from '@/core/schemas/tournament';
 import { discardedBy, generateSchedule, pairingsOf } from '@/core/tournament/generate';
 import type { Decision } from '@/core/tournament/refusal';
 import { keepSchedule, retimeSchedule } from '@/core/tournament/retime';
@@ -9,7 +10,6 @@ import { revisionFor } from '@/core/tournament/revision';
 import { setLocked } from '@/core/tournament/scheduleEdits';
 import type { TournamentView } from '@/core/tournament/types';
 import { useWords } from '@/lib/i18n/useWords';
-import { mergeEdits } from '@/lib/sync/merge';
 import { useStores } from '@/store/StoresProvider';
 import { useTournamentItem, useTournamentSummaries } from '@/store/tournamentHooks';
 import { viewOf } from '../useResolvedTournament';
@@ -27,8 +27,13 @@ export function useEditorSave(opened: Tournament, leave: ReturnType<typeof useLe
   const openPreview = () => router.replace(`/tournament/${opened.id}/preview`);
 
   /** Applies the changes from `opened` to `draft` on `latest`, which a sync may have updated. */
-  const mergeDraft = (draft: Tournament, latest: Tournament) =>
-    mergeEdits(opened, { ...draft, schedule: opened.schedule }, latest, true) as Tournament;
+  function mergeDraft(draft: Tournament, latest: Tournament): Tournament {
+    const changes = listFieldChanges(tournamentSchema, opened, {
+      ...draft,
+      schedule: opened.schedule,
+    });
+    return { ...latest, ...Object.fromEntries(changes.map(({ field, value }) => [field, value])) };
+  }
 
   async function writeDraft(draft: Tournament, updateSchedule: ScheduleUpdate) {
     const applyDraft = (latest: Tournament) =>

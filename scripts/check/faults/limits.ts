@@ -15,7 +15,7 @@ import { MAX_COURTS, MAX_FIXTURES, MAX_TEAMS } from '@/core/schemas/tournament';
 import { range } from '@/core/tournament/lists';
 import { residentMegabytes } from '@/scripts/bench/serverProcess';
 import { SIGN_INS_PER_MINUTE } from '@/server/routes/accounts';
-import { accepted } from '@/test/support/api';
+import { accepted, PROTOCOL_HEADERS } from '@/test/support/api';
 import { CALLS, rowsOf, type Call } from '@/test/support/calls';
 import { foundClub, type Club } from '@/test/support/club';
 import { greetedSocket } from '@/test/support/syncSocket';
@@ -109,6 +109,7 @@ async function passBodyLimits(club: Club, { server }: Rig) {
       const sending = request(server.url + path, {
         method,
         headers: {
+          ...PROTOCOL_HEADERS,
           authorization: `Bearer ${club.token}`,
           'content-type': 'application/json',
           ...header,

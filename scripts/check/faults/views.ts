@@ -34,7 +34,7 @@ export async function assertOnDevice(view: string, device: Device, shown: MatchL
   assert.ok(device.match(id), `${view} lacks a match`);
   assertLog(view, await device.log(id), shown);
   assertSame(`The list on ${view}`, [device.match(id)?.summary], [summarize(shown)]);
-  assert.deepEqual(device.status()?.setAside ?? [], []);
+  assert.deepEqual(device.status()?.rejected ?? [], []);
 }
 
 export async function assertOnServer(api: Api, shown: MatchLog) {

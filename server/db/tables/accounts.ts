@@ -11,6 +11,8 @@ export const accounts = pgTable(
     name: text(),
     email: text(),
     change: changeNumber().default(0),
+    /** The first change number since the row was created or restored. */
+    epoch: changeNumber().default(0),
   },
   (account) => [unique().on(account.issuer, account.subject)],
 );
@@ -20,18 +22,14 @@ const accountId = () => uuid().references(() => accounts.id, { onDelete: 'cascad
 /** Part of every record's key, so that one account's ids mean nothing in another. */
 export const owner = () => accountId().notNull();
 
-/** Every change number issued to an account. A number that is missing was lost in a restore. */
-export const changeNumbers = pgTable(
-  'change_numbers',
-  { ownerId: owner(), change: changeNumber() },
-  (row) => [primaryKey({ columns: [row.ownerId, row.change] })],
-);
-
 export const sessions = pgTable(
   'sessions',
   { tokenHash: text().primaryKey(), ownerId: owner(), expiresAt: instant().notNull() },
   (session) => [index().on(session.ownerId), index().on(session.expiresAt)],
 );
+
+/** The sessions of deleted accounts, so that their devices can be told. A hash identifies nobody. */
+export const deletedSessions = pgTable('deleted_sessions', { tokenHash: text().primaryKey() });
 
 /** A sign-in under way. It gets its code and account when the provider sends the browser back. */
 export const signIns = pgTable(

@@ -5,6 +5,7 @@ import {
   customType,
   index,
   integer,
+  json,
   text,
   uuid,
   type ExtraConfigColumn,
@@ -35,9 +36,14 @@ export const recordColumns = () => ({
   change: changeNumber(),
 });
 
+/** The fields of `R` that have no column, so that a new optional field needs no migration. */
+export const otherFields = <R, Columns extends keyof R>() =>
+  json().notNull().default({}).$type<Omit<R, Columns | 'id' | 'updatedAt'>>();
+
 export const publicationColumns = () => ({
   published: boolean().notNull().default(false),
   slug: text().unique(),
   showNames: boolean().notNull().default(false),
+  closedByRestore: boolean().notNull().default(false),
   publicationVersion: integer().notNull().default(0),
 });

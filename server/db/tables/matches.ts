@@ -14,9 +14,16 @@ import {
 } from 'drizzle-orm/pg-core';
 import { sideSchema } from '@/core/schemas/common';
 import type { MatchEvent } from '@/core/schemas/event';
-import type { MatchSummary } from '@/core/schemas/match';
+import type { MatchRecord, MatchSummary } from '@/core/schemas/match';
 import { owner } from './accounts';
-import { changeIndex, changeNumber, instant, publicationColumns, recordColumns } from './columns';
+import {
+  changeIndex,
+  changeNumber,
+  instant,
+  otherFields,
+  publicationColumns,
+  recordColumns,
+} from './columns';
 
 export const matches = pgTable(
   'matches',
@@ -30,10 +37,16 @@ export const matches = pgTable(
     referee: text().notNull(),
     remarks: text().notNull(),
     scheduledAt: instant(),
+    otherFields: otherFields<
+      MatchRecord,
+      'tournamentId' | 'fixtureId' | 'court' | 'referee' | 'remarks' | 'scheduledAt'
+    >(),
     /** Derived from the events, in the statement that stores them. */
     summary: json().$type<MatchSummary>(),
     /** When its latest events arrived, by the server's clock. */
     storedAt: instant(),
+    /** The size of its events, which counts towards the quotas. */
+    logSize: integer().notNull().default(0),
     ...publicationColumns(),
   },
   (match) => [

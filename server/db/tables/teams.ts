@@ -9,9 +9,9 @@ import {
   text,
   uuid,
 } from 'drizzle-orm/pg-core';
-import { playerSchema } from '@/core/schemas/team';
+import { playerSchema, type Player, type Team } from '@/core/schemas/team';
 import { owner } from './accounts';
-import { changeIndex, recordColumns } from './columns';
+import { changeIndex, otherFields, recordColumns } from './columns';
 
 export const teams = pgTable(
   'teams',
@@ -21,6 +21,7 @@ export const teams = pgTable(
     name: text().notNull(),
     code: text().notNull(),
     colour: text().notNull(),
+    otherFields: otherFields<Team, 'name' | 'code' | 'colour' | 'players'>(),
   },
   (team) => [primaryKey({ columns: [team.ownerId, team.id] }), changeIndex(team)],
 );
@@ -37,6 +38,7 @@ export const players = pgTable(
     number: smallint().notNull(),
     name: text().notNull(),
     role: playerRole().notNull(),
+    otherFields: otherFields<Player, 'number' | 'name' | 'role'>(),
   },
   (player) => [
     primaryKey({ columns: [player.ownerId, player.teamId, player.position] }),

@@ -17,7 +17,7 @@ import { firstMatchOn } from '@/test/support/fakeWorld';
 import { startTestServer } from '@/test/support/server';
 import { setupFor, Table } from '@/test/support/table';
 import { organize } from '@/test/support/tournaments';
-import { blankMatchRecord } from '@/test/support/uploads';
+import { blankMatchRecord, createRuleSet } from '@/test/support/uploads';
 
 const SERVERS = {
   'the fake': async () => {
@@ -82,6 +82,7 @@ describe.each(Object.keys(SERVERS))('%s', (name) => {
   });
 
   test.each([
+    ['ruleSet', createRuleSet, { name: 'Juniors' }, { name: 'Seniors' }],
     ['team', newTeam, { name: 'Northside' }, { name: 'Eastside' }],
     ['match', blankMatchRecord, { court: '1' }, { court: '2' }],
     ['tournament', () => organize('groups', 8).tournament, { name: 'Cup' }, { name: 'Open' }],
@@ -89,11 +90,15 @@ describe.each(Object.keys(SERVERS))('%s', (name) => {
     const record = make();
     const first = await ana.put(entity, record, 0);
     expect([first.accepted, first.entry.version, first.entry.record]).toEqual([true, 1, record]);
-    expect(await ana.put(entity, record, 0)).toEqual({ ...first, change: expect.any(Number) });
+    expect(await ana.put(entity, record, 0)).toEqual(first);
 
     const { entry } = await ana.put(entity, { ...record, ...edit }, 1);
     expect(entry).toMatchObject({ version: 2, record: edit });
-    expect(await ana.put(entity, { ...record, ...rival }, 1)).toEqual({ accepted: false, entry });
+    expect(await ana.put(entity, { ...record, ...rival }, 1)).toEqual({
+      accepted: false,
+      entry,
+      matches: [],
+    });
     expect(await problemOf(ana.put(entity, { ...record, updatedAt: 'now' }, 2))).toBe('invalid');
 
     await ana.remove(entity, record.id);
@@ -109,15 +114,16 @@ describe.each(Object.keys(SERVERS))('%s', (name) => {
     expect(entry).toMatchObject({ version: 6, record: { name: 'Renamed' } });
   });
 
-  test('reports a restore only for a change number that it has not issued', async () => {
-    const put = await ana.put('team', newTeam(), 0);
-    const { log, matchId } = (await begin()).play('A');
-    const push = await ana.push({ matchId, events: log });
-    await ana.remove('match', matchId);
-    const issued = [0, put.change, push.change, push.change];
-    const { cursor, restored } = await ana.changes(0, issued);
-    expect(restored).toBe(false);
-    expect((await ana.changes(0, [...issued, cursor + 1])).restored).toBe(true);
+  test('accepts the loss of a begun match only if the PUT lists it', async () => {
+    const tournament = await organizeAhead();
+    const { matchId } = await begin(ana, firstMatchOn(tournament, 1));
+    const redrawn = { ...organize('singleElim', 4).tournament, id: tournament.id };
+    expect(await ana.put('tournament', redrawn, 1)).toMatchObject({
+      accepted: false,
+      entry: { record: tournament, version: 1 },
+      matches: [{ record: { id: matchId }, summary: { status: 'live' } }],
+    });
+    expect((await ana.put('tournament', redrawn, 1, [matchId])).accepted).toBe(true);
   });
 
   test('refuses a record whose deletion overtook it', async () => {
@@ -247,12 +253,15 @@ describe.each(Object.keys(SERVERS))('%s', (name) => {
     await sender.hears({ type: 'refused', eventId: log[1].id });
   });
 
-  test.each(['signOut', 'deleteAccount'])('ends the session on %s', async (call) => {
+  test.each([
+    ['signOut', 'unauthorized'],
+    ['deleteAccount', 'accountDeleted'],
+  ])('after %s answers %s', async (call, code) => {
     await ana.put('team', newTeam(), 0);
     const socket = await listen(ana);
     await ana[call]();
     await socket.hears({ type: 'refused', eventId: null });
-    expect(await problemOf(ana.changes(0))).toBe('unauthorized');
+    expect(await problemOf(ana.changes(0))).toBe(code);
     const again = server.api.as((await server.signIn(session.login)).token);
     expect((await again.changes(0)).teams).toHaveLength(call === 'signOut' ? 1 : 0);
   });

@@ -36,6 +36,6 @@ test("a hotel's sign-in page acknowledges nothing", async () => {
   onTestFinished(phone.close);
   await phone.play(await phone.startMatch(), 'AABA');
   await phone.sync.syncNow();
-  expect(phone.status()).toMatchObject({ phase: 'retrying', pendingEvents: 4, setAside: [] });
+  expect(phone.status()).toMatchObject({ phase: 'retrying', pendingEvents: 4, rejected: [] });
   expect(await phone.account.provider()).toEqual({ ok: false, error: 'unreachable' });
 });

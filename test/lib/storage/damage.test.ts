@@ -8,7 +8,7 @@ const unreadableOn = (device) => device.device.state.getState().unreadableCount;
 describe.each([
   ['cut short', (text) => text.slice(0, -9)],
   ['of the wrong shape', (text) => text.replace('"id"', '"key"')],
-  ['of a later format', (text) => text.replace('"format":1', '"format":2')],
+  ['of a later format', (text) => text.replace('"format":2', '"format":3')],
 ])('a record %s', (_, spoil) => {
   async function damage(device, keyEnd) {
     const { values } = device.storage;

@@ -103,12 +103,12 @@ test('an invalid record is set aside and named, and the rest goes up', async () 
   await apart([phone], () => Promise.all([phone.teams.save(bad), phone.teams.save(good)]));
   await phone.restart();
   await elapse(120_000);
-  expect(phone.status().setAside).toEqual([{ entity: 'team', id: bad.id, name: 'Bad' }]);
+  expect(phone.status().rejected).toEqual([{ entity: 'team', id: bad.id, name: 'Bad' }]);
   expect([count('put'), world.ask('changes', 0).teams.length]).toEqual([2, 1]);
 
   await phone.teams.save({ ...bad, name: 'Mended' });
   await elapse();
-  expect([phone.status().setAside, world.ask('changes', 0).teams.length]).toEqual([[], 2]);
+  expect([phone.status().rejected, world.ask('changes', 0).teams.length]).toEqual([[], 2]);
 });
 
 test('a record that is set aside counts as unsent', async () => {
@@ -123,12 +123,12 @@ test('of a refused batch only the invalid event is set aside, and it can be offe
   phone.api.refusing = (_, request) => request.events?.some(({ seq }) => seq === 4) && 'invalid';
   await apart([phone], () => phone.play(id, 'AABABBA'));
   expect(onServer().map(({ seq }) => seq)).toEqual([1, 2, 3, 5, 6, 7, 8]);
-  expect(phone.status()).toMatchObject({ pendingEvents: 0, setAside: [{ id }] });
+  expect(phone.status()).toMatchObject({ pendingEvents: 0, rejected: [{ id }] });
   expect(await phone.score(id)).toBe('4–3');
 
   phone.api.refusing = undefined;
-  await phone.sync.retrySetAside();
-  expect([onServer().length, phone.status().setAside]).toEqual([8, []]);
+  await phone.sync.retryRejected();
+  expect([onServer().length, phone.status().rejected]).toEqual([8, []]);
 });
 
 test.each(['internal', 'forbidden', 'unreachable', 'rateLimited'])(
@@ -140,7 +140,7 @@ test.each(['internal', 'forbidden', 'unreachable', 'rateLimited'])(
       await phone.play(id, 'AA');
     });
     await elapse(5000);
-    expect(phone.status()).toMatchObject({ pendingEvents: 0, pendingRecords: 3, setAside: [] });
+    expect(phone.status()).toMatchObject({ pendingEvents: 0, pendingRecords: 3, rejected: [] });
   },
 );
 

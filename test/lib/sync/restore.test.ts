@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, expect, test } from 'vitest';
-import { MAX_RECEIPTS_PER_PULL } from '@/core/schemas/sync';
 import { generateSchedule } from '@/core/tournament/generate';
 import { done, newTeam } from '@/test/support/device';
 import { PAGE_SIZE } from '@/test/support/fakeAccount';
@@ -170,30 +169,6 @@ test('an acknowledgement from the restored server does not hide a lost one', asy
   expect(getServerEvents()).toHaveLength(3);
 });
 
-test('receipts beyond the limit of one pull are verified too', async () => {
-  await writeWithoutPull(async () => {
-    for (let index = 0; index < MAX_RECEIPTS_PER_PULL; index++) {
-      await editTeam(phone, { name: `Name ${index}` });
-    }
-    restoreBackup = world.server.backUp('ana');
-    await phone.play(matchId, 'A');
-  });
-  await apart([phone], restoreBackup);
-  expect(getServerEvents()).toHaveLength(2);
-});
-
-test('a lost edit survives a pull that has not verified its receipt yet', async () => {
-  await writeWithoutPull(async () => {
-    for (let index = 0; index < MAX_RECEIPTS_PER_PULL; index++) {
-      await editTeam(phone, { name: `Name ${index}` });
-    }
-    restoreBackup = world.server.backUp('ana');
-    await editTeam(phone, { name: 'Renamed' });
-  });
-  await apart([phone], restoreBackup);
-  expect(getServerTeams()[0].name).toBe('Renamed');
-});
-
 test('a restore is detected by a device that also has an unreadable record', async () => {
   await phone.play(matchId, 'AAB');
   await phone.sync.syncNow();
@@ -207,10 +182,21 @@ test('a restore is detected by a device that also has an unreadable record', asy
   expect(getServerEvents()).toHaveLength(4);
 });
 
-test('a restore that lost nothing causes no upload', async () => {
-  phone.api.calls.length = 0;
+test('a device uploads again only once for each restore', async () => {
   await apart([phone], restoreBackup);
+  phone.api.calls.length = 0;
+  await phone.restart();
+  await elapse();
   expect(new Set(phone.api.calls)).toEqual(new Set(['changes']));
+});
+
+test('a page published after the backup is reported as closed by the restore', async () => {
+  await done(phone.publishing.publish('match', matchId));
+  await apart([phone], restoreBackup);
+  expect(phone.match(matchId).publication).toMatchObject({
+    published: false,
+    closedByRestore: true,
+  });
 });
 
 describe('a volunteer', () => {

@@ -36,7 +36,7 @@ async function simulate(seed) {
   const { answer } = world.server;
   world.server.answer = (token, call, ...values) => {
     const isThere = () =>
-      world.ask('changes', 0, [], Infinity).matches.some(({ record }) => record.id === values[1]);
+      world.ask('changes', 0, Infinity).matches.some(({ record }) => record.id === values[1]);
     if (call === 'remove' && isThere()) excuse(world.ask('download', values[1], 0).events);
     return answer(token, call, ...values);
   };
@@ -106,7 +106,7 @@ async function simulate(seed) {
   }
   await elapse(130_000);
 
-  const { matches, teams } = world.ask('changes', 0, [], Infinity);
+  const { matches, teams } = world.ask('changes', 0, Infinity);
   const logs = matches.map(({ record }) => world.ask('download', record.id, 0).events);
   const stored = logs.flat().map(({ id }) => id);
   expect(stored).toHaveLength(new Set(stored).size);
@@ -114,7 +114,7 @@ async function simulate(seed) {
   expect(teams[0].record.players.map(({ id }) => id).sort()).toEqual(players.sort());
 
   for (const device of devices) {
-    expect(device.status()).toMatchObject({ phase: 'synced', setAside: [] });
+    expect(device.status()).toMatchObject({ phase: 'synced', rejected: [] });
     expect(device.team(team.id)).toEqual(teams[0].record);
     expect(device.matchIds().sort()).toEqual(matches.map(({ record }) => record.id).sort());
     for (const [index, entry] of matches.entries()) {

@@ -1,0 +1,8 @@
+import type { RecordRef } from '@/core/schemas/sync';
+import { pairingText } from '@/lib/i18n/text';
+import type { OwnerRepository } from './repository';
+
+export function getRecordName(repository: OwnerRepository, { entity, id }: RecordRef) {
+  if (entity !== 'match') return repository[entity].entries.get(id)?.record.name ?? '';
+  return pairingText(repository.match.entries.get(id)?.summary?.teams ?? []);
+}
