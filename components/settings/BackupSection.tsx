@@ -6,8 +6,9 @@ import {
   type BackupProblem,
   type RestoreReport,
 } from '@/lib/backup/backup';
-import { offerBackupFile, pickBackupFile } from '@/lib/backup/backupFile';
+import { offerBackupFile } from '@/lib/backup/backupFile';
 import { useWords } from '@/lib/i18n/useWords';
+import { pickFile } from '@/lib/pickFile';
 import type { ImportOptions } from '@/lib/storage/importing';
 import { useAccount, useGuestData } from '@/store/accountHooks';
 import { useStores } from '@/store/StoresProvider';
@@ -44,7 +45,7 @@ export function BackupSection() {
   }
 
   async function pickAndRestore(): Promise<Outcome> {
-    const file = await pickBackupFile();
+    const file = await pickFile();
     if (!file) return;
     return file.size > MAX_BACKUP_SIZE ? describeProblem('tooLarge') : restore(await file.text());
   }

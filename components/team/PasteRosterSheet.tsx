@@ -1,21 +1,24 @@
 import { useState } from 'react';
+import { ColumnPicker } from '@/components/import/ColumnPicker';
+import { ImportSource } from '@/components/import/ImportSource';
+import { SkippedRows } from '@/components/import/SkippedRows';
+import { useImportTable } from '@/components/import/useImportTable';
 import {
   Badge,
   Button,
   Card,
+  Column,
   PlayerDisc,
   Row,
   SectionTitle,
   Sheet,
   SwitchRow,
   Text,
-  TextField,
 } from '@/components/ui';
 import type { Player } from '@/core/schemas/team';
-import { readRoster } from '@/core/team/roster';
+import { parseRosterTable, readRoster, ROSTER_FIELDS } from '@/core/team/roster';
 import { useWords } from '@/lib/i18n/useWords';
 import { useStores } from '@/store/StoresProvider';
-import { LeftOutLines } from './LeftOutLines';
 import { ROLE_TONES } from './RoleButton';
 
 type Props = { roster: Player[]; onChange: (roster: Player[]) => void; onClose: () => void };
@@ -26,11 +29,12 @@ export function PasteRosterSheet({ roster, onChange, onClose }: Props) {
   const [text, setText] = useState('');
   const [replacing, setReplacing] = useState(false);
   const kept = replacing ? [] : roster;
-  const pasted = readRoster(text, kept);
-  const count = pasted.items.length;
+  const { table, setMapping } = useImportTable(text, parseRosterTable);
+  const result = readRoster(table, kept);
+  const count = result.items.length;
 
   function accept() {
-    onChange([...kept, ...pasted.items.map((player) => ({ ...player, id: newId() }))]);
+    onChange([...kept, ...result.items.map((player) => ({ ...player, id: newId() }))]);
     onClose();
   }
 
@@ -50,9 +54,7 @@ export function PasteRosterSheet({ roster, onChange, onClose }: Props) {
         />
       }
     >
-      <TextField
-        multiline
-        autoCorrect={false}
+      <ImportSource
         label={t('paste.field')}
         hint={t('paste.hint')}
         placeholder={t('paste.example')}
@@ -62,15 +64,23 @@ export function PasteRosterSheet({ roster, onChange, onClose }: Props) {
       {roster.length > 0 && (
         <SwitchRow label={t('paste.replace')} value={replacing} onChange={setReplacing} />
       )}
-      <LeftOutLines pasted={pasted} />
+      <ColumnPicker table={table} fields={ROSTER_FIELDS} onChange={setMapping} />
+      <SkippedRows result={result} />
       {count > 0 && (
         <>
           <SectionTitle title={t('paste.preview')} />
           <Card role="list">
-            {pasted.items.map(({ number, name, role }) => (
+            {result.items.map(({ number, name, role, licence }) => (
               <Row key={number} role="listitem" gap="md">
                 <PlayerDisc number={number} size={36} />
-                <Text grow>{name || '—'}</Text>
+                <Column grow gap="xs">
+                  <Text>{name || '—'}</Text>
+                  {!!licence && (
+                    <Text variant="caption" tone="muted">
+                      {licence}
+                    </Text>
+                  )}
+                </Column>
                 {role !== 'player' && (
                   <Badge label={t(`team.roles.${role}`)} tone={ROLE_TONES[role]} />
                 )}

@@ -1,7 +1,15 @@
-import { useFormContext, useFormState, useWatch } from 'react-hook-form';
+import { Controller, useFormContext, useFormState, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
-import { Column, FieldError, FormNumber, FormText, IconButton, Row } from '@/components/ui';
-import { SPACE } from '@/constants/layout';
+import {
+  Column,
+  FieldError,
+  FormNumber,
+  FormText,
+  IconButton,
+  Row,
+  TextField,
+} from '@/components/ui';
+import { SPACE, TOUCH } from '@/constants/layout';
 import type { Player } from '@/core/schemas/team';
 import type { EditedTeam } from '@/core/team/editedTeam';
 import { assignRole } from '@/core/team/roles';
@@ -10,9 +18,11 @@ import { RoleButton } from './RoleButton';
 
 export function PlayerRow({
   index,
+  showLicence,
   onRemove,
 }: {
   index: number;
+  showLicence: boolean;
   onRemove: (index: number) => void;
 }) {
   const { t } = useWords();
@@ -68,12 +78,41 @@ export function PlayerRow({
       </Row>
       <FieldError message={errors?.number?.message} fieldLabel={t('team.numberOf', row)} />
       <FieldError message={errors?.name?.message} fieldLabel={t('team.nameOf', row)} />
+      {showLicence && (
+        <View style={styles.licence}>
+          <Controller
+            control={control}
+            name={`${path}.licence`}
+            render={({ field, fieldState }) => (
+              <TextField
+                ref={field.ref}
+                value={field.value ?? ''}
+                onChange={field.onChange}
+                onBlur={field.onBlur}
+                error={fieldState.error?.message}
+                label={t('team.playerLicence', row)}
+                placeholder={t('paste.fields.licence')}
+                hideLabel
+                autoCapitalize="characters"
+              />
+            )}
+          />
+        </View>
+      )}
     </Column>
   );
 }
 
+const NUMBER_WIDTH = 56;
+
 const styles = StyleSheet.create({
-  number: { width: 56 },
+  number: { width: NUMBER_WIDTH },
+  // Spans the name field and the role button above it.
+  licence: {
+    marginLeft: NUMBER_WIDTH + SPACE.xs,
+    marginRight: TOUCH - SPACE.md,
+    marginBottom: SPACE.sm,
+  },
   digits: { textAlign: 'center' },
   remove: { marginLeft: -SPACE.xs, marginRight: -SPACE.md },
 });

@@ -14,6 +14,8 @@ export function RosterEditor() {
   const { control, getValues } = useFormContext<EditedTeam>();
   const { fields, append, remove, replace } = useFieldArray({ control, name: 'players' });
   const [pastingInto, setPastingInto] = useState<Player[]>();
+  const [isAddingLicences, setIsAddingLicences] = useState(false);
+  const showLicences = isAddingLicences || fields.some(({ licence }) => licence);
   const full = t('paste.reasons.rosterFull', { limit: MAX_ROSTER });
 
   function add() {
@@ -34,7 +36,7 @@ export function RosterEditor() {
       {fields.length > MAX_ROSTER && <FieldError message={full} />}
       {fields.length === 0 && <Text tone="muted">{t('team.noPlayers')}</Text>}
       {fields.map(({ id }, index) => (
-        <PlayerRow key={id} index={index} onRemove={remove} />
+        <PlayerRow key={id} index={index} showLicence={showLicences} onRemove={remove} />
       ))}
       <Row wrap>
         <Button
@@ -51,6 +53,13 @@ export function RosterEditor() {
           onPress={() => setPastingInto(getValues('players'))}
         />
       </Row>
+      {fields.length > 0 && !showLicences && (
+        <Button
+          variant="quiet"
+          label={t('team.addLicences')}
+          onPress={() => setIsAddingLicences(true)}
+        />
+      )}
       {pastingInto && (
         <PasteRosterSheet
           roster={pastingInto}

@@ -4,6 +4,7 @@ import { syncedRecordFields } from './syncedRecord';
 
 export const MAX_ROSTER = 40;
 export const MAX_CODE_LENGTH = 4;
+export const MAX_LICENCE_LENGTH = 30;
 
 export const shirtNumberSchema = z.int().min(0).max(99);
 
@@ -12,6 +13,7 @@ export const playerSchema = z.object({
   number: shirtNumberSchema,
   name: optionalNameSchema,
   role: z.enum(['player', 'libero', 'captain']),
+  licence: textSchema(MAX_LICENCE_LENGTH).trim().optional(),
 });
 
 /** Two devices' edits together can repeat a number or pass MAX_ROSTER, so only editors check those. */

@@ -1,106 +1,103 @@
-import { MAX_NAME_LENGTH } from '@/core/schemas/common';
-import { shirtNumberSchema, type Player } from '@/core/schemas/team';
-import { BULLET, OTHER_DATA, type Omission } from './pastedLines';
 import { isCaptain, isLibero, isPosition } from './vocabulary';
 
-export type PastedPlayer = Omit<Player, 'id'>;
+/** A player's fields before validation. `tags` are the roles and positions found. */
+export type RawPlayer = { numbers: string[]; name: string; tags: string[]; licence: string };
 
 const SIGN = String.raw`(?:#|№|\bn(?:[°º]|[or]\.?))\s?`;
-const NUMBER = String.raw`[([]?(${SIGN})?(-?\d+(?:[.,]\d+)?)[)\]]?`;
-// Neither takes a piece of a date or a time.
-const NUMBER_FIRST = new RegExp(String.raw`^${NUMBER}(?![.:/-]\d)(?:[\s.:)=/\-–—]+|$)`, 'i');
-const NUMBER_LAST = new RegExp(String.raw`(?:^|(?!(?<=\d)[:-]\d)[\s:\-–—]{1,3})${NUMBER}\.?$`, 'i');
+const NUMBER = String.raw`[([]?((?:${SIGN})?-?\d+(?:[.,]\d+)?)[)\]]?`;
 
+export const NUMBER_SIGN = new RegExp(SIGN, 'i');
+export const NUMBER_ONLY = new RegExp(String.raw`^${NUMBER}\.?$`, 'i');
+// Neither matches part of a date or a time.
+const NUMBER_FIRST = new RegExp(String.raw`^${NUMBER}(?![.:/-]\d)(?:[\s.:)=/\-–—]+|$)`, 'i');
+const NUMBER_LAST = new RegExp(String.raw`^(.*?\D)[\s:\-–—]{1,3}${NUMBER}\.?$`, 'i');
+
+export const BULLET = /^(?:[•·*]|[-–—](?!\d))\s?/;
 const LEADING_EMOJI = /^[\u25A0-\u27BF\u{1F300}-\u{1FAFF}]\uFE0F?/u;
 
-/** Where a role or position stands beside a name: (L), - setter, Captain: …, L3 … */
-const MARKS = [
-  /[([]([^()[\]]+)[)\]]/g,
-  /\s[-–—/]\s([^-–—/]+)$/g,
-  /^([^:]+):/g,
-  /^(L)(?=\d+\s)/g,
-  /\s(\S{6,})$/g,
-  // After one name a lone letter is more likely an initial: Anna L.
-  /(?<=\D\s\S{1,30})\s([LC])$/g,
-];
+/** A tag outside brackets: "Anna - setter", "Captain: Anna", "L3 Anna", "Anna libero". */
+const TAG_PATTERNS = [/\s[-–—/]\s([^-–—/]+)$/, /^([^:]+):/, /^(L)(?=\d+\b)/, /\s(\S{6,})$/];
 
-/** One mark can hold several: C/L, (setter, captain). */
-const partsOf = (mark: string) => mark.split(/[,/+&()]/).filter((part) => part.trim());
+export const splitTags = (text: string) => text.split(/[,/+&()]/).filter((tag) => tag.trim());
 
-export function isMark(text: string) {
-  const parts = partsOf(text);
-  return (
-    parts.length > 0 && parts.every((part) => isLibero(part) || isCaptain(part) || isPosition(part))
-  );
+export function isTagList(text: string) {
+  const tags = splitTags(text);
+  return tags.length > 0 && tags.every((tag) => isLibero(tag) || isCaptain(tag) || isPosition(tag));
 }
 
-/** A player has one role, and the rules need to know a libero more than a captain. */
-function roleOf(marks: string[]) {
-  const roles = marks.flatMap(partsOf);
-  if (roles.some(isLibero)) return 'libero';
-  return roles.some(isCaptain) ? 'captain' : 'player';
+/** Digits alone are not enough, since they could be a phone number. */
+export const isLicence = (cell: string) => /^[A-Z]{1,4}[-/]?\d{4}[\dA-Z/-]*$/.test(cell);
+
+export const isName = (cell: string) =>
+  /\p{L}/u.test(cell) && !/\S@|\d:\d\d/.test(cell) && !isLicence(cell) && !isTagList(cell);
+
+/** Words with a capital, but not an abbreviation such as "XL" or "GER". */
+export const isLastName = (cell: string) =>
+  /^[\p{L}'’ -]+$/u.test(cell) && /\p{Lu}/u.test(cell) && !/^[A-Z]{1,3}$/.test(cell);
+
+/** Separates tags from the rest of `cell`. Brackets are kept only around a nickname or a number. */
+export function extractTags(cell: string) {
+  const tags: string[] = [];
+  const moveToTags = (content: string) => {
+    tags.push(...splitTags(content));
+    return ' ';
+  };
+  let text = cell
+    .replace('©', '(C)')
+    // After a single name the letter is an initial: Anna L.
+    .replace(/(\D\s\S+)\s([LC])$/, '$1 ($2)')
+    .replace(/[([]([^()[\]]+)[)\]]/g, (match, content: string) => {
+      const isDetail = isTagList(content) || (/[,\d]/.test(content) && !NUMBER_ONLY.test(content));
+      return isDetail ? moveToTags(content) : match;
+    });
+  for (const pattern of TAG_PATTERNS) {
+    text = text
+      .trim()
+      .replace(pattern, (match, tag: string) => (isTagList(tag) ? moveToTags(tag) : match));
+  }
+  return { text: text.replace(/\s+/g, ' ').trim(), tags };
 }
 
-/** Moves the roles and positions in a cell to `marks`, and returns the rest. */
-const takeMarks = (cell: string, marks: string[]) =>
-  MARKS.reduce(
-    (text, pattern) =>
-      text
-        .replace(pattern, (whole, inner: string) =>
-          isMark(inner) && marks.push(inner) ? ' ' : whole,
-        )
-        .trim(),
-    cell.replace('©', '(C)'),
-  );
-
-function checked(digits: string | undefined, names: string[], marks: string[]) {
-  if (digits === undefined) return 'noNumber';
-  const number = shirtNumberSchema.safeParse(Number(digits.replace(',', '.'))).data;
-  if (number === undefined) return 'badNumber';
-  const name = names.join(' ').replace(/\s+/g, ' ').trim();
-  return name.length > MAX_NAME_LENGTH
-    ? 'longName'
-    : ({ number, name, role: roleOf(marks) } as const);
-}
-
-/** A row of a table whose header has said which cell is which. */
-export function playerInColumns(
-  number: string,
-  names: string[],
-  roles: string[],
-): PastedPlayer | Omission {
-  const marks = [...roles];
-  const numberText = takeMarks(number, marks);
-  const [whole = '', , digits] = NUMBER_FIRST.exec(numberText) ?? [];
-  if (whole !== numberText) return 'badNumber';
-  return checked(
-    digits,
-    names.map((cell) => takeMarks(cell, marks)),
-    marks,
-  );
-}
-
-/** A line with no header to go by: each part is told by its look. */
-export function playerInCells(cells: string[]): PastedPlayer | Omission {
-  const marks = cells.filter(isMark);
-  const numbers: { signed: boolean; digits: string }[] = [];
-  const takeNumber = (_: string, sign: string | undefined, digits: string) => {
-    numbers.push({ signed: !!sign, digits });
+/** Separates the numbers before and after a name: "1. #7 Anna", "Anna 7". */
+function extractNumbers(text: string) {
+  const numbers: string[] = [];
+  const moveToNumbers = (_: string, number: string) => {
+    numbers.push(number);
     return '';
   };
-  const names = cells
-    .filter((cell) => !isMark(cell) && !OTHER_DATA.test(cell))
-    .map((cell) => takeMarks(cell.replace(BULLET, '').replace(LEADING_EMOJI, ''), marks))
-    .map((cell) => cell.replace(NUMBER_FIRST, takeNumber).replace(NUMBER_FIRST, takeNumber))
-    .map((cell) => takeMarks(cell.replace(NUMBER_LAST, takeNumber), marks));
+  const rest = text.replace(NUMBER_FIRST, moveToNumbers).replace(NUMBER_FIRST, moveToNumbers);
+  const [, name = rest, lastNumber] = NUMBER_LAST.exec(rest) ?? [];
+  return { name, numbers: lastNumber ? [...numbers, lastNumber] : numbers };
+}
 
-  // Beside a list's own numbering "#7" is the shirt, and a height or a year cannot be one.
-  const [shirt, rival] =
-    [
-      numbers.filter(({ signed }) => signed),
-      numbers.filter(({ digits }) => parseInt(digits) < 100),
-    ].find((likely) => likely.length) ?? numbers.slice(0, 1);
+/** Parses a typed line that is not part of a table. Text after the name is ignored. */
+export function parsePlayerLine(cells: string[]): RawPlayer {
+  const numbers: string[] = [];
+  const names: string[] = [];
+  const tags = cells.filter(isTagList).flatMap(splitTags);
+  for (const cell of cells.filter((text) => !isTagList(text) && !isLicence(text))) {
+    const outer = extractTags(cell.replace(BULLET, '').replace(LEADING_EMOJI, ''));
+    const numbered = extractNumbers(outer.text);
+    const inner = extractTags(numbered.name);
+    numbers.push(...numbered.numbers);
+    tags.push(...outer.tags, ...inner.tags);
+    if (isName(inner.text)) names.push(inner.text);
+  }
+  const [first = '', second = ''] = names;
+  const name = !first.includes(' ') && isLastName(second) ? `${first} ${second}` : first;
+
+  // "#7" outranks a list's own numbering, and a number below 100 outranks a height or a year.
+  const candidates = [
+    numbers.filter((number) => NUMBER_SIGN.test(number)),
+    numbers.filter((number) => parseInt(number) < 100),
+    numbers.slice(0, 1),
+  ].find((group) => group.length > 0);
   // "7 Anna 12 Mia" is two players on one line.
-  const runsOn = shirt && names.some((name) => /\s#?\d\d?\s/.test(name));
-  return rival || runsOn ? 'twoNumbers' : checked(shirt?.digits, names, marks);
+  const numbersInName = name.match(/\s#?\d\d?\s/g) ?? [];
+  return {
+    numbers: candidates ? [...candidates, ...numbersInName] : [],
+    name,
+    tags,
+    licence: cells.find(isLicence) ?? '',
+  };
 }

@@ -1,110 +1,124 @@
-import { MAX_ROSTER } from '@/core/schemas/team';
-import { cellsOf, readPaste, type PastedLine } from './pastedLines';
-import { isMark, playerInCells, playerInColumns, type PastedPlayer } from './playerLine';
+import { err, ok, type Result } from '@/core/result';
+import { MAX_NAME_LENGTH } from '@/core/schemas/common';
 import {
-  headsNames,
-  headsNumbers,
-  headsRoles,
-  headsShirts,
+  MAX_LICENCE_LENGTH,
+  MAX_ROSTER,
+  shirtNumberSchema,
+  type Player,
+} from '@/core/schemas/team';
+import { guessRosterColumns } from './columnGuess';
+import { parseRosterList } from './lists';
+import {
+  extractTags,
+  NUMBER_ONLY,
+  NUMBER_SIGN,
+  parsePlayerLine,
+  splitTags,
+  type RawPlayer,
+} from './playerLine';
+import type { TableRow } from './rows';
+import { getCellText, parseTable, readRows, type SkipReason, type Table } from './table';
+import {
   isCaptain,
+  isChecked,
   isLibero,
-  isTotal,
-  isYes,
-  mentionsList,
-  mentionsTeam,
+  isNameHeading,
+  isNumberHeading,
+  isPositionWithCHeading,
 } from './vocabulary';
 
-const SEPARATORS = ['\t', ';', '|', ','];
+export const ROSTER_FIELDS = [
+  'number',
+  'name',
+  'lastName',
+  'role',
+  'libero',
+  'captain',
+  'licence',
+] as const;
 
-const headsNumber = (cell: string) => headsShirts(cell) || headsNumbers(cell);
-const headsName = (cell: string) =>
-  headsNames(cell) && !headsNumber(cell) && !headsRoles(cell) && !mentionsTeam(cell);
+export type RosterField = (typeof ROSTER_FIELDS)[number];
 
-const isHeader = ({ cells }: PastedLine) =>
-  cells.some(headsNumber) && cells.some(headsName) && typeof playerInCells(cells) === 'string';
+export type ImportedPlayer = Omit<Player, 'id'>;
 
-/** The columns that may hold the shirt: a table can also number its rows and list licences. */
-function shirtColumns(header: string[], rows: PastedLine[]) {
-  const tests = [
-    (column: number) => headsShirts(header[column] ?? ''),
-    (column: number) => rows.some(({ cells }) => /^\D*\d\d?\D*$/.test(cells[column] ?? '')),
-    (column: number) => rows.some(({ cells }, row) => parseInt(cells[column] ?? '') !== row + 1),
-  ];
-  return tests.reduce(
-    (columns, test) => (columns.some(test) ? columns.filter(test) : columns),
-    header.flatMap((cell, column) => (headsNumber(cell) ? [column] : [])),
-  );
+/** The Latin or the Cyrillic letter. */
+const LETTER_C = /^\s*[cс]\s*$/i;
+
+export const parseRosterTable = (text: string) =>
+  parseTable<RosterField>(text, {
+    isHeading: (cell) => isNumberHeading(cell) || isNameHeading(cell),
+    parseList: parseRosterList,
+    guessColumns: guessRosterColumns,
+  });
+
+/** Whether C in the role column is a position (centrale), as it is beside P (palleggiatore). */
+function hasPositionC({ columns, mapping }: Table<RosterField>) {
+  const column = columns.find(({ index }) => index === mapping.role);
+  return !!column && (isPositionWithCHeading(column.heading) || column.values.includes('P'));
 }
 
-function tableReader(header: PastedLine, lines: PastedLine[]) {
-  const rows = lines.filter(({ line }) => line > header.line);
-  const separators = [...SEPARATORS.filter((each) => header.raw.includes(each)), ...SEPARATORS];
-  const [shirt = 0, rival] = shirtColumns(header.cells, rows);
-  const columns = (heads: (cell: string) => boolean) =>
-    new Set(header.cells.flatMap((cell, column) => (heads(cell) ? [column] : [])));
-  const names = columns(headsName);
-  const roles = columns(headsRoles);
-  const ticks = columns((cell) => isLibero(cell) || isCaptain(cell));
+function getRawPlayer(table: Table<RosterField>, row: TableRow): RawPlayer {
+  const { header, columns, mapping } = table;
+  if (columns.length === 0 || row.cells.length === 1) return parsePlayerLine(row.cells);
 
-  return (row: PastedLine) => {
-    if (row.line <= header.line || row.text === header.text) return 'heading';
-    const cells = cellsOf(row.raw, separators);
-    if (cells.length === 1) return playerInCells(cells);
-    if (rival !== undefined) return 'twoNumbers';
-    const marks = cells.flatMap((cell, column) => {
-      const heading = header.cells[column];
-      if (heading && ticks.has(column)) return isYes(cell) || /[✓✔+]/.test(cell) ? heading : cell;
-      return !heading || roles.has(column) ? cell : [];
-    });
-    // A name in the last column can run over it: 7,Berg, Anna
-    const last = header.cells.length - 1;
-    const isName = (cell: string, column: number) =>
-      column > last
-        ? names.has(last) && row.raw.includes(`, ${cell}`) && !isMark(cell) && !/\d|@/.test(cell)
-        : names.has(column);
-    return playerInColumns(cells[shirt] ?? '', cells.filter(isName), marks);
+  // A typed row may omit cells before its role.
+  const roleIndex =
+    mapping.role && !header ? Math.min(mapping.role, row.cells.length - 1) : mapping.role;
+  const tags = splitTags(getCellText(row, roleIndex)).filter(
+    (tag) => !LETTER_C.test(tag) || !hasPositionC(table),
+  );
+  for (const flag of ['libero', 'captain'] as const) {
+    const cell = getCellText(row, mapping[flag]);
+    tags.push(...(isChecked(cell) ? [flag] : splitTags(cell)));
+  }
+  const licence = getCellText(row, mapping.licence);
+  const nameText = getCellText(row, mapping.name, mapping.lastName);
+  if (mapping.number === undefined) {
+    // The name column may include the number: "7 Anna Berg".
+    const player = parsePlayerLine([nameText]);
+    return { ...player, tags: [...tags, ...player.tags], licence };
+  }
+  const number = extractTags(getCellText(row, mapping.number));
+  const name = extractTags(nameText);
+  return {
+    numbers: /\d/.test(number.text) ? [number.text] : [],
+    name: name.text,
+    tags: [...tags, ...number.tags, ...name.tags],
+    licence,
   };
 }
 
-/** "Harbour City 2", unless the players below are written that way too. */
-function isNumberedTitle({ cells }: PastedLine, below: PastedLine[]) {
-  const leadsWithNumber = (row: PastedLine) => /^\W*\d/.test(row.text);
-  const hasNumberCell = (row: PastedLine) => row.cells.some((cell) => /^\d+$/.test(cell));
-  const [first = '', second] = cells.filter(Boolean);
-  return (
-    /^[^\d#]+ \d+$/.test(first) &&
-    below.length > 1 &&
-    below.every((row) => leadsWithNumber(row) || (!second && hasNumberCell(row)))
-  );
+/** A player has one role. Libero takes precedence, because the match rules depend on it. */
+function getRole(tags: string[]) {
+  if (tags.some(isLibero)) return 'libero';
+  return tags.some(isCaptain) ? 'captain' : 'player';
 }
 
-function listReader(lines: PastedLine[]) {
-  const players = lines.filter(({ cells }) => typeof playerInCells(cells) === 'object');
-  // A title has no number, or has a year, or says that it is one.
-  const isTitle = (row: PastedLine) => {
-    const found = playerInCells(row.cells);
-    if (mentionsList(row.text) || mentionsTeam(row.cells[0] ?? '')) return true;
-    if (typeof found === 'string') return found === 'noNumber' || /\d{4}/.test(row.cells[0] ?? '');
-    return row === players[0] && !!found.name && isNumberedTitle(row, players.slice(1));
-  };
-  const start = lines.find((row) => !isTitle(row))?.line ?? 0;
-  return (row: PastedLine) => (row.line < start ? 'heading' : playerInCells(row.cells));
+function validatePlayer(raw: RawPlayer): Result<ImportedPlayer, SkipReason> {
+  const { numbers, name, tags, licence } = raw;
+  if (numbers[0] === undefined) return err('noNumber');
+  if (numbers.length > 1) return err('twoNumbers');
+  const digits = NUMBER_ONLY.exec(numbers[0])?.[1]?.replace(NUMBER_SIGN, '').replace(',', '.');
+  const number = shirtNumberSchema.safeParse(Number(digits));
+  if (!number.success) return err('badNumber');
+  if (name.length > MAX_NAME_LENGTH) return err('longName');
+  if (licence.length > MAX_LICENCE_LENGTH) return err('longLicence');
+  return ok({ number: number.data, name, role: getRole(tags), ...(licence && { licence }) });
 }
 
-/** Reads a roster pasted from a spreadsheet or a message, to stand beside the players `kept`. */
-export const readRoster = (text: string, kept: readonly PastedPlayer[] = []) =>
-  readPaste<PastedPlayer>(text, SEPARATORS, (lines) => {
-    const header = lines.find(isHeader);
-    const read = header ? tableReader(header, lines) : listReader(lines);
-    return (line, earlier) => {
-      const player = read(line);
-      if (typeof player === 'string') return player;
-      if (isTotal(player.name)) return 'heading';
-      const roster = [...kept, ...earlier];
-      if (roster.some(({ number }) => number === player.number)) return 'numberTaken';
-      if (roster.length >= MAX_ROSTER) return 'rosterFull';
-      const secondCaptain =
-        player.role === 'captain' && roster.some(({ role }) => role === 'captain');
-      return secondCaptain ? { ...player, role: 'player' } : player;
-    };
+/** Returns the players of `table` that can be added to `existingPlayers`. */
+export const readRoster = (
+  table: Table<RosterField>,
+  existingPlayers: readonly ImportedPlayer[] = [],
+) =>
+  readRows<ImportedPlayer>(table, (row, previousPlayers) => {
+    const result = validatePlayer(getRawPlayer(table, row));
+    if (!result.ok) return result;
+    const player = result.value;
+    const roster = [...existingPlayers, ...previousPlayers];
+    if (roster.some(({ number }) => number === player.number)) return err('numberTaken');
+    if (roster.length >= MAX_ROSTER) return err('rosterFull');
+    const isSecondCaptain =
+      player.role === 'captain' && roster.some(({ role }) => role === 'captain');
+    return ok(isSecondCaptain ? { ...player, role: 'player' } : player);
   });

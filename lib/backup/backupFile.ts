@@ -1,5 +1,4 @@
 import { lightFormat } from 'date-fns/lightFormat';
-import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
@@ -18,10 +17,4 @@ export async function offerBackupFile(text: string) {
   file.create({ overwrite: true });
   file.write(text);
   await shareAsync(file.uri, { mimeType: MIME_TYPE, UTI: 'public.json' });
-}
-
-/** Any file can be picked, since messengers and drives often lose a file's type. */
-export async function pickBackupFile() {
-  const picked = (await getDocumentAsync({ base64: false })).assets?.[0];
-  return picked && (picked.file ?? new File(picked.uri));
 }

@@ -79,6 +79,15 @@ export const VISITS: Visit[] = [
       'paste.title',
       type('paste.field', ({ t, world }) => `${t('paste.example')}\n${world.names.referee}`),
     ],
+    'team-paste-table': [
+      type(
+        'paste.field',
+        ({ world }) =>
+          `No,Name,Parent name,Role,Licence\n7,Anna Berg,Jo Berg,C,DE-10021\n3,${world.names.referee},Al Lind,L,DE-99812`,
+      ),
+    ],
+    'team-paste-column': [tapNamed(() => 'Parent name')],
+    'team-licences': [CLOSE, 'paste.replace', tap('paste.add', { count: 2 })],
   }),
   visit('formerGuest', () => '/app/sign-in', { 'upload-offer': [] }),
   visit('organizer', () => '/app/match/new', {
@@ -164,6 +173,15 @@ export const VISITS: Visit[] = [
     'editor-saved-teams': ['editor.savedTeams'],
     'editor-seed': [CLOSE, firstTeam],
     'editor-format': [CLOSE, 'editor.step.format'],
+    'editor-entry-list': [
+      'editor.step.teams',
+      'paste.entriesTitle',
+      type(
+        'paste.entriesField',
+        () =>
+          'Player 1,Player 2,Phone,Points\nNora Vale,Tess Marlow,555-0100,412\nAlma Vinterberg,Tuva Sandholm,555-0101,1258',
+      ),
+    ],
   }),
   visit('referee', ({ custom }) => `/app/tournament/${custom.id}/teams`, {
     entrants: [],

@@ -1,5 +1,6 @@
 import { useState } from 'react';
-import { LeftOutLines } from '@/components/team/LeftOutLines';
+import { EntryListSheet } from '@/components/import/EntryListSheet';
+import { SkippedRows } from '@/components/import/SkippedRows';
 import { Button, FormText, Row } from '@/components/ui';
 import { MAX_TEAMS } from '@/core/schemas/tournament';
 import { tournamentRefusalText } from '@/lib/i18n/tournamentWords';
@@ -11,9 +12,10 @@ import { useTypedTeams } from './useTypedTeams';
 /** Teams are typed, pasted or picked from the saved ones. */
 export function TeamEntry() {
   const { t } = useWords();
-  const { control } = useEditorForm();
-  const { pasted, tooMany, add } = useTypedTeams();
+  const { control, values } = useEditorForm();
+  const { pasted, hasColumns, tooMany, add, addEntries } = useTypedTeams();
   const [picking, setPicking] = useState(false);
+  const [isImporting, setIsImporting] = useState(false);
   const count = pasted.items.length;
   const limit = tournamentRefusalText(t, { code: 'tooManyTeams', count: MAX_TEAMS });
 
@@ -29,22 +31,49 @@ export function TeamEntry() {
         autoCapitalize="words"
         autoCorrect={false}
       />
-      <LeftOutLines pasted={pasted} />
+      {!hasColumns && <SkippedRows result={pasted} />}
       <Row wrap>
-        <Button
-          grow
-          icon="add"
-          label={count ? t('editor.addTeams', { count }) : t('common.add')}
-          disabledReason={tooMany ? limit : count === 0 && t('editor.namesHint')}
-          onPress={add}
-        />
+        {hasColumns ? (
+          <Button
+            grow
+            icon="grid-outline"
+            label={t('paste.checkColumns')}
+            onPress={() => setIsImporting(true)}
+          />
+        ) : (
+          <Button
+            grow
+            icon="add"
+            label={count ? t('editor.addTeams', { count }) : t('common.add')}
+            disabledReason={tooMany ? limit : count === 0 && t('editor.namesHint')}
+            onPress={add}
+          />
+        )}
         <Button
           grow
           icon="people-outline"
           label={t('editor.savedTeams')}
           onPress={() => setPicking(true)}
         />
+        {!hasColumns && (
+          <Button
+            grow
+            icon="document-text-outline"
+            label={t('paste.entriesTitle')}
+            onPress={() => setIsImporting(true)}
+          />
+        )}
       </Row>
+      {isImporting && (
+        <EntryListSheet
+          ignoreDivisions
+          initialText={values.names}
+          existingEntries={values.teams}
+          maxCount={MAX_TEAMS - values.teams.length}
+          onAdd={addEntries}
+          onClose={() => setIsImporting(false)}
+        />
+      )}
       {picking && <SavedTeamsSheet whenFull={limit} onClose={() => setPicking(false)} />}
     </>
   );

@@ -2,10 +2,10 @@ import assert from 'node:assert/strict';
 import fc from 'fast-check';
 import { nameSchema } from '@/core/schemas/common';
 import { playerSchema } from '@/core/schemas/team';
-import { MAX_PASTE_LENGTH } from '@/core/team/pastedLines';
-import { readRoster } from '@/core/team/roster';
+import { parseEntryTable, readEntries } from '@/core/team/entries';
+import { parseRosterTable, readRoster } from '@/core/team/roster';
 import { checkRoster } from '@/core/team/checkRoster';
-import { readTeamNames } from '@/core/team/teamNames';
+import { MAX_IMPORT_LENGTH } from '@/core/team/table';
 import { MAX_BACKUP_SIZE } from '@/lib/backup/backup';
 import { done, newTeam, openDevice } from '@/test/support/device';
 import '@/test/support/seed';
@@ -24,21 +24,24 @@ const paste = fc.oneof(
     weight: 1,
     arbitrary: fc
       .string({ unit: scrap, minLength: 1, maxLength: 3 })
-      .map((text) => `${'7 a'.padEnd(MAX_PASTE_LENGTH - 1, text)}x`),
+      .map((text) => `${'7 a'.padEnd(MAX_IMPORT_LENGTH - 1, text)}x`),
   },
 );
 
+const importRoster = (text: string) => readRoster(parseRosterTable(text));
+const importEntries = (text: string) => readEntries(parseEntryTable(text));
+
 function readPastes(numRuns: number) {
   const readsCleanly = fc.property(paste, (text) => {
-    const { items } = readRoster(text);
+    const { items } = importRoster(text);
     for (const player of items) playerSchema.omit({ id: true }).parse(player);
     assert.equal(checkRoster(items), null);
-    for (const { name } of readTeamNames(text).items) nameSchema.parse(name);
+    for (const { name } of importEntries(text).items) nameSchema.parse(name);
   });
   fc.assert(readsCleanly, { numRuns });
-  for (const read of [readRoster, readTeamNames]) {
+  for (const read of [importRoster, importEntries]) {
     const tooMuch = '7 Anna\n'.repeat(5_000_000);
-    assert.deepEqual(read(tooMuch), { items: [], leftOut: [], tooLong: true });
+    assert.deepEqual(read(tooMuch), { items: [], skippedRows: [], isTooLong: true });
   }
 }
 

@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { playerSchema } from '@/core/schemas/team';
-import { MAX_PASTE_LENGTH } from '@/core/team/pastedLines';
-import { readRoster } from '@/core/team/roster';
+import { parseRosterTable, readRoster } from '@/core/team/roster';
+import { assignColumn, MAX_IMPORT_LENGTH, MAX_IMPORT_LINES } from '@/core/team/table';
 
 const ROSTER = [
   { number: 7, name: 'Anna Berg', role: 'captain' },
@@ -11,8 +11,11 @@ const ROSTER = [
 ];
 const [A, B, C] = ROSTER.map(({ name }) => name);
 
+const importRoster = (text, existingPlayers?) =>
+  readRoster(parseRosterTable(text), existingPlayers);
+
 const faults = (text, kept?) =>
-  readRoster(text, kept).leftOut.map(({ line, reason }) => `${line} ${reason}`);
+  importRoster(text, kept).skippedRows.map(({ line, reason }) => `${line} ${reason}`);
 
 describe('the same roster', () => {
   test.each(
@@ -46,9 +49,9 @@ describe('the same roster', () => {
       'unseen characters': `\u200E7\u00A0${A}  (C)\r0 ${B.normalize('NFD')} \r １２ ${C} [L]`,
     }),
   )('from %s', (_, text) => {
-    const { items, leftOut } = readRoster(text);
+    const { items, skippedRows } = importRoster(text);
     expect(items).toEqual(ROSTER);
-    expect(leftOut.filter(({ reason }) => reason !== 'heading')).toEqual([]);
+    expect(skippedRows.filter(({ reason }) => reason !== 'heading')).toEqual([]);
   });
 });
 
@@ -56,17 +59,20 @@ test.each(['Anna L', 'Anna Berg L.', 'Libero Rossi', 'Anna (Annie) Berg', '"Kiki
   'the name %s stays whole',
   (name) => {
     for (const line of [`7 ${name}`, `7\t${name}`]) {
-      expect(readRoster(line).items).toEqual([{ number: 7, name, role: 'player' }]);
+      expect(importRoster(line).items).toEqual([{ number: 7, name, role: 'player' }]);
     }
   },
 );
 
 test('a quoted comma is part of the name, and a number needs no name', () => {
-  expect(readRoster('7,"Berg, Anna"\n8').items.map(({ name }) => name)).toEqual(['Berg, Anna', '']);
+  expect(importRoster('7,"Berg, Anna"\n8').items.map(({ name }) => name)).toEqual([
+    'Berg, Anna',
+    '',
+  ]);
 });
 
 test('an unquoted comma in the last column loses no part of the name', () => {
-  expect(readRoster('No,Name\n7,Berg, Anna, C').items).toEqual([
+  expect(importRoster('No,Name\n7,Berg, Anna, C').items).toEqual([
     { number: 7, name: 'Berg Anna', role: 'captain' },
   ]);
 });
@@ -99,8 +105,8 @@ test('the players kept hold their numbers and count towards the forty', () => {
 });
 
 test('a text past the limit is refused unread', () => {
-  const text = '7 Ann\n'.padEnd(MAX_PASTE_LENGTH + 1);
-  expect(readRoster(text)).toEqual({ items: [], leftOut: [], tooLong: true });
+  const text = '7 Ann\n'.padEnd(MAX_IMPORT_LENGTH + 1);
+  expect(importRoster(text)).toEqual({ items: [], skippedRows: [], isTooLong: true });
 });
 
 test('any text gives valid players, and accounts for each line that says something', () => {
@@ -111,18 +117,171 @@ test('any text gives valid players, and accounts for each line that says somethi
   const line = fc.array(part).map((parts) => parts.join(''));
   fc.assert(
     fc.property(fc.array(line), (lines) => {
-      const { items, leftOut } = readRoster(lines.join('\n'));
+      const table = parseRosterTable(lines.join('\n'));
+      const { items, skippedRows } = readRoster(table);
       for (const player of items)
         expect(playerSchema.omit({ id: true }).parse(player)).toEqual(player);
-      expect(items.length + leftOut.length).toBe(lines.filter((text) => /\w/.test(text)).length);
+      expect(items.length + skippedRows.length + (table.header ? 1 : 0)).toBe(
+        lines.filter((text) => /\w/.test(text)).length,
+      );
     }),
     { numRuns: 1000 },
   );
 });
 
 test('the first captain named is the only one', () => {
-  expect(readRoster('7 Ann (C)\n8 Bea (C)').items.map(({ role }) => role)).toEqual([
+  expect(importRoster('7 Ann (C)\n8 Bea (C)').items.map(({ role }) => role)).toEqual([
     'captain',
     'player',
   ]);
+});
+
+const listPlayers = (text) =>
+  importRoster(text).items.map((player) => Object.values(player).join(', '));
+
+describe('other columns are ignored', () => {
+  test.each([
+    [
+      'a player id',
+      'team,player_id,name,year,position,jersey\nHarbour State,50312,Tess Marlow,So.,L/DS,6',
+      '6, Tess Marlow, libero',
+    ],
+    [
+      'details without a header',
+      '1\tNora Vale\tOpposite Hitter\t6-1\tJunior\tAlder, Ore.',
+      '1, Nora Vale, player',
+    ],
+    ['details in brackets', '5. Milo Renn (L, 6-0, Pine Bay, Mich.)', '5, Milo Renn, libero'],
+    ['details after a numbered name', '5 Milo Renn\tL\t6-0\tPine Bay', '5, Milo Renn, libero'],
+    ['a shirt size in letters', 'No\tName\tShirt size\n7\tAnna Berg\tM', '7, Anna Berg, player'],
+    ['a shirt size L', 'No\tName\tShirt size\n7\tAnna Berg\tL', '7, Anna Berg, player'],
+    ['a shirt size in digits', 'No\tName\tTrikot Größe\n7\tAnna Berg\t38', '7, Anna Berg, player'],
+    [
+      'a parent',
+      'Number\tPlayer name\tParent name\tPhone number\n7\tAnna Berg\tJo Berg\t555 0100',
+      '7, Anna Berg, player',
+    ],
+    [
+      'a parent before the player',
+      'Parent name,Name,No\nJo Berg,Anna Berg,7',
+      '7, Anna Berg, player',
+    ],
+    [
+      'a full name beside its parts',
+      'No,Name,First name,Last name\n7,Anna Berg,Anna,Berg',
+      '7, Anna Berg, player',
+    ],
+  ])('%s', (_, text, expected) => {
+    expect(listPlayers(text)).toEqual([expected]);
+  });
+
+  test('a team column without a header', () => {
+    expect(listPlayers('Harbour State,7,Anna Berg\nHarbour State,9,Mia Holm')).toEqual([
+      '7, Anna Berg, player',
+      '9, Mia Holm, player',
+    ]);
+  });
+
+  test('shirt sizes without a header', () => {
+    const { mapping } = parseRosterTable('7;Anna;L\n8;Mia;S\n9;Eva;XL');
+    expect(mapping).toEqual({ number: 0, name: 1 });
+  });
+
+  test('an age, where there is no shirt number', () => {
+    expect(faults('Name,Age\nAnna Berg,23')).toEqual(['2 noNumber']);
+  });
+});
+
+test.each([
+  'Shirt number;Surname;First name;Licence no.',
+  'jerseyNumber;lastName;firstName;licenseId',
+  'Trikot-Nr.;Name;Vorname;Passnummer',
+  'Dorsal;Apellidos;Nombre;Nº de licencia',
+  'N° de maillot;Nom;Prénom;N° de licence',
+  'Numero di maglia;Cognome;Nome;Tessera',
+  'Nr koszulki;Nazwisko;Imię;Nr licencji',
+  'Número da camisa;Sobrenome;Nome;Registro',
+  'Игровой номер;Фамилия;Имя;Номер лицензии',
+  'Forma numarası;Soyadı;Adı;Lisans no',
+])('the header %s is recognized', (header) => {
+  expect(listPlayers(`${header}\n7;Berg;Anna;0012345`)).toEqual(['7, Anna Berg, player, 0012345']);
+});
+
+describe('a licence', () => {
+  test('is recognized without a header', () => {
+    expect(listPlayers('3;Eva Lind (L);DE-99812')).toEqual(['3, Eva Lind, libero, DE-99812']);
+  });
+
+  test('is recognized in a list whose rows are not aligned', () => {
+    const players = listPlayers('7 Anna Berg\nMia Holm, 12\n3;Eva Lind (L);DE-99812');
+    expect(players.at(-1)).toBe('3, Eva Lind, libero, DE-99812');
+  });
+
+  test('is not guessed from a phone number', () => {
+    expect(listPlayers('3;Eva Lind;01715550100')).toEqual(['3, Eva Lind, player']);
+  });
+
+  test('that is too long skips its row', () => {
+    expect(faults(`No,Name,Licence\n3,Eva,${'9'.repeat(31)}`)).toEqual(['2 longLicence']);
+  });
+});
+
+describe('C for an Italian middle blocker', () => {
+  test('is not a captain under Ruolo', () => {
+    expect(listPlayers('N.;Nome;Ruolo\n4;Sara Conti;C')).toEqual(['4, Sara Conti, player']);
+  });
+
+  test('is not a captain beside other Italian positions', () => {
+    expect(listPlayers('4;Sara Conti;C\n5;Lia Neri;P')[0]).toBe('4, Sara Conti, player');
+  });
+
+  test('does not hide a captain tag on the name', () => {
+    expect(listPlayers('N.;Nome;Ruolo\n4;Sara Conti (C);C')).toEqual(['4, Sara Conti, captain']);
+  });
+});
+
+test('a position column and a role column are both read', () => {
+  expect(listPlayers('No,Name,Pos,Role\n7,Anna,OH,Captain\n3,Eva,L,')).toEqual([
+    '7, Anna, captain',
+    '3, Eva, libero',
+  ]);
+});
+
+describe('assigning a column', () => {
+  const table = parseRosterTable('No,Name,Nickname,Role\n7,Anna Berg,Annie,C');
+  const readWith = (columnIndex, field) =>
+    readRoster({ ...table, mapping: assignColumn(table.mapping, columnIndex, field) }).items;
+
+  test('moves the field from its previous column', () => {
+    expect(readWith(2, 'name')).toEqual([{ number: 7, name: 'Annie', role: 'captain' }]);
+  });
+
+  test('replaces the previous field of the column', () => {
+    expect(readWith(3, 'licence')).toEqual([
+      { number: 7, name: 'Anna Berg', role: 'player', licence: 'C' },
+    ]);
+  });
+
+  test('to no field ignores it', () => {
+    expect(readWith(3, null)).toEqual([{ number: 7, name: 'Anna Berg', role: 'player' }]);
+  });
+});
+
+test.each(['7 Anna, 12 Mia, 3 Eva', '1,2,3,4,5,6'])('the line %s is not one player', (line) => {
+  expect(faults(line)).toEqual(['1 twoNumbers']);
+});
+
+test('first and last names are recognized without a header', () => {
+  expect(listPlayers('7\tAnna\tBerg\n8\tMia\tvan Holm')).toEqual([
+    '7, Anna Berg, player',
+    '8, Mia van Holm, player',
+  ]);
+});
+
+test('an empty name column is not replaced by another column', () => {
+  expect(importRoster('No,Name,Parent name\n7,,Jo Berg').items[0].name).toBe('');
+});
+
+test('a text with too many lines is not parsed', () => {
+  expect(importRoster('7 Ann\n'.repeat(MAX_IMPORT_LINES + 1)).isTooLong).toBe(true);
 });
