@@ -5,12 +5,15 @@ import { err, ok, type Result } from '@/core/result';
 import type { Action, HeatAction } from '@/core/schemas/action';
 import { isEdit, type Edit } from '@/core/schemas/correction';
 import type { MatchEvent, MatchLog } from '@/core/schemas/event';
+import type { Approval } from '@/core/schemas/scoreSheet';
+import { createApprovalPayload } from '@/core/scoreSheet/approvals';
+import { findClosingSignature, isApproval } from './closure';
 import { isLateChange } from './lateChange';
 import { appendEvent, isLogCorrection, PREVIEW_STAMP, type Stamp } from './log';
 import { nextUndo } from './undo';
 import { listNewlySkipped, type MatchViolation } from './violation';
 
-export type LogAction = Action | HeatAction | { type: 'undo' };
+export type LogAction = Action | HeatAction | Approval | { type: 'undo' };
 
 type Payload = MatchEvent['payload'];
 
@@ -39,7 +42,11 @@ function completeEdit(log: MatchLog, request: Edit): Result<Edit, MatchViolation
   return isConfirmed ? ok(edit) : err({ code: 'breaksLaterEvents', broken: struck });
 }
 
+const isApprovalAction = (action: LogAction): action is Approval => isApproval(action);
+
 function createPayload(log: MatchLog, action: LogAction): Result<Payload, MatchViolation> {
+  if (isApprovalAction(action)) return createApprovalPayload(log, action);
+  if (findClosingSignature(log)) return err({ code: 'matchClosed' });
   if (action.type === 'undo') {
     const undo = nextUndo(log);
     return undo.ok

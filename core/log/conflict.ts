@@ -1,6 +1,7 @@
 import type { ActionOf } from '@/core/schemas/action';
 import { conflictChoiceSchema, type ConflictChoice } from '@/core/schemas/correction';
 import type { MatchEvent, MatchLog } from '@/core/schemas/event';
+import { listContestableEvents } from './closure';
 import { isLogCorrection, isUndo, undoneIds } from './log';
 
 /** Devices scored apart from `fromSeq` on. */
@@ -44,12 +45,12 @@ export function contestedSeqs(log: MatchLog): Set<number> {
 
 /** The conflict that no choice covers yet. Events that arrive after a choice open it again. */
 export function openConflict(log: MatchLog): Conflict | null {
-  const contested = contestedSeqs(log);
+  const contested = contestedSeqs(listContestableEvents(log));
   if (contested.size === 0) return null;
 
   const choices = choicesIn(log);
   const choiceIds = new Set<unknown>(choiceEvents(log).map(({ id }) => id));
-  const play = log.filter(
+  const play = listContestableEvents(log).filter(
     (event) => !choiceIds.has(isUndo(event) ? event.payload.targetId : event.id),
   );
   const unsettled = play.filter(

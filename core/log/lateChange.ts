@@ -1,5 +1,6 @@
 import { instantSchema } from '@/core/schemas/common';
 import type { MatchLog } from '@/core/schemas/event';
+import { partitionByClosure } from './closure';
 import { getDeviceTime } from './matchTime';
 
 /** After this long, reopening a finished match amends its record. Play does not resume. */
@@ -20,7 +21,8 @@ export function isLateChange({ log, endedAt }: Timeline, now: number): boolean {
 /** Returns the end that a late change stored as `originalEnd`, if the match has since ended again. */
 export function findOriginalEnd({ log, startedAt, endedAt }: Timeline): string | null {
   if (!endedAt) return null;
-  const lateEvent = log.findLast(({ payload }) => payload.originalEnd !== undefined);
+  const { covered } = partitionByClosure(log);
+  const lateEvent = covered.findLast(({ payload }) => payload.originalEnd !== undefined);
   const originalEnd = lateEvent && instantSchema.safeParse(lateEvent.payload.originalEnd).data;
   return originalEnd && originalEnd > startedAt && originalEnd < endedAt ? originalEnd : null;
 }

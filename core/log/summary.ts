@@ -5,6 +5,7 @@ import { opponentOf, SIDES, type Score, type Side } from '@/core/match/sides';
 import { setScores } from '@/core/match/state';
 import type { MatchLog } from '@/core/schemas/event';
 import type { MatchSummary } from '@/core/schemas/match';
+import { findClosingSignature } from './closure';
 import { openConflict } from './conflict';
 
 type Outcome = Omit<
@@ -67,6 +68,7 @@ export function summarize(log: MatchLog): MatchSummary | null {
     ...outcome,
     status: outcome.ending ? statusWhenOver : 'live',
     inConflict: openConflict(log) !== null,
+    ...(findClosingSignature(log) && { isClosed: true }),
     lastEventAt: last.createdAt,
     lastDeviceId: last.deviceId,
     eventCount: log.length,

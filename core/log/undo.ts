@@ -1,5 +1,6 @@
 import { err, ok, type Result } from '@/core/result';
 import type { MatchEvent, MatchLog } from '@/core/schemas/event';
+import { findClosingSignature } from './closure';
 import { isStart, isUndo } from './log';
 import type { MatchViolation } from './violation';
 import { getEffectiveEvents } from './effectiveEvents';
@@ -10,6 +11,7 @@ export const MAX_UNDOS = 5;
 export function nextUndo(
   log: MatchLog,
 ): Result<{ target: MatchEvent; available: number }, MatchViolation> {
+  if (findClosingSignature(log)) return err({ code: 'matchClosed' });
   const actions = getEffectiveEvents(log).filter((event) => !isStart(event));
   const target = actions.at(-1);
   if (!target) return err({ code: 'nothingToUndo' });

@@ -7,6 +7,7 @@ import { endSetOnTime } from './endings';
 import { forfeitIfIncomplete, forfeitSet } from './forfeits';
 import { changeLength } from './lengthChange';
 import { admitLateLibero, changeLibero } from './libero';
+import { addNote } from './notes';
 import { declareResult } from './results';
 import { renamed, withPlayer } from './roster';
 import { giveSanction } from './sanctions';
@@ -64,6 +65,8 @@ export function decide(before: MatchState, action: Action): Result<MatchState, M
       return over ?? changeLength(state, action.payload);
     case 'sanction':
       return over ?? applyForfeits(giveSanction(state, action.team, action.payload));
+    case 'note':
+      return addNote(state, action.payload);
     case 'matchStart':
       return err({ code: 'alreadyStarted' });
     case 'setStart':

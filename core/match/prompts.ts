@@ -1,13 +1,17 @@
 import { isEdit } from '@/core/schemas/correction';
+import type { InjuryKind } from '@/core/schemas/scoreSheet';
 import { closeSet } from './endings';
+import { getInjurySeconds } from './notes';
 import type { HistoryEntry, Match } from './replay';
 import { winsSet } from './setRules';
 import { plusOne, type Side } from './sides';
 import { updated, type Effect, type MatchState } from './state';
 
 export interface Pause {
-  kind: 'timeout' | 'technicalTimeout' | 'interval';
+  kind: 'timeout' | 'technicalTimeout' | 'interval' | InjuryKind;
   team: Side | null;
+  /** The injured player's shirt number. */
+  player?: number;
   /** The `createdAt` of the event that began it. */
   since: string;
   seconds: number;
@@ -45,11 +49,13 @@ export function currentPause(match: Match): Pause | null {
   const { phase, format } = match.state;
   if (phase === 'over') return null;
   for (const entry of currentStoppage(match)) {
-    const { event } = entry;
+    const { event, action } = entry;
     const pause = { team: null, since: event.createdAt, seconds: format.timeoutSeconds };
     if (endedSet(entry)) return { ...pause, kind: 'interval', seconds: format.intervalSeconds };
     if (brought(entry, 'technicalTimeout')) return { ...pause, kind: 'technicalTimeout' };
     if (event.type === 'timeout') return { ...pause, kind: 'timeout', team: event.team };
+    if (action.type === 'note' && 'player' in action.payload)
+      return { ...pause, ...action.payload, seconds: getInjurySeconds(format) };
   }
   return null;
 }

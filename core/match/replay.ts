@@ -1,3 +1,4 @@
+import { partitionByClosure } from '@/core/log/closure';
 import { getEffectiveEvents } from '@/core/log/effectiveEvents';
 import { findOriginalEnd } from '@/core/log/lateChange';
 import { isStart, memoizeByLog } from '@/core/log/log';
@@ -123,6 +124,9 @@ function restoreOriginalEnd(match: Match): Match {
   return { ...match, history, endedAt: originalEnd };
 }
 
+const listUncoveredEvents = (log: MatchLog): SkippedEvent[] =>
+  partitionByClosure(log).uncovered.map((event) => ({ event, violation: { code: 'matchClosed' } }));
+
 /** The latest fold of each match, keyed by its first event. A point or an Undo resumes from it. */
 const foldCache = new WeakMap<object, Fold>();
 
@@ -131,7 +135,8 @@ export const replay = memoizeByLog((log): Replay => {
   const cacheKey = log[0] ?? log;
   const events = getEffectiveEvents(log);
   const fold = foldEvents(events, getReusablePrefix(foldCache.get(cacheKey) ?? EMPTY_FOLD, events));
-  const { history, skipped, checkpoints } = fold;
+  const { history, checkpoints } = fold;
+  const skipped = [...fold.skipped, ...listUncoveredEvents(log)];
   foldCache.set(cacheKey, { ...fold, checkpoints: checkpoints.slice(-CHECKPOINT_COUNT) });
 
   const firstEntry = history[0];

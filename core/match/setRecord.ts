@@ -1,5 +1,5 @@
 import type { SetOpening } from '@/core/schemas/setup';
-import { getClockDuration } from './duration';
+import { getClockDuration, getPlayStart } from './duration';
 import { listCountedPoints } from './corrections/countedPoints';
 import type { HistoryEntry, Match } from './replay';
 import { bySide, leaderOf, NIL_ALL, plusOne, type Score, type Side } from './sides';
@@ -48,7 +48,8 @@ function standingPoints(entries: readonly HistoryEntry[]): SetRecord['points'] {
 }
 
 /** Each set as a score sheet records it. */
-export function setRecords({ state, history, endedAt }: Match): SetRecord[] {
+export function setRecords(match: Match): SetRecord[] {
+  const { state, history, endedAt } = match;
   const played = history.filter(
     ({ event, mark }) => mark !== 'struck' && (!endedAt || event.createdAt <= endedAt),
   );
@@ -56,8 +57,8 @@ export function setRecords({ state, history, endedAt }: Match): SetRecord[] {
     const set = index + 1;
     const opening = state.openings[set] ?? null;
     const entries = opening ? played.filter((entry) => entry.set === set) : [];
-    const startedAt = (entries.find(({ event }) => event.type === 'setStart') ?? entries[0])?.event
-      .createdAt;
+    const setStart = entries.find(({ event }) => event.type === 'setStart');
+    const startedAt = setStart?.event.createdAt ?? (entries[0] && getPlayStart(match));
     const lastAt = entries.at(-1)?.event.createdAt;
     const points = standingPoints(entries);
     return {

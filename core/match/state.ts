@@ -1,6 +1,7 @@
 import type { Sanction } from '@/core/schemas/playAction';
 import type { MatchFormat } from '@/core/schemas/format';
 import type { Ending } from '@/core/schemas/match';
+import type { Note } from '@/core/schemas/scoreSheet';
 import type { Lineup, MatchSetup, MatchTeam, SetOpening } from '@/core/schemas/setup';
 import { rosterLiberos } from './roster';
 import { bySide, NIL_ALL, withSide, type Score, type Side, type Sides } from './sides';
@@ -78,6 +79,7 @@ export interface MatchState {
   /** Who gets a point at the start of the next set, for penalties in the interval. */
   owedPoints: readonly Side[];
   sanctions: readonly GivenSanction[];
+  notes: readonly Note[];
   bans: Sides<readonly Ban[]>;
   winner: Side | null;
   ending: Ending | null;
@@ -121,6 +123,7 @@ export const unstartedMatch = ({ format, teams }: Omit<MatchSetup, 'opening'>): 
   isClockPaused: false,
   owedPoints: [],
   sanctions: [],
+  notes: [],
   bans: { A: [], B: [] },
   winner: null,
   ending: null,
@@ -150,6 +153,7 @@ export function updated(state: MatchState, change: Partial<MatchState>): MatchSt
     isClockPaused: state.isClockPaused,
     owedPoints: state.owedPoints,
     sanctions: state.sanctions,
+    notes: state.notes,
     bans: state.bans,
     winner: state.winner,
     ending: state.ending,

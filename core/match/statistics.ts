@@ -1,6 +1,6 @@
 import type { Misconduct } from '@/core/schemas/playAction';
 import type { RosterEntry } from '@/core/schemas/setup';
-import { getClockDuration } from './duration';
+import { getClockDuration, getPlayStart } from './duration';
 import type { Match } from './replay';
 import { setRecords, type SetRecord } from './setRecord';
 import { bySide, type Side, type Sides } from './sides';
@@ -67,11 +67,11 @@ function teamStatistics(state: MatchState, sets: SetRecord[], side: Side): TeamS
 
 /** The figures of the Results screen, the report and the public page. */
 export function statisticsOf(match: Match): MatchStatistics {
-  const { state, startedAt, endedAt } = match;
+  const { state, endedAt } = match;
   const sets = setRecords(match);
   const wasPlayed = sets.some(({ opening }) => opening);
   return {
-    durationMs: endedAt && wasPlayed ? getClockDuration(startedAt, endedAt) : null,
+    durationMs: endedAt && wasPlayed ? getClockDuration(getPlayStart(match), endedAt) : null,
     sets,
     teams: bySide((side) => teamStatistics(state, sets, side)),
     sanctions: state.sanctions,

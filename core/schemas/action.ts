@@ -4,6 +4,7 @@ import { correctionSchema } from './correction';
 import { matchLengthSchema } from './format';
 import { heatResultSchema, resultSchema, setEndSchema } from './matchResult';
 import { playActionSchema, pointSchema } from './playAction';
+import { noteSchema } from './scoreSheet';
 import { heatSetupSchema, matchSetupSchema, setOpeningSchema } from './setup';
 
 /** One action of the scorer in a match. */
@@ -14,6 +15,7 @@ export const actionSchema = z.discriminatedUnion('type', [
   createMatchActionSchema('setEnd', setEndSchema),
   createMatchActionSchema('clock', z.object({ kind: z.enum(['pause', 'resume']) })),
   createMatchActionSchema('lengthChange', matchLengthSchema),
+  createMatchActionSchema('note', noteSchema),
   createMatchActionSchema('result', resultSchema),
   createMatchActionSchema('correction', correctionSchema),
 ]);

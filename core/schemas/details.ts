@@ -1,6 +1,5 @@
 import * as z from 'zod';
 import { optionalNameSchema, sideSchema } from './common';
-import { STAFF_ROLES } from './playAction';
 
 export const EVENT_FIELDS = [
   'competition',
@@ -20,6 +19,13 @@ export const SIGNING_OFFICIALS = [
 ] as const;
 export const LINE_JUDGES = ['lineJudge1', 'lineJudge2', 'lineJudge3', 'lineJudge4'] as const;
 export const OFFICIAL_ROLES = [...SIGNING_OFFICIALS, ...LINE_JUDGES] as const;
+export const STAFF_ROLES = [
+  'coach',
+  'assistantCoach',
+  'secondAssistant',
+  'doctor',
+  'therapist',
+] as const;
 export const PERSON_FIELDS = ['name', 'licence'] as const;
 
 const personFieldSchema = z.enum(PERSON_FIELDS);

@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { countSchema, idSchema, instantSchema, optionalNameSchema, textSchema } from './common';
+import { matchDetailsSchema } from './details';
 import { disciplineSchema } from './format';
 import { syncedRecordFields } from './syncedRecord';
 import { teamBadgeSchema } from './team';
@@ -13,6 +14,8 @@ export const matchRecordSchema = z.object({
   fixtureId: idSchema.nullable(),
   court: optionalNameSchema,
   referee: optionalNameSchema,
+  /** For the score sheet, and never public. The first referee's name is `referee`. */
+  details: matchDetailsSchema.optional(),
   remarks: textSchema(MAX_REMARKS_LENGTH),
   scheduledAt: instantSchema.nullable(),
 });
@@ -51,6 +54,8 @@ export const matchSummarySchema = z.object({
   ranking: z.array(countSchema).nullable(),
   /** Two devices scored at once, and nobody has chosen what stands. */
   inConflict: z.boolean(),
+  /** The first referee's final signature stands, so the result cannot change. Absent if false. */
+  isClosed: z.boolean().optional(),
   startedAt: instantSchema,
   endedAt: instantSchema.nullable(),
   lastEventAt: instantSchema,

@@ -1,18 +1,12 @@
 import * as z from 'zod';
 import { createPayloadSchema, createTeamActionSchema } from './actionFactories';
 import { sideSchema } from './common';
+import { STAFF_ROLES } from './details';
 import { shirtNumberSchema } from './team';
 
 /** Lightest first. */
 export const MISCONDUCT_KINDS = ['warning', 'penalty', 'expulsion', 'disqualification'] as const;
 export const DELAY_KINDS = ['delayWarning', 'delayPenalty'] as const;
-export const STAFF_ROLES = [
-  'coach',
-  'assistantCoach',
-  'secondAssistant',
-  'doctor',
-  'therapist',
-] as const;
 
 const exchange = { playerIn: shirtNumberSchema, playerOut: shirtNumberSchema };
 

@@ -2,6 +2,7 @@ import * as z from 'zod';
 import {
   countSchema,
   idSchema,
+  instantSchema,
   optionalNameSchema,
   sideSchema,
   sidesSchema,
@@ -19,11 +20,13 @@ export const MAX_SIGNATURE_POINTS = 1000;
 
 const requiredTextSchema = (maxLength: number) => textSchema(maxLength).trim().min(1);
 
+const injuryKindSchema = z.enum(['recovery', 'medicalTimeout']);
+
 /** The payload of a `note` action: an entry for the score sheet that changes no score. */
 export const noteSchema = z.discriminatedUnion('kind', [
   z.object({ kind: z.enum(['improperRequest', 'protest']), team: sideSchema }),
   z.object({
-    kind: z.enum(['recovery', 'medicalTimeout']),
+    kind: injuryKindSchema,
     team: sideSchema,
     player: shirtNumberSchema,
   }),
@@ -44,10 +47,15 @@ const strokesSchema = z
   );
 
 /** Everything that the sheet prints from the match record: its `details` and three other fields. */
-const sheetDetailsSchema = z.partialRecord(
-  z.union([detailKeySchema, z.enum(['court', 'remarks', 'scheduledAt'])]),
-  textSchema(MAX_REMARKS_LENGTH),
-);
+const sheetDetailsSchema = z
+  .partialRecord(
+    z.union([detailKeySchema, z.enum(['court', 'remarks', 'scheduledAt'])]),
+    textSchema(MAX_REMARKS_LENGTH),
+  )
+  .refine(
+    ({ scheduledAt }) => instantSchema.optional().safeParse(scheduledAt).success,
+    '`scheduledAt` is not an instant',
+  );
 
 export const signatureStageSchema = z.enum(['preMatch', 'final']);
 
@@ -83,8 +91,11 @@ export const approvalSchema = z.discriminatedUnion('type', [
     type: z.literal('reopen'),
     payload: z.object({ closingId: idSchema, reason: requiredTextSchema(MAX_NOTE_LENGTH) }),
   }),
+  // The server writes this for a closing signature that reaches it after the match was closed.
+  z.object({ type: z.literal('duplicateClosing'), payload: z.object({ closingId: idSchema }) }),
 ]);
 
+export type InjuryKind = z.infer<typeof injuryKindSchema>;
 export type Note = z.infer<typeof noteSchema>;
 export type Strokes = z.infer<typeof strokesSchema>;
 export type SheetDetails = z.infer<typeof sheetDetailsSchema>;

@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { colourSchema, idSchema, nameSchema, optionalNameSchema, textSchema } from './common';
+import { staffSchema } from './details';
 import { syncedRecordFields } from './syncedRecord';
 
 export const MAX_ROSTER = 40;
@@ -22,6 +23,7 @@ export const teamSchema = z.object({
   name: nameSchema,
   code: textSchema(MAX_CODE_LENGTH),
   colour: colourSchema,
+  staff: staffSchema.optional(),
   players: z.array(playerSchema).max(MAX_ROSTER * 5),
 });
 

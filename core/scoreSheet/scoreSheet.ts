@@ -1,13 +1,15 @@
 import { placesOf } from '@/core/match/court';
+import { hasMadeImproperRequest } from '@/core/match/notes';
 import type { Match } from '@/core/match/replay';
 import { rosterLiberos } from '@/core/match/roster';
 import { setRecords } from '@/core/match/setRecord';
-import { bySide, type Side, type Sides } from '@/core/match/sides';
+import { bySide, SIDES, type Side, type Sides } from '@/core/match/sides';
 import type { GivenSanction, MatchState } from '@/core/match/state';
 import type { SheetDetails, Signature } from '@/core/schemas/scoreSheet';
-import { getRecordDetails, type SheetRecord } from './details';
+import type { SheetRecord } from './details';
 import { listRemarks, type Remark } from './remarks';
 import { getSetFigures, type SetFigures } from './setFigures';
+import { getSignedSheet } from './signatures';
 import { listTransitions, type Transition } from './transitions';
 
 export type SanctionEntry = GivenSanction & { isOnBench: boolean };
@@ -53,15 +55,16 @@ export const createBlankScoreSheet = (
 });
 
 function listSanctions(transitions: readonly Transition[]): SanctionEntry[] {
-  return transitions.flatMap(({ action, before }) => {
-    if (action.type !== 'sanction') return [];
+  return transitions.flatMap(({ action, before, after }) => {
+    const sanction = after.sanctions.at(-1);
+    if (action.type !== 'sanction' || !sanction) return [];
     const { team, payload } = action;
     const person = 'person' in payload ? payload.person : null;
     const isOnBench =
       typeof person === 'number' &&
       before.phase === 'playing' &&
       !placesOf(before, team).some(({ player }) => player === person);
-    return { ...payload, team, set: before.set, score: before.score, isOnBench };
+    return { ...sanction, isOnBench };
   });
 }
 
@@ -75,7 +78,7 @@ function listLiberos({ openings, teams, format }: MatchState, side: Side): numbe
 export function createScoreSheet(match: Match, record: SheetRecord): ScoreSheet {
   const { state } = match;
   const transitions = listTransitions(match);
-  const details = getRecordDetails(record);
+  const { details, signatures } = getSignedSheet(match, record);
   const sets = setRecords(match).map((setRecord) =>
     getSetFigures(
       setRecord,
@@ -98,8 +101,8 @@ export function createScoreSheet(match: Match, record: SheetRecord): ScoreSheet 
     ending: state.ending,
     sets,
     sanctions: listSanctions(transitions),
-    improperRequests: [],
-    remarks: listRemarks(transitions, details, startedAt),
-    signatures: [],
+    improperRequests: SIDES.filter((side) => hasMadeImproperRequest(state, side)),
+    remarks: listRemarks(match, transitions, details, startedAt),
+    signatures: signatures.filter(({ status }) => status === 'valid'),
   };
 }

@@ -1,6 +1,7 @@
 import { SIDES, type Side } from '@/core/match/sides';
+import type { MatchState } from '@/core/match/state';
 import type { MatchFormat } from '@/core/schemas/format';
-import type { SignatureStage, Signer } from '@/core/schemas/scoreSheet';
+import type { SheetDetails, SignatureStage, Signer } from '@/core/schemas/scoreSheet';
 
 const FINAL_SIGNERS: Signer[] = [
   'assistantScorer',
@@ -19,6 +20,13 @@ export const listTeamSigners = ({ discipline }: MatchFormat, side: Side): Signer
 export const listSigners = (format: MatchFormat, stage: SignatureStage): Signer[] =>
   stage === 'final' ? FINAL_SIGNERS : SIDES.flatMap((side) => listTeamSigners(format, side));
 
-/** The team that `signer` signs for. Null for an official. */
-export const getSignerSide = (signer: Signer): Side | null =>
-  SIDES.find((side) => signer.startsWith(`${side}.`)) ?? null;
+/** The name that the roster or the details give for `signer`, or an empty string. */
+export function getSignerName({ teams }: MatchState, details: SheetDetails, signer: Signer) {
+  if (signer !== 'A.captain' && signer !== 'B.captain') return details[`${signer}.name`] ?? '';
+  const { players, captain } = signer === 'A.captain' ? teams.A : teams.B;
+  return players.find(({ number }) => number === captain)?.name ?? '';
+}
+
+/** Many matches have no assistant scorer or second referee, so those are expected only if named. */
+export const isSignerExpected = (details: SheetDetails, signer: Signer) =>
+  (signer !== 'assistantScorer' && signer !== 'secondReferee') || !!details[`${signer}.name`];

@@ -1,23 +1,10 @@
-import { decide } from '@/core/match/decide';
-import type { HistoryEntry, Match } from '@/core/match/replay';
-import { startMatch } from '@/core/match/setStart';
+import { listStates, type HistoryEntry, type Match } from '@/core/match/replay';
 import type { Effect, MatchState } from '@/core/match/state';
 
 /** A history entry that counts, with the state on each side of it. */
 export interface Transition extends HistoryEntry {
   before: MatchState;
   after: MatchState;
-}
-
-function listStates({ history }: Match): MatchState[] {
-  const states: MatchState[] = [];
-  for (const { action, mark } of history) {
-    const before = states.at(-1) as MatchState;
-    const after =
-      action.type === 'matchStart' ? startMatch(action.payload) : decide(before, action);
-    states.push(after.ok && mark !== 'struck' ? after.value : before);
-  }
-  return states;
 }
 
 export function listTransitions(match: Match): Transition[] {

@@ -11,6 +11,7 @@ export const eventTypeText = (t: Translate, event: MatchEvent) =>
 
 /** The history's line for an event outside it: a skipped one, or one side of a conflict. */
 export function eventText(t: Translate, teams: Names, event: MatchEvent): string {
+  if (event.type === 'signature') return t('signature.title');
   const action = actionSchema.safeParse(event).data;
   return action ? entryText(t, teams, { action, event }) : eventTypeText(t, event);
 }

@@ -1,4 +1,5 @@
 import type { MatchViolation } from '@/core/log/violation';
+import type { Pause } from '@/core/match/prompts';
 import type { HistoryEntry } from '@/core/match/replay';
 import { scoreText, type Side, type Sides } from '@/core/match/sides';
 import type { Effect } from '@/core/match/state';
@@ -94,6 +95,8 @@ export function entryText(
       return t(`event.libero.${action.payload.kind}`, { ...action.payload, team });
     case 'shortHanded':
       return t(`event.shortHanded.${action.payload.kind}`, { player: action.payload.player, team });
+    case 'note':
+      return t(`note.line.${action.payload.kind}`, { ...action.payload, team });
     case 'clock':
       return t(`event.clock.${action.payload.kind}`);
     case 'lengthChange':
@@ -115,6 +118,14 @@ export function effectText(t: Translate, teams: Names, effect: Effect): string {
   if (effect.kind === 'liberoOff') return t('effect.liberoOff', { ...effect, team });
   if (effect.kind !== 'setWon') return t(`effect.${effect.kind}`, { team });
   return t('effect.setWon', { team, set: effect.set, score: scoreText(effect.score, effect.team) });
+}
+
+export function getPauseText(t: Translate, teams: Names, { kind, team: side, player }: Pause) {
+  const team = side ? teams[side].name : '';
+  if (kind === 'timeout') return t('event.timeout', { team });
+  if (kind === 'technicalTimeout') return t('effect.technicalTimeout');
+  if (kind === 'interval') return t('match.interval.name');
+  return t(`note.line.${kind}`, { team, player: player ?? '' });
 }
 
 /** What followed from an entry, a line each. A rally's own point goes without saying. */

@@ -85,7 +85,7 @@ export function matchForPass(
   court: number | null,
 ): MatchEntry {
   if (court === pass.court) return entryFor(pass, match);
-  const record = { ...match.record, referee: '', remarks: '' };
+  const record = { ...match.record, referee: '', remarks: '', details: undefined };
   return { record, version: 0, publication: NO_LINK, summary: match.summary };
 }
 

@@ -19,6 +19,7 @@ export interface AccountCaller extends OnAccount {
 
 export interface PassCaller extends OnAccount, PassScope {
   kind: 'pass';
+  passId: string;
 }
 
 export type Caller = AccountCaller | PassCaller;

@@ -57,7 +57,7 @@ export function preparePassLookup(context: Context) {
     const [found] = await statement.execute({ id, ended: instantIn(context, -MARGIN) });
     if (!found) return undefined;
     const { endsAt, ...pass } = found;
-    return { kind: 'pass', ...pass, expiresAt: computeExpiry(endsAt) };
+    return { kind: 'pass', passId: id, ...pass, expiresAt: computeExpiry(endsAt) };
   };
 }
 

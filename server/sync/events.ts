@@ -10,6 +10,7 @@ import type { StoredMatch } from '../db/matchLogs';
 import { hasKey } from '../db/queryHelpers';
 import { matches } from '../db/schema';
 import { whyMissing } from '../db/tombstones';
+import { enforceClosure } from './closure';
 
 /** Where the socket and `POST /sync/events` both end. No event is refused on grounds of the rules. */
 export async function storeEvents(
@@ -36,7 +37,8 @@ export async function storeEvents(
     if (!match) throw await whyMissing(db, 'match', key);
     const added = findMissingEvents(match.log, events);
     if (added.length === 0 && !remembered) return buildReply(match);
-    const appended = added.length > 0 && (await matchLogs.append(match, added));
+    const accepted = await enforceClosure(db, caller, match, added);
+    const appended = accepted.length > 0 && (await matchLogs.append(match, accepted));
     if (appended) return buildReply(appended);
   }
 }

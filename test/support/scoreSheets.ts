@@ -1,14 +1,57 @@
+import { findClosingSignature } from '@/core/log/closure';
 import { bySide, SIDES } from '@/core/match/sides';
-import { OFFICIAL_ROLES, type MatchDetails } from '@/core/schemas/details';
-import { STAFF_ROLES } from '@/core/schemas/playAction';
+import { OFFICIAL_ROLES, STAFF_ROLES, type MatchDetails } from '@/core/schemas/details';
+import type { Note, Signature, SignatureStage, Signer, Strokes } from '@/core/schemas/scoreSheet';
 import type { SheetRecord } from '@/core/scoreSheet/details';
 import { createScoreSheet } from '@/core/scoreSheet/scoreSheet';
+import { getSigningContent } from '@/core/scoreSheet/signatures';
+import { listSigners } from '@/core/scoreSheet/signers';
 import { setupFor, start, Table } from './table';
 
 export const EMPTY_RECORD: SheetRecord = { court: '', referee: '', remarks: '', scheduledAt: null };
 
 export const getScoreSheet = (table: Table, record: Partial<SheetRecord> = {}) =>
   createScoreSheet(table.match, { ...EMPTY_RECORD, ...record });
+
+/** A wavy line. */
+export const STROKES: Strokes = [
+  Array.from({ length: 60 }, (_, index) => [
+    Math.round(60 + index * 8 + 30 * Math.cos(index / 2)),
+    Math.round(150 + 70 * Math.sin(index / 2)),
+  ]),
+];
+
+export function createSignature(
+  table: Table,
+  stage: SignatureStage,
+  signer: Signer,
+  record: Partial<SheetRecord> = {},
+) {
+  const content = getSigningContent(table.match, { ...EMPTY_RECORD, ...record }, { stage, signer });
+  const payload: Signature = { stage, signer, name: '', strokes: STROKES, ...content };
+  return { type: 'signature', payload } as const;
+}
+
+export const sign = (...args: Parameters<typeof createSignature>) =>
+  args[0].press(createSignature(...args));
+
+export const closeMatch = (table: Table, record?: Partial<SheetRecord>) =>
+  sign(table, 'final', 'firstReferee', record);
+
+export function signAll(table: Table, record: SheetRecord) {
+  for (const stage of ['preMatch', 'final'] as const) {
+    for (const signer of listSigners(table.state.format, stage))
+      table = sign(table, stage, signer, record);
+  }
+  return table;
+}
+
+export function reopenMatch(table: Table, reason = 'Wrong score') {
+  const closingId = findClosingSignature(table.log)?.id ?? '';
+  return table.press({ type: 'reopen', payload: { closingId, reason } });
+}
+
+export const addNote = (table: Table, payload: Note) => table.press({ type: 'note', payload });
 
 /** Set 1 of the 2026 women's Nations League final, from its published score sheet. */
 export function playWorkedSet() {

@@ -2,7 +2,8 @@ import { Chip, Row, SectionTitle } from '@/components/ui';
 import { shirtNumbers } from '@/core/match/roster';
 import type { Side } from '@/core/match/sides';
 import type { MatchState } from '@/core/match/state';
-import { STAFF_ROLES, type Person } from '@/core/schemas/playAction';
+import { STAFF_ROLES } from '@/core/schemas/details';
+import type { Person } from '@/core/schemas/playAction';
 import { useWords } from '@/lib/i18n/useWords';
 import { PlayerPicker } from './PlayerPicker';
 

@@ -14,7 +14,7 @@ import { getMark, type Step } from './step';
 type StepResult = Result<MatchState, MatchViolation>;
 
 /** These concern the whole match. Any other action counts only in the set that its event names. */
-const MATCH_WIDE_TYPES: readonly Action['type'][] = ['result', 'clock', 'lengthChange'];
+const MATCH_WIDE_TYPES: readonly Action['type'][] = ['result', 'clock', 'lengthChange', 'note'];
 
 export const isBoundToSet = (action: Action) =>
   action.type === 'correction'

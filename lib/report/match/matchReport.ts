@@ -1,3 +1,4 @@
+import { getPlayStart } from '@/core/match/duration';
 import type { Match } from '@/core/match/replay';
 import type { SetRecord } from '@/core/match/setRecord';
 import { scoreText, SIDES } from '@/core/match/sides';
@@ -76,7 +77,8 @@ function signatures(t: Translate, { teams }: MatchState, referee: string) {
 export function buildMatchReport(wording: Words, match: Match, details: Details) {
   const { t, language } = wording;
   const { court, referee, remarks, occasion, timeZone } = details;
-  const { state, startedAt, endedAt } = match;
+  const { state, endedAt } = match;
+  const startedAt = getPlayStart(match);
   const { teams, format } = state;
   const statistics = statisticsOf(match);
   const { sets, durationMs } = statistics;

@@ -2,7 +2,7 @@ import { bySide, type Score, type Side } from '@/core/match/sides';
 import type { Remark } from '@/core/scoreSheet/remarks';
 import type { SanctionEntry } from '@/core/scoreSheet/scoreSheet';
 import type { Transition } from '@/core/scoreSheet/transitions';
-import { formatDuration } from '@/lib/i18n/format';
+import { formatDateTime, formatDuration } from '@/lib/i18n/format';
 import { effectText, entryText, teamNamedBy } from '@/lib/i18n/matchWords';
 import { dotted } from '@/lib/i18n/text';
 import { formatScore, getLetter, getTeamOrder, type SheetContext } from './context';
@@ -39,12 +39,16 @@ function formatSanction(context: SheetContext, sanction: SanctionEntry) {
 }
 
 function formatRemark(context: SheetContext, remark: Remark): string {
-  const { t } = context;
+  const { t, language, timeZone } = context;
   switch (remark.kind) {
     case 'lateStart':
       return t('scoreSheet.lateStart', { duration: formatDuration(t, remark.delayMs) });
     case 'incident':
-      return formatIncident(context, remark.transition);
+      return dotted(formatIncident(context, remark.transition), remark.protestText);
+    case 'reopening': {
+      const time = formatDateTime(language, remark.reopenedAt, timeZone);
+      return t('scoreSheet.reopened', { time, reason: remark.reason });
+    }
     case 'text':
       return remark.text;
   }

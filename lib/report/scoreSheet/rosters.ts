@@ -1,6 +1,5 @@
 import { SIDES, type Side } from '@/core/match/sides';
-import type { StaffRole } from '@/core/schemas/details';
-import { STAFF_ROLES } from '@/core/schemas/playAction';
+import { STAFF_ROLES, type StaffRole } from '@/core/schemas/details';
 import type { RosterEntry } from '@/core/schemas/setup';
 import type { ScoreSheet } from '@/core/scoreSheet/scoreSheet';
 import { listTeamSigners } from '@/core/scoreSheet/signers';

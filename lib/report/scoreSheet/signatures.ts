@@ -1,11 +1,12 @@
 import type { SignatureStage, Signer } from '@/core/schemas/scoreSheet';
+import { hasSameRole } from '@/core/scoreSheet/signatures';
 import { getSignaturePath, getSignatureViewBox } from '@/lib/signaturePath';
 import { html } from '../html';
 import { renderCell, renderText } from './cells';
 import type { SheetContext } from './context';
 
 export const findSignature = ({ sheet }: SheetContext, stage: SignatureStage, signer: Signer) =>
-  sheet.signatures.find((signature) => signature.stage === stage && signature.signer === signer);
+  sheet.signatures.find((signature) => hasSameRole(signature, { stage, signer }));
 
 /** The strokes of `signer`, a note of the refusal to sign, or room to sign on paper. */
 export function renderSignature(

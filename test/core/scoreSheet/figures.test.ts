@@ -50,6 +50,11 @@ describe('service boxes', () => {
     expect(formatBoxes(start().play('AAAB').correct(cancellation), 'A')).toBe('I:1');
   });
 
+  it('keep the turns of rallies that a rotation fault cancelled', () => {
+    const fault = { kind: 'rotationFault', set: 1, team: 'A', count: 2, pointToOpponent: true };
+    expect(formatBoxes(start().play('ABAA').correct(fault), 'A')).toBe('I:1 II:1');
+  });
+
   it('hold the awarded total after a forfeit', () => {
     const table = start().play('AAB').result({ kind: 'incomplete', loser: 'B' });
     expect(formatBoxes(table, 'A')).toBe('I:2 II:(25)');

@@ -6,10 +6,15 @@ import { wordsFor } from '@/lib/i18n/useWords';
 import { buildScoreSheet, buildScoreSheets } from '@/lib/report/scoreSheet/scoreSheetReport';
 import { openPrinter } from '@/test/support/pdf';
 import {
+  addNote,
+  closeMatch,
   createFullRecord,
+  createSignature,
   getScoreSheet,
   playFullMatch,
   playWorkedSet,
+  reopenMatch,
+  signAll,
 } from '@/test/support/scoreSheets';
 import { start } from '@/test/support/table';
 
@@ -88,7 +93,7 @@ describe('the worked set, read back from the PDF', () => {
 });
 
 describe.each(LANGUAGES)('a full sheet in %s', (language) => {
-  const table = playFullMatch();
+  const table = signAll(playFullMatch(), createFullRecord());
   const options = { record: createFullRecord(), language };
 
   it('fits five sets on one A4 page', async () => {
@@ -187,6 +192,25 @@ it('writes sanctions beyond the tenth as remarks', async () => {
   for (let count = 0; count < 10; count++) table = table.press(delay('delayPenalty'));
   const [page] = await printPages(table);
   expect(page).toContain('Set 1, 0:9 · Delay penalty, team B');
+});
+
+it('prints a protest with the set and score at which it was reserved, and its later text', async () => {
+  const reserved = addNote(start().play('AAB'), { kind: 'protest', team: 'B' });
+  const payload = { protestId: reserved.log.at(-1).id, text: 'Wrong server.' };
+  const [page] = await printPages(reserved.play('AA').press({ type: 'protestText', payload }));
+  expect(page).toContain('Set 1, 1:2 · Protest reserved, team B · Wrong server.');
+});
+
+it('prints a refusal to sign', async () => {
+  const table = start();
+  const { type, payload } = createSignature(table, 'preMatch', 'B.coach');
+  const [page] = await printPages(table.press({ type, payload: { ...payload, strokes: null } }));
+  expect(page).toContain('Coach Refused to sign');
+});
+
+it('says that a reopening voided the final signatures', async () => {
+  const [page] = await printPages(reopenMatch(closeMatch(start('indoorSingleSet').winSets('A'))));
+  expect(page).toMatch(/Reopened on 9 Jan 2027, 18:11, which voided .* Reason: Wrong score/);
 });
 
 describe('a beach sheet', () => {
