@@ -6,12 +6,14 @@ import { useStores } from './StoresProvider';
 
 export type TournamentItem = Omit<TournamentEntry, 'version'>;
 
+const getFirstDate = ({ record }: TournamentItem) => record.windows[0]?.date ?? '';
+
 /** The latest start first. */
 export const useTournamentItems = (): TournamentItem[] =>
   useStore(
     useStores().tournaments.state,
     useShallow(({ own }) =>
-      [...own.values()].sort((a, b) => b.record.startDate.localeCompare(a.record.startDate)),
+      [...own.values()].sort((a, b) => getFirstDate(b).localeCompare(getFirstDate(a))),
     ),
   );
 

@@ -1,37 +1,26 @@
-import { err, ok } from '@/core/result';
 import type { Tournament } from '@/core/schemas/tournament';
-import type { TournamentResult } from '@/core/tournament/violation';
-import { stamped } from '@/lib/storage/entries';
-import { toErrorResult, toResult, type ActionResult } from '@/lib/errors';
-import type { Owners } from './owners';
+import type { TournamentEdit } from '@/core/schemas/tournamentCommand';
+import { toErrorResult, toResult } from '@/lib/errors';
 import type { Dependencies } from './dependencies';
+import type { Owners } from './owners';
 
-type Edit = (current: Tournament) => Tournament | TournamentResult<Tournament>;
-
-export function createTournamentStore(owners: Owners, dependencies: Dependencies) {
+export function createTournamentStore(owners: Owners, { now }: Dependencies) {
   return {
     state: owners.shown.tournament.state,
 
-    save: (record: Tournament) =>
+    create: (record: Tournament) =>
       toResult(
-        owners.change({ tournament: record.id }, ({ tournament }) =>
-          tournament.save(stamped(record, dependencies)),
-        ),
+        owners.change({ tournament: record.id }, ({ tournament }) => tournament.create(record)),
       ),
 
-    /** Edits the record as it stands when its turn comes, so a change just synced is kept. */
-    update: (id: string, edit: Edit): Promise<ActionResult<Tournament>> =>
-      owners
-        .change({ tournament: id }, async ({ tournament }) => {
-          const current = tournament.entries.get(id);
-          if (!current) return err('notFound');
-          const edited = edit(current.record);
-          const decision = 'ok' in edited ? edited : ok(edited);
-          if (!decision.ok) return err(decision.error);
-          await tournament.save(stamped(decision.value, dependencies));
-          return decision;
-        })
-        .catch(toErrorResult),
+    /** Applies all of `edits` to the record as it stands when their turn comes, or none. */
+    dispatch(id: string, edits: readonly TournamentEdit[]) {
+      const at = new Date(now()).toISOString();
+      const commands = edits.map((edit) => ({ ...edit, at }));
+      return owners
+        .change({ tournament: id }, ({ tournament }) => tournament.dispatch(id, commands))
+        .catch(toErrorResult);
+    },
 
     /** Deletes the matches of its fixtures too. */
     remove: (id: string) =>

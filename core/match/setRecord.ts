@@ -1,4 +1,6 @@
 import type { SetOpening } from '@/core/schemas/setup';
+import { getClockDuration, getPlayStart } from './duration';
+import { listCountedPoints } from './corrections/countedPoints';
 import type { HistoryEntry, Match } from './replay';
 import { bySide, leaderOf, NIL_ALL, plusOne, type Score, type Side } from './sides';
 import { setScores, type Effect, type Exchange } from './state';
@@ -29,8 +31,6 @@ export interface SetRecord {
   substitutions: (Moment & Exchange & { exceptional?: boolean })[];
 }
 
-export const millisecondsBetween = (from: string, to: string) => Date.parse(to) - Date.parse(from);
-
 /** Derived from the set's start, since the format can change later. It excludes penalty points. */
 function findStartingScore(entries: readonly HistoryEntry[]): Score {
   const start = entries.findLast(
@@ -42,21 +42,14 @@ function findStartingScore(entries: readonly HistoryEntry[]): Score {
 }
 
 function standingPoints(entries: readonly HistoryEntry[]): SetRecord['points'] {
-  let points: PointEffect[] = [];
-  for (const { action, effects } of entries) {
-    if (action.type === 'correction' && action.payload.kind === 'cancelPoints') {
-      const { team, count } = action.payload;
-      let kept = points.filter((point) => point.team === team).length - count;
-      points = points.filter((point) => point.team !== team || kept-- > 0);
-    }
-    points.push(...effects.filter((effect) => effect.kind === 'point'));
-  }
+  const points = listCountedPoints(entries);
   let score = findStartingScore(entries);
   return points.map(({ team, serve }) => ({ team, serve, score: (score = plusOne(score, team)) }));
 }
 
 /** Each set as a score sheet records it. */
-export function setRecords({ state, history, endedAt }: Match): SetRecord[] {
+export function setRecords(match: Match): SetRecord[] {
+  const { state, history, endedAt } = match;
   const played = history.filter(
     ({ event, mark }) => mark !== 'struck' && (!endedAt || event.createdAt <= endedAt),
   );
@@ -64,8 +57,8 @@ export function setRecords({ state, history, endedAt }: Match): SetRecord[] {
     const set = index + 1;
     const opening = state.openings[set] ?? null;
     const entries = opening ? played.filter((entry) => entry.set === set) : [];
-    const startedAt = (entries.find(({ event }) => event.type === 'setStart') ?? entries[0])?.event
-      .createdAt;
+    const setStart = entries.find(({ event }) => event.type === 'setStart');
+    const startedAt = setStart?.event.createdAt ?? (entries[0] && getPlayStart(match));
     const lastAt = entries.at(-1)?.event.createdAt;
     const points = standingPoints(entries);
     return {
@@ -75,7 +68,7 @@ export function setRecords({ state, history, endedAt }: Match): SetRecord[] {
       winner: set <= state.finishedSets.length ? leaderOf(score) : null,
       opening,
       startedAt: startedAt ?? null,
-      durationMs: startedAt && lastAt ? millisecondsBetween(startedAt, lastAt) : null,
+      durationMs: startedAt && lastAt ? getClockDuration(startedAt, lastAt) : null,
       points,
       leads: points.map((point) => point.score.A - point.score.B),
       timeouts: entries.flatMap(({ action, score }) =>

@@ -1,15 +1,11 @@
 import * as z from 'zod';
-import {
-  colourSchema,
-  idSchema,
-  instantSchema,
-  nameSchema,
-  optionalNameSchema,
-  textSchema,
-} from './common';
+import { colourSchema, idSchema, nameSchema, optionalNameSchema, textSchema } from './common';
+import { staffSchema } from './details';
+import { syncedRecordFields } from './syncedRecord';
 
 export const MAX_ROSTER = 40;
 export const MAX_CODE_LENGTH = 4;
+export const MAX_LICENCE_LENGTH = 30;
 
 export const shirtNumberSchema = z.int().min(0).max(99);
 
@@ -18,16 +14,17 @@ export const playerSchema = z.object({
   number: shirtNumberSchema,
   name: optionalNameSchema,
   role: z.enum(['player', 'libero', 'captain']),
+  licence: textSchema(MAX_LICENCE_LENGTH).trim().optional(),
 });
 
-/** Merging two devices' edits can repeat a number or pass MAX_ROSTER, so only editors check those. */
+/** Two devices' edits together can repeat a number or pass MAX_ROSTER, so only editors check those. */
 export const teamSchema = z.object({
-  id: idSchema,
+  ...syncedRecordFields,
   name: nameSchema,
   code: textSchema(MAX_CODE_LENGTH),
   colour: colourSchema,
+  staff: staffSchema.optional(),
   players: z.array(playerSchema).max(MAX_ROSTER * 5),
-  updatedAt: instantSchema,
 });
 
 /** Enough of a team to tell it apart in a list. */

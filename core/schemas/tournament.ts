@@ -24,6 +24,7 @@ import {
 import { courtNumberSchema } from './fixture';
 import { disciplineSchema, matchFormatSchema } from './format';
 import { MAX_LEGS, MAX_TEAMS, stageSchema, STORED_LIMIT_FACTOR } from './stage';
+import { syncedRecordFields } from './syncedRecord';
 import { teamBadgeSchema } from './team';
 
 export const MAX_DIVISIONS = 16;
@@ -97,7 +98,7 @@ export const divisionSchema = z.object({
 });
 
 export const tournamentSchema = z.object({
-  id: idSchema,
+  ...syncedRecordFields,
   name: nameSchema,
   discipline: disciplineSchema,
   timeZone: timeZoneSchema,
@@ -114,8 +115,6 @@ export const tournamentSchema = z.object({
   isLocked: z.boolean(),
   /** The begun matches that the organizer took out of the tournament. No fixture reuses their ids. */
   discardedMatchIds: z.array(idSchema),
-  commandQueues: z.record(idSchema, countSchema).optional(),
-  updatedAt: instantSchema,
 });
 
 export type Tournament = z.infer<typeof tournamentSchema>;

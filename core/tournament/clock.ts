@@ -1,7 +1,8 @@
 import { addMinutes } from 'date-fns/addMinutes';
 import { millisecondsInDay, minutesInDay } from 'date-fns/constants';
 import { lightFormat } from 'date-fns/lightFormat';
-import { formatInTimeZone, fromZonedTime, toZonedTime } from 'date-fns-tz';
+import { fromZonedTime } from 'date-fns-tz';
+import { getOrCreate } from './lists';
 import { resolveTimeZone } from './timeZone';
 
 /** Throws a RangeError for an unknown `timeZone`, so callers check `isKnownTimeZone` first. */
@@ -11,8 +12,30 @@ function requireTimeZone(timeZone: string): string {
   return resolved;
 }
 
-const getLocalDateTime = (instant: Date | string, timeZone: string) =>
-  formatInTimeZone(instant, requireTimeZone(timeZone), "yyyy-MM-dd'T'HH:mm");
+const formatters = new Map<string, Intl.DateTimeFormat>();
+
+const createFormatter = (timeZone: string) =>
+  new Intl.DateTimeFormat('en-US', {
+    timeZone: requireTimeZone(timeZone),
+    hourCycle: 'h23',
+    year: 'numeric',
+    month: '2-digit',
+    day: '2-digit',
+    hour: '2-digit',
+    minute: '2-digit',
+  });
+
+/**
+ * `instant` as yyyy-MM-ddTHH:mm in `timeZone`. date-fns-tz formats through the device's zone, and is
+ * an hour off for a time that the device's own clocks skip.
+ */
+function getLocalDateTime(instant: Date | string, timeZone: string): string {
+  const text = getOrCreate(formatters, timeZone, () => createFormatter(timeZone)).format(
+    new Date(instant),
+  );
+  const [month, day, year, hour, minute] = text.match(/\d+/g) ?? [];
+  return `${year}-${month}-${day}T${hour}:${minute}`;
+}
 
 /** The time of day (HH:mm) of `instant` in `timeZone`. */
 export const getClockTime = (instant: string, timeZone: string) =>
@@ -32,7 +55,9 @@ export function toInstant(day: string, time: string, timeZone: string): string {
 /** The day (yyyy-MM-dd) of `instant` in `timeZone`, or in the device's if that is omitted or unknown. */
 export function getDayInZone(instant: string, timeZone?: string): string {
   const resolved = timeZone && resolveTimeZone(timeZone);
-  return lightFormat(resolved ? toZonedTime(instant, resolved) : instant, 'yyyy-MM-dd');
+  return resolved
+    ? getLocalDateTime(instant, resolved).slice(0, 10)
+    : lightFormat(instant, 'yyyy-MM-dd');
 }
 
 export const minutesAfter = (instant: string, minutes: number) =>

@@ -40,6 +40,7 @@ export function preparePassLookup(context: Context) {
       court,
       endsAt: tournaments.endsAt,
       latestChange: accounts.change,
+      epoch: accounts.epoch,
     })
     .from(passes)
     .innerJoin(tournaments, hasKey(tournaments, { ownerId, id: tournamentId }))
@@ -56,7 +57,7 @@ export function preparePassLookup(context: Context) {
     const [found] = await statement.execute({ id, ended: instantIn(context, -MARGIN) });
     if (!found) return undefined;
     const { endsAt, ...pass } = found;
-    return { kind: 'pass', ...pass, expiresAt: computeExpiry(endsAt) };
+    return { kind: 'pass', passId: id, ...pass, expiresAt: computeExpiry(endsAt) };
   };
 }
 

@@ -7,7 +7,7 @@ import { accepted, apiAt } from './api';
 import type { SignedIn } from './signIn';
 import { setupFor, start, Table } from './table';
 import { createBadge, organize } from './tournaments';
-import { putRecord, uploadMatch } from './uploads';
+import { createRuleSet, putRecord, uploadMatch } from './uploads';
 
 /** A server in this process, or the built one. */
 export interface AnyServer {
@@ -48,8 +48,10 @@ export async function foundClub(server: AnyServer) {
     options: { thirdPlace: false },
   });
   const { tournament } = desk;
+  const ruleSet = createRuleSet();
+  await accepted(putRecord(api, 'rule-sets', ruleSet));
   const team = savedTeam();
-  for (const record of [team, ...tournament.teams.map(savedTeam)])
+  for (const record of [team, ...desk.division.teams.map(savedTeam)])
     await accepted(putRecord(api, 'teams', record));
   await accepted(putRecord(api, 'tournaments', tournament));
 
@@ -70,6 +72,7 @@ export async function foundClub(server: AnyServer) {
     ...organizer,
     desk,
     tournament,
+    ruleSet,
     team,
     friendly: await upload(start().play('AAB')),
     onCourt1: await semifinal(1),

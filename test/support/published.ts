@@ -47,7 +47,7 @@ export async function publishTournament(api: Api, tournament: Tournament) {
 function firstPress(tournament: Tournament, fixture: FixtureView): LogAction {
   const pairs = listTeamsToPlay(fixture);
   const [a, b] = pairs;
-  if (fixture.stage === 'heat' || !a || !b)
+  if (fixture.kind === 'heat' || !a || !b)
     return { type: 'matchStart', payload: { pairs, target: 15 } };
   const format = getFixtureMatchFormat(tournament, fixture);
   const teams = { A: teamForMatch(a, format), B: teamForMatch(b, format) };

@@ -3,6 +3,7 @@ import { ok } from '@/core/result';
 import { stageSettingsSchema } from '@/core/schemas/stage';
 import type { Division, Tournament } from '@/core/schemas/tournament';
 import type { TournamentEdit } from '@/core/schemas/tournamentCommand';
+import { isNameTaken } from '../entrants';
 import { findDivision, findEntrant, findStage, listStages, listTeams } from '../record';
 import { TEMPLATES } from '../templates';
 import { OPTION_KEYS } from '../templates/options';
@@ -90,17 +91,14 @@ const diffPlanning: DiffStep = (current, target) => {
   return [fields && { type: 'editPlanning', fields }];
 };
 
-/** A team leaves its division before it joins another, since it can be entered only once. */
-const diffTransferredTeams: DiffStep = (current, target) =>
-  current.divisions.flatMap(({ id, teams }) =>
-    teams.map(
-      (team) =>
-        (findEntrant(target, team.id)?.division.id ?? id) !== id && {
-          type: 'removeTeam' as const,
-          teamId: team.id,
-        },
-    ),
-  );
+/** A team leaves before any is added if it joins another division, or if another team takes its name. */
+const diffDisplacedTeams: DiffStep = (current, target) =>
+  current.divisions.flatMap(({ id, teams }) => {
+    const targetTeams = findDivision(target, id)?.teams ?? [];
+    return listMissing(teams, targetTeams)
+      .filter((team) => findEntrant(target, team.id) ?? isNameTaken(team, targetTeams))
+      .map((team) => ({ type: 'removeTeam', teamId: team.id }));
+  });
 
 const diffAddedTeams = forEachDivision((current, { id: divisionId, teams: targetTeams }) => {
   const teams = listMissing(targetTeams, current.teams).map(({ id, name, colour }) => ({
@@ -183,7 +181,7 @@ const DIFF_STEPS = [
   diffOpenedCourts,
   diffCalendar,
   diffPlanning,
-  diffTransferredTeams,
+  diffDisplacedTeams,
   diffTeamSettings,
   diffAddedTeams,
   diffFormats,

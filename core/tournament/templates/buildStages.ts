@@ -36,7 +36,7 @@ function createStage(id: string, outline: StageOutline, settings: BuildOptions['
 }
 
 /**
- * The stages of the division's format. A stage's id derives from its kind and its index among the
+ * The stages of the division's format. A stage is identified by its kind and its index among the
  * stages of that kind, so one that the division already has keeps its settings and fixtures.
  */
 export function buildStages(division: DivisionOutline, build: BuildOptions): Division['stages'] {
@@ -45,11 +45,10 @@ export function buildStages(division: DivisionOutline, build: BuildOptions): Div
 
   function addStage(outline: StageOutline) {
     const index = stages.filter(({ kind }) => kind === outline.kind).length;
-    const id = deriveId(division.id, `${outline.kind}/${index}`);
+    const existing = division.stages?.filter(({ kind }) => kind === outline.kind)[index];
+    const id = existing?.id ?? deriveId(division.id, `${outline.kind}/${index}`);
     const entries = (stages.length === 0 && firstEntries) || outline.entries;
-    const stage =
-      division.stages?.find((each) => each.id === id) ??
-      createStage(id, outline, stages.at(-1) ?? settings);
+    const stage = existing ?? createStage(id, outline, stages.at(-1) ?? settings);
     stages.push({
       ...stage,
       title: outline.title ?? null,

@@ -36,8 +36,9 @@ function createParticipantLookup(tournament: Tournament) {
       matchCounts: new Map(),
     }));
   return {
-    listForSides: ({ sides }: FixtureView) =>
-      sides
+    /** The duty team of a live match is engaged too. */
+    listForSides: (fixture: FixtureView) =>
+      (fixture.duty && isInPlay(fixture) ? [...fixture.sides, fixture.duty] : fixture.sides)
         .filter(({ kind }) => kind !== 'undecided' && kind !== 'bye')
         .map((side) => getParticipant(getSourceKey(side))),
     /** Its winner and its loser, if they are sides of later fixtures. */

@@ -10,6 +10,9 @@ import type { Task, Timetable } from './types';
 const RETRY_BUDGET = 1500;
 const MAX_RETRIES = 30;
 
+/** The share of those retries that also look for fewer back-to-back matches, which costs more. */
+const REST_RETRY_SHARE = 0.2;
+
 /** The positions of `tasks`, and their costs in order of importance. */
 export function takeSnapshot(tasks: Task[]) {
   const placed = tasks.filter(({ position }) => position);
@@ -86,8 +89,11 @@ export function optimizeTasks(
   const orders = createOrders(tasks);
   for (const order of orders.listOrders()) tryOrder(order);
   const retryCount = Math.min(MAX_RETRIES, Math.floor(RETRY_BUDGET / tasks.length));
-  for (let retry = 0; retry < retryCount && !isShortest; retry++) {
-    tryOrder(orders.createRandomOrder(), { mustBeShorter: true });
+  for (let retry = 0; retry < retryCount; retry++) {
+    const seeksRest =
+      !skipsRefinement && retry + 1 <= retryCount * REST_RETRY_SHARE && best?.backToBackCount !== 0;
+    if (isShortest && !seeksRest) break;
+    tryOrder(orders.createRandomOrder(), { mustBeShorter: !seeksRest });
   }
   if (best && best !== current) restorePositions(timetable, best.positions);
 

@@ -12,9 +12,13 @@ interface GroupProgress {
 }
 
 /** Gives the slots that must follow a task, beyond those of its dependents. */
-type OwnUrgency = (progress: GroupProgress) => number;
+type OwnUrgency = (progress: GroupProgress, task: Task) => number;
 
 export const getBestPlace = ({ fixture }: Task) => fixture.places?.[0] ?? 0;
+
+/** Whether a team of the task is unavailable at some time. */
+export const isRestricted = ({ participants }: Task) =>
+  participants.some(({ unavailable }) => unavailable);
 
 function getGroupProgress(tasks: Task[]): Map<Task, GroupProgress> {
   const progress = new Map<Task, GroupProgress>();
@@ -45,7 +49,7 @@ function measureUrgencies(
       (longest, dependency) => Math.max(longest, tails.get(dependency) ?? 0),
       0,
     );
-    const urgency = tail + (own ? getOwnUrgency(own) * task.duration : 0);
+    const urgency = tail + (own ? getOwnUrgency(own, task) * task.duration : 0);
     urgencies.set(task, urgency);
     for (const dependency of task.incoming) {
       tails.set(
@@ -80,22 +84,28 @@ export function createOrders(tasks: Task[]) {
   );
   const groupCount = new Set([...progress.keys()].map(({ fixture }) => getTableKey(fixture))).size;
 
+  const orderBy = (getOwnUrgency: OwnUrgency) =>
+    sortBy(measureUrgencies(tasks, progress, getOwnUrgency));
+  const alternateGroups: OwnUrgency = (own) =>
+    (tasks.length * (own.roundsAfter + 0.5 + own.roundCount)) / own.roundCount;
+  const countPartRounds: OwnUrgency = (own) => own.remainingShare * own.roundCount;
+  const putRestrictedFirst: OwnUrgency = (own, task) =>
+    own.roundsAfter + (isRestricted(task) ? tasks.length : 0);
+
+  function listPlainOrders(): Task[][] {
+    if (groupCount === 0) return [sortBy(chains)];
+    // The circle method's own order fills every slot.
+    if (groupCount === 1 && progress.size === tasks.length) return [tasks];
+    return [orderBy(alternateGroups), sortBy(chains), orderBy(countPartRounds)];
+  }
+
   return {
     getLongestChainOrder: () => sortBy(chains),
 
-    listOrders(): Task[][] {
-      if (groupCount === 0) return [sortBy(chains)];
-      // The circle method's own order fills every slot.
-      if (groupCount === 1 && progress.size === tasks.length) return [tasks];
-      const alternateGroups: OwnUrgency = (own) =>
-        (tasks.length * (own.roundsAfter + 0.5 + own.roundCount)) / own.roundCount;
-      const countPartRounds: OwnUrgency = (own) => own.remainingShare * own.roundCount;
-      return [
-        sortBy(measureUrgencies(tasks, progress, alternateGroups)),
-        sortBy(chains),
-        sortBy(measureUrgencies(tasks, progress, countPartRounds)),
-      ];
-    },
+    listOrders: () => [
+      ...listPlainOrders(),
+      ...(tasks.some(isRestricted) ? [orderBy(putRestrictedFirst)] : []),
+    ],
 
     createRandomOrder: () =>
       sortByUrgency(tasks, (task) => {

@@ -8,7 +8,7 @@ import type { SummaryLookup } from '../view/types';
 import { buildTimetable } from './buildTimetable';
 import { addDependency } from './dependencies';
 import { compareLengths, optimizeTasks, takeSnapshot } from './optimize';
-import { createOrders, sortByStoredStart } from './orders';
+import { createOrders, isRestricted, sortByStoredStart } from './orders';
 import { packTasks, type PackRules } from './pack';
 import { assignTask, isInWindow, isPositionFree, restorePositions } from './positions';
 import type { Task, Timetable } from './types';
@@ -44,9 +44,8 @@ function applyUsualOrders(tournament: Tournament, tasks: Task[]): Task[] {
   for (const order of listUsualOrders(tournament)) {
     const groupIndexes = order.flatMap(({ fixtureId }) => indexes.get(fixtureId) ?? []);
     const sequence = groupIndexes.flatMap((index) => tasks[index] ?? []);
-    const isUnrestricted = ({ courts, participants }: Task) =>
-      courts.length === 1 && participants.every(({ unavailable }) => !unavailable);
-    if (sequence.length < order.length || !sequence.every(isUnrestricted)) continue;
+    const canFollowOrder = (task: Task) => task.courts.length === 1 && !isRestricted(task);
+    if (sequence.length < order.length || !sequence.every(canFollowOrder)) continue;
 
     groupIndexes.sort((a, b) => a - b);
     sequence.forEach((task, step) => {

@@ -1,6 +1,7 @@
 import type { HistoryEntry, Match } from '@/core/match/replay';
 import { scoreText } from '@/core/match/sides';
 import type { MatchState } from '@/core/match/state';
+import { isIncident } from '@/core/scoreSheet/incidents';
 import { effectText, entryText } from '@/lib/i18n/matchWords';
 import { namedPerson } from '@/lib/i18n/playerWords';
 import { dotted } from '@/lib/i18n/text';
@@ -24,30 +25,21 @@ export function sanctionsSection(t: Translate, { sanctions, teams }: MatchState)
 
 const isIncomplete = ({ kind }: { kind: string }) => kind === 'incomplete';
 
-/** What a scorer would write in a paper sheet's remarks. */
-function isIncident({ action, effects, mark }: HistoryEntry) {
-  if (mark === 'struck') return false;
-  if (action.type === 'libero') return action.payload.kind !== 'replace';
-  if (action.type === 'substitution') return !!action.payload.exceptional;
-  return (
-    ['correction', 'setEnd', 'result', 'shortHanded', 'lengthChange'].includes(action.type) ||
-    effects.some(isIncomplete)
-  );
-}
-
 export function incidentsSection(t: Translate, { history, state: { teams } }: Match) {
-  function correctedRally({ action }: HistoryEntry) {
-    if (action.type !== 'correction' || action.payload.kind !== 'rally') return null;
+  function getTargetText({ action }: HistoryEntry) {
+    if (action.type !== 'correction' || !('targetId' in action.payload)) return null;
     const { targetId } = action.payload;
-    const rally = history.find(({ event }) => event.id === targetId);
-    return rally && t('report.correctedRally', { score: scoreText(rally.score) });
+    const target = history.find(({ event }) => event.id === targetId);
+    if (!target) return null;
+    const score = scoreText(target.score);
+    return action.payload.kind === 'rally' ? t('report.correctedRally', { score }) : score;
   }
 
   const rows = history.filter(isIncident).map((entry) => {
     const forfeits = entry.effects
       .filter(isIncomplete)
       .map((effect) => effectText(t, teams, effect));
-    const text = dotted(entryText(t, teams, entry), correctedRally(entry), ...forfeits);
+    const text = dotted(entryText(t, teams, entry), getTargetText(entry), ...forfeits);
     // A result's own score is the nominal one that it gave, not the one at which it came.
     return [entry.set, entry.action.type !== 'result' && scoreText(entry.score), text];
   });

@@ -46,7 +46,7 @@ function expectEveryTeamRankedOnce({ view }) {
 }
 
 function checkToTheEnd(format, teams, courts, options, seed) {
-  const driver = open(format, teams, { courts, options });
+  const driver = open(format, teams, { courts, options, dayCount: 40 });
   const card = unwrap(buildFormatCard(driver.tournament, driver.division, format));
   expect(findBrokenRule(driver.tournament)).toBeNull();
   expect(findClashes(driver.tournament, driver.view).size).toBe(0);

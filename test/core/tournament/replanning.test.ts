@@ -140,11 +140,11 @@ describe.each([
 
 describe('closing the gaps', () => {
   it('moves nothing into the past', () => {
-    const driver = organize('roundRobin', 4, { courts: 1 })
-      .record(1, SCORE)
-      .withdraw('T3')
-      .setClock('10:05');
-    expect(listStarts(driver.edit(CLOSE_GAPS))).toEqual(['10:40', '11:30']);
+    const driver = organize('singleElim', 4, { courts: 1 }).win('T1').withdraw('T3');
+    const starts = ['10:05', '09:45'].map((time) =>
+      driver.setClock(time).edit(CLOSE_GAPS).getStart(3),
+    );
+    expect(starts).toEqual(['10:40', '09:50']);
   });
 
   it('leaves a match that was placed by hand', () => {
@@ -165,7 +165,7 @@ describe('closing the gaps', () => {
   });
 
   it('moves no match onto a court whose live match started late', () => {
-    const driver = organize('roundRobin', 4, { courts: 1 })
+    const driver = organize('singleElim', 4, { courts: 1 })
       .setClock('09:20')
       .begin(1)
       .withdraw('T3');
