@@ -39,7 +39,7 @@ export function pageHeading(t: Translate, { state, details }: PublicView): strin
     return dotted(getCourtLabel(t, details.court), details.tournament.name);
   if (state?.kind === 'match') return pairingText(state.teams);
   const fixture = details.partOf?.fixture;
-  if (fixture?.stage === 'heat') return getRoundName(t, fixture.name);
+  if (fixture?.kind === 'heat') return getRoundName(t, fixture.name);
   const teams = state?.pairs ?? (fixture && listShownTeams(t, fixture));
   return teams ? pairingText(teams) : t('common.appName');
 }
@@ -56,7 +56,7 @@ export function pageSubheading(t: Translate, { state, details }: PublicView): st
   if (!details.partOf)
     return dotted(state?.kind === 'match' && t(`discipline.${state.discipline}`), details.court);
   const { tournament, fixture } = details.partOf;
-  const stage = fixture.stage !== 'heat' && getRoundName(t, fixture.name);
+  const stage = fixture.kind !== 'heat' && getRoundName(t, fixture.name);
   return dotted(
     getFixtureTitle(t, fixture),
     stage,

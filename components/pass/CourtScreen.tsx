@@ -23,13 +23,13 @@ export function CourtScreen({ pass }: { pass: CourtPass }) {
   const { t } = useWords();
   const { tournament, view } = useScope();
   const [menuOpen, setMenuOpen] = useState(false);
-  const court = tournament.courts.find(({ id }) => id === pass.court) ?? {
-    id: pass.court,
+  const court = tournament.courts.find(({ number }) => number === pass.court) ?? {
+    number: pass.court,
     name: '',
   };
-  const { live, next } = getCourtStatus(view.fixtures, court.id);
+  const { live, next } = getCourtStatus(view.fixtures, court.number);
   const due = live ?? next;
-  const fixtures = filterFixtures(view.fixtures, { court: court.id });
+  const fixtures = filterFixtures(view.fixtures, { court: court.number });
   const toPlay = fixtures.filter((fixture) => !isSettled(fixture));
 
   return (

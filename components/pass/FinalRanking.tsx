@@ -7,7 +7,7 @@ import { useWords } from '@/lib/i18n/useWords';
 /** Nothing until the tournament is over. */
 export function FinalRanking() {
   const { t } = useWords();
-  const { ranking } = useScope().view;
+  const ranking = useScope().view.divisions[0]?.ranking;
   if (!ranking) return null;
   const title = t('tournament.finalRanking');
   return (

@@ -19,8 +19,8 @@ export function PassSheet({ tournamentId, court, onClose }: Props) {
   const [pass, setPass] = useState<AppResult<CourtPass>>();
 
   useEffect(
-    () => void passes.createPass(tournamentId, court.id).then(setPass),
-    [passes, tournamentId, court.id],
+    () => void passes.createPass(tournamentId, court.number).then(setPass),
+    [passes, tournamentId, court.number],
   );
 
   async function revoke() {
@@ -30,7 +30,7 @@ export function PassSheet({ tournamentId, court, onClose }: Props) {
       confirmLabel: t('pass.revoke'),
       destructive: true,
     });
-    if (agreed && (await attempt(t, passes.revokePass(tournamentId, court.id)))) onClose();
+    if (agreed && (await attempt(t, passes.revokePass(tournamentId, court.number)))) onClose();
   }
 
   return (

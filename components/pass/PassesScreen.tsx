@@ -50,9 +50,9 @@ export function PassesScreen() {
       )}
       {listed?.ok &&
         courts.map((court) => {
-          const pass = listed.value.find((each) => each.court === court.id);
+          const pass = listed.value.find((each) => each.court === court.number);
           return (
-            <Card key={court.id}>
+            <Card key={court.number}>
               <ListRow
                 icon="qr-code-outline"
                 title={getCourtLabel(t, court)}

@@ -13,7 +13,7 @@ const ICONS = { tv: 'tv-outline', overlay: 'videocam-outline', venue: 'grid-outl
 export function ScreenLinks({ slug, courts }: { slug: string; courts?: Court[] }) {
   const { t } = useWords();
   const { serverUrl } = useStores();
-  const [court, setCourt] = useState(courts?.[0]?.id ?? 1);
+  const [court, setCourt] = useState(courts?.[0]?.number ?? 1);
   const pathOf = (screen: Screen) =>
     courts ? courtPath(slug, court, screen) : matchPath(slug, screen);
 
@@ -38,7 +38,7 @@ export function ScreenLinks({ slug, courts }: { slug: string; courts?: Court[] }
         {courts && (
           <Select
             label={t('publish.court')}
-            options={courts.map((each) => ({ value: each.id, label: getCourtLabel(t, each) }))}
+            options={courts.map((each) => ({ value: each.number, label: getCourtLabel(t, each) }))}
             value={court}
             onChange={setCourt}
           />

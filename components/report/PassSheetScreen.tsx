@@ -15,7 +15,7 @@ import { ReportScreen } from './ReportScreen';
 async function everyPass({ passes, serverUrl }: Stores, { id, courts }: Tournament) {
   const printed: PrintedPass[] = [];
   for (const court of courts) {
-    const made = await passes.createPass(id, court.id);
+    const made = await passes.createPass(id, court.number);
     if (!made.ok) return made;
     const { secret, expiresAt } = made.value;
     printed.push({ court, expiresAt, link: passLink(serverUrl, secret) });

@@ -4,9 +4,9 @@ import { eq } from 'drizzle-orm';
 import { teamForMatch } from '@/core/match/roster';
 import type { Team } from '@/core/schemas/team';
 import type { Tournament } from '@/core/schemas/tournament';
-import { createTournament } from '@/core/tournament/defaults';
-import { toEntrant } from '@/core/tournament/entrants';
-import { generateSchedule } from '@/core/tournament/generate';
+import { applyEdits } from '@/core/tournament/commands/applyCommand';
+import { createTournament, getFirstDivisionId } from '@/core/tournament/defaults';
+import { getFixtureMatchFormat } from '@/core/tournament/matchSetup';
 import { listTeamsToPlay } from '@/core/tournament/view/queries';
 import { resolveTournament } from '@/core/tournament/view/resolve';
 import { upsertAccount } from '@/server/auth/accounts';
@@ -28,17 +28,22 @@ const MINUTES_UNDER_WAY = 3 * 75 + 25;
 function sampleTournament(teams: Team[], now: Date): Tournament {
   const start = roundToNearestMinutes(subMinutes(now, MINUTES_UNDER_WAY), { nearestTo: 5 });
   const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
-  const drawn = generateSchedule(
-    {
-      ...createTournament({ id: randomUUID(), now: now.toISOString(), timeZone }),
-      name: 'Harbour Cup',
-      format: 'playoffs',
-      teams: teams.map(toEntrant),
-      startDate: format(start, 'yyyy-MM-dd'),
-      startTime: format(start, 'HH:mm'),
-      lastStart: null,
-    },
-    randomUUID(),
+  const id = randomUUID();
+  const [divisionId, at] = [getFirstDivisionId(id), now.toISOString()];
+  const window = {
+    date: format(start, 'yyyy-MM-dd'),
+    firstStart: format(start, 'HH:mm'),
+    lastStart: format(subMinutes(start, 1), 'HH:mm'),
+    courtIds: null,
+  };
+  const drawn = applyEdits(
+    { ...createTournament({ id, now: at, timeZone }), name: 'Harbour Cup', windows: [window] },
+    [
+      { type: 'addTeams', divisionId, teams },
+      { type: 'setFormat', divisionId, format: 'playoffs' },
+      { type: 'generateSchedule' },
+    ],
+    { at, getSummary: () => null },
   );
   if (!drawn.ok) throw new Error(`The sample tournament was refused: ${drawn.error.code}`);
   return drawn.value;
@@ -55,7 +60,10 @@ async function storeSample(context: Context, caller: Caller) {
   for (const fixture of resolveTournament(tournament, () => null).fixtures) {
     const { id: fixtureId, matchId, time } = fixture;
     const [A, B] = listTeamsToPlay(fixture).map((entrant) =>
-      teamForMatch(teams.find(({ id }) => id === entrant.id) ?? entrant, tournament.matchFormat),
+      teamForMatch(
+        teams.find(({ id }) => id === entrant.id) ?? entrant,
+        getFixtureMatchFormat(tournament, fixture),
+      ),
     );
     if (!A || !B || !time || time >= updatedAt) continue;
     const record = {
@@ -70,7 +78,7 @@ async function storeSample(context: Context, caller: Caller) {
     };
     const log = playBetween(
       matchId,
-      { format: tournament.matchFormat, teams: { A, B } },
+      { format: getFixtureMatchFormat(tournament, fixture), teams: { A, B } },
       Date.parse(time),
       now.getTime(),
     );

@@ -2,7 +2,7 @@ import { v5 } from 'uuid';
 import * as z from 'zod';
 import type { FieldModel } from '@/core/commands/model';
 import type { CommandQueue } from '@/core/commands/queue';
-import { migratedTournamentSchema, type TournamentCommand } from '@/core/commands/tournament';
+import { migratedTournamentSchema, type QueuedTournamentCommand } from '@/core/commands/tournament';
 import { countSchema, instantSchema } from '@/core/schemas/common';
 import type { SyncedRecord } from '@/core/schemas/syncedRecord';
 import type { Tournament } from '@/core/schemas/tournament';
@@ -40,7 +40,7 @@ export const createFieldMigration = <R extends object, C, V>(
 /** `listKnownMatchIds` gives the tournament's matches on this device, which its organizer saw. */
 export const createTournamentMigration = (
   listKnownMatchIds: (tournamentId: string) => string[],
-): Format1Migration<Tournament, TournamentCommand> => ({
+): Format1Migration<Tournament, QueuedTournamentCommand> => ({
   recordSchema: migratedTournamentSchema,
   listCommands: ({ record, base, edits }) => [
     {

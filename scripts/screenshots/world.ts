@@ -40,8 +40,8 @@ function settingsFor({ tournament, teams, courts }: Names) {
     courts: courts.length,
     timeZone: TIME_ZONE,
     startDate: formatInTimeZone(start, TIME_ZONE, 'yyyy-MM-dd'),
-    startTime: formatInTimeZone(start, TIME_ZONE, 'HH:00'),
-    lastStart: null,
+    firstStart: formatInTimeZone(start, TIME_ZONE, 'HH:00'),
+    lastStart: formatInTimeZone(+start - 3_600_000, TIME_ZONE, 'HH:00'),
   };
 }
 
@@ -50,12 +50,11 @@ async function runCup(api: Api, names: Names) {
   const desk = organize('playoffs', teams.length, {
     ...settingsFor(names),
     discipline: 'indoor',
-    matchFormat: PRESETS.indoor,
-    matchMinutes: 60,
+    stage: { matchFormat: PRESETS.indoor, matchMinutes: 60 },
     options: { groupCount: 2, advancePerGroup: 2 },
   });
   const { tournament } = desk;
-  tournament.courts = names.courts.map((name, index) => ({ id: index + 1, name }));
+  tournament.courts = names.courts.map((name, index) => ({ ...desk.court(index + 1), name }));
   for (const team of teams) await accepted(putRecord(api, 'teams', team));
   const slug = await publishTournament(api, tournament);
 

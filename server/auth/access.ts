@@ -1,7 +1,6 @@
 import { and, eq, sql } from 'drizzle-orm';
 import type { MatchRecord } from '@/core/schemas/match';
 import type { MatchEntry, Publication, TournamentEntry } from '@/core/schemas/sync';
-import { matchIdOf } from '@/core/tournament/ids';
 import type { TournamentView } from '@/core/tournament/view/types';
 import type { Queries } from '../db/database';
 import type { Notice } from '../db/feed';
@@ -56,9 +55,9 @@ export async function matchKey(db: Queries, caller: Caller, id: string): Promise
 }
 
 /** A pass cannot take a match out of its fixture. */
-export function checkMatchRecord(caller: Caller, { id, tournamentId, fixtureId }: MatchRecord) {
+export function checkMatchRecord(caller: Caller, { tournamentId, fixtureId }: MatchRecord) {
   if (caller.kind === 'account') return;
-  if (tournamentId !== caller.tournamentId || !fixtureId || matchIdOf(fixtureId) !== id) {
+  if (tournamentId !== caller.tournamentId || !fixtureId) {
     throw beyondCourt();
   }
 }

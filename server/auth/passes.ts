@@ -87,7 +87,7 @@ export async function listPasses(
 export const issuePass = (context: Context, key: RecordKey, court: number) =>
   write(context, { kind: 'access', ownerId: key.ownerId }, async (tx) => {
     const { courts } = await termsOf(tx, key);
-    if (!courts.some(({ id }) => id === court)) {
+    if (!courts.some(({ number }) => number === court)) {
       throw new Failure('notFound', 'The tournament has no such court.');
     }
     await tx

@@ -1,8 +1,10 @@
-import { and, eq, inArray, notInArray, type SQL } from 'drizzle-orm';
+import { dequal } from 'dequal';
+import { and, eq, inArray, notInArray, sql, type SQL } from 'drizzle-orm';
 import type { TournamentEntry } from '@/core/schemas/sync';
 import type { Tournament } from '@/core/schemas/tournament';
 import { getTournamentEnd } from '@/core/tournament/timetable/windows';
-import { matchIdOf } from '@/core/tournament/ids';
+import { groupBy } from '@/core/tournament/lists';
+import { listStages, mapStages } from '@/core/tournament/record';
 import { insertAll } from './bulk';
 import type { Queries } from './database';
 import { toPublication } from './publication';
@@ -18,23 +20,22 @@ export async function readTournaments(
     where,
     with: {
       fixtures: {
-        columns: { ownerId: false, tournamentId: false, position: false, matchId: false },
+        columns: { ownerId: false, tournamentId: false, position: false },
         orderBy: fixtures.position,
       },
     },
   });
   return rows.map((row) => {
     const { id, name, updatedAt, version } = row;
-    const schedule = row.schedule && {
-      ...row.schedule,
-      fixtures: row.fixtures.map(({ group, places, ...fixture }) => ({
-        ...fixture,
-        ...(group !== null && { group }),
-        ...(places && { places }),
-      })),
-    };
+    const rowsByStage = groupBy(row.fixtures, ({ stageId }) => stageId);
     return {
-      record: { ...row.setup, id, name, schedule, updatedAt },
+      record: mapStages({ ...row.setup, id, name, updatedAt }, (stage) => ({
+        ...stage,
+        fixtures: (rowsByStage.get(stage.id) ?? []).map(({ stageId, details, ...columns }) => ({
+          ...columns,
+          ...details,
+        })),
+      })),
       version,
       publication: toPublication(row),
     };
@@ -53,16 +54,50 @@ export const scheduledMatchIds = (db: Queries, key: RecordKey) =>
 export const passesOf = ({ ownerId, id }: RecordKey) =>
   and(eq(passes.ownerId, ownerId), eq(passes.tournamentId, id));
 
+/** Writes only the fixtures of `tournament` that differ from the stored rows. */
+async function saveFixtures(tx: Queries, ownerId: string, tournament: Tournament) {
+  const ofTournament = fixturesOf({ ownerId, id: tournament.id });
+  const rows = listStages(tournament).flatMap((stage) =>
+    stage.fixtures.map(({ id, matchId, court, ...details }, position) => ({
+      ownerId,
+      tournamentId: tournament.id,
+      id,
+      stageId: stage.id,
+      position,
+      matchId,
+      court,
+      details,
+    })),
+  );
+  const storedRows = await tx.select().from(fixtures).where(ofTournament);
+  const storedById = new Map(storedRows.map((row) => [row.id, row]));
+  const keptIds = new Set(
+    rows.filter((row) => dequal(row, storedById.get(row.id))).map(({ id }) => id),
+  );
+
+  const staleIds = [...storedById.keys()].filter((id) => !keptIds.has(id));
+  await tx
+    .delete(fixtures)
+    .where(and(ofTournament, sql`${fixtures.id} = any(${sql.param(staleIds)})`));
+  await insertAll(
+    tx,
+    fixtures,
+    rows.filter(({ id }) => !keptIds.has(id)),
+  );
+}
+
 export async function saveTournament(tx: Queries, tournament: Tournament, revision: Revision) {
   const { ownerId } = revision;
-  const { id, name, schedule, updatedAt, ...setup } = tournament;
+  const { id, name, updatedAt, ...setup } = mapStages(tournament, (stage) => ({
+    ...stage,
+    fixtures: [],
+  }));
   const row = {
     ...revision,
     id,
     name,
     updatedAt,
     setup,
-    schedule: schedule && { ...schedule, fixtures: undefined },
     endsAt: getTournamentEnd(tournament),
   };
   await tx
@@ -70,19 +105,13 @@ export async function saveTournament(tx: Queries, tournament: Tournament, revisi
     .values(row)
     .onConflictDoUpdate({ target: [tournaments.ownerId, tournaments.id], set: row });
 
-  // A removed court's pass could no longer be seen or revoked, and a later court may get its id.
-  const courtIds = setup.courts.map((court) => court.id);
-  await tx.delete(passes).where(and(passesOf({ ownerId, id }), notInArray(passes.court, courtIds)));
+  // A removed court's pass could no longer be seen or revoked.
+  const courtNumbers = setup.courts.map((court) => court.number);
+  await tx
+    .delete(passes)
+    .where(and(passesOf({ ownerId, id }), notInArray(passes.court, courtNumbers)));
 
-  const fixtureRows = (schedule?.fixtures ?? []).map((fixture, position) => ({
-    ...fixture,
-    ownerId,
-    tournamentId: id,
-    position,
-    matchId: matchIdOf(fixture.id),
-  }));
-  await tx.delete(fixtures).where(fixturesOf({ ownerId, id }));
-  await insertAll(tx, fixtures, fixtureRows);
+  await saveFixtures(tx, ownerId, tournament);
 
   // A match deleted before its fixture arrived would leave that fixture unplayable for good.
   const scheduled = inArray(tombstones.id, scheduledMatchIds(tx, { ownerId, id }));

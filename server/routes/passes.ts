@@ -1,14 +1,14 @@
 import { Router, type Request } from 'express';
 import * as z from 'zod';
 import { passScopeSchema } from '@/core/schemas/account';
-import { courtIdSchema } from '@/core/schemas/fixture';
+import { courtNumberSchema } from '@/core/schemas/fixture';
 import { asPass, ownKey } from '../auth/access';
 import { issuePass, listPasses, revokePass } from '../auth/passes';
 import type { Context } from '../context';
 import { callerHandlers, idIn, numeral } from '../http/requests';
 import { parseInput } from '../validation';
 
-const courtParamsSchema = z.object({ court: numeral(courtIdSchema) });
+const courtParamsSchema = z.object({ court: numeral(courtNumberSchema) });
 const courtIn = (request: Request) => parseInput(courtParamsSchema, request.params).court;
 
 export function passRoutes(context: Context) {

@@ -19,7 +19,8 @@ import { TvBoard } from './TvBoard';
 
 export function CourtTv({ board, details }: { board: Board | null; details: PublicCourt }) {
   const { t } = usePage();
-  const { tournament, court, next, ranking } = details;
+  const { tournament, court, next } = details;
+  const ranking = details.divisions[0]?.ranking;
   const shown = useCourtBoard(board, next ?? ranking);
   const fixture = shown ? details.fixture : next;
   return (

@@ -1,7 +1,6 @@
 import { qrCodePath } from '@/core/public/addresses';
 import type { PublicTournament } from '@/core/public/types';
-import { isSettled } from '@/core/tournament/view/queries';
-import { upcomingFixtures } from '@/core/tournament/queries';
+import { isUnplayed, isSettled } from '@/core/tournament/view/queries';
 import { getCourtName, listShownTeams } from '@/lib/i18n/tournamentWords';
 import { usePage } from '../pageContext';
 import { CourtCards } from '../tournament/CourtCards';
@@ -18,7 +17,7 @@ const CARD = { width: 17, heading: 3.9, line: 2.1 };
 
 /** The number of columns in which every court fits with the largest type. */
 function courtGrid({ courts, fixtures }: PublicTournament) {
-  const heats = fixtures.filter((fixture) => fixture.stage === 'heat' && !isSettled(fixture));
+  const heats = fixtures.filter((fixture) => fixture.kind === 'heat' && !isSettled(fixture));
   const lines = Math.max(2, ...heats.map(({ sides }) => sides.length));
   const sizes = courts.map((_, index) => {
     const rows = Math.ceil(courts.length / (index + 1));
@@ -34,8 +33,9 @@ function courtGrid({ courts, fixtures }: PublicTournament) {
 
 export function Venue({ tournament }: { tournament: PublicTournament }) {
   const { t, slug } = usePage();
-  const { ranking, fixtures, timeZone } = tournament;
-  const coming = upcomingFixtures(fixtures).slice(0, COMING_MATCHES);
+  const { fixtures, timeZone } = tournament;
+  const ranking = tournament.divisions[0]?.ranking;
+  const coming = fixtures.filter(isUnplayed).slice(0, COMING_MATCHES);
   return (
     <div className="venue">
       <div className="stack">

@@ -1,5 +1,5 @@
 import { layoutBracket, type BracketSection } from '@/core/tournament/view/bracket';
-import type { FixtureView } from '@/core/tournament/view/types';
+import type { TournamentView } from '@/core/tournament/view/types';
 import { getFixtureTitle, getRoundName } from '@/lib/i18n/tournamentWords';
 import { usePage } from '../pageContext';
 import { Section } from '../ui/Section';
@@ -7,7 +7,7 @@ import { FixtureCard } from './FixtureCard';
 
 const SIZES = { boxWidth: 212, boxHeight: 100, columnGap: 24, rowGap: 12 };
 
-export const bracketOf = (fixtures: FixtureView[]) => layoutBracket(fixtures, SIZES);
+export const bracketOf = (view: TournamentView) => layoutBracket(view, SIZES);
 
 export function Bracket({ sections }: { sections: BracketSection[] }) {
   const { t } = usePage();

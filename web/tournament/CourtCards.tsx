@@ -9,11 +9,11 @@ import { FixtureCard } from './FixtureCard';
 export function CourtCards({ tournament }: { tournament: PublicTournament }) {
   const { t } = usePage();
   return tournament.courts.map((court) => {
-    const { live, next, last } = getCourtStatus(tournament.fixtures, court.id);
+    const { live, next, last } = getCourtStatus(tournament.fixtures, court.number);
     const fixture = live ?? next ?? last;
     const name = <b className="court">{getCourtLabel(t, court)}</b>;
     return fixture ? (
-      <FixtureCard key={court.id} fixture={fixture}>
+      <FixtureCard key={court.number} fixture={fixture}>
         {name} ·{' '}
         {fixture === next ? (
           <Time time={next.time} timeZone={tournament.timeZone} />
@@ -22,7 +22,7 @@ export function CourtCards({ tournament }: { tournament: PublicTournament }) {
         )}
       </FixtureCard>
     ) : (
-      <div key={court.id} className="card fixture">
+      <div key={court.number} className="card fixture">
         <p className="caption">{name}</p>
         <p className="muted">{t('spectator.noMoreMatches')}</p>
       </div>

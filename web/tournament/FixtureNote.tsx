@@ -8,10 +8,10 @@ import { LiveMark } from '../ui/LiveMark';
 /** The live mark, the state label or the set scores of `fixture`. */
 export function FixtureNote({ fixture }: { fixture: FixtureView }) {
   const { t } = usePage();
-  const { stage, score } = fixture;
+  const { kind, score } = fixture;
   if (isInPlay(fixture)) return <LiveMark />;
   // A heat has no set scores to show.
-  if (needsStateLabel(fixture) || (score && stage === 'heat')) {
+  if (needsStateLabel(fixture) || (score && kind === 'heat')) {
     return <span className="outcome">{getStateName(t, fixture)}</span>;
   }
   return score && <span className="outcome">{setsText(score.sets)}</span>;

@@ -10,7 +10,7 @@ import { TeamRow } from '../ui/TeamRow';
 export function FixtureTeams({ fixture }: { fixture: FixtureView }) {
   const { t } = usePage();
   const { score } = fixture;
-  const [isHeat, live] = [fixture.stage === 'heat', isInPlay(fixture)];
+  const [isHeat, live] = [fixture.kind === 'heat', isInPlay(fixture)];
   const displayedScore = getDisplayedScore(fixture);
   const rows = listShownTeams(t, fixture).map((team, index) => ({
     team,

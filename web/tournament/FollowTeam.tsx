@@ -8,9 +8,9 @@ import { Time } from '../ui/Time';
 import { FixtureCard } from './FixtureCard';
 
 /** A link may name a team that has since been replaced. */
-export function useFollowedTeam({ teams }: PublicTournament) {
+export function useFollowedTeam({ divisions }: PublicTournament) {
   const { options } = usePage();
-  return teams.find(({ id }) => id === options.team);
+  return divisions.flatMap(({ teams }) => teams).find(({ id }) => id === options.team);
 }
 
 export function FollowTeam({ tournament }: { tournament: PublicTournament }) {
@@ -29,14 +29,17 @@ export function FollowTeam({ tournament }: { tournament: PublicTournament }) {
           onChange={({ target }) => choose('team', target.value)}
         >
           <option value="">{t('spectator.allTeams')}</option>
-          {sortByName(language, tournament.teams).map(({ id, name }) => (
+          {sortByName(
+            language,
+            tournament.divisions.flatMap(({ teams }) => teams),
+          ).map(({ id, name }) => (
             <option key={id} value={id}>
               {name}
             </option>
           ))}
         </select>
       </div>
-      {team && !tournament.ranking && (
+      {team && tournament.status !== 'finished' && (
         <Section
           className="next"
           title={t(next && isInPlay(next) ? 'spectator.playingNow' : 'spectator.nextMatch')}

@@ -1,6 +1,5 @@
 import { goesThrough } from '@/core/tournament/view/queries';
 import { getLineFigures } from '@/core/tournament/standings/tableFigures';
-import { tableColumns } from '@/core/tournament/tableFigures';
 import type { GroupTable } from '@/core/tournament/view/types';
 import { getLineNote, getTableName } from '@/lib/i18n/tournamentWords';
 import { usePage } from '../pageContext';
@@ -13,7 +12,7 @@ export function Standings({ tables }: { tables: GroupTable[] }) {
 
 function Table({ table }: { table: GroupTable }) {
   const { t, options } = usePage();
-  const columns = tableColumns(table);
+  const columns = table.columns;
   return (
     <Section title={getTableName(t, table)}>
       <div className="card flush">

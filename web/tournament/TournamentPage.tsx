@@ -18,7 +18,8 @@ interface Props {
 
 export function TournamentPage({ tournament }: Props) {
   const { t } = usePage();
-  const { status, ranking, fixtures } = tournament;
+  const { status, fixtures } = tournament;
+  const ranking = tournament.divisions[0]?.ranking;
   return (
     <>
       <Header view={{ state: null, details: tournament }}>
@@ -51,7 +52,7 @@ export function TournamentPage({ tournament }: Props) {
 
 function Results({ tournament }: Props) {
   const { t, options, choose } = usePage();
-  const sections = bracketOf(tournament.fixtures);
+  const sections = bracketOf(tournament);
   const panels = {
     schedule: <Schedule key={options.team} tournament={tournament} />,
     standings: tournament.tables.length > 0 && <Standings tables={tournament.tables} />,

@@ -4,7 +4,7 @@ import {
   type BracketSizes,
 } from '@/core/tournament/view/bracket';
 import { groupBy } from '@/core/tournament/lists';
-import type { FixtureView } from '@/core/tournament/view/types';
+import type { TournamentView, FixtureView } from '@/core/tournament/view/types';
 import { getFixtureTitle, getRoundName } from '@/lib/i18n/tournamentWords';
 import type { Translate } from '@/lib/i18n/translate';
 import { html } from '../html';
@@ -68,11 +68,11 @@ function tiles(t: Translate, part: BracketSection, columns: number) {
   });
 }
 
-export function bracketSection(t: Translate, fixtures: FixtureView[]) {
+export function bracketSection(t: Translate, view: TournamentView) {
   const { fewest, most } = COLUMNS_A_PAGE;
-  const rounds = layoutBracket(fixtures, sizesFor(most)).map((part) => part.columns.length);
+  const rounds = layoutBracket(view, sizesFor(most)).map((part) => part.columns.length);
   const columns = Math.min(most, Math.max(fewest, ...rounds));
-  const parts = layoutBracket(fixtures, sizesFor(columns));
+  const parts = layoutBracket(view, sizesFor(columns));
   return section(
     t('tournament.bracket'),
     parts.flatMap((part) => tiles(t, part, columns)),

@@ -12,7 +12,7 @@ export type PrintedPass = { court: Court; link: string; expiresAt: string };
 /** A card for each court, six to a page, to be cut out along the dashes. */
 export function passSheet(wording: Words, tournament: Tournament, passes: PrintedPass[]) {
   const { t, language } = wording;
-  const { name, startDate, timeZone } = tournament;
+  const { name, windows, timeZone } = tournament;
   const cards = passes.map(({ court, link, expiresAt }) => {
     const time = formatDateTime(language, expiresAt, timeZone);
     return html`<div class="pass whole">
@@ -23,5 +23,5 @@ export function passSheet(wording: Words, tournament: Tournament, passes: Printe
       <small>${t('report.passWarning', { time })}</small>
     </div>`;
   });
-  return report(wording, [name, t('report.passes'), startDate], PASS_STYLES, cards);
+  return report(wording, [name, t('report.passes'), windows[0]?.date ?? ''], PASS_STYLES, cards);
 }

@@ -28,7 +28,7 @@ export const contestants = (t: Translate, fixture: FixtureView) =>
 function teamsCell(t: Translate, fixture: FixtureView) {
   const names = contestants(t, fixture);
   const { ranking, sets } = fixture.score ?? {};
-  if (fixture.stage !== 'heat') return [names[0], ' – ', names[1]];
+  if (fixture.kind !== 'heat') return [names[0], ' – ', names[1]];
   if (!ranking) return names.map((name) => html`<p>${name}</p>`);
   return ranking.map(
     (pair, place) => html`<p>${place + 1}. ${names[pair]} (${sets?.[0]?.[pair]})</p>`,
@@ -36,10 +36,10 @@ function teamsCell(t: Translate, fixture: FixtureView) {
 }
 
 function renderResultCell(t: Translate, fixture: FixtureView) {
-  const { score, stage } = fixture;
+  const { score, kind } = fixture;
   const stateLabel = needsStateLabel(fixture) && getStateName(t, fixture);
   if (!score) return stateLabel;
-  if (stage === 'heat') return getStateName(t, fixture);
+  if (kind === 'heat') return getStateName(t, fixture);
   const detail = dotted(setsText(score.sets), stateLabel);
   return html`<b class="unbroken">${score.setsWon.join('–')}</b> <small>${detail}</small>`;
 }

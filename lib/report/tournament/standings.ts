@@ -1,6 +1,5 @@
 import { goesThrough } from '@/core/tournament/view/queries';
 import { getLineFigures } from '@/core/tournament/standings/tableFigures';
-import { tableColumns } from '@/core/tournament/tableFigures';
 import type { GroupTable, TableLine } from '@/core/tournament/view/types';
 import { getLineNote, getTableName } from '@/lib/i18n/tournamentWords';
 import type { Translate } from '@/lib/i18n/translate';
@@ -8,7 +7,7 @@ import { html } from '../html';
 import { boldIf, figure, section, table, words } from '../parts';
 
 function groupTable(t: Translate, group: GroupTable, named: boolean) {
-  const figures = tableColumns(group);
+  const figures = group.columns;
   const columns = [
     figure(t('tournament.column.place')),
     words(t('tournament.column.team')),

@@ -1,4 +1,5 @@
 import type { Tournament } from '@/core/schemas/tournament';
+import { listTeams } from '@/core/tournament/record';
 import type { FinalPlace, TournamentView } from '@/core/tournament/view/types';
 import { formatDate } from '@/lib/i18n/format';
 import { scoringText } from '@/lib/i18n/formatWords';
@@ -22,8 +23,10 @@ export function tournamentReport(
   publicLink: string | null,
 ) {
   const { t, language } = wording;
-  const { name, startDate, schedule } = tournament;
-  const { ranking, tables, fixtures } = view;
+  const { name, windows, divisions } = tournament;
+  const { tables, fixtures } = view;
+  const startDate = windows[0]?.date ?? tournament.updatedAt.slice(0, 10);
+  const ranking = view.divisions[0]?.ranking;
   const follow = publicLink && [
     html`<p class="follow"><b>${t('report.follow')}</b><br /><small>${publicLink}</small></p>`,
     qrCode(publicLink),
@@ -34,9 +37,12 @@ export function tournamentReport(
     facts([
       [t('report.date'), formatDate(language, startDate)],
       [t('report.timeZone'), tournament.timeZone],
-      [t('report.format'), getFormatName(t, schedule?.format ?? tournament.format)],
-      [t('tabs.teams'), tournament.teams.length],
-      [t(`discipline.${tournament.discipline}`), scoringText(t, tournament.matchFormat)],
+      [t('report.format'), divisions.map(({ format }) => getFormatName(t, format)).join(', ')],
+      [t('tabs.teams'), listTeams(tournament).length],
+      [
+        t(`discipline.${tournament.discipline}`),
+        divisions.map(({ stages }) => scoringText(t, stages[0].matchFormat)).join(', '),
+      ],
       [t('report.status'), getStatusName(t, view.status)],
     ]),
     ranking &&
@@ -44,7 +50,7 @@ export function tournamentReport(
         html`<div class="ranking">${ranking.map(rankedLine)}</div>`,
       ]),
     standingsSection(t, tables),
-    bracketSection(t, fixtures),
+    bracketSection(t, view),
     renderScheduleSection(wording, tournament, fixtures),
   ]);
 }

@@ -32,7 +32,7 @@ async function fuzzPublicPaths(rig: Rig) {
   const paths = [
     ...[matchPath('0'), matchPath('0', 'overlay'), qrCodePath('0'), feedPath({ slug: '0' })],
     venuePath('0'),
-    `${tournamentPath(slug)}?team=${tournament.teams[0]?.id}&tab=standings`,
+    `${tournamentPath(slug)}?team=${tournament.divisions[0]?.teams[0]?.id}&tab=standings`,
     `${courtPath(slug, 1, 'tv')}?mirror=1`,
     `${courtPath(slug, 1, 'overlay')}?position=top`,
     ...[fixturePath(slug, matchId), feedPath({ slug, matchId }), feedPath({ slug, court: 1 })],

@@ -67,15 +67,19 @@ async function passFieldLimits(club: Club) {
       api,
       morePoints(club, 1).map((event) => ({ ...event, payload })),
     );
-  const schedule = { ...tournament.schedule, fixtures: farPast(MAX_FIXTURES) };
+  const [division] = tournament.divisions;
+  const putDivision = (fields: object) =>
+    put('tournaments', tournament, { divisions: [{ ...division, ...fields }] });
 
   for (const [what, send] of Object.entries({
     'A long name': put('teams', team, { name: justPast(MAX_NAME_LENGTH) }),
     'A long roster': put('teams', team, { players: farPast(MAX_ROSTER) }),
     'A long remark': put('matches', friendly.record, { remarks: justPast(MAX_REMARKS_LENGTH) }),
-    'A long list of teams': put('tournaments', tournament, { teams: farPast(MAX_TEAMS) }),
+    'A long list of teams': putDivision({ teams: farPast(MAX_TEAMS) }),
     'A long list of courts': put('tournaments', tournament, { courts: farPast(MAX_COURTS) }),
-    'A long schedule': put('tournaments', tournament, { schedule }),
+    'A long schedule': putDivision({
+      stages: [{ ...division?.stages[0], fixtures: farPast(MAX_FIXTURES) }],
+    }),
     'A long batch': () => pushEvents(api, morePoints(club, MAX_EVENTS_PER_PUSH + 1)),
     'A long payload': pushWith({ text: justPast(MAX_PAYLOAD_LENGTH) }),
     'A deep payload': pushWith({ list: JSON.parse('['.repeat(1000) + ']'.repeat(1000)) }),

@@ -12,7 +12,7 @@ import {
   type AnyPgColumn,
 } from 'drizzle-orm/pg-core';
 import type { Fixture } from '@/core/schemas/fixture';
-import type { Schedule, Tournament } from '@/core/schemas/tournament';
+import type { Tournament } from '@/core/schemas/tournament';
 import { owner } from './accounts';
 import { changeIndex, instant, publicationColumns, recordColumns } from './columns';
 
@@ -22,9 +22,8 @@ export const tournaments = pgTable(
     ownerId: owner(),
     ...recordColumns(),
     name: text().notNull(),
-    /** What the editor holds. No query looks inside. */
-    setup: json().$type<Omit<Tournament, 'id' | 'name' | 'schedule' | 'updatedAt'>>().notNull(),
-    schedule: json().$type<Omit<Schedule, 'fixtures'>>(),
+    /** The rest of the record, with no fixtures in its stages. */
+    setup: json().$type<Omit<Tournament, 'id' | 'name' | 'updatedAt'>>().notNull(),
     /** The end of its last day, from which its passes expire. */
     endsAt: instant().notNull(),
     ...publicationColumns(),
@@ -51,20 +50,18 @@ export const fixtures = pgTable(
   {
     ownerId: uuid().notNull(),
     tournamentId: uuid().notNull(),
-    position: smallint().notNull(),
     id: uuid().notNull(),
+    stageId: uuid().notNull(),
+    /** Its index within its stage. */
+    position: smallint().notNull(),
     /** The id that its match has, or will have once begun. */
     matchId: uuid().notNull(),
-    stage: text().$type<Fixture['stage']>().notNull(),
-    round: smallint().notNull(),
-    group: smallint(),
-    places: json().$type<Fixture['places']>(),
-    sides: json().$type<Fixture['sides']>().notNull(),
     court: smallint(),
-    time: instant(),
+    /** The rest of the fixture. No query looks inside. */
+    details: json().$type<Omit<Fixture, 'id' | 'matchId' | 'court'>>().notNull(),
   },
   (fixture) => [
-    primaryKey({ columns: [fixture.ownerId, fixture.tournamentId, fixture.position] }),
+    primaryKey({ columns: [fixture.ownerId, fixture.tournamentId, fixture.id] }),
     ofTournament('fixtures_tournament_fk', fixture),
     index().on(fixture.matchId),
   ],
