@@ -28,10 +28,10 @@ export const localSettings = (databaseUrl: string, port: number) => ({
 });
 
 function localSignIn(settings: Settings): SignInProvider {
-  const { loginPage, identify } = createProvider(settings, { execute: [allowInsecureRequests] });
+  const provider = createProvider(settings, { execute: [allowInsecureRequests] });
   return {
-    loginPage,
-    identify: async (...answer) => testIdentity((await identify(...answer)).subject),
+    ...provider,
+    identify: async (...answer) => testIdentity((await provider.identify(...answer)).subject),
   };
 }
 

@@ -6,7 +6,7 @@ import { text } from 'node:stream/consumers';
 import Provider, { type Configuration } from 'oidc-provider';
 import type { Identity } from '@/server/auth/provider';
 import { randomSecret } from '@/server/auth/secrets';
-import { LOGIN_PAGE } from './loginPage';
+import { LOGIN_PAGE, renderSignOutPage, SIGNED_OUT_PAGE } from './loginPage';
 
 const CLIENT_ID = 'rallybook';
 const LIFE_SECONDS = 3600;
@@ -34,7 +34,13 @@ const configuration = (clientSecret: string, serverUrl: string): Configuration =
   },
   cookies: { keys: [randomSecret()] },
   claims: { profile: ['name'], email: ['email'] },
-  features: { devInteractions: { enabled: false } },
+  features: {
+    devInteractions: { enabled: false },
+    rpInitiatedLogout: {
+      logoutSource: (context, form) => void (context.body = renderSignOutPage(form)),
+      postLogoutSuccessSource: (context) => void (context.body = SIGNED_OUT_PAGE),
+    },
+  },
   ttl: Object.fromEntries(
     ['AccessToken', 'Grant', 'IdToken', 'Interaction', 'Session'].map((kind) => [
       kind,
@@ -64,12 +70,12 @@ async function serveLogin(provider: Provider, request: IncomingMessage, response
 }
 
 /** An OpenID Connect provider that believes any name. It is reached on the same host name as the server. */
-export async function startLocalProvider(serverUrl: string, host: string, port: number) {
+export async function startLocalProvider(serverUrl: string, host: string, port: number, customize = (defaults: Configuration) => defaults) {
   const http = createServer();
   await once(http.listen(port, host), 'listening');
   const issuer = `http://${new URL(serverUrl).hostname}:${(http.address() as AddressInfo).port}`;
   const clientSecret = randomSecret();
-  const provider = new Provider(issuer, configuration(clientSecret, serverUrl));
+  const provider = new Provider(issuer, customize(configuration(clientSecret, serverUrl)));
   const serveProtocol = provider.callback();
 
   http.on('request', (request, response) => {

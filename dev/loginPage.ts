@@ -11,7 +11,7 @@ const STYLE = `
   button { font-weight: 600; cursor: pointer }
   button[name=login] { background: #ffc53d; color: #15171c }`;
 
-export const LOGIN_PAGE = `<!doctype html>
+const renderPage = (content: string) => `<!doctype html>
 <html lang="en">
 <meta charset="utf-8">
 <meta name="viewport" content="width=device-width, initial-scale=1">
@@ -20,6 +20,11 @@ export const LOGIN_PAGE = `<!doctype html>
 <style>${STYLE}</style>
 <main>
   <h1>Test login</h1>
+  ${content}
+</main>
+</html>`;
+
+export const LOGIN_PAGE = renderPage(`
   <p>For development only. Any name is an account, and ${TEST_LOGINS[0]} owns the sample tournament.</p>
   <form method="post">
     ${TEST_LOGINS.map((login) => `<button name="login" value="${login}">${login}</button>`).join('')}
@@ -29,6 +34,10 @@ export const LOGIN_PAGE = `<!doctype html>
     <input id="login" name="login" required maxlength="60" autocapitalize="none">
     <button>Continue</button>
   </form>
-  <form method="post"><button>Refuse</button></form>
-</main>
-</html>`;
+  <form method="post"><button>Refuse</button></form>`);
+
+/** `form` is oidc-provider's hidden form, whose id is `op.logoutForm`. */
+export const renderSignOutPage = (form: string) =>
+  renderPage(`${form}<button form="op.logoutForm" name="logout" value="yes">Sign out</button>`);
+
+export const SIGNED_OUT_PAGE = renderPage('<p>Signed out.</p>');

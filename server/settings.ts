@@ -23,6 +23,8 @@ const settingsSchema = z
     OIDC_CLIENT_ID: required,
     OIDC_CLIENT_SECRET: required,
     OIDC_LABEL: required.max(40),
+    OIDC_PROMPT: z.enum(['login', 'select_account']).default('login'),
+    OIDC_SIGN_OUT_URL: address(/^https?$/, 'https://id.example.org/logout').optional(),
     PASS_KEY: required.min(32, 'must be at least 32 random characters'),
     HOST: z.string().optional(),
     PORT: whole(1, 65_535).default(4000),
@@ -51,9 +53,19 @@ const settingsSchema = z
 
 export type Settings = z.infer<typeof settingsSchema>;
 
+const GOOGLE_ISSUER = /^https:\/\/accounts\.google\.com\/?$/;
+
+/** Google ignores `prompt=login`, and its discovery document has no `end_session_endpoint`. */
+const GOOGLE_DEFAULTS = {
+  OIDC_PROMPT: 'select_account',
+  OIDC_SIGN_OUT_URL: 'https://accounts.google.com/Logout',
+};
+
 /** Throws, naming each setting at fault. An empty value counts as not set. */
 export const readSettings = (environment: Record<string, string | undefined>): Settings =>
   parseInput(
     settingsSchema,
-    Object.fromEntries(Object.entries(environment).filter(([, value]) => value)),
+    {
+...(GOOGLE_ISSUER.test(environment.OIDC_ISSUER ?? '') && GOOGLE_DEFAULTS),
+...Object.fromEntries(Object.entries(environment).filter(([, value]) => value)) },
   );

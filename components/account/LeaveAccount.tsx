@@ -3,10 +3,11 @@ import { attempt, Button, confirm, Row, toast } from '@/components/ui';
 import { useWords } from '@/lib/i18n/useWords';
 import { useStores } from '@/store/StoresProvider';
 import { useIsOnline } from '@/store/syncHooks';
+import { offerProviderSignOut } from './offerProviderSignOut';
 
 export function LeaveAccount({ hasUnsent }: { hasUnsent: boolean }) {
   const { t } = useWords();
-  const { account } = useStores();
+  const { account, serverUrl } = useStores();
   const online = useIsOnline();
   const [deleting, run] = useTransition();
 
@@ -16,7 +17,7 @@ export function LeaveAccount({ hasUnsent }: { hasUnsent: boolean }) {
       message: t(hasUnsent ? 'account.signOutUnsent' : 'account.signOutMessage'),
       confirmLabel: t('account.signOut'),
     });
-    if (agreed) await attempt(t, account.signOut());
+    if (agreed && (await attempt(t, account.signOut()))) await offerProviderSignOut(t, serverUrl);
   }
 
   async function deleteAccount() {
@@ -28,7 +29,9 @@ export function LeaveAccount({ hasUnsent }: { hasUnsent: boolean }) {
     });
     if (!agreed) return;
     run(async () => {
-      if (await attempt(t, account.deleteAccount())) toast(t('account.deleted'), 'success');
+      if (!(await attempt(t, account.deleteAccount()))) return;
+      toast(t('account.deleted'), 'success');
+      void offerProviderSignOut(t, serverUrl);
     });
   }
 

@@ -1,6 +1,8 @@
 import { router } from 'expo-router';
 import { EmptyState, ListRow, Loading, Notice, Screen } from '@/components/ui';
+import type { ErrorCode } from '@/lib/errors';
 import { getFailureText } from '@/lib/i18n/failureWords';
+import type { TextKey, Translate } from '@/lib/i18n/translate';
 import { useWords } from '@/lib/i18n/useWords';
 import { useSyncStatus } from '@/store/syncHooks';
 import { AfterSignIn } from './AfterSignIn';
@@ -12,6 +14,17 @@ const BENEFITS = [
   ['tournaments', 'trophy-outline'],
   ['publish', 'qr-code-outline'],
 ] as const;
+
+const SIGN_IN_ERROR_TEXTS: Partial<Record<ErrorCode, TextKey>> = {
+  unauthorized: 'account.refused',
+  notFound: 'account.signInExpired',
+  unavailable: 'account.providerUnavailable',
+};
+
+function getSignInErrorText(t: Translate, code: ErrorCode) {
+  const textKey = SIGN_IN_ERROR_TEXTS[code];
+  return textKey ? t(textKey) : getFailureText(t, code);
+}
 
 export function SignInScreen() {
   const { t } = useWords();
@@ -34,7 +47,7 @@ export function SignInScreen() {
       {problem && problem !== 'cancelled' && (
         <Notice
           kind="error"
-          message={problem === 'unauthorized' ? t('account.refused') : getFailureText(t, problem)}
+          message={getSignInErrorText(t, problem)}
         />
       )}
       <EmptyState title={t('account.heading')} message={t('account.optional')}>

@@ -8,17 +8,18 @@ type SignInOutcome = Awaited<ReturnType<Stores['account']['signIn']>>;
 /** One sign-in, begun by the button or coming back from the provider in the route's query. */
 export function useSignIn() {
   const { account } = useStores();
-  const { state, code, returnTo } = useLocalSearchParams<{
+  const { state, code, error, returnTo } = useLocalSearchParams<{
     state?: string;
     code?: string;
+    error?: string;
     returnTo?: string;
   }>();
   const [outcome, setOutcome] = useState<SignInOutcome>();
   const [hasBegun, setHasBegun] = useState(false);
 
   useEffect(() => {
-    if (state) void account.finishSignIn({ state, code }).then(setOutcome);
-  }, [account, state, code]);
+    if (state) void account.finishSignIn({ state, code, error }).then(setOutcome);
+  }, [account, state, code, error]);
 
   async function begin() {
     setHasBegun(true);

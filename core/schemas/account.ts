@@ -19,6 +19,9 @@ export const signInStartSchema = z.object({
   state: urlSafe(16),
 });
 
+/** The `error` of a sign-in that returns without a `code`. */
+export type SignInError = 'access_denied' | 'temporarily_unavailable' | 'expired';
+
 /** `POST /auth/session` */
 export const sessionRequestSchema = z.object({ code: urlSafe(1), verifier: urlSafe(43) });
 

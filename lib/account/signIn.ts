@@ -2,14 +2,16 @@ import { sha256 } from '@noble/hashes/sha2.js';
 import { utf8ToBytes } from '@noble/hashes/utils.js';
 import { base64urlnopad } from '@scure/base';
 import * as z from 'zod';
+import type { SignInError } from '@/core/schemas/account';
 import type { SyncApi } from '@/lib/api/syncApi';
-import { AppError } from '@/lib/errors';
+import { AppError, type ErrorCode } from '@/lib/errors';
 import { secretSlot, type SecretStorage } from './secrets';
 
 /** The query that the server's redirect brings back. */
 export interface SignInReply {
   state?: unknown;
   code?: unknown;
+  error?: unknown;
 }
 
 export interface SignInBrowser {
@@ -23,6 +25,12 @@ export interface SignInParts {
   browser: SignInBrowser;
   randomBytes: (length: number) => Uint8Array;
 }
+
+/** Any other `error`, such as `access_denied`, is `unauthorized`. */
+const REPLY_ERROR_CODES: ReadonlyMap<unknown, ErrorCode> = new Map<SignInError, ErrorCode>([
+  ['temporarily_unavailable', 'unavailable'],
+  ['expired', 'notFound'],
+]);
 
 const attemptSchema = z.object({
   state: z.string(),
@@ -50,7 +58,7 @@ export async function redeemReply({ secrets }: SignInParts, api: SyncApi, reply:
   const attempt = await attemptIn(secrets).read();
   if (!attempt || attempt.state !== reply.state) throw new AppError('unauthorized');
   await attemptIn(secrets).clear();
-  if (typeof reply.code !== 'string') throw new AppError('unauthorized');
+  if (typeof reply.code !== 'string') throw new AppError(REPLY_ERROR_CODES.get(reply.error) ?? 'unauthorized');
   const session = await api.openSession({ code: reply.code, verifier: attempt.verifier });
   return { session, returnTo: attempt.returnTo };
 }

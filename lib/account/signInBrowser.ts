@@ -1,5 +1,5 @@
 import { createURL, parse } from 'expo-linking';
-import { openAuthSessionAsync } from 'expo-web-browser';
+import { openAuthSessionAsync, openBrowserAsync } from 'expo-web-browser';
 import { Platform } from 'react-native';
 import type { SignInBrowser } from './signIn';
 
@@ -8,7 +8,7 @@ const ROUTE = 'sign-in';
 const authSession: SignInBrowser = {
   redirect: () => createURL(ROUTE),
   async open(url) {
-    const result = await openAuthSessionAsync(url, createURL(ROUTE));
+    const result = await openAuthSessionAsync(url, createURL(ROUTE), { preferEphemeralSession: true });
     return result.type === 'success' ? parse(result.url).queryParams : null;
   },
 };
@@ -30,3 +30,9 @@ const sameTab: SignInBrowser = {
 };
 
 export const signInBrowser = Platform.OS === 'web' ? sameTab : authSession;
+
+/** Whether the provider's cookies outlive a sign-in. Only iOS has ephemeral sessions. */
+export const keepsProviderSession = Platform.OS !== 'ios';
+
+export const openProviderSignOut = (serverUrl: string) =>
+  openBrowserAsync(`${serverUrl}/auth/provider/signout`);

@@ -2,7 +2,7 @@ import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 import { and, eq, gt, isNull, lt } from 'drizzle-orm';
 import { AuthorizationResponseError } from 'openid-client';
 import type * as z from 'zod';
-import type { sessionRequestSchema, signInStartSchema } from '@/core/schemas/account';
+import type { sessionRequestSchema, SignInError, signInStartSchema } from '@/core/schemas/account';
 import type { Context } from '../context';
 import { signIns } from '../db/schema';
 import { Failure } from '../failure';
@@ -14,9 +14,17 @@ import { instantIn, openSession } from './sessions';
 const TIME_TO_SIGN_IN = 15 * millisecondsInMinute;
 const CODE_LIFE = 2 * millisecondsInMinute;
 
+export const NATIVE_REDIRECT = 'rallybook://sign-in';
+export const WEB_REDIRECT_PATH = '/app/sign-in';
+export const NOTICE_PATH = '/auth/notice';
+
+export type SignInNoticeName = 'expired' | 'unavailable' | 'sign-out';
+
+const getNoticePath = (name: SignInNoticeName) => `${NOTICE_PATH}/${name}`;
+
 export const allowedRedirects = ({ PUBLIC_URL, EXTRA_REDIRECTS }: Settings) => [
-  `${PUBLIC_URL}/app/sign-in`,
-  'rallybook://sign-in',
+  PUBLIC_URL + WEB_REDIRECT_PATH,
+  NATIVE_REDIRECT,
   ...EXTRA_REDIRECTS,
 ];
 
@@ -24,12 +32,12 @@ type Return = Pick<typeof signIns.$inferSelect, 'appRedirect' | 'appState'>;
 
 const backToApp = (
   { appRedirect, appState }: Return,
-  outcome: { code: string } | { error: string },
+  outcome: { code: string } | { error: SignInError },
 ) => `${appRedirect}?${new URLSearchParams({ state: appState, ...outcome })}`;
 
 /** A person is looking at this browser, so whatever fails leads back to the app, which explains it. */
 function failedSignIn({ logger }: Context, signIn: Return, err: unknown) {
-  const refused = err instanceof AuthorizationResponseError;
+  const refused = err instanceof AuthorizationResponseError && err.error === 'access_denied';
   if (!refused) logger.warn({ err }, 'A sign-in failed');
   return backToApp(signIn, { error: refused ? 'access_denied' : 'temporarily_unavailable' });
 }
@@ -59,15 +67,14 @@ export async function startSignIn(context: Context, request: z.infer<typeof sign
   }
 }
 
-/** Where to send the browser that the provider has sent back. */
-export async function finishSignIn(context: Context, state: string, query: string) {
+async function issueCode(context: Context, query: string) {
   const { db, provider } = context;
+  const state = new URLSearchParams(query).get('state') ?? '';
   const awaited = and(eq(signIns.stateHash, hashOf(state)), isNull(signIns.codeHash));
   const [signIn] = await db.select().from(signIns).where(awaited);
-  if (!signIn)
-    throw new Failure('invalid', 'state: this sign-in is over. Start again from the app.');
+  if (!signIn) return getNoticePath('expired');
   if (signIn.expiresAt < instantIn(context, 0))
-    return backToApp(signIn, { error: 'access_denied' });
+    return backToApp(signIn, { error: 'expired' });
   try {
     const accountId = await upsertAccount(db, await provider.identify(query, { ...signIn, state }));
     const code = randomSecret();
@@ -78,6 +85,24 @@ export async function finishSignIn(context: Context, state: string, query: strin
     return backToApp(signIn, { code });
   } catch (error) {
     return failedSignIn(context, signIn, error);
+  }
+}
+
+function reportOutage({ logger }: Context, err: unknown) {
+  logger.warn({ err }, 'The database or the sign-in provider did not answer');
+  return getNoticePath('unavailable');
+}
+
+/** Where to send the browser that the provider has sent back with `query`. */
+export const finishSignIn = (context: Context, query: string) =>
+  issueCode(context, query).catch((error: unknown) => reportOutage(context, error));
+
+/** Where to send a browser to end its session at the provider. */
+export async function getProviderSignOutUrl(context: Context) {
+  try {
+    return (await context.provider.findSignOutUrl()) ?? getNoticePath('sign-out');
+  } catch (error) {
+    return reportOutage(context, error);
   }
 }
 

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { renderToStaticMarkup, renderToString } from 'react-dom/server';
 import { PALETTES, TONES, washOf } from '@/constants/colours';
 import { dotted } from '@/lib/i18n/text';
@@ -46,12 +47,8 @@ function LinkPreview({ url, data: { view, language } }: Props) {
   );
 }
 
-function Document({ url, data }: Props) {
-  const address = addressOf(url.pathname);
-  const page = renderToString(<LivePage address={address} data={data} />);
-  const json = JSON.stringify(data).replaceAll('<', '\\u003c');
+export function Head({ title, children }: { title: string; children?: ReactNode }) {
   return (
-    <html lang={data.language} data-layout={address.layout}>
       <head>
         <meta charSet="utf-8" />
         <meta name="viewport" content="width=device-width, initial-scale=1" />
@@ -64,13 +61,25 @@ function Document({ url, data }: Props) {
             content={PALETTES[scheme].background}
           />
         ))}
-        <title>{pageTitle(translatorFor(data.language), data.view)}</title>
-        <LinkPreview url={url} data={data} />
+        <title>{title}</title>
         <link rel="icon" href={`${ASSETS}/favicon.png`} />
         <style>{THEME}</style>
         <link rel="stylesheet" href={`${ASSETS}/main.css`} />
-        <script defer src={`${ASSETS}/main.js`} />
+        {children}
       </head>
+  );
+}
+
+function Document({ url, data }: Props) {
+  const address = addressOf(url.pathname);
+  const page = renderToString(<LivePage address={address} data={data} />);
+  const json = JSON.stringify(data).replaceAll('<', '\\u003c');
+  return (
+    <html lang={data.language} data-layout={address.layout}>
+      <Head title={pageTitle(translatorFor(data.language), data.view)}>
+        <LinkPreview url={url} data={data} />
+        <script defer src={`${ASSETS}/main.js`} />
+      </Head>
       <body>
         <div id="root" dangerouslySetInnerHTML={{ __html: page }} />
         <script id="data" type="application/json" dangerouslySetInnerHTML={{ __html: json }} />

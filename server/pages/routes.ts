@@ -9,6 +9,7 @@ import type { Context } from '../context';
 import type { Rooms } from '../live/rooms';
 import { ASSETS, renderPage } from './Document';
 import { sharedReplies } from './replies';
+import { signInPageRoutes } from './signInPages';
 
 function optionsIn({ query }: Request): PageOptions {
   const options: PageOptions = {};
@@ -20,7 +21,8 @@ function optionsIn({ query }: Request): PageOptions {
   return options;
 }
 
-export function publicRoutes({ settings, folders }: Context, rooms: Rooms) {
+export function publicRoutes(context: Context, rooms: Rooms) {
+  const { settings, folders } = context;
   const send = sharedReplies();
   const router = Router();
 
@@ -29,6 +31,7 @@ export function publicRoutes({ settings, folders }: Context, rooms: Rooms) {
     express.static(`${folders.pages}/fonts`, { immutable: true, maxAge: '1y' }),
   );
   router.use(ASSETS, express.static(folders.pages));
+  router.use(signInPageRoutes(context));
 
   router.get(/^\/live\//i, async ({ path }, response) => {
     const channel = await rooms.channelOf(addressOf(path));

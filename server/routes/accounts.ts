@@ -14,7 +14,6 @@ import { parseInput } from '../validation';
 export const SIGN_INS_PER_MINUTE = 600;
 
 const readSessionRequest = bodyReader(sessionRequestSchema, '1kb');
-const callbackSchema = signInStartSchema.pick({ state: true });
 
 export function accountRoutes(context: Context) {
   const withCaller = callerHandlers(context);
@@ -26,9 +25,8 @@ export function accountRoutes(context: Context) {
       response.redirect(await startSignIn(context, parseInput(signInStartSchema, request.query)));
     })
     .get('/auth/callback', async (request, response) => {
-      const { state } = parseInput(callbackSchema, request.query);
       response.redirect(
-        await finishSignIn(context, state, new URL(request.url, PUBLIC_URL).search),
+        await finishSignIn(context, new URL(request.url, PUBLIC_URL).search),
       );
     })
     .post('/auth/session', async (request, response) => {

@@ -112,6 +112,7 @@ test('unsent points outlive a sign-out, and go up under their own account only',
   await scoreAndGoHome(page, 'AAA');
   await openTab(page, 'Settings');
   await confirmIn(page, 'Sign out');
+  await button(page, 'Only I use it').click();
   await expect(page.getByText('You are a guest')).toBeVisible();
   await context.setOffline(false);
 
@@ -119,6 +120,7 @@ test('unsent points outlive a sign-out, and go up under their own account only',
   await expect(page.getByText('No matches yet')).toBeVisible();
   await openTab(page, 'Settings');
   await confirmIn(page, 'Sign out');
+  await button(page, 'Only I use it').click();
   await followSignIn(page, account.login);
   await expect
     .poll(() => changesOf(account))

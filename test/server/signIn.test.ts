@@ -65,6 +65,16 @@ test('so does a provider that is down', async ({ server }) => {
   expect((await visitProvider(url, 'ada')).returned.error).toBe('temporarily_unavailable');
 });
 
+test('a sign-in that took over 15 minutes returns as expired', async ({ server }) => {
+  let now = Date.now();
+  const { url } = await startServer({ database: server.database, now: () => now });
+  const { returned } = await visitProvider(url, 'ada', (step) => {
+    if (step.pathname === '/auth/callback') now += 16 * millisecondsInMinute;
+    return step;
+  });
+  expect(returned.error).toBe('expired');
+});
+
 test('a code goes only to a listed address', async ({ server }) => {
   const statusFor = async (redirect) => {
     const query = new URLSearchParams({

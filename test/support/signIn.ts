@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { sessionSchema } from '@/core/schemas/account';
 import { hashOf, randomSecret } from '@/server/auth/secrets';
 import { accepted, apiAt } from './api';
+import { createCookieClient } from './cookieClient';
 
 export const freshLogin = () => `referee-${randomUUID().slice(0, 8)}`;
 
@@ -16,21 +17,12 @@ export async function visitProvider(serverUrl: string, login: string, reroute = 
     challenge: hashOf(verifier),
     state: randomSecret(),
   };
-  const cookies = new Map<string, string>();
+  const request = createCookieClient();
   let url = new URL(`${serverUrl}/auth/start?${new URLSearchParams(start)}`);
 
   while (url.protocol === 'http:') {
-    const response = await fetch(reroute(url), {
-      redirect: 'manual',
-      headers: { cookie: [...cookies.values()].join('; ') },
-      ...(url.pathname.startsWith('/interaction/') && {
-        method: 'POST',
-        body: new URLSearchParams({ login }),
-      }),
-    });
-    for (const cookie of response.headers.getSetCookie()) {
-      cookies.set(cookie.replace(/=.*/, ''), cookie.replace(/;.*/, ''));
-    }
+    const form = url.pathname.startsWith('/interaction/') ? { login } : undefined;
+    const response = await request(reroute(url), form);
     const [location, page] = [response.headers.get('location'), await response.text()];
     if (!location) throw new Error(`The sign-in stopped at ${url.pathname}: ${page}`);
     url = new URL(location, url);

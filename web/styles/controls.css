@@ -22,6 +22,18 @@ a[href]:active {
     border-color: var(--muted);
   }
 }
+.button {
+  width: 100%;
+  padding: 14px 16px;
+  border-radius: 14px;
+  background: var(--raised);
+  font-weight: 600;
+}
+.button.primary {
+  margin-top: 1em;
+  background: var(--accentFill);
+  color: var(--onAccent);
+}
 .more {
   width: 100%;
   color: var(--accent);
