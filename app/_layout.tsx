@@ -7,6 +7,7 @@ import { AppStack } from '@/components/shell/AppStack';
 import { RootCrashScreen } from '@/components/shell/CrashScreen';
 import { Preferences } from '@/components/shell/Preferences';
 import { Loading } from '@/components/ui';
+import { requestPersistentStorage } from '@/lib/browserStorage';
 import { keepAppForOffline } from '@/lib/offlineReload';
 import { useTypefaces } from '@/lib/theme/useTypefaces';
 import { StoresProvider } from '@/store/StoresProvider';
@@ -14,6 +15,7 @@ import { useSettings } from '@/store/useSettings';
 
 void SplashScreen.preventAutoHideAsync();
 keepAppForOffline();
+requestPersistentStorage();
 // Removes inactive tabs from layout and from the focus order, as is the default on phones.
 if (Platform.OS === 'web') enableScreens();
 

@@ -8,6 +8,8 @@
     />
     <meta name="referrer" content="no-referrer" />
     <title>%WEB_TITLE%</title>
+    <link rel="manifest" href="/app/manifest.json" />
+    <link rel="apple-touch-icon" href="/app/icon.png" />
     <style>
       html,
       body,

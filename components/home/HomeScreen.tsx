@@ -8,6 +8,7 @@ import { useWords } from '@/lib/i18n/useWords';
 import { useMatchList, type ListedMatch } from '@/store/matchHooks';
 import { useTournamentItems } from '@/store/tournamentHooks';
 import { CourtPassCard } from './CourtPassCard';
+import { InstallOffer } from './InstallOffer';
 import { MatchCard } from './MatchCard';
 import { StartButtons } from './StartButtons';
 
@@ -49,6 +50,7 @@ export function HomeScreen() {
       {matches.length === 0 && <EmptyState title={t('home.empty')} message={t('home.emptyHint')} />}
       {onTop.map(cardOf)}
       <StartButtons />
+      <InstallOffer />
       {tournaments.length > 0 && <SectionTitle title={t('tabs.tournaments')} />}
       {tournaments.map(({ record }) => (
         <TournamentCard key={record.id} id={record.id} />

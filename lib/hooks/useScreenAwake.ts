@@ -1,22 +1,36 @@
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { useEffect, useId } from 'react';
-import { AppState } from 'react-native';
+import { AppState, Platform } from 'react-native';
 
-/** A browser refuses on plain http or a low battery, and play goes on all the same. */
-const carryOn = () => {};
-
-/** Keeps the screen on. A browser lets go whenever the tab is hidden, so it asks again on return. */
+/**
+ * Keeps the screen on. A browser releases the lock whenever the tab is hidden, and Safari grants
+ * the first one only during a user gesture, so the request is repeated on return and on each tap.
+ */
 export function useScreenAwake() {
   const tag = useId();
   useEffect(() => {
-    const hold = () => activateKeepAwakeAsync(tag).catch(carryOn);
-    let held = hold();
-    const watcher = AppState.addEventListener('change', (state) => {
-      if (state === 'active') held = hold();
+    let wasDenied = false;
+    let lastRequest: Promise<unknown>;
+
+    function requestLock() {
+      wasDenied = false;
+      lastRequest = activateKeepAwakeAsync(tag).catch(() => (wasDenied = true));
+    }
+
+    function retryDeniedRequest() {
+      if (wasDenied) requestLock();
+    }
+
+    requestLock();
+    const subscription = AppState.addEventListener('change', (state) => {
+      if (state === 'active') requestLock();
     });
+    if (Platform.OS === 'web') addEventListener('pointerup', retryDeniedRequest, true);
     return () => {
-      watcher.remove();
-      held.then(() => deactivateKeepAwake(tag)).catch(carryOn);
+      subscription.remove();
+      if (Platform.OS === 'web') removeEventListener('pointerup', retryDeniedRequest, true);
+      // Rejects if no request was granted.
+      lastRequest.then(() => deactivateKeepAwake(tag)).catch(() => {});
     };
   }, [tag]);
 }

@@ -3,7 +3,7 @@ import { generateSW } from 'workbox-build';
 /** Keeps the whole web export in the browser, so that a reload needs no signal. */
 void generateSW({
   globDirectory: 'dist/app',
-  globPatterns: ['**/*.{html,js,css,ttf,png,ico}'],
+  globPatterns: ['**/*.{html,js,css,ttf,png,ico}', 'manifest.json'],
   // Fonts are exported under assets/node_modules, which Workbox would leave out.
   globIgnores: [],
   maximumFileSizeToCacheInBytes: 32 * 2 ** 20,
