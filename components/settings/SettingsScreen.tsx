@@ -4,6 +4,7 @@ import { Screen, Text } from '@/components/ui';
 import { useWords } from '@/lib/i18n/useWords';
 import { BackupSection } from './BackupSection';
 import { DisplaySection } from './DisplaySection';
+import { PrivacyPolicyRow } from './PrivacyPolicyRow';
 import { UnreadableNotice } from './UnreadableNotice';
 
 export function SettingsScreen() {
@@ -14,6 +15,7 @@ export function SettingsScreen() {
       <AccountSection />
       <DisplaySection />
       <BackupSection />
+      <PrivacyPolicyRow />
       <Text variant="caption" tone="muted" centred>
         {t('common.appName')} {Constants.expoConfig?.version}
       </Text>
