@@ -1,5 +1,10 @@
 import type { ExpoConfig } from 'expo/config';
-import { AndroidConfig, withGradleProperties, withMainActivity, type ConfigPlugin } from 'expo/config-plugins';
+import {
+  AndroidConfig,
+  withGradleProperties,
+  withMainActivity,
+  type ConfigPlugin,
+} from 'expo/config-plugins';
 import { version } from './package.json';
 
 const IDENTIFIER = 'app.rallybook';

@@ -70,7 +70,12 @@ async function serveLogin(provider: Provider, request: IncomingMessage, response
 }
 
 /** An OpenID Connect provider that believes any name. It is reached on the same host name as the server. */
-export async function startLocalProvider(serverUrl: string, host: string, port: number, customize = (defaults: Configuration) => defaults) {
+export async function startLocalProvider(
+  serverUrl: string,
+  host: string,
+  port: number,
+  customize = (defaults: Configuration) => defaults,
+) {
   const http = createServer();
   await once(http.listen(port, host), 'listening');
   const issuer = `http://${new URL(serverUrl).hostname}:${(http.address() as AddressInfo).port}`;

@@ -63,9 +63,7 @@ const GOOGLE_DEFAULTS = {
 
 /** Throws, naming each setting at fault. An empty value counts as not set. */
 export const readSettings = (environment: Record<string, string | undefined>): Settings =>
-  parseInput(
-    settingsSchema,
-    {
-...(GOOGLE_ISSUER.test(environment.OIDC_ISSUER ?? '') && GOOGLE_DEFAULTS),
-...Object.fromEntries(Object.entries(environment).filter(([, value]) => value)) },
-  );
+  parseInput(settingsSchema, {
+    ...(GOOGLE_ISSUER.test(environment.OIDC_ISSUER ?? '') && GOOGLE_DEFAULTS),
+    ...Object.fromEntries(Object.entries(environment).filter(([, value]) => value)),
+  });

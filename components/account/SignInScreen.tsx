@@ -45,10 +45,7 @@ export function SignInScreen() {
   return (
     <Screen title={t('account.signIn')} footer={<ProviderButton onPress={begin} />}>
       {problem && problem !== 'cancelled' && (
-        <Notice
-          kind="error"
-          message={getSignInErrorText(t, problem)}
-        />
+        <Notice kind="error" message={getSignInErrorText(t, problem)} />
       )}
       <EmptyState title={t('account.heading')} message={t('account.optional')}>
         {BENEFITS.map(([benefit, icon]) => (

@@ -58,7 +58,8 @@ export async function redeemReply({ secrets }: SignInParts, api: SyncApi, reply:
   const attempt = await attemptIn(secrets).read();
   if (!attempt || attempt.state !== reply.state) throw new AppError('unauthorized');
   await attemptIn(secrets).clear();
-  if (typeof reply.code !== 'string') throw new AppError(REPLY_ERROR_CODES.get(reply.error) ?? 'unauthorized');
+  if (typeof reply.code !== 'string')
+    throw new AppError(REPLY_ERROR_CODES.get(reply.error) ?? 'unauthorized');
   const session = await api.openSession({ code: reply.code, verifier: attempt.verifier });
   return { session, returnTo: attempt.returnTo };
 }

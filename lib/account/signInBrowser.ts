@@ -8,7 +8,9 @@ const ROUTE = 'sign-in';
 const authSession: SignInBrowser = {
   redirect: () => createURL(ROUTE),
   async open(url) {
-    const result = await openAuthSessionAsync(url, createURL(ROUTE), { preferEphemeralSession: true });
+    const result = await openAuthSessionAsync(url, createURL(ROUTE), {
+      preferEphemeralSession: true,
+    });
     return result.type === 'success' ? parse(result.url).queryParams : null;
   },
 };

@@ -73,8 +73,7 @@ async function issueCode(context: Context, query: string) {
   const awaited = and(eq(signIns.stateHash, hashOf(state)), isNull(signIns.codeHash));
   const [signIn] = await db.select().from(signIns).where(awaited);
   if (!signIn) return getNoticePath('expired');
-  if (signIn.expiresAt < instantIn(context, 0))
-    return backToApp(signIn, { error: 'expired' });
+  if (signIn.expiresAt < instantIn(context, 0)) return backToApp(signIn, { error: 'expired' });
   try {
     const accountId = await upsertAccount(db, await provider.identify(query, { ...signIn, state }));
     const code = randomSecret();

@@ -49,24 +49,24 @@ function LinkPreview({ url, data: { view, language } }: Props) {
 
 export function Head({ title, children }: { title: string; children?: ReactNode }) {
   return (
-      <head>
-        <meta charSet="utf-8" />
-        <meta name="viewport" content="width=device-width, initial-scale=1" />
-        <meta name="robots" content="noindex" />
-        {SCHEMES.map((scheme) => (
-          <meta
-            key={scheme}
-            name="theme-color"
-            media={`(prefers-color-scheme: ${scheme})`}
-            content={PALETTES[scheme].background}
-          />
-        ))}
-        <title>{title}</title>
-        <link rel="icon" href={`${ASSETS}/favicon.png`} />
-        <style>{THEME}</style>
-        <link rel="stylesheet" href={`${ASSETS}/main.css`} />
-        {children}
-      </head>
+    <head>
+      <meta charSet="utf-8" />
+      <meta name="viewport" content="width=device-width, initial-scale=1" />
+      <meta name="robots" content="noindex" />
+      {SCHEMES.map((scheme) => (
+        <meta
+          key={scheme}
+          name="theme-color"
+          media={`(prefers-color-scheme: ${scheme})`}
+          content={PALETTES[scheme].background}
+        />
+      ))}
+      <title>{title}</title>
+      <link rel="icon" href={`${ASSETS}/favicon.png`} />
+      <style>{THEME}</style>
+      <link rel="stylesheet" href={`${ASSETS}/main.css`} />
+      {children}
+    </head>
   );
 }
 

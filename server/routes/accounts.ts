@@ -25,9 +25,7 @@ export function accountRoutes(context: Context) {
       response.redirect(await startSignIn(context, parseInput(signInStartSchema, request.query)));
     })
     .get('/auth/callback', async (request, response) => {
-      response.redirect(
-        await finishSignIn(context, new URL(request.url, PUBLIC_URL).search),
-      );
+      response.redirect(await finishSignIn(context, new URL(request.url, PUBLIC_URL).search));
     })
     .post('/auth/session', async (request, response) => {
       response.json(await redeemCode(context, await readSessionRequest(request)));

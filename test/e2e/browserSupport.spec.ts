@@ -24,7 +24,8 @@ function deleteApis(paths: string[][]) {
     const owners = member ? [window[name], window[name]?.prototype] : [window];
     if (name === 'Window') owners.push(window);
     for (const owner of owners)
-      if (owner instanceof Object) Reflect.deleteProperty(owner, member?.replace('_static', '') ?? name);
+      if (owner instanceof Object)
+        Reflect.deleteProperty(owner, member?.replace('_static', '') ?? name);
   }
 }
 
@@ -41,9 +42,13 @@ test('the pages and their libraries follow a match with only the APIs of Chromiu
   for (const path of paths) {
     await page.goto(`/t/${slug}${path}`);
     await scorer.send((table) => table.play('A'));
-    await expect(page.locator('.figure, .score').first()).toHaveText(`${scorer.table.state.score.A}`);
+    await expect(page.locator('.figure, .score').first()).toHaveText(
+      `${scorer.table.state.score.A}`,
+    );
   }
-  expect(await page.evaluate('typeof structuredClone + typeof [].toSorted')).toBe('undefinedundefined');
+  expect(await page.evaluate('typeof structuredClone + typeof [].toSorted')).toBe(
+    'undefinedundefined',
+  );
 });
 
 test.describe('in Safari on an iPhone', () => {
@@ -72,7 +77,9 @@ test.describe('in Safari on an iPhone', () => {
   });
 
   test('the app requests persistent storage', async ({ page }) => {
-    await page.addInitScript('navigator.storage.persist = async () => (window.isPersistent = true)');
+    await page.addInitScript(
+      'navigator.storage.persist = async () => (window.isPersistent = true)',
+    );
     await page.goto('/app');
     await expect.poll(() => page.evaluate('window.isPersistent')).toBe(true);
   });

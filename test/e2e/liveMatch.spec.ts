@@ -171,6 +171,15 @@ test('the TV follows the teams’ sides, and can mirror them', async ({ page, ac
   await expectScore(page, 5, 2);
 });
 
+test('an abandoned match shows its sets, not its last points', async ({ page, account }) => {
+  const table = start().winSets('A').nextSet().playTo(1, 3).result({ kind: 'abandoned' });
+  const { slug } = await publishMatch(account.api, table);
+  for (const layout of ['', '/tv?mirror', '/overlay']) {
+    await page.goto(`/m/${slug}${layout}`);
+    await expectScore(page, 1, 0);
+  }
+});
+
 test('the TV counts a timeout down though its clock is wrong', async ({ page, account }) => {
   const format = { timeoutSeconds: 590 };
   const { scorer, slug } = await publishMatch(account.api, start('indoor', { format }));

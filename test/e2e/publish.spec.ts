@@ -72,6 +72,27 @@ test('acceptance 12: a guest gets a sign-in prompt and no link', async ({ page, 
   await expect(page).toHaveURL(matchUrl);
 });
 
+test('on a slow link, closing the page shows progress and hides the names switch', async ({
+  page,
+  account,
+}) => {
+  const namesSwitch = page.getByRole('switch', { name: 'Show players’ names' });
+  await signIn(page, account.login);
+  await startQuickMatch(page);
+  await button(page, 'Publish').click();
+  await publicSwitch(page).click();
+  await expect(namesSwitch).toBeEnabled();
+
+  const heldRoutes = [];
+  await page.route('**/publish', (route) => void heldRoutes.push(route));
+  await publicSwitch(page).click();
+  await expect(page.getByRole('dialog').getByText('Closing the page')).toBeVisible();
+  await expect(namesSwitch).toBeHidden();
+  await expect.poll(() => heldRoutes.length).toBe(1);
+  await heldRoutes[0].continue();
+  await expect(publicSwitch(page)).not.toBeChecked();
+});
+
 test('offline, publishing is disabled with the reason', async ({
   page,
   context,

@@ -32,7 +32,12 @@ function configureLikeGoogle(defaults) {
 
 /** Starts a local provider and a browser that keeps its cookies. */
 async function startProvider(customize?, settings = {}) {
-  const local = await startLocalProvider(BASE_SETTINGS.PUBLIC_URL, BASE_SETTINGS.HOST, 0, customize);
+  const local = await startLocalProvider(
+    BASE_SETTINGS.PUBLIC_URL,
+    BASE_SETTINGS.HOST,
+    0,
+    customize,
+  );
   onTestFinished(local.close);
   const provider = createProvider(
     readSettings({ ...BASE_SETTINGS, ...local.settings, ...settings }),
@@ -113,9 +118,14 @@ describe('a second sign-in in one browser', () => {
   test.each([
     ['login', false],
     ['select_account', true],
-  ])('at a provider like Google, with OIDC_PROMPT=%s, is prompted: %s', async (prompt, expected) => {
-    expect(await isSecondSignInPrompted(configureLikeGoogle, { OIDC_PROMPT: prompt })).toBe(expected);
-  });
+  ])(
+    'at a provider like Google, with OIDC_PROMPT=%s, is prompted: %s',
+    async (prompt, expected) => {
+      expect(await isSecondSignInPrompted(configureLikeGoogle, { OIDC_PROMPT: prompt })).toBe(
+        expected,
+      );
+    },
+  );
 });
 
 describe('the sign-out URL', () => {

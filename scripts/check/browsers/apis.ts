@@ -14,16 +14,26 @@ function createProgram(files: string[]) {
 }
 
 /** TypeScript's `ReadonlyArray` and `ArrayConstructor` are both MDN's `Array`. */
-const toMdnName = (typeName: string) => typeName.replace(/^Readonly|Constructor$/, '');
+const toMdnName = (typeName: string) =>
+  typeName.replace(/^Readonly|Constructor$/, '').replace('IteratorObject', 'Iterator');
+
+/** Lists the names of `type` and of all that it extends. */
+function listTypeNames(checker: ts.TypeChecker, type: ts.Type): string[] {
+  if (type.isUnionOrIntersection())
+    return type.types.flatMap((part) => listTypeNames(checker, part));
+  const symbol = checker.getApparentType(type).getSymbol();
+  if (!symbol) return [];
+  const baseTypes = checker.getDeclaredTypeOfSymbol(symbol).getBaseTypes() ?? [];
+  return [symbol.name, ...baseTypes.flatMap((base) => listTypeNames(checker, base))];
+}
 
 function listMemberFeatures(checker: ts.TypeChecker, access: ts.PropertyAccessExpression) {
-  const receiver = checker.getTypeAtLocation(access.expression).getNonNullableType();
   const declaringTypes = (checker.getSymbolAtLocation(access.name)?.declarations ?? [])
     .map(({ parent }) => parent)
     .filter(ts.isInterfaceDeclaration);
   const typeNames = [
-    checker.getApparentType(receiver).getSymbol()?.name ?? '',
-    ...declaringTypes.map(({ name }) => name.text.replace('IteratorObject', 'Iterator')),
+    ...listTypeNames(checker, checker.getTypeAtLocation(access.expression)),
+    ...declaringTypes.map(({ name }) => name.text),
   ];
   const member = access.name.text;
   return [
