@@ -15,7 +15,7 @@ export interface Visit {
   scenes: Record<string, Step[]>;
 }
 
-const CONTROLS = ['button', 'tab', 'radio', 'checkbox'] as const;
+const CONTROLS = ['button', 'tab', 'radio', 'checkbox', 'switch'] as const;
 
 /** Taps the first control whose name holds this text, but rather one that is named just so. */
 export const tapNamed = (nameOf: (stage: Stage) => string) => async (stage: Stage) => {

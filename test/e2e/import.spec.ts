@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { signIn } from './support/account';
-import { button } from './support/shell';
+import { button, createTeam, openTab } from './support/shell';
 import { expect, expectAccessible, test } from './support/test';
 import { Organizer } from './support/tournament';
 
@@ -59,4 +59,30 @@ test('a pasted entry list is seeded by points after its columns are checked', as
   await expect(organizer.button('1 Alma / Tuva')).toBeVisible();
   await expect(organizer.button('2 Nora / Tess')).toBeVisible();
   await expect(organizer.field('Team names')).toHaveValue('');
+});
+
+test('a typed licence reaches a second device', async ({ page, account, anotherDevice }) => {
+  await signIn(page, account.login);
+  await createTeam(page, 'Dunes', '7 Anna\n8 Mia');
+  await button(page, 'Dunes 2 players').click();
+  await button(page, 'Add licence numbers').click();
+  await page.getByLabel('Player 2 licence').fill('DE-99812');
+  await page.getByLabel('Team name').fill('Dunes II');
+  await button(page, 'Save').click();
+
+  const tablet = await anotherDevice();
+  await signIn(tablet, account.login);
+  await openTab(tablet, 'Teams');
+  await button(tablet, 'Dunes II 2 players').click();
+  await expect(tablet.getByLabel('Player 2 licence')).toHaveValue('DE-99812');
+});
+
+test('showing the licence fields is not an unsaved change', async ({ page }) => {
+  await page.goto('/app/teams');
+  await createTeam(page, 'Dunes', '7 Anna');
+  await button(page, 'Dunes 1 player').click();
+  await button(page, 'Add licence numbers').click();
+  await page.getByLabel('Player 1 licence').focus();
+  await button(page, 'Back').click();
+  await expect(button(page, 'Dunes 1 player')).toBeVisible();
 });
