@@ -1,4 +1,4 @@
-import { getContrast, mix } from 'color2k';
+import { getContrast, mix, parseToHsla } from 'color2k';
 
 const dark = {
   background: '#15171C',
@@ -60,6 +60,20 @@ export const DEFAULT_TEAM_COLOURS = {
   A: NAMED_TEAM_COLOURS[0].colour,
   B: NAMED_TEAM_COLOURS[1].colour,
 };
+
+/** Colours whose hues differ by fewer degrees are easily confused across a court. */
+const MIN_HUE_DISTANCE = 45;
+
+function hasSimilarHue(a: string, b: string): boolean {
+  const distance = Math.abs(parseToHsla(a)[0] - parseToHsla(b)[0]);
+  return Math.min(distance, 360 - distance) < MIN_HUE_DISTANCE;
+}
+
+/** The default colour of `side`, or the other default if that resembles `opponentColour`. */
+export function getDistinctTeamColour(side: 'A' | 'B', opponentColour: string): string {
+  const preferred = DEFAULT_TEAM_COLOURS[side];
+  return hasSimilarHue(preferred, opponentColour) ? DEFAULT_TEAM_COLOURS[side === 'A' ? 'B' : 'A'] : preferred;
+}
 
 /** A colour for the nth new team, going round the set. */
 export const teamColourAt = (index: number): string =>

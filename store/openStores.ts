@@ -9,6 +9,7 @@ import { createPassManagement } from './passManagement';
 import { createPassStore } from './passStore';
 import { createPublishing } from './publishing';
 import { createRuleSetStore } from './ruleSetStore';
+import { createScorerStore } from './scorerStore';
 import { createSyncStore } from './syncStore';
 import { createTeamStore } from './teamStore';
 import { createTournamentStore } from './tournamentStore';
@@ -20,6 +21,7 @@ export async function openStores(dependencies: Dependencies) {
   const sync = createSyncStore(owners, dependencies);
   const account = createAccountStore(owners, sync, device.storage, dependencies);
   const passes = createPassStore(owners, sync, dependencies);
+  const scorer = createScorerStore(device.storage);
 
   const leaveTabs = dependencies.takeOverTabs?.({
     onHandedOver: () => owners.load().then(sync.sendChanges),
@@ -30,12 +32,14 @@ export async function openStores(dependencies: Dependencies) {
   });
 
   await device.load();
+  await scorer.load();
   await owners.load();
   await account.restore();
   await passes.restore();
 
   return {
     device,
+    scorer,
     sync,
     account,
     passes: { ...passes, ...createPassManagement(sync) },

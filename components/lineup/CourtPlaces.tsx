@@ -6,42 +6,14 @@ import { POSITION_NAMES } from '@/core/match/court';
 import type { MatchFormat } from '@/core/schemas/format';
 import type { MatchTeam } from '@/core/schemas/setup';
 import { namedPerson } from '@/lib/i18n/playerWords';
-import type { Translate } from '@/lib/i18n/translate';
 import { useWords } from '@/lib/i18n/useWords';
 import { usePalette } from '@/lib/theme/usePalette';
 import type { Positions } from './draft';
 import { Draggable, type Point } from './Draggable';
-
-/** IV, III, II at the net and V, VI, I behind, as on a coach's lineup sheet. */
-const COURT_ROWS = [
-  [3, 2, 1],
-  [4, 5, 0],
-];
-const ORDER_ROWS = [
-  [0, 1, 2],
-  [3, 4, 5],
-];
+import { getPositionName, getPositionRows } from './positionGrid';
 
 /** Under this height the screen closes up, so that the bench stays in view below the court. */
 export const SHORT_SCREEN = 700;
-
-const rowsOf = ({ rotates, playersOnCourt }: MatchFormat) =>
-  (rotates ? COURT_ROWS : ORDER_ROWS)
-    .map((row) => row.filter((index) => index < playersOnCourt))
-    .filter((row) => row.length > 0);
-
-/** The position of the grid that lies under a point, if any. */
-export function positionAt(format: MatchFormat, grid: View, { x, y }: Point) {
-  const box = grid.getBoundingClientRect();
-  const rows = rowsOf(format);
-  const row = rows[Math.floor(((y - box.y) / box.height) * rows.length)];
-  return row?.[Math.floor(((x - box.x) / box.width) * row.length)];
-}
-
-const positionName = (t: Translate, { rotates }: MatchFormat, index: number) =>
-  rotates
-    ? t('lineup.position', { position: POSITION_NAMES[index] ?? '' })
-    : t('lineup.server', { order: index + 1 });
 
 type Props = {
   format: MatchFormat;
@@ -61,7 +33,7 @@ export function CourtPlaces({ format, team, positions, next, gridRef, onPress, o
 
   function place(index: number, across: number) {
     const player = positions[index] ?? null;
-    const position = positionName(t, format, index);
+    const position = getPositionName(t, format, index);
     const who = player === null ? t('lineup.empty') : namedPerson(t, team, player);
     const name = team.players.find(({ number }) => number === player)?.name;
     const inOrder = name ? `${index + 1}. ${name}` : position;
@@ -90,7 +62,7 @@ export function CourtPlaces({ format, team, positions, next, gridRef, onPress, o
       </Text>
       {format.rotates && <View style={[styles.net, { backgroundColor: palette.muted }]} />}
       <View ref={gridRef} collapsable={false} style={styles.grid}>
-        {rowsOf(format).flatMap((row) => row.map((index) => place(index, row.length)))}
+        {getPositionRows(format).flatMap((row) => row.map((index) => place(index, row.length)))}
       </View>
     </Card>
   );

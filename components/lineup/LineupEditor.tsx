@@ -1,9 +1,10 @@
 import { useState } from 'react';
 import { Segmented } from '@/components/ui';
+import { needsNewLineup } from '@/core/match/lineup';
 import { SIDES, type Side } from '@/core/match/sides';
 import { useWords } from '@/lib/i18n/useWords';
 import { TeamLineup } from './TeamLineup';
-import type { OpeningDraft } from './useOpeningDraft';
+import type { OpeningDraft } from './openingDraft';
 
 const LONGEST_NAME = 20;
 
@@ -15,8 +16,11 @@ function shortened(name: string) {
 
 export function LineupEditor({ draft }: { draft: OpeningDraft }) {
   const { t } = useWords();
-  const [shown, setShown] = useState<Side>('A');
+  const [shown, setShown] = useState<Side>(
+    draft.invalidSide ?? SIDES.find((side) => needsNewLineup(draft.state, side)) ?? 'A',
+  );
   const { teams, format } = draft.state;
+  if (format.scoreOnly) return null;
   const options = SIDES.map((side) => {
     const placed = draft.opening.lineups[side].positions.length;
     const label = `${shortened(teams[side].name)} ${placed}/${format.playersOnCourt}`;

@@ -2,17 +2,16 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Button, Card, Column, ListRow, Row, Screen, Sheet } from '@/components/ui';
 import { needsToss } from '@/core/match/setRules';
-import type { SetOpening } from '@/core/schemas/setup';
 import { useIsNarrow } from '@/lib/hooks/useIsNarrow';
 import { useWords } from '@/lib/i18n/useWords';
 import { SHORT_SCREEN } from './CourtPlaces';
 import { LineupEditor } from './LineupEditor';
 import { TossFields } from './TossFields';
-import type { OpeningDraft } from './useOpeningDraft';
+import type { OpeningDraft } from './openingDraft';
 
 type Props = {
   draft: OpeningDraft;
-  onStart: (opening: SetOpening) => unknown;
+  onStart: () => unknown;
   onBack?: () => void;
   actions?: ReactNode;
   /** A secondary footer action, such as Undo. */
@@ -29,7 +28,7 @@ export function LineupScreen({ draft, onStart, children, ...header }: Props) {
   const { set, teams } = state;
   const subtitle = t('stats.set', { set });
 
-  const start = { label: t('lineup.start', { set }), onPress: () => onStart(opening) };
+  const start = { label: t('lineup.start', { set }), onPress: onStart };
   const toss = { label: t('lineup.toToss'), onPress: () => setTossing(true) };
   const footer = (action: typeof start) => (
     <Footer gap="sm">

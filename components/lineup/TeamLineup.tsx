@@ -1,25 +1,30 @@
 import { useRef, useState } from 'react';
 import { StyleSheet, type View } from 'react-native';
-import { Button, Column, IconButton, Row, Text, toast } from '@/components/ui';
+import { Button, Column, IconButton, Notice, Row, Text, toast } from '@/components/ui';
 import { POSITION_NAMES } from '@/core/match/court';
 import { whyIneligible } from '@/core/match/eligibility';
 import { previousLineup, rotated } from '@/core/match/lineup';
 import { shirtNumbers } from '@/core/match/roster';
 import type { Side } from '@/core/match/sides';
+import { MAX_ROSTER } from '@/core/schemas/team';
 import { getViolationText } from '@/lib/i18n/matchWords';
 import { namedPerson } from '@/lib/i18n/playerWords';
 import { useWords } from '@/lib/i18n/useWords';
+import { AddNumberSheet } from './AddNumberSheet';
 import { Bench } from './Bench';
-import { CourtPlaces, positionAt } from './CourtPlaces';
+import { CourtPlaces } from './CourtPlaces';
 import { benched, placed, type Positions } from './draft';
 import type { Point } from './Draggable';
 import { Liberos } from './Liberos';
-import type { OpeningDraft } from './useOpeningDraft';
+import type { OpeningDraft } from './openingDraft';
+import { findPositionAt } from './positionGrid';
+import { TypedLineupSheet } from './TypedLineupSheet';
 
 export function TeamLineup({ draft, side }: { draft: OpeningDraft; side: Side }) {
   const { t } = useWords();
   const grid = useRef<View>(null);
   const [chosen, setChosen] = useState(0);
+  const [sheet, setSheet] = useState<'positions' | 'addNumber' | null>(null);
   const { state } = draft;
   const { format } = state;
   const team = state.teams[side];
@@ -34,6 +39,15 @@ export function TeamLineup({ draft, side }: { draft: OpeningDraft; side: Side })
       const disabledReason = violation && getViolationText(t, violation);
       return { value, label: namedPerson(t, team, value), disabledReason };
     });
+
+  const gapReasons = positions.flatMap((player, index) => {
+    const starter = previous && state.openings[previous.set]?.lineups[side].positions[index];
+    const violation = player === null && typeof starter === 'number' && whyIneligible(state, side, starter);
+    return violation ? getViolationText(t, violation) : [];
+  });
+  const closeSheet = () => setSheet(null);
+  const canAddPlayer = draft.canAddPlayers && team.players.length < MAX_ROSTER;
+  const isUnnamed = team.players.every(({ name }) => !name);
 
   function arrange(changed: Positions, fillNext = 0) {
     draft.editLineup(side, { positions: changed });
@@ -51,7 +65,7 @@ export function TeamLineup({ draft, side }: { draft: OpeningDraft; side: Side })
   }
 
   function drop(player: number, point: Point) {
-    const index = grid.current ? positionAt(format, grid.current, point) : undefined;
+    const index = grid.current ? findPositionAt(format, grid.current, point) : undefined;
     arrange(index === undefined ? benched(positions, player) : placed(positions, player, index));
   }
 
@@ -63,6 +77,10 @@ export function TeamLineup({ draft, side }: { draft: OpeningDraft; side: Side })
   return (
     <Row wrap gap="md" style={styles.panes}>
       <Column style={styles.pane}>
+        {gapReasons.length > 0 && <Notice kind="warning" message={gapReasons.join('\n')} />}
+        {draft.canAddPlayers && format.rotates && isUnnamed && (
+          <Button icon="keypad-outline" label={t('lineup.typeNumbers')} onPress={() => setSheet('positions')} />
+        )}
         <CourtPlaces
           format={format}
           team={team}
@@ -99,7 +117,7 @@ export function TeamLineup({ draft, side }: { draft: OpeningDraft; side: Side })
         </Row>
       </Column>
       <Column style={styles.pane}>
-        <Bench players={bench} onPress={fill} onDrop={drop} />
+        <Bench players={bench} onPress={fill} onDrop={drop} onAdd={canAddPlayer ? () => setSheet('addNumber') : undefined} />
         <Text variant="caption" tone="muted">
           {next < 0 ? t('lineup.fullHint') : fillHint}
         </Text>
@@ -110,6 +128,16 @@ export function TeamLineup({ draft, side }: { draft: OpeningDraft; side: Side })
           onChange={(changed) => draft.editLineup(side, { liberos: changed })}
         />
       </Column>
+      {sheet === 'positions' && (
+        <TypedLineupSheet
+          format={format}
+          teamName={team.name}
+          positions={draft.hasPlaceholderRoster(side) ? positions.map(() => null) : positions}
+          onChange={(typed) => draft.typePositions(side, typed)}
+          onClose={closeSheet}
+        />
+      )}
+      {sheet === 'addNumber' && <AddNumberSheet team={team} onAdd={(number) => draft.addPlayer(side, number)} onClose={closeSheet} />}
     </Row>
   );
 }

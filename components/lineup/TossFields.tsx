@@ -5,7 +5,7 @@ import { RADIUS, SPACE } from '@/constants/layout';
 import { opponentOf } from '@/core/match/sides';
 import { useWords } from '@/lib/i18n/useWords';
 import { SideChoice } from './SideChoice';
-import type { OpeningDraft } from './useOpeningDraft';
+import type { OpeningDraft } from './openingDraft';
 
 export function TossFields({ draft }: { draft: OpeningDraft }) {
   const { t } = useWords();

@@ -1,25 +1,29 @@
-import { likelyOpening } from '@/core/match/lineup';
+import { likelyOpening, previousLineup } from '@/core/match/lineup';
 import { shirtNumbers } from '@/core/match/roster';
-import { bySide, type Side, type Sides } from '@/core/match/sides';
-import type { MatchState } from '@/core/match/state';
+import { bySide, SIDES, withSide, type Side, type Sides } from '@/core/match/sides';
+import { updated, type MatchState } from '@/core/match/state';
+import { withTypedPlayers } from '@/core/match/typedPlayers';
+import type { LineupEdit, OpeningEdits } from '@/core/schemas/openingEdits';
 import type { SetOpening } from '@/core/schemas/setup';
 
 /** Null is a position still to be filled. */
 export type Positions = readonly (number | null)[];
 
-export type LineupDraft = { positions: Positions; liberos: number[] };
-
-export type LineupEdit = { teamId: string; lineup: LineupDraft };
+export type LineupDraft = LineupEdit['lineup'];
 
 export type Toss = Omit<SetOpening, 'lineups'>;
 
 type Draft = Toss & { lineups: Sides<LineupDraft> };
 
-/** The likely opening, but a real roster's first lineup is not guessed when there is a choice. */
+/**
+ * The likely opening without its guesses: the first lineup of a roster with a bench is empty, and so
+ * is the position of a starter who may no longer play.
+ */
 export function firstDraft(state: MatchState): Draft {
   const likely = likelyOpening(state);
   const lineups = bySide((side) => {
-    const { positions, liberos } = likely.lineups[side];
+    const { liberos } = likely.lineups[side];
+    const { positions } = previousLineup(state, side) ?? likely.lineups[side];
     const { players } = state.teams[side];
     const isGuess =
       state.set === 1 &&
@@ -33,6 +37,20 @@ export function firstDraft(state: MatchState): Draft {
   return { ...likely, lineups };
 }
 
+const isEditForTeam = ({ teams, format }: MatchState, side: Side, { teamId, lineup }: LineupEdit) =>
+  !format.scoreOnly && teamId === teams[side].id && lineup.positions.length === format.playersOnCourt;
+
+/** Returns `state` with the shirt numbers typed in `edits` on its rosters. */
+export function applyTypedNumbers(state: MatchState, edits: OpeningEdits): MatchState {
+  return SIDES.reduce((current, side) => {
+    const edit = edits.lineups[side];
+    if (!edit?.typedNumbers || !isEditForTeam(current, side, edit)) return current;
+    const team = current.teams[side];
+    const teams = withSide(current.teams, side, edit.replacesRoster ? { ...team, players: [] } : team);
+    return withTypedPlayers(updated(current, { teams }), side, edit.typedNumbers);
+  }, state);
+}
+
 /**
  * Adapts an edited lineup to the current team and format of `side`, which can change during setup.
  * Returns null if it was entered for another team or another number of positions.
@@ -40,11 +58,12 @@ export function firstDraft(state: MatchState): Draft {
 export function reconcileLineup(
   state: MatchState,
   side: Side,
-  { teamId, lineup }: LineupEdit,
+  edit: LineupEdit,
 ): LineupDraft | null {
+  if (!isEditForTeam(state, side, edit)) return null;
   const team = state.teams[side];
-  const { playersOnCourt, maxLiberos } = state.format;
-  if (teamId !== team.id || lineup.positions.length !== playersOnCourt) return null;
+  const { maxLiberos } = state.format;
+  const { lineup } = edit;
 
   const isOnRoster = (player: number | null) =>
     player !== null && shirtNumbers(team).includes(player);

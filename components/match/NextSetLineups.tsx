@@ -1,16 +1,14 @@
 import { router, useFocusEffect } from 'expo-router';
 import { LineupScreen } from '@/components/lineup/LineupScreen';
-import { useOpeningDraft } from '@/components/lineup/useOpeningDraft';
-import { confirmDiscard, Row, useLeaveGuard } from '@/components/ui';
+import { Row } from '@/components/ui';
 import { SPACE } from '@/constants/layout';
 import { currentPause } from '@/core/match/prompts';
 import { replay, type Match } from '@/core/match/replay';
-import { wouldUndoReopenSet } from '@/core/match/undoPreview';
 import type { MatchLog } from '@/core/schemas/event';
-import { useWords } from '@/lib/i18n/useWords';
 import { usePalette } from '@/lib/theme/usePalette';
 import { Countdown } from './board/Countdown';
 import { UndoButton } from './UndoButton';
+import { useNextSetDraft } from './useNextSetDraft';
 import { usePress } from './usePress';
 
 const returnToScoreboard = (matchId: string) => router.dismissTo(`/match/${matchId}`);
@@ -20,7 +18,6 @@ export function NextSetLineups({ id, log }: { id: string; log: MatchLog }) {
   const { match } = replay(log);
   const inInterval = match?.state.phase === 'beforeSet';
 
-  // The editor and its leave guard are unmounted before this navigates.
   useFocusEffect(() => {
     if (!inInterval) returnToScoreboard(id);
   });
@@ -30,23 +27,15 @@ export function NextSetLineups({ id, log }: { id: string; log: MatchLog }) {
 }
 
 function NextSetEditor({ matchId, match }: { matchId: string; match: Match }) {
-  const { t } = useWords();
   const palette = usePalette();
   const press = usePress(matchId);
-  const draft = useOpeningDraft(match.state);
+  const { draft, startActions } = useNextSetDraft(matchId, match.state);
   const pause = currentPause(match);
-  useLeaveGuard(draft.isDirty);
-
-  async function undoLastAction() {
-    const discardsDraft = draft.isDirty && wouldUndoReopenSet(match.log);
-    if (discardsDraft && !(await confirmDiscard(t))) return;
-    await press({ type: 'undo' });
-  }
 
   return (
     <LineupScreen
       draft={draft}
-      onStart={(payload) => press({ type: 'setStart', payload })}
+      onStart={() => press(startActions)}
       onBack={() => returnToScoreboard(matchId)}
       actions={
         <Row style={{ paddingRight: SPACE.md }}>
@@ -54,7 +43,7 @@ function NextSetEditor({ matchId, match }: { matchId: string; match: Match }) {
         </Row>
       }
     >
-      <UndoButton grow log={match.log} onPress={undoLastAction} />
+      <UndoButton grow log={match.log} onPress={() => press({ type: 'undo' })} />
     </LineupScreen>
   );
 }

@@ -2,6 +2,7 @@ import { useDeferredValue, useState } from 'react';
 import { awaitedReplacement } from '@/core/match/eligibility';
 import { opponentOf, type Side } from '@/core/match/sides';
 import type { Match } from '@/core/match/replay';
+import { useMatchPreferences } from '@/store/scorerHooks';
 import { BoardFrame } from './board/BoardFrame';
 import { CommonControls } from './board/CommonControls';
 import { FreshScore } from './board/FreshPoints';
@@ -9,9 +10,10 @@ import { LineupButton, StartSetButton } from './board/IntervalControls';
 import { MatchHeader } from './board/MatchHeader';
 import { RotationGrid } from './board/RotationGrid';
 import { ScoreAnnouncer } from './board/ScoreAnnouncer';
+import { ScoreOnlyBoard } from './board/ScoreOnlyBoard';
 import { SetSummary } from './board/SetSummary';
 import { shownScore } from './board/shown';
-import { StatusLine } from './board/StatusLine';
+import { StatusRow } from './board/StatusRow';
 import { TapShield } from './board/TapShield';
 import { TeamControls } from './board/TeamControls';
 import { TeamHalf } from './board/TeamHalf';
@@ -36,6 +38,7 @@ export function Scoreboard({ id, match }: Props) {
 function Board({ id, match }: Props) {
   const press = usePress(id);
   const [sheet, open] = useState<SheetRequest | null>(null);
+  const hidesPlayers = useMatchPreferences(id)?.hidesPlayers;
   const { state, log } = match;
   const [left, right] = [state.left, opponentOf(state.left)];
   const inInterval = state.phase === 'beforeSet';
@@ -57,6 +60,23 @@ function Board({ id, match }: Props) {
     history: openHistory,
   });
 
+  const shield = (
+    <>
+      {!sheet && <TapShield />}
+      {log.at(-1)?.type === 'setStart' && <TapShield />}
+    </>
+  );
+  const overlays = (
+    <>
+      <ScoreAnnouncer state={state} />
+      {sheet && <MatchSheet request={sheet} {...desk} />}
+      {awaited && <ReplacementPrompt key={log.length} side={awaited.team} open={open} />}
+    </>
+  );
+  if (state.format.scoreOnly || hidesPlayers) {
+    return <ScoreOnlyBoard {...desk} onPoint={givePoint} shield={shield}>{overlays}</ScoreOnlyBoard>;
+  }
+
   const controlsOf = (side: Side) => (
     <TeamControls state={state} side={side} press={press} open={open} />
   );
@@ -65,23 +85,16 @@ function Board({ id, match }: Props) {
       id={id}
       log={log}
       header={<MatchHeader id={id} match={match} open={open} />}
-      status={<StatusLine match={match} onHistory={openHistory} />}
+      status={<StatusRow match={match} press={press} open={open} />}
       court={inInterval ? <SetSummary match={match} /> : <RotationGrid state={state} open={open} />}
       left={<TeamHalf state={state} side={left} onPoint={givePoint} />}
       right={<TeamHalf state={state} side={right} onPoint={givePoint} />}
       leftControls={inInterval ? <LineupButton id={id} /> : controlsOf(left)}
       rightControls={inInterval ? <StartSetButton {...desk} /> : controlsOf(right)}
       controls={<CommonControls match={match} press={press} open={open} />}
-      shield={
-        <>
-          {!sheet && <TapShield />}
-          {log.at(-1)?.type === 'setStart' && <TapShield />}
-        </>
-      }
+      shield={shield}
     >
-      <ScoreAnnouncer state={state} />
-      {sheet && <MatchSheet request={sheet} {...desk} />}
-      {awaited && <ReplacementPrompt key={log.length} side={awaited.team} open={open} />}
+      {overlays}
     </BoardFrame>
   );
 }

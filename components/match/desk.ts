@@ -2,13 +2,14 @@ import type { HistoryEntry, Match } from '@/core/match/replay';
 import type { Side } from '@/core/match/sides';
 import type { SendPress } from './usePress';
 
-export type EndingKind = 'time' | 'incomplete' | 'default' | 'abandoned';
+export type EndingKind = 'time' | 'matchTime' | 'incomplete' | 'default' | 'abandoned';
 
 /** A sheet, and what is already chosen when it opens. */
 export type SheetRequest =
   | { kind: 'menu' | 'toss' | 'history' | 'corrections' | 'names' | 'latePlayer' | 'rotationFault' }
   | { kind: 'substitution' | 'sanction'; side: Side; player?: number }
-  | { kind: 'liberos'; side: Side }
+  | { kind: 'length' }
+  | { kind: 'liberos' | 'emptyPosition'; side: Side }
   | { kind: 'player'; side: Side; player: number }
   | { kind: 'ending'; ending: EndingKind }
   | { kind: 'opening'; set: number }

@@ -3,6 +3,7 @@ import { useDeferredValue, useState } from 'react';
 import { ConflictBanner } from '@/components/account/ConflictBanner';
 import { DroppedMatchCommands } from '@/components/account/DroppedMatchCommands';
 import { MatchHistory } from '@/components/match/MatchHistory';
+import { NamesSheet } from '@/components/match/sheets/NamesSheet';
 import { UndoButton } from '@/components/match/UndoButton';
 import { useDeleteMatch } from '@/components/match/useDeleteMatch';
 import { usePress } from '@/components/match/usePress';
@@ -32,7 +33,7 @@ export function ResultScreen({ id, match }: { id: string; match: Match }) {
   const press = usePress(id);
   const lockedReason = useResultLock(id);
   const deletion = useDeleteMatch(id);
-  const [sheet, setSheet] = useState<'history' | 'publish' | null>(null);
+  const [sheet, setSheet] = useState<'history' | 'names' | 'publish' | null>(null);
   const hasRoomForIcons = !useIsNarrow();
   // The result is painted first, and the long tables below it straight after.
   const isPainted = useDeferredValue(true, false);
@@ -102,6 +103,7 @@ export function ResultScreen({ id, match }: { id: string; match: Match }) {
           onPress={() => router.dismissTo(`/tournament/${tournament.id}`)}
         />
       )}
+      <Button variant="quiet" icon="create-outline" label={t('match.names.title')} onPress={() => setSheet('names')} />
       <WhoLed teams={state.teams} sets={sets} />
       {isPainted && (
         <>
@@ -116,6 +118,7 @@ export function ResultScreen({ id, match }: { id: string; match: Match }) {
         </>
       )}
       {sheet === 'history' && <MatchHistory id={id} match={match} onClose={close} />}
+      {sheet === 'names' && <NamesSheet match={match} press={press} close={close} />}
       {sheet === 'publish' && <PublishSheet entity="match" id={id} onClose={close} />}
     </Screen>
   );

@@ -65,7 +65,7 @@ export function TeamStatisticsCard({ name, team }: { name: string; team: TeamSta
             </Column>
           ))}
         </Row>
-        <View role="table" aria-label={name}>
+        {rows.length > 0 && <View role="table" aria-label={name}>
           <Row role="row" gap="xs" style={line}>
             {COLUMNS.map((column) => (
               <Text
@@ -81,7 +81,7 @@ export function TeamStatisticsCard({ name, team }: { name: string; team: TeamSta
             ))}
           </Row>
           {rows}
-        </View>
+        </View>}
       </Card>
     </>
   );

@@ -1,12 +1,14 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { Card, Chip, Field, Icon, ListRow, Row } from '@/components/ui';
+import { Card, Chip, ChoiceSheet, Divider, Field, Icon, ListRow, Row, SwitchRow } from '@/components/ui';
 import { SPACE } from '@/constants/layout';
-import { presetNameOf, PRESETS, presetsOf } from '@/core/match/presets';
+import { hasSameRules, PRESETS } from '@/core/match/presets';
 import type { MatchFormat } from '@/core/schemas/format';
 import { allowancesText, scoringText } from '@/lib/i18n/formatWords';
+import { dotted } from '@/lib/i18n/text';
 import { useWords } from '@/lib/i18n/useWords';
 import { DisciplineChoice } from './DisciplineChoice';
+import { useFormatOptions } from './rules/useFormatOptions';
 import { RulesSheet } from './RulesSheet';
 
 type Props = {
@@ -18,31 +20,36 @@ type Props = {
   fixedDiscipline?: boolean;
 };
 
+const withScoreOnly = ({ scoreOnly, ...rules }: MatchFormat, isScoreOnly: boolean): MatchFormat =>
+  isScoreOnly ? { ...rules, scoreOnly: true } : rules;
+
 export function FormatEditor({ value, onChange, label, fixedDiscipline }: Props) {
   const { t } = useWords();
-  const [editing, setEditing] = useState(false);
+  const [sheet, setSheet] = useState<'formats' | 'rules' | null>(null);
+  const options = useFormatOptions(value.discipline);
+  const selected = options.find(({ format }) => hasSameRules(format, value));
+  const chips = options.filter((option) => option.isFeatured || option === selected);
   const title = label ?? t('format.title');
   const scoring = scoringText(t, value);
   const allowances = allowancesText(t, value);
+
+  const closeSheet = () => setSheet(null);
+  const selectRules = (format: MatchFormat) => onChange(withScoreOnly(format, !!value.scoreOnly));
+
   return (
     <>
       {!fixedDiscipline && (
         <DisciplineChoice
           value={value.discipline}
-          onChange={(chosen) => chosen !== value.discipline && onChange(PRESETS[chosen])}
+          onChange={(chosen) => chosen !== value.discipline && selectRules(PRESETS[chosen])}
         />
       )}
       <Field label={title}>
         <Row wrap role="radiogroup" aria-label={title} style={styles.presets}>
-          {presetsOf(value.discipline).map((name) => (
-            <Chip
-              key={name}
-              role="radio"
-              label={t(`preset.${name}`)}
-              selected={name === presetNameOf(value)}
-              onPress={() => onChange(PRESETS[name])}
-            />
+          {chips.map((option) => (
+            <Chip key={option.key} role="radio" label={option.label} selected={option === selected} onPress={() => selectRules(option.format)} />
           ))}
+          {chips.length < options.length && <Chip icon="ellipsis-horizontal" label={t('format.more')} onPress={() => setSheet('formats')} />}
         </Row>
         <Card style={styles.summary}>
           <ListRow
@@ -50,18 +57,36 @@ export function FormatEditor({ value, onChange, label, fixedDiscipline }: Props)
             title={scoring}
             subtitle={allowances}
             trailing={<Icon name="options-outline" size={24} tone="accent" />}
-            onPress={() => setEditing(true)}
+            onPress={() => setSheet('rules')}
+          />
+          <Divider />
+          <SwitchRow
+            label={t('format.scoreOnly')}
+            hint={t('format.scoreOnlyHint')}
+            value={!!value.scoreOnly}
+            onChange={(isScoreOnly) => onChange(withScoreOnly(value, isScoreOnly))}
           />
         </Card>
       </Field>
-      {editing && (
-        <RulesSheet format={value} onChange={onChange} onClose={() => setEditing(false)} />
+      {sheet === 'formats' && (
+        <ChoiceSheet
+          label={title}
+          options={options.map(({ label, format }) => ({
+            value: format,
+            label,
+            hint: dotted(scoringText(t, format), allowancesText(t, format)),
+          }))}
+          value={selected?.format}
+          onChange={selectRules}
+          onClose={closeSheet}
+        />
       )}
+      {sheet === 'rules' && <RulesSheet format={value} onChange={onChange} onClose={closeSheet} />}
     </>
   );
 }
 
 const styles = StyleSheet.create({
   presets: { rowGap: 0 },
-  summary: { paddingVertical: SPACE.xs },
+  summary: { gap: SPACE.xs, paddingVertical: SPACE.xs },
 });

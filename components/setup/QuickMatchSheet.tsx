@@ -4,11 +4,11 @@ import { SideChoice } from '@/components/lineup/SideChoice';
 import { Button, Sheet } from '@/components/ui';
 import { PRESETS } from '@/core/match/presets';
 import { bySide, type Side } from '@/core/match/sides';
-import type { Discipline } from '@/core/schemas/format';
-import { scoringText } from '@/lib/i18n/formatWords';
+import type { MatchFormat } from '@/core/schemas/format';
 import { useWords } from '@/lib/i18n/useWords';
+import { useLastFormat } from '@/store/scorerHooks';
 import { useStores } from '@/store/StoresProvider';
-import { DisciplineChoice } from './DisciplineChoice';
+import { FormatEditor } from './FormatEditor';
 import { enteredMatch, typedTeam } from './setupForm';
 import { startOf, useMatchStart } from './useMatchStart';
 
@@ -16,15 +16,17 @@ export function QuickMatchSheet({ open, onClose }: { open: boolean; onClose: () 
   const { t } = useWords();
   const { newId } = useStores();
   const startMatch = useMatchStart();
-  const [discipline, setDiscipline] = useState<Discipline>('indoor');
+  const lastFormat = useLastFormat();
+  const [chosenFormat, setChosenFormat] = useState<MatchFormat | null>(null);
   const [firstServer, setFirstServer] = useState<Side>('A');
-  const format = PRESETS[discipline];
+  const format = chosenFormat ?? lastFormat ?? PRESETS.indoor;
 
   async function start() {
     const teams = bySide((side) => typedTeam(side, newId()));
     const id = await startMatch({}, startOf(enteredMatch(t, format, teams), { firstServer }));
     if (!id) return;
     onClose();
+    setChosenFormat(null);
     router.push(`/match/${id}`);
   }
 
@@ -36,7 +38,7 @@ export function QuickMatchSheet({ open, onClose }: { open: boolean; onClose: () 
       subtitle={t('setup.quickHint')}
       footer={<Button variant="primary" icon="flash" label={t('setup.start')} onPress={start} />}
     >
-      <DisciplineChoice value={discipline} onChange={setDiscipline} hint={scoringText(t, format)} />
+      <FormatEditor value={format} onChange={setChosenFormat} />
       <SideChoice
         label={t('toss.firstServe')}
         teams={bySide((side) => ({ name: t(`setup.team${side}`) }))}

@@ -3,10 +3,12 @@ import { useEffect, useState } from 'react';
 import { useController, useFormState, useWatch } from 'react-hook-form';
 import { BackHandler, Platform } from 'react-native';
 import { LineupScreen } from '@/components/lineup/LineupScreen';
+import { createOpeningDraft } from '@/components/lineup/openingDraft';
 import { SideChoice } from '@/components/lineup/SideChoice';
-import { useOpeningDraft } from '@/components/lineup/useOpeningDraft';
 import { Button, FormText, Row, Screen, SectionTitle, useLeaveGuard } from '@/components/ui';
-import { SIDES } from '@/core/match/sides';
+import { getMinPlayers } from '@/core/match/roster';
+import { SIDES, type Side } from '@/core/match/sides';
+import { NO_OPENING_EDITS } from '@/core/schemas/openingEdits';
 import type { SetOpening } from '@/core/schemas/setup';
 import { checkRoster } from '@/core/team/checkRoster';
 import { useSchemaForm } from '@/lib/hooks/useSchemaForm';
@@ -31,61 +33,63 @@ export function SetupScreen({ initial, subtitle, fixture }: Props) {
   const { control, handleSubmit } = useSchemaForm(setupFormSchema, initial);
   const { value: format, onChange: setFormat } = useController({ control, name: 'format' }).field;
   const teams = useWatch({ control, name: 'teams' });
-  const [validatedValues, setValidatedValues] = useState<SetupValues | null>(null);
-  // The draft is held here so that it outlives LineupScreen, which Back unmounts.
-  const draft = useOpeningDraft(enteredMatch(t, format, validatedValues?.teams ?? teams));
+  const [showsLineups, setShowsLineups] = useState(false);
+  // The edits are held here so that they outlive LineupScreen, which Back unmounts.
+  const [openingEdits, setOpeningEdits] = useState(NO_OPENING_EDITS);
+  const draft = createOpeningDraft(t, {
+    matchState: enteredMatch(t, format, teams),
+    edits: openingEdits,
+    onChange: setOpeningEdits,
+    sidesWithoutRoster: SIDES.filter((side) => teams[side].players.length === 0),
+  });
   const { isDirty } = useFormState({ control });
-  const leave = useLeaveGuard(isDirty || draft.isDirty || !!validatedValues);
+  const leave = useLeaveGuard(isDirty || draft.isDirty || showsLineups);
 
   useEffect(() => {
-    if (!validatedValues || Platform.OS !== 'android') return;
+    if (!showsLineups || Platform.OS !== 'android') return;
     const backButton = BackHandler.addEventListener('hardwareBackPress', () => {
-      setValidatedValues(null);
+      setShowsLineups(false);
       return true;
     });
     return () => backButton.remove();
-  }, [validatedValues]);
+  }, [showsLineups]);
 
-  async function submitMatch(
-    { format, teams, ...details }: SetupValues,
-    opening: Partial<SetOpening>,
-  ) {
-    const press = startOf(enteredMatch(t, format, teams), opening);
-    const id = await startMatch({ ...fixture, ...details }, press);
-    if (id && !fixture) leave(() => router.replace(`/match/${id}`));
+  const createStartHandler = (opening: Partial<SetOpening>) =>
+    handleSubmit(async ({ court, referee }) => {
+      const id = await startMatch({ ...fixture, court, referee }, startOf(draft.state, opening));
+      if (id && !fixture) leave(() => router.replace(`/match/${id}`));
+    });
+
+  if (showsLineups) {
+    return <LineupScreen draft={draft} onStart={createStartHandler(draft.opening)} onBack={() => setShowsLineups(false)} />;
   }
 
-  if (validatedValues) {
-    return (
-      <LineupScreen
-        draft={draft}
-        onStart={(opening) => submitMatch(validatedValues, opening)}
-        onBack={() => setValidatedValues(null)}
-      />
-    );
-  }
-
-  const violation = checkRoster(teams.A.players) ?? checkRoster(teams.B.players);
+  const violation = !format.scoreOnly && (checkRoster(teams.A.players) ?? checkRoster(teams.B.players));
   const rosterError = violation && getViolationText(t, violation);
-  // Unedited lineups can be empty, so they are omitted and the match starts with default ones.
-  const directStartOpening = draft.hasLineupEdits ? draft.opening : draft.toss;
+  const canSkipLineups = !!fixture || !!format.scoreOnly;
+  const getPlayerCount = (side: Side) => draft.state.teams[side].players.length;
+  const hasShortRoster = SIDES.some((side) => getPlayerCount(side) < getMinPlayers(format));
+  const lineupError = (draft.hasLineupEdits || hasShortRoster) && draft.validationError;
   const footer = (
     <Row>
-      <Button
-        grow
-        disabledReason={rosterError}
-        variant={fixture ? 'secondary' : 'primary'}
-        label={t('setup.toLineups')}
-        onPress={handleSubmit((values) => setValidatedValues(values))}
-      />
-      {fixture && (
+      {!format.scoreOnly && (
         <Button
           grow
-          disabledReason={rosterError ?? (draft.hasLineupEdits && draft.validationError)}
+          disabledReason={rosterError}
+          variant={canSkipLineups ? 'secondary' : 'primary'}
+          label={t('setup.toLineups')}
+          onPress={handleSubmit(() => setShowsLineups(true))}
+        />
+      )}
+      {canSkipLineups && (
+        <Button
+          grow
+          disabledReason={rosterError || lineupError}
           variant="primary"
           icon="flash"
           label={t('setup.start')}
-          onPress={handleSubmit((values) => submitMatch(values, directStartOpening))}
+          // Unedited lineups can be empty, so they are omitted and the match starts with default ones.
+          onPress={createStartHandler(draft.hasLineupEdits ? draft.opening : draft.toss)}
         />
       )}
     </Row>
@@ -95,9 +99,9 @@ export function SetupScreen({ initial, subtitle, fixture }: Props) {
     <Screen title={t('setup.title')} subtitle={subtitle} footer={footer}>
       <SectionTitle title={t('tabs.teams')} />
       {SIDES.map((side) => (
-        <TeamCard key={side} control={control} side={side} fixed={!!fixture} />
+        <TeamCard key={side} control={control} side={side} fixed={!!fixture} playerCount={getPlayerCount(side)} />
       ))}
-      {fixture && (
+      {canSkipLineups && (
         <SideChoice
           label={t('toss.firstServe')}
           teams={teams}

@@ -1,7 +1,8 @@
 import { useState } from 'react';
-import { useController, useWatch, type Control } from 'react-hook-form';
+import { useController, type Control } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { Button, Card, IconButton, Notice, Row, Select, TeamLine } from '@/components/ui';
+import { getMinPlayers } from '@/core/match/roster';
 import type { Side } from '@/core/match/sides';
 import { checkRoster } from '@/core/team/checkRoster';
 import { getViolationText } from '@/lib/i18n/matchWords';
@@ -16,14 +17,17 @@ type Props = {
   side: Side;
   /** A fixture's teams are given by the draw. */
   fixed: boolean;
+  /** The size of the roster, with the numbers typed into the lineup. */
+  playerCount: number;
 };
 
-export function TeamCard({ control, side, fixed }: Props) {
+export function TeamCard({ control, side, fixed, playerCount }: Props) {
   const { t } = useWords();
   const [numbering, setNumbering] = useState(false);
   const { value: entry, onChange } = useController({ control, name: `teams.${side}` }).field;
-  const team = enteredTeam(t, side, entry, useWatch({ control, name: 'format' }));
-  const violation = checkRoster(entry.players);
+  const { value: format, onChange: setFormat } = useController({ control, name: 'format' }).field;
+  const team = enteredTeam(t, side, entry, format);
+  const violation = !format.scoreOnly && checkRoster(entry.players);
   const shirts = {
     icon: 'shirt-outline',
     label: t('setup.shirts'),
@@ -42,7 +46,7 @@ export function TeamCard({ control, side, fixed }: Props) {
           <Button {...shirts} />
         </Notice>
       )}
-      {!violation && entry.players.length > 0 && (
+      {!violation && !format.scoreOnly && entry.players.length > 0 && (
         <Row style={styles.captain}>
           <Select
             grow
@@ -57,6 +61,11 @@ export function TeamCard({ control, side, fixed }: Props) {
           />
           <IconButton filled {...shirts} />
         </Row>
+      )}
+      {playerCount < getMinPlayers(format) && (
+        <Notice kind="warning" message={t('setup.shortRoster', { players: playerCount, needed: getMinPlayers(format) })}>
+          <Button label={t('setup.playShortHanded')} onPress={() => setFormat({ ...format, minPlayersOnCourt: Math.max(1, playerCount) })} />
+        </Notice>
       )}
       {numbering && (
         <ShirtsSheet team={entry} onChange={onChange} onClose={() => setNumbering(false)} />

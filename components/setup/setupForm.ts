@@ -1,7 +1,7 @@
 import * as z from 'zod';
-import { DEFAULT_TEAM_COLOURS } from '@/constants/colours';
+import { DEFAULT_TEAM_COLOURS, getDistinctTeamColour } from '@/constants/colours';
 import { teamForMatch } from '@/core/match/roster';
-import { bySide, type Side, type Sides } from '@/core/match/sides';
+import { bySide, opponentOf, type Side, type Sides } from '@/core/match/sides';
 import { unstartedMatch } from '@/core/match/state';
 import { optionalNameSchema, sidesSchema } from '@/core/schemas/common';
 import { matchFormatSchema, type MatchFormat } from '@/core/schemas/format';
@@ -40,10 +40,17 @@ export const knownTeam = ({ id, name, colour }: TeamBadge, players: Player[] = [
 
 /** A team left unnamed is "Team A", and its captain is the roster's unless another was chosen. */
 export function enteredTeam(t: Translate, side: Side, entry: TeamEntry, format: MatchFormat) {
-  const team = teamForMatch({ ...entry, name: entry.name || t(`setup.team${side}`) }, format);
+  const team = teamForMatch({ ...entry, name: entry.name.trim() || t(`setup.team${side}`) }, format);
   const chosen = team.players.find(({ number }) => number === entry.captain);
   return { ...team, captain: chosen?.number ?? team.captain };
 }
 
-export const enteredMatch = (t: Translate, format: MatchFormat, teams: Sides<TeamEntry>) =>
-  unstartedMatch({ format, teams: bySide((side) => enteredTeam(t, side, teams[side], format)) });
+/** A typed team takes a colour that differs from its opponent's. */
+export function enteredMatch(t: Translate, format: MatchFormat, entries: Sides<TeamEntry>) {
+  const teams = bySide((side) => {
+    const entry = entries[side];
+    const colour = entry.typed ? getDistinctTeamColour(side, entries[opponentOf(side)].colour) : entry.colour;
+    return enteredTeam(t, side, { ...entry, colour }, format);
+  });
+  return unstartedMatch({ format, teams });
+}

@@ -22,7 +22,7 @@ export const startOf = (state: MatchState, opening: Partial<SetOpening>): LogAct
 /** Saves a new match, once however often Start is tapped. Gives its id, or says why not. */
 export function useMatchStart() {
   const { t } = useWords();
-  const { matches } = useStores();
+  const { matches, scorer } = useStores();
   const starting = useRef(false);
 
   return async (details: MatchDetails, start: LogAction) => {
@@ -30,8 +30,12 @@ export function useMatchStart() {
     starting.current = true;
     const outcome = await matches.start(details, start);
     starting.current = false;
-    if (outcome.ok) return outcome.value;
-    toast(getFailureText(t, outcome.error), 'error');
-    return null;
+    if (!outcome.ok) {
+      toast(getFailureText(t, outcome.error), 'error');
+      return null;
+    }
+    if (!details.tournamentId && start.type === 'matchStart' && 'format' in start.payload)
+      void scorer.setLastFormat(start.payload.format);
+    return outcome.value;
   };
 }

@@ -13,18 +13,23 @@ export const getMinPlayers = ({ scoreOnly, minPlayersOnCourt, playersOnCourt }: 
   scoreOnly ? 0 : Math.min(playersOnCourt, minPlayersOnCourt ?? playersOnCourt);
 
 /** Returns the players in a `teamName` such as "Berg / Costa", or [] unless it names a whole lineup. */
-export function parsePlayerNames(teamName: string, { playersOnCourt }: MatchFormat): string[] {
+function parsePlayerNames(teamName: string, { playersOnCourt }: MatchFormat): string[] {
   const names = teamName.split('/').map((name) => name.trim());
   return names.length === playersOnCourt && names.every(Boolean) ? names : [];
 }
 
-function createNumberedRoster(teamName: string, format: MatchFormat): RosterEntry[] {
-  const names = parsePlayerNames(teamName, format);
-  return Array.from({ length: numberedSquadSize(format) }, (_, index) => ({
-    number: index + 1,
-    name: names[index] ?? '',
-    libero: false,
-  }));
+/** Gives the first of `players` the names in the team's `name`, unless any player has one. */
+export function fillPlayerNames({ name, players }: Pick<MatchTeam, 'name' | 'players'>, format: MatchFormat): RosterEntry[] {
+  if (players.some((player) => player.name)) return players;
+  const names = parsePlayerNames(name, format);
+  return players.map((player, index) => ({ ...player, name: names[index] ?? '' }));
+}
+
+export const createUnnamedPlayer = (number: number): RosterEntry => ({ number, name: '', libero: false });
+
+function createNumberedRoster(name: string, format: MatchFormat): RosterEntry[] {
+  const players = Array.from({ length: numberedSquadSize(format) }, (_, index) => createUnnamedPlayer(index + 1));
+  return fillPlayerNames({ name, players }, format);
 }
 
 /**

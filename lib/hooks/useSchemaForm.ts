@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useForm, type DefaultValues, type FieldValues } from 'react-hook-form';
+import { useForm, type DefaultValues, type FieldValues, type Mode } from 'react-hook-form';
 import type * as z from 'zod';
 import { issueWords } from '@/lib/i18n/issueWords';
 import { useWords } from '@/lib/i18n/useWords';
@@ -8,10 +8,12 @@ import { useWords } from '@/lib/i18n/useWords';
 export function useSchemaForm<Input extends FieldValues, Output>(
   schema: z.ZodType<Output, Input>,
   defaultValues: DefaultValues<NoInfer<Input>>,
+  mode: Mode = 'onSubmit',
 ) {
   const { t } = useWords();
   return useForm<Input, unknown, Output>({
     resolver: zodResolver(schema, { error: issueWords(t) }),
     defaultValues,
+    mode,
   });
 }

@@ -1,13 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ConflictBanner } from '@/components/account/ConflictBanner';
-import { TakeOverPrompt } from '@/components/account/TakeOverPrompt';
 import { SPACE, TOUCH } from '@/constants/layout';
 import { openConflict } from '@/core/log/conflict';
 import type { MatchLog } from '@/core/schemas/event';
-import { useScreenAwake } from '@/lib/hooks/useScreenAwake';
-import { usePalette } from '@/lib/theme/usePalette';
+import { BoardScreen } from './BoardScreen';
 import { useFit } from './fit';
 
 type Part = 'header' | 'status' | 'court' | 'left' | 'right';
@@ -22,26 +19,15 @@ type Props = Record<Part | ControlsPart, ReactNode> & {
   children?: ReactNode;
 };
 
-/** Where the parts of a scoreboard stand, upright or sideways. It fills the screen and keeps it on. */
+/** Where the parts of a scoreboard stand, upright or sideways. */
 export function BoardFrame({ id, log, ...parts }: Props) {
-  useScreenAwake();
-  const palette = usePalette();
-  const insets = useSafeAreaInsets();
   const { sideways, gap, edge, control, hasSpareLine } = useFit();
   const row = [styles.row, { gap }];
-  const frame = {
-    gap,
-    backgroundColor: palette.background,
-    paddingTop: Math.max(insets.top, sideways ? edge : SPACE.xs),
-    paddingBottom: Math.max(insets.bottom, edge),
-    paddingLeft: Math.max(insets.left, edge),
-    paddingRight: Math.max(insets.right, edge),
-  };
   // The header's outer buttons reach past it, and must not lie over a half or off the screen.
   const headerInset = { paddingHorizontal: Math.max(0, SPACE.md - (sideways ? gap : edge)) };
 
   return (
-    <View role="main" style={[styles.fill, frame]}>
+    <BoardScreen log={log}>
       <View style={[sideways && styles.row, styles.fill, { gap }]}>
         {sideways && parts.left}
         {/* It keeps its place in the tree, so that a turn of the phone closes none of its sheets. */}
@@ -72,8 +58,7 @@ export function BoardFrame({ id, log, ...parts }: Props) {
         {parts.shield}
       </View>
       {parts.children}
-      <TakeOverPrompt log={log} />
-    </View>
+    </BoardScreen>
   );
 }
 

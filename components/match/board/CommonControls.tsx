@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/ui';
+import type { MatchState } from '@/core/match/state';
 import { useWords } from '@/lib/i18n/useWords';
 import { Cards } from '../Cards';
 import type { Desk } from '../desk';
@@ -23,14 +24,21 @@ export function CommonControls({ match: { log, state }, press, open }: Omit<Desk
           picture={<Cards kind="expulsion" />}
           onPress={() => open({ kind: 'sanction', side: left })}
         />
-        <Control
-          label={t('eventType.sideSwitch')}
-          picture={<Icon name="swap-horizontal" />}
-          disabledReason={getDisabledReason(t, state, { type: 'sideSwitch' })}
-          onPress={() => press({ type: 'sideSwitch' })}
-        />
+        <SwapControl state={state} press={press} />
       </View>
     </>
+  );
+}
+
+export function SwapControl({ state, press }: Pick<Desk, 'press'> & { state: MatchState }) {
+  const { t } = useWords();
+  return (
+    <Control
+      label={t('eventType.sideSwitch')}
+      picture={<Icon name="swap-horizontal" />}
+      disabledReason={getDisabledReason(t, state, { type: 'sideSwitch' })}
+      onPress={() => press({ type: 'sideSwitch' })}
+    />
   );
 }
 

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text, Touchable, type TouchableProps } from '@/components/ui';
 import { RADIUS } from '@/constants/layout';
+import { scaleType } from '@/constants/type';
 import { dotted } from '@/lib/i18n/text';
 import { usePalette } from '@/lib/theme/usePalette';
 import { ONE_LINE } from './fit';
@@ -12,10 +13,12 @@ type Props = Pick<TouchableProps, 'onPress' | 'disabledReason'> & {
   team?: string;
   picture?: ReactNode;
   detail?: string;
+  /** Enlarges `detail`. */
+  scale?: number;
 };
 
 /** A button of the scoreboard: a picture over a word, or a word over a count. */
-export function Control({ label, team, picture, detail, onPress, disabledReason }: Props) {
+export function Control({ label, team, picture, detail, scale = 1, onPress, disabledReason }: Props) {
   const palette = usePalette();
   return (
     <Touchable
@@ -29,7 +32,7 @@ export function Control({ label, team, picture, detail, onPress, disabledReason 
         {label}
       </Text>
       {detail && (
-        <Text variant="label" tone="muted" {...ONE_LINE}>
+        <Text variant="label" tone="muted" {...ONE_LINE} style={scaleType('label', scale)}>
           {detail}
         </Text>
       )}

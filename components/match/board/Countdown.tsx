@@ -1,23 +1,16 @@
-import { useEffect, useRef } from 'react';
 import { Text } from '@/components/ui';
+import { scaleType } from '@/constants/type';
 import type { Pause } from '@/core/match/prompts';
-import { buzz } from '@/lib/haptics';
-import { useElapsed } from '@/lib/hooks/useElapsed';
 import { clockText } from '@/lib/i18n/clockText';
+import { useCountdown } from './useCountdown';
 
-type Props = Pick<Pause, 'since' | 'seconds'> & { colour: string };
+type Props = Pick<Pause, 'since' | 'seconds'> & { colour: string; scale?: number };
 
-/** Buzzes when it runs out, but not when it appears with no time left. */
-export function Countdown({ since, seconds, colour }: Props) {
-  const left = seconds - useElapsed(since, 1000, seconds);
-  const before = useRef(left);
-  useEffect(() => {
-    if (left === 0 && before.current === 1) buzz('attention');
-    before.current = left;
-  }, [left]);
+export function Countdown({ since, seconds, colour, scale = 1 }: Props) {
+  const secondsLeft = useCountdown(since, seconds);
   return (
-    <Text role="timer" variant="score" colour={colour} allowFontScaling={false}>
-      {clockText(left)}
+    <Text role="timer" variant="score" colour={colour} allowFontScaling={false} style={scaleType('score', scale)}>
+      {clockText(secondsLeft)}
     </Text>
   );
 }

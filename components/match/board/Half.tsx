@@ -30,6 +30,8 @@ type Props = {
   /** The tags at the foot. */
   stake?: string | null;
   serve?: string | null;
+  /** Enlarges the name and the marks, to be read from a distance. */
+  scale?: number;
 };
 
 /** The height of two tags, which is kept free above and below the points. */
@@ -37,10 +39,10 @@ const TAGS_HEIGHT = 58;
 /** A digit's height and width, as shares of its font size. */
 const DIGIT = { height: 0.76, width: 0.62 };
 
-function typeSizes({ width, height }: Room, name: string, points: number) {
-  const nameLines = height > 240 ? 2 : 1;
-  const usualName = Math.min(34, Math.max(15, Math.min(width / 8, height / 10)));
-  const margin = Math.max(TAGS_HEIGHT, nameLines * usualName * 1.2 + SPACE.xxl);
+function typeSizes({ width, height }: Room, name: string, points: number, scale: number) {
+  const nameLines = height > 240 * scale * scale ? 2 : 1;
+  const usualName = Math.min(34 * scale, Math.max(15, Math.min(width / 8, height / 10)));
+  const margin = Math.max(TAGS_HEIGHT * scale, nameLines * usualName * 1.2 + SPACE.xxl * scale);
   const digits = Math.max(2, String(points).length);
   const fitting = Math.min((height - 2 * margin) / DIGIT.height, width / digits / DIGIT.width);
   const unbroken = (width - SPACE.lg) / CAPITAL_WIDTH / widestWord(name);
@@ -64,13 +66,14 @@ export function Half(props: Props) {
     setsToWin,
     stake,
     serve,
+    scale = 1,
   } = props;
   const { t } = useWords();
   const palette = usePalette();
   const isStill = useReducedMotion();
   const [room, setRoom] = useState<Room>({ width: 0, height: 0 });
   const ink = inkOn(colour);
-  const { nameLines, nameSize, figureSize } = typeSizes(room, name, points);
+  const { nameLines, nameSize, figureSize } = typeSizes(room, name, points, scale);
   const borderColor = getContrast(colour, palette.background) < 1.35 ? palette.muted : colour;
   const sets = setsToWin && t('match.setsWon', { sets: setsWon });
   const spoken = [`${action}, ${name}`, part, String(points), stake, serve, sets].filter(Boolean);
@@ -103,7 +106,7 @@ export function Half(props: Props) {
               {part}
             </Text>
           )}
-          {setsToWin && <SetDots won={setsWon} needed={setsToWin} colour={colour} />}
+          {setsToWin && <SetDots won={setsWon} needed={setsToWin} colour={colour} scale={scale * scale} />}
         </View>
         <View style={[styles.centre, room.width === 0 && styles.unmeasured]}>
           <Animated.View key={points} style={!isStill && motion.pop}>
@@ -119,8 +122,8 @@ export function Half(props: Props) {
           </Animated.View>
         </View>
         <View style={styles.stack}>
-          {stake && <StakeTag label={stake} />}
-          {serve && <ServeTag label={serve} colour={colour} />}
+          {stake && <StakeTag label={stake} scale={scale} />}
+          {serve && <ServeTag label={serve} colour={colour} scale={scale} />}
         </View>
       </Touchable>
     </View>

@@ -2,17 +2,22 @@ import { StyleSheet, View } from 'react-native';
 import { Ball, Row, Text } from '@/components/ui';
 import { inkOn } from '@/constants/colours';
 import { RADIUS, SPACE } from '@/constants/layout';
+import { scaleType } from '@/constants/type';
 import { usePalette } from '@/lib/theme/usePalette';
 import { ONE_LINE } from './fit';
 
+type Scaled = { scale: number };
+
+const getTagSize = (height: number, scale: number) => ({ height: height * scale, paddingHorizontal: SPACE.sm * scale });
+
 /** Who serves, on a half of this colour. */
-export function ServeTag({ label, colour }: { label: string; colour: string }) {
+export function ServeTag({ label, colour, scale }: Scaled & { label: string; colour: string }) {
   const backgroundColor = inkOn(colour);
   const ink = inkOn(backgroundColor);
   return (
-    <Row gap="xs" style={[styles.tag, styles.serve, { backgroundColor }]}>
-      <Ball size={16} colour={ink} />
-      <Text variant="label" colour={ink} {...ONE_LINE} maxFontSizeMultiplier={1}>
+    <Row gap="xs" style={[styles.tag, getTagSize(26, scale), { backgroundColor }]}>
+      <Ball size={16 * scale} colour={ink} />
+      <Text variant="label" colour={ink} {...ONE_LINE} maxFontSizeMultiplier={1} style={scaleType('label', scale)}>
         {label}
       </Text>
     </Row>
@@ -20,25 +25,26 @@ export function ServeTag({ label, colour }: { label: string; colour: string }) {
 }
 
 /** What is at stake, or has been won. Its outline keeps it apart from a yellow team. */
-export function StakeTag({ label }: { label: string }) {
+export function StakeTag({ label, scale }: Scaled & { label: string }) {
   const { accentFill, onAccent } = usePalette();
   return (
-    <Row style={[styles.tag, styles.stake, { backgroundColor: accentFill, borderColor: onAccent }]}>
-      <Text variant="section" colour={onAccent} {...ONE_LINE} style={styles.slanted}>
+    <Row style={[styles.tag, styles.stake, getTagSize(22, scale), { backgroundColor: accentFill, borderColor: onAccent }]}>
+      <Text variant="section" colour={onAccent} {...ONE_LINE} style={[styles.slanted, scaleType('section', scale)]}>
         {label}
       </Text>
     </Row>
   );
 }
 
-export function SetDots({ won, needed, colour }: { won: number; needed: number; colour: string }) {
+export function SetDots({ won, needed, colour, scale }: Scaled & { won: number; needed: number; colour: string }) {
   const ink = inkOn(colour);
+  const size = { width: 11 * scale, height: 11 * scale, borderWidth: 1.5 * scale };
   return (
-    <Row gap="xs">
+    <Row style={{ gap: SPACE.xs * scale }}>
       {Array.from({ length: needed }, (_, index) => (
         <View
           key={index}
-          style={[styles.dot, { borderColor: ink }, index < won && { backgroundColor: ink }]}
+          style={[styles.dot, size, { borderColor: ink }, index < won && { backgroundColor: ink }]}
         />
       ))}
     </Row>
@@ -46,9 +52,8 @@ export function SetDots({ won, needed, colour }: { won: number; needed: number; 
 }
 
 const styles = StyleSheet.create({
-  dot: { width: 11, height: 11, borderWidth: 1.5, borderRadius: RADIUS.pill },
-  tag: { maxWidth: '100%', paddingHorizontal: SPACE.sm, borderRadius: RADIUS.pill },
-  serve: { height: 26 },
-  stake: { height: 22, borderWidth: 1 },
+  dot: { borderRadius: RADIUS.pill },
+  tag: { maxWidth: '100%', borderRadius: RADIUS.pill },
+  stake: { borderWidth: 1 },
   slanted: { paddingHorizontal: 2 },
 });

@@ -2,10 +2,11 @@ import { router } from 'expo-router';
 import { StyleSheet } from 'react-native';
 import { Button } from '@/components/ui';
 import { SPACE, TOUCH } from '@/constants/layout';
-import { likelyOpening, needsNewLineups } from '@/core/match/lineup';
+import { needsNewLineups } from '@/core/match/lineup';
 import { needsToss } from '@/core/match/setRules';
 import { useWords } from '@/lib/i18n/useWords';
 import type { Desk } from '../desk';
+import { useNextSetDraft } from '../useNextSetDraft';
 
 const openLineups = (id: string) => router.push(`/match/${id}/lineup`);
 
@@ -16,14 +17,16 @@ export function LineupButton({ id }: { id: string }) {
   );
 }
 
-/** Starts the next set with the same lineups, unless one has a gap or there is a toss to make. */
+/** Starts the next set with the lineups as entered or as before, unless one has a gap or there is a toss to make. */
 export function StartSetButton({ id, match: { state }, press, open }: Desk) {
   const { t } = useWords();
+  const { draft, startActions } = useNextSetDraft(id, state);
+  const needsReview = needsNewLineups(state) && !draft.hasLineupEdits;
 
   function start() {
-    if (needsNewLineups(state)) openLineups(id);
+    if (draft.validationError || needsReview) openLineups(id);
     else if (needsToss(state)) open({ kind: 'toss' });
-    else void press({ type: 'setStart', payload: likelyOpening(state) });
+    else void press(startActions);
   }
 
   return (

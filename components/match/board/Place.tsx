@@ -13,7 +13,8 @@ type Props = {
   size: number;
   side: Side;
   index: number;
-  player: number;
+  /** Null for the empty position of a short-handed team. */
+  player: number | null;
   name: string;
   isLibero: boolean;
   serves: boolean;
@@ -23,14 +24,14 @@ type Props = {
 export function Place({ layout, size, side, index, player, name, isLibero, serves, open }: Props) {
   const { t } = useWords();
   const position = POSITION_NAMES[index] ?? '';
-  const who = dotted(
+  const who = player === null ? t('lineup.empty') : dotted(
     isLibero ? t('common.liberoNumber', { number: player }) : String(player),
     name,
   );
   return (
     <Touchable
       aria-label={t(layout === 'court' ? 'match.inPosition' : 'match.inOrder', { position, who })}
-      onPress={() => open({ kind: 'player', side, player })}
+      onPress={() => open(player === null ? { kind: 'emptyPosition', side } : { kind: 'player', side, player })}
       style={[styles.place, styles[layout]]}
     >
       <View style={layout !== 'across' && styles.beside}>

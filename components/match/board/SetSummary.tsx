@@ -21,6 +21,7 @@ export function SetSummary({ match }: { match: Match }) {
   const { state } = match;
   const { set, teams } = state;
   const last = setRecords(match).at(-1);
+  const exceptional = last?.substitutions.filter((made) => made.exceptional) ?? [];
   const [left, right] = leftToRight(state);
   const owed = dotted(
     ...state.owedPoints.map((side) => t('effect.point', { team: teams[side].name })),
@@ -48,13 +49,14 @@ export function SetSummary({ match }: { match: Match }) {
 
   return (
     <Card role="group" aria-label={t('match.interval.summary')} style={styles.card}>
-      {last?.winner && (
+      {last && (
         <>
           <Text variant="heading" {...TWO_LINES}>
-            {effectText(t, teams, { ...last, kind: 'setWon', team: last.winner })}
+            {effectText(t, teams, last.winner ? { ...last, kind: 'setWon', team: last.winner } : { ...last, kind: 'setDrawn' })}
           </Text>
           {tally(t('match.timeouts'), last.timeouts)}
-          {state.format.subsPerSet !== null && tally(t('match.substitutions'), last.substitutions)}
+          {state.format.subsPerSet !== null && tally(t('match.substitutions'), last.substitutions.filter((made) => !made.exceptional))}
+          {exceptional.length > 0 && tally(t('match.exceptionalSubstitutions'), exceptional)}
         </>
       )}
       <Text variant="label" tone="accent" {...TWO_LINES}>

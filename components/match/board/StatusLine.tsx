@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { Card, Icon, TeamMark, Text, Touchable } from '@/components/ui';
 import { SPACE, TOUCH } from '@/constants/layout';
+import { scaleType } from '@/constants/type';
 import { awaitedReplacement } from '@/core/match/eligibility';
 import { currentNotices, currentPause, type Pause } from '@/core/match/prompts';
 import type { Match } from '@/core/match/replay';
@@ -27,11 +28,19 @@ function promptText(t: Translate, match: Match, pause: Pause | null) {
   );
 }
 
+type Props = {
+  match: Match;
+  scale: number;
+  /** Omits the prompt's icon, to leave room for the clock. */
+  isCompact: boolean;
+  onHistory: () => void;
+};
+
 /**
  * The last action, or in amber what must happen before the next rally. It keeps its place and
  * size, so a prompt never moves a control and never needs dismissing. It opens the history.
  */
-export function StatusLine({ match, onHistory }: { match: Match; onHistory: () => void }) {
+export function StatusLine({ match, scale, isCompact, onHistory }: Props) {
   const { t } = useWords();
   const { accentFill, onAccent } = usePalette();
   const { teams, left } = match.state;
@@ -40,18 +49,19 @@ export function StatusLine({ match, onHistory }: { match: Match; onHistory: () =
   const pause = currentPause(match);
   const prompt = promptText(t, match, pause);
   const side = teamNamedBy(entry.action);
+  const promptVariant = isCompact || prompt.length > LONG_PROMPT ? 'label' : 'strong';
 
   return (
     <Card
       role="group"
       aria-label={t('match.statusLine')}
-      style={[styles.line, !!prompt && { backgroundColor: accentFill, borderColor: accentFill }]}
+      style={[styles.line, { height: TOUCH * scale }, !!prompt && { backgroundColor: accentFill, borderColor: accentFill }]}
     >
       {prompt ? (
         <>
-          <Icon name={pause ? 'timer-outline' : 'megaphone-outline'} colour={onAccent} />
+          {!isCompact && <Icon name={pause ? 'timer-outline' : 'megaphone-outline'} colour={onAccent} />}
           <Text
-            variant={prompt.length > LONG_PROMPT ? 'label' : 'strong'}
+            variant={promptVariant} style={scaleType(promptVariant, scale)}
             colour={onAccent}
             grow
             numberOfLines={2}
@@ -59,15 +69,15 @@ export function StatusLine({ match, onHistory }: { match: Match; onHistory: () =
           >
             {prompt}
           </Text>
-          {pause && <Countdown since={pause.since} seconds={pause.seconds} colour={onAccent} />}
+          {pause && <Countdown since={pause.since} seconds={pause.seconds} colour={onAccent} scale={scale} />}
         </>
       ) : (
         <>
           <TeamMark colour={side ? teams[side].colour : undefined} />
-          <Text variant="strong" tabular maxFontSizeMultiplier={1.3} style={styles.score}>
+          <Text variant="strong" tabular maxFontSizeMultiplier={1.3} style={[styles.score, scaleType('strong', scale)]}>
             {scoreText(entry.score, left)}
           </Text>
-          <Text variant="caption" tone="muted" grow numberOfLines={2} maxFontSizeMultiplier={1.2}>
+          <Text variant="caption" tone="muted" grow numberOfLines={2} maxFontSizeMultiplier={1.2} style={scaleType('caption', scale)}>
             {entryText(t, teams, entry)}
           </Text>
         </>
@@ -81,7 +91,6 @@ export function StatusLine({ match, onHistory }: { match: Match; onHistory: () =
 
 const styles = StyleSheet.create({
   line: {
-    height: TOUCH,
     flexDirection: 'row',
     alignItems: 'center',
     paddingLeft: SPACE.md,

@@ -10,19 +10,13 @@ type Props = Pick<Desk, 'press' | 'open'> & { state: MatchState; side: Side };
 /** Sub stays open after the limit, since an injured player can still be replaced. */
 export function TeamControls({ state, side, press, open }: Props) {
   const { t } = useWords();
-  const { timeoutsPerSet, subsPerSet } = state.format;
-  const { timeouts, substitutions } = state.courts[side];
+  const { subsPerSet } = state.format;
+  const { substitutions } = state.courts[side];
   const team = state.teams[side].name;
   const subs = substitutions.length;
   return (
     <>
-      <Control
-        label={t('eventType.timeout')}
-        detail={t('match.used', { used: timeouts, limit: timeoutsPerSet })}
-        team={team}
-        disabledReason={getDisabledReason(t, state, { type: 'timeout', team: side })}
-        onPress={() => press({ type: 'timeout', team: side })}
-      />
+      <TimeoutControl state={state} side={side} press={press} />
       {subsPerSet !== null && (
         <Control
           label={t('match.sub.short')}
@@ -32,5 +26,19 @@ export function TeamControls({ state, side, press, open }: Props) {
         />
       )}
     </>
+  );
+}
+
+export function TimeoutControl({ state, side, press, scale }: Omit<Props, 'open'> & { scale?: number }) {
+  const { t } = useWords();
+  return (
+    <Control
+      label={t('eventType.timeout')}
+      detail={t('match.used', { used: state.courts[side].timeouts, limit: state.format.timeoutsPerSet })}
+      team={state.teams[side].name}
+      scale={scale}
+      disabledReason={getDisabledReason(t, state, { type: 'timeout', team: side })}
+      onPress={() => press({ type: 'timeout', team: side })}
+    />
   );
 }

@@ -8,9 +8,9 @@ import { FreshPoints } from './FreshPoints';
 import { Half } from './Half';
 import { shownScore } from './shown';
 
-type Props = { state: MatchState; side: Side; onPoint: (side: Side) => void };
+type Props = { state: MatchState; side: Side; onPoint: (side: Side) => void; scale?: number };
 
-export function TeamHalf({ state, side, onPoint }: Props) {
+export function TeamHalf({ state, side, onPoint, scale }: Props) {
   const { t } = useWords();
   const { name, colour } = state.teams[side];
   const stake = state.winner === side ? 'winner' : pointAtStake(state, side);
@@ -19,6 +19,7 @@ export function TeamHalf({ state, side, onPoint }: Props) {
     <Half
       action={t('eventType.point')}
       name={name}
+      scale={scale}
       colour={colour}
       points={shownScore(state)[side]}
       onPress={() => onPoint(side)}

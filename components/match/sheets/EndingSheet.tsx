@@ -9,6 +9,7 @@ import { TeamChoice } from './TeamChoice';
 
 export function endingAction(kind: EndingKind, loser: Side, setOnly: boolean): Action {
   if (kind === 'time') return { type: 'setEnd', payload: { kind } };
+  if (kind === 'matchTime') return { type: 'result', payload: { kind: 'time' } };
   if (kind === 'abandoned') return { type: 'result', payload: { kind } };
   if (kind === 'incomplete' && setOnly) return { type: 'setEnd', payload: { kind, loser } };
   return { type: 'result', payload: { kind, loser } };

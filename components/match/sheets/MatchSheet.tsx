@@ -5,7 +5,9 @@ import { HistorySheet } from '../history/HistorySheet';
 import { LatePlayerSheet } from '../history/LatePlayerSheet';
 import { OpeningSheet } from '../history/OpeningSheet';
 import { RotationFaultSheet } from '../history/RotationFaultSheet';
+import { EmptyPositionSheet } from './EmptyPositionSheet';
 import { EndingSheet } from './EndingSheet';
+import { LengthSheet } from './LengthSheet';
 import { LiberosSheet } from './LiberosSheet';
 import { MenuSheet } from './MenuSheet';
 import { NamesSheet } from './NamesSheet';
@@ -23,6 +25,10 @@ export function MatchSheet({ request, ...desk }: Desk & { request: SheetRequest 
       return <TossSheet {...desk} />;
     case 'names':
       return <NamesSheet {...desk} />;
+    case 'length':
+      return <LengthSheet {...desk} />;
+    case 'emptyPosition':
+      return <EmptyPositionSheet {...desk} {...request} />;
     case 'player':
       return <PlayerSheet {...desk} {...request} />;
     case 'substitution':

@@ -1,12 +1,15 @@
 import { Platform, View } from 'react-native';
-import { Divider, goBack, ListRow, Sheet, Text, type IconName } from '@/components/ui';
+import { attempt, Divider, goBack, ListRow, Sheet, SwitchRow, Text, type IconName } from '@/components/ui';
 import { useWords } from '@/lib/i18n/useWords';
+import { useMatchPreferences } from '@/store/scorerHooks';
+import { useStores } from '@/store/StoresProvider';
 import type { Desk, EndingKind } from '../desk';
 import { useDeleteMatch } from '../useDeleteMatch';
 import { getDisabledReason } from '../getDisabledReason';
 import { endingAction } from './EndingSheet';
 
 const ENDINGS: [EndingKind, IconName][] = [
+  ['matchTime', 'alarm-outline'],
   ['time', 'alarm-outline'],
   ['incomplete', 'person-remove-outline'],
   ['default', 'walk-outline'],
@@ -16,6 +19,15 @@ const ENDINGS: [EndingKind, IconName][] = [
 export function MenuSheet({ id, match: { state }, open, close }: Desk) {
   const { t } = useWords();
   const deletion = useDeleteMatch(id);
+  const { scorer } = useStores();
+  const hidesPlayers = !!useMatchPreferences(id)?.hidesPlayers;
+  const { scoreOnly, timeLimit } = state.format;
+  const endings = ENDINGS.filter(([ending]) => ending !== 'matchTime' || timeLimit?.scope === 'match');
+
+  function togglePlayers() {
+    close();
+    return attempt(t, scorer.updateMatchPreferences(id, { hidesPlayers: !hidesPlayers }));
+  }
 
   function leave() {
     close();
@@ -30,20 +42,22 @@ export function MenuSheet({ id, match: { state }, open, close }: Desk) {
           title={t('match.names.title')}
           onPress={() => open({ kind: 'names' })}
         />
-        <ListRow
+        <ListRow icon="options-outline" title={t('eventType.lengthChange')} onPress={() => open({ kind: 'length' })} />
+        {!scoreOnly && <ListRow
           icon="person-add-outline"
           title={t('match.latePlayer.title')}
           onPress={() => open({ kind: 'latePlayer' })}
-        />
+        />}
         <ListRow
           icon="build-outline"
           title={t('match.correct.title')}
           onPress={() => open({ kind: 'corrections' })}
         />
+        {!scoreOnly && <SwitchRow icon="expand-outline" label={t('format.scoreOnly')} value={hidesPlayers} onChange={togglePlayers} />}
       </View>
       <Divider />
       <View>
-        {ENDINGS.map(([ending, icon]) => (
+        {endings.map(([ending, icon]) => (
           <ListRow
             key={ending}
             icon={icon}

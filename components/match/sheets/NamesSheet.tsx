@@ -9,6 +9,7 @@ import {
   SectionTitle,
   Sheet,
 } from '@/components/ui';
+import { fillPlayerNames } from '@/core/match/roster';
 import { bySide, opponentOf } from '@/core/match/sides';
 import { sidesSchema } from '@/core/schemas/common';
 import { matchTeamSchema } from '@/core/schemas/setup';
@@ -20,7 +21,7 @@ import { TeamChoice } from './TeamChoice';
 
 const teamsSchema = sidesSchema(matchTeamSchema);
 
-export function NamesSheet({ match: { state }, press, close }: Desk) {
+export function NamesSheet({ match: { state }, press, close }: Pick<Desk, 'match' | 'press' | 'close'>) {
   const { t } = useWords();
   const [side, setSide] = useState(state.left);
   const { control, handleSubmit } = useSchemaForm(teamsSchema, state.teams);
@@ -31,7 +32,7 @@ export function NamesSheet({ match: { state }, press, close }: Desk) {
       const teams = bySide((each) => ({
         name: edited[each].name,
         colour: edited[each].colour,
-        players: edited[each].players
+        players: fillPlayerNames(edited[each], state.format)
           .filter(({ number, name }) => name !== playerName(state, each, number))
           .map(({ number, name }) => ({ number, name })),
       }));
@@ -67,7 +68,7 @@ export function NamesSheet({ match: { state }, press, close }: Desk) {
             <ColourPicker label={t('team.colour')} value={field.value} onChange={field.onChange} />
           )}
         />
-        <SectionTitle title={t('team.players')} />
+        {!state.format.scoreOnly && <SectionTitle title={t('team.players')} />}
         {state.teams[side].players.map(({ number }, index) => (
           <FormText
             key={number}

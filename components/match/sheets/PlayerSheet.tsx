@@ -1,5 +1,6 @@
 import { Column, Divider, ListRow, PlayerDisc, Sheet } from '@/components/ui';
 import { placesOf } from '@/core/match/court';
+import { checkAction } from '@/core/match/decide';
 import { liberoPartners, mayNameLibero } from '@/core/match/libero';
 import type { Side } from '@/core/match/sides';
 import type { Action } from '@/core/schemas/action';
@@ -19,6 +20,8 @@ export function PlayerSheet({ side, player, ...desk }: Desk & { side: Side; play
   const { liberos } = state.courts[side];
   const partners = liberoPartners(state, side, player);
   const regular = placesOf(state, side).find((place) => place.player === player)?.regular ?? player;
+
+  const leaveCourt: Action = { type: 'shortHanded', team: side, payload: { kind: 'leave', player } };
 
   function replacementBy(playerIn: number) {
     const payload = { kind: 'replace', playerIn, playerOut: player } as const;
@@ -51,6 +54,9 @@ export function PlayerSheet({ side, player, ...desk }: Desk & { side: Side; play
             onPress={() => desk.open({ kind: 'substitution', side, player: regular })}
           />
         )}
+        {!checkAction(state, leaveCourt) && (
+<ListRow icon="person-remove-outline" title={t('match.shortHanded.leave')} trailing={null} onPress={() => finish(desk, leaveCourt)} />
+)}
         <ListRow
           icon="albums-outline"
           title={t('eventType.sanction')}

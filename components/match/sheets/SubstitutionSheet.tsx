@@ -1,9 +1,10 @@
 import { useState } from 'react';
 import { Button, Notice, Sheet, SwitchRow } from '@/components/ui';
 import { placesOf } from '@/core/match/court';
-import { awaitedReplacement, benchOf } from '@/core/match/eligibility';
+import { awaitedReplacement } from '@/core/match/eligibility';
 import type { Side } from '@/core/match/sides';
 import { checkSubstitutionLimit, legalSubstitutes } from '@/core/match/substitution';
+import { listAddPlayerActions, withTypedPlayers } from '@/core/match/typedPlayers';
 import type { ActionOf } from '@/core/schemas/action';
 import { entryText } from '@/lib/i18n/matchWords';
 import { dotted } from '@/lib/i18n/text';
@@ -13,6 +14,7 @@ import { UndoButton } from '../UndoButton';
 import { getDisabledReason } from '../getDisabledReason';
 import { ButtonPair } from './ButtonPair';
 import { finish } from './finish';
+import { IncomingPlayerPicker } from './IncomingPlayerPicker';
 import { PlayerPicker } from './PlayerPicker';
 
 type Props = Desk & { side: Side; player?: number };
@@ -21,9 +23,11 @@ type Picked = { off?: number; on?: number; exceptional?: boolean };
 /** Also the forced replacement of a player who was sent off, who is then already chosen. */
 export function SubstitutionSheet({ side, player, ...desk }: Props) {
   const { t } = useWords();
-  const { state, log } = desk.match;
+  const { state: recordedState, log } = desk.match;
   const [picked, setPicked] = useState<Picked>({ off: player });
   const [made, setMade] = useState<string[]>([]);
+  const state = withTypedPlayers(recordedState, side, picked.on === undefined ? [] : [picked.on]);
+  const addPlayerActions = listAddPlayerActions(recordedState, state);
 
   const awaited = awaitedReplacement(state);
   const sentOff = awaited?.team === side ? awaited.player : undefined;
@@ -49,7 +53,7 @@ export function SubstitutionSheet({ side, player, ...desk }: Props) {
 
   async function saveAndStay() {
     setPicked({});
-    if (action && (await desk.press(action))) {
+    if (action && (await desk.press([...addPlayerActions, action]))) {
       setMade([...made, entryText(t, state.teams, { action, event: state })]);
     }
   }
@@ -80,7 +84,7 @@ export function SubstitutionSheet({ side, player, ...desk }: Props) {
             variant="primary"
             label={t('match.sub.confirm')}
             disabledReason={disabledReason}
-            onPress={() => action && finish(desk, action)}
+            onPress={() => action && finish(desk, [...addPlayerActions, action])}
             grow
           />
         </ButtonPair>
@@ -110,14 +114,12 @@ export function SubstitutionSheet({ side, player, ...desk }: Props) {
           onChange={(value) => setPicked({ ...picked, exceptional: value })}
         />
       )}
-      <PlayerPicker
-        label={t('match.sub.on')}
-        state={state}
+      <IncomingPlayerPicker
+        state={recordedState}
         side={side}
-        players={benchOf(state, side)}
         value={picked.on}
         onChange={(on) => setPicked({ ...picked, on })}
-        whyNot={whyNotOn}
+        getDisabledReason={whyNotOn}
       />
     </Sheet>
   );

@@ -1,17 +1,17 @@
 import { TossFields } from '@/components/lineup/TossFields';
-import { useOpeningDraft } from '@/components/lineup/useOpeningDraft';
 import { Button, Sheet } from '@/components/ui';
 import { useWords } from '@/lib/i18n/useWords';
 import type { Desk } from '../desk';
 import { UndoButton } from '../UndoButton';
+import { useNextSetDraft } from '../useNextSetDraft';
 import { ButtonPair } from './ButtonPair';
 import { finish } from './finish';
 
-/** The toss before a set whose lineups stay as they were. */
+/** The toss before a set whose lineups are complete. */
 export function TossSheet(desk: Desk) {
   const { t } = useWords();
   const { state, log } = desk.match;
-  const draft = useOpeningDraft(state);
+  const { draft, startActions } = useNextSetDraft(desk.id, state);
   const { set } = state;
   return (
     <Sheet
@@ -27,7 +27,7 @@ export function TossSheet(desk: Desk) {
             variant="primary"
             label={t('lineup.start', { set })}
             disabledReason={draft.validationError}
-            onPress={() => finish(desk, { type: 'setStart', payload: draft.opening })}
+            onPress={() => finish(desk, startActions)}
           />
         </ButtonPair>
       }
