@@ -1,9 +1,9 @@
 import { useFormState } from 'react-hook-form';
 import * as z from 'zod';
-import type { SendPress } from '@/components/match/usePress';
 import { NumberRow } from '@/components/setup/NumberRow';
 import { confirmOdd } from '@/components/tournament/fixture/confirmOdd';
 import { Button, Sheet } from '@/components/ui';
+import type { HeatAction } from '@/core/schemas/action';
 import { typedPointsSchema } from '@/core/schemas/matchResult';
 import type { TeamBadge } from '@/core/schemas/team';
 import { areUsualTotals } from '@/core/tournament/presses';
@@ -15,7 +15,7 @@ const totalsSchema = z.object({ totals: z.array(typedPointsSchema) });
 type Props = {
   pairs: readonly { team: TeamBadge; points?: number }[];
   target: number;
-  press: SendPress;
+  press: (action: HeatAction) => Promise<boolean>;
   onClose: () => void;
 };
 

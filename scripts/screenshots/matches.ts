@@ -4,6 +4,7 @@ import { teamForMatch } from '@/core/match/roster';
 import { SIDES } from '@/core/match/sides';
 import { unstartedMatch, type MatchState } from '@/core/match/state';
 import type { MatchLog } from '@/core/schemas/event';
+import type { MatchFormat } from '@/core/schemas/format';
 import type { Team } from '@/core/schemas/team';
 import { seededLots } from '@/core/tournament/lots';
 import { Table } from '@/test/support/table';
@@ -12,9 +13,9 @@ import { Table } from '@/test/support/table';
 export const DEVICE_ID = '5c02e2b0-0000-4000-8000-000000000001';
 const LIBERO = 14;
 
-export function begin(preset: PresetName, [a, b]: Team[], matchId?: string) {
+export function begin(preset: PresetName | MatchFormat, [a, b]: Team[], matchId?: string) {
   if (!a || !b) throw new Error('A match takes two teams');
-  const format = PRESETS[preset];
+  const format = typeof preset === 'string' ? PRESETS[preset] : preset;
   const setup = { format, teams: { A: teamForMatch(a, format), B: teamForMatch(b, format) } };
   const payload = { ...setup, opening: likelyOpening(unstartedMatch(setup)) };
   return new Table([], DEVICE_ID, matchId).press({ type: 'matchStart', payload });

@@ -129,6 +129,22 @@ export const VISITS: Visit[] = [
     'lineup-snow': [],
     toss: ['lineup.toToss'],
   }),
+  visit('referee', ({ matches }) => `/app/match/${matches.scoreOnly}`, {
+    'score-only': [],
+    'match-length': [MORE, 'eventType.lengthChange'],
+    'match-time': [CLOSE, MORE, 'match.end.matchTime.title'],
+  }),
+  visit('referee', ({ matches }) => `/app/match/${matches.shortHanded}`, {
+    'short-handed': [],
+    'empty-position': ['lineup.empty'],
+  }),
+  visit('guest', () => '/app', {
+    'quick-match': ['setup.quickMatch'],
+    formats: ['format.more'],
+    'lineup-numbered': [CLOSE, CLOSE, 'home.newMatch', 'setup.toLineups'],
+    'lineup-typed': ['lineup.typeNumbers'],
+    'lineup-add-number': [CLOSE, 'lineup.addNumber'],
+  }),
   visit('referee', ({ matches }) => `/app/match/${matches.heat}`, {
     heat: [],
     'heat-totals': ['heat.typeTotals'],
@@ -203,6 +219,9 @@ export const VISITS: Visit[] = [
   page('web-ranking', ({ finished }) => tournamentPath(finished.slug)),
   page('web-match', ({ cup }) => fixturePath(cup.slug, cup.live.matchId)),
   page('web-result', ({ friendly }) => matchPath(friendly.slug)),
+  page('web-timed', ({ scoreOnlySlug }) => matchPath(scoreOnlySlug)),
+  page('web-tv-timed', ({ scoreOnlySlug }) => matchPath(scoreOnlySlug, 'tv')),
+  page('web-overlay-timed', ({ scoreOnlySlug }) => matchPath(scoreOnlySlug, 'overlay')),
   page('web-heat', ({ heatSlug }) => matchPath(heatSlug)),
   page('web-tv-heat', ({ heatSlug }) => matchPath(heatSlug, 'tv')),
   page('web-tv', ({ cup }) => courtPath(cup.slug, 1, 'tv')),

@@ -5,6 +5,7 @@ import { summarize } from '@/core/log/summary';
 import { PRESETS } from '@/core/match/presets';
 import { courtPassSchema } from '@/core/schemas/account';
 import type { MatchLog } from '@/core/schemas/event';
+import type { MatchFormat } from '@/core/schemas/format';
 import type { MatchRecord } from '@/core/schemas/match';
 import { toEntrant } from '@/core/tournament/entrants';
 import { teamsToPlay } from '@/core/tournament/queries';
@@ -28,6 +29,17 @@ export const LIVE_MATCH = 13;
 /** With these rallies the live match is blue against red. */
 const LUCK = 50;
 const HOUR_MS = 3_600_000;
+
+const TIMED_SCORE_ONLY: MatchFormat = {
+  ...PRESETS.indoorThreeSets,
+  scoreOnly: true,
+  timeLimit: { scope: 'match', minutes: 60, allowsDraw: true },
+};
+const TIMED_SHORT_HANDED: MatchFormat = {
+  ...PRESETS.fourASide,
+  minPlayersOnCourt: 3,
+  timeLimit: { scope: 'set', minutes: 5, allowsDraw: false },
+};
 
 const upload = async (api: Api, log: MatchLog, fields?: Partial<MatchRecord>, at = Date.now()) =>
   (await uploadMatch(api, endingAt(log, at), fields)).id;
@@ -86,6 +98,9 @@ async function refereeMatches(api: Api, { teams }: Names) {
   const heat = () => new Table(startHeatOf(names).log, DEVICE_ID).play('AABABAAAB');
   const elsewhere = (table: Table) => new Table(table.log, randomUUID()).play('BB').log;
 
+  const player = teams[0]?.players[0]?.number ?? 0;
+  const leaveCourt = { type: 'shortHanded', team: 'A', payload: { kind: 'leave', player } } as const;
+
   const agreed = begin('indoor', teams).play('AAB');
   const disputed = endingAt(mergeEvents(agreed.play('AAA').log, elsewhere(agreed)), Date.now());
   await uploadMatch(api, disputed.slice(0, agreed.log.length));
@@ -97,6 +112,8 @@ async function refereeMatches(api: Api, { teams }: Names) {
     interval: await upload(api, begin('indoor', teams).playTo(25, 21).log),
     beach: await upload(api, begin('beach', teams).playTo(20, 15).log),
     snow: await upload(api, begin('snow', teams).winSets('AB').log),
+    scoreOnly: await upload(api, begin(TIMED_SCORE_ONLY, teams).playTo(25, 21).nextSet().playTo(18, 16).log),
+    shortHanded: await upload(api, begin(TIMED_SHORT_HANDED, teams).playTo(8, 6).press(leaveCourt).log),
     heat: await upload(api, heat().log),
     endedHeat: await upload(api, heat().press({ type: 'setEnd', payload: { kind: 'time' } }).log),
   };
@@ -136,6 +153,7 @@ export async function createWorld(url: string, names: Names) {
     cup: await runCup(organizer.api, names),
     friendly: { id: friendly, slug: await publish(organizer.api, `/matches/${friendly}`, true) },
     matches,
+    scoreOnlySlug: await publish(referee.api, `/matches/${matches.scoreOnly}`),
     heatSlug: await publish(referee.api, `/matches/${matches.heat}`),
     finished: {
       id: knockout.tournament.id,

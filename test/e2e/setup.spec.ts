@@ -1,10 +1,11 @@
 import { randomUUID } from 'node:crypto';
+import { POSITION_NAMES } from '@/core/match/court';
 import { accepted } from '@/test/support/api';
 import { badge, organize } from '@/test/support/tournaments';
 import { putRecord } from '@/test/support/uploads';
 import { signIn } from './support/account';
 import { Scoreboard } from './support/scoreboard';
-import { pickTeam, reportPreview, startSet } from './support/setup';
+import { Lineup, pickTeam, reportPreview, startQuickMatch, startSet } from './support/setup';
 import { button, stockDevice } from './support/shell';
 import { expect, expectAccessible, test } from './support/test';
 
@@ -122,4 +123,59 @@ test('a fixture comes prefilled and starts with one tap, unless its teams are un
   await page.goto(`${page.url()}/report`);
   await expect(reportPreview(page)).toContainText('Harbour Open · Match 1 · Semi-final');
   await expect(reportPreview(page)).toContainText('Maria Rossi');
+});
+
+test('a saved team of five plays short-handed until a latecomer fills the gap', async ({ page }) => {
+  await page.goto('/app');
+  await stockDevice(page, [], [savedTeam(badge('Dunes'), { Ana: 3, Bea: 5, Cai: 7, Dia: 9, Eva: 11 })]);
+  await button(page, 'New match').click();
+  await pickTeam(page, 'A', 'Dunes');
+  await button(page, 'Play short-handed').click();
+  await button(page, 'Lineups and toss').click();
+  await new Lineup(page).expectPositions([3, 5, 7, 9, 11, null]);
+  await startSet(page, 1);
+
+  const board = new Scoreboard(page, { A: 'Dunes', B: 'Team B' });
+  await button(page, 'Position VI: Empty').click();
+  await page.getByLabel('Comes on').fill('21');
+  await board.confirm('Bring on');
+  await board.expectRotation('A', [3, 5, 7, 9, 11, 21]);
+});
+
+test('a team without a roster plays and substitutes with typed shirt numbers', async ({ page }) => {
+  await page.goto('/app/match/new');
+  await button(page, 'Lineups and toss').click();
+  await button(page, 'Type shirt numbers').click();
+  for (const [index, number] of ['14', '3', '22', '8', '17', '99'].entries()) {
+    const field = page.getByRole('textbox', { name: `Position ${POSITION_NAMES[index]}`, exact: true });
+    await expect(field).toBeFocused();
+    await page.keyboard.type(`${number}\n`);
+  }
+  await expect(new Lineup(page).onBench(1)).toBeHidden();
+  await startSet(page, 1);
+
+  const board = new Scoreboard(page);
+  await board.subButton('A').click();
+  await board.choice('Goes off', 22).click();
+  await page.getByLabel('Comes on').fill('31');
+  await board.confirm('Substitute');
+  await board.expectRotation('A', [14, 3, 31, 8, 17, 99]);
+});
+
+test('Quick match offers the last rules after a restart, and they can change in play', async ({ page }) => {
+  await page.goto('/app');
+  await startQuickMatch(page, 'Beach');
+  await button(page, 'Back').click();
+  await expect(button(page, 'New match')).toBeVisible();
+  await page.reload();
+  await startQuickMatch(page);
+
+  const board = new Scoreboard(page);
+  await board.fromMenu('Sets and points');
+  await expect(page.getByLabel('Points in a set')).toHaveValue('21');
+  await page.getByLabel('Sets to win').fill('1');
+  await page.getByLabel('Points in a set').fill('3');
+  await board.confirm('Save');
+  await board.play('AAA');
+  await expect(page).toHaveURL(/\/result$/);
 });

@@ -68,3 +68,9 @@ export class Lineup {
 }
 
 export const reportPreview = (page: Page) => page.frameLocator('iframe').locator('body');
+
+/** On Match setup or Quick match, for a format that has no chip. */
+export async function pickFormat(page: Page, name: string) {
+  await page.getByRole('button', { name: 'More formats' }).click();
+  await page.getByRole('dialog', { name: 'Match format' }).getByRole('radio', { name }).click();
+}
