@@ -72,7 +72,9 @@ function hasSimilarHue(a: string, b: string): boolean {
 /** The default colour of `side`, or the other default if that resembles `opponentColour`. */
 export function getDistinctTeamColour(side: 'A' | 'B', opponentColour: string): string {
   const preferred = DEFAULT_TEAM_COLOURS[side];
-  return hasSimilarHue(preferred, opponentColour) ? DEFAULT_TEAM_COLOURS[side === 'A' ? 'B' : 'A'] : preferred;
+  return hasSimilarHue(preferred, opponentColour)
+    ? DEFAULT_TEAM_COLOURS[side === 'A' ? 'B' : 'A']
+    : preferred;
 }
 
 /** A colour for the nth new team, going round the set. */

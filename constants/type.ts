@@ -24,5 +24,8 @@ export type TextVariant = keyof typeof TYPE;
 /** The font size and line height of `variant`, multiplied by `scale`. */
 export function scaleType(variant: TextVariant, scale: number) {
   const type = TYPE[variant];
-  return { fontSize: type.fontSize * scale, ...('lineHeight' in type && { lineHeight: type.lineHeight * scale }) };
+  return {
+    fontSize: type.fontSize * scale,
+    ...('lineHeight' in type && { lineHeight: type.lineHeight * scale }),
+  };
 }

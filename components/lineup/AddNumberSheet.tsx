@@ -31,7 +31,14 @@ export function AddNumberSheet({ team, onAdd, onClose }: Props) {
       subtitle={team.name}
       footer={<Button variant="primary" label={t('common.add')} onPress={addNumber} />}
     >
-      <FormNumber control={control} name="number" label={t('match.latePlayer.number')} maxLength={2} autoFocus onSubmitEditing={() => addNumber()} />
+      <FormNumber
+        control={control}
+        name="number"
+        label={t('match.latePlayer.number')}
+        maxLength={2}
+        autoFocus
+        onSubmitEditing={() => addNumber()}
+      />
     </Sheet>
   );
 }

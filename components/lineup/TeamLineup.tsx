@@ -42,7 +42,8 @@ export function TeamLineup({ draft, side }: { draft: OpeningDraft; side: Side })
 
   const gapReasons = positions.flatMap((player, index) => {
     const starter = previous && state.openings[previous.set]?.lineups[side].positions[index];
-    const violation = player === null && typeof starter === 'number' && whyIneligible(state, side, starter);
+    const violation =
+      player === null && typeof starter === 'number' && whyIneligible(state, side, starter);
     return violation ? getViolationText(t, violation) : [];
   });
   const closeSheet = () => setSheet(null);
@@ -79,7 +80,11 @@ export function TeamLineup({ draft, side }: { draft: OpeningDraft; side: Side })
       <Column style={styles.pane}>
         {gapReasons.length > 0 && <Notice kind="warning" message={gapReasons.join('\n')} />}
         {draft.canAddPlayers && format.rotates && isUnnamed && (
-          <Button icon="keypad-outline" label={t('lineup.typeNumbers')} onPress={() => setSheet('positions')} />
+          <Button
+            icon="keypad-outline"
+            label={t('lineup.typeNumbers')}
+            onPress={() => setSheet('positions')}
+          />
         )}
         <CourtPlaces
           format={format}
@@ -117,7 +122,12 @@ export function TeamLineup({ draft, side }: { draft: OpeningDraft; side: Side })
         </Row>
       </Column>
       <Column style={styles.pane}>
-        <Bench players={bench} onPress={fill} onDrop={drop} onAdd={canAddPlayer ? () => setSheet('addNumber') : undefined} />
+        <Bench
+          players={bench}
+          onPress={fill}
+          onDrop={drop}
+          onAdd={canAddPlayer ? () => setSheet('addNumber') : undefined}
+        />
         <Text variant="caption" tone="muted">
           {next < 0 ? t('lineup.fullHint') : fillHint}
         </Text>
@@ -137,7 +147,13 @@ export function TeamLineup({ draft, side }: { draft: OpeningDraft; side: Side })
           onClose={closeSheet}
         />
       )}
-      {sheet === 'addNumber' && <AddNumberSheet team={team} onAdd={(number) => draft.addPlayer(side, number)} onClose={closeSheet} />}
+      {sheet === 'addNumber' && (
+        <AddNumberSheet
+          team={team}
+          onAdd={(number) => draft.addPlayer(side, number)}
+          onClose={closeSheet}
+        />
+      )}
     </Row>
   );
 }

@@ -20,7 +20,9 @@ type Props = {
 /** One number field for each position, laid out as on a coach's lineup sheet. */
 export function TypedLineupSheet({ format, teamName, positions, onChange, onClose }: Props) {
   const { t } = useWords();
-  const { control, handleSubmit, setFocus } = useSchemaForm(matchShirtsSchema, { shirts: [...positions] });
+  const { control, handleSubmit, setFocus } = useSchemaForm(matchShirtsSchema, {
+    shirts: [...positions],
+  });
   const { isDirty, errors } = useFormState({ control });
   const error = positions.map((_, index) => errors.shirts?.[index]?.message).find(Boolean);
 

@@ -38,7 +38,9 @@ export function firstDraft(state: MatchState): Draft {
 }
 
 const isEditForTeam = ({ teams, format }: MatchState, side: Side, { teamId, lineup }: LineupEdit) =>
-  !format.scoreOnly && teamId === teams[side].id && lineup.positions.length === format.playersOnCourt;
+  !format.scoreOnly &&
+  teamId === teams[side].id &&
+  lineup.positions.length === format.playersOnCourt;
 
 /** Returns `state` with the shirt numbers typed in `edits` on its rosters. */
 export function applyTypedNumbers(state: MatchState, edits: OpeningEdits): MatchState {
@@ -46,7 +48,11 @@ export function applyTypedNumbers(state: MatchState, edits: OpeningEdits): Match
     const edit = edits.lineups[side];
     if (!edit?.typedNumbers || !isEditForTeam(current, side, edit)) return current;
     const team = current.teams[side];
-    const teams = withSide(current.teams, side, edit.replacesRoster ? { ...team, players: [] } : team);
+    const teams = withSide(
+      current.teams,
+      side,
+      edit.replacesRoster ? { ...team, players: [] } : team,
+    );
     return withTypedPlayers(updated(current, { teams }), side, edit.typedNumbers);
   }, state);
 }

@@ -7,7 +7,15 @@ import type { SetOpening } from '@/core/schemas/setup';
 import { MAX_ROSTER } from '@/core/schemas/team';
 import { getViolationText } from '@/lib/i18n/matchWords';
 import type { Translate } from '@/lib/i18n/translate';
-import { applyTypedNumbers, filled, firstDraft, reconcileLineup, type LineupDraft, type Positions, type Toss } from './draft';
+import {
+  applyTypedNumbers,
+  filled,
+  firstDraft,
+  reconcileLineup,
+  type LineupDraft,
+  type Positions,
+  type Toss,
+} from './draft';
 
 interface Options {
   matchState: MatchState;
@@ -22,7 +30,8 @@ interface Options {
 export type OpeningDraft = ReturnType<typeof createOpeningDraft>;
 
 function getLineupError(t: Translate, state: MatchState, side: Side, lineup: LineupDraft) {
-  if (state.teams[side].players.length > MAX_ROSTER) return t('refusal.rosterFull', { limit: MAX_ROSTER });
+  if (state.teams[side].players.length > MAX_ROSTER)
+    return t('refusal.rosterFull', { limit: MAX_ROSTER });
   const positions = filled(lineup.positions);
   const violation = checkLineup(state, side, { ...lineup, positions });
   if (violation) return getViolationText(t, violation);
@@ -32,14 +41,18 @@ function getLineupError(t: Translate, state: MatchState, side: Side, lineup: Lin
 /** Applies `edits` to the default lineups and toss, and reports further edits to `onChange`. */
 export function createOpeningDraft(t: Translate, options: Options) {
   const { matchState, edits, onChange, recordedOpening, sidesWithoutRoster = [] } = options;
-  const state = recordedOpening ? withoutHindsight(matchState) : applyTypedNumbers(matchState, edits);
+  const state = recordedOpening
+    ? withoutHindsight(matchState)
+    : applyTypedNumbers(matchState, edits);
   const { lineups: defaultLineups, ...defaultToss } = recordedOpening ?? firstDraft(matchState);
   const toss = { ...defaultToss, ...edits.toss };
 
   const lineupEdits = bySide((side): LineupEdit => {
     const edit = edits.lineups[side];
     const lineup = edit && reconcileLineup(state, side, edit);
-    return lineup ? { ...edit, lineup } : { teamId: state.teams[side].id, lineup: defaultLineups[side] };
+    return lineup
+      ? { ...edit, lineup }
+      : { teamId: state.teams[side].id, lineup: defaultLineups[side] };
   });
   const lineups = bySide((side) => lineupEdits[side].lineup);
   const hasLineupEdits = !dequal(lineups, defaultLineups);
@@ -51,10 +64,14 @@ export function createOpeningDraft(t: Translate, options: Options) {
   const errors = bySide((side) => getLineupError(t, state, side, lineups[side]));
   const invalidSide = SIDES.find((side) => errors[side]) ?? null;
   const validationError =
-    invalidSide && t('lineup.problem', { team: state.teams[invalidSide].name, reason: errors[invalidSide] ?? '' });
+    invalidSide &&
+    t('lineup.problem', { team: state.teams[invalidSide].name, reason: errors[invalidSide] ?? '' });
 
   function updateSide(side: Side, change: Partial<LineupEdit>) {
-    onChange({ ...edits, lineups: { ...edits.lineups, [side]: { ...lineupEdits[side], ...change } } });
+    onChange({
+      ...edits,
+      lineups: { ...edits.lineups, [side]: { ...lineupEdits[side], ...change } },
+    });
   }
 
   /** A typed number that `positions` overwrites was a mistake, so it does not stay on the bench. */
@@ -64,7 +81,10 @@ export function createOpeningDraft(t: Translate, options: Options) {
     const liberos = lineup.liberos.filter((number) => !positions.includes(number));
     updateSide(side, {
       lineup: { positions, liberos },
-      typedNumbers: [...new Set([...filled(positions), ...liberos, ...benchNumbers])].slice(0, MAX_ROSTER),
+      typedNumbers: [...new Set([...filled(positions), ...liberos, ...benchNumbers])].slice(
+        0,
+        MAX_ROSTER,
+      ),
       replacesRoster: sidesWithoutRoster.includes(side),
     });
   }
@@ -82,7 +102,8 @@ export function createOpeningDraft(t: Translate, options: Options) {
     hasLineupEdits,
     isDirty: hasLineupEdits || !dequal(toss, defaultToss),
     canAddPlayers: !recordedOpening,
-    hasPlaceholderRoster: (side: Side) => sidesWithoutRoster.includes(side) && !lineupEdits[side].replacesRoster,
+    hasPlaceholderRoster: (side: Side) =>
+      sidesWithoutRoster.includes(side) && !lineupEdits[side].replacesRoster,
     typePositions,
     addPlayer: (side: Side, number: number) =>
       updateSide(side, { typedNumbers: [...(lineupEdits[side].typedNumbers ?? []), number] }),

@@ -74,7 +74,11 @@ function Board({ id, match }: Props) {
     </>
   );
   if (state.format.scoreOnly || hidesPlayers) {
-    return <ScoreOnlyBoard {...desk} onPoint={givePoint} shield={shield}>{overlays}</ScoreOnlyBoard>;
+    return (
+      <ScoreOnlyBoard {...desk} onPoint={givePoint} shield={shield}>
+        {overlays}
+      </ScoreOnlyBoard>
+    );
   }
 
   const controlsOf = (side: Side) => (

@@ -103,7 +103,12 @@ export function ResultScreen({ id, match }: { id: string; match: Match }) {
           onPress={() => router.dismissTo(`/tournament/${tournament.id}`)}
         />
       )}
-      <Button variant="quiet" icon="create-outline" label={t('match.names.title')} onPress={() => setSheet('names')} />
+      <Button
+        variant="quiet"
+        icon="create-outline"
+        label={t('match.names.title')}
+        onPress={() => setSheet('names')}
+      />
       <WhoLed teams={state.teams} sets={sets} />
       {isPainted && (
         <>

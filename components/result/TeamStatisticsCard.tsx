@@ -65,23 +65,25 @@ export function TeamStatisticsCard({ name, team }: { name: string; team: TeamSta
             </Column>
           ))}
         </Row>
-        {rows.length > 0 && <View role="table" aria-label={name}>
-          <Row role="row" gap="xs" style={line}>
-            {COLUMNS.map((column) => (
-              <Text
-                key={column}
-                role="columnheader"
-                variant={isNarrow ? 'caption' : 'label'}
-                tone="muted"
-                maxFontSizeMultiplier={1.1}
-                style={[styles.heading, isNarrow && styles.smaller, styles[column]]}
-              >
-                {t(`stats.${column}`)}
-              </Text>
-            ))}
-          </Row>
-          {rows}
-        </View>}
+        {rows.length > 0 && (
+          <View role="table" aria-label={name}>
+            <Row role="row" gap="xs" style={line}>
+              {COLUMNS.map((column) => (
+                <Text
+                  key={column}
+                  role="columnheader"
+                  variant={isNarrow ? 'caption' : 'label'}
+                  tone="muted"
+                  maxFontSizeMultiplier={1.1}
+                  style={[styles.heading, isNarrow && styles.smaller, styles[column]]}
+                >
+                  {t(`stats.${column}`)}
+                </Text>
+              ))}
+            </Row>
+            {rows}
+          </View>
+        )}
       </Card>
     </>
   );

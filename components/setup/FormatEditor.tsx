@@ -1,6 +1,16 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { Card, Chip, ChoiceSheet, Divider, Field, Icon, ListRow, Row, SwitchRow } from '@/components/ui';
+import {
+  Card,
+  Chip,
+  ChoiceSheet,
+  Divider,
+  Field,
+  Icon,
+  ListRow,
+  Row,
+  SwitchRow,
+} from '@/components/ui';
 import { SPACE } from '@/constants/layout';
 import { hasSameRules, PRESETS } from '@/core/match/presets';
 import type { MatchFormat } from '@/core/schemas/format';
@@ -47,9 +57,21 @@ export function FormatEditor({ value, onChange, label, fixedDiscipline }: Props)
       <Field label={title}>
         <Row wrap role="radiogroup" aria-label={title} style={styles.presets}>
           {chips.map((option) => (
-            <Chip key={option.key} role="radio" label={option.label} selected={option === selected} onPress={() => selectRules(option.format)} />
+            <Chip
+              key={option.key}
+              role="radio"
+              label={option.label}
+              selected={option === selected}
+              onPress={() => selectRules(option.format)}
+            />
           ))}
-          {chips.length < options.length && <Chip icon="ellipsis-horizontal" label={t('format.more')} onPress={() => setSheet('formats')} />}
+          {chips.length < options.length && (
+            <Chip
+              icon="ellipsis-horizontal"
+              label={t('format.more')}
+              onPress={() => setSheet('formats')}
+            />
+          )}
         </Row>
         <Card style={styles.summary}>
           <ListRow

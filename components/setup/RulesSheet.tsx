@@ -24,8 +24,17 @@ export function RulesSheet({ format, onChange, onClose }: Props) {
   });
 
   function renderNumber(name: RuleField) {
-    const isOptional = [null, undefined].some((empty) => matchFormatSchema.shape[name].safeParse(empty).success);
-    return <NumberRow control={control} name={name} label={t(`format.field.${name}`)} placeholder={isOptional ? t('format.none') : undefined} />;
+    const isOptional = [null, undefined].some(
+      (empty) => matchFormatSchema.shape[name].safeParse(empty).success,
+    );
+    return (
+      <NumberRow
+        control={control}
+        name={name}
+        label={t(`format.field.${name}`)}
+        placeholder={isOptional ? t('format.none') : undefined}
+      />
+    );
   }
 
   const renderSwitch = (name: RuleField) => (
@@ -63,7 +72,12 @@ export function RulesSheet({ format, onChange, onClose }: Props) {
         <>
           <SectionTitle title={t('format.group.players')} />
           {renderNumber('playersOnCourt')}
-          <NumberRow control={control} name="minPlayersOnCourt" label={t('format.field.minPlayersOnCourt')} placeholder={t('format.same')} />
+          <NumberRow
+            control={control}
+            name="minPlayersOnCourt"
+            label={t('format.field.minPlayersOnCourt')}
+            placeholder={t('format.same')}
+          />
           {renderNumber('maxLiberos')}
           {renderSwitch('rotates')}
           {renderSwitch('pairedSubs')}

@@ -61,10 +61,17 @@ export function SetupScreen({ initial, subtitle, fixture }: Props) {
     });
 
   if (showsLineups) {
-    return <LineupScreen draft={draft} onStart={createStartHandler(draft.opening)} onBack={() => setShowsLineups(false)} />;
+    return (
+      <LineupScreen
+        draft={draft}
+        onStart={createStartHandler(draft.opening)}
+        onBack={() => setShowsLineups(false)}
+      />
+    );
   }
 
-  const violation = !format.scoreOnly && (checkRoster(teams.A.players) ?? checkRoster(teams.B.players));
+  const violation =
+    !format.scoreOnly && (checkRoster(teams.A.players) ?? checkRoster(teams.B.players));
   const rosterError = violation && getViolationText(t, violation);
   const canSkipLineups = !!fixture || !!format.scoreOnly;
   const getPlayerCount = (side: Side) => draft.state.teams[side].players.length;
@@ -99,7 +106,13 @@ export function SetupScreen({ initial, subtitle, fixture }: Props) {
     <Screen title={t('setup.title')} subtitle={subtitle} footer={footer}>
       <SectionTitle title={t('tabs.teams')} />
       {SIDES.map((side) => (
-        <TeamCard key={side} control={control} side={side} fixed={!!fixture} playerCount={getPlayerCount(side)} />
+        <TeamCard
+          key={side}
+          control={control}
+          side={side}
+          fixed={!!fixture}
+          playerCount={getPlayerCount(side)}
+        />
       ))}
       {canSkipLineups && (
         <SideChoice

@@ -63,8 +63,14 @@ export function TeamCard({ control, side, fixed, playerCount }: Props) {
         </Row>
       )}
       {playerCount < getMinPlayers(format) && (
-        <Notice kind="warning" message={t('setup.shortRoster', { players: playerCount, needed: getMinPlayers(format) })}>
-          <Button label={t('setup.playShortHanded')} onPress={() => setFormat({ ...format, minPlayersOnCourt: Math.max(1, playerCount) })} />
+        <Notice
+          kind="warning"
+          message={t('setup.shortRoster', { players: playerCount, needed: getMinPlayers(format) })}
+        >
+          <Button
+            label={t('setup.playShortHanded')}
+            onPress={() => setFormat({ ...format, minPlayersOnCourt: Math.max(1, playerCount) })}
+          />
         </Notice>
       )}
       {numbering && (

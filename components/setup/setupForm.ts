@@ -40,7 +40,10 @@ export const knownTeam = ({ id, name, colour }: TeamBadge, players: Player[] = [
 
 /** A team left unnamed is "Team A", and its captain is the roster's unless another was chosen. */
 export function enteredTeam(t: Translate, side: Side, entry: TeamEntry, format: MatchFormat) {
-  const team = teamForMatch({ ...entry, name: entry.name.trim() || t(`setup.team${side}`) }, format);
+  const team = teamForMatch(
+    { ...entry, name: entry.name.trim() || t(`setup.team${side}`) },
+    format,
+  );
   const chosen = team.players.find(({ number }) => number === entry.captain);
   return { ...team, captain: chosen?.number ?? team.captain };
 }
@@ -49,7 +52,9 @@ export function enteredTeam(t: Translate, side: Side, entry: TeamEntry, format: 
 export function enteredMatch(t: Translate, format: MatchFormat, entries: Sides<TeamEntry>) {
   const teams = bySide((side) => {
     const entry = entries[side];
-    const colour = entry.typed ? getDistinctTeamColour(side, entries[opponentOf(side)].colour) : entry.colour;
+    const colour = entry.typed
+      ? getDistinctTeamColour(side, entries[opponentOf(side)].colour)
+      : entry.colour;
     return enteredTeam(t, side, { ...entry, colour }, format);
   });
   return unstartedMatch({ format, teams });

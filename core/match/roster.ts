@@ -19,16 +19,25 @@ function parsePlayerNames(teamName: string, { playersOnCourt }: MatchFormat): st
 }
 
 /** Gives the first of `players` the names in the team's `name`, unless any player has one. */
-export function fillPlayerNames({ name, players }: Pick<MatchTeam, 'name' | 'players'>, format: MatchFormat): RosterEntry[] {
+export function fillPlayerNames(
+  { name, players }: Pick<MatchTeam, 'name' | 'players'>,
+  format: MatchFormat,
+): RosterEntry[] {
   if (players.some((player) => player.name)) return players;
   const names = parsePlayerNames(name, format);
   return players.map((player, index) => ({ ...player, name: names[index] ?? '' }));
 }
 
-export const createUnnamedPlayer = (number: number): RosterEntry => ({ number, name: '', libero: false });
+export const createUnnamedPlayer = (number: number): RosterEntry => ({
+  number,
+  name: '',
+  libero: false,
+});
 
 function createNumberedRoster(name: string, format: MatchFormat): RosterEntry[] {
-  const players = Array.from({ length: numberedSquadSize(format) }, (_, index) => createUnnamedPlayer(index + 1));
+  const players = Array.from({ length: numberedSquadSize(format) }, (_, index) =>
+    createUnnamedPlayer(index + 1),
+  );
   return fillPlayerNames({ name, players }, format);
 }
 

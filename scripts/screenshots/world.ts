@@ -99,7 +99,11 @@ async function refereeMatches(api: Api, { teams }: Names) {
   const elsewhere = (table: Table) => new Table(table.log, randomUUID()).play('BB').log;
 
   const player = teams[0]?.players[0]?.number ?? 0;
-  const leaveCourt = { type: 'shortHanded', team: 'A', payload: { kind: 'leave', player } } as const;
+  const leaveCourt = {
+    type: 'shortHanded',
+    team: 'A',
+    payload: { kind: 'leave', player },
+  } as const;
 
   const agreed = begin('indoor', teams).play('AAB');
   const disputed = endingAt(mergeEvents(agreed.play('AAA').log, elsewhere(agreed)), Date.now());
@@ -112,8 +116,14 @@ async function refereeMatches(api: Api, { teams }: Names) {
     interval: await upload(api, begin('indoor', teams).playTo(25, 21).log),
     beach: await upload(api, begin('beach', teams).playTo(20, 15).log),
     snow: await upload(api, begin('snow', teams).winSets('AB').log),
-    scoreOnly: await upload(api, begin(TIMED_SCORE_ONLY, teams).playTo(25, 21).nextSet().playTo(18, 16).log),
-    shortHanded: await upload(api, begin(TIMED_SHORT_HANDED, teams).playTo(8, 6).press(leaveCourt).log),
+    scoreOnly: await upload(
+      api,
+      begin(TIMED_SCORE_ONLY, teams).playTo(25, 21).nextSet().playTo(18, 16).log,
+    ),
+    shortHanded: await upload(
+      api,
+      begin(TIMED_SHORT_HANDED, teams).playTo(8, 6).press(leaveCourt).log,
+    ),
     heat: await upload(api, heat().log),
     endedHeat: await upload(api, heat().press({ type: 'setEnd', payload: { kind: 'time' } }).log),
   };

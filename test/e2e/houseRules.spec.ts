@@ -139,7 +139,10 @@ test.describe('from Quick match to the PDF and the public page', () => {
 });
 
 test('the set summary counts exceptional substitutions separately', async ({ page }) => {
-  const substituted = [1, 2, 3, 4, 5, 6].reduce((table, starter) => table.sub('A', starter + 6, starter), start());
+  const substituted = [1, 2, 3, 4, 5, 6].reduce(
+    (table, starter) => table.sub('A', starter + 6, starter),
+    start(),
+  );
   const board = await boardAt(page, substituted.sub('A', 1, 8, true).winSets('A'));
   await expect(board.setSummary).toContainText(/6\s*Substitutions\s*0\s*1\s*Exceptional\s*0/);
 });

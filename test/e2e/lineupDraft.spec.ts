@@ -74,7 +74,9 @@ test.describe('the lineup screen between sets', () => {
     return board;
   }
 
-  test('keeps an edited lineup over a restart, and the scoreboard starts the set with it', async ({ page }) => {
+  test('keeps an edited lineup over a restart, and the scoreboard starts the set with it', async ({
+    page,
+  }) => {
     const board = await openLineups(page);
     await button(page, 'Rotate').click();
     await button(page, 'Back').click();

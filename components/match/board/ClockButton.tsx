@@ -18,7 +18,8 @@ export function ClockButton(props: Props) {
   const { t } = useWords();
   const { clock, scale, press } = props;
   const seconds = Math.ceil(clock.remainingMs / 1000);
-  if (clock.runningSince) return <RunningClock {...props} since={clock.runningSince} seconds={seconds} />;
+  if (clock.runningSince)
+    return <RunningClock {...props} since={clock.runningSince} seconds={seconds} />;
   return (
     <ClockFace
       label={t('match.clock.resume')}
@@ -31,16 +32,39 @@ export function ClockButton(props: Props) {
   );
 }
 
-function RunningClock({ match, press, open, scale, since, seconds }: Props & { since: string; seconds: number }) {
+function RunningClock({
+  match,
+  press,
+  open,
+  scale,
+  since,
+  seconds,
+}: Props & { since: string; seconds: number }) {
   const { t } = useWords();
   const secondsLeft = useCountdown(since, seconds);
   useAnnouncement(secondsLeft === 0 ? t('event.setEnd.time') : undefined);
   if (secondsLeft > 0) {
     const pauseClock = () => press({ type: 'clock', payload: { kind: 'pause' } });
-    return <ClockFace label={t('match.clock.pause')} icon="pause" seconds={secondsLeft} scale={scale} onPress={pauseClock} />;
+    return (
+      <ClockFace
+        label={t('match.clock.pause')}
+        icon="pause"
+        seconds={secondsLeft}
+        scale={scale}
+        onPress={pauseClock}
+      />
+    );
   }
   const ending = match.state.format.timeLimit?.scope === 'match' ? 'matchTime' : 'time';
-  return <ClockFace label={t('match.clock.end')} seconds={0} scale={scale} isHighlighted onPress={() => open({ kind: 'ending', ending })} />;
+  return (
+    <ClockFace
+      label={t('match.clock.end')}
+      seconds={0}
+      scale={scale}
+      isHighlighted
+      onPress={() => open({ kind: 'ending', ending })}
+    />
+  );
 }
 
 type FaceProps = {
@@ -58,10 +82,19 @@ function ClockFace({ label, icon, seconds, scale, isHighlighted, onPress }: Face
   const colour = isHighlighted ? palette.onAccent : palette.text;
   const backgroundColor = isHighlighted ? palette.accentFill : palette.raised;
   return (
-    <Touchable aria-label={dotted(label, clockText(seconds))} onPress={onPress} style={[styles.button, { backgroundColor, minWidth: 92 * scale }]}>
+    <Touchable
+      aria-label={dotted(label, clockText(seconds))}
+      onPress={onPress}
+      style={[styles.button, { backgroundColor, minWidth: 92 * scale }]}
+    >
       <Row gap="xs">
         {icon && <Icon name={icon} size={16 * scale} colour={colour} />}
-        <Text variant="score" colour={colour} allowFontScaling={false} style={scaleType(icon ? 'score' : 'heading', scale)}>
+        <Text
+          variant="score"
+          colour={colour}
+          allowFontScaling={false}
+          style={scaleType(icon ? 'score' : 'heading', scale)}
+        >
           {clockText(seconds)}
         </Text>
       </Row>
@@ -75,5 +108,10 @@ function ClockFace({ label, icon, seconds, scale, isHighlighted, onPress }: Face
 }
 
 const styles = StyleSheet.create({
-  button: { alignItems: 'center', justifyContent: 'center', paddingHorizontal: SPACE.sm, borderRadius: RADIUS.card },
+  button: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: SPACE.sm,
+    borderRadius: RADIUS.card,
+  },
 });

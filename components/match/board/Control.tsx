@@ -18,7 +18,15 @@ type Props = Pick<TouchableProps, 'onPress' | 'disabledReason'> & {
 };
 
 /** A button of the scoreboard: a picture over a word, or a word over a count. */
-export function Control({ label, team, picture, detail, scale = 1, onPress, disabledReason }: Props) {
+export function Control({
+  label,
+  team,
+  picture,
+  detail,
+  scale = 1,
+  onPress,
+  disabledReason,
+}: Props) {
   const palette = usePalette();
   return (
     <Touchable

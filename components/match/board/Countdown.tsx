@@ -9,7 +9,13 @@ type Props = Pick<Pause, 'since' | 'seconds'> & { colour: string; scale?: number
 export function Countdown({ since, seconds, colour, scale = 1 }: Props) {
   const secondsLeft = useCountdown(since, seconds);
   return (
-    <Text role="timer" variant="score" colour={colour} allowFontScaling={false} style={scaleType('score', scale)}>
+    <Text
+      role="timer"
+      variant="score"
+      colour={colour}
+      allowFontScaling={false}
+      style={scaleType('score', scale)}
+    >
       {clockText(secondsLeft)}
     </Text>
   );

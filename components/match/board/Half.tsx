@@ -106,7 +106,9 @@ export function Half(props: Props) {
               {part}
             </Text>
           )}
-          {setsToWin && <SetDots won={setsWon} needed={setsToWin} colour={colour} scale={scale * scale} />}
+          {setsToWin && (
+            <SetDots won={setsWon} needed={setsToWin} colour={colour} scale={scale * scale} />
+          )}
         </View>
         <View style={[styles.centre, room.width === 0 && styles.unmeasured]}>
           <Animated.View key={points} style={!isStill && motion.pop}>

@@ -8,7 +8,10 @@ import { ONE_LINE } from './fit';
 
 type Scaled = { scale: number };
 
-const getTagSize = (height: number, scale: number) => ({ height: height * scale, paddingHorizontal: SPACE.sm * scale });
+const getTagSize = (height: number, scale: number) => ({
+  height: height * scale,
+  paddingHorizontal: SPACE.sm * scale,
+});
 
 /** Who serves, on a half of this colour. */
 export function ServeTag({ label, colour, scale }: Scaled & { label: string; colour: string }) {
@@ -17,7 +20,13 @@ export function ServeTag({ label, colour, scale }: Scaled & { label: string; col
   return (
     <Row gap="xs" style={[styles.tag, getTagSize(26, scale), { backgroundColor }]}>
       <Ball size={16 * scale} colour={ink} />
-      <Text variant="label" colour={ink} {...ONE_LINE} maxFontSizeMultiplier={1} style={scaleType('label', scale)}>
+      <Text
+        variant="label"
+        colour={ink}
+        {...ONE_LINE}
+        maxFontSizeMultiplier={1}
+        style={scaleType('label', scale)}
+      >
         {label}
       </Text>
     </Row>
@@ -28,15 +37,32 @@ export function ServeTag({ label, colour, scale }: Scaled & { label: string; col
 export function StakeTag({ label, scale }: Scaled & { label: string }) {
   const { accentFill, onAccent } = usePalette();
   return (
-    <Row style={[styles.tag, styles.stake, getTagSize(22, scale), { backgroundColor: accentFill, borderColor: onAccent }]}>
-      <Text variant="section" colour={onAccent} {...ONE_LINE} style={[styles.slanted, scaleType('section', scale)]}>
+    <Row
+      style={[
+        styles.tag,
+        styles.stake,
+        getTagSize(22, scale),
+        { backgroundColor: accentFill, borderColor: onAccent },
+      ]}
+    >
+      <Text
+        variant="section"
+        colour={onAccent}
+        {...ONE_LINE}
+        style={[styles.slanted, scaleType('section', scale)]}
+      >
         {label}
       </Text>
     </Row>
   );
 }
 
-export function SetDots({ won, needed, colour, scale }: Scaled & { won: number; needed: number; colour: string }) {
+export function SetDots({
+  won,
+  needed,
+  colour,
+  scale,
+}: Scaled & { won: number; needed: number; colour: string }) {
   const ink = inkOn(colour);
   const size = { width: 11 * scale, height: 11 * scale, borderWidth: 1.5 * scale };
   return (

@@ -24,14 +24,16 @@ type Props = {
 export function Place({ layout, size, side, index, player, name, isLibero, serves, open }: Props) {
   const { t } = useWords();
   const position = POSITION_NAMES[index] ?? '';
-  const who = player === null ? t('lineup.empty') : dotted(
-    isLibero ? t('common.liberoNumber', { number: player }) : String(player),
-    name,
-  );
+  const who =
+    player === null
+      ? t('lineup.empty')
+      : dotted(isLibero ? t('common.liberoNumber', { number: player }) : String(player), name);
   return (
     <Touchable
       aria-label={t(layout === 'court' ? 'match.inPosition' : 'match.inOrder', { position, who })}
-      onPress={() => open(player === null ? { kind: 'emptyPosition', side } : { kind: 'player', side, player })}
+      onPress={() =>
+        open(player === null ? { kind: 'emptyPosition', side } : { kind: 'player', side, player })
+      }
       style={[styles.place, styles[layout]]}
     >
       <View style={layout !== 'across' && styles.beside}>

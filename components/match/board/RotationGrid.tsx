@@ -12,7 +12,11 @@ import { Place } from './Place';
 import { leftToRight, playerName } from './shown';
 
 /** The left court from above, row by row: V and IV, VI and III, I and II. The right is its half turn. */
-const LEFT_COURT_ROWS = [[4, 3], [5, 2], [0, 1]];
+const LEFT_COURT_ROWS = [
+  [4, 3],
+  [5, 2],
+  [0, 1],
+];
 
 type Props = { state: MatchState; open: OpenSheet };
 
@@ -20,7 +24,9 @@ type Props = { state: MatchState; open: OpenSheet };
 export function RotationGrid({ state, open }: Props) {
   const palette = usePalette();
   const [left, right] = leftToRight(state);
-  const leftOrder = LEFT_COURT_ROWS.filter((row) => Math.min(...row) < state.format.playersOnCourt).flat();
+  const leftOrder = LEFT_COURT_ROWS.filter(
+    (row) => Math.min(...row) < state.format.playersOnCourt,
+  ).flat();
   return (
     <Card style={styles.card}>
       <TeamCourt state={state} side={left} order={leftOrder} open={open} />

@@ -42,11 +42,18 @@ export function ScoreOnlyBoard({ onPoint, shield, children, ...context }: Props)
   const row = [styles.row, { gap }];
   const controlRow = [row, { height: control }];
 
-  const renderTimeout = (side: Side) => <TimeoutControl state={state} side={side} press={press} scale={statusScale} />;
+  const renderTimeout = (side: Side) => (
+    <TimeoutControl state={state} side={side} press={press} scale={statusScale} />
+  );
   return (
     <BoardScreen log={log}>
       <View style={sideways && [row, styles.centred]}>
-        <View style={[sideways && styles.fill, { paddingHorizontal: Math.max(SPACE.xs, SPACE.md - edge) }]}>
+        <View
+          style={[
+            sideways && styles.fill,
+            { paddingHorizontal: Math.max(SPACE.xs, SPACE.md - edge) },
+          ]}
+        >
           <MatchHeader id={id} match={match} open={open} />
         </View>
         <View style={sideways && styles.wide}>
@@ -72,7 +79,11 @@ export function ScoreOnlyBoard({ onPoint, shield, children, ...context }: Props)
             <UndoButton log={log} onPress={() => press({ type: 'undo' })} grow pressOnTouchEnd />
           </View>
           <View style={[styles.row, styles.fill]}>
-            {inInterval ? <StartSetButton {...context} /> : <SwapControl state={state} press={press} />}
+            {inInterval ? (
+              <StartSetButton {...context} />
+            ) : (
+              <SwapControl state={state} press={press} />
+            )}
           </View>
           {hasTimeouts && sideways && renderTimeout(right)}
         </View>

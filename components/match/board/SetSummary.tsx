@@ -52,10 +52,20 @@ export function SetSummary({ match }: { match: Match }) {
       {last && (
         <>
           <Text variant="heading" {...TWO_LINES}>
-            {effectText(t, teams, last.winner ? { ...last, kind: 'setWon', team: last.winner } : { ...last, kind: 'setDrawn' })}
+            {effectText(
+              t,
+              teams,
+              last.winner
+                ? { ...last, kind: 'setWon', team: last.winner }
+                : { ...last, kind: 'setDrawn' },
+            )}
           </Text>
           {tally(t('match.timeouts'), last.timeouts)}
-          {state.format.subsPerSet !== null && tally(t('match.substitutions'), last.substitutions.filter((made) => !made.exceptional))}
+          {state.format.subsPerSet !== null &&
+            tally(
+              t('match.substitutions'),
+              last.substitutions.filter((made) => !made.exceptional),
+            )}
           {exceptional.length > 0 && tally(t('match.exceptionalSubstitutions'), exceptional)}
         </>
       )}

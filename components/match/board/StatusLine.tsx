@@ -6,7 +6,7 @@ import { awaitedReplacement } from '@/core/match/eligibility';
 import { currentNotices, currentPause, type Pause } from '@/core/match/prompts';
 import type { Match } from '@/core/match/replay';
 import { scoreText } from '@/core/match/sides';
-import { effectText, entryText, teamNamedBy } from '@/lib/i18n/matchWords';
+import { effectText, entryText, getPauseText, teamNamedBy } from '@/lib/i18n/matchWords';
 import { dotted } from '@/lib/i18n/text';
 import type { Translate } from '@/lib/i18n/translate';
 import { useWords } from '@/lib/i18n/useWords';
@@ -22,9 +22,7 @@ function promptText(t: Translate, match: Match, pause: Pause | null) {
   return dotted(
     awaited && t('refusal.replaceFirst', { player: awaited.player }),
     ...currentNotices(match).map((effect) => effectText(t, teams, effect)),
-    pause?.team && t('event.timeout', { team: teams[pause.team].name }),
-    pause?.kind === 'technicalTimeout' && t('effect.technicalTimeout'),
-    pause?.kind === 'interval' && t('match.interval.name'),
+    pause && getPauseText(t, teams, pause),
   );
 }
 
@@ -55,13 +53,20 @@ export function StatusLine({ match, scale, isCompact, onHistory }: Props) {
     <Card
       role="group"
       aria-label={t('match.statusLine')}
-      style={[styles.line, { height: TOUCH * scale }, !!prompt && { backgroundColor: accentFill, borderColor: accentFill }]}
+      style={[
+        styles.line,
+        { height: TOUCH * scale },
+        !!prompt && { backgroundColor: accentFill, borderColor: accentFill },
+      ]}
     >
       {prompt ? (
         <>
-          {!isCompact && <Icon name={pause ? 'timer-outline' : 'megaphone-outline'} colour={onAccent} />}
+          {!isCompact && (
+            <Icon name={pause ? 'timer-outline' : 'megaphone-outline'} colour={onAccent} />
+          )}
           <Text
-            variant={promptVariant} style={scaleType(promptVariant, scale)}
+            variant={promptVariant}
+            style={scaleType(promptVariant, scale)}
             colour={onAccent}
             grow
             numberOfLines={2}
@@ -69,15 +74,34 @@ export function StatusLine({ match, scale, isCompact, onHistory }: Props) {
           >
             {prompt}
           </Text>
-          {pause && <Countdown since={pause.since} seconds={pause.seconds} colour={onAccent} scale={scale} />}
+          {pause && (
+            <Countdown
+              since={pause.since}
+              seconds={pause.seconds}
+              colour={onAccent}
+              scale={scale}
+            />
+          )}
         </>
       ) : (
         <>
           <TeamMark colour={side ? teams[side].colour : undefined} />
-          <Text variant="strong" tabular maxFontSizeMultiplier={1.3} style={[styles.score, scaleType('strong', scale)]}>
+          <Text
+            variant="strong"
+            tabular
+            maxFontSizeMultiplier={1.3}
+            style={[styles.score, scaleType('strong', scale)]}
+          >
             {scoreText(entry.score, left)}
           </Text>
-          <Text variant="caption" tone="muted" grow numberOfLines={2} maxFontSizeMultiplier={1.2} style={scaleType('caption', scale)}>
+          <Text
+            variant="caption"
+            tone="muted"
+            grow
+            numberOfLines={2}
+            maxFontSizeMultiplier={1.2}
+            style={scaleType('caption', scale)}
+          >
             {entryText(t, teams, entry)}
           </Text>
         </>

@@ -14,7 +14,12 @@ export function StatusRow({ match, press, open, scale = 1 }: Props) {
   return (
     <Row style={{ gap, alignItems: 'stretch' }}>
       <Column grow>
-        <StatusLine match={match} scale={scale} isCompact={!!clock} onHistory={() => open({ kind: 'history' })} />
+        <StatusLine
+          match={match}
+          scale={scale}
+          isCompact={!!clock}
+          onHistory={() => open({ kind: 'history' })}
+        />
       </Column>
       {clock && <ClockButton clock={clock} scale={scale} match={match} press={press} open={open} />}
     </Row>

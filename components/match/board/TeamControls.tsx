@@ -29,12 +29,20 @@ export function TeamControls({ state, side, press, open }: Props) {
   );
 }
 
-export function TimeoutControl({ state, side, press, scale }: Omit<Props, 'open'> & { scale?: number }) {
+export function TimeoutControl({
+  state,
+  side,
+  press,
+  scale,
+}: Omit<Props, 'open'> & { scale?: number }) {
   const { t } = useWords();
   return (
     <Control
       label={t('eventType.timeout')}
-      detail={t('match.used', { used: state.courts[side].timeouts, limit: state.format.timeoutsPerSet })}
+      detail={t('match.used', {
+        used: state.courts[side].timeouts,
+        limit: state.format.timeoutsPerSet,
+      })}
       team={state.teams[side].name}
       scale={scale}
       disabledReason={getDisabledReason(t, state, { type: 'timeout', team: side })}

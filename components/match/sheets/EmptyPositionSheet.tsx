@@ -15,11 +15,18 @@ export function EmptyPositionSheet({ side, ...context }: Desk & { side: Side }) 
   const { state } = context.match;
   const [selected, setSelected] = useState<number>();
 
-  const createAction = (player: number): Action => ({ type: 'shortHanded', team: side, payload: { kind: 'enter', player } });
+  const createAction = (player: number): Action => ({
+    type: 'shortHanded',
+    team: side,
+    payload: { kind: 'enter', player },
+  });
   const getEntryError = (player: number) =>
     getDisabledReason(t, withTypedPlayers(state, side, [player]), createAction(player));
   const saveEntry = (player: number) =>
-    finish(context, [...listAddPlayerActions(state, withTypedPlayers(state, side, [player])), createAction(player)]);
+    finish(context, [
+      ...listAddPlayerActions(state, withTypedPlayers(state, side, [player])),
+      createAction(player),
+    ]);
 
   return (
     <Sheet
@@ -31,12 +38,20 @@ export function EmptyPositionSheet({ side, ...context }: Desk & { side: Side }) 
         <Button
           variant="primary"
           label={t('match.shortHanded.confirm')}
-          disabledReason={selected === undefined ? t('match.shortHanded.pick') : getEntryError(selected)}
+          disabledReason={
+            selected === undefined ? t('match.shortHanded.pick') : getEntryError(selected)
+          }
           onPress={() => selected !== undefined && saveEntry(selected)}
         />
       }
     >
-      <IncomingPlayerPicker state={state} side={side} value={selected} onChange={setSelected} getDisabledReason={getEntryError} />
+      <IncomingPlayerPicker
+        state={state}
+        side={side}
+        value={selected}
+        onChange={setSelected}
+        getDisabledReason={getEntryError}
+      />
     </Sheet>
   );
 }

@@ -24,7 +24,15 @@ export function IncomingPlayerPicker({ state, side, value, onChange, getDisabled
   return (
     <>
       {hasBench && (
-        <PlayerPicker label={t('match.sub.on')} state={state} side={side} players={bench} value={value} onChange={onChange} whyNot={getDisabledReason} />
+        <PlayerPicker
+          label={t('match.sub.on')}
+          state={state}
+          side={side}
+          players={bench}
+          value={value}
+          onChange={onChange}
+          whyNot={getDisabledReason}
+        />
       )}
       {isTyping || !hasBench ? (
         <NumberField
@@ -37,7 +45,12 @@ export function IncomingPlayerPicker({ state, side, value, onChange, getDisabled
           onChange={(typed) => onChange(shirtNumberSchema.safeParse(typed).data)}
         />
       ) : (
-        <Button variant="quiet" icon="keypad-outline" label={t('match.sub.otherNumber')} onPress={() => setTyping(true)} />
+        <Button
+          variant="quiet"
+          icon="keypad-outline"
+          label={t('match.sub.otherNumber')}
+          onPress={() => setTyping(true)}
+        />
       )}
     </>
   );

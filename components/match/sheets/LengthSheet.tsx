@@ -10,7 +10,11 @@ import { ChangeSheet } from './ChangeSheet';
 /** Changes the number of sets and their length during a match. */
 export function LengthSheet(context: Desk) {
   const { t } = useWords();
-  const { control } = useSchemaForm(rulesFormSchema, toRulesFormValues(context.match.state.format), 'onChange');
+  const { control } = useSchemaForm(
+    rulesFormSchema,
+    toRulesFormValues(context.match.state.format),
+    'onChange',
+  );
   const { isDirty } = useFormState({ control });
   const format = rulesFormSchema.safeParse(useWatch({ control })).data;
   return (

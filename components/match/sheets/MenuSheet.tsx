@@ -1,5 +1,14 @@
 import { Platform, View } from 'react-native';
-import { attempt, Divider, goBack, ListRow, Sheet, SwitchRow, Text, type IconName } from '@/components/ui';
+import {
+  attempt,
+  Divider,
+  goBack,
+  ListRow,
+  Sheet,
+  SwitchRow,
+  Text,
+  type IconName,
+} from '@/components/ui';
 import { useWords } from '@/lib/i18n/useWords';
 import { useMatchPreferences } from '@/store/scorerHooks';
 import { useStores } from '@/store/StoresProvider';
@@ -22,7 +31,9 @@ export function MenuSheet({ id, match: { state }, open, close }: Desk) {
   const { scorer } = useStores();
   const hidesPlayers = !!useMatchPreferences(id)?.hidesPlayers;
   const { scoreOnly, timeLimit } = state.format;
-  const endings = ENDINGS.filter(([ending]) => ending !== 'matchTime' || timeLimit?.scope === 'match');
+  const endings = ENDINGS.filter(
+    ([ending]) => ending !== 'matchTime' || timeLimit?.scope === 'match',
+  );
 
   function togglePlayers() {
     close();
@@ -42,18 +53,31 @@ export function MenuSheet({ id, match: { state }, open, close }: Desk) {
           title={t('match.names.title')}
           onPress={() => open({ kind: 'names' })}
         />
-        <ListRow icon="options-outline" title={t('eventType.lengthChange')} onPress={() => open({ kind: 'length' })} />
-        {!scoreOnly && <ListRow
-          icon="person-add-outline"
-          title={t('match.latePlayer.title')}
-          onPress={() => open({ kind: 'latePlayer' })}
-        />}
+        <ListRow
+          icon="options-outline"
+          title={t('eventType.lengthChange')}
+          onPress={() => open({ kind: 'length' })}
+        />
+        {!scoreOnly && (
+          <ListRow
+            icon="person-add-outline"
+            title={t('match.latePlayer.title')}
+            onPress={() => open({ kind: 'latePlayer' })}
+          />
+        )}
         <ListRow
           icon="build-outline"
           title={t('match.correct.title')}
           onPress={() => open({ kind: 'corrections' })}
         />
-        {!scoreOnly && <SwitchRow icon="expand-outline" label={t('format.scoreOnly')} value={hidesPlayers} onChange={togglePlayers} />}
+        {!scoreOnly && (
+          <SwitchRow
+            icon="expand-outline"
+            label={t('format.scoreOnly')}
+            value={hidesPlayers}
+            onChange={togglePlayers}
+          />
+        )}
       </View>
       <Divider />
       <View>

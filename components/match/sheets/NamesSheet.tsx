@@ -21,7 +21,11 @@ import { TeamChoice } from './TeamChoice';
 
 const teamsSchema = sidesSchema(matchTeamSchema);
 
-export function NamesSheet({ match: { state }, press, close }: Pick<Desk, 'match' | 'press' | 'close'>) {
+export function NamesSheet({
+  match: { state },
+  press,
+  close,
+}: Pick<Desk, 'match' | 'press' | 'close'>) {
   const { t } = useWords();
   const [side, setSide] = useState(state.left);
   const { control, handleSubmit } = useSchemaForm(teamsSchema, state.teams);

@@ -21,7 +21,11 @@ export function PlayerSheet({ side, player, ...desk }: Desk & { side: Side; play
   const partners = liberoPartners(state, side, player);
   const regular = placesOf(state, side).find((place) => place.player === player)?.regular ?? player;
 
-  const leaveCourt: Action = { type: 'shortHanded', team: side, payload: { kind: 'leave', player } };
+  const leaveCourt: Action = {
+    type: 'shortHanded',
+    team: side,
+    payload: { kind: 'leave', player },
+  };
 
   function replacementBy(playerIn: number) {
     const payload = { kind: 'replace', playerIn, playerOut: player } as const;
@@ -55,8 +59,13 @@ export function PlayerSheet({ side, player, ...desk }: Desk & { side: Side; play
           />
         )}
         {!checkAction(state, leaveCourt) && (
-<ListRow icon="person-remove-outline" title={t('match.shortHanded.leave')} trailing={null} onPress={() => finish(desk, leaveCourt)} />
-)}
+          <ListRow
+            icon="person-remove-outline"
+            title={t('match.shortHanded.leave')}
+            trailing={null}
+            onPress={() => finish(desk, leaveCourt)}
+          />
+        )}
         <ListRow
           icon="albums-outline"
           title={t('eventType.sanction')}

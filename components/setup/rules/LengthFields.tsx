@@ -10,8 +10,14 @@ type Props = { control: RulesControl };
 /** The number of sets and their point targets. */
 export function LengthFields({ control }: Props) {
   const { t } = useWords();
-  const { value: playsEverySet, onChange: setPlaysEverySet } = useController({ control, name: 'playsEverySet' }).field;
-  const { onChange: setLastSetPoints } = useController({ control, name: 'decidingSetPoints' }).field;
+  const { value: playsEverySet, onChange: setPlaysEverySet } = useController({
+    control,
+    name: 'playsEverySet',
+  }).field;
+  const { onChange: setLastSetPoints } = useController({
+    control,
+    name: 'decidingSetPoints',
+  }).field;
   const [setsToWin, discipline] = useWatch({ control, name: ['setsToWin', 'discipline'] });
   const countField = playsEverySet ? 'fixedSets' : 'setsToWin';
 
@@ -32,8 +38,18 @@ export function LengthFields({ control }: Props) {
         value={playsEverySet}
         onChange={changeMode}
       />
-      <NumberRow key={countField} control={control} name={countField} label={t(`format.field.${countField}`)} />
-      <NumberRow control={control} name="pointsPerSet" deps="pointCap" label={t('format.field.pointsPerSet')} />
+      <NumberRow
+        key={countField}
+        control={control}
+        name={countField}
+        label={t(`format.field.${countField}`)}
+      />
+      <NumberRow
+        control={control}
+        name="pointsPerSet"
+        deps="pointCap"
+        label={t('format.field.pointsPerSet')}
+      />
       {(playsEverySet || setsToWin !== 1) && (
         <NumberRow
           control={control}
@@ -50,9 +66,19 @@ export function LengthFields({ control }: Props) {
 export function CapFields({ control }: Props) {
   const { t } = useWords();
   const { playsEverySet, setsToWin, pointsPerSet, decidingSetPoints } = useWatch({ control });
-  const hasOwnLastSet = playsEverySet ? (decidingSetPoints ?? pointsPerSet) !== pointsPerSet : setsToWin !== 1;
-  const fields = hasOwnLastSet ? (['pointCap', 'decidingSetCap'] as const) : (['pointCap'] as const);
+  const hasOwnLastSet = playsEverySet
+    ? (decidingSetPoints ?? pointsPerSet) !== pointsPerSet
+    : setsToWin !== 1;
+  const fields = hasOwnLastSet
+    ? (['pointCap', 'decidingSetCap'] as const)
+    : (['pointCap'] as const);
   return fields.map((name) => (
-    <NumberRow key={name} control={control} name={name} label={t(`format.field.${name}`)} placeholder={t('format.none')} />
+    <NumberRow
+      key={name}
+      control={control}
+      name={name}
+      label={t(`format.field.${name}`)}
+      placeholder={t('format.none')}
+    />
   ));
 }

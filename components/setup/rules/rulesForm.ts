@@ -9,7 +9,10 @@ type OptionalNumberField = 'pointCap' | 'decidingSetCap' | 'startingScore' | 'mi
 /** An empty number field holds null. */
 type WithNullable<T, Key extends keyof T> = Omit<T, Key> & Record<Key, number | null>;
 
-export type RulesFormValues = Omit<WithNullable<MatchFormat, OptionalNumberField | 'decidingSetPoints'>, 'timeLimit' | 'serveLimit'> & {
+export type RulesFormValues = Omit<
+  WithNullable<MatchFormat, OptionalNumberField | 'decidingSetPoints'>,
+  'timeLimit' | 'serveLimit'
+> & {
   playsEverySet: boolean;
   fixedSets: number;
   timeLimit: WithNullable<NonNullable<MatchFormat['timeLimit']>, 'minutes'>;
@@ -38,7 +41,8 @@ export const toRulesFormValues = (format: MatchFormat): RulesFormValues => ({
 
 /** Resolves the fields that the form hides for the chosen kind of match, so that none can be invalid. */
 function resolveLength(values: RulesFormValues) {
-  const { playsEverySet, fixedSets, setsToWin, pointsPerSet, decidingSetPoints, decidingSetCap } = values;
+  const { playsEverySet, fixedSets, setsToWin, pointsPerSet, decidingSetPoints, decidingSetCap } =
+    values;
   if (playsEverySet) {
     const lastSetPoints = decidingSetPoints ?? pointsPerSet;
     return {
@@ -49,14 +53,27 @@ function resolveLength(values: RulesFormValues) {
     };
   }
   if (setsToWin !== 1) return { setsToWin, decidingSetPoints, decidingSetCap };
-  return { setsToWin, decidingSetPoints: PRESETS[values.discipline].decidingSetPoints, decidingSetCap: null };
+  return {
+    setsToWin,
+    decidingSetPoints: PRESETS[values.discipline].decidingSetPoints,
+    decidingSetCap: null,
+  };
 }
 
-const omitNulls = (fields: object) => Object.fromEntries(Object.entries(fields).filter(([, value]) => value !== null));
+const omitNulls = (fields: object) =>
+  Object.fromEntries(Object.entries(fields).filter(([, value]) => value !== null));
 
 function toUncheckedFormat(values: RulesFormValues): unknown {
   const { playsEverySet, fixedSets, ...fields } = values;
-  const { pointCap, decidingSetCap, startingScore, minPlayersOnCourt, timeLimit, serveLimit, ...required } = { ...fields, ...resolveLength(values) };
+  const {
+    pointCap,
+    decidingSetCap,
+    startingScore,
+    minPlayersOnCourt,
+    timeLimit,
+    serveLimit,
+    ...required
+  } = { ...fields, ...resolveLength(values) };
   const optional = {
     pointCap,
     decidingSetCap,
@@ -68,4 +85,7 @@ function toUncheckedFormat(values: RulesFormValues): unknown {
   return { ...required, ...omitNulls(optional) };
 }
 
-export const rulesFormSchema = z.custom<RulesFormValues>().transform(toUncheckedFormat).pipe(consistentFormatSchema);
+export const rulesFormSchema = z
+  .custom<RulesFormValues>()
+  .transform(toUncheckedFormat)
+  .pipe(consistentFormatSchema);

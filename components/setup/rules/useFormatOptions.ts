@@ -25,5 +25,8 @@ export function useFormatOptions(discipline: Discipline): FormatOption[] {
   }));
   if (lastFormat?.discipline !== discipline) return options;
   if (options.some(({ format }) => hasSameRules(format, lastFormat))) return options;
-  return [...options, { key: 'lastUsed', label: t('format.lastUsed'), format: lastFormat, isFeatured: true }];
+  return [
+    ...options,
+    { key: 'lastUsed', label: t('format.lastUsed'), format: lastFormat, isFeatured: true },
+  ];
 }

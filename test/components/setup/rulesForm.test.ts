@@ -2,7 +2,8 @@ import { expect, test } from 'vitest';
 import { rulesFormSchema, toRulesFormValues } from '@/components/setup/rules/rulesForm';
 import { presetNameOf, PRESETS } from '@/core/match/presets';
 
-const parseEdited = (preset, change) => rulesFormSchema.safeParse({ ...toRulesFormValues(PRESETS[preset]), ...change });
+const parseEdited = (preset, change) =>
+  rulesFormSchema.safeParse({ ...toRulesFormValues(PRESETS[preset]), ...change });
 
 test.each(Object.keys(PRESETS))('saving the unedited form keeps the preset %s', (preset) => {
   expect(presetNameOf(parseEdited(preset, {}).data)).toBe(preset);

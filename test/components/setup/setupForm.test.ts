@@ -12,7 +12,10 @@ test.each([
   ['blue', 'red'],
   ['green', 'red'],
 ])('against a saved %s team, a typed team B is %s', (saved, expected) => {
-  const entries = { A: knownTeam({ id: 'a', name: 'Dunes', colour: COLOURS[saved] }), B: typedTeam('B', 'b') };
+  const entries = {
+    A: knownTeam({ id: 'a', name: 'Dunes', colour: COLOURS[saved] }),
+    B: typedTeam('B', 'b'),
+  };
   const { teams } = enteredMatch(translatorFor('en'), PRESETS.indoor, entries);
   expect([teams.A.colour, teams.B.colour]).toEqual([COLOURS[saved], COLOURS[expected]]);
 });
