@@ -5,6 +5,7 @@ import { err, ok } from '@/core/result';
 import { matchEventSchema, type MatchLog } from '@/core/schemas/event';
 import { matchRecordSchema, type MatchRecord } from '@/core/schemas/match';
 import type { Unstamped } from '@/core/schemas/syncedRecord';
+import { getInitialDetails } from '@/core/scoreSheet/initialDetails';
 import { saveEdit } from '@/lib/storage/editing';
 import { checked } from '@/lib/storage/json';
 import type { OwnerRepository } from '@/lib/storage/repository';
@@ -103,8 +104,16 @@ export function createMatchStore(
         const before = repository.match.entries.get(id)?.record;
         const fields = { ...NO_DETAILS, ...before, ...Object.fromEntries(given), id };
         const updatedAt = new Date(dependencies.now()).toISOString();
+        const storedLog = await repository.log.open(id);
+        const sheetDetails = getInitialDetails({
+          actions: [presses].flat(),
+          defaults: details.details,
+          previous: { log: storedLog?.events ?? [], details: before?.details },
+          findSavedTeam: (teamId) => owners.shown.team.state.getState().all.get(teamId)?.record,
+        });
+        if (sheetDetails || fields.details) fields.details = sheetDetails;
         const record = checked({ ...fields, updatedAt }, matchRecordSchema);
-        const log = (await repository.log.open(id)) ?? emptyLog(record);
+        const log = storedLog ?? emptyLog(record);
         const outcome = await appendPresses(repository, log, presses);
         if (!outcome.ok) return outcome;
         if (before) await toResult(saveEdit(repository.match, matchModel, record));

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useResolvedTournament } from '@/components/tournament/useResolvedTournament';
 import { NotFound, Segmented } from '@/components/ui';
+import { isApproval } from '@/core/log/closure';
 import { replay } from '@/core/match/replay';
 import type { MatchLog } from '@/core/schemas/event';
 import { createScoreSheet } from '@/core/scoreSheet/scoreSheet';
@@ -23,7 +24,9 @@ export function MatchReportScreen({ id, log, initialDocument }: Props) {
   const record = useMatchItem(id)?.record;
   const { tournament, view } = useResolvedTournament(record?.tournamentId) ?? {};
   const paperSize = usePaperSize();
-  const [isScoreSheet, setIsScoreSheet] = useState(initialDocument === 'scoreSheet');
+  const [isScoreSheet, setIsScoreSheet] = useState(
+    initialDocument === 'scoreSheet' || log.some(isApproval),
+  );
   const { match } = replay(log);
   if (!match || !record) return <NotFound />;
 

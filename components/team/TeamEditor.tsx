@@ -20,6 +20,7 @@ import { useStores } from '@/store/StoresProvider';
 import { useSavedTeams } from '@/store/teamHooks';
 import { DeleteTeamButton } from './DeleteTeamButton';
 import { RosterEditor } from './RosterEditor';
+import { StaffEditor } from './StaffEditor';
 
 /** Without a team, it makes a new one. */
 export function TeamEditor({ team }: { team?: Team }) {
@@ -78,6 +79,7 @@ export function TeamEditor({ team }: { team?: Team }) {
       />
       <FormProvider {...form}>
         <RosterEditor />
+        <StaffEditor />
       </FormProvider>
     </Screen>
   );

@@ -26,11 +26,10 @@ export const STAFF_ROLES = [
   'doctor',
   'therapist',
 ] as const;
-export const PERSON_FIELDS = ['name', 'licence'] as const;
 
-const personFieldSchema = z.enum(PERSON_FIELDS);
+const personFieldSchema = z.enum(['name', 'licence']);
 
-export const staffKeySchema = z.templateLiteral([z.enum(STAFF_ROLES), '.', personFieldSchema]);
+const staffKeySchema = z.templateLiteral([z.enum(STAFF_ROLES), '.', personFieldSchema]);
 
 const playerLicenceKeySchema = z
   .templateLiteral([sideSchema, '.', z.int(), '.licence'])
@@ -50,8 +49,7 @@ export const matchDetailsSchema = z.partialRecord(detailKeySchema, optionalNameS
 /** A saved team's staff, keyed like `coach.name`. */
 export const staffSchema = z.partialRecord(staffKeySchema, optionalNameSchema);
 
-export type DetailKey = z.infer<typeof detailKeySchema>;
+export type PersonField = z.infer<typeof personFieldSchema>;
 export type MatchDetails = z.infer<typeof matchDetailsSchema>;
-export type Staff = z.infer<typeof staffSchema>;
 export type StaffRole = (typeof STAFF_ROLES)[number];
 export type OfficialRole = (typeof OFFICIAL_ROLES)[number];

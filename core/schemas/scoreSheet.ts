@@ -57,19 +57,13 @@ const sheetDetailsSchema = z
     '`scheduledAt` is not an instant',
   );
 
-export const signatureStageSchema = z.enum(['preMatch', 'final']);
+const signatureStageSchema = z.enum(['preMatch', 'final']);
 
-export const signerSchema = z.enum([
-  ...SIGNING_OFFICIALS,
-  'A.captain',
-  'B.captain',
-  'A.coach',
-  'B.coach',
-]);
+const signerSchema = z.enum([...SIGNING_OFFICIALS, 'A.captain', 'B.captain', 'A.coach', 'B.coach']);
 
-const signatureSchema = z.object({
-  stage: signatureStageSchema,
-  signer: signerSchema,
+export const signingRoleSchema = z.object({ stage: signatureStageSchema, signer: signerSchema });
+
+const signatureSchema = signingRoleSchema.extend({
   name: optionalNameSchema,
   /** Null records a refusal to sign. */
   strokes: strokesSchema.nullable(),

@@ -1,3 +1,4 @@
+import { getDeviceTime } from '@/core/log/matchTime';
 import { getClockDuration, MS_PER_MINUTE } from '@/core/match/duration';
 import type { Match } from '@/core/match/replay';
 import type { SheetDetails } from '@/core/schemas/scoreSheet';
@@ -40,7 +41,7 @@ export function listRemarks(
     remarks.push({ kind: 'incident', transition, protestText });
   }
   for (const { event, payload } of listReopenings(match)) {
-    remarks.push({ kind: 'reopening', reopenedAt: event.createdAt, reason: payload.reason });
+    remarks.push({ kind: 'reopening', reopenedAt: getDeviceTime(event), reason: payload.reason });
   }
   if (text) remarks.push({ kind: 'text', text });
   return remarks;

@@ -2,7 +2,7 @@ CREATE TABLE "pass_closings" (
 	"owner_id" uuid NOT NULL,
 	"match_id" uuid NOT NULL,
 	"event_id" uuid NOT NULL,
-	"pass_id" uuid NOT NULL,
+	"pass_id" text NOT NULL,
 	CONSTRAINT "pass_closings_owner_id_match_id_event_id_pk" PRIMARY KEY("owner_id","match_id","event_id")
 );
 --> statement-breakpoint

@@ -1,4 +1,4 @@
-import { foreignKey, pgTable, primaryKey, uuid } from 'drizzle-orm/pg-core';
+import { foreignKey, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import { matches } from './matches';
 
 /** Which pass sent a closing signature. No other pass may reopen that match. */
@@ -8,7 +8,7 @@ export const passClosings = pgTable(
     ownerId: uuid().notNull(),
     matchId: uuid().notNull(),
     eventId: uuid().notNull(),
-    passId: uuid().notNull(),
+    passId: text().notNull(),
   },
   (closing) => [
     primaryKey({ columns: [closing.ownerId, closing.matchId, closing.eventId] }),

@@ -1,0 +1,62 @@
+import { SIDES, type Side } from '@/core/match/sides';
+import type { MatchDetails } from '@/core/schemas/details';
+import { matchSetupSchema, type MatchTeam, type RosterEntry } from '@/core/schemas/setup';
+import type { Team } from '@/core/schemas/team';
+import { filterDetails, getDetailSide } from './details';
+
+/** An action or an event. */
+type Entry = { type: string; payload?: unknown };
+
+interface MatchStart {
+  /** The actions that start the match. */
+  actions: readonly Entry[];
+  /** What the caller knows, such as a fixture's competition. */
+  defaults?: MatchDetails;
+  /** The log and details that the match already has, as after a reset. */
+  previous: { log: readonly Entry[]; details?: MatchDetails };
+  findSavedTeam: (id: string) => Team | undefined;
+}
+
+const findTeams = (entries: readonly Entry[]) =>
+  matchSetupSchema.safeParse(entries.findLast(({ type }) => type === 'matchStart')?.payload).data
+    ?.teams;
+
+/** Matches by name, because a player can wear another number in one match. */
+function findLicence({ players }: Team, { name, number }: RosterEntry) {
+  const namesakes = players.filter((player) => player.name === name);
+  const isUnique = name !== '' && namesakes.length === 1;
+  return namesakes.find((player) => isUnique || player.number === number)?.licence;
+}
+
+const listTeamEntries = (side: Side, { players }: MatchTeam, saved: Team) => [
+  ...Object.entries(saved.staff ?? {}).map(([key, value]) => [`${side}.${key}`, value]),
+  ...players.map((player) => [`${side}.${player.number}.licence`, findLicence(saved, player)]),
+];
+
+/**
+ * The details with which a match starts, or undefined if there are none: the saved teams' staff and
+ * licences, `defaults`, and the previous details, less those of a team that has been replaced.
+ */
+export function getInitialDetails({
+  actions,
+  defaults,
+  previous,
+  findSavedTeam,
+}: MatchStart): MatchDetails | undefined {
+  const teams = findTeams(actions);
+  const previousTeams = findTeams(previous.log);
+  const teamEntries = SIDES.flatMap((side) => {
+    const saved = teams && findSavedTeam(teams[side].id);
+    return saved ? listTeamEntries(side, teams[side], saved) : [];
+  });
+  const keptDetails = filterDetails(previous.details ?? {}, (key) => {
+    const side = getDetailSide(key);
+    return !side || !teams || !previousTeams || teams[side].id === previousTeams[side].id;
+  });
+  const details = filterDetails({
+    ...Object.fromEntries(teamEntries),
+    ...defaults,
+    ...keptDetails,
+  });
+  return Object.keys(details).length > 0 ? details : undefined;
+}
