@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { renderToStaticMarkup, renderToString } from 'react-dom/server';
 import { PALETTES, TONES, washOf } from '@/constants/colours';
 import { dotted } from '@/lib/i18n/text';
@@ -46,31 +47,39 @@ function LinkPreview({ url, data: { view, language } }: Props) {
   );
 }
 
+export function Head({ title, children }: { title: string; children?: ReactNode }) {
+  return (
+    <head>
+      <meta charSet="utf-8" />
+      <meta name="viewport" content="width=device-width, initial-scale=1" />
+      <meta name="robots" content="noindex" />
+      {SCHEMES.map((scheme) => (
+        <meta
+          key={scheme}
+          name="theme-color"
+          media={`(prefers-color-scheme: ${scheme})`}
+          content={PALETTES[scheme].background}
+        />
+      ))}
+      <title>{title}</title>
+      <link rel="icon" href={`${ASSETS}/favicon.png`} />
+      <style>{THEME}</style>
+      <link rel="stylesheet" href={`${ASSETS}/main.css`} />
+      {children}
+    </head>
+  );
+}
+
 function Document({ url, data }: Props) {
   const address = addressOf(url.pathname);
   const page = renderToString(<LivePage address={address} data={data} />);
   const json = JSON.stringify(data).replaceAll('<', '\\u003c');
   return (
     <html lang={data.language} data-layout={address.layout}>
-      <head>
-        <meta charSet="utf-8" />
-        <meta name="viewport" content="width=device-width, initial-scale=1" />
-        <meta name="robots" content="noindex" />
-        {SCHEMES.map((scheme) => (
-          <meta
-            key={scheme}
-            name="theme-color"
-            media={`(prefers-color-scheme: ${scheme})`}
-            content={PALETTES[scheme].background}
-          />
-        ))}
-        <title>{pageTitle(translatorFor(data.language), data.view)}</title>
+      <Head title={pageTitle(translatorFor(data.language), data.view)}>
         <LinkPreview url={url} data={data} />
-        <link rel="icon" href={`${ASSETS}/favicon.png`} />
-        <style>{THEME}</style>
-        <link rel="stylesheet" href={`${ASSETS}/main.css`} />
         <script defer src={`${ASSETS}/main.js`} />
-      </head>
+      </Head>
       <body>
         <div id="root" dangerouslySetInnerHTML={{ __html: page }} />
         <script id="data" type="application/json" dangerouslySetInnerHTML={{ __html: json }} />
