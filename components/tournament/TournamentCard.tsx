@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { Badge, Card, Icon, ProgressBar, Row, Text } from '@/components/ui';
-import { championOf } from '@/core/tournament/queries';
+import { getDateRange } from '@/core/tournament/draft/calendar';
 import { formatDate } from '@/lib/i18n/format';
 import { dotted } from '@/lib/i18n/text';
 import { getFormatName, getStatusName } from '@/lib/i18n/tournamentWords';
@@ -14,10 +14,11 @@ export function TournamentCard({ id }: { id: string }) {
   const resolved = useResolvedTournament(id);
   if (!resolved) return null;
 
-  const { name, discipline, format, startDate } = resolved.tournament;
-  const { status, progress } = resolved.view;
+  const { name, discipline } = resolved.tournament;
+  const { status, progress, divisions } = resolved.view;
   const played = t('organizer.progress', progress);
-  const winner = championOf(resolved.view);
+  const hasDivisions = divisions.length > 1;
+  const decidedDivisions = divisions.filter(({ winners }) => winners.length > 0);
   return (
     <Card
       onPress={() =>
@@ -33,21 +34,21 @@ export function TournamentCard({ id }: { id: string }) {
       <Text variant="caption" tone="muted">
         {dotted(
           t(`discipline.${discipline}`),
-          getFormatName(t, format),
-          status === 'running' ? played : formatDate(language, startDate),
+          divisions.map((each) => (hasDivisions ? each.name : getFormatName(t, each.format))).join(', '),
+          status === 'running' ? played : formatDate(language, getDateRange(resolved.tournament).firstDate),
         )}
       </Text>
       {status === 'running' && (
         <ProgressBar value={progress.played / progress.total} label={played} />
       )}
-      {winner && (
-        <Row>
+      {decidedDivisions.map((division) => (
+        <Row key={division.id}>
           <Icon name="trophy" size={16} tone="accent" />
           <Text variant="label" grow numberOfLines={1}>
-            {winner.name}
+            {dotted(hasDivisions && division.name, division.winners.map(({ team }) => team.name).join(', '))}
           </Text>
         </Row>
-      )}
+      ))}
     </Card>
   );
 }

@@ -1,59 +1,39 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Button, FormNumber, FormText, Row } from '@/components/ui';
+import { StyleSheet } from 'react-native';
+import { Button, Column, NumberField, Row } from '@/components/ui';
 import { MAX_COURTS } from '@/core/schemas/calendar';
-import { inTwos } from '@/core/tournament/lists';
-import { getCourtLabel } from '@/lib/i18n/tournamentWords';
+import { setCourtCount } from '@/core/tournament/draft/courts';
 import { useWords } from '@/lib/i18n/useWords';
-import { toDraft, useEditorForm } from './form';
+import { useStores } from '@/store/StoresProvider';
+import { CourtsSheet } from './CourtsSheet';
+import { useDraftField } from './form';
+import { useDraft } from './useDraft';
 
 export function CourtFields() {
   const { t } = useWords();
-  const { control, values } = useEditorForm();
-  const { courts } = toDraft(values);
-  const [naming, setNaming] = useState(courts.some(({ name }) => name));
+  const { newId } = useStores();
+  const { opened } = useDraft();
+  const [isEditing, setIsEditing] = useState(false);
+  const courtCount = useDraftField('courtCount', (draft, count) =>
+    setCourtCount(draft, opened, { count, newId }),
+  );
 
   return (
     <>
-      <Row style={styles.count}>
-        <FormNumber
+      <Row style={styles.row}>
+        <NumberField
+          {...courtCount}
           grow
-          control={control}
-          name="courtCount"
           label={t('editor.courts')}
           stepper={{ min: 1, max: MAX_COURTS }}
         />
-        <View style={styles.naming}>
-          {!naming && (
-            <Button
-              variant="quiet"
-              label={t('editor.nameCourts')}
-              onPress={() => setNaming(true)}
-            />
-          )}
-        </View>
+        <Column grow>
+          <Button variant="quiet" label={t('editor.court.edit')} onPress={() => setIsEditing(true)} />
+        </Column>
       </Row>
-      {naming &&
-        inTwos(courts).map((pair, row) => (
-          <Row key={row}>
-            {pair.map((court) => {
-              const unnamed = getCourtLabel(t, { id: court.id, name: '' });
-              return (
-                <FormText
-                  key={court.id}
-                  grow
-                  hideLabel
-                  control={control}
-                  name={`courts.${courts.indexOf(court)}.name`}
-                  label={unnamed}
-                  placeholder={unnamed}
-                />
-              );
-            })}
-          </Row>
-        ))}
+      {isEditing && <CourtsSheet onClose={() => setIsEditing(false)} />}
     </>
   );
 }
 
-const styles = StyleSheet.create({ count: { alignItems: 'flex-end' }, naming: { flex: 1 } });
+const styles = StyleSheet.create({ row: { alignItems: 'flex-end' } });

@@ -1,50 +1,42 @@
 import { DisciplineChoice } from '@/components/setup/DisciplineChoice';
 import { FormatEditor } from '@/components/setup/FormatEditor';
-import { Field, FormText, SectionTitle, Segmented } from '@/components/ui';
-import type { Discipline } from '@/core/schemas/format';
-import { STANDINGS_RULES } from '@/core/schemas/tournament';
-import { setDiscipline } from '@/core/tournament/settingsEdits';
-import { standingsRuleName, standingsRuleText } from '@/lib/i18n/tournamentWords';
+import { FormText, SectionTitle } from '@/components/ui';
+import { getMainSettings, setMainSetting } from '@/core/tournament/draft/mainSettings';
 import { useWords } from '@/lib/i18n/useWords';
+import { CalendarFields } from './calendar/CalendarFields';
 import { CourtFields } from './CourtFields';
-import { toDraft, useEditorForm } from './form';
-import { TimeFields } from './TimeFields';
+import { useEditorForm } from './form';
+import { RankingRuleField } from './ranking/RankingRuleField';
+import { useDraft } from './useDraft';
 
 export function DetailsStep() {
   const { t } = useWords();
-  const { control, values, change } = useEditorForm();
-
-  function play(discipline: Discipline) {
-    const { matchFormat, laterMatchFormat, matchMinutes } = setDiscipline(
-      toDraft(values),
-      discipline,
-    );
-    change({ discipline, matchFormat, laterMatchFormat, matchMinutes });
-  }
+  const { control } = useEditorForm();
+  const { draft, applyEdits, updateDraft } = useDraft();
+  const { matchFormat, rankingRule } = getMainSettings(draft);
 
   return (
     <>
       <FormText control={control} name="name" label={t('editor.name')} autoCapitalize="words" />
-      <DisciplineChoice value={values.discipline} onChange={play} />
+      <DisciplineChoice
+        value={draft.discipline}
+        onChange={(discipline) => applyEdits({ type: 'setDiscipline', discipline })}
+      />
       <CourtFields />
 
       <SectionTitle title={t('editor.when')} />
-      <TimeFields />
+      <CalendarFields />
 
       <SectionTitle title={t('editor.rules')} />
       <FormatEditor
         fixedDiscipline
-        value={values.matchFormat}
-        onChange={(matchFormat) => change({ matchFormat })}
+        value={matchFormat}
+        onChange={(value) => updateDraft((current) => setMainSetting(current, 'matchFormat', value))}
       />
-      <Field label={t('editor.standingsRule')} hint={standingsRuleText(t, values.standingsRule)}>
-        <Segmented
-          label={t('editor.standingsRule')}
-          options={STANDINGS_RULES.map((value) => ({ value, label: standingsRuleName(t, value) }))}
-          value={values.standingsRule}
-          onChange={(standingsRule) => change({ standingsRule })}
-        />
-      </Field>
+      <RankingRuleField
+        value={rankingRule}
+        onChange={(value) => updateDraft((current) => setMainSetting(current, 'rankingRule', value))}
+      />
     </>
   );
 }

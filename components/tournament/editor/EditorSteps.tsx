@@ -1,88 +1,102 @@
+import { dequal } from 'dequal';
 import { useState } from 'react';
-import { useFormContext, useFormState } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
-import { Button, goBack, Row, Screen, Segmented, useLeaveGuard } from '@/components/ui';
+import { useFormState } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
+import { Button, Column, goBack, Screen, Segmented, useLeaveGuard } from '@/components/ui';
 import { SPACE } from '@/constants/layout';
 import type { Tournament } from '@/core/schemas/tournament';
+import { toDraft } from '@/core/tournament/commands/draw';
 import { useWords } from '@/lib/i18n/useWords';
 import { sizeText } from '../sizeText';
+import { DivisionTabs } from '../teams/DivisionTabs';
 import { DeleteDraftButton } from './DeleteDraftButton';
 import { DetailsStep } from './DetailsStep';
-import { toDraft, useEditorForm, type EditorValues } from './form';
+import { useEditorForm } from './form';
 import { FormatStep } from './FormatStep';
 import { TeamsStep } from './TeamsStep';
+import { useDraft } from './useDraft';
 import { useEditorSave } from './useEditorSave';
 import { useTypedTeams } from './useTypedTeams';
 
 const STEPS = ['details', 'teams', 'format'] as const;
 const PAGES = { details: DetailsStep, teams: TeamsStep, format: FormatStep };
 
-export function EditorSteps({ opened }: { opened: Tournament }) {
+export function EditorSteps() {
   const { t } = useWords();
-  const { handleSubmit } = useFormContext<EditorValues>();
-  const { control, values } = useEditorForm();
+  const { control, handleSubmit } = useEditorForm();
   const { isDirty, isSubmitting } = useFormState({ control });
-  const typedTeams = useTypedTeams();
-  const leave = useLeaveGuard(isDirty);
-  const { needsNewSchedule, saveDraft, saveWithNewSchedule } = useEditorSave(opened, leave);
+  const { opened, draft, division, getDraft, selectDivision } = useDraft();
+  const { addTypedTeams } = useTypedTeams();
+  const leave = useLeaveGuard(isDirty || !dequal(draft, toDraft(opened)));
+  const { saveDraft, generateSchedule } = useEditorSave(leave);
   const [step, setStep] = useState<(typeof STEPS)[number]>('details');
-  const next = STEPS[STEPS.indexOf(step) + 1];
-  const draft = toDraft(values);
+  const nextStep = STEPS[STEPS.indexOf(step) + 1];
+  const nextDivision = draft.divisions[draft.divisions.indexOf(division) + 1];
   const Page = PAGES[step];
 
-  /** Only the details can be wrong; names left in the box count as added. */
-  const ifValid = (proceed: (valid: Tournament) => unknown) =>
-    typedTeams.add() &&
+  /** Adds the names left in the box, then calls `proceed` if the details are valid. */
+  const submit = (proceed: (valid: Tournament) => unknown) =>
+    addTypedTeams() &&
     handleSubmit(
-      (valid) => proceed(toDraft(valid)),
+      ({ name }) => proceed({ ...getDraft(), name }),
       () => setStep('details'),
     )();
 
-  const saving = { label: t('common.save'), onPress: () => ifValid(saveDraft) };
-  const generating = { label: t('editor.generate'), onPress: () => ifValid(saveWithNewSchedule) };
-  const advancing = next && {
-    label: t('common.continue'),
-    onPress: () => ifValid(() => setStep(next)),
-  };
-  const revising = needsNewSchedule(draft) ? generating : saving;
-  const main = opened.schedule ? revising : (advancing ?? generating);
+  /** The format step is shown once for each division. */
+  function advance({ divisions }: Tournament) {
+    const shownDivision = nextStep ? divisions[0] : nextDivision;
+    if (shownDivision) selectDivision(shownDivision.id);
+    if (nextStep) setStep(nextStep);
+  }
+
+  const saveAction = { label: t('common.save'), onPress: () => submit(saveDraft) };
+  const draftAction =
+    nextStep || nextDivision
+      ? { label: t('common.continue'), onPress: () => submit(advance) }
+      : { label: t('editor.generate'), onPress: () => submit(generateSchedule) };
 
   return (
     <Screen
-      // So that each step opens at its top.
-      key={step}
+      // Resets the scroll position and the page's state.
+      key={step === 'format' ? division.id : step}
       title={t(opened.name ? 'editor.edit' : 'editor.new')}
       subtitle={sizeText(t, draft)}
       actions={
-        !opened.schedule && (
+        !opened.isDrawn && (
           <>
             <DeleteDraftButton id={opened.id} onDeleted={() => leave(goBack)} />
-            <Button variant="quiet" {...saving} />
+            <Button variant="quiet" {...saveAction} />
           </>
         )
       }
       scroll={step !== 'teams'}
       header={
-        <View style={styles.steps}>
+        <Column gap="xs" style={styles.steps}>
           <Segmented
             tabs
             label={t('editor.steps')}
             options={STEPS.map((value) => ({ value, label: t(`editor.step.${value}`) }))}
             value={step}
-            onChange={(chosen) => ifValid(() => setStep(chosen))}
+            onChange={(chosen) => submit(() => setStep(chosen))}
           />
-        </View>
+          {step !== 'details' && (
+            <DivisionTabs
+              divisions={draft.divisions}
+              value={division.id}
+              onChange={(id) => submit(() => selectDivision(id))}
+            />
+          )}
+        </Column>
       }
       footer={
-        <Row>
-          {main === saving && !next && (
-            <Button grow {...generating} label={t('editor.generateAgain')} />
-          )}
-          <Button grow variant="primary" busy={isSubmitting} {...main} />
-        </Row>
+        <Button
+          variant="primary"
+          busy={isSubmitting}
+          {...(opened.isDrawn ? saveAction : draftAction)}
+        />
       }
     >
-      <Page opened={opened} />
+      <Page />
     </Screen>
   );
 }

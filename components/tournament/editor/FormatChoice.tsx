@@ -1,62 +1,66 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { Card, Icon, Row, Text, Touchable } from '@/components/ui';
+import { Card, Divider, Icon, Row, Text, Touchable } from '@/components/ui';
 import { SPACE } from '@/constants/layout';
-import type { Tournament, TournamentFormat } from '@/core/schemas/tournament';
-import { buildFormatCard } from '@/core/tournament/templates/card';
-import {
-  getFormatExplanation,
-  getFormatName,
-  getTournamentViolationText,
-} from '@/lib/i18n/tournamentWords';
+import type { Division } from '@/core/schemas/tournament';
+import { checkDivision } from '@/core/tournament/commands/draw';
+import type { FormatCard } from '@/core/tournament/templates/card';
+import type { TournamentResult } from '@/core/tournament/violation';
+import { getCardExplanation } from '@/lib/i18n/editorWords';
+import { getFormatName, getTournamentViolationText } from '@/lib/i18n/tournamentWords';
 import { useWords } from '@/lib/i18n/useWords';
 import { usePalette } from '@/lib/theme/usePalette';
 import { FormatFigures } from './FormatFigures';
+import { useDraft } from './useDraft';
 
 type Props = {
-  draft: Tournament;
-  format: TournamentFormat;
-  chosen: boolean;
+  /** With the format and the options of this card. */
+  division: Division;
+  /** Undefined until it is built. */
+  card: TournamentResult<FormatCard> | undefined;
+  isChosen: boolean;
   onChoose: () => void;
   /** Shown once it is chosen. */
   children: ReactNode;
 };
 
 /** One that does not fit can still be chosen, since other options may make it fit. */
-export function FormatChoice({ draft, format, chosen, onChoose, children }: Props) {
+export function FormatChoice({ division, card, isChosen, onChoose, children }: Props) {
   const { t } = useWords();
   const palette = usePalette();
-  const card = buildFormatCard(draft, format);
+  const { draft } = useDraft();
+  const violation = card?.ok === false ? card.error : checkDivision(draft, division);
   return (
-    <Card style={chosen && { borderColor: palette.accent }}>
+    <Card style={isChosen && { borderColor: palette.accent }}>
       <Touchable
         role="radio"
-        aria-checked={chosen}
-        onPress={chosen ? undefined : onChoose}
+        aria-checked={isChosen}
+        onPress={isChosen ? undefined : onChoose}
         style={styles.choice}
       >
         <Row>
-          <Text variant="heading" tone={card.ok ? 'text' : 'muted'} grow>
-            {getFormatName(t, format)}
+          <Text variant="heading" tone={violation ? 'muted' : 'text'} grow>
+            {getFormatName(t, division.format)}
           </Text>
           <Icon
-            name={chosen ? 'checkmark-circle' : 'ellipse-outline'}
+            name={isChosen ? 'checkmark-circle' : 'ellipse-outline'}
             size={24}
-            tone={chosen ? 'accent' : 'muted'}
+            tone={isChosen ? 'accent' : 'muted'}
           />
         </Row>
         <Text variant="caption" tone="muted">
-          {getFormatExplanation(t, format)}
+          {getCardExplanation(t, division)}
         </Text>
-        {card.ok ? (
-          <FormatFigures draft={draft} card={card.value} />
-        ) : (
+        {violation ? (
           <Text variant="label" tone="live">
-            {getTournamentViolationText(t, card.error)}
+            {getTournamentViolationText(t, violation)}
           </Text>
+        ) : (
+          <FormatFigures card={card?.ok ? card.value : undefined} />
         )}
       </Touchable>
-      {chosen && children}
+      {isChosen && <Divider />}
+      {isChosen && children}
     </Card>
   );
 }

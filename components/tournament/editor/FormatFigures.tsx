@@ -1,53 +1,75 @@
 import { StyleSheet, View } from 'react-native';
 import { Row, Text } from '@/components/ui';
-import type { Tournament } from '@/core/schemas/tournament';
+import type { Tone } from '@/constants/colours';
+import { getDayInZone } from '@/core/tournament/clock';
+import { getDateRange } from '@/core/tournament/draft/calendar';
 import type { FormatCard } from '@/core/tournament/templates/card';
-import { getDayInZone, isAfterLastDay } from '@/core/tournament/clock';
+import { formatDayAndMonth } from '@/lib/i18n/editorWords';
 import { formatDay, formatNumber, formatTime } from '@/lib/i18n/format';
 import { useWords } from '@/lib/i18n/useWords';
+import { useDraft } from './useDraft';
 
-function Figure({ value, label }: { value: string; label: string }) {
+type FigureProps = { value: string; label: string; tone?: Tone };
+
+function Figure({ value, label, tone }: FigureProps) {
   return (
     <View style={styles.figure}>
-      <Text variant="score" maxFontSizeMultiplier={1.3}>
+      <Text variant="score" tone={tone} maxFontSizeMultiplier={1.3}>
         {value}
       </Text>
-      <Text variant="caption" tone="muted" maxFontSizeMultiplier={1.3}>
+      <Text variant="caption" tone={tone ?? 'muted'} maxFontSizeMultiplier={1.3}>
         {label}
       </Text>
     </View>
   );
 }
 
-export function FormatFigures({ draft, card }: { draft: Tournament; card: FormatCard }) {
+/** Without `card` it shows dashes, so that the list does not jump when the figures arrive. */
+export function FormatFigures({ card }: { card: FormatCard | undefined }) {
   const { t, language } = useWords();
-  const { matches, heats, fewest, endsAt, secondFinal } = card;
-  if (!endsAt) return null;
+  const { draft } = useDraft();
+  const { season, timeZone } = draft;
+  if (card && card.matches + card.heats === 0) return null;
+  const formatCount = (count?: number) => (count === undefined ? '–' : formatNumber(language, count));
 
-  const { startDate, timeZone } = draft;
-  const finishDay = getDayInZone(endsAt, timeZone);
+  function getFinishFigure(): FigureProps {
+    const count = card?.unplacedCount;
+    if (count) {
+      return { value: formatCount(count), label: t('editor.card.unplaced', { count }), tone: 'live' };
+    }
+    if (!card?.endsAt) return { value: '–', label: t('editor.card.finish') };
+    const finishDay = getDayInZone(card.endsAt, timeZone);
+    if (season) {
+      return { value: formatDayAndMonth(language, finishDay), label: t('editor.card.lastDate') };
+    }
+    const label =
+      finishDay === getDateRange(draft).firstDate
+        ? t('editor.card.finish')
+        : t('editor.card.finishOn', { day: formatDay(language, finishDay) });
+    return { value: formatTime(language, card.endsAt, timeZone), label };
+  }
+
   const notes = [
-    heats > 0 && t('editor.card.heats', { count: heats }),
-    secondFinal && t('editor.card.secondFinal'),
-    isAfterLastDay(draft, endsAt) && t('editor.card.overruns'),
+    !!card?.heats && t('editor.card.heats', { count: card.heats }),
+    card?.secondFinal && t('editor.card.secondFinal'),
   ].filter(Boolean);
 
   return (
     <>
       <Row style={styles.figures}>
         <Figure
-          value={formatNumber(language, matches)}
-          label={t('editor.card.matches', { count: matches })}
+          value={formatCount(card?.matches)}
+          label={t('editor.card.matches', { count: card?.matches ?? 0 })}
         />
-        <Figure value={String(fewest)} label={t('editor.card.fewest')} />
-        <Figure
-          value={formatTime(language, endsAt, timeZone)}
-          label={
-            finishDay === startDate
-              ? t('editor.card.finish')
-              : t('editor.card.finishOn', { day: formatDay(language, finishDay) })
-          }
-        />
+        {season ? (
+          <Figure
+            value={formatCount(card?.dateCount)}
+            label={t('editor.card.evenings', { count: card?.dateCount ?? 0 })}
+          />
+        ) : (
+          <Figure value={formatCount(card?.fewest)} label={t('editor.card.fewest')} />
+        )}
+        <Figure {...getFinishFigure()} />
       </Row>
       {notes.length > 0 && (
         <Text variant="caption" tone="violet">

@@ -1,85 +1,66 @@
-import { FormatEditor } from '@/components/setup/FormatEditor';
-import { Divider, Field, Segmented, Select, SwitchRow } from '@/components/ui';
-import { TEMPLATES } from '@/core/tournament/templates/index';
-import type { OptionRange } from '@/core/tournament/templates/types';
-import { range } from '@/core/tournament/lists';
+import { SwitchRow } from '@/components/ui';
+import type { Division } from '@/core/schemas/tournament';
+import { listFormatSwitches, type FormatEdit, type FormatSwitch } from '@/core/tournament/draft/formats';
 import { getFittedOptions, getOptionChoices } from '@/core/tournament/templates/options';
+import { getCardText } from '@/lib/i18n/editorWords';
 import { useWords } from '@/lib/i18n/useWords';
-import { useEditorForm } from './form';
+import { NumberChoice } from './NumberChoice';
+import { useDraft } from './useDraft';
+import { useTrialCards } from './useTrialCards';
 
-const NUMBERS = ['groupCount', 'advancePerGroup', 'swissRounds', 'heatTarget'] as const;
-const SWITCHES = ['thirdPlace', 'secondFinal'] as const;
-const MOST_SEGMENTS = 5;
-
-type NumberProps = {
-  label: string;
-  hint?: string;
-  bounds: OptionRange;
-  value: number;
-  onChange: (value: number) => void;
-};
-
-function NumberChoice({ bounds: { min, max, step }, hint, ...choice }: NumberProps) {
-  const options = range(Math.floor((max - min) / step) + 1)
-    .map((index) => min + index * step)
-    .map((value) => ({ value, label: String(value) }));
-  if (options.length > MOST_SEGMENTS) return <Select {...choice} hint={hint} options={options} />;
-  return (
-    <Field label={choice.label} hint={hint}>
-      <Segmented {...choice} options={options} />
-    </Field>
-  );
-}
+const NUMBER_OPTIONS = ['swissRounds', 'heatTarget', 'groupCount', 'advancePerGroup', 'legs'] as const;
 
 /** The chosen format's options, as far as the number of teams allows them. */
 export function FormatOptions() {
-  const { t } = useWords();
-  const { values, change } = useEditorForm();
-  const { options, format, matchFormat, laterMatchFormat } = values;
-  const choices = getOptionChoices(values);
-  const fitted = getFittedOptions(values);
-  const { laterStage } = TEMPLATES[format];
-  if (!laterStage && Object.keys(choices).length === 0) return null;
+  const { t, language } = useWords();
+  const { draft, division, applyEdits } = useDraft();
+  const choices = getOptionChoices(division);
+  const fitted = getFittedOptions(division);
+  const switches = listFormatSwitches(division);
+  const hints: Partial<Record<(typeof NUMBER_OPTIONS)[number], string>> = {
+    swissRounds: t('tournament.swissLimit'),
+    legs: draft.season ? t('editor.season.legsHint') : undefined,
+  };
+  const createEdit = (options: Division['options']): FormatEdit => ({
+    type: 'setFormat',
+    divisionId: division.id,
+    options,
+  });
+  const getToggledCard = useTrialCards(
+    switches.map(({ name, toggledOptions }) => ({ key: name, draft, edit: createEdit(toggledOptions) })),
+  );
+
+  /** What a tap on the switch would give. */
+  function getSwitchHint({ name, isOn }: FormatSwitch) {
+    const card = getToggledCard(name);
+    const figures = card ? getCardText(t, language, draft, card) : '–';
+    return t(isOn ? 'editor.card.without' : 'editor.card.with', { figures });
+  }
 
   return (
     <>
-      <Divider />
-      {NUMBERS.map(
+      {NUMBER_OPTIONS.map(
         (name) =>
           choices[name] && (
             <NumberChoice
               key={name}
               label={t(`tournament.option.${name}`)}
-              hint={name === 'swissRounds' ? t('tournament.swissLimit') : undefined}
+              hint={hints[name]}
               bounds={choices[name]}
               value={fitted[name]}
-              onChange={(value) => change({ options: { ...options, [name]: value } })}
+              onChange={(value) => applyEdits(createEdit({ [name]: value }))}
             />
           ),
       )}
-      {SWITCHES.filter((name) => choices[name]).map((name) => (
+      {switches.map((formatSwitch) => (
         <SwitchRow
-          key={name}
-          label={t(`tournament.option.${name}`)}
-          value={fitted[name]}
-          onChange={(value) => change({ options: { ...options, [name]: value } })}
+          key={formatSwitch.name}
+          label={t(`tournament.option.${formatSwitch.name}`)}
+          hint={getSwitchHint(formatSwitch)}
+          value={formatSwitch.isOn}
+          onChange={() => applyEdits(createEdit(formatSwitch.toggledOptions))}
         />
       ))}
-      {laterStage && (
-        <SwitchRow
-          label={t(`editor.ownFormat.${laterStage}`)}
-          value={laterMatchFormat !== null}
-          onChange={(own) => change({ laterMatchFormat: own ? matchFormat : null })}
-        />
-      )}
-      {laterStage && laterMatchFormat && (
-        <FormatEditor
-          fixedDiscipline
-          label={t(`tournament.laterStage.${laterStage}`)}
-          value={laterMatchFormat}
-          onChange={(later) => change({ laterMatchFormat: later })}
-        />
-      )}
     </>
   );
 }

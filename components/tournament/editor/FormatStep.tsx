@@ -1,26 +1,57 @@
+import { useState } from 'react';
 import { Column } from '@/components/ui';
-import { TOURNAMENT_FORMATS } from '@/core/schemas/tournament';
+import { TOURNAMENT_FORMATS, type Tournament, type TournamentFormat } from '@/core/schemas/tournament';
+import { editDraft, getDivisionOrFirst } from '@/core/tournament/draft/editDraft';
+import { createFormatEdit } from '@/core/tournament/draft/formats';
+import { findDivision } from '@/core/tournament/record';
 import { useWords } from '@/lib/i18n/useWords';
-import { toDraft, useEditorForm } from './form';
 import { FormatChoice } from './FormatChoice';
 import { FormatOptions } from './FormatOptions';
+import { StageList } from './stages/StageList';
+import { useDraft } from './useDraft';
+import { useTrialCards, type Trial } from './useTrialCards';
 
+/**
+ * Each card has a draft of its own. So a card keeps its options and stage settings while another is
+ * chosen, and a change of options plans only the chosen card again.
+ */
 export function FormatStep() {
   const { t } = useWords();
-  const { values, change } = useEditorForm();
-  const draft = toDraft(values);
+  const { opened, draft, division, updateDraft } = useDraft();
+  const [initialDraft] = useState(draft);
+  const [cardDrafts, setCardDrafts] = useState<Partial<Record<TournamentFormat, Tournament>>>({});
+  const keepsGroups = !!draft.season || (opened.isDrawn && !!findDivision(opened, division.id));
+
+  function createTrial(format: TournamentFormat): Trial<TournamentFormat> {
+    const cardDraft = format === division.format ? draft : (cardDrafts[format] ?? initialDraft);
+    const cardDivision = getDivisionOrFirst(cardDraft, division.id);
+    return {
+      key: format,
+      draft: cardDraft,
+      edit: createFormatEdit(cardDivision, format, { keepsGroups }),
+    };
+  }
+
+  const getCard = useTrialCards([division.format, ...TOURNAMENT_FORMATS].map(createTrial));
+
+  function chooseFormat(format: TournamentFormat) {
+    const trial = createTrial(format);
+    setCardDrafts({ ...cardDrafts, [division.format]: draft });
+    updateDraft(() => editDraft(trial.draft, [trial.edit]));
+  }
+
   return (
     <Column role="radiogroup" aria-label={t('editor.step.format')}>
       {TOURNAMENT_FORMATS.map((format) => (
         <FormatChoice
           key={format}
-          format={format}
-          chosen={format === draft.format}
-          // Options belong to the chosen format: the others show their usual ones.
-          draft={format === draft.format ? draft : { ...draft, options: {} }}
-          onChoose={() => change({ format, options: {} })}
+          division={{ ...getDivisionOrFirst(createTrial(format).draft, division.id), format }}
+          card={getCard(format)}
+          isChosen={format === division.format}
+          onChoose={() => chooseFormat(format)}
         >
           <FormatOptions />
+          <StageList />
         </FormatChoice>
       ))}
     </Column>

@@ -10,26 +10,23 @@ import {
   TeamMark,
 } from '@/components/ui';
 import type { Team } from '@/core/schemas/team';
-import { MAX_TEAMS } from '@/core/schemas/stage';
-import { toEntrant } from '@/core/tournament/entrants';
 import { matchesSearch, sortByName } from '@/lib/i18n/text';
 import { useWords } from '@/lib/i18n/useWords';
 import { useSavedTeams } from '@/store/teamHooks';
-import { useEditorForm } from './form';
+import { useDraft } from './useDraft';
 
-type Props = { whenFull: string; onClose: () => void };
+/** `limitText` is set when no more teams can be entered. */
+type Props = { limitText: string | false; onClose: () => void };
 
 /** Each tap enters a team or takes it out, so the order of the taps is the seeding. */
-export function SavedTeamsSheet({ whenFull, onClose }: Props) {
+export function SavedTeamsSheet({ limitText, onClose }: Props) {
   const { t, language } = useWords();
-  const { values, change } = useEditorForm();
+  const { division, applyEdits } = useDraft();
   const saved = sortByName(language, useSavedTeams());
   const [query, setQuery] = useState('');
-  const { teams } = values;
 
   function renderItem({ item }: { item: Team }) {
-    const others = teams.filter(({ id }) => id !== item.id);
-    const entered = others.length < teams.length;
+    const entered = division.teams.some(({ id }) => id === item.id);
     return (
       <ListRow
         role="checkbox"
@@ -43,8 +40,8 @@ export function SavedTeamsSheet({ whenFull, onClose }: Props) {
             tone={entered ? 'accent' : 'muted'}
           />
         }
-        disabledReason={!entered && teams.length >= MAX_TEAMS && whenFull}
-        onPress={() => change({ teams: entered ? others : [...teams, toEntrant(item)] })}
+        disabledReason={!entered && limitText}
+        onPress={() => applyEdits(entered ? { type: 'removeTeam', teamId: item.id } : { type: 'addTeams', divisionId: division.id, teams: [item] })}
       />
     );
   }

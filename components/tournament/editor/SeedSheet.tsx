@@ -1,47 +1,50 @@
 import { useController, useFormState } from 'react-hook-form';
+import { View } from 'react-native';
 import * as z from 'zod';
-import { Button, ColourPicker, FormNumber, FormText, Row, Sheet } from '@/components/ui';
-import { colourSchema } from '@/core/schemas/common';
+import { ColourPicker, FormNumber, FormText, Row, Select, Sheet } from '@/components/ui';
+import { colourSchema, idSchema } from '@/core/schemas/common';
 import type { Entrant } from '@/core/schemas/tournament';
+import type { TournamentEdit } from '@/core/schemas/tournamentCommand';
+import { listTransferEdits } from '@/core/tournament/draft/divisions';
 import { createEntrantNameSchema } from '@/core/tournament/entrants';
 import { useSchemaForm } from '@/lib/hooks/useSchemaForm';
 import { useWords } from '@/lib/i18n/useWords';
+import { SchedulingRows } from '../teams/SchedulingRows';
+import { moveItem } from './listEdits';
+import { SheetActions } from './SheetActions';
+import { useDraft } from './useDraft';
 
-type Props = {
-  team: Entrant;
-  teams: Entrant[];
-  /** A fixture made by hand names it. */
-  isNeeded: boolean;
-  onSave: (team: Entrant, index: number) => void;
-  onRemove: () => void;
-  onClose: () => void;
-};
-
-export function SeedSheet({ team, teams, isNeeded, onSave, onRemove, onClose }: Props) {
+export function SeedSheet({ team, onClose }: { team: Entrant; onClose: () => void }) {
   const { t } = useWords();
-  const seeds = { min: 1, max: teams.length };
+  const { draft, division, applyEdits } = useDraft();
+  const teamIds = division.teams.map(({ id }) => id);
+  const seedIndex = teamIds.indexOf(team.id);
+  const seeds = { min: 1, max: teamIds.length };
   const schema = z.object({
-    name: createEntrantNameSchema(team, teams),
+    name: createEntrantNameSchema(team, division.teams),
     colour: colourSchema,
     seed: z.int().min(seeds.min).max(seeds.max),
+    divisionId: idSchema,
   });
   const { control, handleSubmit } = useSchemaForm(schema, {
     name: team.name,
     colour: team.colour,
-    seed: teams.findIndex(({ id }) => id === team.id) + 1,
+    seed: seedIndex + 1,
+    divisionId: division.id,
   });
   const { isDirty } = useFormState({ control });
-  const { value, onChange } = useController({ control, name: 'colour' }).field;
+  const colourField = useController({ control, name: 'colour' }).field;
+  const divisionField = useController({ control, name: 'divisionId' }).field;
+  const applyAndClose = (...edits: TournamentEdit[]) => applyEdits(...edits) && onClose();
 
-  const save = handleSubmit(({ seed, ...badge }) => {
-    onSave({ ...team, ...badge }, seed - 1);
-    onClose();
-  });
-
-  function remove() {
-    onRemove();
-    onClose();
-  }
+  const save = handleSubmit(({ seed, divisionId, ...fields }) =>
+    divisionId === division.id
+      ? applyAndClose(
+          { type: 'editTeam', teamId: team.id, fields },
+          { type: 'setSeeding', divisionId, teamIds: moveItem(teamIds, seedIndex, seed - 1) },
+        )
+      : applyAndClose(...listTransferEdits({ ...team, ...fields }, divisionId)),
+  );
 
   return (
     <Sheet
@@ -50,21 +53,31 @@ export function SeedSheet({ team, teams, isNeeded, onSave, onRemove, onClose }: 
       dirty={isDirty}
       title={team.name}
       footer={
-        <Row>
-          <Button
-            grow
-            variant="danger"
-            label={t('editor.remove')}
-            disabledReason={isNeeded && t('editor.inFixture')}
-            onPress={remove}
-          />
-          <Button grow variant="primary" label={t('common.done')} onPress={save} />
-        </Row>
+        <SheetActions
+          onDone={save}
+          onRemove={() => applyAndClose({ type: 'removeTeam', teamId: team.id })}
+        />
       }
     >
       <FormText control={control} name="name" label={t('team.name')} autoCapitalize="words" />
-      <FormNumber control={control} name="seed" label={t('editor.seed')} stepper={seeds} />
-      <ColourPicker label={t('team.colour')} value={value} onChange={onChange} />
+      <Row>
+        {divisionField.value === division.id && (
+          <FormNumber grow control={control} name="seed" label={t('editor.seed')} stepper={seeds} />
+        )}
+        {draft.divisions.length > 1 && (
+          <Select
+            grow
+            label={t('editor.division.title')}
+            options={draft.divisions.map(({ id, name }) => ({ value: id, label: name }))}
+            value={divisionField.value}
+            onChange={divisionField.onChange}
+          />
+        )}
+      </Row>
+      <View>
+        <SchedulingRows tournament={draft} team={team} onSave={(edits) => applyEdits(...edits)} />
+      </View>
+      <ColourPicker label={t('team.colour')} value={colourField.value} onChange={colourField.onChange} />
     </Sheet>
   );
 }

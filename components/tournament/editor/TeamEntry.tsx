@@ -1,23 +1,29 @@
 import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
 import { EntryListSheet } from '@/components/import/EntryListSheet';
 import { SkippedRows } from '@/components/import/SkippedRows';
 import { Button, FormText, Row } from '@/components/ui';
 import { MAX_TEAMS } from '@/core/schemas/stage';
 import { getTournamentViolationText } from '@/lib/i18n/tournamentWords';
 import { useWords } from '@/lib/i18n/useWords';
+import { AddDivisionSheet } from './divisions/AddDivisionSheet';
 import { useEditorForm } from './form';
 import { SavedTeamsSheet } from './SavedTeamsSheet';
+import { useDraft } from './useDraft';
 import { useTypedTeams } from './useTypedTeams';
 
-/** Teams are typed, pasted or picked from the saved ones. */
+/** Teams are typed, pasted, imported or picked from the saved ones. */
 export function TeamEntry() {
   const { t } = useWords();
-  const { control, values } = useEditorForm();
-  const { pasted, hasColumns, tooMany, add, addEntries } = useTypedTeams();
-  const [picking, setPicking] = useState(false);
-  const [isImporting, setIsImporting] = useState(false);
-  const count = pasted.items.length;
-  const limit = getTournamentViolationText(t, { code: 'tooManyTeams', count: MAX_TEAMS });
+  const { control } = useEditorForm();
+  const { divisions } = useDraft().draft;
+  const { maxCount, readNames, addImportedEntries, addTypedTeams } = useTypedTeams();
+  const [openSheet, setOpenSheet] = useState<'savedTeams' | 'entryList' | 'addDivision'>();
+  const closeSheet = () => setOpenSheet(undefined);
+  const names = useWatch({ control, name: 'names' });
+  const { result, hasColumns, hasTooMany } = readNames(names);
+  const count = result.items.length;
+  const limitText = getTournamentViolationText(t, { code: 'tooManyTeams', count: MAX_TEAMS });
 
   return (
     <>
@@ -27,54 +33,64 @@ export function TeamEntry() {
         name="names"
         label={t('editor.names')}
         placeholder={t('editor.namesHint')}
-        error={tooMany ? limit : undefined}
+        error={hasTooMany ? limitText : undefined}
         autoCapitalize="words"
         autoCorrect={false}
       />
-      {!hasColumns && <SkippedRows result={pasted} />}
+      {!hasColumns && <SkippedRows result={result} />}
       <Row wrap>
         {hasColumns ? (
           <Button
             grow
             icon="grid-outline"
             label={t('paste.checkColumns')}
-            onPress={() => setIsImporting(true)}
+            onPress={() => setOpenSheet('entryList')}
           />
         ) : (
           <Button
             grow
             icon="add"
             label={count ? t('editor.addTeams', { count }) : t('common.add')}
-            disabledReason={tooMany ? limit : count === 0 && t('editor.namesHint')}
-            onPress={add}
+            disabledReason={hasTooMany ? limitText : count === 0 && t('editor.namesHint')}
+            onPress={addTypedTeams}
           />
         )}
         <Button
           grow
           icon="people-outline"
           label={t('editor.savedTeams')}
-          onPress={() => setPicking(true)}
+          onPress={() => setOpenSheet('savedTeams')}
         />
-        {!hasColumns && (
-          <Button
-            grow
-            icon="document-text-outline"
-            label={t('paste.entriesTitle')}
-            onPress={() => setIsImporting(true)}
-          />
-        )}
       </Row>
-      {isImporting && (
+      <Row>
+        <Button
+          grow
+          variant="quiet"
+          label={t('paste.entriesTitle')}
+          onPress={() => setOpenSheet('entryList')}
+        />
+        <Button
+          grow
+          variant="quiet"
+          label={t('editor.division.add')}
+          onPress={() => addTypedTeams() && setOpenSheet('addDivision')}
+        />
+      </Row>
+      {openSheet === 'entryList' && (
         <EntryListSheet
-          ignoreDivisions
-          initialText={values.names}
-          existingEntries={values.teams}
-          maxCount={MAX_TEAMS - values.teams.length}
-          onAdd={addEntries}
-          onClose={() => setIsImporting(false)}
+          initialText={names}
+          existingEntries={divisions.flatMap((division) =>
+            division.teams.map(({ name }) => ({ name, division: division.name })),
+          )}
+          maxCount={maxCount}
+          onAdd={addImportedEntries}
+          onClose={closeSheet}
         />
       )}
-      {picking && <SavedTeamsSheet whenFull={limit} onClose={() => setPicking(false)} />}
+      {openSheet === 'savedTeams' && (
+        <SavedTeamsSheet limitText={maxCount <= 0 && limitText} onClose={closeSheet} />
+      )}
+      {openSheet === 'addDivision' && <AddDivisionSheet onClose={closeSheet} />}
     </>
   );
 }

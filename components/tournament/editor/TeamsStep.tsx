@@ -1,61 +1,53 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import {
-  Button,
-  Column,
-  Divider,
-  IconButton,
-  List,
-  Row,
-  SectionTitle,
-  Text,
-} from '@/components/ui';
+import { Button, Column, Divider, List, SectionTitle, Text } from '@/components/ui';
 import { SPACE } from '@/constants/layout';
-import type { Entrant, Tournament } from '@/core/schemas/tournament';
+import type { Entrant } from '@/core/schemas/tournament';
 import { shuffleItems } from '@/core/tournament/random';
-import { isInCustomFixture } from '@/core/tournament/revision';
+import { getEntrantNote } from '@/lib/i18n/editorWords';
 import { useWords } from '@/lib/i18n/useWords';
 import { EntrantRow } from '../teams/EntrantRow';
-import { useEditorForm } from './form';
+import { DivisionRow } from './divisions/DivisionRow';
+import { moveItem } from './listEdits';
+import { ReorderRow } from './ReorderRow';
 import { SeedSheet } from './SeedSheet';
 import { TeamEntry } from './TeamEntry';
+import { useDraft } from './useDraft';
 
-export function TeamsStep({ opened }: { opened: Tournament }) {
-  const { t } = useWords();
-  const { values, change } = useEditorForm();
-  const { teams, format } = values;
-  const [edited, setEdited] = useState<Entrant>();
-  const without = ({ id }: Entrant) => teams.filter((other) => other.id !== id);
+export function TeamsStep() {
+  const { t, language } = useWords();
+  const { draft, division, applyEdits } = useDraft();
+  const { teams } = division;
+  const [editedId, setEditedId] = useState<string>();
+  const editedTeam = teams.find(({ id }) => id === editedId);
 
-  function seat(team: Entrant, index: number) {
-    const others = without(team);
-    change({ teams: [...others.slice(0, index), team, ...others.slice(index)] });
-  }
+  const setSeeding = (seededTeams: Entrant[]) =>
+    applyEdits({
+      type: 'setSeeding',
+      divisionId: division.id,
+      teamIds: seededTeams.map(({ id }) => id),
+    });
 
   const renderItem = ({ item, index }: { item: Entrant; index: number }) => (
-    <Row style={styles.row}>
-      <Column grow>
-        <EntrantRow team={item} place={index + 1} trailing={null} onPress={() => setEdited(item)} />
-      </Column>
-      <IconButton
-        icon="chevron-up"
-        tone="muted"
-        label={t('editor.moveUp', { name: item.name })}
-        disabledReason={index === 0 && t('editor.isFirst')}
-        onPress={() => seat(item, index - 1)}
+    <ReorderRow
+      name={item.name}
+      index={index}
+      itemCount={teams.length}
+      onMove={(toIndex) => setSeeding(moveItem(teams, index, toIndex))}
+    >
+      <EntrantRow
+        team={item}
+        place={index + 1}
+        note={getEntrantNote(t, language, draft, item)}
+        trailing={null}
+        onPress={() => setEditedId(item.id)}
       />
-      <IconButton
-        icon="chevron-down"
-        tone="muted"
-        label={t('editor.moveDown', { name: item.name })}
-        disabledReason={index === teams.length - 1 && t('editor.isLast')}
-        onPress={() => seat(item, index + 1)}
-      />
-    </Row>
+    </ReorderRow>
   );
 
   const header = (
-    <Column>
+    <Column gap="sm">
+      {draft.divisions.length > 1 && <DivisionRow />}
       <TeamEntry />
       {teams.length > 0 && (
         <SectionTitle title={t('editor.seeding')}>
@@ -63,7 +55,7 @@ export function TeamsStep({ opened }: { opened: Tournament }) {
             variant="quiet"
             icon="shuffle"
             label={t('editor.shuffle')}
-            onPress={() => change({ teams: shuffleItems(teams, Math.random) })}
+            onPress={() => setSeeding(shuffleItems(teams, Math.random))}
           />
         </SectionTitle>
       )}
@@ -84,18 +76,9 @@ export function TeamsStep({ opened }: { opened: Tournament }) {
           </Text>
         }
       />
-      {edited && (
-        <SeedSheet
-          team={edited}
-          teams={teams}
-          isNeeded={isInCustomFixture({ ...opened, format }, edited.id)}
-          onSave={seat}
-          onRemove={() => change({ teams: without(edited) })}
-          onClose={() => setEdited(undefined)}
-        />
-      )}
+      {editedTeam && <SeedSheet team={editedTeam} onClose={() => setEditedId(undefined)} />}
     </>
   );
 }
 
-const styles = StyleSheet.create({ row: { gap: 0 }, hint: { paddingTop: SPACE.md } });
+const styles = StyleSheet.create({ hint: { paddingTop: SPACE.md } });

@@ -1,107 +1,73 @@
 import { router } from 'expo-router';
-import { attempt, confirm, goBack, toast, type useLeaveGuard } from '@/components/ui';
-import { listFieldChanges } from '@/core/commands/fields';
-import { err } from '@/core/result';
-import { tournamentSchema, type Tournament } from '@/core/schemas/tournament';
-import { discardedBy, generateSchedule, pairingsOf } from '@/core/tournament/generate';
-import type { TournamentResult } from '@/core/tournament/violation';
-import { keepSchedule, retimeSchedule } from '@/core/tournament/retime';
-import { revisionFor } from '@/core/tournament/revision';
-import { setLocked } from '@/core/tournament/scheduleEdits';
-import type { TournamentView } from '@/core/tournament/view/types';
+import { attempt, goBack, toast, type useLeaveGuard } from '@/components/ui';
+import type { Tournament } from '@/core/schemas/tournament';
+import { diffDraft } from '@/core/tournament/commands/diffDraft';
+import { checkDivision } from '@/core/tournament/commands/draw';
+import { releaseCourtNumbers } from '@/core/tournament/draft/courts';
+import { getDivisionOrFirst } from '@/core/tournament/draft/editDraft';
+import { buildFormatCard } from '@/core/tournament/templates/card';
+import type { TournamentViolation } from '@/core/tournament/violation';
+import { dotted } from '@/lib/i18n/text';
+import { getTournamentViolationText } from '@/lib/i18n/tournamentWords';
 import { useWords } from '@/lib/i18n/useWords';
 import { useStores } from '@/store/StoresProvider';
-import { useTournamentItem, useTournamentSummaries } from '@/store/tournamentHooks';
-import { viewOf } from '../useResolvedTournament';
+import { useTournamentItem } from '@/store/tournamentHooks';
+import { useTournamentEdit } from '../useTournamentEdit';
+import { useEditorForm } from './form';
+import { useDraft } from './useDraft';
 
-type ScheduleUpdate = (edited: Tournament, view: TournamentView) => TournamentResult<Tournament>;
-
-/** The editor's save actions. Each asks for confirmation before it changes a schedule. */
-export function useEditorSave(opened: Tournament, leave: ReturnType<typeof useLeaveGuard>) {
+/** The editor's save actions. A change to a drawn tournament is shown before it is applied. */
+export function useEditorSave(leave: ReturnType<typeof useLeaveGuard>) {
   const { t } = useWords();
-  const { tournaments, newId } = useStores();
+  const { tournaments } = useStores();
+  const { reset, getValues } = useEditorForm();
+  const { opened, markSaved, selectDivision } = useDraft();
+  const { applyEdits, confirmEdits } = useTournamentEdit(opened.id);
   const stored = useTournamentItem(opened.id)?.record;
-  const summaries = useTournamentSummaries(opened.id);
-  const current = stored ?? opened;
-  const view = viewOf(current, summaries);
-  const openPreview = () => router.replace(`/tournament/${opened.id}/preview`);
 
-  /** Applies the changes from `opened` to `draft` on `latest`, which a sync may have updated. */
-  function mergeDraft(draft: Tournament, latest: Tournament): Tournament {
-    const changes = listFieldChanges(tournamentSchema, opened, {
-      ...draft,
-      schedule: opened.schedule,
-    });
-    return { ...latest, ...Object.fromEntries(changes.map(({ field, value }) => [field, value])) };
+  function showViolation(violation: TournamentViolation, divisionName?: string) {
+    toast(dotted(divisionName, getTournamentViolationText(t, violation)), 'error');
+    return false;
   }
 
-  async function writeDraft(draft: Tournament, updateSchedule: ScheduleUpdate) {
-    const applyDraft = (latest: Tournament) =>
-      updateSchedule(mergeDraft(draft, latest), viewOf(latest, summaries));
-    if (stored) return tournaments.update(opened.id, applyDraft);
-    const decision = applyDraft(opened);
-    return decision.ok ? tournaments.save(decision.value) : err(decision.error);
-  }
-
-  async function saveAndLeave(
-    draft: Tournament,
-    updateSchedule: ScheduleUpdate,
-    navigate: () => void,
-  ) {
-    if (await attempt(t, writeDraft(draft, updateSchedule))) leave(navigate);
-  }
-
-  function confirmRedraw() {
-    if (!current.schedule) return true;
-    const count = discardedBy(view).length;
-    const warnings = [
-      current.schedule.locked && t('editor.redraw.locked'),
-      count > 0 && t('editor.redraw.results', { count }),
-      t('editor.redraw.edits'),
-    ];
-    return confirm({
-      title: t('editor.redraw.title'),
-      message: warnings.filter(Boolean).join(' '),
-      confirmLabel: t('editor.generateAgain'),
-      destructive: true,
+  function dispatchChanges(draft: Tournament) {
+    const edits = diffDraft(opened, draft);
+    if (!edits.ok) return showViolation(edits.error);
+    if (edits.value.length === 0) return true;
+    if (!stored?.isDrawn) return applyEdits(edits.value);
+    return confirmEdits(edits.value, {
+      title: t('editor.saveTitle'),
+      confirmLabel: t('common.save'),
     });
   }
 
-  async function saveWithNewSchedule(draft: Tournament) {
-    // A draw that will be refused needs no confirmation.
-    const canDraw = pairingsOf(mergeDraft(draft, current), opened.id).ok;
-    if (canDraw && !(await confirmRedraw())) return;
-    const regenerateSchedule: ScheduleUpdate = (edited) =>
-      generateSchedule(setLocked(edited, false), newId());
-    await saveAndLeave(draft, regenerateSchedule, openPreview);
+  async function storeDraft(draft: Tournament) {
+    const record = stored ? draft : releaseCourtNumbers(draft);
+    const isSaved = await (stored ? dispatchChanges(record) : attempt(t, tournaments.create(record)));
+    if (isSaved) reset(getValues());
+    return isSaved ? record : undefined;
   }
 
-  async function saveWithRetimePrompt(draft: Tournament) {
-    const canKeepSchedule = keepSchedule(mergeDraft(draft, current), view).ok;
-    if (current.schedule?.locked) {
-      if (canKeepSchedule) toast(t('editor.retime.locked'));
-      return saveAndLeave(draft, keepSchedule, openPreview);
-    }
-    const confirmed = await confirm({
-      title: t('editor.retime.title'),
-      message: t(canKeepSchedule ? 'editor.retime.message' : 'editor.retime.required'),
-      confirmLabel: t('editor.retime.confirm'),
-      cancelLabel: t(canKeepSchedule ? 'editor.retime.keep' : 'common.cancel'),
-    });
-    if (confirmed) return saveAndLeave(draft, retimeSchedule, openPreview);
-    if (canKeepSchedule) return saveAndLeave(draft, keepSchedule, openPreview);
+  async function saveDraft(draft: Tournament) {
+    if (await storeDraft(draft)) leave(goBack);
   }
 
-  const getRevision = (draft: Tournament) => revisionFor(current, mergeDraft(draft, current));
+  /** Stores the draft first, so it is kept if the organizer cancels because fixtures do not fit. */
+  async function generateSchedule(draft: Tournament) {
+    const invalidDivision = draft.divisions.find((each) => checkDivision(draft, each));
+    const division = invalidDivision ?? getDivisionOrFirst(draft);
+    if (invalidDivision) selectDivision(invalidDivision.id);
+    const card = buildFormatCard(draft, division, division.format);
+    if (!card.ok) return showViolation(card.error, invalidDivision?.name);
 
-  function saveDraft(draft: Tournament) {
-    const revision = current.schedule && getRevision(draft);
-    if (revision === 'redraw') return saveWithNewSchedule(draft);
-    // A merge of two devices' edits can already have left a fixture on a removed court.
-    const needsRetime = revision === 'retime' || !keepSchedule(current, view).ok;
-    return needsRetime ? saveWithRetimePrompt(draft) : saveAndLeave(draft, keepSchedule, goBack);
+    const saved = await storeDraft(draft);
+    if (!saved) return;
+    markSaved(saved);
+    const edits = [{ type: 'generateSchedule' } as const];
+    const labels = { title: t('editor.generate'), confirmLabel: t('editor.generate') };
+    const isDrawn = await (card.value.unplacedCount > 0 ? confirmEdits(edits, labels) : applyEdits(edits));
+    if (isDrawn) leave(() => router.replace(`/tournament/${draft.id}/preview`));
   }
 
-  const needsNewSchedule = (draft: Tournament) => getRevision(draft) === 'redraw';
-  return { needsNewSchedule, saveDraft, saveWithNewSchedule };
+  return { saveDraft, generateSchedule };
 }

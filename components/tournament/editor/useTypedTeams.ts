@@ -1,36 +1,57 @@
 import { toast } from '@/components/ui';
-import { MAX_TEAMS } from '@/core/schemas/tournament';
+import { MAX_TEAMS } from '@/core/schemas/stage';
 import { parseEntryTable, readEntries, type ImportedEntry } from '@/core/team/entries';
+import { addEntries } from '@/core/tournament/draft/divisions';
+import { listTeams } from '@/core/tournament/record';
 import { useWords } from '@/lib/i18n/useWords';
+import { useStores } from '@/store/StoresProvider';
 import { useEntrantNamed } from '../teams/useEntrantNamed';
 import { useEditorForm } from './form';
+import { useDraft } from './useDraft';
 
-/** The names in the box, as they will be read. */
+/** Turns the text in the names box, or the rows of an entry list, into teams of the draft. */
 export function useTypedTeams() {
   const { t } = useWords();
-  const { values, change } = useEditorForm();
+  const { newId } = useStores();
+  const { getValues, setValue } = useEditorForm();
+  const { draft, division, updateDraft } = useDraft();
   const entrantNamed = useEntrantNamed();
-  const { names, teams } = values;
-  const table = parseEntryTable(names);
-  const hasColumns = table.columns.length > 1;
-  const pasted = readEntries(table, teams);
-  const tooMany = pasted.items.length > 0 && teams.length + pasted.items.length > MAX_TEAMS;
+  const maxCount = MAX_TEAMS - listTeams(draft).length;
 
-  /** Appends `entries` to the teams and replaces the text in the box with `remainingText`. */
-  function addEntries(entries: ImportedEntry[], remainingText = '') {
-    const added = entries.map(({ name }, index) => entrantNamed(name, teams.length + index, teams));
-    change({ teams: [...teams, ...added], names: remainingText });
+  function readNames(text: string) {
+    const table = parseEntryTable(text);
+    const result = readEntries(table, division.teams);
+    const hasTooMany = result.items.length > Math.max(0, maxCount);
+    return { result, hasColumns: table.columns.length > 1, hasTooMany };
   }
 
-  /** False if any cannot be added: those stay in the box. */
-  function add() {
+  /** Adds `entries`, and replaces the text in the box with `remainingText`. */
+  function addImportedEntries(entries: ImportedEntry[], remainingText = '') {
+    const enteredTeams = listTeams(draft);
+    const divisionEntries = entries.map(({ name, division: divisionName }) => {
+      const team = entrantNamed(name, enteredTeams.length, enteredTeams);
+      enteredTeams.push(team);
+      return { team, divisionName };
+    });
+    const options = { divisionId: division.id, fallbackName: t('editor.division.first'), newId };
+    const isAdded = updateDraft((current) => addEntries(current, divisionEntries, options));
+    if (isAdded) setValue('names', remainingText, { shouldDirty: true });
+    return isAdded;
+  }
+
+  /** Returns false if any name cannot be added. Such names stay in the box. */
+  function addTypedTeams() {
+    const text = getValues('names');
+    if (!text) return true;
+    const { result, hasColumns, hasTooMany } = readNames(text);
     if (hasColumns) toast(t('paste.checkColumnsFirst'));
-    if (hasColumns || tooMany || pasted.isTooLong) return false;
-    const toMend = pasted.skippedRows.filter(({ reason }) => reason === 'longName');
-    const left = toMend.map(({ text }) => text).join('\n');
-    if (names) addEntries(pasted.items, left);
-    return !left;
+    if (hasColumns || hasTooMany || result.isTooLong) return false;
+    const remainingText = result.skippedRows
+      .filter(({ reason }) => reason === 'longName')
+      .map((row) => row.text)
+      .join('\n');
+    return addImportedEntries(result.items, remainingText) && !remainingText;
   }
 
-  return { pasted, hasColumns, tooMany, add, addEntries };
+  return { maxCount, readNames, addImportedEntries, addTypedTeams };
 }

@@ -1,19 +1,24 @@
 import { StyleSheet } from 'react-native';
 import { ListRow, Row, TeamMark, Text } from '@/components/ui';
 import type { ListRowProps } from '@/components/ui/ListRow';
-import type { Entrant } from '@/core/schemas/tournament';
+import type { TeamView } from '@/core/tournament/view/types';
+import { dotted } from '@/lib/i18n/text';
 import { useWords } from '@/lib/i18n/useWords';
 
-type Props = Pick<ListRowProps, 'onPress' | 'trailing'> & { team: Entrant; place: number };
+type Props = Pick<ListRowProps, 'onPress' | 'trailing'> & {
+  team: TeamView;
+  place: number;
+  note?: string;
+};
 
 /** A team after its seed or its final place. */
-export function EntrantRow({ team, place, ...row }: Props) {
+export function EntrantRow({ team, place, note, ...row }: Props) {
   const { t } = useWords();
   return (
     <ListRow
       {...row}
       title={team.name}
-      subtitle={team.withdrawnAt ? t('entrant.withdrawn') : undefined}
+      subtitle={dotted(team.withdrawnAt && t('entrant.withdrawn'), note)}
       leading={
         <Row>
           <Text variant="score" tone="muted" centred style={styles.place}>
