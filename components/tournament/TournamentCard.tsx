@@ -34,8 +34,12 @@ export function TournamentCard({ id }: { id: string }) {
       <Text variant="caption" tone="muted">
         {dotted(
           t(`discipline.${discipline}`),
-          divisions.map((each) => (hasDivisions ? each.name : getFormatName(t, each.format))).join(', '),
-          status === 'running' ? played : formatDate(language, getDateRange(resolved.tournament).firstDate),
+          divisions
+            .map((each) => (hasDivisions ? each.name : getFormatName(t, each.format)))
+            .join(', '),
+          status === 'running'
+            ? played
+            : formatDate(language, getDateRange(resolved.tournament).firstDate),
         )}
       </Text>
       {status === 'running' && (
@@ -45,7 +49,10 @@ export function TournamentCard({ id }: { id: string }) {
         <Row key={division.id}>
           <Icon name="trophy" size={16} tone="accent" />
           <Text variant="label" grow numberOfLines={1}>
-            {dotted(hasDivisions && division.name, division.winners.map(({ team }) => team.name).join(', '))}
+            {dotted(
+              hasDivisions && division.name,
+              division.winners.map(({ team }) => team.name).join(', '),
+            )}
           </Text>
         </Row>
       ))}

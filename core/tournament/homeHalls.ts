@@ -19,7 +19,9 @@ export function listHomeHallEdits(
 ): TournamentEdit[] {
   const otherTeams = listTeams(tournament).filter(({ id }) => id !== team.id);
   const courts = listOpenCourts(tournament);
-  const freeCourts = courts.filter(({ id }) => !otherTeams.some(({ home }) => home?.courtId === id));
+  const freeCourts = courts.filter(
+    ({ id }) => !otherTeams.some(({ home }) => home?.courtId === id),
+  );
   const court =
     courts.find((each) => fold(each.name) === fold(name)) ??
     freeCourts.find(({ id }) => id === team.home?.courtId) ??

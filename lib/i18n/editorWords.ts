@@ -48,7 +48,11 @@ export function getWindowsText(language: Language, windows: PlayWindow[]): strin
   return lines.join('\n') + (days.length > lines.length ? ' …' : '');
 }
 
-export function getCourtChoiceText(t: Translate, tournament: Tournament, courtIds: string[] | null) {
+export function getCourtChoiceText(
+  t: Translate,
+  tournament: Tournament,
+  courtIds: string[] | null,
+) {
   if (!courtIds) return t('editor.court.all');
   const courts = listOpenCourts(tournament).filter(({ id }) => courtIds.includes(id));
   const labels = courts.map((court) => getCourtLabel(t, court));
@@ -60,7 +64,8 @@ export const getPlanningText = (t: Translate, planning: Planning) =>
     planning.hasDuty && t('editor.planning.hasDuty'),
     planning.groupsKeepCourts && t('editor.planning.groupsKeepCourts'),
     planning.restMinutes > 0 && t('editor.planning.rest', { minutes: planning.restMinutes }),
-    !!planning.matchesPerDate && t('editor.planning.dailyLimit', { count: planning.matchesPerDate }),
+    !!planning.matchesPerDate &&
+      t('editor.planning.dailyLimit', { count: planning.matchesPerDate }),
   );
 
 /** Sat 5 Jun · Before 10:00 */
@@ -77,14 +82,27 @@ export const getUnavailabilityText = (t: Translate, language: Language, { unavai
   unavailable.map((period) => getPeriodText(t, language, period)).join('; ');
 
 /** North Hall · Tue 19:30 */
-export function getHomeHallText(t: Translate, language: Language, { courts }: Tournament, { home }: Entrant) {
+export function getHomeHallText(
+  t: Translate,
+  language: Language,
+  { courts }: Tournament,
+  { home }: Entrant,
+) {
   const court = courts.find(({ id }) => id === home?.courtId);
   if (!home || !court) return t('entrant.home.none');
-  return dotted(getCourtLabel(t, court), `${getWeekdayName(language, home.weekday, 'short')} ${home.time}`);
+  return dotted(
+    getCourtLabel(t, court),
+    `${getWeekdayName(language, home.weekday, 'short')} ${home.time}`,
+  );
 }
 
 /** The line under a team's name: its hall in a season with home halls, and when it cannot play. */
-export const getEntrantNote = (t: Translate, language: Language, tournament: Tournament, team: Entrant) =>
+export const getEntrantNote = (
+  t: Translate,
+  language: Language,
+  tournament: Tournament,
+  team: Entrant,
+) =>
   dotted(
     tournament.season?.usesHomeHalls && getHomeHallText(t, language, tournament, team),
     team.unavailable.length > 0 &&
@@ -122,11 +140,15 @@ export function getCardText(
   const { matches, endsAt, unplacedCount } = card.value;
   const matchCount = `${matches} ${t('editor.card.matches', { count: matches })}`;
   if (unplacedCount > 0 || !endsAt) {
-    return dotted(matchCount, `${unplacedCount} ${t('editor.card.unplaced', { count: unplacedCount })}`);
+    return dotted(
+      matchCount,
+      `${unplacedCount} ${t('editor.card.unplaced', { count: unplacedCount })}`,
+    );
   }
   const finishDay = getDayInZone(endsAt, draft.timeZone);
   const parts = [
-    (!!draft.season || finishDay !== getDateRange(draft).firstDate) && formatDay(language, finishDay),
+    (!!draft.season || finishDay !== getDateRange(draft).firstDate) &&
+      formatDay(language, finishDay),
     !draft.season && formatTime(language, endsAt, draft.timeZone),
   ];
   return dotted(matchCount, t('editor.card.ends', { time: parts.filter(Boolean).join(', ') }));

@@ -24,7 +24,11 @@ export function CourtChoice({ value, onChange }: Props) {
   return (
     <Field label={t('editor.courts')}>
       <Row wrap style={styles.chips}>
-        <Chip label={t('editor.court.all')} selected={value === null} onPress={() => onChange(null)} />
+        <Chip
+          label={t('editor.court.all')}
+          selected={value === null}
+          onPress={() => onChange(null)}
+        />
         {courts.map((court) => (
           <Chip
             key={court.id}

@@ -28,7 +28,11 @@ export function CourtFields() {
           stepper={{ min: 1, max: MAX_COURTS }}
         />
         <Column grow>
-          <Button variant="quiet" label={t('editor.court.edit')} onPress={() => setIsEditing(true)} />
+          <Button
+            variant="quiet"
+            label={t('editor.court.edit')}
+            onPress={() => setIsEditing(true)}
+          />
         </Column>
       </Row>
       {isEditing && <CourtsSheet onClose={() => setIsEditing(false)} />}

@@ -59,7 +59,9 @@ export function CourtsSheet({ onClose }: { onClose: () => void }) {
           icon="trash-outline"
           tone="muted"
           label={t('editor.removeItem', { name: label })}
-          disabledReason={fields.length === 1 && getTournamentViolationText(t, { code: 'noCourts' })}
+          disabledReason={
+            fields.length === 1 && getTournamentViolationText(t, { code: 'noCourts' })
+          }
           onPress={() => remove(index)}
         />
       </Row>

@@ -31,11 +31,15 @@ export function DetailsStep() {
       <FormatEditor
         fixedDiscipline
         value={matchFormat}
-        onChange={(value) => updateDraft((current) => setMainSetting(current, 'matchFormat', value))}
+        onChange={(value) =>
+          updateDraft((current) => setMainSetting(current, 'matchFormat', value))
+        }
       />
       <RankingRuleField
         value={rankingRule}
-        onChange={(value) => updateDraft((current) => setMainSetting(current, 'rankingRule', value))}
+        onChange={(value) =>
+          updateDraft((current) => setMainSetting(current, 'rankingRule', value))
+        }
       />
     </>
   );

@@ -30,12 +30,17 @@ export function FormatFigures({ card }: { card: FormatCard | undefined }) {
   const { draft } = useDraft();
   const { season, timeZone } = draft;
   if (card && card.matches + card.heats === 0) return null;
-  const formatCount = (count?: number) => (count === undefined ? '–' : formatNumber(language, count));
+  const formatCount = (count?: number) =>
+    count === undefined ? '–' : formatNumber(language, count);
 
   function getFinishFigure(): FigureProps {
     const count = card?.unplacedCount;
     if (count) {
-      return { value: formatCount(count), label: t('editor.card.unplaced', { count }), tone: 'live' };
+      return {
+        value: formatCount(count),
+        label: t('editor.card.unplaced', { count }),
+        tone: 'live',
+      };
     }
     if (!card?.endsAt) return { value: '–', label: t('editor.card.finish') };
     const finishDay = getDayInZone(card.endsAt, timeZone);

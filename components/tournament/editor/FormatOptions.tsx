@@ -1,6 +1,10 @@
 import { SwitchRow } from '@/components/ui';
 import type { Division } from '@/core/schemas/tournament';
-import { listFormatSwitches, type FormatEdit, type FormatSwitch } from '@/core/tournament/draft/formats';
+import {
+  listFormatSwitches,
+  type FormatEdit,
+  type FormatSwitch,
+} from '@/core/tournament/draft/formats';
 import { getFittedOptions, getOptionChoices } from '@/core/tournament/templates/options';
 import { getCardText } from '@/lib/i18n/editorWords';
 import { useWords } from '@/lib/i18n/useWords';
@@ -8,7 +12,13 @@ import { NumberChoice } from './NumberChoice';
 import { useDraft } from './useDraft';
 import { useTrialCards } from './useTrialCards';
 
-const NUMBER_OPTIONS = ['swissRounds', 'heatTarget', 'groupCount', 'advancePerGroup', 'legs'] as const;
+const NUMBER_OPTIONS = [
+  'swissRounds',
+  'heatTarget',
+  'groupCount',
+  'advancePerGroup',
+  'legs',
+] as const;
 
 /** The chosen format's options, as far as the number of teams allows them. */
 export function FormatOptions() {
@@ -27,7 +37,11 @@ export function FormatOptions() {
     options,
   });
   const getToggledCard = useTrialCards(
-    switches.map(({ name, toggledOptions }) => ({ key: name, draft, edit: createEdit(toggledOptions) })),
+    switches.map(({ name, toggledOptions }) => ({
+      key: name,
+      draft,
+      edit: createEdit(toggledOptions),
+    })),
   );
 
   /** What a tap on the switch would give. */

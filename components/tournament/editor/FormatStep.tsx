@@ -1,6 +1,10 @@
 import { useState } from 'react';
 import { Column } from '@/components/ui';
-import { TOURNAMENT_FORMATS, type Tournament, type TournamentFormat } from '@/core/schemas/tournament';
+import {
+  TOURNAMENT_FORMATS,
+  type Tournament,
+  type TournamentFormat,
+} from '@/core/schemas/tournament';
 import { editDraft, getDivisionOrFirst } from '@/core/tournament/draft/editDraft';
 import { createFormatEdit } from '@/core/tournament/draft/formats';
 import { findDivision } from '@/core/tournament/record';

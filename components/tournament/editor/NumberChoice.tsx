@@ -16,7 +16,8 @@ export function NumberChoice({ bounds: { min, max, step = 1 }, hint, ...choice }
   const options = range(Math.floor((max - min) / step) + 1)
     .map((index) => min + index * step)
     .map((value) => ({ value, label: String(value) }));
-  if (options.length > MAX_SEGMENT_COUNT) return <Select {...choice} hint={hint} options={options} />;
+  if (options.length > MAX_SEGMENT_COUNT)
+    return <Select {...choice} hint={hint} options={options} />;
   return (
     <Field label={choice.label} hint={hint}>
       <Segmented {...choice} options={options} />

@@ -41,7 +41,13 @@ export function SavedTeamsSheet({ limitText, onClose }: Props) {
           />
         }
         disabledReason={!entered && limitText}
-        onPress={() => applyEdits(entered ? { type: 'removeTeam', teamId: item.id } : { type: 'addTeams', divisionId: division.id, teams: [item] })}
+        onPress={() =>
+          applyEdits(
+            entered
+              ? { type: 'removeTeam', teamId: item.id }
+              : { type: 'addTeams', divisionId: division.id, teams: [item] },
+          )
+        }
       />
     );
   }

@@ -77,7 +77,11 @@ export function SeedSheet({ team, onClose }: { team: Entrant; onClose: () => voi
       <View>
         <SchedulingRows tournament={draft} team={team} onSave={(edits) => applyEdits(...edits)} />
       </View>
-      <ColourPicker label={t('team.colour')} value={colourField.value} onChange={colourField.onChange} />
+      <ColourPicker
+        label={t('team.colour')}
+        value={colourField.value}
+        onChange={colourField.onChange}
+      />
     </Sheet>
   );
 }

@@ -65,8 +65,10 @@ export function useDraftField<Name extends DraftField>(
   async function changeValue(typedValue: EditorValues[Name] | null) {
     onChange(typedValue);
     if (!(await trigger(name))) return;
-    const before = lastUpdate.current?.after === getDraft() ? lastUpdate.current.before : getDraft();
-    if (!updateDraft(() => update(before, getValues()[name]))) setValues(getDraftValues(getDraft()));
+    const before =
+      lastUpdate.current?.after === getDraft() ? lastUpdate.current.before : getDraft();
+    if (!updateDraft(() => update(before, getValues()[name])))
+      setValues(getDraftValues(getDraft()));
     lastUpdate.current = { before, after: getDraft() };
   }
 

@@ -43,7 +43,9 @@ export function useEditorSave(leave: ReturnType<typeof useLeaveGuard>) {
 
   async function storeDraft(draft: Tournament) {
     const record = stored ? draft : releaseCourtNumbers(draft);
-    const isSaved = await (stored ? dispatchChanges(record) : attempt(t, tournaments.create(record)));
+    const isSaved = await (stored
+      ? dispatchChanges(record)
+      : attempt(t, tournaments.create(record)));
     if (isSaved) reset(getValues());
     return isSaved ? record : undefined;
   }
@@ -65,7 +67,9 @@ export function useEditorSave(leave: ReturnType<typeof useLeaveGuard>) {
     markSaved(saved);
     const edits = [{ type: 'generateSchedule' } as const];
     const labels = { title: t('editor.generate'), confirmLabel: t('editor.generate') };
-    const isDrawn = await (card.value.unplacedCount > 0 ? confirmEdits(edits, labels) : applyEdits(edits));
+    const isDrawn = await (card.value.unplacedCount > 0
+      ? confirmEdits(edits, labels)
+      : applyEdits(edits));
     if (isDrawn) leave(() => router.replace(`/tournament/${draft.id}/preview`));
   }
 

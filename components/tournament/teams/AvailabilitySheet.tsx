@@ -8,7 +8,12 @@ import { PeriodFields } from './PeriodFields';
 import { createPeriod, isEmptyPeriod } from './periods';
 import type { SchedulingProps } from './types';
 
-export function AvailabilitySheet({ tournament, team, onSave, onClose }: SchedulingProps & { onClose: () => void }) {
+export function AvailabilitySheet({
+  tournament,
+  team,
+  onSave,
+  onClose,
+}: SchedulingProps & { onClose: () => void }) {
   const { t } = useWords();
   const [periods, setPeriods] = useState(team.unavailable);
   const isDirty = !dequal(periods, team.unavailable);
@@ -46,7 +51,11 @@ export function AvailabilitySheet({ tournament, team, onSave, onClose }: Schedul
         />
       ))}
       {periods.length < MAX_UNAVAILABILITIES && (
-        <Button icon="add" label={t('entrant.unavailable.add')} onPress={() => setPeriods([...periods, newPeriod])} />
+        <Button
+          icon="add"
+          label={t('entrant.unavailable.add')}
+          onPress={() => setPeriods([...periods, newPeriod])}
+        />
       )}
     </Sheet>
   );

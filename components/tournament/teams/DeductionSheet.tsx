@@ -1,6 +1,15 @@
 import { useState } from 'react';
 import { useFormState } from 'react-hook-form';
-import { Button, FormNumber, FormText, IconButton, ListRow, Notice, Segmented, Sheet } from '@/components/ui';
+import {
+  Button,
+  FormNumber,
+  FormText,
+  IconButton,
+  ListRow,
+  Notice,
+  Segmented,
+  Sheet,
+} from '@/components/ui';
 import { TABLE_POINTS } from '@/core/schemas/rankingRule';
 import { deductionSchema } from '@/core/schemas/stage';
 import { usesMeasure } from '@/core/tournament/standings/presets';
@@ -25,7 +34,8 @@ export function DeductionSheet({ division, team, onClose }: EntrantProps) {
   const stages = listRankedStages(view, division, team.id);
   const [stageId, setStageId] = useState(stages.at(-1)?.id);
   const stage = stages.find(({ id }) => id === stageId) ?? division.stages[0];
-  const noPointsReason = !usesMeasure(stage.rankingRule, 'matchPoints') && t('entrant.deduction.needsPoints');
+  const noPointsReason =
+    !usesMeasure(stage.rankingRule, 'matchPoints') && t('entrant.deduction.needsPoints');
 
   const deductPoints = handleSubmit(async (fields) => {
     const deduction = { ...fields, id: newId(), teamId: team.id };

@@ -13,7 +13,13 @@ export function DivisionTabs({ divisions, value, onChange }: Props) {
     <ScrollView horizontal keyboardShouldPersistTaps="handled" style={styles.tabs}>
       <Row role="radiogroup" aria-label={t('editor.division.title')}>
         {divisions.map(({ id, name }) => (
-          <Chip key={id} role="radio" label={name} selected={id === value} onPress={() => onChange(id)} />
+          <Chip
+            key={id}
+            role="radio"
+            label={name}
+            selected={id === value}
+            onPress={() => onChange(id)}
+          />
         ))}
       </Row>
     </ScrollView>

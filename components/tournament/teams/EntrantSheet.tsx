@@ -69,13 +69,23 @@ export function EntrantSheet({ teamId, onClose }: { teamId: string; onClose: () 
         <SchedulingRows
           tournament={tournament}
           team={team}
-          onSave={(edits) => confirmEdits(edits, { title: t('editor.saveTitle'), confirmLabel: t('common.save') })}
+          onSave={(edits) =>
+            confirmEdits(edits, { title: t('editor.saveTitle'), confirmLabel: t('common.save') })
+          }
         />
         <ListRow {...getRowProps('swap')} icon="swap-vertical" disabledReason={hasPlayedReason} />
         {listEntryGroups(view, division).length > 0 && (
-          <ListRow {...getRowProps('move')} icon="arrow-redo-outline" disabledReason={hasPlayedReason} />
+          <ListRow
+            {...getRowProps('move')}
+            icon="arrow-redo-outline"
+            disabledReason={hasPlayedReason}
+          />
         )}
-        <ListRow {...getRowProps('replace')} icon="person-add-outline" disabledReason={hasPlayedReason} />
+        <ListRow
+          {...getRowProps('replace')}
+          icon="person-add-outline"
+          disabledReason={hasPlayedReason}
+        />
         {listRankedStages(view, division, team.id).length > 0 && (
           <ListRow {...getRowProps('deduct')} icon="remove-circle-outline" />
         )}

@@ -55,9 +55,20 @@ export function EntrantsScreen() {
       title={t('tabs.teams')}
       subtitle={tournament.name}
       scroll={false}
-      header={<DivisionTabs divisions={tournament.divisions} value={division.id} onChange={setDivisionId} />}
+      header={
+        <DivisionTabs
+          divisions={tournament.divisions}
+          value={division.id}
+          onChange={setDivisionId}
+        />
+      }
       footer={
-        <Button variant="primary" icon="add" label={t('entrant.lateEntry')} onPress={() => setIsAdding(true)} />
+        <Button
+          variant="primary"
+          icon="add"
+          label={t('entrant.lateEntry')}
+          onPress={() => setIsAdding(true)}
+        />
       }
     >
       <Text variant="caption" tone="muted">

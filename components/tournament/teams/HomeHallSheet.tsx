@@ -20,7 +20,12 @@ const schema = z.object({
   time: clockTimeSchema,
 });
 
-export function HomeHallSheet({ tournament, team, onSave, onClose }: SchedulingProps & { onClose: () => void }) {
+export function HomeHallSheet({
+  tournament,
+  team,
+  onSave,
+  onClose,
+}: SchedulingProps & { onClose: () => void }) {
   const { t, language } = useWords();
   const { newId } = useStores();
   const { season } = tournament;
@@ -54,23 +59,41 @@ export function HomeHallSheet({ tournament, team, onSave, onClose }: SchedulingP
       subtitle={team.name}
       footer={<SheetActions onDone={save} onRemove={team.home ? removeHall : undefined} />}
     >
-      <FormText control={control} name="name" label={t('entrant.home.name')} autoCapitalize="words" />
+      <FormText
+        control={control}
+        name="name"
+        label={t('entrant.home.name')}
+        autoCapitalize="words"
+      />
       <FormText control={control} name="address" label={t('editor.court.address')} />
       <Row>
         <Select
           grow
           label={t('entrant.home.weekday')}
-          options={WEEKDAYS.map((value) => ({ value, label: getWeekdayName(language, value, 'long') }))}
+          options={WEEKDAYS.map((value) => ({
+            value,
+            label: getWeekdayName(language, value, 'long'),
+          }))}
           value={weekday.value}
           onChange={weekday.onChange}
         />
-        <DateTimeField grow mode="time" label={t('editor.startTime')} value={time.value} onChange={time.onChange} />
+        <DateTimeField
+          grow
+          mode="time"
+          label={t('editor.startTime')}
+          value={time.value}
+          onChange={time.onChange}
+        />
       </Row>
       {otherHalls.length > 0 && (
         <Field label={t('entrant.home.share')}>
           <Row wrap>
             {otherHalls.map(({ id, name, address }) => (
-              <Chip key={id} label={name} onPress={() => setValues({ name, address }, { shouldDirty: true })} />
+              <Chip
+                key={id}
+                label={name}
+                onPress={() => setValues({ name, address }, { shouldDirty: true })}
+              />
             ))}
           </Row>
         </Field>

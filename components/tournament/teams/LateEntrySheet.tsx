@@ -17,10 +17,13 @@ export function LateEntrySheet({ division, onClose }: Omit<EntrantProps, 'team'>
   const groupOptions = listGroupOptions(t, listEntryGroups(view, division));
 
   async function addTeam(team: TeamBadge) {
-    const isSaved = await confirmEdits([{ type: 'addTeams', divisionId: division.id, teams: [team], group }], {
-      title: t('entrant.lateEntryTitle', { name: team.name }),
-      confirmLabel: t('common.add'),
-    });
+    const isSaved = await confirmEdits(
+      [{ type: 'addTeams', divisionId: division.id, teams: [team], group }],
+      {
+        title: t('entrant.lateEntryTitle', { name: team.name }),
+        confirmLabel: t('common.add'),
+      },
+    );
     if (isSaved) onClose();
   }
 

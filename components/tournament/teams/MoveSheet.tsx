@@ -23,6 +23,12 @@ export function MoveSheet({ division, team, onClose }: EntrantProps) {
     });
 
   return (
-    <ChoiceSheet label={t('entrant.move')} options={options} value={currentGroup} onChange={moveTeam} onClose={onClose} />
+    <ChoiceSheet
+      label={t('entrant.move')}
+      options={options}
+      value={currentGroup}
+      onChange={moveTeam}
+      onClose={onClose}
+    />
   );
 }

@@ -37,7 +37,10 @@ export function NewTeamSheet({ hint, otherTeams, seedIndex, onSubmit, children, 
   const { isDirty, isSubmitting } = useFormState({ control });
   const typedName = useWatch({ control, name: 'name' });
   const suggestions = sortByName(language, useSavedTeams())
-    .filter(({ id, name }) => matchesSearch(typedName, name) && !enteredTeams.some((team) => team.id === id))
+    .filter(
+      ({ id, name }) =>
+        matchesSearch(typedName, name) && !enteredTeams.some((team) => team.id === id),
+    )
     .slice(0, MAX_SUGGESTION_COUNT);
   const submit = handleSubmit(({ name }) => onSubmit(entrantNamed(name, seedIndex, enteredTeams)));
 
@@ -46,9 +49,22 @@ export function NewTeamSheet({ hint, otherTeams, seedIndex, onSubmit, children, 
       {...sheet}
       open
       dirty={isDirty}
-      footer={<Button variant="primary" label={t('common.continue')} busy={isSubmitting} onPress={submit} />}
+      footer={
+        <Button
+          variant="primary"
+          label={t('common.continue')}
+          busy={isSubmitting}
+          onPress={submit}
+        />
+      }
     >
-      <FormText control={control} name="name" label={t('entrant.newcomer')} hint={hint} autoCapitalize="words" />
+      <FormText
+        control={control}
+        name="name"
+        label={t('entrant.newcomer')}
+        hint={hint}
+        autoCapitalize="words"
+      />
       {suggestions.length > 0 && (
         <Row wrap>
           {suggestions.map(({ id, name }) => (

@@ -26,13 +26,23 @@ export function PeriodFields({ tournament, value, onChange, onRemove }: Props) {
         <Text variant="strong" grow>
           {description}
         </Text>
-        <IconButton icon="trash-outline" tone="muted" label={t('editor.removeItem', { name: description })} onPress={onRemove} />
+        <IconButton
+          icon="trash-outline"
+          tone="muted"
+          label={t('editor.removeItem', { name: description })}
+          onPress={onRemove}
+        />
       </Row>
       <Segmented
         label={t('entrant.unavailable.title')}
-        options={PERIOD_KINDS.map((each) => ({ value: each, label: t(`entrant.unavailable.kind.${each}`) }))}
+        options={PERIOD_KINDS.map((each) => ({
+          value: each,
+          label: t(`entrant.unavailable.kind.${each}`),
+        }))}
         value={kind}
-        onChange={(chosen) => chosen !== kind && onChange(createPeriod(tournament, chosen, value.date))}
+        onChange={(chosen) =>
+          chosen !== kind && onChange(createPeriod(tournament, chosen, value.date))
+        }
       />
       <PlayDateSelect
         tournament={tournament}

@@ -12,7 +12,10 @@ import type { EntrantProps } from './types';
 export function RenameSheet({ division, team, onClose }: EntrantProps) {
   const { t } = useWords();
   const { applyEdits } = useTournamentEdit(useScope().tournament.id);
-  const schema = z.object({ name: createEntrantNameSchema(team, division.teams), colour: colourSchema });
+  const schema = z.object({
+    name: createEntrantNameSchema(team, division.teams),
+    colour: colourSchema,
+  });
   const { control, handleSubmit } = useSchemaForm(schema, { name: team.name, colour: team.colour });
   const { isDirty } = useFormState({ control });
   const { value, onChange } = useController({ control, name: 'colour' }).field;
@@ -29,7 +32,13 @@ export function RenameSheet({ division, team, onClose }: EntrantProps) {
       title={t('entrant.rename')}
       footer={<Button variant="primary" label={t('common.save')} onPress={save} />}
     >
-      <FormText control={control} name="name" label={t('team.name')} hint={t('entrant.renameHint')} autoCapitalize="words" />
+      <FormText
+        control={control}
+        name="name"
+        label={t('team.name')}
+        hint={t('entrant.renameHint')}
+        autoCapitalize="words"
+      />
       <ColourPicker label={t('team.colour')} value={value} onChange={onChange} />
     </Sheet>
   );

@@ -29,7 +29,10 @@ export function WithdrawalRows({ team, onClose }: Omit<EntrantProps, 'division'>
     });
     if (!isConfirmed) return;
     const loser = summaries.get(matchId)?.teams[0]?.id === teamId ? 'A' : 'B';
-    await attempt(t, matches.press(matchId, [{ type: 'result', payload: { kind: 'incomplete', loser } }]));
+    await attempt(
+      t,
+      matches.press(matchId, [{ type: 'result', payload: { kind: 'incomplete', loser } }]),
+    );
   }
 
   async function withdrawTeam() {
@@ -51,7 +54,13 @@ export function WithdrawalRows({ team, onClose }: Omit<EntrantProps, 'division'>
 
   if (!team.withdrawnAt) {
     return (
-      <ListRow icon="exit-outline" tone="live" title={t('entrant.withdraw')} trailing={null} onPress={withdrawTeam} />
+      <ListRow
+        icon="exit-outline"
+        tone="live"
+        title={t('entrant.withdraw')}
+        trailing={null}
+        onPress={withdrawTeam}
+      />
     );
   }
   return (
@@ -65,7 +74,12 @@ export function WithdrawalRows({ team, onClose }: Omit<EntrantProps, 'division'>
           onPress={() => offerToEndMatch(liveMatch)}
         />
       )}
-      <ListRow icon="enter-outline" title={t('entrant.reinstate')} trailing={null} onPress={reinstateTeam} />
+      <ListRow
+        icon="enter-outline"
+        title={t('entrant.reinstate')}
+        trailing={null}
+        onPress={reinstateTeam}
+      />
     </>
   );
 }

@@ -19,9 +19,14 @@ export function getPeriodKind({ from, until }: Unavailability): PeriodKind {
 }
 
 /** A whole day always gets a date, since the team could otherwise never play. */
-export function createPeriod(tournament: Tournament, kind: PeriodKind, date: string | null): Unavailability {
+export function createPeriod(
+  tournament: Tournament,
+  kind: PeriodKind,
+  date: string | null,
+): Unavailability {
   const firstDate = tournament.windows[0]?.date ?? getDateRange(tournament).firstDate;
   return { date: date ?? (kind === 'allDay' ? firstDate : null), ...DEFAULT_TIMES[kind] };
 }
 
-export const isEmptyPeriod = ({ from, until }: Unavailability) => !!from && !!until && until <= from;
+export const isEmptyPeriod = ({ from, until }: Unavailability) =>
+  !!from && !!until && until <= from;

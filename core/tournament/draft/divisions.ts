@@ -49,7 +49,12 @@ interface EntryOptions {
   newId: () => string;
 }
 
-function addToNamedDivision(draft: Tournament, name: string, teams: TeamBadge[], newId: () => string) {
+function addToNamedDivision(
+  draft: Tournament,
+  name: string,
+  teams: TeamBadge[],
+  newId: () => string,
+) {
   const existing =
     draft.divisions.find((division) => fold(division.name) === fold(name)) ??
     draft.divisions.find((division) => !division.name && division.teams.length === 0);

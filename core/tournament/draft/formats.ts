@@ -55,8 +55,16 @@ export function listFormatSwitches(division: Division): FormatSwitch[] {
   const tierSwitches = KNOCKOUT_TIERS.filter((tier) => tier.knockoutCount <= maxKnockoutCount).map(
     ({ name, knockoutCount }) => {
       const isOn = fitted.knockoutCount >= knockoutCount;
-      return { name, isOn, toggledOptions: { knockoutCount: isOn ? knockoutCount - 1 : knockoutCount } };
+      return {
+        name,
+        isOn,
+        toggledOptions: { knockoutCount: isOn ? knockoutCount - 1 : knockoutCount },
+      };
     },
   );
-  return [...STAGE_SWITCHES.flatMap(toSwitches), ...tierSwitches, ...BRACKET_SWITCHES.flatMap(toSwitches)];
+  return [
+    ...STAGE_SWITCHES.flatMap(toSwitches),
+    ...tierSwitches,
+    ...BRACKET_SWITCHES.flatMap(toSwitches),
+  ];
 }

@@ -13,7 +13,11 @@ export function listEntryGroups({ tables }: TournamentView, { stages: [stage] }:
 }
 
 /** The stages in which a ranking rule orders the table of `teamId`. */
-export const listRankedStages = ({ tables }: TournamentView, { stages }: Division, teamId: string) =>
+export const listRankedStages = (
+  { tables }: TournamentView,
+  { stages }: Division,
+  teamId: string,
+) =>
   stages.filter(
     ({ id, kind }) =>
       STAGE_MODULES[kind].usesRankingRule &&

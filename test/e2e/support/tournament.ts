@@ -1,75 +1,18 @@
-import { expect, type Page } from '@playwright/test';
+import { expect } from '@playwright/test';
 import type { Sides } from '@/core/match/sides';
 import { Scoreboard } from './scoreboard';
+import { TournamentEditor, type Plan } from './tournamentEditor';
 
-export const TEAMS = [
-  'Dunes',
-  'Breakers',
-  'High Tide',
-  'Sandpipers',
-  'Lighthouse',
-  'Pier Two',
-  'Driftwood',
-  'Seagulls',
-];
-
-export interface Plan {
-  name?: string;
-  discipline?: 'Indoor' | 'Beach' | 'Snow';
-  /** Names in seeding order, or how many of TEAMS. */
-  teams: string[] | number;
-  courts?: number;
-  /** As on its card, such as "Single elimination". */
-  format: string;
-}
+export { TEAMS, type Plan } from './tournamentEditor';
 
 /** Dunes meet Sandpipers in match 1, Breakers meet High Tide in match 2, and match 3 is the final. */
 export const KNOCKOUT = { format: 'Single elimination', teams: 4 };
 
 /** The tournament screens as an organizer uses them. A fixture goes by its match number. */
-export class Organizer {
-  constructor(readonly page: Page) {}
-
-  button(name: string | RegExp) {
-    return this.page.getByRole('button', { name, exact: true });
-  }
-
-  field(name: string) {
-    return this.page.getByLabel(name, { exact: true }).filter({ visible: true });
-  }
-
-  /** The topmost sheet or question. */
-  get dialog() {
-    return this.page.getByRole('dialog').last();
-  }
-
-  /** Presses a button of the topmost sheet or question. */
-  choose(name: string) {
-    return this.dialog.getByRole('button', { name }).click();
-  }
-
-  /** The same, for a button that ends every open sheet. */
-  async finishWith(name: string) {
-    await this.choose(name);
-    await expect(this.page.getByRole('dialog')).toHaveCount(0);
-  }
-
-  async select(label: string, option: string) {
-    await this.button(new RegExp(`^${label}: `)).click();
-    await this.dialog.getByRole('radio', { name: new RegExp(`^${option}`) }).click();
-  }
-
-  tab(name: 'Details' | 'Teams' | 'Format' | 'Schedule' | 'Standings' | 'Bracket') {
-    return this.page.getByRole('tab', { name }).click();
-  }
-
+export class Organizer extends TournamentEditor {
   async fromMenu(item: string) {
     await this.button('More').click();
     await this.choose(item);
-  }
-
-  formatCard(format: string) {
-    return this.page.getByRole('radio', { name: new RegExp(`^${format} `) });
   }
 
   /** Its card in a schedule, or its box in the bracket. */
@@ -95,38 +38,6 @@ export class Organizer {
     }
     await expect(card).toBeVisible();
     return card;
-  }
-
-  /** From Home or the list of tournaments, signed in, to the editor's first step, filled in. */
-  async fillDetails({
-    name = 'Harbour Open',
-    discipline = 'Beach',
-    courts = 2,
-  }: Partial<Plan> = {}) {
-    await this.button('New tournament').click();
-    await this.field('Tournament name').fill(name);
-    await this.page.getByRole('radio', { name: discipline }).click();
-    await this.field('Courts').fill(String(courts));
-  }
-
-  async fillDraw({ teams, format }: Plan) {
-    const names = typeof teams === 'number' ? TEAMS.slice(0, teams) : teams;
-    await this.button('Continue').click();
-    await this.field('Team names').fill(names.join('\n'));
-    await this.button('Continue').click();
-    await this.formatCard(format).click();
-  }
-
-  async generate() {
-    await this.button('Generate schedule').click();
-    await expect(this.page).toHaveURL(/\/preview$/);
-  }
-
-  /** Ends on the schedule preview. */
-  async plan(plan: Plan) {
-    await this.fillDetails(plan);
-    await this.fillDraw(plan);
-    await this.generate();
   }
 
   /** From the preview. Gives the tournament's id. */
@@ -179,7 +90,7 @@ export class Organizer {
 
   /** From the dashboard, and back to it. */
   async withdraw(team: string) {
-    await this.fromMenu('Replace or withdraw a team');
+    await this.fromMenu('Teams and late entries');
     await this.button(new RegExp(`^\\d+ ${team}$`)).click();
     await this.choose('Withdraw');
     await expect(this.dialog).toContainText(`Withdraw ${team}?`, { ignoreCase: true });

@@ -19,7 +19,8 @@ export function BreakSheet({ onSave, onClose }: Props) {
 
   function getError() {
     if (until <= from) return t('editor.endsBeforeFrom');
-    if (windows.length === 0 || dequal(windows, draft.windows)) return t('editor.windows.breakOutside');
+    if (windows.length === 0 || dequal(windows, draft.windows))
+      return t('editor.windows.breakOutside');
     return undefined;
   }
   const error = getError();
@@ -41,7 +42,13 @@ export function BreakSheet({ onSave, onClose }: Props) {
       <PlayDateSelect tournament={draft} value={date} onChange={setDate} />
       <Row>
         <DateTimeField grow mode="time" label={t('editor.from')} value={from} onChange={setFrom} />
-        <DateTimeField grow mode="time" label={t('editor.until')} value={until} onChange={setUntil} />
+        <DateTimeField
+          grow
+          mode="time"
+          label={t('editor.until')}
+          value={until}
+          onChange={setUntil}
+        />
       </Row>
       <FieldError message={error} />
       <Text variant="caption" tone="muted">

@@ -46,7 +46,9 @@ function WindowsSheet({ onClose }: { onClose: () => void }) {
 
   const renderItem = ({ item, index }: { item: PlayWindow; index: number }) => (
     <Column gap="xs">
-      {item.date !== windows[index - 1]?.date && <SectionTitle title={formatDay(language, item.date)} />}
+      {item.date !== windows[index - 1]?.date && (
+        <SectionTitle title={formatDay(language, item.date)} />
+      )}
       <ListRow
         icon="time-outline"
         title={getHoursText(item)}

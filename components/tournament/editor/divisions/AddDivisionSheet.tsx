@@ -17,10 +17,13 @@ export function AddDivisionSheet({ onClose }: { onClose: () => void }) {
   const otherNames = draft.divisions.filter((other) => other !== division).map(({ name }) => name);
   const schema = z
     .object({ currentName: nameSchema, name: nameSchema })
-    .refine(({ currentName, name }) => ![currentName, ...otherNames].map(fold).includes(fold(name)), {
-      path: ['name'],
-      params: { text: 'paste.reasons.nameTaken' },
-    });
+    .refine(
+      ({ currentName, name }) => ![currentName, ...otherNames].map(fold).includes(fold(name)),
+      {
+        path: ['name'],
+        params: { text: 'paste.reasons.nameTaken' },
+      },
+    );
   const { control, handleSubmit } = useSchemaForm(schema, { currentName: division.name, name: '' });
   const { isDirty } = useFormState({ control });
 

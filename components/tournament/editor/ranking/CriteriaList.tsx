@@ -64,12 +64,19 @@ export function CriteriaList({ value: criteria, onChange }: Props) {
       </Text>
       <View>{criteria.map(renderCriterion)}</View>
       {criteria.length < MAX_CRITERIA && (
-        <Button icon="add" label={t('editor.ranking.addCriterion')} onPress={() => setIsAdding(true)} />
+        <Button
+          icon="add"
+          label={t('editor.ranking.addCriterion')}
+          onPress={() => setIsAdding(true)}
+        />
       )}
       {isAdding && (
         <ChoiceSheet
           label={t('editor.ranking.addCriterion')}
-          options={RANKING_MEASURES.map((value) => ({ value, label: t(`editor.ranking.measure.${value}`) }))}
+          options={RANKING_MEASURES.map((value) => ({
+            value,
+            label: t(`editor.ranking.measure.${value}`),
+          }))}
           value={null}
           onChange={(measure) => onChange([...criteria, createCriterion(measure)])}
           onClose={() => setIsAdding(false)}

@@ -32,7 +32,10 @@ export function CriterionSheet({ value, onChange, onRemove, onClose }: Props) {
       <Field label={t('editor.ranking.applies')}>
         <ChoiceList
           label={t('editor.ranking.applies')}
-          options={TIE_SIZES.map((size) => ({ value: size, label: t(`editor.ranking.tieSize.${size}`) }))}
+          options={TIE_SIZES.map((size) => ({
+            value: size,
+            label: t(`editor.ranking.tieSize.${size}`),
+          }))}
           value={value.tieSize}
           onChange={(tieSize) => onChange({ ...value, tieSize })}
         />

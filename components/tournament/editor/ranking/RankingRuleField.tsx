@@ -59,7 +59,9 @@ export function RankingRuleField({ value, onChange }: Props) {
           onChange={(name) => saveRule(RANKING_PRESETS[name])}
         />
       </Sheet>
-      {openSheet === 'custom' && <RankingRuleSheet rule={value} onSave={saveRule} onClose={closeSheet} />}
+      {openSheet === 'custom' && (
+        <RankingRuleSheet rule={value} onSave={saveRule} onClose={closeSheet} />
+      )}
     </>
   );
 }

@@ -33,7 +33,8 @@ export function StageList() {
             <ListRow
               title={getStageTitle(t, stage)}
               subtitle={dotted(
-                STAGE_MODULES[stage.kind].contestKind === 'match' && scoringText(t, stage.matchFormat),
+                STAGE_MODULES[stage.kind].contestKind === 'match' &&
+                  scoringText(t, stage.matchFormat),
                 t('common.minutes', { minutes: stage.matchMinutes }),
               )}
               onPress={() => setEditedId(stage.id)}

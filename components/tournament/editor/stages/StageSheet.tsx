@@ -13,7 +13,10 @@ import { useDraft } from '../useDraft';
 export function StageSheet({ stage, onClose }: { stage: Stage; onClose: () => void }) {
   const { t } = useWords();
   const { applyEdits } = useDraft();
-  const { control, handleSubmit } = useSchemaForm(stageSettingsSchema, stageSettingsSchema.parse(stage));
+  const { control, handleSubmit } = useSchemaForm(
+    stageSettingsSchema,
+    stageSettingsSchema.parse(stage),
+  );
   const { isDirty } = useFormState({ control });
   const matchFormat = useController({ control, name: 'matchFormat' }).field;
   const finalsFormat = useController({ control, name: 'finalsMatchFormat' }).field;
@@ -68,7 +71,9 @@ export function StageSheet({ stage, onClose }: { stage: Stage; onClose: () => vo
           onChange={finalsFormat.onChange}
         />
       )}
-      {usesRankingRule && <RankingRuleField value={rankingRule.value} onChange={rankingRule.onChange} />}
+      {usesRankingRule && (
+        <RankingRuleField value={rankingRule.value} onChange={rankingRule.onChange} />
+      )}
     </Sheet>
   );
 }
