@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { RADIUS, SPACE } from '@/constants/layout';
 import { usePalette } from '@/lib/theme/usePalette';
@@ -6,10 +7,15 @@ import { Row } from './Row';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
 
-type Props = TouchableProps & { label: string; icon?: IconName; selected?: boolean };
+type Props = TouchableProps & {
+  label: string;
+  icon?: IconName;
+  leading?: ReactNode;
+  selected?: boolean;
+};
 
 /** A small button, or with `selected` a checkbox. */
-export function Chip({ label, icon, selected, role, ...rest }: Props) {
+export function Chip({ label, icon, leading, selected, role, ...rest }: Props) {
   const palette = usePalette();
   const ink = selected ? palette.onAccent : palette.text;
   const ground = selected ? palette.accentFill : palette.raised;
@@ -22,6 +28,7 @@ export function Chip({ label, icon, selected, role, ...rest }: Props) {
       style={styles.target}
     >
       <Row gap="xs" style={[styles.chip, { backgroundColor: ground }]}>
+        {leading}
         {icon && <Icon name={icon} size={16} colour={ink} />}
         <Text variant="label" colour={ink} numberOfLines={1}>
           {label}

@@ -94,8 +94,13 @@ export function listStartRanges(calendar: Calendar, court: Court): StartRange[] 
     ({ courtIds }) => courtIds?.includes(court.id) ?? true,
   );
   const delays = calendar.delays.filter((delay) => (delay.court ?? court.number) === court.number);
+  return mergeStartRanges(delays.reduce(applyDelay, openRanges));
+}
+
+/** Sorts `ranges`, and joins those that overlap. */
+export function mergeStartRanges(ranges: StartRange[]): StartRange[] {
   const merged: StartRange[] = [];
-  for (const range of delays.reduce(applyDelay, openRanges).sort((a, b) => a.first - b.first)) {
+  for (const range of [...ranges].sort((a, b) => a.first - b.first)) {
     const previous = merged.at(-1);
     if (previous && range.first <= previous.last)
       previous.last = Math.max(previous.last, range.last);

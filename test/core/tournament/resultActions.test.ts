@@ -2,7 +2,7 @@ import { expect, it } from 'vitest';
 import { listResultActions } from '@/core/tournament/view/resultActions';
 
 it.each([
-  ['a ready match', 'ready', 'match', ['type', 'default', 'void']],
+  ['a ready match', 'ready', 'match', ['type', 'default', 'doubleDefault', 'void']],
   ['a ready heat', 'ready', 'heat', ['type']],
   ['an abandoned match', 'noWinner', 'match', ['replay', 'awarded', 'void']],
   ['a match in conflict', 'conflict', 'match', []],
