@@ -1,10 +1,18 @@
 import { createContext, use } from 'react';
+import type { FixtureView } from '@/core/tournament/view/types';
 import type { ResolvedTournament } from './useResolvedTournament';
 
+/** What a fixture's sheet shows. */
+export type FixtureStep = 'options' | 'result' | 'postpone' | 'edit';
+
 interface Scope extends ResolvedTournament {
-  /** A volunteer's court pass opened it, rather than the organizer's account. */
+  /** A volunteer's pass opened it, rather than the organizer's account. */
   byPass: boolean;
-  showOptions: (fixtureId: string) => void;
+  canScore: (fixture: FixtureView) => boolean;
+  /** The division that lists, tables and brackets show. Null: all. */
+  divisionId: string | null;
+  setDivisionId: (divisionId: string | null) => void;
+  showOptions: (fixtureId: string, step?: FixtureStep) => void;
 }
 
 export const ScopeContext = createContext<Scope | null>(null);

@@ -1,5 +1,6 @@
 import type { Division } from '@/core/schemas/tournament';
 import type { TournamentEdit } from '@/core/schemas/tournamentCommand';
+import { createFormatEdit } from './draft/formats';
 import { TEMPLATES } from './templates';
 import { getFittedOptions, getOptionChoices } from './templates/options';
 
@@ -16,13 +17,7 @@ export function listFormatAdditions(division: Division): FormatAddition[] {
 
   if (format === 'roundRobin' || format === 'groups') {
     if (teams.length < TEMPLATES.playoffs.minTeams) return [];
-    const { groupCount } = options;
-    return [
-      {
-        kind: 'knockout',
-        edit: { type: 'setFormat', divisionId, format: 'playoffs', options: { groupCount } },
-      },
-    ];
+    return [{ kind: 'knockout', edit: createFormatEdit(division, 'playoffs', { keepsGroups: true }) }];
   }
   return (['swissKnockout', 'thirdPlace', 'secondFinal'] as const)
     .filter((key) => choices[key] && !options[key])

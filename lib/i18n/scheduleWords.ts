@@ -3,7 +3,7 @@ import type { Remedy } from '@/core/tournament/commands/remedies';
 import type { FixtureView } from '@/core/tournament/view/types';
 import { formatDay, formatTime } from './format';
 import { dotted, pairingText } from './text';
-import { getCourtName, getSideName } from './tournamentWords';
+import { getCourtName, getFormatName, getSideName } from './tournamentWords';
 import type { Language, Translate } from './translate';
 
 type Calendar = Pick<Tournament, 'timeZone' | 'windows' | 'season'>;
@@ -45,3 +45,7 @@ export function getRemedyText(t: Translate, language: Language, remedy: Remedy):
       return t('dashboard.remedy.shorterMatches', { minutes: remedy.savedMinutes });
   }
 }
+
+/** The name of each format that a division uses. */
+export const getFormatsText = (t: Translate, { divisions }: Tournament) =>
+  dotted(...new Set(divisions.map(({ format }) => getFormatName(t, format))));

@@ -1,10 +1,10 @@
 import { OrganizerRoute } from '@/components/tournament/OrganizerRoute';
-import { PreviewScreen } from '@/components/tournament/preview/PreviewScreen';
+import { PlannerScreen } from '@/components/tournament/planner/PlannerScreen';
 
 export default function PreviewRoute() {
   return (
     <OrganizerRoute>
-      <PreviewScreen />
+      <PlannerScreen />
     </OrganizerRoute>
   );
 }

@@ -3,16 +3,32 @@ import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { Chip, EmptyState } from '@/components/ui';
 import { SPACE } from '@/constants/layout';
-import { getRoundName } from '@/lib/i18n/tournamentWords';
+import { selectDivision } from '@/core/tournament/view/queries';
 import { useWords } from '@/lib/i18n/useWords';
+import { DivisionFilter } from '../DivisionFilter';
+import { useFixtureWords } from '../fixture/useFixtureWords';
 import { useScope } from '../scope';
 import { BracketWindow, roundScrollOffset } from './BracketWindow';
 import { canvasOf } from './canvas';
 
+type Props = { onPick?: (fixtureId: string) => void };
+
+export function Bracket({ onPick }: Props) {
+  const { divisionId } = useScope();
+  return (
+    <>
+      <DivisionFilter />
+      <DivisionBracket key={divisionId} onPick={onPick} />
+    </>
+  );
+}
+
 /** It scrolls both ways, and a chip for each round leads straight there. */
-export function Bracket({ onPick }: { onPick?: (fixtureId: string) => void }) {
+function DivisionBracket({ onPick }: Props) {
   const { t } = useWords();
-  const canvas = canvasOf(useScope().view, useWindowDimensions().width);
+  const { tournament, view, divisionId } = useScope();
+  const { getRoundPath } = useFixtureWords();
+  const canvas = canvasOf(selectDivision(view, divisionId), useWindowDimensions().width, tournament.planning);
   const animated = !useReducedMotion();
   const across = useRef<ScrollView>(null);
   const down = useRef<ScrollView>(null);
@@ -39,19 +55,18 @@ export function Bracket({ onPick }: { onPick?: (fixtureId: string) => void }) {
     <>
       <ScrollView
         horizontal
-
         style={[styles.edgeToEdge, styles.rounds]}
         contentContainerStyle={styles.content}
       >
         {losers && (
           <Chip
             icon="arrow-down"
-            label={getRoundName(t, losers.side)}
+            label={getRoundPath({ ...losers, name: losers.side })}
             onPress={() => goTo(losers)}
           />
         )}
         {canvas.rounds.map((round) => (
-          <Chip key={round.key} label={getRoundName(t, round.name)} onPress={() => goTo(round)} />
+          <Chip key={round.key} label={getRoundPath(round)} onPress={() => goTo(round)} />
         ))}
       </ScrollView>
       <ScrollView

@@ -3,10 +3,11 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { Text } from '@/components/ui';
 import { SPACE } from '@/constants/layout';
-import { getFixtureTitle, getRoundName } from '@/lib/i18n/tournamentWords';
+import { getFixtureTitle } from '@/lib/i18n/tournamentWords';
 import { useWords } from '@/lib/i18n/useWords';
 import { usePalette } from '@/lib/theme/usePalette';
 import { FixtureTile } from '../fixture/FixtureTile';
+import { useFixtureWords } from '../fixture/useFixtureWords';
 import { TITLE_HEIGHT, type Canvas } from './canvas';
 
 /** Scroll offsets are rounded to multiples of this, so that scrolling causes few renders. */
@@ -37,7 +38,7 @@ type Props = OnPick & { canvas: Canvas; left: number; top: number };
 
 /** Renders the part of `canvas` around the scroll offsets `left` and `top`. */
 export function BracketWindow({ canvas, left, top, onPick }: Props) {
-  const { t } = useWords();
+  const { getRoundPath } = useFixtureWords();
   const palette = usePalette();
   const { boxWidth, boxHeight } = canvas.sizes;
   const viewport = useWindowDimensions();
@@ -73,7 +74,7 @@ export function BracketWindow({ canvas, left, top, onPick }: Props) {
           ))}
         </Svg>
       </View>
-      {canvas.rounds.filter(isInWindow).map(({ key, name, x, y }) => (
+      {canvas.rounds.filter(isInWindow).map(({ key, x, y, ...round }) => (
         <Text
           key={key}
           variant="section"
@@ -82,7 +83,7 @@ export function BracketWindow({ canvas, left, top, onPick }: Props) {
           maxFontSizeMultiplier={1}
           style={[styles.absolute, { left: x, top: y, width: boxWidth, lineHeight: TITLE_HEIGHT }]}
         >
-          {getRoundName(t, name)}
+          {getRoundPath(round)}
         </Text>
       ))}
       {canvas.boxes.filter(isInWindow).map((box) => (

@@ -1,11 +1,12 @@
 import { SPACE } from '@/constants/layout';
+import type { Planning } from '@/core/schemas/calendar';
 import { layoutBracket } from '@/core/tournament/view/bracket';
 import type { TournamentView } from '@/core/tournament/view/types';
 
 /** Two rounds fit side by side on a phone. */
-const sizesFor = (screenWidth: number) => ({
+const sizesFor = (screenWidth: number, hasDuty: boolean) => ({
   boxWidth: Math.min(230, Math.max(167, (screenWidth - SPACE.xl) / 2 - SPACE.lg)),
-  boxHeight: 88,
+  boxHeight: hasDuty ? 108 : 88,
   columnGap: SPACE.xl,
   rowGap: SPACE.md,
 });
@@ -13,18 +14,18 @@ const sizesFor = (screenWidth: number) => ({
 export const TITLE_HEIGHT = 32;
 
 /** The sections one below the other, each round with the place of its first fixture. */
-export function canvasOf(view: TournamentView, screenWidth: number) {
-  const sizes = sizesFor(screenWidth);
+export function canvasOf(view: TournamentView, screenWidth: number, { hasDuty }: Planning) {
+  const sizes = sizesFor(screenWidth, hasDuty);
   let height = 0;
   const sections = layoutBracket(view, sizes).map((section) => {
     const top = height + TITLE_HEIGHT;
     height = top + section.height + SPACE.xl;
     return { ...section, top };
   });
-  const rounds = sections.flatMap(({ key, name: side, top, columns, boxes }) =>
+  const rounds = sections.flatMap(({ key, name: side, divisionId, stageLabel, top, columns, boxes }) =>
     columns.map(({ x, name }) => {
       const tops = boxes.filter((box) => box.x === x).map(({ y }) => y);
-      return { key: `${key} ${x}`, side, name, x, y: top + Math.min(...tops) - TITLE_HEIGHT };
+      return { key: `${key} ${x}`, side, divisionId, stageLabel, name, x, y: top + Math.min(...tops) - TITLE_HEIGHT };
     }),
   );
   // In the order in which they are read aloud.

@@ -1,60 +1,66 @@
-import { useSegments } from 'expo-router';
-import { Tabs, type BottomTabBarProps } from 'expo-router/js-tabs';
+import { router } from 'expo-router';
+import { Tabs } from 'expo-router/js-tabs';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Screen, Segmented } from '@/components/ui';
 import { SPACE } from '@/constants/layout';
-import { getSwissStatus } from '@/core/tournament/stages/swissRounds';
+import { getFinishTime } from '@/core/tournament/view/queries';
+import { useIsWide } from '@/lib/hooks/useIsWide';
+import { formatStart } from '@/lib/i18n/scheduleWords';
+import { dotted } from '@/lib/i18n/text';
 import { useWords } from '@/lib/i18n/useWords';
 import { useScope } from '../scope';
 import { sizeText } from '../sizeText';
 import { DashboardActions } from './DashboardActions';
 import { PairRoundButton } from './PairRoundButton';
+import { useSwissStatuses } from './useSwissStatuses';
 
 const TABS = [
-  { route: 'index', text: 'tournament.schedule' },
-  { route: 'standings', text: 'tournament.standings' },
-  { route: 'bracket', text: 'tournament.bracket' },
+  { route: 'index', path: '', text: 'tournament.schedule' },
+  { route: 'standings', path: '/standings', text: 'tournament.standings' },
+  { route: 'bracket', path: '/bracket', text: 'tournament.bracket' },
 ] as const;
 
-function DashboardTabs({ state, navigation }: BottomTabBarProps) {
-  const { t } = useWords();
-  const { id, name } = useScope().tournament;
-  return (
-    <View style={[styles.inset, styles.tabs]}>
-      <Segmented<string>
+export function Dashboard() {
+  const { t, language } = useWords();
+  const { tournament, view, divisionId } = useScope();
+  const isWide = useIsWide();
+  const [activeRoute, setActiveRoute] = useState<string>();
+  const finishTime = isWide && view.status !== 'finished' && getFinishTime(view.fixtures);
+  const due = useSwissStatuses().find(({ division, roundToPair }) => roundToPair && (!divisionId || division.id === divisionId));
+
+  const tabs = (
+    <View style={isWide ? styles.tabsInHeader : [styles.inset, styles.tabs]}>
+      <Segmented
         tabs
-        label={name}
-        options={TABS.map(({ route, text }) => ({ value: route, label: t(text) }))}
-        value={state.routes[state.index]?.name}
-        onChange={(route) => navigation.navigate(route, { id })}
+        label={tournament.name}
+        options={TABS.map(({ path, text }) => ({ value: path, label: t(text) }))}
+        value={TABS.find(({ route }) => route === activeRoute)?.path ?? ''}
+        onChange={(path) => router.navigate(`/tournament/${tournament.id}${path}`)}
       />
     </View>
   );
-}
-
-export function Dashboard() {
-  const { t } = useWords();
-  const { tournament, view } = useScope();
-  const onBracket = useSegments().at(-1) === 'bracket';
-  const pairButtons = tournament.divisions.flatMap((division) => {
-    const round = getSwissStatus(division, view)?.roundToPair;
-    return round ? <PairRoundButton key={division.id} division={division} round={round} /> : [];
-  });
 
   return (
     <Screen
       title={tournament.name}
-      subtitle={sizeText(t, tournament)}
-      actions={<DashboardActions id={tournament.id} />}
-      footer={pairButtons.length > 0 && pairButtons}
+      subtitle={dotted(sizeText(t, tournament), finishTime && t('preview.ends', { time: formatStart(language, tournament, finishTime) }))}
+      actions={
+        <>
+          {isWide && tabs}
+          <DashboardActions id={tournament.id} />
+        </>
+      }
+      footer={!!due?.roundToPair && <PairRoundButton division={due.division} round={due.roundToPair} />}
       scroll={false}
-      wide={onBracket}
+      wide={isWide || activeRoute === 'bracket'}
     >
       <View style={styles.edgeToEdge}>
         <Tabs
           backBehavior="none"
           screenOptions={{ headerShown: false, tabBarPosition: 'top', sceneStyle: styles.inset }}
-          tabBar={(props) => <DashboardTabs {...props} />}
+          screenListeners={({ route }) => ({ focus: () => setActiveRoute(route.name) })}
+          tabBar={() => !isWide && tabs}
         />
       </View>
     </Screen>
@@ -66,4 +72,5 @@ const styles = StyleSheet.create({
   edgeToEdge: { flex: 1, marginHorizontal: -SPACE.lg },
   inset: { paddingHorizontal: SPACE.lg },
   tabs: { paddingBottom: SPACE.sm },
+  tabsInHeader: { width: 360, marginHorizontal: SPACE.sm },
 });

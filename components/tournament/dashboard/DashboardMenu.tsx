@@ -1,98 +1,67 @@
 import { router } from 'expo-router';
 import { View } from 'react-native';
-import { confirm, ListRow, Sheet } from '@/components/ui';
-import { isUnplayed } from '@/core/tournament/view/queries';
-import { getSwissStatus, type SwissStatus } from '@/core/tournament/stages/swissRounds';
+import { Divider, ListRow, Sheet } from '@/components/ui';
+import { listStages } from '@/core/tournament/record';
+import { listPlayDates } from '@/core/tournament/timetable/windows';
 import { formatDate } from '@/lib/i18n/format';
+import { getFormatsText } from '@/lib/i18n/scheduleWords';
 import { dotted } from '@/lib/i18n/text';
-import { getFormatName } from '@/lib/i18n/tournamentWords';
 import { useWords } from '@/lib/i18n/useWords';
+import { isCustomStage } from '../planner/plan';
 import { useScope } from '../scope';
 import { useDeleteTournament } from '../useDeleteTournament';
-import { useTournamentEdit } from '../useTournamentEdit';
+import { CloseGapsRow } from './CloseGapsRow';
+import { FormatRows } from './FormatRows';
+import { isUpcoming } from './useUpcomingDate';
 
-export function DashboardMenu({ onLate, onClose }: { onLate: () => void; onClose: () => void }) {
+export type ScheduleSheet = 'late' | 'courts' | 'postponeDate';
+
+type Props = { onOpenSheet: (sheet: ScheduleSheet) => void; onClose: () => void };
+
+export function DashboardMenu({ onOpenSheet, onClose }: Props) {
   const { t, language } = useWords();
   const { tournament, view } = useScope();
-  const { applyEdits } = useTournamentEdit(tournament.id);
   const deleteTournament = useDeleteTournament(() => router.dismissTo('/tournaments'));
-  const { id, name, divisions, windows } = tournament;
-  const format = divisions[0]?.format;
-  const swissStatuses = divisions.flatMap((division) => getSwissStatus(division, view) ?? []);
+  const { id, name } = tournament;
+  const dates = listPlayDates(tournament);
+  const hasUpcoming = view.fixtures.some(isUpcoming);
 
   const leadTo = (path: string) => () => {
     onClose();
     router.navigate(path);
   };
 
-  async function unpairRound({ stageId, lastPairedRound: round }: SwissStatus) {
-    const confirmed = await confirm({
-      title: t('dashboard.unpair'),
-      message: t('dashboard.unpairMessage'),
-      confirmLabel: t('common.continue'),
-      destructive: true,
-    });
-    if (confirmed && (await applyEdits([{ type: 'unpairRound', stageId, round }]))) onClose();
-  }
-
   return (
     <Sheet
       open
       onClose={onClose}
       title={name}
-      subtitle={dotted(
-        windows[0] && formatDate(language, windows[0].date),
-        format && getFormatName(t, format),
-        t('organizer.progress', view.progress),
-      )}
+      subtitle={dotted(dates[0] && formatDate(language, dates[0]), getFormatsText(t, tournament), t('organizer.progress', view.progress))}
     >
       <View>
-        {view.fixtures.some(isUnplayed) && (
-          <ListRow icon="time-outline" title={t('dashboard.late')} onPress={onLate} />
-        )}
+        {hasUpcoming && <ListRow icon="time-outline" title={t('dashboard.late')} onPress={() => onOpenSheet('late')} />}
         <ListRow
           icon="calendar-outline"
-          title={t(format === 'custom' ? 'dashboard.editMatches' : 'dashboard.editTimes')}
+          title={t(listStages(tournament).some(isCustomStage) ? 'dashboard.editMatches' : 'dashboard.editTimes')}
           onPress={leadTo(`/tournament/${id}/preview`)}
         />
-        <ListRow
-          icon="people-outline"
-          title={t('dashboard.teams')}
-          onPress={leadTo(`/tournament/${id}/teams`)}
-        />
-        <ListRow
-          icon="ticket-outline"
-          title={t('dashboard.passes')}
-          onPress={leadTo(`/tournament/${id}/passes`)}
-        />
-        <ListRow
-          icon="document-text-outline"
-          title={t('dashboard.pdf')}
-          onPress={leadTo(`/report/tournament/${id}`)}
-        />
-        <ListRow
-          icon="create-outline"
-          title={t('editor.edit')}
-          onPress={leadTo(`/tournament/${id}/edit`)}
-        />
-        {swissStatuses
-          .filter(({ canUnpair }) => canUnpair)
-          .map((status) => (
-            <ListRow
-              key={status.stageId}
-              icon="arrow-undo-outline"
-              title={t('dashboard.unpair')}
-              trailing={null}
-              onPress={() => unpairRound(status)}
-            />
-          ))}
-        <ListRow
-          icon="trash-outline"
-          tone="live"
-          title={t('dashboard.delete')}
-          trailing={null}
-          onPress={() => deleteTournament(tournament)}
-        />
+        <ListRow icon="grid-outline" title={t('dashboard.court.title')} onPress={() => onOpenSheet('courts')} />
+        {hasUpcoming && dates.length > 1 && (
+          <ListRow icon="hourglass-outline" title={t('dashboard.postponeDate')} onPress={() => onOpenSheet('postponeDate')} />
+        )}
+        {hasUpcoming && <CloseGapsRow onApplied={onClose} />}
+      </View>
+      <Divider />
+      <View>
+        <ListRow icon="people-outline" title={t('dashboard.teams')} onPress={leadTo(`/tournament/${id}/teams`)} />
+        <ListRow icon="ticket-outline" title={t('dashboard.passes')} onPress={leadTo(`/tournament/${id}/passes`)} />
+        <ListRow icon="document-text-outline" title={t('dashboard.pdf')} onPress={leadTo(`/report/tournament/${id}`)} />
+      </View>
+      <Divider />
+      <View>
+        <FormatRows onApplied={onClose} />
+        <ListRow icon="create-outline" title={t('editor.edit')} onPress={leadTo(`/tournament/${id}/edit`)} />
+        <ListRow icon="trash-outline" tone="live" title={t('dashboard.delete')} trailing={null} onPress={() => deleteTournament(tournament)} />
       </View>
     </Sheet>
   );

@@ -1,48 +1,60 @@
-import { minutesInDay } from 'date-fns/constants';
 import { useState } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 import * as z from 'zod';
-import { Button, FormNumber, Notice, Segmented, Sheet } from '@/components/ui';
-import { minutesAfter } from '@/core/tournament/clock';
-import { getPlayDate } from '@/core/tournament/timetable/windows';
-import { isUnplayed } from '@/core/tournament/view/queries';
+import { Button, FormNumber, Row, Segmented, Select, Sheet } from '@/components/ui';
+import { MAX_DELAY_MINUTES } from '@/core/schemas/calendar';
+import type { TournamentEdit } from '@/core/schemas/tournamentCommand';
+import { listOpenCourts } from '@/core/tournament/record';
 import { useSchemaForm } from '@/lib/hooks/useSchemaForm';
-import { formatStart } from '@/lib/i18n/scheduleWords';
+import { formatTime } from '@/lib/i18n/format';
+import { getCourtLabel } from '@/lib/i18n/tournamentWords';
 import { useWords } from '@/lib/i18n/useWords';
+import { PreviewResult, useEditPreview } from '../edits/PreviewResult';
 import { useScope } from '../scope';
 import { useTournamentEdit } from '../useTournamentEdit';
+import { useUpcomingDate } from './useUpcomingDate';
 
-const SHIFT = { min: 0, max: minutesInDay, step: 5 };
+const SHIFT = { min: 0, max: MAX_DELAY_MINUTES, step: 5 };
 
 const schema = z.object({ minutes: z.int().min(SHIFT.min).max(SHIFT.max) });
 
+/** Shifts one day's unplayed matches: all of them, those from a time, or those of one court. */
 export function RunningLateSheet({ onClose }: { onClose: () => void }) {
   const { t, language } = useWords();
-  const { tournament, view } = useScope();
+  const { tournament } = useScope();
   const { applyEdits } = useTournamentEdit(tournament.id);
-  const unplayed = view.fixtures.filter(isUnplayed);
+  const { date, fixtures, selectProps } = useUpcomingDate();
   const { control, handleSubmit } = useSchemaForm(schema, { minutes: 15 });
   const { isSubmitting } = useFormState({ control });
   const [isEarly, setIsEarly] = useState(false);
-  const toOffset = (minutes: number) => (isEarly ? -minutes : minutes);
-  const enteredMinutes = schema.safeParse(useWatch({ control })).data?.minutes;
-  const time = unplayed[0]?.time;
+  const [selectedCourtId, setSelectedCourtId] = useState<string>();
+  const [selectedStart, setSelectedStart] = useState<string>();
 
-  const shiftSchedule = handleSubmit(async ({ minutes }) => {
-    if (!time) return;
-    const date = getPlayDate(tournament, time);
-    if (await applyEdits([{ type: 'runLate', date, minutes: toOffset(minutes) }])) onClose();
+  const courts = listOpenCourts(tournament).filter(({ number }) => fixtures.some((fixture) => fixture.court === number));
+  const court = courts.find(({ id }) => id === selectedCourtId);
+  const onCourt = fixtures.filter((fixture) => !court || fixture.court === court.number);
+  const starts = [...new Set(onCourt.flatMap(({ time }) => time ?? []))];
+  // Without `from`, the command also shifts a match that another device has moved earlier.
+  const from = starts.slice(1).find((start) => start === selectedStart);
+  const minutes = schema.safeParse(useWatch({ control })).data?.minutes;
+  const edit: TournamentEdit | null =
+    date && minutes ? { type: 'runLate', date, minutes: isEarly ? -minutes : minutes, from, courtId: court?.id } : null;
+  const preview = useEditPreview(edit);
+
+  const shiftSchedule = handleSubmit(async () => {
+    if (!edit || (await applyEdits([edit]))) onClose();
   });
 
   return (
     <Sheet
       open
+      tall
       onClose={onClose}
       title={t('dashboard.late')}
       footer={
         <Button
           variant="primary"
-          label={t('dashboard.shift', { count: unplayed.length })}
+          label={t('dashboard.shift', { count: preview?.ok ? preview.value.changes.moved.length : 0 })}
           busy={isSubmitting}
           onPress={shiftSchedule}
         />
@@ -64,15 +76,29 @@ export function RunningLateSheet({ onClose }: { onClose: () => void }) {
         hint={t('dashboard.lateHint')}
         stepper={SHIFT}
       />
-      {!!time && !!enteredMinutes && (
-        <Notice
-          icon="time"
-          message={t('dashboard.shifted', {
-            from: formatStart(language, tournament, time),
-            to: formatStart(language, tournament, minutesAfter(time, toOffset(enteredMinutes))),
-          })}
+      {selectProps.options.length > 1 && <Select {...selectProps} />}
+      <Row>
+        <Select
+          grow
+          label={t('dashboard.lateFrom')}
+          options={starts.map((start) => ({ value: start, label: formatTime(language, start, tournament.timeZone) }))}
+          value={from ?? starts[0]}
+          onChange={setSelectedStart}
         />
-      )}
+        {courts.length > 1 && (
+          <Select
+            grow
+            label={t('preview.court')}
+            options={[
+              { value: undefined, label: t('dashboard.everyCourt') },
+              ...courts.map((each) => ({ value: each.id, label: getCourtLabel(t, each) })),
+            ]}
+            value={court?.id}
+            onChange={setSelectedCourtId}
+          />
+        )}
+      </Row>
+      <PreviewResult result={preview} />
     </Sheet>
   );
 }

@@ -1,13 +1,14 @@
-import { StyleSheet, View } from 'react-native';
-import { TeamMark, Text, Touchable } from '@/components/ui';
+import { StyleSheet } from 'react-native';
+import { Row, TeamMark, Text, Touchable } from '@/components/ui';
 import { SPACE } from '@/constants/layout';
-import { goesThrough } from '@/core/tournament/view/queries';
-import { getLineFigures } from '@/core/tournament/standings/tableFigures';
-import type { GroupTable, TableLine } from '@/core/tournament/view/types';
+import { getDestination, goesThrough } from '@/core/tournament/view/queries';
+import type { GroupTable, MatchVerdict, SideView, TableLine } from '@/core/tournament/view/types';
 import { dotted } from '@/lib/i18n/text';
-import { getLineNote } from '@/lib/i18n/tournamentWords';
+import { getLineNote, getSideName, getStageName } from '@/lib/i18n/tournamentWords';
 import { useWords } from '@/lib/i18n/useWords';
 import { CardSlice } from './CardSlice';
+import { ColumnHeadings, LineFigures } from './Figures';
+import { RecentForm } from './RecentForm';
 import type { Columns } from './useColumns';
 
 /** Not spoken, since each row names its own figures. */
@@ -18,38 +19,46 @@ export function TableHead({ columns }: { columns: Columns }) {
       <Text variant="label" tone="muted" grow style={[styles.indented, styles.heading]}>
         {t('tournament.columnShort.team')}
       </Text>
-      {columns.map(({ name, width }) => (
-        <Text
-          key={name}
-          variant="label"
-          tone="muted"
-          style={[styles.figure, styles.heading, { width }]}
-        >
-          {t(`tournament.columnShort.${name}`)}
-        </Text>
-      ))}
+      <ColumnHeadings columns={columns} />
     </CardSlice>
   );
 }
 
-type Props = { table: GroupTable; columns: Columns; line: TableLine; onPick: (id: string) => void };
+/** An entry whose team is not known yet. */
+export function PendingRow({ side, isLast }: { side: SideView; isLast: boolean }) {
+  const { t } = useWords();
+  return (
+    <CardSlice last={isLast} style={styles.line}>
+      <Text variant="caption" tone="muted" grow style={styles.indented}>
+        {getSideName(t, side)}
+      </Text>
+    </CardSlice>
+  );
+}
 
-export function TableRow({ table, columns, line, onPick }: Props) {
+type Props = {
+  table: GroupTable;
+  columns: Columns;
+  line: TableLine;
+  form: MatchVerdict[] | undefined;
+  isLast: boolean;
+  onPick: (id: string) => void;
+};
+
+export function TableRow({ table, columns, line, form, isLast, onPick }: Props) {
   const { t } = useWords();
   const { team, place } = line;
-  const figures = getLineFigures(table, line);
-  const spoken = dotted(...columns.map(({ name, label }) => `${label} ${figures[name]}`));
-  const note = getLineNote(t, line);
+  const deductions = table.deductions.filter(({ teamId }) => teamId === team.id);
+  const note = dotted(
+    getStageName(t, getDestination(table, line)),
+    getLineNote(t, line),
+    ...deductions.map(({ points, reason }) => `−${points}: ${reason}`),
+  );
 
   return (
-    <CardSlice last={line === table.lines.at(-1)} style={styles.line}>
+    <CardSlice last={isLast} style={styles.line}>
       <Touchable onPress={() => onPick(team.id)} style={styles.team}>
-        <Text
-          variant="score"
-          tone={goesThrough(table, line) ? 'fine' : 'muted'}
-          centred
-          style={styles.place}
-        >
+        <Text variant="score" tone={goesThrough(table, line) ? 'fine' : 'muted'} centred style={styles.place}>
           {place}
         </Text>
         <TeamMark colour={team.colour} />
@@ -57,40 +66,25 @@ export function TableRow({ table, columns, line, onPick }: Props) {
           {team.name}
         </Text>
       </Touchable>
-      <View accessible role="group" aria-label={spoken} style={styles.line}>
-        {columns.map(({ name, width }) => (
-          <Text
-            key={name}
-            variant={name === 'wins' ? 'label' : 'caption'}
-            tabular
-            style={[styles.figure, { width }]}
-          >
-            {figures[name]}
+      <LineFigures table={table} line={line} columns={columns} />
+      {(!!note || form) && (
+        <Row style={[styles.indented, styles.note]}>
+          {form && <RecentForm verdicts={form} />}
+          <Text variant="caption" tone="muted" grow>
+            {note}
           </Text>
-        ))}
-      </View>
-      {!!note && (
-        <Text variant="caption" tone="muted" style={[styles.indented, styles.note]}>
-          {note}
-        </Text>
+        </Row>
       )}
     </CardSlice>
   );
 }
 
 const styles = StyleSheet.create({
-  line: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    alignContent: 'center',
-    minHeight: 40,
-  },
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', alignContent: 'center', minHeight: 40 },
   team: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
   place: { minWidth: 20, fontSize: 18 },
   heading: { fontSize: 12 },
   name: { fontSize: 14 },
-  figure: { flexShrink: 0, textAlign: 'right' },
   indented: { paddingLeft: 41 },
   note: { width: '100%', marginTop: -SPACE.sm, paddingBottom: SPACE.sm },
 });

@@ -1,27 +1,29 @@
 import { useWindowDimensions } from 'react-native';
+import { sum } from '@/core/tournament/lists';
 import type { GroupTable } from '@/core/tournament/view/types';
 import { useWords } from '@/lib/i18n/useWords';
 
-/** Each column's width, and the narrowest screen that shows it. */
+/** Each column's width, and the narrowest table that shows it. */
 const COLUMNS = {
-  played: { width: 22, from: 380 },
-  wins: { width: 22, from: 0 },
-  draws: { width: 22, from: 0 },
-  losses: { width: 22, from: 350 },
-  matchPoints: { width: 30, from: 0 },
-  sets: { width: 50, from: 0 },
-  points: { width: 66, from: 300 },
+  played: { width: 22, from: 348 },
+  wins: { width: 22, from: -Infinity },
+  draws: { width: 22, from: -Infinity },
+  losses: { width: 22, from: 318 },
+  matchPoints: { width: 30, from: -Infinity },
+  sets: { width: 50, from: -Infinity },
+  points: { width: 66, from: 268 },
 };
 
 const TWO_DIGITS = 18;
 
-/** A narrow screen leaves out the columns that matter least, to keep names readable. */
-export function useColumns(table: GroupTable) {
+/** A narrow table leaves out the columns that matter least, to keep names readable. */
+export function useColumns(table: GroupTable, tableWidth: number) {
   const { t } = useWords();
-  const { width, fontScale } = useWindowDimensions();
+  const { fontScale } = useWindowDimensions();
   const names = table.columns;
-  const room = width / fontScale - (names.includes('matchPoints') ? COLUMNS.matchPoints.width : 0);
-  const scale = fontScale * (room > 600 ? 1.6 : 1);
+  const optional = names.filter((name) => name === 'matchPoints' || name === 'draws');
+  const room = tableWidth / fontScale - sum(optional.map((name) => COLUMNS[name].width));
+  const scale = fontScale * (room > 568 ? 1.6 : 1);
   const isLong = table.lines.some((line) => Math.max(line.pointsWon, line.pointsLost) > 999);
 
   return names

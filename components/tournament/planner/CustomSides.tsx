@@ -1,7 +1,7 @@
 import { dequal } from 'dequal';
 import { Select, SwitchRow, TeamMark, type Option } from '@/components/ui';
 import type { Source } from '@/core/schemas/fixture';
-import { listTeams } from '@/core/tournament/record';
+import type { TeamView } from '@/core/tournament/view/types';
 import { getSideName } from '@/lib/i18n/tournamentWords';
 import { useWords } from '@/lib/i18n/useWords';
 import { useFixtureWords } from '../fixture/useFixtureWords';
@@ -10,21 +10,21 @@ import type { Plan } from './plan';
 
 const OUTCOMES = ['winner', 'loser'] as const;
 
-type Props = { plan: Plan; onChange: (changes: Partial<Plan>) => void };
+type Props = { plan: Plan; teams: TeamView[]; onChange: (changes: Partial<Plan>) => void };
 
 /** Who meets in a fixture made by hand. */
-export function CustomSides({ plan: { id, sides, isFinal }, onChange }: Props) {
+export function CustomSides({ plan: { fixtureId, stageId, sides, isFinal }, teams, onChange }: Props) {
   const { t } = useWords();
-  const { tournament, view } = useScope();
+  const { view } = useScope();
   const { pairing } = useFixtureWords();
 
-  const teams = listTeams(tournament).map<Option<Source>>((team) => ({
+  const teamOptions = teams.map<Option<Source>>((team) => ({
     value: { kind: 'team', teamId: team.id },
     label: team.name,
     leading: <TeamMark colour={team.colour} />,
   }));
   const outcomes = view.fixtures
-    .filter((fixture) => fixture.id !== id)
+    .filter((fixture) => fixture.stageId === stageId && fixture.id !== fixtureId)
     .flatMap((fixture) =>
       OUTCOMES.map<Option<Source>>((kind) => ({
         value: { kind, fixtureId: fixture.id },
@@ -33,7 +33,7 @@ export function CustomSides({ plan: { id, sides, isFinal }, onChange }: Props) {
         leading: <TeamMark />,
       })),
     );
-  const options = [...teams, ...outcomes];
+  const options = [...teamOptions, ...outcomes];
 
   return (
     <>

@@ -1,0 +1,52 @@
+import { useState } from 'react';
+import { Button, DateTimeField, Segmented, Select, Sheet } from '@/components/ui';
+import { dateSchema } from '@/core/schemas/calendar';
+import type { TournamentEdit } from '@/core/schemas/tournamentCommand';
+import { addDaysToDate } from '@/core/tournament/clock';
+import { useWords } from '@/lib/i18n/useWords';
+import { PreviewResult, useEditPreview } from '../edits/PreviewResult';
+import { useScope } from '../scope';
+import { useTournamentEdit } from '../useTournamentEdit';
+import { useUpcomingDate } from './useUpcomingDate';
+
+/** Moves a date's unplayed matches to the same times on another date, or to no date yet. */
+export function PostponeDateSheet({ onClose }: { onClose: () => void }) {
+  const { t } = useWords();
+  const { applyEdits } = useTournamentEdit(useScope().tournament.id);
+  const { date, selectProps } = useUpcomingDate();
+  const [hasNewDate, setHasNewDate] = useState(true);
+  const [typedDate, setTypedDate] = useState<string>();
+  const newDate = typedDate ?? (date ? addDaysToDate(date, 1) : '');
+  const dateError = hasNewDate && !dateSchema.safeParse(newDate).success ? t('field.invalid') : undefined;
+  const edit: TournamentEdit | null = date && !dateError ? { type: 'postponeDate', date, toDate: hasNewDate ? newDate : null } : null;
+  const preview = useEditPreview(edit);
+
+  async function postponeDate() {
+    if (!edit || (await applyEdits([edit]))) onClose();
+  }
+
+  return (
+    <Sheet
+      open
+      tall
+      onClose={onClose}
+      title={t('dashboard.postponeDate')}
+      footer={<Button variant="primary" label={t('fixture.postpone')} disabledReason={dateError} onPress={postponeDate} />}
+    >
+      <Select {...selectProps} />
+      <Segmented
+        label={t('fixture.postpone')}
+        options={[
+          { value: true, label: t('dashboard.newDate') },
+          { value: false, label: t('fixture.noDate') },
+        ]}
+        value={hasNewDate}
+        onChange={setHasNewDate}
+      />
+      {hasNewDate && !!newDate && (
+        <DateTimeField mode="date" hideLabel label={t('dashboard.newDate')} error={dateError} value={newDate} onChange={setTypedDate} />
+      )}
+      <PreviewResult result={preview} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,104 @@
+import { StyleSheet, View } from 'react-native';
+import { Card, Icon, Row, Text } from '@/components/ui';
+import type { Tone } from '@/constants/colours';
+import { getDivisionColour } from '@/constants/divisionColours';
+import { RADIUS, SPACE } from '@/constants/layout';
+import { getPlayedWinnerIndex, isDisputed, isInPlay, isSettled, needsStateLabel } from '@/core/tournament/view/queries';
+import { getDisplayedScore } from '@/core/tournament/view/score';
+import type { FixtureView } from '@/core/tournament/view/types';
+import { dotted, pairingText } from '@/lib/i18n/text';
+import { getClashText, getFixtureTitle, getStateName } from '@/lib/i18n/tournamentWords';
+import { useWords } from '@/lib/i18n/useWords';
+import { usePalette } from '@/lib/theme/usePalette';
+import { DutyLine, TILE_TEXT } from '../fixture/DutyLine';
+import { useFixtureWords } from '../fixture/useFixtureWords';
+import { useScope } from '../scope';
+import { useClashes } from '../useClashes';
+
+type Props = {
+  fixture: FixtureView;
+  /** The tone of the outline that marks a selection or a drop target. */
+  highlight?: Tone;
+  /** For a fixture outside the filter: the tile shows only that its slot is taken. */
+  isFilteredOut?: boolean;
+  onPress?: () => void;
+};
+
+export function PlannerTile({ fixture, highlight, isFilteredOut, onPress }: Props) {
+  const { t } = useWords();
+  const palette = usePalette();
+  const { divisions } = useScope().view;
+  const { when, where, who, getRoundPath, getDutyText } = useFixtureWords();
+  const clashes = useClashes().get(fixture.id) ?? [];
+  const teams = who(fixture);
+  const score = getDisplayedScore(fixture);
+  const winnerIndex = getPlayedWinnerIndex(fixture);
+  const stateName = needsStateLabel(fixture) && getStateName(t, fixture);
+  const stateTone = isDisputed(fixture) ? 'accent' : isInPlay(fixture) ? 'live' : 'muted';
+  const divisionColour = getDivisionColour(divisions.findIndex(({ id }) => id === fixture.divisionId));
+  const label = dotted(
+    getFixtureTitle(t, fixture),
+    getRoundPath(fixture),
+    when(fixture),
+    where(fixture),
+    pairingText(teams),
+    stateName,
+    score?.join('–'),
+    getDutyText(fixture),
+    ...clashes.map((clash) => getClashText(t, clash)),
+  );
+
+  return (
+    <Card
+      aria-label={onPress && label}
+      onPress={onPress}
+      style={[
+        styles.tile,
+        isFilteredOut && styles.filteredOut,
+        clashes.length > 0 && { borderColor: palette.live },
+        highlight && { borderColor: palette[highlight], boxShadow: `inset 0 0 0 1px ${palette[highlight]}` },
+      ]}
+    >
+      {divisions.length > 1 && !isFilteredOut && <View style={[styles.divisionMark, { backgroundColor: divisionColour }]} />}
+      <Row gap="xs">
+        {clashes.length > 0 && <Icon name="warning" size={14} tone="live" />}
+        <Text variant="caption" tone="muted" grow style={styles.caption} {...TILE_TEXT}>
+          {dotted(String(fixture.number), getRoundPath(fixture))}
+        </Text>
+        {isInPlay(fixture) && <Icon name="ellipse" size={8} tone="live" />}
+        {!!stateName && (
+          <Text variant="label" tone={stateTone} style={[styles.caption, styles.state]} {...TILE_TEXT}>
+            {stateName}
+          </Text>
+        )}
+      </Row>
+      {!isFilteredOut &&
+        teams.map(({ name, colour }, index) => {
+          const tone = !colour || (isSettled(fixture) && index !== winnerIndex) ? 'muted' : 'text';
+          return (
+            <Row key={index}>
+              <Text variant="label" tone={tone} grow style={styles.team} {...TILE_TEXT}>
+                {name}
+              </Text>
+              {score && (
+                <Text variant="score" tone={tone} style={styles.score} {...TILE_TEXT}>
+                  {score[index]}
+                </Text>
+              )}
+            </Row>
+          );
+        })}
+      {!isFilteredOut && <DutyLine compact fixture={fixture} />}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: { flex: 1, gap: 0, overflow: 'hidden', paddingLeft: SPACE.md, paddingRight: SPACE.sm, paddingVertical: SPACE.sm, borderRadius: RADIUS.inner },
+  filteredOut: { backgroundColor: 'transparent' },
+  divisionMark: { position: 'absolute', top: 0, bottom: 0, left: 0, width: 4 },
+  caption: { fontSize: 12, lineHeight: 16 },
+  state: { flexShrink: 0, maxWidth: '65%' },
+  team: { lineHeight: 20 },
+  score: { fontSize: 17, lineHeight: 20, paddingRight: 2 },
+});

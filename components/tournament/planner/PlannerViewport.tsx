@@ -1,0 +1,110 @@
+import { useEffect, useEffectEvent } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { Text } from '@/components/ui';
+import { buildPlannerGrid, findFixtureCell, type PlannerCell } from '@/core/tournament/planner/grid';
+import type { FixtureView } from '@/core/tournament/view/types';
+import { dotted } from '@/lib/i18n/text';
+import { getCourtLabel } from '@/lib/i18n/tournamentWords';
+import { useWords } from '@/lib/i18n/useWords';
+import { usePalette } from '@/lib/theme/usePalette';
+import { TILE_TEXT } from '../fixture/DutyLine';
+import { useScope } from '../scope';
+import { CellView } from './CellView';
+import { DragGhost } from './DragGhost';
+import { CELL_GAP, getColumnLeft, HEADER_HEIGHT, layoutPlanner, TIME_WIDTH } from './layout';
+import { RowLabel } from './RowLabel';
+import type { Moves } from './useMoves';
+import { usePlannerDrag } from './usePlannerDrag';
+import { usePlannerScroll } from './usePlannerScroll';
+import { getRevealOffset, getVisibleContent, type Size } from './visibleContent';
+
+export type PlannerProps = {
+  moves: Moves;
+  /** The fixture with an outline. */
+  selectedId?: string;
+  /** The grid scrolls to this fixture whenever the id changes. */
+  revealedId: string | undefined;
+  matchesFilter: (fixture: FixtureView) => boolean;
+  /** Called for a tap on a fixture, unless a move is in progress. */
+  onSelect: (fixture: FixtureView) => void;
+};
+
+/** Scrolls both ways, and renders only the cells near `viewport`. */
+export function PlannerViewport({ viewport, moves, revealedId, onSelect, selectedId, matchesFilter }: PlannerProps & { viewport: Size }) {
+  const { t } = useWords();
+  const { background } = usePalette();
+  const { tournament, view } = useScope();
+  const grid = buildPlannerGrid(tournament, view);
+  const layout = layoutPlanner(grid, {
+    viewportWidth: viewport.width,
+    fontScale: useWindowDimensions().fontScale,
+    sideCount: view.fixtures.reduce((most, { sides }) => Math.max(most, sides.length), 2),
+    hasDuty: tournament.planning.hasDuty,
+  });
+  const scroll = usePlannerScroll();
+  const { offsetX, horizontalProps, verticalProps, roundedOffset } = scroll;
+  const drag = usePlannerDrag({ layout, viewport, scroll, moves });
+  const stickyStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offsetX.get() }] }));
+  const { movingFixture } = moves;
+  const { rows, cells } = getVisibleContent(layout, { ...viewport, ...roundedOffset }, findFixtureCell(grid, movingFixture?.id));
+
+  const revealFixture = useEffectEvent((fixtureId: string | undefined) => {
+    const indexes = findFixtureCell(grid, fixtureId);
+    if (indexes) scroll.scrollTo(getRevealOffset(layout, { ...viewport, ...scroll.getOffset() }, indexes));
+  });
+  useEffect(() => revealFixture(revealedId), [revealedId, viewport.width]);
+
+  function handlePress(cell: PlannerCell) {
+    if (drag.isPressSuppressed()) return;
+    if (movingFixture) void moves.finishMove(cell);
+    else if (cell.kind === 'fixture') onSelect(cell.fixture);
+  }
+
+  return (
+    <GestureDetector gesture={drag.gesture} touchAction="manipulation">
+      <View collapsable={false} style={styles.fill}>
+        <Animated.ScrollView {...horizontalProps} horizontal bounces={false} keyboardShouldPersistTaps="handled">
+          <View style={{ width: layout.width }}>
+            <View style={styles.header}>
+              {grid.courts.map((court, index) => (
+                <Text
+                  key={court.id}
+                  variant="section"
+                  tone="muted"
+                  style={[styles.absolute, { left: getColumnLeft(layout, index), width: layout.columnWidth - CELL_GAP }]}
+                  {...TILE_TEXT}
+                >
+                  {dotted(getCourtLabel(t, court), court.isClosed && t('dashboard.court.closed'))}
+                </Text>
+              ))}
+              <Animated.View style={[styles.corner, { backgroundColor: background }, stickyStyle]} />
+            </View>
+            <Animated.ScrollView {...verticalProps} nestedScrollEnabled keyboardShouldPersistTaps="handled" style={styles.fill}>
+              <View style={{ height: layout.height }}>
+                {cells.map(({ key, ...cellProps }) => (
+                  <CellView key={key} {...cellProps} moves={moves} selectedId={selectedId} matchesFilter={matchesFilter} onPress={handlePress} />
+                ))}
+                <Animated.View style={[styles.labels, { width: Math.min(viewport.width, layout.width) }, stickyStyle]}>
+                  {rows.map(({ index, ...row }) => (
+                    <RowLabel key={index} {...row} width={Math.min(viewport.width, layout.width)} />
+                  ))}
+                </Animated.View>
+              </View>
+            </Animated.ScrollView>
+          </View>
+        </Animated.ScrollView>
+        {drag.isDragging && movingFixture && <DragGhost fixture={movingFixture} pointer={drag.pointer} layout={layout} />}
+      </View>
+    </GestureDetector>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  absolute: { position: 'absolute' },
+  header: { height: HEADER_HEIGHT, justifyContent: 'center' },
+  corner: { width: TIME_WIDTH, height: HEADER_HEIGHT },
+  labels: { position: 'absolute', top: 0, bottom: 0, pointerEvents: 'box-none' },
+});

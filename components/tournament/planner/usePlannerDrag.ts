@@ -1,0 +1,100 @@
+import { useEffect, useEffectEvent, useState } from 'react';
+import { Platform } from 'react-native';
+import { Gesture, PointerType, type PanGesture } from 'react-native-gesture-handler';
+import { useSharedValue } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+import { findCellAt, HEADER_HEIGHT, TIME_WIDTH, type PlannerLayout, type Point } from './layout';
+import type { Moves } from './useMoves';
+import type { PlannerScroll } from './usePlannerScroll';
+
+const HOLD_MS = 250;
+const MOUSE_SLOP = 8;
+const TICK_MS = 32;
+
+/** Within `margin` of an edge, the grid scrolls by `step` at each tick. */
+const AUTO_SCROLL = { margin: 28, step: 16 };
+
+function getScrollStep(position: number, start: number, end: number) {
+  if (position < start + AUTO_SCROLL.margin) return -AUTO_SCROLL.step;
+  return position > end - AUTO_SCROLL.margin ? AUTO_SCROLL.step : 0;
+}
+
+interface Options {
+  layout: PlannerLayout;
+  viewport: { width: number; height: number };
+  scroll: PlannerScroll;
+  moves: Moves;
+}
+
+/**
+ * One gesture for the whole viewport, so that it outlives the tiles that scrolling unmounts. A finger
+ * holds before it drags, since a swipe scrolls. A drag that ends on no target continues by taps.
+ */
+export function usePlannerDrag({ layout, viewport, scroll, moves }: Options) {
+  const [isDragging, setIsDragging] = useState(false);
+  const origin = useSharedValue<Point>({ x: 0, y: 0 });
+  const pointer = useSharedValue<Point>({ x: 0, y: 0 });
+  // A browser follows the end of a drag with a click, which is no tap.
+  const suppressesPress = useSharedValue(false);
+
+  const findCell = (point: Point) =>
+    point.x <= viewport.width && point.y <= viewport.height ? findCellAt(layout, point, scroll.getOffset()) : null;
+
+  function startDrag(point: Point) {
+    const cell = findCell(point);
+    setIsDragging(cell?.kind === 'fixture' && moves.startMove(cell.fixture));
+  }
+
+  function endDrag(point: Point, isReleased: boolean) {
+    setTimeout(() => suppressesPress.set(false));
+    setIsDragging(false);
+    const cell = isDragging && isReleased ? findCell(point) : null;
+    const isOwnCell = cell?.kind === 'fixture' && cell.fixture.id === moves.movingFixture?.id;
+    if (cell && !isOwnCell) void moves.finishMove(cell);
+    else moves.setHoveredCell(null);
+  }
+
+  const trackPointer = useEffectEvent(() => {
+    const point = pointer.get();
+    const { x, y } = scroll.getOffset();
+    const stepX = getScrollStep(point.x, TIME_WIDTH, viewport.width);
+    const stepY = getScrollStep(point.y, HEADER_HEIGHT, viewport.height);
+    if (stepX || stepY) scroll.scrollTo({ x: x + stepX, y: y + stepY });
+    moves.setHoveredCell(findCell(point));
+  });
+
+  useEffect(() => {
+    if (!isDragging) return;
+    const timer = setInterval(() => trackPointer(), TICK_MS);
+    return () => clearInterval(timer);
+  }, [isDragging]);
+
+  const addHandlers = (pan: PanGesture, isMouseOnly: boolean) =>
+    pan
+      .onBegin(({ x, y }) => {
+        'worklet';
+        origin.set({ x, y });
+      })
+      .onStart(({ x, y, pointerType }) => {
+        'worklet';
+        if (isMouseOnly && pointerType !== PointerType.MOUSE) return;
+        pointer.set({ x, y });
+        suppressesPress.set(true);
+        scheduleOnRN(startDrag, origin.get());
+      })
+      .onUpdate(({ x, y }) => {
+        'worklet';
+        pointer.set({ x, y });
+      })
+      .onEnd(({ x, y }, isReleased) => {
+        'worklet';
+        scheduleOnRN(endDrag, { x, y }, isReleased);
+      });
+
+  const gesture = Gesture.Race(
+    addHandlers(Gesture.Pan().activateAfterLongPress(HOLD_MS), false),
+    addHandlers(Gesture.Pan().enabled(Platform.OS === 'web').minDistance(MOUSE_SLOP), true),
+  );
+
+  return { gesture, isDragging, pointer, isPressSuppressed: () => suppressesPress.get() };
+}
