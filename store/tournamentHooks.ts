@@ -44,3 +44,6 @@ export const useTournamentSummaries = (
       return summaries;
     }),
   );
+
+export const useDroppedTournamentCommands = (id: string) =>
+  useStore(useStores().tournaments.state, ({ own }) => own.get(id)?.dropped);

@@ -17,7 +17,12 @@ export function DivisionChips({ divisions, value, onChange }: Props) {
   return (
     <ScrollView horizontal showsHorizontalScrollIndicator={false} style={styles.scroller}>
       <Row role="radiogroup" aria-label={t('dashboard.division')}>
-        <Chip role="radio" label={t('dashboard.allDivisions')} selected={value === null} onPress={() => onChange(null)} />
+        <Chip
+          role="radio"
+          label={t('dashboard.allDivisions')}
+          selected={value === null}
+          onPress={() => onChange(null)}
+        />
         {divisions.map(({ id, name }, index) => (
           <Chip
             key={id}

@@ -29,12 +29,15 @@ export function TournamentScope({ id, canScore, children }: Props) {
     canScore: canScore ?? (() => !byPass),
     divisionId: divisions.find((division) => division.id === selectedDivisionId)?.id ?? null,
     setDivisionId,
-    showOptions: (fixtureId: string, step: FixtureStep = 'options') => setSheet({ fixtureId, step }),
+    showOptions: (fixtureId: string, step: FixtureStep = 'options') =>
+      setSheet({ fixtureId, step }),
   };
   return (
     <ScopeContext value={scope}>
       {children}
-      {fixture && <FixtureSheet fixture={fixture} step={sheet.step} onClose={() => setSheet(undefined)} />}
+      {fixture && (
+        <FixtureSheet fixture={fixture} step={sheet.step} onClose={() => setSheet(undefined)} />
+      )}
     </ScopeContext>
   );
 }

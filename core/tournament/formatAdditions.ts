@@ -17,7 +17,9 @@ export function listFormatAdditions(division: Division): FormatAddition[] {
 
   if (format === 'roundRobin' || format === 'groups') {
     if (teams.length < TEMPLATES.playoffs.minTeams) return [];
-    return [{ kind: 'knockout', edit: createFormatEdit(division, 'playoffs', { keepsGroups: true }) }];
+    return [
+      { kind: 'knockout', edit: createFormatEdit(division, 'playoffs', { keepsGroups: true }) },
+    ];
   }
   return (['swissKnockout', 'thirdPlace', 'secondFinal'] as const)
     .filter((key) => choices[key] && !options[key])

@@ -28,7 +28,11 @@ function DivisionBracket({ onPick }: Props) {
   const { t } = useWords();
   const { tournament, view, divisionId } = useScope();
   const { getRoundPath } = useFixtureWords();
-  const canvas = canvasOf(selectDivision(view, divisionId), useWindowDimensions().width, tournament.planning);
+  const canvas = canvasOf(
+    selectDivision(view, divisionId),
+    useWindowDimensions().width,
+    tournament.planning,
+  );
   const animated = !useReducedMotion();
   const across = useRef<ScrollView>(null);
   const down = useRef<ScrollView>(null);

@@ -22,11 +22,20 @@ export function canvasOf(view: TournamentView, screenWidth: number, { hasDuty }:
     height = top + section.height + SPACE.xl;
     return { ...section, top };
   });
-  const rounds = sections.flatMap(({ key, name: side, divisionId, stageLabel, top, columns, boxes }) =>
-    columns.map(({ x, name }) => {
-      const tops = boxes.filter((box) => box.x === x).map(({ y }) => y);
-      return { key: `${key} ${x}`, side, divisionId, stageLabel, name, x, y: top + Math.min(...tops) - TITLE_HEIGHT };
-    }),
+  const rounds = sections.flatMap(
+    ({ key, name: side, divisionId, stageLabel, top, columns, boxes }) =>
+      columns.map(({ x, name }) => {
+        const tops = boxes.filter((box) => box.x === x).map(({ y }) => y);
+        return {
+          key: `${key} ${x}`,
+          side,
+          divisionId,
+          stageLabel,
+          name,
+          x,
+          y: top + Math.min(...tops) - TITLE_HEIGHT,
+        };
+      }),
   );
   // In the order in which they are read aloud.
   const boxes = sections.flatMap((section) =>

@@ -9,7 +9,11 @@ export function CloseGapsRow({ onApplied }: { onApplied: () => void }) {
   const title = t('dashboard.closeGaps');
 
   async function closeGaps() {
-    const question = { title, message: t('dashboard.closeGapsHint'), confirmLabel: t('common.continue') };
+    const question = {
+      title,
+      message: t('dashboard.closeGapsHint'),
+      confirmLabel: t('common.continue'),
+    };
     if (await confirmEdits([{ type: 'closeGaps' }], question)) onApplied();
   }
 

@@ -42,7 +42,13 @@ export function CourtsSheet({ onClose }: { onClose: () => void }) {
     <Sheet open onClose={onClose} title={t('dashboard.court.title')}>
       <View>
         {tournament.courts.map((court) => (
-          <SwitchRow key={court.id} label={getCourtLabel(t, court)} hint={getCourtHint(court)} value={!court.isClosed} onChange={() => toggleCourt(court)} />
+          <SwitchRow
+            key={court.id}
+            label={getCourtLabel(t, court)}
+            hint={getCourtHint(court)}
+            value={!court.isClosed}
+            onChange={() => toggleCourt(court)}
+          />
         ))}
       </View>
       <Divider />

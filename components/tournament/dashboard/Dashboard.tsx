@@ -27,7 +27,9 @@ export function Dashboard() {
   const isWide = useIsWide();
   const [activeRoute, setActiveRoute] = useState<string>();
   const finishTime = isWide && view.status !== 'finished' && getFinishTime(view.fixtures);
-  const due = useSwissStatuses().find(({ division, roundToPair }) => roundToPair && (!divisionId || division.id === divisionId));
+  const due = useSwissStatuses().find(
+    ({ division, roundToPair }) => roundToPair && (!divisionId || division.id === divisionId),
+  );
 
   const tabs = (
     <View style={isWide ? styles.tabsInHeader : [styles.inset, styles.tabs]}>
@@ -44,14 +46,19 @@ export function Dashboard() {
   return (
     <Screen
       title={tournament.name}
-      subtitle={dotted(sizeText(t, tournament), finishTime && t('preview.ends', { time: formatStart(language, tournament, finishTime) }))}
+      subtitle={dotted(
+        sizeText(t, tournament),
+        finishTime && t('preview.ends', { time: formatStart(language, tournament, finishTime) }),
+      )}
       actions={
         <>
           {isWide && tabs}
           <DashboardActions id={tournament.id} />
         </>
       }
-      footer={!!due?.roundToPair && <PairRoundButton division={due.division} round={due.roundToPair} />}
+      footer={
+        !!due?.roundToPair && <PairRoundButton division={due.division} round={due.roundToPair} />
+      }
       scroll={false}
       wide={isWide || activeRoute === 'bracket'}
     >

@@ -36,32 +36,76 @@ export function DashboardMenu({ onOpenSheet, onClose }: Props) {
       open
       onClose={onClose}
       title={name}
-      subtitle={dotted(dates[0] && formatDate(language, dates[0]), getFormatsText(t, tournament), t('organizer.progress', view.progress))}
+      subtitle={dotted(
+        dates[0] && formatDate(language, dates[0]),
+        getFormatsText(t, tournament),
+        t('organizer.progress', view.progress),
+      )}
     >
       <View>
-        {hasUpcoming && <ListRow icon="time-outline" title={t('dashboard.late')} onPress={() => onOpenSheet('late')} />}
+        {hasUpcoming && (
+          <ListRow
+            icon="time-outline"
+            title={t('dashboard.late')}
+            onPress={() => onOpenSheet('late')}
+          />
+        )}
         <ListRow
           icon="calendar-outline"
-          title={t(listStages(tournament).some(isCustomStage) ? 'dashboard.editMatches' : 'dashboard.editTimes')}
+          title={t(
+            listStages(tournament).some(isCustomStage)
+              ? 'dashboard.editMatches'
+              : 'dashboard.editTimes',
+          )}
           onPress={leadTo(`/tournament/${id}/preview`)}
         />
-        <ListRow icon="grid-outline" title={t('dashboard.court.title')} onPress={() => onOpenSheet('courts')} />
+        <ListRow
+          icon="grid-outline"
+          title={t('dashboard.court.title')}
+          onPress={() => onOpenSheet('courts')}
+        />
         {hasUpcoming && dates.length > 1 && (
-          <ListRow icon="hourglass-outline" title={t('dashboard.postponeDate')} onPress={() => onOpenSheet('postponeDate')} />
+          <ListRow
+            icon="hourglass-outline"
+            title={t('dashboard.postponeDate')}
+            onPress={() => onOpenSheet('postponeDate')}
+          />
         )}
         {hasUpcoming && <CloseGapsRow onApplied={onClose} />}
       </View>
       <Divider />
       <View>
-        <ListRow icon="people-outline" title={t('dashboard.teams')} onPress={leadTo(`/tournament/${id}/teams`)} />
-        <ListRow icon="ticket-outline" title={t('dashboard.passes')} onPress={leadTo(`/tournament/${id}/passes`)} />
-        <ListRow icon="document-text-outline" title={t('dashboard.pdf')} onPress={leadTo(`/report/tournament/${id}`)} />
+        <ListRow
+          icon="people-outline"
+          title={t('dashboard.teams')}
+          onPress={leadTo(`/tournament/${id}/teams`)}
+        />
+        <ListRow
+          icon="ticket-outline"
+          title={t('dashboard.passes')}
+          onPress={leadTo(`/tournament/${id}/passes`)}
+        />
+        <ListRow
+          icon="document-text-outline"
+          title={t('dashboard.pdf')}
+          onPress={leadTo(`/report/tournament/${id}`)}
+        />
       </View>
       <Divider />
       <View>
         <FormatRows onApplied={onClose} />
-        <ListRow icon="create-outline" title={t('editor.edit')} onPress={leadTo(`/tournament/${id}/edit`)} />
-        <ListRow icon="trash-outline" tone="live" title={t('dashboard.delete')} trailing={null} onPress={() => deleteTournament(tournament)} />
+        <ListRow
+          icon="create-outline"
+          title={t('editor.edit')}
+          onPress={leadTo(`/tournament/${id}/edit`)}
+        />
+        <ListRow
+          icon="trash-outline"
+          tone="live"
+          title={t('dashboard.delete')}
+          trailing={null}
+          onPress={() => deleteTournament(tournament)}
+        />
       </View>
     </Sheet>
   );

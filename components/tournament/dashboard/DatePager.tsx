@@ -27,7 +27,14 @@ export function DatePager({ options, value, onChange }: Props) {
   return (
     <Row>
       {renderStepButton(-1)}
-      <Select grow hideLabel label={t('preview.day')} options={options} value={value} onChange={onChange} />
+      <Select
+        grow
+        hideLabel
+        label={t('preview.day')}
+        options={options}
+        value={value}
+        onChange={onChange}
+      />
       {renderStepButton(1)}
     </Row>
   );

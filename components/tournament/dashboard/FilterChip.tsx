@@ -4,7 +4,16 @@ import { useWords } from '@/lib/i18n/useWords';
 
 export function ActiveFilterChip({ name, onClear }: { name: string; onClear: () => void }) {
   const { t } = useWords();
-  return <Chip role="button" icon="close" label={name} aria-label={t('dashboard.clearFilter', { name })} selected onPress={onClear} />;
+  return (
+    <Chip
+      role="button"
+      icon="close"
+      label={name}
+      aria-label={t('dashboard.clearFilter', { name })}
+      selected
+      onPress={onClear}
+    />
+  );
 }
 
 type Props<Value> = {
@@ -22,7 +31,15 @@ export function FilterChip<Value>({ label, options, value, onChange }: Props<Val
   return (
     <>
       <Chip icon="funnel-outline" label={label} onPress={() => setOpen(true)} />
-      {open && <ChoiceSheet label={label} options={options} value={value} onChange={onChange} onClose={() => setOpen(false)} />}
+      {open && (
+        <ChoiceSheet
+          label={label}
+          options={options}
+          value={value}
+          onChange={onChange}
+          onClose={() => setOpen(false)}
+        />
+      )}
     </>
   );
 }

@@ -14,7 +14,9 @@ export function FormatRows({ onApplied }: { onApplied: () => void }) {
   const { getDivisionName } = useFixtureWords();
   const { confirmEdits } = useTournamentEdit(tournament.id);
   const additions = useFormatAdditions(divisionId);
-  const unpairable = useSwissStatuses().filter(({ canUnpair, roundToPair }) => canUnpair && !roundToPair);
+  const unpairable = useSwissStatuses().filter(
+    ({ canUnpair, roundToPair }) => canUnpair && !roundToPair,
+  );
 
   const confirmUnpairing = ({ stageId, lastPairedRound: round }: SwissStatus) =>
     confirmEdits([{ type: 'unpairRound', stageId, round }], {
@@ -31,7 +33,14 @@ export function FormatRows({ onApplied }: { onApplied: () => void }) {
   return (
     <>
       {additions.map(({ key, title, divisionName, confirmAddition }) => (
-        <ListRow key={key} icon="add-circle-outline" title={title} subtitle={divisionName} trailing={null} onPress={() => runEdit(confirmAddition())} />
+        <ListRow
+          key={key}
+          icon="add-circle-outline"
+          title={title}
+          subtitle={divisionName}
+          trailing={null}
+          onPress={() => runEdit(confirmAddition())}
+        />
       ))}
       {unpairable.map((status) => (
         <ListRow

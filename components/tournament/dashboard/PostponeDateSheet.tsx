@@ -17,8 +17,10 @@ export function PostponeDateSheet({ onClose }: { onClose: () => void }) {
   const [hasNewDate, setHasNewDate] = useState(true);
   const [typedDate, setTypedDate] = useState<string>();
   const newDate = typedDate ?? (date ? addDaysToDate(date, 1) : '');
-  const dateError = hasNewDate && !dateSchema.safeParse(newDate).success ? t('field.invalid') : undefined;
-  const edit: TournamentEdit | null = date && !dateError ? { type: 'postponeDate', date, toDate: hasNewDate ? newDate : null } : null;
+  const dateError =
+    hasNewDate && !dateSchema.safeParse(newDate).success ? t('field.invalid') : undefined;
+  const edit: TournamentEdit | null =
+    date && !dateError ? { type: 'postponeDate', date, toDate: hasNewDate ? newDate : null } : null;
   const preview = useEditPreview(edit);
 
   async function postponeDate() {
@@ -31,7 +33,14 @@ export function PostponeDateSheet({ onClose }: { onClose: () => void }) {
       tall
       onClose={onClose}
       title={t('dashboard.postponeDate')}
-      footer={<Button variant="primary" label={t('fixture.postpone')} disabledReason={dateError} onPress={postponeDate} />}
+      footer={
+        <Button
+          variant="primary"
+          label={t('fixture.postpone')}
+          disabledReason={dateError}
+          onPress={postponeDate}
+        />
+      }
     >
       <Select {...selectProps} />
       <Segmented
@@ -44,7 +53,14 @@ export function PostponeDateSheet({ onClose }: { onClose: () => void }) {
         onChange={setHasNewDate}
       />
       {hasNewDate && !!newDate && (
-        <DateTimeField mode="date" hideLabel label={t('dashboard.newDate')} error={dateError} value={newDate} onChange={setTypedDate} />
+        <DateTimeField
+          mode="date"
+          hideLabel
+          label={t('dashboard.newDate')}
+          error={dateError}
+          value={newDate}
+          onChange={setTypedDate}
+        />
       )}
       <PreviewResult result={preview} />
     </Sheet>

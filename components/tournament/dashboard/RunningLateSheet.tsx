@@ -30,7 +30,9 @@ export function RunningLateSheet({ onClose }: { onClose: () => void }) {
   const [selectedCourtId, setSelectedCourtId] = useState<string>();
   const [selectedStart, setSelectedStart] = useState<string>();
 
-  const courts = listOpenCourts(tournament).filter(({ number }) => fixtures.some((fixture) => fixture.court === number));
+  const courts = listOpenCourts(tournament).filter(({ number }) =>
+    fixtures.some((fixture) => fixture.court === number),
+  );
   const court = courts.find(({ id }) => id === selectedCourtId);
   const onCourt = fixtures.filter((fixture) => !court || fixture.court === court.number);
   const starts = [...new Set(onCourt.flatMap(({ time }) => time ?? []))];
@@ -38,7 +40,9 @@ export function RunningLateSheet({ onClose }: { onClose: () => void }) {
   const from = starts.slice(1).find((start) => start === selectedStart);
   const minutes = schema.safeParse(useWatch({ control })).data?.minutes;
   const edit: TournamentEdit | null =
-    date && minutes ? { type: 'runLate', date, minutes: isEarly ? -minutes : minutes, from, courtId: court?.id } : null;
+    date && minutes
+      ? { type: 'runLate', date, minutes: isEarly ? -minutes : minutes, from, courtId: court?.id }
+      : null;
   const preview = useEditPreview(edit);
 
   const shiftSchedule = handleSubmit(async () => {
@@ -54,7 +58,9 @@ export function RunningLateSheet({ onClose }: { onClose: () => void }) {
       footer={
         <Button
           variant="primary"
-          label={t('dashboard.shift', { count: preview?.ok ? preview.value.changes.moved.length : 0 })}
+          label={t('dashboard.shift', {
+            count: preview?.ok ? preview.value.changes.moved.length : 0,
+          })}
           busy={isSubmitting}
           onPress={shiftSchedule}
         />
@@ -81,7 +87,10 @@ export function RunningLateSheet({ onClose }: { onClose: () => void }) {
         <Select
           grow
           label={t('dashboard.lateFrom')}
-          options={starts.map((start) => ({ value: start, label: formatTime(language, start, tournament.timeZone) }))}
+          options={starts.map((start) => ({
+            value: start,
+            label: formatTime(language, start, tournament.timeZone),
+          }))}
           value={from ?? starts[0]}
           onChange={setSelectedStart}
         />

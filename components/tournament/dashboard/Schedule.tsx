@@ -18,7 +18,11 @@ export function Schedule() {
     <>
       <Matters />
       <EmptyState icon="construct-outline" title={t('home.empty')}>
-        <Button variant="primary" label={t('dashboard.editMatches')} onPress={() => router.navigate(`/tournament/${tournament.id}/preview`)} />
+        <Button
+          variant="primary"
+          label={t('dashboard.editMatches')}
+          onPress={() => router.navigate(`/tournament/${tournament.id}/preview`)}
+        />
       </EmptyState>
     </>
   );

@@ -46,7 +46,11 @@ export function ScheduleBoard() {
           <Row wrap style={styles.tools}>
             <SearchChip teamId={teamId} onSelectTeam={selectTeam} onSelectFixture={selectFixture} />
             {view.fixtures.some(isUpcoming) && (
-              <Chip icon="time-outline" label={t('dashboard.late')} onPress={() => setIsShiftOpen(true)} />
+              <Chip
+                icon="time-outline"
+                label={t('dashboard.late')}
+                onPress={() => setIsShiftOpen(true)}
+              />
             )}
             <UndoChip moves={moves} />
           </Row>
@@ -55,7 +59,13 @@ export function ScheduleBoard() {
           <ScheduleNotices />
           <ZoneNote />
         </ScrollView>
-        <Planner moves={moves} selectedId={selectedId} revealedId={revealedId} matchesFilter={matchesFilter} onSelect={selectFixture} />
+        <Planner
+          moves={moves}
+          selectedId={selectedId}
+          revealedId={revealedId}
+          matchesFilter={matchesFilter}
+          onSelect={selectFixture}
+        />
       </Column>
       {selected && (
         <FixturePanel

@@ -55,7 +55,11 @@ export function ScheduleList() {
           onChange={(court) => setFilter({ ...filter, court })}
         />
         {isRunningDay && (
-          <Chip label={t('dashboard.toPlay')} selected={!!filter.toPlay} onPress={() => setFilter({ ...filter, toPlay: !filter.toPlay })} />
+          <Chip
+            label={t('dashboard.toPlay')}
+            selected={!!filter.toPlay}
+            onPress={() => setFilter({ ...filter, toPlay: !filter.toPlay })}
+          />
         )}
       </Row>
       {page && <DatePager options={options} value={page.date} onChange={setSelectedDate} />}

@@ -15,12 +15,18 @@ type Handlers = {
   onSelectFixture: (fixture: FixtureView) => void;
 };
 
-function SearchSheet({ onSelectTeam, onSelectFixture, onClose }: Handlers & { onClose: () => void }) {
+function SearchSheet({
+  onSelectTeam,
+  onSelectFixture,
+  onClose,
+}: Handlers & { onClose: () => void }) {
   const { t, language } = useWords();
   const { view, divisionId } = useScope();
   const { pairing, getDivisionName } = useFixtureWords();
   const { divisions, fixtures } = selectDivision(view, divisionId);
-  const teams = divisions.flatMap((division) => division.teams.map((team) => ({ ...team, hint: getDivisionName(division.id) })));
+  const teams = divisions.flatMap((division) =>
+    division.teams.map((team) => ({ ...team, hint: getDivisionName(division.id) })),
+  );
 
   return (
     <ChoiceSheet<string | FixtureView>
@@ -34,10 +40,16 @@ function SearchSheet({ onSelectTeam, onSelectFixture, onClose }: Handlers & { on
         })),
         ...filterFixtures(fixtures)
           .sort((a, b) => (a.number ?? 0) - (b.number ?? 0))
-          .map((fixture) => ({ value: fixture, label: getFixtureTitle(t, fixture), hint: pairing(fixture) })),
+          .map((fixture) => ({
+            value: fixture,
+            label: getFixtureTitle(t, fixture),
+            hint: pairing(fixture),
+          })),
       ]}
       value={undefined}
-      onChange={(value) => (typeof value === 'string' ? onSelectTeam(value) : onSelectFixture(value))}
+      onChange={(value) =>
+        typeof value === 'string' ? onSelectTeam(value) : onSelectFixture(value)
+      }
       onClose={onClose}
     />
   );

@@ -28,7 +28,10 @@ export function WinnerCard({ division: { id, winners } }: { division: DivisionVi
           <Icon name="trophy" size={44} colour={onAccent} />
           <Column gap="xs" grow>
             <Text variant="label" colour={onAccent}>
-              {dotted(getDivisionName(id), t(endsInGroups ? 'dashboard.groupWinners' : 'dashboard.winner'))}
+              {dotted(
+                getDivisionName(id),
+                t(endsInGroups ? 'dashboard.groupWinners' : 'dashboard.winner'),
+              )}
             </Text>
             {winners.map(({ team, letter }) =>
               letter ? (
@@ -46,7 +49,13 @@ export function WinnerCard({ division: { id, winners } }: { division: DivisionVi
           <Icon name="chevron-forward" colour={onAccent} />
         </Row>
       </Card>
-      {endsInGroups && knockout && <Button icon="git-network-outline" label={knockout.title} onPress={knockout.confirmAddition} />}
+      {endsInGroups && knockout && (
+        <Button
+          icon="git-network-outline"
+          label={knockout.title}
+          onPress={knockout.confirmAddition}
+        />
+      )}
     </>
   );
 }

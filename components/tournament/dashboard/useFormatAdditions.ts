@@ -18,7 +18,8 @@ export function useFormatAdditions(divisionId: Division['id'] | null) {
       listFormatAdditions(division).map(({ kind, edit }) => {
         const title = t(`dashboard.add.${kind}`);
         const divisionName = getDivisionName(division.id);
-        const confirmAddition = () => confirmEdits([edit], { title, message: divisionName, confirmLabel: t('common.add') });
+        const confirmAddition = () =>
+          confirmEdits([edit], { title, message: divisionName, confirmLabel: t('common.add') });
         return { key: `${division.id}/${kind}`, kind, title, divisionName, confirmAddition };
       }),
     );

@@ -10,8 +10,15 @@ export const isUpcoming = (fixture: FixtureView) => isUnplayed(fixture) && fixtu
 /** A selection among the dates that have unplayed matches. It starts at the next one. */
 export function useUpcomingDate() {
   const { t } = useWords();
-  const { groups, openingGroup, options } = usePlayDates(useScope().view.fixtures.filter(isUpcoming));
+  const { groups, openingGroup, options } = usePlayDates(
+    useScope().view.fixtures.filter(isUpcoming),
+  );
   const [selectedDate, setSelectedDate] = useState<string | null>(null);
-  const { date = null, fixtures = [] } = groups.find((group) => group.date === selectedDate) ?? openingGroup ?? {};
-  return { date, fixtures, selectProps: { label: t('preview.day'), options, value: date, onChange: setSelectedDate } };
+  const { date = null, fixtures = [] } =
+    groups.find((group) => group.date === selectedDate) ?? openingGroup ?? {};
+  return {
+    date,
+    fixtures,
+    selectProps: { label: t('preview.day'), options, value: date, onChange: setSelectedDate },
+  };
 }

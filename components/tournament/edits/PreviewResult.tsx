@@ -13,7 +13,13 @@ export function useEditPreview(edit: TournamentEdit | null) {
   const { tournament, summaries } = useScope();
   const at = useNow();
   const deferredEdit = useDeferredValue(edit);
-  return deferredEdit && previewEdits(tournament, [deferredEdit], { at, getSummary: (matchId) => summaries.get(matchId) });
+  return (
+    deferredEdit &&
+    previewEdits(tournament, [deferredEdit], {
+      at,
+      getSummary: (matchId) => summaries.get(matchId),
+    })
+  );
 }
 
 /** The changes of an edit that a sheet is composing, or why it is refused. */
@@ -21,7 +27,8 @@ export function PreviewResult({ result }: { result: ReturnType<typeof useEditPre
   const { t } = useWords();
   const { tournament } = useScope();
   if (!result) return null;
-  if (!result.ok) return <Notice kind="error" message={getTournamentViolationText(t, result.error)} />;
+  if (!result.ok)
+    return <Notice kind="error" message={getTournamentViolationText(t, result.error)} />;
   return (
     <Card>
       <ChangeList stored={tournament} preview={result.value} />

@@ -18,15 +18,24 @@ function MatterChip({ matter }: { matter: Matter }) {
 
   if (kind === 'disputed' && fixtures.length <= MAX_DISPUTE_CHIPS) {
     return fixtures.map((fixture) => (
-      <Chip key={fixture.id} label={dotted(getStateName(t, fixture), getFixtureTitle(t, fixture))} onPress={() => showOptions(fixture.id)} />
+      <Chip
+        key={fixture.id}
+        label={dotted(getStateName(t, fixture), getFixtureTitle(t, fixture))}
+        onPress={() => showOptions(fixture.id)}
+      />
     ));
   }
   return (
     <>
-      <Chip icon="warning-outline" label={dotted(t(`dashboard.matter.${kind}`), String(fixtures.length))} onPress={() => setIsOpen(true)} />
+      <Chip
+        icon="warning-outline"
+        label={dotted(t(`dashboard.matter.${kind}`), String(fixtures.length))}
+        onPress={() => setIsOpen(true)}
+      />
       {isOpen && <MatterSheet matter={matter} onClose={() => setIsOpen(false)} />}
     </>
   );
 }
 
-export const MatterChips = ({ matters }: { matters: Matter[] }) => matters.map((matter) => <MatterChip key={matter.kind} matter={matter} />);
+export const MatterChips = ({ matters }: { matters: Matter[] }) =>
+  matters.map((matter) => <MatterChip key={matter.kind} matter={matter} />);

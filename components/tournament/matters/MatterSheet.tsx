@@ -21,7 +21,13 @@ const FIXTURE_STEPS: Record<Matter['kind'], FixtureStep> = {
 };
 
 /** Lists the fixtures of `matter`. A tap on one opens the sheet that resolves it. */
-export function MatterSheet({ matter: { kind, fixtures }, onClose }: { matter: Matter; onClose: () => void }) {
+export function MatterSheet({
+  matter: { kind, fixtures },
+  onClose,
+}: {
+  matter: Matter;
+  onClose: () => void;
+}) {
   const { t } = useWords();
   const { tournament, showOptions } = useScope();
   const { when, where, who, getRoundPath } = useFixtureWords();
@@ -37,7 +43,12 @@ export function MatterSheet({ matter: { kind, fixtures }, onClose }: { matter: M
       header={
         <>
           <Text variant="caption" tone="muted" grow>
-            {dotted(getFixtureTitle(t, item), getRoundPath(item), item.time && when(item), where(item))}
+            {dotted(
+              getFixtureTitle(t, item),
+              getRoundPath(item),
+              item.time && when(item),
+              where(item),
+            )}
           </Text>
           <Icon name="chevron-forward" size={18} tone="muted" />
         </>

@@ -4,6 +4,7 @@ import { SPACE } from '@/constants/layout';
 import { listUnattachedMatches } from '@/core/tournament/view/unattachedMatches';
 import { useWords } from '@/lib/i18n/useWords';
 import { useScope } from '../scope';
+import { DroppedEdits } from './DroppedEdits';
 import { MatterChips } from './MatterChips';
 import { StalePairings } from './StalePairings';
 import { UnattachedChip } from './UnattachedChip';
@@ -17,6 +18,7 @@ export function Matters() {
   const unattached = listUnattachedMatches(tournament, view, summaries);
   return (
     <>
+      <DroppedEdits />
       <StalePairings />
       {matters.length + unattached.length > 0 && (
         <Notice kind="warning" message={t('dashboard.matter.title')}>

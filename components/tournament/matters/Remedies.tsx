@@ -28,7 +28,9 @@ export function Remedies() {
               key={remedy.kind}
               icon="bulb-outline"
               title={title}
-              onPress={() => confirmEdits(remedy.edits, { title, confirmLabel: t('common.continue') })}
+              onPress={() =>
+                confirmEdits(remedy.edits, { title, confirmLabel: t('common.continue') })
+              }
             />
           );
         })}

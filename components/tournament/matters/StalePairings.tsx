@@ -19,13 +19,21 @@ export function StalePairings() {
   function pairAgain(division: Division, round: number) {
     const pairing = proposePairing(division, view, round);
     if (!pairing.ok) return toast(getTournamentViolationText(t, pairing.error), 'error');
-    return confirmEdits([pairing.value], { title: t('dashboard.pairRound', { round }), confirmLabel: label });
+    return confirmEdits([pairing.value], {
+      title: t('dashboard.pairRound', { round }),
+      confirmLabel: label,
+    });
   }
 
   return useSwissStatuses()
     .filter(({ isStale }) => isStale)
     .map(({ division, lastPairedRound: round }) => (
-      <Notice key={division.id} kind="warning" title={getDivisionName(division.id)} message={t('dashboard.stalePairing', { round })}>
+      <Notice
+        key={division.id}
+        kind="warning"
+        title={getDivisionName(division.id)}
+        message={t('dashboard.stalePairing', { round })}
+      >
         <Button icon="shuffle" label={label} onPress={() => pairAgain(division, round)} />
       </Notice>
     ));

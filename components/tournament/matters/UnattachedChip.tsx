@@ -31,7 +31,10 @@ function UnattachedCard({ matchId, summary, fixtures }: UnattachedMatch) {
         summary={summary}
         header={
           <Text variant="caption" tone="muted">
-            {dotted(formatDateTime(language, summary.startedAt, timeZone), summary.kind === 'match' && setsText(summary.sets))}
+            {dotted(
+              formatDateTime(language, summary.startedAt, timeZone),
+              summary.kind === 'match' && setsText(summary.sets),
+            )}
           </Text>
         }
       />
@@ -39,7 +42,10 @@ function UnattachedCard({ matchId, summary, fixtures }: UnattachedMatch) {
         <Button
           key={fixture.id}
           icon="link"
-          label={dotted(t('dashboard.matter.attach', { number: fixture.number ?? 0 }), getRoundPath(fixture))}
+          label={dotted(
+            t('dashboard.matter.attach', { number: fixture.number ?? 0 }),
+            getRoundPath(fixture),
+          )}
           onPress={() => applyEdits([{ type: 'attachMatch', matchId, fixtureId: fixture.id }])}
         />
       ))}
@@ -55,7 +61,11 @@ export function UnattachedChip({ matches }: { matches: UnattachedMatch[] }) {
   const title = t('dashboard.matter.unattached');
   return (
     <>
-      <Chip icon="warning-outline" label={dotted(title, String(matches.length))} onPress={() => setIsOpen(true)} />
+      <Chip
+        icon="warning-outline"
+        label={dotted(title, String(matches.length))}
+        onPress={() => setIsOpen(true)}
+      />
       <Sheet open={isOpen} onClose={() => setIsOpen(false)} title={title}>
         <Text tone="muted">{t('dashboard.matter.unattachedHint')}</Text>
         {matches.map((match) => (

@@ -4,4 +4,5 @@ import { useScope } from '../scope';
 import { useClashes } from '../useClashes';
 
 /** Of all divisions, so that no filter hides a problem. */
-export const useMatters = () => listMatters(useScope().view.fixtures, { clashes: useClashes(), now: useNow() });
+export const useMatters = () =>
+  listMatters(useScope().view.fixtures, { clashes: useClashes(), now: useNow() });

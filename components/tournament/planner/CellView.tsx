@@ -47,9 +47,17 @@ export function CellView({ cell, frame, moves, selectedId, matchesFilter, onPres
   return (
     <View style={[styles.cell, frame]}>
       <Card
-        aria-label={movingFixture && dotted(t('dashboard.free'), getSlotText(t, language, tournament, cell))}
+        aria-label={
+          movingFixture && dotted(t('dashboard.free'), getSlotText(t, language, tournament, cell))
+        }
         onPress={movingFixture && (() => onPress(cell))}
-        style={[styles.free, isTarget && { borderColor: palette[targetTone], backgroundColor: washOf(palette, targetTone) }]}
+        style={[
+          styles.free,
+          isTarget && {
+            borderColor: palette[targetTone],
+            backgroundColor: washOf(palette, targetTone),
+          },
+        ]}
       >
         <Text variant="caption" tone={movingFixture ? 'text' : 'muted'} maxFontSizeMultiplier={1.3}>
           {t('dashboard.free')}
@@ -61,5 +69,13 @@ export function CellView({ cell, frame, moves, selectedId, matchesFilter, onPres
 
 const styles = StyleSheet.create({
   cell: { position: 'absolute' },
-  free: { flex: 1, alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.inner, borderWidth: 1.5, borderStyle: 'dashed', backgroundColor: 'transparent' },
+  free: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.inner,
+    borderWidth: 1.5,
+    borderStyle: 'dashed',
+    backgroundColor: 'transparent',
+  },
 });

@@ -13,7 +13,11 @@ const OUTCOMES = ['winner', 'loser'] as const;
 type Props = { plan: Plan; teams: TeamView[]; onChange: (changes: Partial<Plan>) => void };
 
 /** Who meets in a fixture made by hand. */
-export function CustomSides({ plan: { fixtureId, stageId, sides, isFinal }, teams, onChange }: Props) {
+export function CustomSides({
+  plan: { fixtureId, stageId, sides, isFinal },
+  teams,
+  onChange,
+}: Props) {
   const { t } = useWords();
   const { view } = useScope();
   const { pairing } = useFixtureWords();

@@ -16,7 +16,9 @@ export function DragGhost({ fixture, pointer, layout }: Props) {
   const height = layout.slotHeight - CELL_GAP;
   const position = useAnimatedStyle(() => {
     const { x, y } = pointer.get();
-    return { transform: [{ translateX: x - width / 2 }, { translateY: y - height / 2 }, { scale: SCALE }] };
+    return {
+      transform: [{ translateX: x - width / 2 }, { translateY: y - height / 2 }, { scale: SCALE }],
+    };
   });
   return (
     <Animated.View aria-hidden style={[styles.ghost, { width, height }, position]}>
@@ -26,5 +28,12 @@ export function DragGhost({ fixture, pointer, layout }: Props) {
 }
 
 const styles = StyleSheet.create({
-  ghost: { position: 'absolute', top: 0, left: 0, borderRadius: RADIUS.inner, boxShadow: '0 6px 20px rgba(0, 0, 0, 0.35)', pointerEvents: 'none' },
+  ghost: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    borderRadius: RADIUS.inner,
+    boxShadow: '0 6px 20px rgba(0, 0, 0, 0.35)',
+    pointerEvents: 'none',
+  },
 });

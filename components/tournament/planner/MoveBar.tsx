@@ -33,14 +33,24 @@ export function MoveBar({ fixture, moves }: { fixture: FixtureView; moves: Moves
         <Text variant="strong" numberOfLines={1}>
           {dotted(getFixtureTitle(t, fixture), getSidesText(t, fixture))}
         </Text>
-        <Text role="status" variant="caption" tone={clashText ? 'live' : 'muted'} numberOfLines={2} style={styles.status}>
+        <Text
+          role="status"
+          variant="caption"
+          tone={clashText ? 'live' : 'muted'}
+          numberOfLines={2}
+          style={styles.status}
+        >
           {status}
         </Text>
       </Column>
       <Row style={styles.buttons}>
         <Button
           grow
-          label={t(isCustomStage(getFixtureStage(tournament, fixture)) ? 'fixture.edit' : 'fixture.otherTime')}
+          label={t(
+            isCustomStage(getFixtureStage(tournament, fixture))
+              ? 'fixture.edit'
+              : 'fixture.otherTime',
+          )}
           onPress={() => {
             cancelMove();
             showOptions(fixture.id, 'edit');
@@ -53,7 +63,14 @@ export function MoveBar({ fixture, moves }: { fixture: FixtureView; moves: Moves
 }
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', rowGap: 0, marginVertical: SPACE.sm, paddingHorizontal: SPACE.md },
+  bar: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    rowGap: 0,
+    marginVertical: SPACE.sm,
+    paddingHorizontal: SPACE.md,
+  },
   texts: { flexGrow: 100, flexShrink: 1, flexBasis: 220 },
   // Two lines high at all times, so that the grid keeps its size during a drag.
   status: { minHeight: 36 },

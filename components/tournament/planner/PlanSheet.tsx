@@ -28,7 +28,11 @@ export function PlanSheet({ onClose, ...target }: PlanTarget & { onClose: () => 
   }
 
   async function deleteFixture() {
-    const question = { title: t('home.deleteTitle'), confirmLabel: t('common.delete'), destructive: true };
+    const question = {
+      title: t('home.deleteTitle'),
+      confirmLabel: t('common.delete'),
+      destructive: true,
+    };
     if (await confirmEdits([{ type: 'removeCustomFixture', fixtureId }], question)) onClose();
   }
 
@@ -43,7 +47,9 @@ export function PlanSheet({ onClose, ...target }: PlanTarget & { onClose: () => 
         <>
           {!!refusalText && !dayError && <Notice kind="error" message={refusalText} />}
           <Row>
-            {isCustom && fixture && <Button grow variant="danger" label={t('common.delete')} onPress={deleteFixture} />}
+            {isCustom && fixture && (
+              <Button grow variant="danger" label={t('common.delete')} onPress={deleteFixture} />
+            )}
             <Button
               grow
               variant="primary"
@@ -57,16 +63,37 @@ export function PlanSheet({ onClose, ...target }: PlanTarget & { onClose: () => 
     >
       {isCustom && division && <CustomSides plan={plan} teams={division.teams} onChange={change} />}
       <Row>
-        <DateTimeField grow mode="date" label={t('preview.day')} error={dayError} value={plan.day} onChange={(day) => change({ day })} />
-        <DateTimeField grow mode="time" label={t('preview.time')} value={plan.clock} onChange={(clock) => change({ clock })} />
+        <DateTimeField
+          grow
+          mode="date"
+          label={t('preview.day')}
+          error={dayError}
+          value={plan.day}
+          onChange={(day) => change({ day })}
+        />
+        <DateTimeField
+          grow
+          mode="time"
+          label={t('preview.time')}
+          value={plan.clock}
+          onChange={(clock) => change({ clock })}
+        />
       </Row>
       <Select
         label={t('preview.court')}
-        options={listOpenCourts(tournament).map((court) => ({ value: court.id, label: getCourtLabel(t, court) }))}
+        options={listOpenCourts(tournament).map((court) => ({
+          value: court.id,
+          label: getCourtLabel(t, court),
+        }))}
         value={plan.courtId}
         onChange={(courtId) => change({ courtId })}
       />
-      {clashes && <Notice kind="warning" message={clashes.map((clash) => getClashText(t, clash)).join('\n')} />}
+      {clashes && (
+        <Notice
+          kind="warning"
+          message={clashes.map((clash) => getClashText(t, clash)).join('\n')}
+        />
+      )}
     </Sheet>
   );
 }

@@ -31,7 +31,9 @@ export function PlanSummary() {
         label={t('preview.lock')}
         hint={t(isLocked ? 'preview.lockedHint' : 'preview.unlockedHint')}
         value={isLocked}
-        onChange={(locks) => applyEdits([locks ? { type: 'lockSchedule', formats } : { type: 'unlockSchedule' }])}
+        onChange={(locks) =>
+          applyEdits([locks ? { type: 'lockSchedule', formats } : { type: 'unlockSchedule' }])
+        }
       />
     </>
   );

@@ -50,7 +50,11 @@ export function PlannerScreen() {
       scroll={false}
       wide
       actions={
-        <IconButton icon="people-outline" label={t('dashboard.teams')} onPress={() => router.navigate(`/tournament/${id}/teams`)} />
+        <IconButton
+          icon="people-outline"
+          label={t('dashboard.teams')}
+          onPress={() => router.navigate(`/tournament/${id}/teams`)}
+        />
       }
       footer={
         (tab === 'bracket' || !moves.movingFixture) && (
@@ -64,7 +68,12 @@ export function PlannerScreen() {
                 onPress={() => setNewFixtureId(newId())}
               />
             )}
-            <Button grow variant="primary" label={t('common.done')} onPress={() => router.dismissTo(`/tournament/${id}`)} />
+            <Button
+              grow
+              variant="primary"
+              label={t('common.done')}
+              onPress={() => router.dismissTo(`/tournament/${id}`)}
+            />
           </Row>
         )
       }
@@ -74,7 +83,13 @@ export function PlannerScreen() {
           <Row wrap gap="md" style={styles.controls}>
             {view.fixtures.some(({ isInBracket }) => isInBracket) && (
               <View style={isWide ? styles.half : styles.full}>
-                <Segmented tabs label={name} options={TABS.map((value) => ({ value, label: t(`tournament.${value}`) }))} value={tab} onChange={setTab} />
+                <Segmented
+                  tabs
+                  label={name}
+                  options={TABS.map((value) => ({ value, label: t(`tournament.${value}`) }))}
+                  value={tab}
+                  onChange={setTab}
+                />
               </View>
             )}
             {tab === 'schedule' && view.fixtures.length > 0 && (
@@ -103,14 +118,27 @@ export function PlannerScreen() {
           {tab === 'bracket' ? (
             <Bracket onPick={(fixtureId) => showOptions(fixtureId, 'edit')} />
           ) : view.fixtures.length > 0 ? (
-            <Planner moves={moves} revealedId={filter.revealedId} matchesFilter={filter.matchesFilter} onSelect={moves.startMove} />
+            <Planner
+              moves={moves}
+              revealedId={filter.revealedId}
+              matchesFilter={filter.matchesFilter}
+              onSelect={moves.startMove}
+            />
           ) : (
-            <EmptyState icon="construct-outline" title={t('home.empty')} message={t('tournament.explanation.custom')} />
+            <EmptyState
+              icon="construct-outline"
+              title={t('home.empty')}
+              message={t('tournament.explanation.custom')}
+            />
           )}
         </View>
       </View>
       {customStage && !!newFixtureId && (
-        <PlanSheet fixtureId={newFixtureId} stageId={customStage.id} onClose={() => setNewFixtureId(undefined)} />
+        <PlanSheet
+          fixtureId={newFixtureId}
+          stageId={customStage.id}
+          onClose={() => setNewFixtureId(undefined)}
+        />
       )}
     </Screen>
   );

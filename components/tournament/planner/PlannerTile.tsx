@@ -3,7 +3,13 @@ import { Card, Icon, Row, Text } from '@/components/ui';
 import type { Tone } from '@/constants/colours';
 import { getDivisionColour } from '@/constants/divisionColours';
 import { RADIUS, SPACE } from '@/constants/layout';
-import { getPlayedWinnerIndex, isDisputed, isInPlay, isSettled, needsStateLabel } from '@/core/tournament/view/queries';
+import {
+  getPlayedWinnerIndex,
+  isDisputed,
+  isInPlay,
+  isSettled,
+  needsStateLabel,
+} from '@/core/tournament/view/queries';
 import { getDisplayedScore } from '@/core/tournament/view/score';
 import type { FixtureView } from '@/core/tournament/view/types';
 import { dotted, pairingText } from '@/lib/i18n/text';
@@ -35,7 +41,9 @@ export function PlannerTile({ fixture, highlight, isFilteredOut, onPress }: Prop
   const winnerIndex = getPlayedWinnerIndex(fixture);
   const stateName = needsStateLabel(fixture) && getStateName(t, fixture);
   const stateTone = isDisputed(fixture) ? 'accent' : isInPlay(fixture) ? 'live' : 'muted';
-  const divisionColour = getDivisionColour(divisions.findIndex(({ id }) => id === fixture.divisionId));
+  const divisionColour = getDivisionColour(
+    divisions.findIndex(({ id }) => id === fixture.divisionId),
+  );
   const label = dotted(
     getFixtureTitle(t, fixture),
     getRoundPath(fixture),
@@ -56,10 +64,15 @@ export function PlannerTile({ fixture, highlight, isFilteredOut, onPress }: Prop
         styles.tile,
         isFilteredOut && styles.filteredOut,
         clashes.length > 0 && { borderColor: palette.live },
-        highlight && { borderColor: palette[highlight], boxShadow: `inset 0 0 0 1px ${palette[highlight]}` },
+        highlight && {
+          borderColor: palette[highlight],
+          boxShadow: `inset 0 0 0 1px ${palette[highlight]}`,
+        },
       ]}
     >
-      {divisions.length > 1 && !isFilteredOut && <View style={[styles.divisionMark, { backgroundColor: divisionColour }]} />}
+      {divisions.length > 1 && !isFilteredOut && (
+        <View style={[styles.divisionMark, { backgroundColor: divisionColour }]} />
+      )}
       <Row gap="xs">
         {clashes.length > 0 && <Icon name="warning" size={14} tone="live" />}
         <Text variant="caption" tone="muted" grow style={styles.caption} {...TILE_TEXT}>
@@ -67,7 +80,12 @@ export function PlannerTile({ fixture, highlight, isFilteredOut, onPress }: Prop
         </Text>
         {isInPlay(fixture) && <Icon name="ellipse" size={8} tone="live" />}
         {!!stateName && (
-          <Text variant="label" tone={stateTone} style={[styles.caption, styles.state]} {...TILE_TEXT}>
+          <Text
+            variant="label"
+            tone={stateTone}
+            style={[styles.caption, styles.state]}
+            {...TILE_TEXT}
+          >
             {stateName}
           </Text>
         )}
@@ -94,7 +112,15 @@ export function PlannerTile({ fixture, highlight, isFilteredOut, onPress }: Prop
 }
 
 const styles = StyleSheet.create({
-  tile: { flex: 1, gap: 0, overflow: 'hidden', paddingLeft: SPACE.md, paddingRight: SPACE.sm, paddingVertical: SPACE.sm, borderRadius: RADIUS.inner },
+  tile: {
+    flex: 1,
+    gap: 0,
+    overflow: 'hidden',
+    paddingLeft: SPACE.md,
+    paddingRight: SPACE.sm,
+    paddingVertical: SPACE.sm,
+    borderRadius: RADIUS.inner,
+  },
   filteredOut: { backgroundColor: 'transparent' },
   divisionMark: { position: 'absolute', top: 0, bottom: 0, left: 0, width: 4 },
   caption: { fontSize: 12, lineHeight: 16 },

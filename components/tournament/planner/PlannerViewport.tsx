@@ -3,7 +3,11 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { Text } from '@/components/ui';
-import { buildPlannerGrid, findFixtureCell, type PlannerCell } from '@/core/tournament/planner/grid';
+import {
+  buildPlannerGrid,
+  findFixtureCell,
+  type PlannerCell,
+} from '@/core/tournament/planner/grid';
 import type { FixtureView } from '@/core/tournament/view/types';
 import { dotted } from '@/lib/i18n/text';
 import { getCourtLabel } from '@/lib/i18n/tournamentWords';
@@ -32,7 +36,14 @@ export type PlannerProps = {
 };
 
 /** Scrolls both ways, and renders only the cells near `viewport`. */
-export function PlannerViewport({ viewport, moves, revealedId, onSelect, selectedId, matchesFilter }: PlannerProps & { viewport: Size }) {
+export function PlannerViewport({
+  viewport,
+  moves,
+  revealedId,
+  onSelect,
+  selectedId,
+  matchesFilter,
+}: PlannerProps & { viewport: Size }) {
   const { t } = useWords();
   const { background } = usePalette();
   const { tournament, view } = useScope();
@@ -48,11 +59,16 @@ export function PlannerViewport({ viewport, moves, revealedId, onSelect, selecte
   const drag = usePlannerDrag({ layout, viewport, scroll, moves });
   const stickyStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offsetX.get() }] }));
   const { movingFixture } = moves;
-  const { rows, cells } = getVisibleContent(layout, { ...viewport, ...roundedOffset }, findFixtureCell(grid, movingFixture?.id));
+  const { rows, cells } = getVisibleContent(
+    layout,
+    { ...viewport, ...roundedOffset },
+    findFixtureCell(grid, movingFixture?.id),
+  );
 
   const revealFixture = useEffectEvent((fixtureId: string | undefined) => {
     const indexes = findFixtureCell(grid, fixtureId);
-    if (indexes) scroll.scrollTo(getRevealOffset(layout, { ...viewport, ...scroll.getOffset() }, indexes));
+    if (indexes)
+      scroll.scrollTo(getRevealOffset(layout, { ...viewport, ...scroll.getOffset() }, indexes));
   });
   useEffect(() => revealFixture(revealedId), [revealedId, viewport.width]);
 
@@ -65,7 +81,12 @@ export function PlannerViewport({ viewport, moves, revealedId, onSelect, selecte
   return (
     <GestureDetector gesture={drag.gesture} touchAction="manipulation">
       <View collapsable={false} style={styles.fill}>
-        <Animated.ScrollView {...horizontalProps} horizontal bounces={false} keyboardShouldPersistTaps="handled">
+        <Animated.ScrollView
+          {...horizontalProps}
+          horizontal
+          bounces={false}
+          keyboardShouldPersistTaps="handled"
+        >
           <View style={{ width: layout.width }}>
             <View style={styles.header}>
               {grid.courts.map((court, index) => (
@@ -73,20 +94,43 @@ export function PlannerViewport({ viewport, moves, revealedId, onSelect, selecte
                   key={court.id}
                   variant="section"
                   tone="muted"
-                  style={[styles.absolute, { left: getColumnLeft(layout, index), width: layout.columnWidth - CELL_GAP }]}
+                  style={[
+                    styles.absolute,
+                    { left: getColumnLeft(layout, index), width: layout.columnWidth - CELL_GAP },
+                  ]}
                   {...TILE_TEXT}
                 >
                   {dotted(getCourtLabel(t, court), court.isClosed && t('dashboard.court.closed'))}
                 </Text>
               ))}
-              <Animated.View style={[styles.corner, { backgroundColor: background }, stickyStyle]} />
+              <Animated.View
+                style={[styles.corner, { backgroundColor: background }, stickyStyle]}
+              />
             </View>
-            <Animated.ScrollView {...verticalProps} nestedScrollEnabled keyboardShouldPersistTaps="handled" style={styles.fill}>
+            <Animated.ScrollView
+              {...verticalProps}
+              nestedScrollEnabled
+              keyboardShouldPersistTaps="handled"
+              style={styles.fill}
+            >
               <View style={{ height: layout.height }}>
                 {cells.map(({ key, ...cellProps }) => (
-                  <CellView key={key} {...cellProps} moves={moves} selectedId={selectedId} matchesFilter={matchesFilter} onPress={handlePress} />
+                  <CellView
+                    key={key}
+                    {...cellProps}
+                    moves={moves}
+                    selectedId={selectedId}
+                    matchesFilter={matchesFilter}
+                    onPress={handlePress}
+                  />
                 ))}
-                <Animated.View style={[styles.labels, { width: Math.min(viewport.width, layout.width) }, stickyStyle]}>
+                <Animated.View
+                  style={[
+                    styles.labels,
+                    { width: Math.min(viewport.width, layout.width) },
+                    stickyStyle,
+                  ]}
+                >
                   {rows.map(({ index, ...row }) => (
                     <RowLabel key={index} {...row} width={Math.min(viewport.width, layout.width)} />
                   ))}
@@ -95,7 +139,9 @@ export function PlannerViewport({ viewport, moves, revealedId, onSelect, selecte
             </Animated.ScrollView>
           </View>
         </Animated.ScrollView>
-        {drag.isDragging && movingFixture && <DragGhost fixture={movingFixture} pointer={drag.pointer} layout={layout} />}
+        {drag.isDragging && movingFixture && (
+          <DragGhost fixture={movingFixture} pointer={drag.pointer} layout={layout} />
+        )}
       </View>
     </GestureDetector>
   );

@@ -27,7 +27,12 @@ function Stripes({ width, height }: { width: number; height: number }) {
 }
 
 /** The part of a row that stays in view while the courts scroll: its time, heading or break. */
-export function RowLabel({ row, top, height, width }: Omit<PositionedRow, 'index'> & { width: number }) {
+export function RowLabel({
+  row,
+  top,
+  height,
+  width,
+}: Omit<PositionedRow, 'index'> & { width: number }) {
   const { t, language } = useWords();
   const { background } = usePalette();
   const { clock } = useFixtureWords();
@@ -43,7 +48,9 @@ export function RowLabel({ row, top, height, width }: Omit<PositionedRow, 'index
     );
   }
 
-  const isLive = row.kind === 'slots' && row.cells.some((cell) => cell?.kind === 'fixture' && isInPlay(cell.fixture));
+  const isLive =
+    row.kind === 'slots' &&
+    row.cells.some((cell) => cell?.kind === 'fixture' && isInPlay(cell.fixture));
   return (
     <View style={[styles.row, { top, height, width }]}>
       <View style={[styles.time, { backgroundColor: background }]}>
@@ -66,5 +73,12 @@ export function RowLabel({ row, top, height, width }: Omit<PositionedRow, 'index
 const styles = StyleSheet.create({
   row: { position: 'absolute', flexDirection: 'row', pointerEvents: 'box-none' },
   time: { width: TIME_WIDTH, paddingTop: SPACE.sm },
-  break: { flex: 1, alignItems: 'center', justifyContent: 'center', overflow: 'hidden', marginBottom: CELL_GAP, borderRadius: RADIUS.inner },
+  break: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+    marginBottom: CELL_GAP,
+    borderRadius: RADIUS.inner,
+  },
 });

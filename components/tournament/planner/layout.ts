@@ -28,12 +28,18 @@ interface Options {
 }
 
 /** The geometry of `grid`. Widths and heights include the gap to the next cell. */
-export function layoutPlanner(grid: PlannerGrid, { viewportWidth, fontScale, sideCount, hasDuty }: Options) {
+export function layoutPlanner(
+  grid: PlannerGrid,
+  { viewportWidth, fontScale, sideCount, hasDuty }: Options,
+) {
   const scale = Math.min(Math.max(fontScale, 1), MAX_FONT_SCALE);
   const textHeight = TILE.caption * (hasDuty ? 2 : 1) + TILE.team * sideCount;
   const slotHeight = Math.ceil(TILE.frame + textHeight * scale) + CELL_GAP;
   const fittedWidth = Math.floor((viewportWidth - TIME_WIDTH + CELL_GAP) / grid.courts.length);
-  const columnWidth = Math.min(COLUMN_WIDTH.max, Math.max(Math.ceil(COLUMN_WIDTH.min * scale), fittedWidth));
+  const columnWidth = Math.min(
+    COLUMN_WIDTH.max,
+    Math.max(Math.ceil(COLUMN_WIDTH.min * scale), fittedWidth),
+  );
   const getHeight = ({ kind }: PlannerRow) =>
     kind === 'slots' ? slotHeight : kind === 'break' ? BREAK_HEIGHT : HEADING_HEIGHT;
 
@@ -50,12 +56,15 @@ export function layoutPlanner(grid: PlannerGrid, { viewportWidth, fontScale, sid
 export type PlannerLayout = ReturnType<typeof layoutPlanner>;
 export type PositionedRow = PlannerLayout['rows'][number];
 
-export const getColumnLeft = ({ columnWidth }: PlannerLayout, columnIndex: number) => TIME_WIDTH + columnIndex * columnWidth;
+export const getColumnLeft = ({ columnWidth }: PlannerLayout, columnIndex: number) =>
+  TIME_WIDTH + columnIndex * columnWidth;
 
-export const getColumnIndex = ({ columnWidth }: PlannerLayout, x: number) => Math.floor((x - TIME_WIDTH) / columnWidth);
+export const getColumnIndex = ({ columnWidth }: PlannerLayout, x: number) =>
+  Math.floor((x - TIME_WIDTH) / columnWidth);
 
 /** Returns the number of rows if `y` is below the last one. */
-export const getRowIndex = ({ rows }: PlannerLayout, y: number) => findFirstIndex(rows, ({ top, height }) => top + height > y);
+export const getRowIndex = ({ rows }: PlannerLayout, y: number) =>
+  findFirstIndex(rows, ({ top, height }) => top + height > y);
 
 /** The cell under `point`, which is relative to the viewport, at the scroll offset `offset`. */
 export function findCellAt(layout: PlannerLayout, point: Point, offset: Point) {

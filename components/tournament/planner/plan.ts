@@ -25,10 +25,20 @@ type Pairing = Pick<Plan, 'fixtureId' | 'stageId' | 'sides' | 'isFinal'>;
 export const isCustomStage = ({ kind }: Stage) => STAGE_MODULES[kind].pairing === 'byHand';
 
 /** Null until both sides are chosen. Without `slot`, the fixture keeps its own or is planned. */
-export function createCustomEdit({ fixtureId, stageId, sides, isFinal }: Pairing, slot?: Slot): TournamentEdit | null {
+export function createCustomEdit(
+  { fixtureId, stageId, sides, isFinal }: Pairing,
+  slot?: Slot,
+): TournamentEdit | null {
   const [first, second] = sides;
   if (!first || !second) return null;
-  return { type: 'saveCustomFixture', stageId, fixtureId, sides: [first, second], isFinal, ...(slot && { slot }) };
+  return {
+    type: 'saveCustomFixture',
+    stageId,
+    fixtureId,
+    sides: [first, second],
+    isFinal,
+    ...(slot && { slot }),
+  };
 }
 
 /** An unknown `fixtureId` yields a new custom fixture, in the next slot available to its sides. */
@@ -40,7 +50,11 @@ export function buildPlan(
   const findFixture = (record: Tournament) =>
     findStage(record, changes.stageId)?.fixtures.find(({ id }) => id === changes.fixtureId);
   const stored = findFixture(tournament);
-  const pairing = { sides: stored?.sides ?? [undefined, undefined], isFinal: stored?.section === 'final', ...changes };
+  const pairing = {
+    sides: stored?.sides ?? [undefined, undefined],
+    isFinal: stored?.section === 'final',
+    ...changes,
+  };
   const addition = stored ? null : createCustomEdit(pairing);
   const planned = addition && applyEdits(tournament, [addition], context);
   const { time, court } = (planned?.ok ? findFixture(planned.value) : stored) ?? {};
@@ -52,7 +66,8 @@ export function buildPlan(
   return {
     day: time ? getDayInZone(time, timeZone) : (nextWindow?.date ?? today),
     // Uses Intl, because date-fns-tz is off by one hour within the device's own DST gap.
-    clock: time || !nextWindow ? formatTime('en', time ?? context.at, timeZone) : nextWindow.firstStart,
+    clock:
+      time || !nextWindow ? formatTime('en', time ?? context.at, timeZone) : nextWindow.firstStart,
     courtId: (courts.find(({ number }) => number === court) ?? courts[0])?.id ?? '',
     ...pairing,
   };

@@ -1,12 +1,21 @@
 import { useState } from 'react';
 import { confirm, toast } from '@/components/ui';
 import type { PlannerCell } from '@/core/tournament/planner/grid';
-import { createMove, findMoveClashes, toPlacements, type Move } from '@/core/tournament/planner/moves';
+import {
+  createMove,
+  findMoveClashes,
+  toPlacements,
+  type Move,
+} from '@/core/tournament/planner/moves';
 import { checkNotBegun } from '@/core/tournament/view/guards';
 import { isUnplayed } from '@/core/tournament/view/queries';
 import type { FixtureView } from '@/core/tournament/view/types';
 import type { TournamentViolation } from '@/core/tournament/violation';
-import { getClashText, getFixtureTitle, getTournamentViolationText } from '@/lib/i18n/tournamentWords';
+import {
+  getClashText,
+  getFixtureTitle,
+  getTournamentViolationText,
+} from '@/lib/i18n/tournamentWords';
 import { useWords } from '@/lib/i18n/useWords';
 import { useScope } from '../scope';
 import { useTournamentEdit } from '../useTournamentEdit';
@@ -19,7 +28,9 @@ export function useMoves() {
   const [movingId, setMovingId] = useState<string>();
   const [hoveredCell, setHoveredCell] = useState<PlannerCell | null>(null);
   const [history, setHistory] = useState<Move[]>([]);
-  const movingFixture = view.fixtures.find((fixture) => fixture.id === movingId && isUnplayed(fixture));
+  const movingFixture = view.fixtures.find(
+    (fixture) => fixture.id === movingId && isUnplayed(fixture),
+  );
   const hoveredMove = movingFixture && hoveredCell && createMove(movingFixture, hoveredCell);
 
   const placeFixtures = (fixtures: FixtureView[]) =>
@@ -59,7 +70,11 @@ export function useMoves() {
     if (!move) return cancelMove();
 
     const message = listClashTexts(move).join('\n');
-    const question = { title: t('dashboard.planner.clashTitle'), message, confirmLabel: t('dashboard.planner.moveAnyway') };
+    const question = {
+      title: t('dashboard.planner.clashTitle'),
+      message,
+      confirmLabel: t('dashboard.planner.moveAnyway'),
+    };
     if (message && !(await confirm(question))) return;
     cancelMove();
     if (await placeFixtures(move.after)) setHistory((moves) => [...moves, move]);

@@ -17,7 +17,10 @@ export type PlanTarget = Pick<Plan, 'fixtureId' | 'stageId'> & {
 };
 
 /** Tries `changes` on a copy of the tournament, so that a clash or a refusal shows before saving. */
-export function usePlanTrial({ fixtureId, stageId, isPostponement }: PlanTarget, changes: Partial<Plan>) {
+export function usePlanTrial(
+  { fixtureId, stageId, isPostponement }: PlanTarget,
+  changes: Partial<Plan>,
+) {
   const { t } = useWords();
   const { tournament, summaries } = useScope();
   const context = { at: useNow(), getSummary: (matchId: string) => summaries.get(matchId) };
@@ -29,18 +32,26 @@ export function usePlanTrial({ fixtureId, stageId, isPostponement }: PlanTarget,
   function createEdit(): TournamentEdit | null {
     const slot = toSlot(plan, tournament.timeZone);
     if (isPostponement) return { type: 'rescheduleFixture', fixtureId, slot };
-    if (!isCustom) return { type: 'placeFixtures', placements: [{ fixtureId, slot, isPinned: true }] };
-    return createCustomEdit(plan, (changes.day ?? changes.clock ?? changes.courtId) ? slot : undefined);
+    if (!isCustom)
+      return { type: 'placeFixtures', placements: [{ fixtureId, slot, isPinned: true }] };
+    return createCustomEdit(
+      plan,
+      (changes.day ?? changes.clock ?? changes.courtId) ? slot : undefined,
+    );
   }
 
   function tryPlan() {
     if (dayError) return { refusalText: dayError };
-    if (!isKnownTimeZone(tournament.timeZone)) return { refusalText: t('tournament.refusal.unknownTimeZone') };
+    if (!isKnownTimeZone(tournament.timeZone))
+      return { refusalText: t('tournament.refusal.unknownTimeZone') };
     const edit = createEdit();
     if (!edit) return {};
     const result = applyEdits(tournament, [edit], context);
     if (!result.ok) return { refusalText: getTournamentViolationText(t, result.error) };
-    return { edit, clashes: findClashes(result.value, viewOf(result.value, summaries)).get(fixtureId) };
+    return {
+      edit,
+      clashes: findClashes(result.value, viewOf(result.value, summaries)).get(fixtureId),
+    };
   }
 
   return { plan, isCustom, dayError, ...tryPlan() };

@@ -38,7 +38,9 @@ export function usePlannerDrag({ layout, viewport, scroll, moves }: Options) {
   const suppressesPress = useSharedValue(false);
 
   const findCell = (point: Point) =>
-    point.x <= viewport.width && point.y <= viewport.height ? findCellAt(layout, point, scroll.getOffset()) : null;
+    point.x <= viewport.width && point.y <= viewport.height
+      ? findCellAt(layout, point, scroll.getOffset())
+      : null;
 
   function startDrag(point: Point) {
     const cell = findCell(point);
@@ -93,7 +95,12 @@ export function usePlannerDrag({ layout, viewport, scroll, moves }: Options) {
 
   const gesture = Gesture.Race(
     addHandlers(Gesture.Pan().activateAfterLongPress(HOLD_MS), false),
-    addHandlers(Gesture.Pan().enabled(Platform.OS === 'web').minDistance(MOUSE_SLOP), true),
+    addHandlers(
+      Gesture.Pan()
+        .enabled(Platform.OS === 'web')
+        .minDistance(MOUSE_SLOP),
+      true,
+    ),
   );
 
   return { gesture, isDragging, pointer, isPressSuppressed: () => suppressesPress.get() };

@@ -21,7 +21,9 @@ export function usePlannerFilter() {
 
   const matchesFilter = (fixture: FixtureView) =>
     teamId
-      ? listKnownTeams([...fixture.sides, ...(fixture.duty ? [fixture.duty] : [])]).some(({ id }) => id === teamId)
+      ? listKnownTeams([...fixture.sides, ...(fixture.duty ? [fixture.duty] : [])]).some(
+          ({ id }) => id === teamId,
+        )
       : !divisionId || fixture.divisionId === divisionId;
 
   return { teamId, selectTeam, revealedId, setRevealedId, matchesFilter };

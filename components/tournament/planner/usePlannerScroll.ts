@@ -18,7 +18,8 @@ export function usePlannerScroll() {
     (axis: keyof Point, setRounded: (offset: number) => void) =>
     ({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) => {
       // On the web, a hidden screen has no size and reports the offset 0.
-      if (nativeEvent.layoutMeasurement.height > 0) setRounded(roundScrollOffset(nativeEvent.contentOffset[axis]));
+      if (nativeEvent.layoutMeasurement.height > 0)
+        setRounded(roundScrollOffset(nativeEvent.contentOffset[axis]));
     };
 
   function scrollTo({ x, y }: Point) {
@@ -27,8 +28,16 @@ export function usePlannerScroll() {
   }
 
   return {
-    horizontalProps: { ref: horizontalRef, scrollEventThrottle: 16, onScroll: createScrollHandler('x', setRoundedX) },
-    verticalProps: { ref: verticalRef, scrollEventThrottle: 16, onScroll: createScrollHandler('y', setRoundedY) },
+    horizontalProps: {
+      ref: horizontalRef,
+      scrollEventThrottle: 16,
+      onScroll: createScrollHandler('x', setRoundedX),
+    },
+    verticalProps: {
+      ref: verticalRef,
+      scrollEventThrottle: 16,
+      onScroll: createScrollHandler('y', setRoundedY),
+    },
     offsetX,
     /** Changes rarely, so it decides which cells are rendered. */
     roundedOffset: { x: roundedX, y: roundedY },

@@ -46,4 +46,7 @@ export function CompactTable({ table }: { table: GroupTable }) {
   );
 }
 
-const styles = StyleSheet.create({ row: { minHeight: 36 }, destination: { flexShrink: 0, maxWidth: '40%' } });
+const styles = StyleSheet.create({
+  row: { minHeight: 36 },
+  destination: { flexShrink: 0, maxWidth: '40%' },
+});

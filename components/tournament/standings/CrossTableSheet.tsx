@@ -26,7 +26,10 @@ export function CrossTableSheet({ table, onClose }: { table: GroupTable; onClose
   const palette = usePalette();
   const rows = buildCrossTable(table, useScope().view.fixtures);
   const legCount = Math.max(...rows.flatMap(({ cells }) => cells.map((entries) => entries.length)));
-  const rowStyle = [styles.row, { height: Math.max(2, legCount) * LINE_HEIGHT + SPACE.xs, borderColor: palette.line }];
+  const rowStyle = [
+    styles.row,
+    { height: Math.max(2, legCount) * LINE_HEIGHT + SPACE.xs, borderColor: palette.line },
+  ];
 
   return (
     <Sheet open onClose={onClose} title={t('dashboard.crossTable')} subtitle={useTableTitle(table)}>
@@ -62,11 +65,19 @@ export function CrossTableSheet({ table, onClose }: { table: GroupTable; onClose
                 return (
                   <View
                     key={opponent.id}
-                    {...(isPlayed ? { accessible: true, role: 'group', 'aria-label': label } : { 'aria-hidden': true })}
+                    {...(isPlayed
+                      ? { accessible: true, role: 'group', 'aria-label': label }
+                      : { 'aria-hidden': true })}
                     style={[styles.cell, opponent === team && { backgroundColor: palette.raised }]}
                   >
                     {entries.map((entry) => (
-                      <Text key={entry.fixture.id} variant="caption" tabular tone={VERDICT_LOOKS[entry.verdict ?? 'draw'].tone} {...TILE_TEXT}>
+                      <Text
+                        key={entry.fixture.id}
+                        variant="caption"
+                        tabular
+                        tone={VERDICT_LOOKS[entry.verdict ?? 'draw'].tone}
+                        {...TILE_TEXT}
+                      >
                         {getScoreText(entry)}
                       </Text>
                     ))}

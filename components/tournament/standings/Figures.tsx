@@ -11,7 +11,12 @@ export function ColumnHeadings({ columns }: { columns: Columns }) {
   return (
     <View style={styles.figures}>
       {columns.map(({ name, width }) => (
-        <Text key={name} variant="label" tone="muted" style={[styles.figure, styles.heading, { width }]}>
+        <Text
+          key={name}
+          variant="label"
+          tone="muted"
+          style={[styles.figure, styles.heading, { width }]}
+        >
           {t(`tournament.columnShort.${name}`)}
         </Text>
       ))}
@@ -19,13 +24,26 @@ export function ColumnHeadings({ columns }: { columns: Columns }) {
   );
 }
 
-export function LineFigures({ table, line, columns }: { table: GroupTable; line: TableLine; columns: Columns }) {
+export function LineFigures({
+  table,
+  line,
+  columns,
+}: {
+  table: GroupTable;
+  line: TableLine;
+  columns: Columns;
+}) {
   const figures = getLineFigures(table, line);
   const spoken = dotted(...columns.map(({ name, label }) => `${label} ${figures[name]}`));
   return (
     <View accessible role="group" aria-label={spoken} style={styles.figures}>
       {columns.map(({ name, width }) => (
-        <Text key={name} variant={name === 'wins' || name === 'matchPoints' ? 'label' : 'caption'} tabular style={[styles.figure, { width }]}>
+        <Text
+          key={name}
+          variant={name === 'wins' || name === 'matchPoints' ? 'label' : 'caption'}
+          tabular
+          style={[styles.figure, { width }]}
+        >
           {figures[name]}
         </Text>
       ))}

@@ -14,13 +14,18 @@ export function RankingPart({ division, from, to }: Props) {
   const ranking = division.ranking ?? [];
   return (
     <>
-      {from === 0 && <SectionTitle title={dotted(getDivisionName(division.id), t('tournament.finalRanking'))} />}
+      {from === 0 && (
+        <SectionTitle title={dotted(getDivisionName(division.id), t('tournament.finalRanking'))} />
+      )}
       {ranking.slice(from, to).map(({ team, place }, index) => (
         <CardSlice
           key={index}
           role="group"
           accessible
-          aria-label={dotted(t('dashboard.place', { place, team: team.name }), team.withdrawnAt && t('entrant.withdrawn'))}
+          aria-label={dotted(
+            t('dashboard.place', { place, team: team.name }),
+            team.withdrawnAt && t('entrant.withdrawn'),
+          )}
           first={from + index === 0}
           last={from + index === ranking.length - 1}
         >

@@ -3,7 +3,10 @@ import type { Tone } from '@/constants/colours';
 import type { MatchVerdict, TableColumn } from '@/core/tournament/view/types';
 import { useWords } from '@/lib/i18n/useWords';
 
-export const VERDICT_LOOKS: Record<MatchVerdict, { icon: IconName; tone: Tone; column: TableColumn }> = {
+export const VERDICT_LOOKS: Record<
+  MatchVerdict,
+  { icon: IconName; tone: Tone; column: TableColumn }
+> = {
   win: { icon: 'checkmark-circle', tone: 'fine', column: 'wins' },
   draw: { icon: 'remove-circle', tone: 'muted', column: 'draws' },
   loss: { icon: 'close-circle', tone: 'live', column: 'losses' },

@@ -17,7 +17,10 @@ export function RuleNotes() {
     .flatMap(({ id, stages }) =>
       stages
         .filter(({ kind }) => STAGE_MODULES[kind].usesRankingRule)
-        .map((stage) => ({ name: dotted(getDivisionName(id), getStageTitle(t, stage)), text: getRankingRuleText(t, stage.rankingRule) })),
+        .map((stage) => ({
+          name: dotted(getDivisionName(id), getStageTitle(t, stage)),
+          text: getRankingRuleText(t, stage.rankingRule),
+        })),
     );
   const stagesByText = groupBy(rules, ({ text }) => text);
 

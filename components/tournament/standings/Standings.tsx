@@ -19,7 +19,9 @@ import { TieOrderSheet } from './TieOrderSheet';
 
 const MIN_COLUMN_WIDTH = 360;
 
-type Block = { key: string; rowCount: number } & ({ table: GroupTable } | { division: DivisionView });
+type Block = { key: string; rowCount: number } & (
+  { table: GroupTable } | { division: DivisionView }
+);
 
 export function Standings() {
   const { t } = useWords();
@@ -35,14 +37,27 @@ export function Standings() {
   const rankingBlocks = divisions.flatMap((division) =>
     division.ranking ? { key: division.id, rowCount: division.ranking.length, division } : [],
   );
-  const tableBlocks = tables.map((table) => ({ key: getTableKey(table), rowCount: table.lines.length + table.pending.length, table }));
-  const rows = [rankingBlocks, tableBlocks].flatMap((blocks) => layoutBlocks<Block>(blocks, maxColumnCount));
+  const tableBlocks = tables.map((table) => ({
+    key: getTableKey(table),
+    rowCount: table.lines.length + table.pending.length,
+    table,
+  }));
+  const rows = [rankingBlocks, tableBlocks].flatMap((blocks) =>
+    layoutBlocks<Block>(blocks, maxColumnCount),
+  );
   const isSideBySide = rows.some(({ columnCount }) => columnCount > 1);
-  const listWidth = (isSideBySide ? windowWidth : Math.min(windowWidth, MAX_WIDTH.screen)) - 2 * SPACE.lg;
+  const listWidth =
+    (isSideBySide ? windowWidth : Math.min(windowWidth, MAX_WIDTH.screen)) - 2 * SPACE.lg;
 
   const renderPart = ({ block, ...range }: BlockPart<Block>, width: number) =>
     'table' in block ? (
-      <TablePart {...range} table={block.table} width={width} onPick={setTeamId} onOpenSheet={(kind) => setSheet({ kind, tableKey: block.key })} />
+      <TablePart
+        {...range}
+        table={block.table}
+        width={width}
+        onPick={setTeamId}
+        onOpenSheet={(kind) => setSheet({ kind, tableKey: block.key })}
+      />
     ) : (
       <RankingPart {...range} division={block.division} />
     );
@@ -68,7 +83,13 @@ export function Standings() {
         keyExtractor={({ parts: [first] }) => `${first?.block.key} ${first?.from}`}
         renderItem={renderItem}
         ItemSeparatorComponent={null}
-        ListEmptyComponent={<EmptyState icon="podium-outline" title={t('dashboard.noTable')} message={t('dashboard.noTableHint')} />}
+        ListEmptyComponent={
+          <EmptyState
+            icon="podium-outline"
+            title={t('dashboard.noTable')}
+            message={t('dashboard.noTableHint')}
+          />
+        }
         ListFooterComponent={<RuleNotes />}
       />
       {!!teamId && <EntrantSheet teamId={teamId} onClose={() => setTeamId(undefined)} />}

@@ -60,11 +60,25 @@ export function TablePart({ table, from, to, width, onPick, onOpenSheet }: Props
         return 'kind' in row ? (
           <PendingRow key={index} side={row} isLast={isLast} />
         ) : (
-          <TableRow key={index} table={table} columns={columns} line={row} form={formByTeamId?.get(row.team.id)} isLast={isLast} onPick={onPick} />
+          <TableRow
+            key={index}
+            table={table}
+            columns={columns}
+            line={row}
+            form={formByTeamId?.get(row.team.id)}
+            isLast={isLast}
+            onPick={onPick}
+          />
         );
       })}
       {to >= rows.length && listOrderableTies(tournament, table).length > 0 && (
-        <Button variant="quiet" icon="swap-vertical" label={t('dashboard.tie.title')} onPress={() => onOpenSheet('tieOrder')} style={styles.tieOrder} />
+        <Button
+          variant="quiet"
+          icon="swap-vertical"
+          label={t('dashboard.tie.title')}
+          onPress={() => onOpenSheet('tieOrder')}
+          style={styles.tieOrder}
+        />
       )}
     </>
   );

@@ -58,7 +58,12 @@ export function TableRow({ table, columns, line, form, isLast, onPick }: Props) 
   return (
     <CardSlice last={isLast} style={styles.line}>
       <Touchable onPress={() => onPick(team.id)} style={styles.team}>
-        <Text variant="score" tone={goesThrough(table, line) ? 'fine' : 'muted'} centred style={styles.place}>
+        <Text
+          variant="score"
+          tone={goesThrough(table, line) ? 'fine' : 'muted'}
+          centred
+          style={styles.place}
+        >
           {place}
         </Text>
         <TeamMark colour={team.colour} />
@@ -80,7 +85,13 @@ export function TableRow({ table, columns, line, form, isLast, onPick }: Props) 
 }
 
 const styles = StyleSheet.create({
-  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', alignContent: 'center', minHeight: 40 },
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    alignContent: 'center',
+    minHeight: 40,
+  },
   team: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
   place: { minWidth: 20, fontSize: 18 },
   heading: { fontSize: 12 },

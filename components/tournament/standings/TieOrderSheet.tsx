@@ -23,7 +23,13 @@ function TieOrder({ stageId, run, onSaved }: TieProps) {
   }
 
   async function saveEdits(edits: TournamentEdit[]) {
-    if (await confirmEdits(edits, { title: t('dashboard.tie.title'), confirmLabel: t('common.continue') })) onSaved();
+    if (
+      await confirmEdits(edits, {
+        title: t('dashboard.tie.title'),
+        confirmLabel: t('common.continue'),
+      })
+    )
+      onSaved();
   }
 
   return (
@@ -36,18 +42,29 @@ function TieOrder({ stageId, run, onSaved }: TieProps) {
             place={run[index]?.place ?? 0}
             trailing={
               index > 0 && (
-                <IconButton filled icon="arrow-up" label={t('dashboard.tie.moveUp', { team: team.name })} onPress={() => moveUp(team, index)} />
+                <IconButton
+                  filled
+                  icon="arrow-up"
+                  label={t('dashboard.tie.moveUp', { team: team.name })}
+                  onPress={() => moveUp(team, index)}
+                />
               )
             }
           />
         ))}
       </Card>
-      <Button variant="primary" label={t('common.save')} onPress={() => saveEdits([{ type: 'setTieOrder', stageId, teamIds }])} />
+      <Button
+        variant="primary"
+        label={t('common.save')}
+        onPress={() => saveEdits([{ type: 'setTieOrder', stageId, teamIds }])}
+      />
       {isOrderedByOrganizer(run) && (
         <Button
           variant="quiet"
           label={t('dashboard.tie.clear')}
-          onPress={() => saveEdits(teamIds.map((teamId) => ({ type: 'clearTieOrder', stageId, teamId })))}
+          onPress={() =>
+            saveEdits(teamIds.map((teamId) => ({ type: 'clearTieOrder', stageId, teamId })))
+          }
         />
       )}
     </>
@@ -61,7 +78,12 @@ export function TieOrderSheet({ table, onClose }: { table: GroupTable; onClose: 
     <Sheet open onClose={onClose} title={t('dashboard.tie.title')} subtitle={useTableTitle(table)}>
       <Text tone="muted">{t('dashboard.tie.hint')}</Text>
       {runs.map((run) => (
-        <TieOrder key={run.map(({ team }) => team.id).join()} stageId={table.stageId} run={run} onSaved={onClose} />
+        <TieOrder
+          key={run.map(({ team }) => team.id).join()}
+          stageId={table.stageId}
+          run={run}
+          onSaved={onClose}
+        />
       ))}
     </Sheet>
   );

@@ -19,11 +19,17 @@ export interface PartRow<Block> {
 }
 
 /** Arranges tables or rankings as list items: side by side if they fit, and otherwise in parts. */
-export function layoutBlocks<Block extends { rowCount: number }>(blocks: Block[], maxColumnCount: number): PartRow<Block>[] {
+export function layoutBlocks<Block extends { rowCount: number }>(
+  blocks: Block[],
+  maxColumnCount: number,
+): PartRow<Block>[] {
   const columnCount = Math.min(maxColumnCount, blocks.length);
   if (columnCount > 1 && blocks.every(({ rowCount }) => rowCount <= MAX_ROWS_SIDE_BY_SIDE)) {
     const rows = groupBy(blocks, (_, index) => Math.floor(index / columnCount));
-    return [...rows.values()].map((row) => ({ columnCount, parts: row.map((block) => ({ block, from: 0, to: block.rowCount })) }));
+    return [...rows.values()].map((row) => ({
+      columnCount,
+      parts: row.map((block) => ({ block, from: 0, to: block.rowCount })),
+    }));
   }
   return blocks.flatMap((block) =>
     range(Math.ceil(block.rowCount / ROWS_PER_PART)).map((index) => ({

@@ -8,5 +8,9 @@ import { useFixtureWords } from '../fixture/useFixtureWords';
 export function useTableTitle(table: GroupTable) {
   const { t } = useWords();
   const { getDivisionName } = useFixtureWords();
-  return dotted(getDivisionName(table.divisionId), getStageName(t, table.stageLabel), getTableName(t, table));
+  return dotted(
+    getDivisionName(table.divisionId),
+    getStageName(t, table.stageLabel),
+    getTableName(t, table),
+  );
 }

@@ -1,5 +1,9 @@
-import { expect } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 import type { Sides } from '@/core/match/sides';
+import { uploadTournament } from '@/test/support/playedTournament';
+import type { SignedIn } from '@/test/support/signIn';
+import type { TournamentDriver } from '@/test/support/tournaments';
+import { signIn } from './account';
 import { Scoreboard } from './scoreboard';
 import { TournamentEditor, type Plan } from './tournamentEditor';
 
@@ -85,7 +89,8 @@ export class Organizer extends TournamentEditor {
 
   async typeResult(number: number, score = '21-15 21-18') {
     await this.fillResult(number, score);
-    await this.finishWith('Save');
+    await this.button('Save').click();
+    await expect(this.page.getByRole('dialog')).toHaveCount(0);
   }
 
   /** From the dashboard, and back to it. */
@@ -113,4 +118,23 @@ export class Organizer extends TournamentEditor {
       .sort((a, b) => a.top - b.top)
       .map(({ label }) => label.replace(/^Place (\d+):/, '$1'));
   }
+}
+
+/** Signs in on `page`, and opens the account's only tournament. */
+export async function openStoredTournament(page: Page, login: string) {
+  await signIn(page, login);
+  await page.getByRole('tab', { name: 'Tournaments' }).click();
+  const organizer = new Organizer(page);
+  await organizer.button(/^Harbour Open/).click();
+  return organizer;
+}
+
+/** Stores the tournament of `driver` with results for its first `resultCount` matches, and opens it. */
+export async function openTournament(
+  { page, account }: { page: Page; account: SignedIn },
+  driver: TournamentDriver,
+  resultCount = 0,
+) {
+  await uploadTournament(account.api, driver, resultCount);
+  return openStoredTournament(page, account.login);
 }
