@@ -9,6 +9,7 @@ export type SheetRequest =
   | { kind: 'menu' | 'toss' | 'history' | 'corrections' | 'names' | 'latePlayer' | 'rotationFault' }
   | { kind: 'substitution' | 'sanction'; side: Side; player?: number }
   | { kind: 'length' }
+  | { kind: 'scoreSheet' }
   | { kind: 'liberos' | 'emptyPosition'; side: Side }
   | { kind: 'player'; side: Side; player: number }
   | { kind: 'ending'; ending: EndingKind }

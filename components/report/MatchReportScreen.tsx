@@ -1,10 +1,9 @@
 import { useState } from 'react';
 import { useResolvedTournament } from '@/components/tournament/useResolvedTournament';
 import { NotFound, Segmented } from '@/components/ui';
-import { isApproval } from '@/core/log/closure';
 import { replay } from '@/core/match/replay';
 import type { MatchLog } from '@/core/schemas/event';
-import { createScoreSheet } from '@/core/scoreSheet/scoreSheet';
+import { createScoreSheet, usesScoreSheet } from '@/core/scoreSheet/scoreSheet';
 import { dotted } from '@/lib/i18n/text';
 import { fixtureTitle, stageName } from '@/lib/i18n/tournamentWords';
 import { useWords } from '@/lib/i18n/useWords';
@@ -25,7 +24,7 @@ export function MatchReportScreen({ id, log, initialDocument }: Props) {
   const { tournament, view } = useResolvedTournament(record?.tournamentId) ?? {};
   const paperSize = usePaperSize();
   const [isScoreSheet, setIsScoreSheet] = useState(
-    initialDocument === 'scoreSheet' || log.some(isApproval),
+    initialDocument === 'scoreSheet' || usesScoreSheet(log, record),
   );
   const { match } = replay(log);
   if (!match || !record) return <NotFound />;

@@ -9,10 +9,12 @@ import { useDeleteMatch } from '@/components/match/useDeleteMatch';
 import { usePress } from '@/components/match/usePress';
 import { useResultLock } from '@/components/match/useResultLock';
 import { PublishSheet } from '@/components/publish/PublishSheet';
-import { Button, goBack, IconButton, Row, Screen, SectionTitle } from '@/components/ui';
+import { ScoreSheetLinks } from '@/components/scoreSheet/ScoreSheetLinks';
+import { Button, Card, goBack, IconButton, Row, Screen, SectionTitle } from '@/components/ui';
 import type { Match } from '@/core/match/replay';
 import { SIDES } from '@/core/match/sides';
 import { statisticsOf } from '@/core/match/statistics';
+import { usesScoreSheet } from '@/core/scoreSheet/scoreSheet';
 import { useIsNarrow } from '@/lib/hooks/useIsNarrow';
 import { formatDuration } from '@/lib/i18n/format';
 import { dotted } from '@/lib/i18n/text';
@@ -45,6 +47,12 @@ export function ResultScreen({ id, match }: { id: string; match: Match }) {
     t(`discipline.${state.format.discipline}`),
     record?.court,
     durationMs !== null && formatDuration(t, durationMs),
+  );
+  const isOfficial = usesScoreSheet(log, record);
+  const sheetLinks = (
+    <Card>
+      <ScoreSheetLinks id={id} log={log} />
+    </Card>
   );
   const actions = (
     <>
@@ -109,6 +117,7 @@ export function ResultScreen({ id, match }: { id: string; match: Match }) {
         label={t('match.names.title')}
         onPress={() => setSheet('names')}
       />
+      {isOfficial && sheetLinks}
       <WhoLed teams={state.teams} sets={sets} />
       {isPainted && (
         <>
@@ -120,6 +129,7 @@ export function ResultScreen({ id, match }: { id: string; match: Match }) {
           <RecordField id={id} name="remarks" />
           <RecordField id={id} name="referee" />
           <RecordField id={id} name="court" />
+          {!isOfficial && sheetLinks}
         </>
       )}
       {sheet === 'history' && <MatchHistory id={id} match={match} onClose={close} />}

@@ -1,3 +1,4 @@
+import { isApproval } from '@/core/log/closure';
 import { placesOf } from '@/core/match/court';
 import { hasMadeImproperRequest } from '@/core/match/notes';
 import type { Match } from '@/core/match/replay';
@@ -5,6 +6,7 @@ import { rosterLiberos } from '@/core/match/roster';
 import { setRecords } from '@/core/match/setRecord';
 import { bySide, SIDES, type Side, type Sides } from '@/core/match/sides';
 import type { GivenSanction, MatchState } from '@/core/match/state';
+import type { MatchLog } from '@/core/schemas/event';
 import type { SheetDetails, Signature } from '@/core/schemas/scoreSheet';
 import type { SheetRecord } from './details';
 import { listRemarks, type Remark } from './remarks';
@@ -31,6 +33,10 @@ export interface ScoreSheet extends Pick<MatchState, 'format' | 'teams' | 'winne
   /** Those that are valid: at most one for each stage and signer. */
   signatures: Signature[];
 }
+
+/** False for a casual match: one with no details and no signature. */
+export const usesScoreSheet = (log: MatchLog, record?: SheetRecord) =>
+  Object.keys(record?.details ?? {}).length > 0 || log.some(isApproval);
 
 /** A sheet with only its header and rosters, to be filled in on paper. */
 export const createBlankScoreSheet = (

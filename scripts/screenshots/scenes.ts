@@ -117,6 +117,27 @@ export const VISITS: Visit[] = [
     'correct-rotation': ['match.fault.title'],
     'correct-lineup': [CLOSE, MORE, 'match.correct.title', 'match.opening.title'],
   }),
+  visit('organizer', ({ cup }) => `/app/match/${cup.live.matchId}`, {
+    'sheet-menu': [MORE, 'scoreSheet.title'],
+    'sheet-injury': ['note.injury'],
+    'sheet-request': [CLOSE, MORE, 'scoreSheet.title', 'note.improperRequest'],
+    'sheet-remark': [CLOSE, MORE, 'scoreSheet.title', 'note.remark'],
+    'signatures-pre-match': [CLOSE, MORE, 'scoreSheet.title', 'signature.hint'],
+    'sign-roster': [tap('report.captainOf', { team: '' })],
+  }),
+  visit('organizer', ({ friendly }) => `/app/match/${friendly.id}/result`, {
+    details: ['details.title'],
+    'details-officials': ['details.tab.officials'],
+    'details-teams': ['details.tab.teams'],
+    signatures: [BACK, 'signature.hint'],
+    'sign-result': ['official.firstReferee'],
+    'score-sheet': ['scoreSheet.view'],
+  }),
+  visit('referee', ({ matches }) => `/app/match/${matches.closed}/result`, {
+    'result-closed': [],
+    'signatures-closed': ['signature.closed'],
+    reopen: ['signature.reopen'],
+  }),
   visit('referee', ({ matches }) => `/app/match/${matches.interval}`, {
     interval: [],
     'lineup-next-set': ['lineup.title'],

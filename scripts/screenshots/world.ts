@@ -15,6 +15,7 @@ import { openDevice, realApi } from '@/test/support/device';
 import { startHeatOf } from '@/test/support/heats';
 import { uploadTournament } from '@/test/support/playedTournament';
 import { publish, publishTournament } from '@/test/support/published';
+import { EMPTY_RECORD, signAll } from '@/test/support/scoreSheets';
 import { signInAt, type SignedIn } from '@/test/support/signIn';
 import { Table } from '@/test/support/table';
 import { draftTournament, organize } from '@/test/support/tournaments';
@@ -113,6 +114,10 @@ async function refereeMatches(api: Api, { teams }: Names) {
   return {
     conflict: agreed.matchId,
     elsewhere: await upload(api, elsewhere(begin('indoor', teams))),
+    closed: await upload(
+      api,
+      signAll(playOn(begin('indoorBestOfThree', teams), 7), EMPTY_RECORD).log,
+    ),
     interval: await upload(api, begin('indoor', teams).playTo(25, 21).log),
     beach: await upload(api, begin('beach', teams).playTo(20, 15).log),
     snow: await upload(api, begin('snow', teams).winSets('AB').log),

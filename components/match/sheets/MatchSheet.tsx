@@ -1,3 +1,4 @@
+import { ScoreSheetMenu } from '@/components/scoreSheet/ScoreSheetMenu';
 import type { Desk, SheetRequest } from '../desk';
 import { CorrectionsSheet } from '../history/CorrectionsSheet';
 import { EntrySheet } from '../history/EntrySheet';
@@ -21,6 +22,8 @@ export function MatchSheet({ request, ...desk }: Desk & { request: SheetRequest 
   switch (request.kind) {
     case 'menu':
       return <MenuSheet {...desk} />;
+    case 'scoreSheet':
+      return <ScoreSheetMenu {...desk} />;
     case 'toss':
       return <TossSheet {...desk} />;
     case 'names':

@@ -78,6 +78,12 @@ export function MenuSheet({ id, match: { state }, open, close }: Desk) {
             onChange={togglePlayers}
           />
         )}
+        <ListRow
+          icon="document-text-outline"
+          title={t('scoreSheet.title')}
+          subtitle={t('scoreSheet.menuHint')}
+          onPress={() => open({ kind: 'scoreSheet' })}
+        />
       </View>
       <Divider />
       <View>
