@@ -3,8 +3,9 @@ import { buildSync } from 'esbuild';
 
 rmSync('dist/server', { recursive: true, force: true });
 buildSync({
-  entryPoints: ['server/main.ts'],
-  outfile: 'dist/server/main.mjs',
+  entryPoints: ['server/main.ts', 'server/restore.ts'],
+  outdir: 'dist/server',
+  outExtension: { '.js': '.mjs' },
   bundle: true,
   sourcemap: true,
   packages: 'external',

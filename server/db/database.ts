@@ -5,7 +5,7 @@ import { Pool, type ClientConfig } from 'pg';
 import { Failure } from '../failure';
 import * as schema from './schema';
 
-const DRIZZLE_OPTIONS = { schema, casing: 'snake_case' } as const;
+export const DRIZZLE_OPTIONS = { schema, casing: 'snake_case' } as const;
 
 /** The pool, or a transaction on it. */
 export type Queries = PgDatabase<NodePgQueryResultHKT, typeof schema>;

@@ -2,16 +2,26 @@ import { sql } from 'drizzle-orm';
 import { drizzle } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import { Client } from 'pg';
-import { connectionTo, ignoreConnectionError } from './database';
+import { connectionTo, DRIZZLE_OPTIONS, ignoreConnectionError, type Queries } from './database';
+import { finishPendingRestore } from './restore';
 
-/** Applies pending migrations. A session-level advisory lock serializes concurrent callers. */
-export async function migrateDatabase(url: string, migrationsDirectory: string) {
+/**
+ * Runs `prepare`, applies pending migrations and finishes a pending restore. A session-level
+ * advisory lock serializes concurrent callers, so no server starts in between.
+ */
+export async function migrateDatabase(
+  url: string,
+  migrationsDirectory: string,
+  prepare?: (db: Queries) => Promise<unknown>,
+) {
   const client = new Client({ ...connectionTo(url), query_timeout: undefined });
   await client.on('error', ignoreConnectionError).connect();
   try {
-    const db = drizzle(client);
+    const db = drizzle(client, DRIZZLE_OPTIONS);
     await db.execute(sql`select pg_advisory_lock(hashtext('rallybook migrations'))`);
+    await prepare?.(db);
     await migrate(db, { migrationsFolder: migrationsDirectory });
+    await finishPendingRestore(db);
   } finally {
     await client.end();
   }

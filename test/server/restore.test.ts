@@ -1,95 +1,137 @@
-import { expect, onTestFinished, vi } from 'vitest';
-import { findPostgres, runSql } from '@/dev/postgres';
+import { execFile } from 'node:child_process';
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { promisify } from 'node:util';
+import { afterAll, beforeAll, expect, onTestFinished, test, vi } from 'vitest';
+import { migrateDatabase } from '@/server/db/migrate';
+import { loadDump } from '@/server/db/restore';
 import { accepted } from '@/test/support/api';
+import { foundClub } from '@/test/support/club';
 import { createTestDatabase } from '@/test/support/database';
-import { done, newTeam, openDevice, realApi } from '@/test/support/device';
+import { done, openDevice, realApi } from '@/test/support/device';
 import { startTestServer } from '@/test/support/server';
 import { putRecord } from '@/test/support/uploads';
-import { test } from './fixtures';
 
 const TIMEOUT_MS = 30_000;
+const MIGRATIONS_DIRECTORY = 'server/db/migrations';
 
-/** Replaces the database `target` with a copy of `source`, which must have no connections. */
-async function copyDatabase(source, target) {
-  const getName = ({ url }) => new URL(url).pathname.slice(1);
-  await target.drop();
-  await runSql(
-    await findPostgres(),
-    `create database ${getName(target)} template ${getName(source)}`,
-  );
+const directory = await mkdtemp(join(tmpdir(), 'rallybook-'));
+const dumpPath = join(directory, 'backup.dump');
+const database = await createTestDatabase();
+let server, club, phone, slugs, newcomer;
+
+const restoreInto = ({ url }) => migrateDatabase(url, MIGRATIONS_DIRECTORY, (db) => loadDump(db, url, dumpPath));
+
+const publish = async (api, path) => (await accepted(api('POST', `${path}/publish`, { showNames: true }))).slug;
+
+async function waitUntilSynced(device) {
+  await device.sync.syncNow();
+  await vi.waitFor(() => expect(device.status().phase).toBe('synced'), TIMEOUT_MS);
 }
 
-/** A server and a synced device with one team and one match, just after a backup. */
-async function startWithBackup() {
-  const [database, backup] = [await createTestDatabase(), await createTestDatabase()];
-  let server = await startTestServer({ database });
-  const [api, session] = [realApi(server.url), await server.signIn()];
-  const phone = await openDevice({ api, session });
-  onTestFinished(async () => {
-    phone.close();
-    await server.close();
-    await Promise.all([database.drop(), backup.drop()]);
+/** Signs `device` in again as `login`, and returns plain calls under that session. */
+async function resumeDevice(device, login) {
+  const session = await server.signIn(login);
+  await waitUntilSynced(await device.restart({ session, online: true }));
+  onTestFinished(device.close);
+  return session.api;
+}
+
+// Takes a backup, makes further writes, and restores the backup into a new database.
+beforeAll(async () => {
+  server = await startTestServer();
+  club = await foundClub(server);
+  slugs = { inBackup: await publish(club.api, `/tournaments/${club.tournament.id}`) };
+  await promisify(execFile)('pg_dump', ['--format=custom', `--file=${dumpPath}`, server.database.url]);
+
+  slugs.lost = await publish(club.api, `/matches/${club.friendly.record.id}`);
+  phone = await openDevice({ api: realApi(server.url), session: await server.signIn(club.login) });
+  await waitUntilSynced(phone);
+  await phone.play(club.friendly.record.id, 'BB');
+  await done(phone.teams.save({ ...club.team, players: [] }));
+  await waitUntilSynced(phone);
+
+  const session = await server.signIn();
+  newcomer = { ...session, device: await openDevice({ api: realApi(server.url), session }) };
+  await newcomer.device.startMatch();
+  await waitUntilSynced(newcomer.device);
+
+  for (const device of [phone, newcomer.device]) device.close();
+  await server.close();
+  await restoreInto(database);
+  server = await startTestServer({ database, port: server.port });
+});
+
+afterAll(async () => {
+  await server.close();
+  await Promise.all([database.drop(), rm(directory, { recursive: true })]);
+});
+
+test('a session of the backup has ended', async () => {
+  expect((await club.api('GET', '/sync/changes')).status).toBe(401);
+});
+
+test('a pass of the backup has ended', async () => {
+  expect((await club.pass.api('GET', '/pass')).status).toBe(401);
+});
+
+test('a page of the backup is closed', async () => {
+  expect((await fetch(`${server.url}/t/${slugs.inBackup}`)).status).toBe(404);
+});
+
+test("the page's owner is told why, and its names are hidden", async () => {
+  const { api } = await server.signIn(club.login);
+  const { tournaments } = await accepted(api('GET', '/sync/changes'));
+  expect(tournaments[0].publication).toMatchObject({
+    published: false,
+    showNames: false,
+    closedByRestore: true,
+    slug: slugs.inBackup,
   });
-
-  async function copyWhileStopped(source, target) {
-    phone.setOnline(false);
-    await server.close();
-    await copyDatabase(source, target);
-    server = await startTestServer({ database, port: server.port });
-  }
-
-  async function syncPhone() {
-    phone.setOnline(true);
-    await phone.sync.syncNow();
-    await vi.waitFor(() => expect(phone.status().phase).toBe('synced'), TIMEOUT_MS);
-  }
-
-  const team = newTeam();
-  await done(phone.teams.save(team));
-  const matchId = await phone.startMatch();
-  await syncPhone();
-  await copyWhileStopped(database, backup);
-  await syncPhone();
-  async function restoreBackup() {
-    await copyWhileStopped(backup, database);
-    await database.query('update accounts set epoch = epoch + 1');
-  }
-  return { caller: api.as(session.token), phone, team, matchId, syncPhone, restoreBackup };
-}
-
-/** Loses three events and a team edit in a restore, adds 12 teams, and then syncs the device. */
-async function syncAfterRestoreAndNewWrites() {
-  const { caller, phone, team, matchId, syncPhone, restoreBackup } = await startWithBackup();
-  await phone.play(matchId, 'AAB');
-  await done(phone.teams.save({ ...team, players: [] }));
-  await syncPhone();
-
-  await restoreBackup();
-  for (let index = 0; index < 12; index++) await caller.put('team', newTeam(), 0);
-  await syncPhone();
-  return { caller, phone, team, matchId };
-}
-
-test('a device resends the events that a restore lost', async () => {
-  const { caller, matchId } = await syncAfterRestoreAndNewWrites();
-  expect((await caller.download(matchId, 0)).events).toHaveLength(4);
 });
 
-test('a device resends the record edit that a restore lost', async () => {
-  const { caller, team } = await syncAfterRestoreAndNewWrites();
-  const { teams } = await caller.changes(0);
-  expect(teams.find(({ record }) => record.id === team.id).record.players).toEqual([]);
+test('a page first published after the backup gets the same slug again', async () => {
+  const { api } = await server.signIn(club.login);
+  expect(await publish(api, `/matches/${club.friendly.record.id}`)).toBe(slugs.lost);
 });
 
-test('a device downloads every write made after a restore', async () => {
-  const { phone } = await syncAfterRestoreAndNewWrites();
-  expect(phone.teams.state.getState().own.size).toBe(13);
+test('a device resends the events that the restore lost', async () => {
+  const api = await resumeDevice(phone, club.login);
+  const { summary } = await accepted(api('GET', `/matches/${club.friendly.record.id}`));
+  expect(summary.sets).toEqual([[2, 3]]);
 });
 
-test('a record at the largest version can still be edited', async ({ club: { api, team } }) => {
-  const first = await accepted(putRecord(api, 'teams', { ...team, name: 'First' }, 2 ** 31 - 1));
-  const second = await accepted(
-    putRecord(api, 'teams', { ...team, name: 'Second' }, first.version),
-  );
+test('a device resends the record edit that the restore lost', async () => {
+  const api = await resumeDevice(phone, club.login);
+  const { teams } = await accepted(api('GET', '/sync/changes'));
+  expect(teams.find(({ record }) => record.id === club.team.id).record.players).toEqual([]);
+});
+
+test('a device resends the data of an account that is newer than the backup', async () => {
+  const api = await resumeDevice(newcomer.device, newcomer.login);
+  expect((await accepted(api('GET', '/sync/changes'))).matches).toMatchObject([{ summary: { status: 'live' } }]);
+});
+
+test('a database that holds data is refused', async () => {
+  await expect(restoreInto(database)).rejects.toThrow('must be empty');
+});
+
+test("a server's start finishes a restore that was interrupted after the load", async () => {
+  const interrupted = await createTestDatabase();
+  onTestFinished(interrupted.drop);
+  const loadAndFail = async (db) => {
+    await loadDump(db, interrupted.url, dumpPath);
+    throw new Error('Interrupted');
+  };
+  await expect(migrateDatabase(interrupted.url, MIGRATIONS_DIRECTORY, loadAndFail)).rejects.toThrow('Interrupted');
+  await migrateDatabase(interrupted.url, MIGRATIONS_DIRECTORY);
+  expect(await interrupted.query('select from sessions')).toEqual([]);
+});
+
+test('a record at the largest version can still be edited', async () => {
+  const { api } = await server.signIn();
+  const first = await accepted(putRecord(api, 'teams', club.team, 2 ** 31 - 1));
+  const second = await accepted(putRecord(api, 'teams', { ...club.team, name: 'Second' }, first.version));
   expect(second.record.name).toBe('Second');
 });
