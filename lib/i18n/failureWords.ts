@@ -10,6 +10,7 @@ const ERROR_TEXTS: Record<ErrorCode, TextKey> = {
   invalid: 'failure.invalid',
   unauthorized: 'failure.unauthorized',
   accountDeleted: 'failure.accountDeleted',
+  quotaExceeded: 'failure.quotaExceeded',
   updateRequired: 'failure.updateRequired',
   unexpected: 'failure.unexpected',
   forbidden: 'failure.forbidden',

@@ -5,6 +5,7 @@ import { createTestDatabase } from '@/test/support/database';
 import { INPUT_CHECKS } from './faults/input';
 import { KILL_CHECKS } from './faults/kills';
 import { LIMIT_CHECKS } from './faults/limits';
+import { MEMORY_CHECKS } from './faults/memory';
 import { OUTAGE_CHECKS } from './faults/outages';
 import { SEED, startServer, withRig } from './faults/rig';
 import { STORAGE_CHECKS } from './faults/storage';
@@ -16,6 +17,7 @@ const CHECKS = {
   ...OUTAGE_CHECKS,
   ...INPUT_CHECKS,
   ...LIMIT_CHECKS,
+  ...MEMORY_CHECKS,
 };
 
 /** `--short` is the run for CI. Any other argument picks the checks that have it in their name. */

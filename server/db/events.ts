@@ -29,6 +29,7 @@ interface Insertion {
   added: readonly MatchEvent[];
   summary: MatchSummary | null;
   storedAt: string;
+  logSize: number;
   payload: string;
 }
 
@@ -44,6 +45,7 @@ export function prepareEventInsert(db: Queries) {
       .set({
         change: sql`(select change from ${counter})`,
         summary: sql`${sql.placeholder('summary')}`,
+        logSize: sql`${sql.placeholder('logSize')}`,
         storedAt: sql`${sql.placeholder('storedAt')}`,
       })
       .where(

@@ -1,19 +1,22 @@
 import { LRUCache } from 'lru-cache';
+import pLimit from 'p-limit';
 import { mergeEvents } from '@/core/log/log';
 import { summarize } from '@/core/log/summary';
 import type { MatchEvent, MatchLog } from '@/core/schemas/event';
-import { MAX_EVENTS_PER_MATCH, type MatchEntry } from '@/core/schemas/sync';
+import type { MatchEntry } from '@/core/schemas/sync';
+import type { Caller } from '../auth/callers';
 import { Failure } from '../failure';
+import { MAX_CACHED_LOG_SIZE, MB, measureEvents } from '../memoryBudget';
 import { prepareEventInsert, readEvents } from './events';
 import { toMatchEntry } from './matches';
 import { hasKey, KEY_PLACEHOLDERS, type RecordKey } from './queryHelpers';
+import { checkLogLimits, checkLogQuota } from './quotas';
 import { matches } from './schema';
 import type { Storage } from './write';
 
-const MB = 1_000_000;
-const MAX_LOG_MB = 8;
-/** A thousand matches late in their fifth set. */
-const CACHE_SIZE = 90 * MB;
+/** Three times the size of a five-set match. */
+const LARGE_LOG_SIZE = 0.3 * MB;
+const MAX_WAITING_LARGE_LOGS = 4;
 
 export interface StoredMatch extends MatchEntry {
   ownerId: string;
@@ -22,16 +25,13 @@ export interface StoredMatch extends MatchEntry {
   log: MatchLog;
   /** When its latest events arrived, by the server's clock. */
   storedAt: string | null;
-  /** The length of the log as JSON. */
+  /** By `measureEvents`. */
   size: number;
 }
 
 export type MatchLogs = ReturnType<typeof createMatchLogs>;
 
 const nameOf = ({ ownerId, id }: RecordKey) => `${ownerId}/${id}`;
-
-const sizeOf = (events: readonly MatchEvent[]) =>
-  events.reduce((size, event) => size + JSON.stringify(event).length, 0);
 
 const EMPTY_BASE: Pick<StoredMatch, 'change' | 'log' | 'size'> = { change: 0, log: [], size: 0 };
 
@@ -57,7 +57,7 @@ function compacted(events: readonly MatchEvent[], after: MatchLog): MatchEvent[]
 export function createMatchLogs({ db, feed }: Storage) {
   const cache = new LRUCache<string, StoredMatch>({
     max: 5000,
-    maxSize: CACHE_SIZE,
+    maxSize: MAX_CACHED_LOG_SIZE,
     sizeCalculation: ({ size }) => size,
   });
   // After a restore, cached logs can hold events that the database lacks.
@@ -97,20 +97,16 @@ export function createMatchLogs({ db, feed }: Storage) {
       change,
       storedAt,
       log: mergeEvents(base.log, compacted(added, base.log)),
-      size: base.size + sizeOf(added),
+      size: base.size + measureEvents(added),
     });
   }
 
   /** Adds events that `before` lacks. Stores nothing, and gives nothing, if that copy is out of date. */
-  async function append(before: StoredMatch, added: readonly MatchEvent[]) {
+  async function append(before: StoredMatch, added: readonly MatchEvent[], { kind }: Caller) {
     const log = mergeEvents(before.log, compacted(added, before.log));
-    const size = before.size + sizeOf(added);
-    if (log.length > MAX_EVENTS_PER_MATCH || size > MAX_LOG_MB * MB) {
-      throw new Failure(
-        'tooLarge',
-        `A match holds at most ${MAX_EVENTS_PER_MATCH} events and ${MAX_LOG_MB} MB.`,
-      );
-    }
+    const size = before.size + measureEvents(added);
+    checkLogLimits(kind, log.length, size);
+    await checkLogQuota(db, before.ownerId, before.size, size);
     const derived = { summary: summarize(log), storedAt: new Date().toISOString() };
     const key = { ownerId: before.ownerId, id: before.record.id };
     const notice = { kind: 'match', ...key, tournamentId: before.record.tournamentId } as const;
@@ -120,6 +116,7 @@ export function createMatchLogs({ db, feed }: Storage) {
         const change = await insertEvents(key, {
           expected: before.change,
           added,
+          logSize: size,
           payload,
           ...derived,
         });
@@ -129,5 +126,24 @@ export function createMatchLogs({ db, feed }: Storage) {
     );
   }
 
-  return { lastSeen, read, append };
+  const largeLogQueue = pLimit(1);
+
+  async function readLogSize(key: RecordKey) {
+    return lastSeen(key)?.size ?? (await selectMatch.execute({ ...key })).at(0)?.logSize ?? 0;
+  }
+
+  /**
+   * Runs `work`, which holds the match's log and `addedSize` more in memory. Large logs run one at
+   * a time, and past `MAX_WAITING_LARGE_LOGS` the call fails with `unavailable`.
+   */
+  async function limitMemory<T>(key: RecordKey, addedSize: number, work: () => Promise<T>) {
+    const isLarge = addedSize > LARGE_LOG_SIZE || (await readLogSize(key)) > LARGE_LOG_SIZE;
+    if (!isLarge) return work();
+    if (largeLogQueue.pendingCount >= MAX_WAITING_LARGE_LOGS) {
+      throw new Failure('unavailable', 'Too many large logs are in progress. Try again shortly.');
+    }
+    return largeLogQueue(work);
+  }
+
+  return { lastSeen, read, append, limitMemory };
 }

@@ -3,6 +3,7 @@ import { HEARTBEAT_MS } from '@/core/public/messages';
 import { feedPath, type Topic } from '@/web/address';
 import type { Context } from '../context';
 import { createOutageFailure } from '../failure';
+import { MAX_SHOWN_LOG_SIZE } from '../memoryBudget';
 import type { Channel, Spectator } from './channel';
 import { Room } from './room';
 
@@ -11,6 +12,9 @@ const IDLE_MS = 30_000;
 /** In events and fixtures, of about a kilobyte each. */
 const IDLE_CAPACITY = 100_000;
 const LEAST_WEIGHT = 20;
+/** The size of a point, which has a weight of 1. */
+const EVENT_SIZE = 250;
+const MAX_TOTAL_WEIGHT = MAX_SHOWN_LOG_SIZE / EVENT_SIZE;
 const SWEEP_MS = 250;
 /** Lets the change feed reconnect once or twice before every spectator is disconnected. */
 const MAX_FEED_DOWNTIME_MS = 2000;
@@ -24,7 +28,8 @@ interface Place {
 function weightOf({ room, channel }: Place) {
   const { subject } = room.source;
   const fixtures = subject?.kind === 'tournament' ? subject.view.fixtures.length : 0;
-  return LEAST_WEIGHT + fixtures + (room.channels.get(channel)?.shown?.log.length ?? 0);
+  const logSize = room.channels.get(channel)?.shown?.logSize ?? 0;
+  return LEAST_WEIGHT + Math.ceil(fixtures / room.channels.size + logSize / EVENT_SIZE);
 }
 
 export type Rooms = ReturnType<typeof createRooms>;
@@ -59,6 +64,19 @@ export function createRooms(context: Context) {
     forget(path, place);
   }
 
+  /** Closes channels until the rest fit `MAX_TOTAL_WEIGHT`. The heaviest go first, so ordinary ones stay. */
+  function evictOverBudget() {
+    const weighed = [...places].map(([path, place]) => ({ path, place, weight: weightOf(place) }));
+    let excess = weighed.reduce((sum, { weight }) => sum + weight, 0) - MAX_TOTAL_WEIGHT;
+    if (excess <= 0) return;
+    for (const { path, place, weight } of weighed.sort((a, b) => b.weight - a.weight)) {
+      evacuate(path, place);
+      idle.delete(path);
+      excess -= weight;
+      if (excess <= 0) return;
+    }
+  }
+
   function newRoom(slug: string) {
     const room: Room = new Room(context, slug, (err) => {
       context.logger.warn({ err }, 'A public view could not be made');
@@ -77,6 +95,7 @@ export function createRooms(context: Context) {
     const { slug, court, matchId } = topic;
     const path = feedPath(topic);
     const room = rooms.get(slug) ?? newRoom(slug);
+    const isNew = !places.has(path);
     const entry = places.get(path) ?? { slug, room, channel: room.open({ court, matchId }) };
     places.set(path, entry);
     await room.current;
@@ -87,6 +106,7 @@ export function createRooms(context: Context) {
     }
     const result = callback(entry.channel, releaseChannel);
     releaseChannel();
+    if (isNew) evictOverBudget();
     return result;
   }
 
@@ -99,7 +119,10 @@ export function createRooms(context: Context) {
     }
   }
 
-  const heartbeat = setInterval(sendHeartbeats, SWEEP_MS);
+  const heartbeat = setInterval(() => {
+    evictOverBudget();
+    sendHeartbeats();
+  }, SWEEP_MS);
 
   return {
     channelOf: (topic: Topic) => withChannel(topic, (channel) => channel),

@@ -10,12 +10,13 @@ const UPLOADS_COMPARED = 10;
 export interface ShownMatch {
   id?: string;
   log: MatchLog;
+  logSize: number;
   play: Play;
   /** For each recent upload of the scoring device: when it arrived, less when it says it was made. */
   delays: number[];
 }
 
-export const NO_MATCH: ShownMatch = { log: [], play: NO_PLAY, delays: [] };
+export const NO_MATCH: ShownMatch = { log: [], logSize: 0, play: NO_PLAY, delays: [] };
 
 function delaysAfter(before: ShownMatch, { log, storedAt }: StoredMatch): number[] {
   const last = log.at(-1);
@@ -39,5 +40,5 @@ export function showMatch(before: ShownMatch, match: StoredMatch, showNames: boo
   // The scorer's clock may be wrong and an upload late: the quickest tells how far the clocks differ.
   const serverTime = (createdAt: string) => Date.parse(createdAt) + Math.min(...delays);
   const play = reusingLines(before.play, publicPlay(log, showNames, serverTime));
-  return { id: record.id, log, delays, play };
+  return { id: record.id, log, logSize: match.size, delays, play };
 }

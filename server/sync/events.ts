@@ -8,12 +8,13 @@ import { readEvents } from '../db/events';
 import { toMatchEntry } from '../db/matches';
 import type { StoredMatch } from '../db/matchLogs';
 import { hasKey } from '../db/queryHelpers';
+import { checkLogLimits } from '../db/quotas';
 import { matches } from '../db/schema';
 import { whyMissing } from '../db/tombstones';
 import { enforceClosure } from './closure';
+import { measureEvents } from '../memoryBudget';
 
-/** Where the socket and `POST /sync/events` both end. No event is refused on grounds of the rules. */
-export async function storeEvents(
+async function appendEvents(
   { db, matchLogs }: Context,
   caller: Caller,
   push: PushRequest,
@@ -38,13 +39,22 @@ export async function storeEvents(
     const added = findMissingEvents(match.log, events);
     if (added.length === 0 && !remembered) return buildReply(match);
     const accepted = await enforceClosure(db, caller, match, added);
-    const appended = accepted.length > 0 && (await matchLogs.append(match, accepted));
+    const appended = accepted.length > 0 && (await matchLogs.append(match, accepted, caller));
     if (appended) return buildReply(appended);
   }
 }
 
+/** Where the socket and `POST /sync/events` both end. No event is refused on grounds of the rules. */
+export async function storeEvents(context: Context, caller: Caller, push: PushRequest) {
+  const size = measureEvents(push.events);
+  // Before any wait, so that an oversized batch is not retained.
+  checkLogLimits(caller.kind, push.events.length, size);
+  const key = { ownerId: caller.ownerId, id: push.matchId };
+  return context.matchLogs.limitMemory(key, size, () => appendEvents(context, caller, push));
+}
+
 export async function downloadMatch(
-  { db }: Context,
+  { db, matchLogs }: Context,
   caller: Caller,
   id: string,
   since: number,
@@ -52,6 +62,6 @@ export async function downloadMatch(
   const key = await matchKey(db, caller, id);
   const [match] = await db.select().from(matches).where(hasKey(matches, key));
   if (!match) throw await whyMissing(db, 'match', key);
-  const events = await readEvents(db, key, since, match.change);
+  const events = await matchLogs.limitMemory(key, 0, () => readEvents(db, key, since, match.change));
   return { ...entryFor(caller, toMatchEntry(match)), events, cursor: match.change };
 }

@@ -6,9 +6,10 @@ import type { Team } from '@/core/schemas/team';
 // An app of protocol 1 fails a whole reply for one value that it cannot parse, and omits from a PUT
 // the fields that it does not know. The lists below are frozen copies of what it accepts.
 
-/** That app shows `invalid` and `tooLarge` in Settings, and keeps the item. */
+/** That app keeps the item in each case, and names an `invalid` one in Settings. */
 const FAILURE_CODES: Partial<Record<FailureCode, FailureCode>> = {
   accountDeleted: 'unauthorized',
+  quotaExceeded: 'forbidden',
   updateRequired: 'invalid',
 };
 

@@ -10,6 +10,7 @@ import type { Queries } from '../db/database';
 import type { RecordNotice } from '../db/feed';
 import { inTournament, matchNotice, readMatchEntry, readMatches, saveMatch } from '../db/matches';
 import { hasKey } from '../db/queryHelpers';
+import { checkRecordQuota } from '../db/quotas';
 import { readRuleSets, saveRuleSet } from '../db/ruleSets';
 import { ruleSets, teams } from '../db/schema';
 import { readTeams, saveTeam } from '../db/teams';
@@ -62,6 +63,7 @@ const putRecord = <T extends object>(
     if (!current) {
       const missing = await whyMissing(tx, notice.kind, notice);
       if (missing.code === 'deleted') throw missing;
+      await checkRecordQuota(tx, notice.kind, notice.ownerId);
     } else if (current.version > baseVersion) {
       throw new Failure('staleVersion', `The ${notice.kind} was changed on another device.`, {
         current,

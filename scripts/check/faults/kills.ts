@@ -64,9 +64,11 @@ async function killAgainAndAgain(rig: Rig, session?: SignedIn) {
   for (let kill = 0; kill < (rig.short ? 6 : 100); kill++) {
     const page = await lastPage.context().newPage();
     const [before, moves] = [log, nextMoves(rig, log)];
+    // An account's event is written again when the server has it.
+    const maxSteps = (moves.length + 1) * (session ? 4 : 2) + 2;
     const fate = {
-      // An account's event is written again when the server has it.
-      atStep: rig.below((moves.length + 1) * (session ? 4 : 2) + 2),
+      // Each move takes at least two steps, so the first kill always hits a write.
+      atStep: rig.below(kill === 0 ? moves.length * 2 : maxSteps),
       msAfterFirstTap: kill % 3 === 2 ? rig.below(300) : PATIENCE_MS,
     };
     const remains = await runUntilDead(page, path, fate, async () => {
@@ -92,7 +94,7 @@ async function killAgainAndAgain(rig: Rig, session?: SignedIn) {
     else path = matchToResume === id ? '/app/' : `/app/match/${id}`;
   }
 
-  assert.ok(rig.short || killsInWrites > 0, 'No kill came in the middle of a write');
+  assert.ok(killsInWrites > 0, 'No kill came in the middle of a write');
   if (!session) return;
   await lastPage.goto('/app/');
   for (const each of [...finished, log].filter(({ length }) => length > 0)) {
