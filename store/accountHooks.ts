@@ -17,11 +17,20 @@ export const useCourtPass = () => useStore(useStores().passes.state, ({ pass }) 
 /** How many records on this device belong to no account. */
 export function useGuestData() {
   const stores = useStores();
-  const teams = useStore(stores.teams.state, ({ guestCount }) => guestCount);
-  const matches = useStore(stores.matches.state, ({ guestCount }) => guestCount);
-  const ruleSets = useStore(stores.ruleSets.state, ({ guestCount }) => guestCount);
+  const teams = useStore(stores.teams.state, ({ guestIds }) => guestIds.size);
+  const matches = useStore(stores.matches.state, ({ guestIds }) => guestIds.size);
+  const ruleSets = useStore(stores.ruleSets.state, ({ guestIds }) => guestIds.size);
   return { teams, matches, ruleSets, total: teams + matches + ruleSets };
 }
+
+/** Whether someone is signed in, and the record is still the guest's. */
+export function useIsDeviceOnly(store: 'teams' | 'matches', id: string) {
+  const isGuestRecord = useStore(useStores()[store].state, ({ guestIds }) => guestIds.has(id));
+  return useAccount() !== null && isGuestRecord;
+}
+
+export const useDeletionNotice = () =>
+  useStore(useStores().account.state, ({ deletionNotice }) => deletionNotice);
 
 /** Whether signing in is possible now, and the name on its button. */
 export function useSignInProvider(): ProviderState {

@@ -2,30 +2,47 @@ import * as z from 'zod';
 import { createStore } from 'zustand/vanilla';
 import { err } from '@/core/result';
 import { sessionSchema, type Account, type Session } from '@/core/schemas/account';
+import { createRevocations } from '@/lib/account/revocations';
 import { secretSlot } from '@/lib/account/secrets';
 import { redeemReply, visitProvider, type SignInReply } from '@/lib/account/signIn';
-import { moveAll } from '@/lib/storage/importing';
-import type { VersionedStorage } from '@/lib/storage/versionedStorage';
+import { copyAsOrdinary, moveAll } from '@/lib/storage/importing';
 import type { OwnerRepository } from '@/lib/storage/repository';
 import { toResult, type AppResult } from '@/lib/errors';
+import type { DeviceStore } from './deviceStore';
 import type { Owners } from './owners';
 import { apiOf, type Dependencies } from './dependencies';
 import type { SyncStore } from './syncStore';
 
 type SignedIn = AppResult<{ returnTo?: string }>;
 
+const DELETION_NOTICE_KEY = 'device/accountDeleted';
+
+const deletionNoticeSchema = z.object({ keptMatchCount: z.int() });
+
+interface AccountState {
+  account: Account | null;
+  /** Set once another device has deleted the account, until the user dismisses it. */
+  deletionNotice?: z.infer<typeof deletionNoticeSchema>;
+}
+
 const attachingKeyOf = ({ owner }: OwnerRepository) => `${owner}/attaching`;
 
 export function createAccountStore(
   owners: Owners,
   sync: SyncStore,
-  storage: VersionedStorage,
+  { storage, isOnScreen }: DeviceStore,
   dependencies: Dependencies,
 ) {
-  const state = createStore<{ account: Account | null }>(() => ({ account: null }));
+  const state = createStore<AccountState>(() => ({ account: null }));
   const stored = secretSlot(dependencies.secrets, 'session', sessionSchema);
   // On Android the reply reaches both the browser's caller and the router, and a code works once.
   const replies = new Map<unknown, Promise<SignedIn>>();
+  const revocations = createRevocations(dependencies.secrets, (token) => apiOf(dependencies).as(token).signOut());
+  let isDeletingHere = false;
+
+  sync.state.subscribe(({ online }, previous) => {
+    if (online && !previous.online) void revocations.sendAll();
+  });
 
   async function attach(repository: OwnerRepository) {
     if (repository === owners.guest) return;
@@ -37,14 +54,32 @@ export function createAccountStore(
   }
 
   async function enter({ account, token }: Session) {
-    await sync.begin('account', { owner: `account.${account.id}`, token });
+    const onAccountDeleted = () => void (isDeletingHere || toResult(followAccountDeletion));
+    await sync.begin('account', { owner: `account.${account.id}`, token, onAccountDeleted });
     state.setState({ account });
   }
 
-  async function leave(options?: { eraseUnsent: boolean }) {
+  async function clearSession() {
     await stored.clear();
     state.setState({ account: null });
-    await sync.endRole('account', options);
+  }
+
+  /** Erases an account that another device deleted. Its unsent matches become the guest's. */
+  async function followAccountDeletion() {
+    // One turn, so that no point is scored between the copy and the erasure.
+    await owners.change({}, async (repository) => {
+      if (repository === owners.guest) return;
+      const keptIds = [...repository.match.entries]
+        .filter(([id, { isUnsent }]) => (isUnsent && repository.log.has(id)) || repository.log.entries.get(id)?.unsent.size || isOnScreen(id))
+        .map(([id]) => id);
+      for (const id of keptIds) await copyAsOrdinary(repository, owners.guest, id);
+      const deletionNotice = { keptMatchCount: keptIds.length };
+      await toResult(storage.write(DELETION_NOTICE_KEY, deletionNotice));
+      await sync.eraseRole('account');
+      // Last: after a crash, the session gets the same answer and this runs again.
+      await clearSession();
+      state.setState({ deletionNotice });
+    });
   }
 
   function finishSignIn(reply: SignInReply): Promise<SignedIn> {
@@ -66,7 +101,15 @@ export function createAccountStore(
     provider: () => toResult(() => apiOf(dependencies).provider()),
     attachGuestData: () => toResult(owners.change({}, attach)),
 
+    dismissDeletionNotice: () =>
+      toResult(async () => {
+        await storage.runExclusive(() => storage.remove([DELETION_NOTICE_KEY]));
+        state.setState({ deletionNotice: undefined });
+      }),
+
     async restore() {
+      state.setState({ deletionNotice: await storage.read(DELETION_NOTICE_KEY, deletionNoticeSchema) });
+      if (sync.state.getState().online) void revocations.sendAll();
       const session = await stored.read();
       if (!session) return;
       await enter(session);
@@ -83,18 +126,22 @@ export function createAccountStore(
       return visit.value ? finishSignIn(visit.value) : err('cancelled');
     },
 
-    /** Works offline too: the token then leaves the device and expires unused. */
+    /** Works offline too: the token is then revoked on reconnecting. */
     signOut: () =>
       toResult(async () => {
         const session = await stored.read();
-        await leave();
-        if (session) void toResult(() => apiOf(dependencies).as(session.token).signOut());
+        await clearSession();
+        await sync.endRole('account');
+        if (session) await revocations.add(session.token);
+        if (sync.state.getState().online) void revocations.sendAll();
       }),
 
     deleteAccount: () =>
       toResult(async () => {
+        isDeletingHere = true;
         await sync.asAccount(({ api }) => api.deleteAccount());
-        await leave({ eraseUnsent: true });
-      }),
+        await storage.runExclusive(() => sync.eraseRole('account'));
+        await clearSession();
+      }).finally(() => (isDeletingHere = false)),
   };
 }

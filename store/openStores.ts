@@ -1,3 +1,4 @@
+import { withEviction } from '@/lib/account/secrets';
 import { createAccountStore } from './accountStore';
 import { createBackups } from './backups';
 import { createDeviceStore } from './deviceStore';
@@ -19,9 +20,10 @@ export async function openStores(dependencies: Dependencies) {
   const device = createDeviceStore(dependencies);
   const owners = createOwners(device, dependencies, (): void => sync.sendChanges());
   const sync = createSyncStore(owners, dependencies);
-  const account = createAccountStore(owners, sync, device.storage, dependencies);
-  const passes = createPassStore(owners, sync, dependencies);
   const scorer = createScorerStore(device.storage);
+  const secrets = withEviction(dependencies.secrets, device.storage);
+  const account = createAccountStore(owners, sync, device, { ...dependencies, secrets });
+  const passes = createPassStore(owners, sync, { ...dependencies, secrets });
 
   const leaveTabs = dependencies.takeOverTabs?.({
     onHandedOver: () => owners.load().then(sync.sendChanges),

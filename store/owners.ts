@@ -18,7 +18,7 @@ export interface Shown<E> {
   all: ReadonlyMap<string, E>;
   /** Without those that only a court pass brings. */
   own: ReadonlyMap<string, E>;
-  guestCount: number;
+  guestIds: ReadonlySet<string>;
 }
 
 type Ids = Partial<Record<Entity, string | null>>;
@@ -51,7 +51,7 @@ export function createOwners(
       new Map(some.reverse().flatMap((each) => [...entriesOf(each)]));
     function current(): Shown<E> {
       const own = join(visible().filter((repository) => repository !== present.pass));
-      return { own, all: present.pass ? join(visible()) : own, guestCount: entriesOf(guest).size };
+      return { own, all: present.pass ? join(visible()) : own, guestIds: new Set(entriesOf(guest).keys()) };
     }
     const state = createStore(current);
     return { state, refresh: () => state.setState(current()) };
@@ -75,6 +75,11 @@ export function createOwners(
         repository.ruleSet.entries.has(ruleSet ?? ''),
     ) ?? home();
 
+  function showInRole(role: Role, repository: OwnerRepository | undefined) {
+    present[role] = repository;
+    for (const { refresh } of Object.values(shown)) refresh();
+  }
+
   storage.setEvictionHandler(() => evictCachedData(visible().filter((each) => each !== guest)));
 
   return {
@@ -82,6 +87,7 @@ export function createOwners(
     guest,
     home,
     holderOf,
+    showInRole,
     inRole: (role: Role) => present[role],
 
     load: () =>
@@ -94,8 +100,7 @@ export function createOwners(
       storage.runExclusive(async () => {
         const repository = owner ? getRepository(owner) : undefined;
         await repository?.load();
-        present[role] = repository;
-        for (const { refresh } of Object.values(shown)) refresh();
+        showInRole(role, repository);
         return repository;
       }),
 

@@ -1,8 +1,9 @@
 import { dequal } from 'dequal';
 import { createStore } from 'zustand/vanilla';
+import { ok } from '@/core/result';
 import type { RecordRef } from '@/core/schemas/sync';
 import type { OwnerRepository, Owner } from '@/lib/storage/repository';
-import { toResult, AppError } from '@/lib/errors';
+import { toResult, AppError, type AppResult } from '@/lib/errors';
 import type { SyncContext } from '@/lib/sync/context';
 import { createSyncEngine, type SyncEngine } from '@/lib/sync/engine';
 import { rehomePassMatches } from '@/lib/sync/passMatches';
@@ -22,6 +23,7 @@ interface Caller {
   /** Ask for every record again, not only for what changed. */
   fromScratch?: boolean;
   covers?: (repository: OwnerRepository, ref: RecordRef) => boolean;
+  onAccountDeleted?: () => void;
 }
 
 /** Runs one sync engine for the account and one for the court pass. */
@@ -48,19 +50,25 @@ export function createSyncStore(owners: Owners, { server, now }: Dependencies) {
     return engine;
   }
 
-  /**
-   * Hides the records of `role`, and erases them if all are sent. With `eraseUnsent` it erases them
-   * regardless, including unreadable ones.
-   */
-  async function endRole(role: Role, { eraseUnsent = false } = {}) {
+  /** Hides the records of `role`, and erases them if all are sent. */
+  async function endRole(role: Role) {
     const repository = owners.inRole(role);
     stopEngine(role);
     await owners.assign(role, null);
     state.setState({ [role]: null });
     await repository?.runExclusive(async () => {
-      if (eraseUnsent) await repository.discardUnreadable();
-      if (eraseUnsent || isAllSent(repository)) await repository.erase();
+      if (isAllSent(repository)) await repository.erase();
     });
+  }
+
+  /** Erases all records of `role`, unsent and unreadable ones too. Call it inside `runExclusive`. */
+  async function eraseRole(role: Role) {
+    const repository = owners.inRole(role);
+    stopEngine(role);
+    owners.showInRole(role, undefined);
+    state.setState({ [role]: null });
+    await repository?.discardUnreadable();
+    await repository?.erase();
   }
 
   async function afterChanges() {
@@ -76,11 +84,12 @@ export function createSyncStore(owners: Owners, { server, now }: Dependencies) {
   return {
     state,
     endRole,
+    eraseRole,
     stopEngine,
     syncNow,
     sendChanges,
 
-    async begin(role: Role, { owner, token, fromScratch, covers = () => true }: Caller) {
+    async begin(role: Role, { owner, token, fromScratch, covers = () => true, onAccountDeleted }: Caller) {
       if (owners.inRole(role)?.owner === owner) stopEngine(role);
       else await endRole(role);
       const repository = await owners.assign(role, owner);
@@ -93,6 +102,7 @@ export function createSyncStore(owners: Owners, { server, now }: Dependencies) {
           api: server.api.as(token),
           keeper: owners.home,
           afterChanges,
+          onAccountDeleted: () => onAccountDeleted?.(),
           covers: (ref) => covers(repository, ref),
         },
         (status) => dequal(status, state.getState()[role]) || state.setState({ [role]: status }),
@@ -100,6 +110,14 @@ export function createSyncStore(owners: Owners, { server, now }: Dependencies) {
       stopEngine(role);
       engines.set(role, engine);
       engine.setOnline(state.getState().online);
+    },
+
+    /** Syncs even if the device is reported to be offline, or the token was refused before. */
+    async forceSync(): Promise<AppResult> {
+      const results = await Promise.all([...engines.values()].map((engine) => toResult(engine.reconnect)));
+      if (results.some((result) => result.ok)) state.setState({ online: true });
+      await syncNow();
+      return results.find((result) => !result.ok) ?? ok(undefined);
     },
 
     /** Makes a call as the account, after sending whatever is waiting. */

@@ -2,6 +2,7 @@ import { Card, Divider, ListRow, Notice, SectionTitle, Text } from '@/components
 import { useWords } from '@/lib/i18n/useWords';
 import { useAccount, useGuestData } from '@/store/accountHooks';
 import { useSyncStatus } from '@/store/syncHooks';
+import { AccountDeletedNotice } from './AccountDeletedNotice';
 import { LeaveAccount } from './LeaveAccount';
 import { SignInPrompt } from './SignInPrompt';
 import { SyncStatusRow } from './SyncStatusRow';
@@ -20,6 +21,7 @@ export function AccountSection() {
   return (
     <>
       <SectionTitle title={t('account.title')} />
+      <AccountDeletedNotice />
       {account && status ? (
         <Card>
           <ListRow icon="person-circle-outline" title={title} subtitle={subtitle} />

@@ -1,10 +1,11 @@
-import { Button, Icon, IconButton, ListRow, Notice } from '@/components/ui';
+import { attempt, Button, Icon, IconButton, ListRow, Notice } from '@/components/ui';
 import { formatTime } from '@/lib/i18n/format';
 import { useWords } from '@/lib/i18n/useWords';
 import type { SyncStatus } from '@/lib/sync/status';
 import { useStores } from '@/store/StoresProvider';
+import { BLOCKER_TEXTS } from './SyncBlockerNotice';
 
-const PHASES = {
+const PHASE_ICONS = {
   synced: { name: 'cloud-done-outline', tone: 'fine' },
   syncing: { name: 'cloud-upload-outline', tone: 'violet' },
   retrying: { name: 'cloud-offline-outline', tone: 'accent' },
@@ -12,17 +13,18 @@ const PHASES = {
   paused: { name: 'pause-circle-outline', tone: 'live' },
 } as const;
 
+const BLOCKER_ICON = { name: 'alert-circle-outline', tone: 'accent' } as const;
+
 export function SyncStatusRow({ status }: { status: SyncStatus }) {
   const { t, language } = useWords();
   const { sync } = useStores();
-  const { phase, pendingEvents, pendingRecords, lastSyncedAt, rejected } = status;
-  const title = t(`sync.phase.${phase}`);
+  const { phase, blocker, hasEvicted, pendingEvents, pendingRecords, lastSyncedAt, rejected } = status;
 
   return (
     <>
       <ListRow
-        leading={<Icon size={22} {...PHASES[phase]} />}
-        title={title}
+        leading={<Icon size={22} {...(blocker ? BLOCKER_ICON : PHASE_ICONS[phase])} />}
+        title={t(`sync.phase.${blocker ?? phase}`)}
         subtitle={[
           t('sync.pendingEvents', { count: pendingEvents }),
           pendingRecords > 0 && t('sync.pendingRecords', { count: pendingRecords }),
@@ -30,15 +32,10 @@ export function SyncStatusRow({ status }: { status: SyncStatus }) {
         ]
           .filter(Boolean)
           .join('\n')}
-        trailing={
-          <IconButton
-            icon="refresh"
-            label={t('sync.now')}
-            disabledReason={(phase === 'offline' || phase === 'paused') && title}
-            onPress={sync.syncNow}
-          />
-        }
+        trailing={<IconButton icon="refresh" label={t('sync.now')} onPress={() => attempt(t, sync.forceSync())} />}
       />
+      {blocker && <Notice kind="warning" message={t(BLOCKER_TEXTS[blocker])} />}
+      {hasEvicted && !blocker && <Notice title={t('sync.phase.storageFull')} message={t('sync.evicted')} />}
       {rejected.length > 0 && (
         <Notice
           kind="warning"

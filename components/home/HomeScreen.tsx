@@ -1,6 +1,8 @@
 import { router } from 'expo-router';
 import { StyleSheet } from 'react-native';
+import { AccountDeletedNotice } from '@/components/account/AccountDeletedNotice';
 import { PendingBadge } from '@/components/account/PendingBadge';
+import { SyncBlockerNotice } from '@/components/account/SyncBlockerNotice';
 import { TournamentCard } from '@/components/tournament/TournamentCard';
 import { Ball, Button, EmptyState, Row, Screen, SectionTitle, Text } from '@/components/ui';
 import { useIsNarrow } from '@/lib/hooks/useIsNarrow';
@@ -46,6 +48,8 @@ export function HomeScreen() {
         </Row>
       }
     >
+      <AccountDeletedNotice />
+      <SyncBlockerNotice />
       <CourtPassCard />
       {matches.length === 0 && <EmptyState title={t('home.empty')} message={t('home.emptyHint')} />}
       {onTop.map(cardOf)}

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import { StyleSheet } from 'react-native';
+import { DeviceOnlyBadge } from '@/components/account/DeviceOnlyBadge';
 import { Column, LiveBadge, Row, ScoreCard, Text } from '@/components/ui';
 import { setsText } from '@/core/match/sides';
 import { useIsNarrow } from '@/lib/hooks/useIsNarrow';
@@ -38,6 +39,7 @@ export function MatchCard({ match: { record, summary } }: { match: ListedMatch }
         }
       >
         {isNarrow && caption}
+        <DeviceOnlyBadge store="matches" id={record.id} />
       </ScoreCard>
     );
   }
@@ -61,6 +63,7 @@ export function MatchCard({ match: { record, summary } }: { match: ListedMatch }
           </Text>
         )}
       </Row>
+      <DeviceOnlyBadge store="matches" id={record.id} />
     </ScoreCard>
   );
 }

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
+import { DeviceOnlyBadge } from '@/components/account/DeviceOnlyBadge';
 import { Card, Icon, ListRow, Text } from '@/components/ui';
 import { inkOn } from '@/constants/colours';
 import { RADIUS, SPACE, TOUCH } from '@/constants/layout';
@@ -33,6 +34,7 @@ export function TeamCard({ team: { id, name, code, colour, players } }: { team: 
         }
         trailing={<Icon name="chevron-forward" size={18} tone="muted" />}
       />
+      <DeviceOnlyBadge store="teams" id={id} />
     </Card>
   );
 }

@@ -9,16 +9,20 @@ export function serverAddress(): string | null {
 
 /** Reports whether the server can be reached: on each change, and on return from the background. */
 export function watchConnection(address: string, report: (online: boolean) => void) {
-  // By default NetInfo asks Google, and Android calls a hall's network without internet offline.
+  // On Android `isInternetReachable` is the system's verdict whatever the configuration, and that is
+  // false on a hall's network without internet. There, any connection counts.
+  const probesServer = Platform.OS !== 'android';
+  // By default NetInfo probes Google.
   NetInfo.configure({
     reachabilityUrl: `${address}/`,
     reachabilityTest: async ({ status }) => status === 200,
+    reachabilityShouldRun: () => probesServer,
     useNativeReachability: false,
   });
   let online = false;
   const stopListening = NetInfo.addEventListener(({ isConnected, isInternetReachable }) => {
     const wasOnline = online;
-    online = isConnected !== false && isInternetReachable !== false;
+    online = isConnected !== false && (!probesServer || isInternetReachable !== false);
     if (!online || !wasOnline) report(online);
   });
   const returns = AppState.addEventListener('change', (state) => {

@@ -39,6 +39,7 @@ export function createPullState(storage: VersionedStorage, key: string) {
   return {
     get: () => current,
     save,
+    isIncomplete: () => isIncomplete,
     resetCursor: () => save({ cursor: 0 }),
 
     /** An older release may have stored its records without the fields that it did not know. */

@@ -11,6 +11,7 @@ export interface SyncContext {
   covers: (ref: RecordRef) => boolean;
   /** Where unsent events go when their match is deleted elsewhere. */
   keeper: () => OwnerRepository;
+  onAccountDeleted: () => void;
   /** Runs in the same turn as each page of the server's changes. */
   afterChanges: () => Promise<void>;
 }

@@ -11,16 +11,19 @@ const POLLS_SKIPPED_WITH_SOCKET = 11;
 interface LinkHandlers {
   /** The server may have something new. */
   onChanged: () => void;
+  /** The server is back after the socket was down. */
+  onReconnected: () => void;
   /** An event has left the socket's care, stored or not. */
   onSettled: () => void;
 }
 
 /** Carries each new event to the server at once, and hears of other devices' changes. */
-export function openLiveLink(context: SyncContext, { onChanged, onSettled }: LinkHandlers) {
+export function openLiveLink(context: SyncContext, { onChanged, onReconnected, onSettled }: LinkHandlers) {
   const awaited = new Map<string, ReturnType<typeof setTimeout>>();
   /** Each event gets one try here, and is then left to the queue. */
   const tried = new WeakSet<object>();
   let isReady = false;
+  let wasDown = false;
   let skipped = 0;
 
   function settle(id: string) {
@@ -36,13 +39,20 @@ export function openLiveLink(context: SyncContext, { onChanged, onSettled }: Lin
       message.reply.stored.forEach(settle);
     } else if (message.type === 'refused' && message.eventId) {
       settle(message.eventId);
+    } else if (message.type === 'ready' && wasDown) {
+      onReconnected();
     } else {
       // A refused token leads here too: the request that follows gets the 401.
       onChanged();
     }
   }
 
-  const socket = context.api.connect({ onMessage, onDown: () => (isReady = false) });
+  function onDown() {
+    isReady = false;
+    wasDown = true;
+  }
+
+  const socket = context.api.connect({ onMessage, onDown });
   const poll = setInterval(() => {
     skipped = isReady && skipped < POLLS_SKIPPED_WITH_SOCKET ? skipped + 1 : 0;
     if (skipped === 0) onChanged();

@@ -1,9 +1,11 @@
+import type { ErrorCode } from '@/lib/errors';
+
 const FIRST_DELAY_MS = 1000;
 const LONGEST_DELAY_MS = 60_000;
 
 /** Counts each item's failed attempts, and rests it twice as long after each. */
 export function createRetries(onRested: () => void) {
-  const attempts = new Map<string, number>();
+  const failures = new Map<string, { count: number; lastError: ErrorCode }>();
   const resting = new Map<string, ReturnType<typeof setTimeout>>();
 
   function wake(id: string) {
@@ -13,14 +15,15 @@ export function createRetries(onRested: () => void) {
 
   return {
     isBackingOff: (id: string) => resting.has(id),
-    attemptsAt: (id: string) => attempts.get(id) ?? 0,
-    mostAttempts: () => Math.max(0, ...attempts.values()),
-    succeeded: (id: string) => attempts.delete(id),
+    attemptsAt: (id: string) => failures.get(id)?.count ?? 0,
+    mostAttempts: () => Math.max(0, ...[...failures.values()].map(({ count }) => count)),
+    hasError: (code: ErrorCode) => [...failures.values()].some(({ lastError }) => lastError === code),
+    succeeded: (id: string) => failures.delete(id),
     wakeAll: () => [...resting.keys()].forEach(wake),
 
-    failed(id: string) {
-      const before = attempts.get(id) ?? 0;
-      attempts.set(id, before + 1);
+    failed(id: string, lastError: ErrorCode) {
+      const before = failures.get(id)?.count ?? 0;
+      failures.set(id, { count: before + 1, lastError });
       wake(id);
       const delay = Math.min(FIRST_DELAY_MS * 2 ** before, LONGEST_DELAY_MS);
       const timer = setTimeout(() => {
@@ -32,7 +35,7 @@ export function createRetries(onRested: () => void) {
 
     /** Once all that was due has been tried, an item that is not resting has left the queue. */
     forgetDeparted() {
-      for (const id of attempts.keys()) if (!resting.has(id)) attempts.delete(id);
+      for (const id of failures.keys()) if (!resting.has(id)) failures.delete(id);
     },
   };
 }

@@ -20,6 +20,12 @@ interface Backlog {
 export interface SyncStatus extends Backlog {
   /** `paused`: the server no longer takes the session or the pass. */
   phase: 'synced' | 'syncing' | 'retrying' | 'offline' | 'paused';
+  /** What the user must remove before everything can sync. */
+  blocker: 'storageFull' | 'quotaExceeded' | 'updateRequired' | null;
+  /** Storage is full, so some of the server's records are held in memory only. */
+  hasEvicted: boolean;
+  /** The pending events have waited too long to count as being on their way. */
+  isDelayed: boolean;
   /** The failed attempts of the item that has had the most. */
   attempts: number;
   /** Null until the first sync since launch. */

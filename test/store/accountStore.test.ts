@@ -69,7 +69,7 @@ describe("a guest's data", () => {
 
     await done(phone.account.attachGuestData());
     await elapse();
-    expect([matchesOnServer().length, phone.matches.state.getState().guestCount]).toEqual([2, 0]);
+    expect([matchesOnServer().length, phone.matches.state.getState().guestIds.size]).toEqual([2, 0]);
     expect(await (await world.device()).score(id)).toBe('3–1');
   });
 
@@ -86,7 +86,7 @@ describe("a guest's data", () => {
       expect([phone.matchIds().length, await phone.score(id)]).toEqual([2, '2–1']);
       const counts = matchesOnServer().map(({ summary }) => summary.eventCount);
       expect(counts.sort()).toEqual(writes === 0 ? [] : [2, 4]);
-      expect(phone.matches.state.getState().guestCount).toBe(writes === 0 ? 2 : 0);
+      expect(phone.matches.state.getState().guestIds.size).toBe(writes === 0 ? 2 : 0);
     }
   });
 

@@ -201,3 +201,39 @@ test('a full device gives up logs that the server holds, rather than a point', a
   await phone.restart({ online: true });
   expect(await phone.log(old)).toEqual(onServer(old));
 });
+
+test('a synced point costs one write before it is shown, and one after', async () => {
+  const { written } = phone.storage;
+  phone.matches.putOnScreen(id);
+  await elapse();
+  phone.api.slow = () => 10;
+  written.length = 0;
+  await phone.play(id, 'A');
+  expect(written).toHaveLength(1);
+  await elapse(120_000);
+  expect([written.length, onServer().length]).toEqual([2, 2]);
+});
+
+test('with a hanging server, pending events count as delayed within three seconds', async () => {
+  phone.api.slow = () => 60_000;
+  await phone.play(id, 'A');
+  await elapse(1500);
+  await phone.play(id, 'A');
+  expect(phone.status().isDelayed).toBe(false);
+  await elapse(1500);
+  expect(phone.status()).toMatchObject({ isDelayed: true, pendingEvents: 2 });
+});
+
+test('Sync now uploads although the device is reported to be offline', async () => {
+  phone.setOnline(false);
+  await phone.play(id, 'A');
+  await done(phone.sync.forceSync());
+  expect([onServer().length, phone.status().phase]).toEqual([2, 'synced']);
+});
+
+test('Sync now without a server reports that, and stays offline', async () => {
+  phone.setOnline(false);
+  phone.api.offline = true;
+  expect(await phone.sync.forceSync()).toEqual({ ok: false, error: 'unreachable' });
+  expect(phone.status().phase).toBe('offline');
+});
