@@ -28,6 +28,7 @@ const countValues = (container: object): number =>
 /** The size of `events` for limits and quotas: their JSON, plus `BYTES_PER_VALUE` a payload value. */
 export const measureEvents = (events: readonly MatchEvent[]) =>
   events.reduce(
-    (size, event) => size + JSON.stringify(event).length + BYTES_PER_VALUE * countValues(event.payload),
+    (size, event) =>
+      size + JSON.stringify(event).length + BYTES_PER_VALUE * countValues(event.payload),
     0,
   );

@@ -37,7 +37,9 @@ export function createAccountStore(
   const stored = secretSlot(dependencies.secrets, 'session', sessionSchema);
   // On Android the reply reaches both the browser's caller and the router, and a code works once.
   const replies = new Map<unknown, Promise<SignedIn>>();
-  const revocations = createRevocations(dependencies.secrets, (token) => apiOf(dependencies).as(token).signOut());
+  const revocations = createRevocations(dependencies.secrets, (token) =>
+    apiOf(dependencies).as(token).signOut(),
+  );
   let isDeletingHere = false;
 
   sync.state.subscribe(({ online }, previous) => {
@@ -70,7 +72,12 @@ export function createAccountStore(
     await owners.change({}, async (repository) => {
       if (repository === owners.guest) return;
       const keptIds = [...repository.match.entries]
-        .filter(([id, { isUnsent }]) => (isUnsent && repository.log.has(id)) || repository.log.entries.get(id)?.unsent.size || isOnScreen(id))
+        .filter(
+          ([id, { isUnsent }]) =>
+            (isUnsent && repository.log.has(id)) ||
+            repository.log.entries.get(id)?.unsent.size ||
+            isOnScreen(id),
+        )
         .map(([id]) => id);
       for (const id of keptIds) await copyAsOrdinary(repository, owners.guest, id);
       const deletionNotice = { keptMatchCount: keptIds.length };
@@ -108,7 +115,9 @@ export function createAccountStore(
       }),
 
     async restore() {
-      state.setState({ deletionNotice: await storage.read(DELETION_NOTICE_KEY, deletionNoticeSchema) });
+      state.setState({
+        deletionNotice: await storage.read(DELETION_NOTICE_KEY, deletionNoticeSchema),
+      });
       if (sync.state.getState().online) void revocations.sendAll();
       const session = await stored.read();
       if (!session) return;

@@ -51,7 +51,11 @@ export function createOwners(
       new Map(some.reverse().flatMap((each) => [...entriesOf(each)]));
     function current(): Shown<E> {
       const own = join(visible().filter((repository) => repository !== present.pass));
-      return { own, all: present.pass ? join(visible()) : own, guestIds: new Set(entriesOf(guest).keys()) };
+      return {
+        own,
+        all: present.pass ? join(visible()) : own,
+        guestIds: new Set(entriesOf(guest).keys()),
+      };
     }
     const state = createStore(current);
     return { state, refresh: () => state.setState(current()) };

@@ -89,7 +89,10 @@ export function createSyncStore(owners: Owners, { server, now }: Dependencies) {
     syncNow,
     sendChanges,
 
-    async begin(role: Role, { owner, token, fromScratch, covers = () => true, onAccountDeleted }: Caller) {
+    async begin(
+      role: Role,
+      { owner, token, fromScratch, covers = () => true, onAccountDeleted }: Caller,
+    ) {
       if (owners.inRole(role)?.owner === owner) stopEngine(role);
       else await endRole(role);
       const repository = await owners.assign(role, owner);
@@ -114,7 +117,9 @@ export function createSyncStore(owners: Owners, { server, now }: Dependencies) {
 
     /** Syncs even if the device is reported to be offline, or the token was refused before. */
     async forceSync(): Promise<AppResult> {
-      const results = await Promise.all([...engines.values()].map((engine) => toResult(engine.reconnect)));
+      const results = await Promise.all(
+        [...engines.values()].map((engine) => toResult(engine.reconnect)),
+      );
       if (results.some((result) => result.ok)) state.setState({ online: true });
       await syncNow();
       return results.find((result) => !result.ok) ?? ok(undefined);

@@ -14,7 +14,10 @@ export function AccountDeletedNotice() {
   if (count > 0) lines.push(t('account.deletedElsewhere.kept', { count }));
   return (
     <Notice kind="warning" title={t('account.deletedElsewhere.title')} message={lines.join(' ')}>
-      <Button label={t('sync.dismiss')} onPress={() => attempt(t, account.dismissDeletionNotice())} />
+      <Button
+        label={t('sync.dismiss')}
+        onPress={() => attempt(t, account.dismissDeletionNotice())}
+      />
     </Notice>
   );
 }

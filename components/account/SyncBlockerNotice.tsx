@@ -13,5 +13,7 @@ export function SyncBlockerNotice() {
   const { t } = useWords();
   const blocker = useSyncBlocker();
   if (!blocker) return null;
-  return <Notice kind="warning" title={t(`sync.phase.${blocker}`)} message={t(BLOCKER_TEXTS[blocker])} />;
+  return (
+    <Notice kind="warning" title={t(`sync.phase.${blocker}`)} message={t(BLOCKER_TEXTS[blocker])} />
+  );
 }

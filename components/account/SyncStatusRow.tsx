@@ -18,7 +18,8 @@ const BLOCKER_ICON = { name: 'alert-circle-outline', tone: 'accent' } as const;
 export function SyncStatusRow({ status }: { status: SyncStatus }) {
   const { t, language } = useWords();
   const { sync } = useStores();
-  const { phase, blocker, hasEvicted, pendingEvents, pendingRecords, lastSyncedAt, rejected } = status;
+  const { phase, blocker, hasEvicted, pendingEvents, pendingRecords, lastSyncedAt, rejected } =
+    status;
 
   return (
     <>
@@ -32,10 +33,18 @@ export function SyncStatusRow({ status }: { status: SyncStatus }) {
         ]
           .filter(Boolean)
           .join('\n')}
-        trailing={<IconButton icon="refresh" label={t('sync.now')} onPress={() => attempt(t, sync.forceSync())} />}
+        trailing={
+          <IconButton
+            icon="refresh"
+            label={t('sync.now')}
+            onPress={() => attempt(t, sync.forceSync())}
+          />
+        }
       />
       {blocker && <Notice kind="warning" message={t(BLOCKER_TEXTS[blocker])} />}
-      {hasEvicted && !blocker && <Notice title={t('sync.phase.storageFull')} message={t('sync.evicted')} />}
+      {hasEvicted && !blocker && (
+        <Notice title={t('sync.phase.storageFull')} message={t('sync.evicted')} />
+      )}
       {rejected.length > 0 && (
         <Notice
           kind="warning"

@@ -9,7 +9,10 @@ const MAX_TOKENS = 20;
 const ALREADY_INVALID: ErrorCode[] = ['unauthorized', 'accountDeleted'];
 
 /** The tokens of ended sessions, which stay in the keychain until the server has revoked them. */
-export function createRevocations(secrets: SecretStorage, revoke: (token: string) => Promise<void>) {
+export function createRevocations(
+  secrets: SecretStorage,
+  revoke: (token: string) => Promise<void>,
+) {
   const slot = secretSlot(secrets, 'revocations', z.array(z.string()));
   const runExclusive = pLimit(1);
 

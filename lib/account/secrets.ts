@@ -13,7 +13,8 @@ export interface SecretStorage {
 export const withEviction = (secrets: SecretStorage, storage: VersionedStorage): SecretStorage => ({
   getItem: (key) => secrets.getItem(key),
   removeItem: (key) => secrets.removeItem(key),
-  setItem: (key, value) => storage.runExclusive(() => storage.retryWithEviction(() => secrets.setItem(key, value))),
+  setItem: (key, value) =>
+    storage.runExclusive(() => storage.retryWithEviction(() => secrets.setItem(key, value))),
 });
 
 /** One checked value in the keychain. */

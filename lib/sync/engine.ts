@@ -14,7 +14,10 @@ const TRANSIENT_ERRORS: ErrorCode[] = ['unreachable', 'unavailable', 'rateLimite
 const MAX_TRANSIENT_ERRORS = 2;
 
 /** Keeps one owner's repository and the server the same, for as long as its token is good. */
-export function createSyncEngine(dependencies: SyncContext, onStatus: (status: SyncStatus) => void) {
+export function createSyncEngine(
+  dependencies: SyncContext,
+  onStatus: (status: SyncStatus) => void,
+) {
   const { repository, now } = dependencies;
   let state: 'offline' | 'online' | 'paused' | 'stopped' = 'offline';
   let link: ReturnType<typeof openLiveLink> | undefined;
@@ -60,7 +63,15 @@ export function createSyncEngine(dependencies: SyncContext, onStatus: (status: S
     const isBusy = pendingEvents > uncoveredEvents || pendingRecords > 0 || !lastSyncedAt;
     const progress = attempts > 0 ? 'retrying' : isBusy ? 'syncing' : 'synced';
     delayTimer.setPendingCount(pendingEvents);
-    onStatus({ ...backlog, blocker: findBlocker(), hasEvicted: repository.pullState.isIncomplete(), isDelayed: delayTimer.isDelayed(), attempts, lastSyncedAt, phase: state === 'online' ? progress : state });
+    onStatus({
+      ...backlog,
+      blocker: findBlocker(),
+      hasEvicted: repository.pullState.isIncomplete(),
+      isDelayed: delayTimer.isDelayed(),
+      attempts,
+      lastSyncedAt,
+      phase: state === 'online' ? progress : state,
+    });
   }
 
   function enter(next: typeof state) {
@@ -70,7 +81,9 @@ export function createSyncEngine(dependencies: SyncContext, onStatus: (status: S
     retries.wakeAll();
     link?.close();
     link =
-      next === 'online' ? openLiveLink(context, { onChanged: refresh, onReconnected: syncNow, onSettled: run }) : undefined;
+      next === 'online'
+        ? openLiveLink(context, { onChanged: refresh, onReconnected: syncNow, onSettled: run })
+        : undefined;
     report();
   }
 
@@ -108,7 +121,8 @@ export function createSyncEngine(dependencies: SyncContext, onStatus: (status: S
         if (state !== 'online') return;
         if (outcome.ok) retries.succeeded(item.id);
         else retries.failed(item.id, outcome.error);
-        transientCount = !outcome.ok && TRANSIENT_ERRORS.includes(outcome.error) ? transientCount + 1 : 0;
+        transientCount =
+          !outcome.ok && TRANSIENT_ERRORS.includes(outcome.error) ? transientCount + 1 : 0;
         if (transientCount === 0) retries.succeeded(SERVER);
         if (transientCount >= MAX_TRANSIENT_ERRORS) retries.failed(SERVER, 'unreachable');
         report();

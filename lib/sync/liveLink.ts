@@ -18,7 +18,10 @@ interface LinkHandlers {
 }
 
 /** Carries each new event to the server at once, and hears of other devices' changes. */
-export function openLiveLink(context: SyncContext, { onChanged, onReconnected, onSettled }: LinkHandlers) {
+export function openLiveLink(
+  context: SyncContext,
+  { onChanged, onReconnected, onSettled }: LinkHandlers,
+) {
   const awaited = new Map<string, ReturnType<typeof setTimeout>>();
   /** Each event gets one try here, and is then left to the queue. */
   const tried = new WeakSet<object>();

@@ -17,7 +17,8 @@ export function createRetries(onRested: () => void) {
     isBackingOff: (id: string) => resting.has(id),
     attemptsAt: (id: string) => failures.get(id)?.count ?? 0,
     mostAttempts: () => Math.max(0, ...[...failures.values()].map(({ count }) => count)),
-    hasError: (code: ErrorCode) => [...failures.values()].some(({ lastError }) => lastError === code),
+    hasError: (code: ErrorCode) =>
+      [...failures.values()].some(({ lastError }) => lastError === code),
     succeeded: (id: string) => failures.delete(id),
     wakeAll: () => [...resting.keys()].forEach(wake),
 

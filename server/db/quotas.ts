@@ -33,18 +33,29 @@ export async function checkRecordQuota(db: Queries, entity: Entity, ownerId: str
 export function checkLogLimits(callerKind: Caller['kind'], eventCount: number, size: number) {
   const maxMegabytes = MAX_LOG_MB[callerKind];
   if (eventCount > MAX_EVENTS_PER_MATCH || size > maxMegabytes * MB) {
-    throw new Failure('tooLarge', `A match holds at most ${MAX_EVENTS_PER_MATCH} events and ${maxMegabytes} MB.`);
+    throw new Failure(
+      'tooLarge',
+      `A match holds at most ${MAX_EVENTS_PER_MATCH} events and ${maxMegabytes} MB.`,
+    );
   }
 }
 
 /** Throws `quotaExceeded` if a log's growth from `oldSize` to `newSize` passes the account's quota. */
-export async function checkLogQuota(db: Queries, ownerId: string, oldSize: number, newSize: number) {
+export async function checkLogQuota(
+  db: Queries,
+  ownerId: string,
+  oldSize: number,
+  newSize: number,
+) {
   if (Math.floor(oldSize / QUOTA_CHECK_STEP) === Math.floor(newSize / QUOTA_CHECK_STEP)) return;
   const [stored] = await db
     .select({ size: sum(matches.logSize).mapWith(Number) })
     .from(matches)
     .where(eq(matches.ownerId, ownerId));
   if ((stored?.size ?? 0) + newSize - oldSize > MAX_ACCOUNT_LOG_MB * MB) {
-    throw new Failure('quotaExceeded', `An account holds at most ${MAX_ACCOUNT_LOG_MB} MB of events.`);
+    throw new Failure(
+      'quotaExceeded',
+      `An account holds at most ${MAX_ACCOUNT_LOG_MB} MB of events.`,
+    );
   }
 }

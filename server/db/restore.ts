@@ -9,7 +9,9 @@ import { accounts, matches, passes, sessions, signIns, tournaments } from './sch
 const PENDING_TABLE = 'pending_restore';
 
 async function hasTable(db: Queries, name: string) {
-  const [row] = await db.select({ exists: sql<boolean>`name is not null` }).from(sql`to_regclass(${name}) as name`);
+  const [row] = await db
+    .select({ exists: sql<boolean>`name is not null` })
+    .from(sql`to_regclass(${name}) as name`);
   return row?.exists === true;
 }
 
@@ -26,7 +28,12 @@ export async function loadDump(db: Queries, url: string, dumpPath: string) {
   const address = new URL(url);
   const password = decodeURIComponent(address.password);
   address.password = '';
-  const options = ['--no-owner', '--no-privileges', '--single-transaction', `--dbname=${address.href}`];
+  const options = [
+    '--no-owner',
+    '--no-privileges',
+    '--single-transaction',
+    `--dbname=${address.href}`,
+  ];
   await promisify(execFile)('pg_restore', [...options, '--', dumpPath], {
     env: { ...process.env, ...(password && { PGPASSWORD: password }) },
   });

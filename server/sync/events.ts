@@ -62,6 +62,8 @@ export async function downloadMatch(
   const key = await matchKey(db, caller, id);
   const [match] = await db.select().from(matches).where(hasKey(matches, key));
   if (!match) throw await whyMissing(db, 'match', key);
-  const events = await matchLogs.limitMemory(key, 0, () => readEvents(db, key, since, match.change));
+  const events = await matchLogs.limitMemory(key, 0, () =>
+    readEvents(db, key, since, match.change),
+  );
   return { ...entryFor(caller, toMatchEntry(match)), events, cursor: match.change };
 }

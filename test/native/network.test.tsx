@@ -2,7 +2,9 @@ import { expect, it, jest } from '@jest/globals';
 import { NativeModules, Platform } from 'react-native';
 
 // The real library, on a stand-in for its native module only.
-jest.mock('@react-native-community/netinfo', () => jest.requireActual('@react-native-community/netinfo'));
+jest.mock('@react-native-community/netinfo', () =>
+  jest.requireActual('@react-native-community/netinfo'),
+);
 
 /** Android adds its own verdict, which is false for a network that it could not validate. */
 const WIFI_WITHOUT_INTERNET = {
@@ -22,7 +24,9 @@ it("counts a hall's Wi-Fi without internet as online", async () => {
   globalThis.fetch = async (url) => ({ status: url === 'http://hall.test/' ? 200 : 502 });
   const report = jest.fn();
 
-  const stopWatching = jest.requireActual('@/lib/api/network').watchConnection('http://hall.test', report);
+  const stopWatching = jest
+    .requireActual('@/lib/api/network')
+    .watchConnection('http://hall.test', report);
   await jest.advanceTimersByTimeAsync(1000);
   stopWatching();
 

@@ -33,7 +33,10 @@ test("an old app's PUT of a match strips no new field", async ({ club, oldApi })
   expect(reply.record).toEqual({ ...extended, court: '2' });
 });
 
-test("an old app's PUT of a tournament is refused with a code that it knows", async ({ club, oldApi }) => {
+test("an old app's PUT of a tournament is refused with a code that it knows", async ({
+  club,
+  oldApi,
+}) => {
   expect(await putRecord(oldApi, 'tournaments', club.tournament, 1)).toMatchObject({
     status: 426,
     body: { error: { code: 'invalid', message: expect.stringContaining('Update the app') } },
@@ -45,8 +48,11 @@ test('an old app is not sent the deletion of a rule set', async ({ club, oldApi 
   expect((await accepted(oldApi('GET', '/sync/changes'))).deleted).toEqual([]);
 });
 
-test('an old app is told of a restore if it has seen a change of an earlier epoch', async ({ oldApi }) => {
+test('an old app is told of a restore if it has seen a change of an earlier epoch', async ({
+  oldApi,
+}) => {
   const { epoch, cursor } = await accepted(oldApi('GET', '/sync/changes'));
-  const isRestored = async (verify) => (await accepted(oldApi('GET', `/sync/changes?verify=${verify}`))).restored;
+  const isRestored = async (verify) =>
+    (await accepted(oldApi('GET', `/sync/changes?verify=${verify}`))).restored;
   expect([await isRestored(`0,${cursor}`), await isRestored(epoch - 1)]).toEqual([false, true]);
 });

@@ -31,7 +31,9 @@ test("a payload's values count towards a pass's lower limit for a log", async ({
 
 test('an account at its quota cannot add a record', async ({ server, club }) => {
   await fillRuleSetQuota(server, club);
-  expect(await getErrorCode(putRecord(club.api, 'rule-sets', createRuleSet()))).toBe('quotaExceeded');
+  expect(await getErrorCode(putRecord(club.api, 'rule-sets', createRuleSet()))).toBe(
+    'quotaExceeded',
+  );
 });
 
 test('an account at its quota can edit a record', async ({ server, club }) => {
@@ -45,7 +47,10 @@ test("events stop at the account's quota", async ({ server, club }) => {
   for (let index = 0; index < matchCount; index++) {
     const { record } = await accepted(putRecord(club.api, 'matches', blankMatchRecord()));
     const logSize = (MAX_ACCOUNT_LOG_MB * 1_000_000) / matchCount;
-    await server.database.query('update matches set log_size = $1 where id = $2', [logSize, record.id]);
+    await server.database.query('update matches set log_size = $1 where id = $2', [
+      logSize,
+      record.id,
+    ]);
   }
   const events = createNotes(club.friendly.table, 2, { note: 'x'.repeat(40_000) });
   expect(await getErrorCode(pushEvents(club.api, events))).toBe('quotaExceeded');

@@ -21,9 +21,11 @@ const dumpPath = join(directory, 'backup.dump');
 const database = await createTestDatabase();
 let server, club, phone, slugs, newcomer;
 
-const restoreInto = ({ url }) => migrateDatabase(url, MIGRATIONS_DIRECTORY, (db) => loadDump(db, url, dumpPath));
+const restoreInto = ({ url }) =>
+  migrateDatabase(url, MIGRATIONS_DIRECTORY, (db) => loadDump(db, url, dumpPath));
 
-const publish = async (api, path) => (await accepted(api('POST', `${path}/publish`, { showNames: true }))).slug;
+const publish = async (api, path) =>
+  (await accepted(api('POST', `${path}/publish`, { showNames: true }))).slug;
 
 async function waitUntilSynced(device) {
   await device.sync.syncNow();
@@ -43,7 +45,11 @@ beforeAll(async () => {
   server = await startTestServer();
   club = await foundClub(server);
   slugs = { inBackup: await publish(club.api, `/tournaments/${club.tournament.id}`) };
-  await promisify(execFile)('pg_dump', ['--format=custom', `--file=${dumpPath}`, server.database.url]);
+  await promisify(execFile)('pg_dump', [
+    '--format=custom',
+    `--file=${dumpPath}`,
+    server.database.url,
+  ]);
 
   slugs.lost = await publish(club.api, `/matches/${club.friendly.record.id}`);
   phone = await openDevice({ api: realApi(server.url), session: await server.signIn(club.login) });
@@ -110,7 +116,9 @@ test('a device resends the record edit that the restore lost', async () => {
 
 test('a device resends the data of an account that is newer than the backup', async () => {
   const api = await resumeDevice(newcomer.device, newcomer.login);
-  expect((await accepted(api('GET', '/sync/changes'))).matches).toMatchObject([{ summary: { status: 'live' } }]);
+  expect((await accepted(api('GET', '/sync/changes'))).matches).toMatchObject([
+    { summary: { status: 'live' } },
+  ]);
 });
 
 test('a database that holds data is refused', async () => {
@@ -124,7 +132,9 @@ test("a server's start finishes a restore that was interrupted after the load", 
     await loadDump(db, interrupted.url, dumpPath);
     throw new Error('Interrupted');
   };
-  await expect(migrateDatabase(interrupted.url, MIGRATIONS_DIRECTORY, loadAndFail)).rejects.toThrow('Interrupted');
+  await expect(migrateDatabase(interrupted.url, MIGRATIONS_DIRECTORY, loadAndFail)).rejects.toThrow(
+    'Interrupted',
+  );
   await migrateDatabase(interrupted.url, MIGRATIONS_DIRECTORY);
   expect(await interrupted.query('select from sessions')).toEqual([]);
 });
@@ -132,6 +142,8 @@ test("a server's start finishes a restore that was interrupted after the load", 
 test('a record at the largest version can still be edited', async () => {
   const { api } = await server.signIn();
   const first = await accepted(putRecord(api, 'teams', club.team, 2 ** 31 - 1));
-  const second = await accepted(putRecord(api, 'teams', { ...club.team, name: 'Second' }, first.version));
+  const second = await accepted(
+    putRecord(api, 'teams', { ...club.team, name: 'Second' }, first.version),
+  );
   expect(second.record.name).toBe('Second');
 });

@@ -30,7 +30,10 @@ describe('after another device deletes the account', () => {
 
   test("only the unsent match stays, as the guest's", async () => {
     await tablet.restart();
-    expect([tablet.matchIds(), await tablet.score(unsentMatchId)]).toEqual([[unsentMatchId], '2–1']);
+    expect([tablet.matchIds(), await tablet.score(unsentMatchId)]).toEqual([
+      [unsentMatchId],
+      '2–1',
+    ]);
   });
 
   test('the notice lasts through a restart', async () => {
@@ -52,7 +55,10 @@ test('the match on screen can be scored on through the deletion', async () => {
   await done(phone.account.deleteAccount());
   await elapse();
   await tablet.play(unsentMatchId, 'B');
-  expect([getAccountState(tablet).account, await tablet.score(unsentMatchId)]).toEqual([null, '2–2']);
+  expect([getAccountState(tablet).account, await tablet.score(unsentMatchId)]).toEqual([
+    null,
+    '2–2',
+  ]);
 });
 
 test('a kill at any write of the erasure loses no unsent point', async () => {

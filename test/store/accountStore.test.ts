@@ -69,7 +69,9 @@ describe("a guest's data", () => {
 
     await done(phone.account.attachGuestData());
     await elapse();
-    expect([matchesOnServer().length, phone.matches.state.getState().guestIds.size]).toEqual([2, 0]);
+    expect([matchesOnServer().length, phone.matches.state.getState().guestIds.size]).toEqual([
+      2, 0,
+    ]);
     expect(await (await world.device()).score(id)).toBe('3–1');
   });
 

@@ -6,7 +6,8 @@ export type Api = ReturnType<typeof apiAt>;
 
 /** Plain calls to a server: `await api('PUT', path, body)`. A refusal is a reply like any other. */
 export const apiAt =
-  (serverUrl: string, token?: string, protocolHeaders: object = PROTOCOL_HEADERS) => async (method: string, path: string, body?: unknown) => {
+  (serverUrl: string, token?: string, protocolHeaders: object = PROTOCOL_HEADERS) =>
+  async (method: string, path: string, body?: unknown) => {
     const response = await fetch(serverUrl + path, {
       method,
       redirect: 'manual',

@@ -49,7 +49,10 @@ async function watchMatch(rig: Rig, api: Api, matchId: string) {
 /** Copies a match in SQL, which is far quicker than uploading it. Returns the copy's id. */
 async function copyMatch({ database }: Rig, matchId: string) {
   const copyId = randomUUID();
-  for (const [table, column] of [['matches', 'id'], ['events', 'match_id']]) {
+  for (const [table, column] of [
+    ['matches', 'id'],
+    ['events', 'match_id'],
+  ]) {
     await database.query(
       `insert into ${table} select copy.* from ${table} as original,
          json_populate_record(original, json_build_object('${column}', $2::text)) as copy
@@ -63,7 +66,9 @@ async function copyMatch({ database }: Rig, matchId: string) {
 async function exceedPassQuota({ server }: Rig) {
   const { pass, onCourt1 } = await foundClub(server);
   const events = createEvents(onCourt1.table.log, 560, () => HEAVY_NOTE);
-  const [first, ...others] = [1, ...Array<number>(14).fill(40)].map((size) => events.splice(0, size));
+  const [first, ...others] = [1, ...Array<number>(14).fill(40)].map((size) =>
+    events.splice(0, size),
+  );
   await accepted(pushEvents(pass.api, first ?? []));
   const replies = await Promise.all(others.map((batch) => pushEvents(pass.api, batch)));
   assert.deepEqual(new Set(replies.map(({ body }) => body.error?.code)), new Set(['tooLarge']));
@@ -90,7 +95,11 @@ async function watchLongMatches(rig: Rig) {
   await Promise.all(copyIds.map((id) => watchMatch(rig, api, id)));
 
   await accepted(api('GET', '/health'));
-  assert.equal(ordinarySocket.readyState, WebSocket.OPEN, "An ordinary match's spectator was dropped");
+  assert.equal(
+    ordinarySocket.readyState,
+    WebSocket.OPEN,
+    "An ordinary match's spectator was dropped",
+  );
 }
 
 async function storeManyCorrections({ server }: Rig) {

@@ -66,9 +66,12 @@ test('storage that nothing can free is reported as full, not as a server fault',
 test.each([
   ['a', true],
   ['я', false],
-])('the row limit counts UTF-8 bytes: a million of "%s" is stored: %s', async (letter, isStored) => {
-  const [backend, key] = [createFakeStorage(), randomUUID()];
-  const storage = createVersionedStorage(backend, () => {});
-  await Promise.allSettled([storage.write(key, letter.repeat(1_000_000))]);
-  expect(backend.values.has(key)).toBe(isStored);
-});
+])(
+  'the row limit counts UTF-8 bytes: a million of "%s" is stored: %s',
+  async (letter, isStored) => {
+    const [backend, key] = [createFakeStorage(), randomUUID()];
+    const storage = createVersionedStorage(backend, () => {});
+    await Promise.allSettled([storage.write(key, letter.repeat(1_000_000))]);
+    expect(backend.values.has(key)).toBe(isStored);
+  },
+);

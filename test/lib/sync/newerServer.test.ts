@@ -67,5 +67,9 @@ test('an app too old for a PUT keeps its queue and still uploads events', async 
   await done(phone.teams.save(newTeam()));
   await phone.play(await phone.startMatch(), 'AB');
   await elapse();
-  expect(phone.status()).toMatchObject({ blocker: 'updateRequired', pendingRecords: 1, pendingEvents: 0 });
+  expect(phone.status()).toMatchObject({
+    blocker: 'updateRequired',
+    pendingRecords: 1,
+    pendingEvents: 0,
+  });
 });
