@@ -23,6 +23,7 @@ export function PublishControls({ entity, id }: { entity: Publishable; id: strin
     published = false,
     showNames = false,
     slug,
+    closedByRestore,
   } = (isMatch ? match : tournament)?.publication ?? {};
 
   const setPublished = (isOn: boolean) =>
@@ -36,6 +37,7 @@ export function PublishControls({ entity, id }: { entity: Publishable; id: strin
   return (
     <>
       {!!offline && <Notice kind="warning" icon="cloud-offline" message={offline} />}
+      {closedByRestore && <Notice kind="warning" message={t('publish.closedByRestore')} />}
       {isMatch && tournament?.publication.published && (
         <Notice message={t('publish.throughTournament')} />
       )}
