@@ -35,7 +35,10 @@ function printFrame({ fileName }: Report, frame: HTMLIFrameElement) {
 /** `frame` is the preview in a browser, and null on a phone. */
 export async function printReport(report: Report, frame: HTMLIFrameElement | null) {
   if (frame) return printFrame(report, frame);
-  await printAsync({ uri: await pdfFile(report), orientation: report.paper.orientation }).catch(
+  // On iOS, expo-print always presets double-sided printing.
+  const html = Platform.OS === 'ios' ? (report.duplexHtml ?? report.html) : report.html;
+  const uri = await pdfFile({ ...report, html });
+  await printAsync({ uri, orientation: report.paper.orientation }).catch(
     (error) => {
       // iOS rejects when its print dialog is merely closed.
       if (error?.code !== 'ERR_PRINT_INCOMPLETE') throw error;

@@ -8,7 +8,13 @@ import { renderPageStyles } from './styles';
 export type Words = { t: Translate; language: Language };
 
 /** A document that loads nothing and runs no script. Its file name has no extension. */
-export type Report = { html: string; fileName: string; paper: Paper };
+export type Report = {
+  html: string;
+  /** For cards that are cut apart: `html` with a blank page on the back of each page. */
+  duplexHtml?: string;
+  fileName: string;
+  paper: Paper;
+};
 
 /** Two such parts and a date stay within a file name's 255 bytes in any script. */
 const LONGEST_PART = 28;

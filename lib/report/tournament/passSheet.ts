@@ -2,8 +2,9 @@ import type { Court, Tournament } from '@/core/schemas/tournament';
 import { formatDateTime } from '@/lib/i18n/format';
 import { dotted } from '@/lib/i18n/text';
 import { courtName } from '@/lib/i18n/tournamentWords';
+import { createCutOutReport } from '../cutOutReport';
 import { html } from '../html';
-import { report, type Words } from '../parts';
+import type { Words } from '../parts';
 import { qrCode } from './qrCode';
 import { PASS_STYLES } from './styles';
 
@@ -23,5 +24,5 @@ export function passSheet(wording: Words, tournament: Tournament, passes: Printe
       <small>${t('report.passWarning', { time })}</small>
     </div>`;
   });
-  return report(wording, [name, t('report.passes'), startDate], PASS_STYLES, cards);
+  return createCutOutReport(wording, [name, t('report.passes'), startDate], PASS_STYLES, cards);
 }
