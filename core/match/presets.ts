@@ -1,10 +1,10 @@
 import { dequal } from 'dequal';
 import {
   matchFormatSchema,
-  MAX_POINTS,
   type Discipline,
   type MatchFormat,
 } from '@/core/schemas/format';
+import { MAX_POINTS } from '@/core/schemas/formatLimits';
 
 const indoor: MatchFormat = {
   discipline: 'indoor',

@@ -1,4 +1,5 @@
-import { MAX_POINTS, type MatchFormat, type MatchLength } from '@/core/schemas/format';
+import type { MatchFormat, MatchLength } from '@/core/schemas/format';
+import { MAX_POINTS } from '@/core/schemas/formatLimits';
 import { opponentOf, type Score, type Side } from './sides';
 import type { MatchState } from './state';
 

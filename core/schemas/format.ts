@@ -1,11 +1,11 @@
 import * as z from 'zod';
+import { MAX_POINTS } from './formatLimits';
 
 const MAX_SETS_TO_WIN = 5;
 export const MAX_SETS = MAX_SETS_TO_WIN * 2 - 1;
 
 export const disciplineSchema = z.enum(['indoor', 'beach', 'snow']);
 
-export const MAX_POINTS = 99;
 
 const points = z.int().min(1).max(MAX_POINTS);
 

@@ -7,6 +7,7 @@ const USED = Object.entries({
   '': 'spectator stats discipline ending sanction person event eventType effect',
   'common.': 'appName live minutes hoursMinutes',
   'entrant.': 'withdrawn',
+  'format.': 'cap oneSet bestOf fixedSets lastSet',
   'heat.': 'target holders challengers serving',
   'match.': 'setPoint matchPoint interval.name history',
   'organizer.': 'progress',
