@@ -1,9 +1,5 @@
 import { dequal } from 'dequal';
-import {
-  matchFormatSchema,
-  type Discipline,
-  type MatchFormat,
-} from '@/core/schemas/format';
+import { matchFormatSchema, type Discipline, type MatchFormat } from '@/core/schemas/format';
 import { MAX_POINTS } from '@/core/schemas/formatLimits';
 
 const indoor: MatchFormat = {

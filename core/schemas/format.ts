@@ -6,7 +6,6 @@ export const MAX_SETS = MAX_SETS_TO_WIN * 2 - 1;
 
 export const disciplineSchema = z.enum(['indoor', 'beach', 'snow']);
 
-
 const points = z.int().min(1).max(MAX_POINTS);
 
 export const timeLimitSchema = z.object({

@@ -11,7 +11,12 @@ const joinPages = (pages: Html[]) =>
   );
 
 /** A report of `cards` that are cut apart, so that no card may be printed on the back of another. */
-export function createCutOutReport(words: Words, name: string[], styles: Html, cards: Html[]): Report {
+export function createCutOutReport(
+  words: Words,
+  name: string[],
+  styles: Html,
+  cards: Html[],
+): Report {
   const pages = range(Math.ceil(cards.length / CARDS_PER_PAGE)).map(
     (index) => html`${cards.slice(index * CARDS_PER_PAGE, (index + 1) * CARDS_PER_PAGE)}`,
   );

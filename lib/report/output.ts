@@ -38,10 +38,8 @@ export async function printReport(report: Report, frame: HTMLIFrameElement | nul
   // On iOS, expo-print always presets double-sided printing.
   const html = Platform.OS === 'ios' ? (report.duplexHtml ?? report.html) : report.html;
   const uri = await pdfFile({ ...report, html });
-  await printAsync({ uri, orientation: report.paper.orientation }).catch(
-    (error) => {
-      // iOS rejects when its print dialog is merely closed.
-      if (error?.code !== 'ERR_PRINT_INCOMPLETE') throw error;
-    },
-  );
+  await printAsync({ uri, orientation: report.paper.orientation }).catch((error) => {
+    // iOS rejects when its print dialog is merely closed.
+    if (error?.code !== 'ERR_PRINT_INCOMPLETE') throw error;
+  });
 }

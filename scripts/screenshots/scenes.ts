@@ -5,7 +5,7 @@ import {
   tournamentPath,
   venuePath,
 } from '@/core/public/addresses';
-import { openSecondTab, tap, tapNamed, type, type Visit } from './visit';
+import { emulateIosSafari, openSecondTab, tap, tapNamed, type, type Visit } from './visit';
 import { LIVE_MATCH } from './world';
 
 const CLOSE = 'common.close';
@@ -61,6 +61,8 @@ export const EMPTY_VISITS: Visit[] = [
   page('web-tournament', ({ custom }) => tournamentPath(custom.slug)),
   page('web-venue', ({ custom }) => venuePath(custom.slug)),
   page('web-match', ({ cup }) => fixturePath(cup.slug, cup.next.matchId)),
+  page('sign-in-expired', () => '/auth/notice/expired'),
+  visit('guest', () => '/app', { 'home-safari': [emulateIosSafari], install: ['install.title'] }),
   page('web-unavailable', () => matchPath('unpublished')),
 ];
 

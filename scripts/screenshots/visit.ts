@@ -44,6 +44,13 @@ export const openSecondTab: Step = async ({ page, t }) => {
   await second.close();
 };
 
+export const emulateIosSafari: Step = async ({ page }) => {
+  await page.addInitScript(
+    'Object.defineProperties(navigator, { standalone: { value: false }, maxTouchPoints: { value: 5 } })',
+  );
+  await page.reload();
+};
+
 /** Resolves once nothing is loading and the page has stopped changing. */
 export async function settle(page: Page) {
   const spinners = page.locator('#root:empty, [role=progressbar]:not([aria-valuenow]):visible');

@@ -32,6 +32,9 @@ it('prints the duplex layout on iOS only', async () => {
     await file.write(html);
     return { uri: file.uri };
   });
-  await printReport({ html: 'simplex', duplexHtml: 'duplex', fileName: 'passes', paper: PAPER }, null);
+  await printReport(
+    { html: 'simplex', duplexHtml: 'duplex', fileName: 'passes', paper: PAPER },
+    null,
+  );
   expect(printToFileAsync.mock.calls[0][0].html).toBe(Platform.OS === 'ios' ? 'duplex' : 'simplex');
 });

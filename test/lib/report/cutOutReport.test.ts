@@ -18,6 +18,8 @@ it.each([
     const cards = Array(cardCount).fill(html`<div class="pass whole">Card</div>`);
     const report = createCutOutReport(words, ['Cards'], PASS_STYLES, cards);
     expect((await printer.print(report)).pages).toBe(pageCount);
-    expect((await printer.print({ ...report, html: report.duplexHtml })).pages).toBe(duplexPageCount);
+    expect((await printer.print({ ...report, html: report.duplexHtml })).pages).toBe(
+      duplexPageCount,
+    );
   },
 );
