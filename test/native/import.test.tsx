@@ -8,7 +8,7 @@ it('imports the column that is chosen as the licence', async () => {
   await launch('/team/new');
   await tap(/Paste/);
   await type('Players, one a line', 'No,Name,Code\n7,Ana Silva,0012345');
-  await tap(/^Ignored.*Code/);
+  await tap('Ignored');
   await tap(/Licence/, { role: 'radio' });
   await tap('Add 1 player');
   expect((await screen.findByLabelText('Player 1 licence')).props.value).toBe('0012345');
