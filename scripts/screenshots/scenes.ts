@@ -5,7 +5,7 @@ import {
   tournamentPath,
   venuePath,
 } from '@/core/public/addresses';
-import { openSecondTab, tap, tapNamed, type, type Visit } from './visit';
+import { emulateIosSafari, openSecondTab, tap, tapNamed, type, type Visit } from './visit';
 import { LIVE_MATCH } from './world';
 
 const CLOSE = 'common.close';
@@ -61,6 +61,8 @@ export const EMPTY_VISITS: Visit[] = [
   page('web-tournament', ({ custom }) => tournamentPath(custom.slug)),
   page('web-venue', ({ custom }) => venuePath(custom.slug)),
   page('web-match', ({ cup }) => fixturePath(cup.slug, cup.next.matchId)),
+  page('sign-in-expired', () => '/auth/notice/expired'),
+  visit('guest', () => '/app', { 'home-safari': [emulateIosSafari], install: ['install.title'] }),
   page('web-unavailable', () => matchPath('unpublished')),
 ];
 
@@ -116,6 +118,27 @@ export const VISITS: Visit[] = [
     correct: [CLOSE, MORE, 'match.correct.title'],
     'correct-rotation': ['match.fault.title'],
     'correct-lineup': [CLOSE, MORE, 'match.correct.title', 'match.opening.title'],
+  }),
+  visit('organizer', ({ cup }) => `/app/match/${cup.live.matchId}`, {
+    'sheet-menu': [MORE, 'scoreSheet.title'],
+    'sheet-injury': ['note.injury'],
+    'sheet-request': [CLOSE, MORE, 'scoreSheet.title', 'note.improperRequest'],
+    'sheet-remark': [CLOSE, MORE, 'scoreSheet.title', 'note.remark'],
+    'signatures-pre-match': [CLOSE, MORE, 'scoreSheet.title', 'signature.hint'],
+    'sign-roster': [tap('report.captainOf', { team: '' })],
+  }),
+  visit('organizer', ({ friendly }) => `/app/match/${friendly.id}/result`, {
+    details: ['details.title'],
+    'details-officials': ['details.tab.officials'],
+    'details-teams': ['details.tab.teams'],
+    signatures: [BACK, 'signature.hint'],
+    'sign-result': ['official.firstReferee'],
+    'score-sheet': ['scoreSheet.view'],
+  }),
+  visit('referee', ({ matches }) => `/app/match/${matches.closed}/result`, {
+    'result-closed': [],
+    'signatures-closed': ['signature.closed'],
+    reopen: ['signature.reopen'],
   }),
   visit('referee', ({ matches }) => `/app/match/${matches.interval}`, {
     interval: [],

@@ -1,4 +1,4 @@
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq, ne, sql } from 'drizzle-orm';
 import type { MatchRecord } from '@/core/schemas/match';
 import type { MatchEntry, Publication, TournamentEntry } from '@/core/schemas/sync';
 import type { TournamentView } from '@/core/tournament/view/types';
@@ -54,12 +54,20 @@ export async function matchKey(db: Queries, caller: Caller, id: string): Promise
   return { ownerId: caller.ownerId, id };
 }
 
-/** A pass cannot take a match out of its fixture. */
-export function checkMatchRecord(caller: Caller, { tournamentId, fixtureId }: MatchRecord) {
+/** A pass cannot take a match out of its tournament, nor name the fixture of another match. */
+export async function checkMatchRecord(
+  db: Queries,
+  caller: Caller,
+  { id, tournamentId, fixtureId }: MatchRecord,
+) {
   if (caller.kind === 'account') return;
-  if (tournamentId !== caller.tournamentId || !fixtureId) {
-    throw beyondCourt();
-  }
+  if (tournamentId !== caller.tournamentId || !fixtureId) throw beyondCourt();
+  const isOfOtherMatch = and(
+    fixturesOf(tournamentKeyOf(caller)),
+    eq(fixtures.id, fixtureId),
+    ne(fixtures.matchId, id),
+  );
+  if (await db.$count(fixtures, isOfOtherMatch)) throw beyondCourt();
 }
 
 /** Whether a write to the caller's account may have changed what the caller reads. */

@@ -27,7 +27,7 @@ test('the sample records match the sync schema', async () => {
 test('the first test login owns the sample records', async () => {
   const { teams, tournaments } = await fetchChanges();
   expect(tournaments).toMatchObject([{ publication: { slug } }]);
-  expect(teams).toHaveLength(tournaments[0].record.teams.length);
+  expect(teams).toHaveLength(tournaments[0].record.divisions[0].teams.length);
 });
 
 test('a second call returns the same slug', async () => {

@@ -1,4 +1,5 @@
 import { expect } from 'vitest';
+import { mapStages } from '@/core/tournament/record';
 import { BAD_INPUT_CHECKS } from '@/test/support/badInput';
 import { putRecord } from '@/test/support/uploads';
 import { test } from './fixtures';
@@ -17,11 +18,11 @@ test('a list past its limit is refused for its length, before its items are read
 }) => {
   const { api, team, tournament, friendly } = club;
   const blanks = (length) => Array(length).fill({});
-  const schedule = { ...tournament.schedule, fixtures: blanks(900_000) };
+  const oversized = mapStages(tournament, (stage) => ({ ...stage, fixtures: blanks(900_000) }));
   for (const call of [
     api('POST', '/sync/events', { matchId: friendly.record.id, events: blanks(600_000) }),
     putRecord(api, 'teams', { ...team, players: blanks(30_000) }),
-    putRecord(api, 'tournaments', { ...tournament, schedule }),
+    putRecord(api, 'tournaments', oversized),
   ]) {
     expect((await call).body.error).toEqual({
       code: 'invalid',

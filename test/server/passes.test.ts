@@ -1,11 +1,11 @@
-import { randomUUID } from 'node:crypto';
 import { expect } from 'vitest';
 import { courtPassSchema, passScopeSchema } from '@/core/schemas/account';
-import { generateSchedule } from '@/core/tournament/generate';
+import { mapFixtures } from '@/core/tournament/record';
+import { createWindow } from '@/core/tournament/timetable/windows';
 import { accepted, apiAt } from '@/test/support/api';
 import { foundClub } from '@/test/support/club';
 import { greetedSocket } from '@/test/support/syncSocket';
-import { granted, organize } from '@/test/support/tournaments';
+import { createRedrawEdit, editDraft, organize } from '@/test/support/tournaments';
 import { pushEvents, putRecord } from '@/test/support/uploads';
 import { startServer, test } from './fixtures';
 
@@ -51,7 +51,7 @@ test("nor the same court of the organizer's other tournament", async ({ server, 
 });
 
 test('nor a match of a discarded schedule', async ({ server, club }) => {
-  const redrawn = granted(generateSchedule(club.tournament, randomUUID()));
+  const redrawn = editDraft(club.tournament, createRedrawEdit(club.tournament));
   const discards = [club.onCourt1.record.id, club.onCourt2.record.id];
   await accepted(putRecord(club.api, 'tournaments', redrawn, 1, discards));
   expect(await attempts(server, club.pass.secret, club.onCourt1)).toEqual(REFUSED);
@@ -110,9 +110,16 @@ test('it gets a roster once that team is due on its court', async ({ club }) => 
 
 test('it follows fixtures that move between courts', async ({ server, club }) => {
   const { cursor } = await changesFor(club.pass);
-  const { schedule } = club.tournament;
-  const fixtures = schedule.fixtures.map((fixture) => ({ ...fixture, court: 3 - fixture.court }));
-  await editTournament(club, { schedule: { ...schedule, fixtures } });
+  const moved = mapFixtures(club.tournament, (fixture) => ({
+    ...fixture,
+    court: 3 - fixture.court,
+  }));
+  await accepted(
+    putRecord(club.api, 'tournaments', moved, 1, [
+      club.onCourt1.record.id,
+      club.onCourt2.record.id,
+    ]),
+  );
 
   expect((await changesFor(club.pass, cursor)).matches).toMatchObject([
     { record: club.onCourt2.record, version: 1 },
@@ -167,15 +174,16 @@ test("a pass expires two days after the tournament's last day, wherever that mov
   );
   expect((await club.api('PUT', `${passesPath(club)}/2`)).status).toBe(403);
 
-  await editTournament(club, { endDate: '2099-06-07' });
+  await editTournament(club, { windows: [...club.tournament.windows, createWindow('2099-06-07')] });
   expect((await club.pass.api('GET', '/pass')).status).toBe(200);
 });
 
 test('a pass has a valid expiry when a fixture is on the last valid day', async ({ club }) => {
-  const { schedule } = club.tournament;
   const time = '2999-12-31T23:00:00.000Z';
-  const fixtures = schedule.fixtures.map((fixture) => ({ ...fixture, time }));
-  await editTournament(club, { schedule: { ...schedule, fixtures } });
+  await editTournament(
+    club,
+    mapFixtures(club.tournament, (fixture) => ({ ...fixture, time })),
+  );
 
   expect(await accepted(club.pass.api('GET', '/pass'))).toEqual(
     expect.schemaMatching(passScopeSchema),

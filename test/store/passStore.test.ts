@@ -1,10 +1,7 @@
-import { randomUUID } from 'node:crypto';
 import { beforeEach, expect, test } from 'vitest';
-import { generateSchedule } from '@/core/tournament/generate';
-import { placeFixture } from '@/core/tournament/scheduleEdits';
 import { done, newTeam } from '@/test/support/device';
 import { apart, DEFAULTED, elapse, fakeWorld, firstMatchOn } from '@/test/support/fakeWorld';
-import { organize } from '@/test/support/tournaments';
+import { createRedrawEdit, organize } from '@/test/support/tournaments';
 
 let world, organizer, volunteer, tournament, fixture;
 
@@ -17,9 +14,13 @@ async function join(device, court) {
 
 const moveToCourt2 = () =>
   done(
-    organizer.tournaments.update(tournament.id, (now) =>
-      placeFixture(now, fixture.fixtureId, { court: 2 }),
-    ),
+    organizer.tournaments.dispatch(tournament.id, [
+      {
+        type: 'rescheduleFixture',
+        fixtureId: fixture.fixtureId,
+        slot: { courtId: tournament.courts[1].id, time: tournament.updatedAt },
+      },
+    ]),
   );
 
 beforeEach(async () => {
@@ -28,7 +29,7 @@ beforeEach(async () => {
   ({ tournament } = organize('singleElim', 4));
   fixture = firstMatchOn(tournament, 1);
   for (const { id, name } of tournament.teams) await organizer.teams.save({ ...newTeam(name), id });
-  await organizer.tournaments.save(tournament);
+  await organizer.tournaments.create(tournament);
 });
 
 test('a volunteer scores through a reload without a signal, and uploads later', async () => {
@@ -113,9 +114,7 @@ test("a match of a discarded schedule goes on as the volunteer's own", async () 
   await join(volunteer, 1);
   await volunteer.play(await volunteer.startMatch(fixture), 'AA');
   await elapse();
-  await done(
-    organizer.tournaments.update(tournament.id, (now) => generateSchedule(now, randomUUID())),
-  );
+  await done(organizer.tournaments.dispatch(tournament.id, [createRedrawEdit(tournament)]));
   await elapse();
   await volunteer.play(fixture.id, 'B');
   expect([volunteer.matchIds(), await volunteer.score(fixture.id)]).toEqual([[fixture.id], '2–1']);

@@ -26,7 +26,7 @@ beforeEach(async () => {
   world = fakeWorld();
   phone = await world.device();
   ({ tournament } = organize('singleElim', 4, { discipline: 'indoor' }));
-  await phone.tournaments.save(tournament);
+  await phone.tournaments.create(tournament);
   semifinalId = await finishNextFixture();
   await finishNextFixture();
   await elapse();

@@ -45,6 +45,7 @@ export async function foundClub(server: AnyServer) {
   const { api } = organizer;
   const desk = organize('singleElim', 4, {
     startDate: '2099-06-06',
+    dayCount: 1,
     options: { thirdPlace: false },
   });
   const { tournament } = desk;

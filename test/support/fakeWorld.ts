@@ -1,5 +1,6 @@
 import { onTestFinished, vi } from 'vitest';
-import { matchIdOf } from '@/core/tournament/ids';
+import { listFixtures } from '@/core/tournament/record';
+import { compareByTimeAndCourt } from '@/core/tournament/view/queries';
 import { openDevice } from './device';
 import { createFakeApi } from './fakeApi';
 import { createFakeServer } from './fakeServer';
@@ -10,8 +11,10 @@ export const DEFAULTED = { type: 'result', payload: { kind: 'default', loser: 'B
 
 /** What `matches.start` needs for the first fixture on a court. */
 export function firstMatchOn(tournament, court) {
-  const { id } = tournament.schedule.fixtures.find((fixture) => fixture.court === court);
-  return { id: matchIdOf(id), tournamentId: tournament.id, fixtureId: id };
+  const { id, matchId } = listFixtures(tournament)
+    .sort(compareByTimeAndCourt)
+    .find((fixture) => fixture.court === court);
+  return { id: matchId, tournamentId: tournament.id, fixtureId: id };
 }
 
 /** A fake server and devices that reach it, on a clock that moves only with `elapse`. */

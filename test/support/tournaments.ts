@@ -371,3 +371,17 @@ export const drawDraft = (draft: Tournament) =>
 
 export const organize = (...draft: Parameters<typeof createDraft>) =>
   drawDraft(createDraft(...draft));
+
+/** An edit that replaces every fixture of the first division, by turning a round-robin into a knockout or back. */
+export function createRedrawEdit(
+  { divisions }: Tournament,
+  discards: string[] = [],
+): TournamentEdit {
+  const { id, format } = requireValue(divisions[0], 'division');
+  return {
+    type: 'setFormat',
+    divisionId: id,
+    format: format === 'roundRobin' ? 'singleElim' : 'roundRobin',
+    discards,
+  };
+}

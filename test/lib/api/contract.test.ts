@@ -218,7 +218,8 @@ describe.each(Object.keys(SERVERS))('%s', (name) => {
 
   test('lets a pass score its own court until it is revoked', async () => {
     const tournament = await organizeAhead();
-    for (const { id, name } of tournament.teams) await ana.put('team', { ...newTeam(name), id }, 0);
+    for (const { id, name } of tournament.divisions[0].teams)
+      await ana.put('team', { ...newTeam(name), id }, 0);
     const elsewhere = await begin(ana, { ...firstMatchOn(tournament, 2), referee: 'Ana' });
     const { secret, ...scope } = await ana.makePass(tournament.id, 1);
     expect(await ana.passes(tournament.id)).toEqual([await ana.makePass(tournament.id, 1)]);

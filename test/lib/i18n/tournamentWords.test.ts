@@ -3,8 +3,8 @@ import { getCourtName } from '@/lib/i18n/tournamentWords';
 import { translatorFor } from '@/lib/i18n/translate';
 
 const COURTS = [
-  { id: 1, name: 'Centre' },
-  { id: 2, name: '' },
+  { number: 1, name: 'Centre' },
+  { number: 2, name: '' },
 ];
 
 test.each([
@@ -12,6 +12,6 @@ test.each([
   ['an unnamed court', 2, 'Court 2'],
   ['a removed court', 3, ''],
   ['no court', null, ''],
-])('getCourtName handles %s', (_, courtId, expected) => {
-  expect(getCourtName(translatorFor('en'), COURTS, courtId)).toBe(expected);
+])('getCourtName handles %s', (_, courtNumber, expected) => {
+  expect(getCourtName(translatorFor('en'), COURTS, courtNumber)).toBe(expected);
 });

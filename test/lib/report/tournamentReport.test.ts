@@ -34,7 +34,7 @@ it('prints the final ranking, and heats as ranked lists', async () => {
 it('cuts a bracket larger than a page into tiles that hold every match once', async () => {
   const { text } = await printer.print(reportOf(organize('doubleElim', 64)));
   const drawn = [...text.matchAll(/Match (\d+)/g)].map(([, number]) => Number(number));
-  expect(drawn.sort((a, b) => a - b)).toEqual(range(126).map((index) => index + 1));
+  expect(drawn.sort((a, b) => a - b)).toEqual(range(127).map((index) => index + 1));
 });
 
 it('carries the public QR code only while there is a link', async () => {

@@ -18,7 +18,7 @@ test('what the first release stored still opens, with its queue', async () => {
     'default',
     2,
   ]);
-  expect(phone.tournament(tournamentId).schedule.fixtures).toHaveLength(3);
+  expect(phone.tournament(tournamentId).divisions[0].stages[0].fixtures).toHaveLength(3);
   expect([...phone.teams.state.getState().own.values()]).toMatchObject([
     { record: { name: 'Harbour United' } },
   ]);

@@ -1,9 +1,7 @@
-import { randomUUID } from 'node:crypto';
 import { beforeEach, expect, test } from 'vitest';
-import { generateSchedule } from '@/core/tournament/generate';
 import { done, newTeam } from '@/test/support/device';
 import { apart, elapse, fakeWorld, firstMatchOn } from '@/test/support/fakeWorld';
-import { organize } from '@/test/support/tournaments';
+import { createRedrawEdit, organize } from '@/test/support/tournaments';
 
 let phone, tablet, id;
 
@@ -52,7 +50,7 @@ test('unsent events outlive a deletion as a match of their own, undos and all', 
 test('a tournament takes its matches with it, but for those with unsent events', async () => {
   const { tournament } = organize('roundRobin', 6, { courts: 3 });
   await done(phone.matches.remove(id));
-  await phone.tournaments.save(tournament);
+  await phone.tournaments.create(tournament);
   const [synced, continued] = [
     await phone.startMatch(firstMatchOn(tournament, 1)),
     await phone.startMatch(firstMatchOn(tournament, 2)),
@@ -79,13 +77,11 @@ test('a match that the server will not delete comes back', async () => {
 
 test("a discarded schedule's match stays deleted when the new schedule is slow to go up", async () => {
   const { tournament } = organize('roundRobin', 4);
-  await phone.tournaments.save(tournament);
+  await phone.tournaments.create(tournament);
   const played = await phone.startMatch(firstMatchOn(tournament, 1));
   await elapse();
   await apart([phone], async () => {
-    await done(
-      phone.tournaments.update(tournament.id, (now) => generateSchedule(now, randomUUID())),
-    );
+    await done(phone.tournaments.dispatch(tournament.id, [createRedrawEdit(tournament, [played])]));
     await done(phone.matches.remove(played));
     phone.api.mishap = (call) => call === 'put' && 'lost';
   });

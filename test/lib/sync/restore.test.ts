@@ -1,10 +1,8 @@
-import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, expect, test } from 'vitest';
-import { generateSchedule } from '@/core/tournament/generate';
 import { done, newTeam } from '@/test/support/device';
 import { PAGE_SIZE } from '@/test/support/fakeAccount';
 import { apart, elapse, fakeWorld, firstMatchOn } from '@/test/support/fakeWorld';
-import { organize } from '@/test/support/tournaments';
+import { createRedrawEdit, organize } from '@/test/support/tournaments';
 
 let world, phone, team, tournament, matchId, restoreBackup;
 
@@ -31,7 +29,7 @@ beforeEach(async () => {
   team = newTeam();
   ({ tournament } = organize('roundRobin', 4));
   await phone.teams.save(team);
-  await phone.tournaments.save(tournament);
+  await phone.tournaments.create(tournament);
   matchId = await phone.startMatch();
   await elapse();
   restoreBackup = world.server.backUp('ana');
@@ -60,12 +58,12 @@ test('the sync phase returns to synced after a restore', async () => {
 });
 
 test('a schedule generated after the backup replaces the restored one', async () => {
-  const { schedule } = await done(
-    phone.tournaments.update(tournament.id, (current) => generateSchedule(current, randomUUID())),
+  const { divisions } = await done(
+    phone.tournaments.dispatch(tournament.id, [createRedrawEdit(tournament)]),
   );
   await elapse();
   await apart([phone], restoreBackup);
-  expect(world.ask('changes', 0).tournaments[0].record.schedule.id).toBe(schedule.id);
+  expect(world.ask('changes', 0).tournaments[0].record.divisions).toEqual(divisions);
 });
 
 test('a player removed after the backup stays removed', async () => {
@@ -236,7 +234,7 @@ describe('a volunteer', () => {
     await joinCourt(1);
     restoreBackup = world.server.backUp('ana');
     const regenerated = await done(
-      phone.tournaments.update(tournament.id, (current) => generateSchedule(current, randomUUID())),
+      phone.tournaments.dispatch(tournament.id, [createRedrawEdit(tournament)]),
     );
     await elapse();
     phone.setOnline(false);

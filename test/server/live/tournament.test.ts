@@ -1,6 +1,6 @@
 import { afterAll, beforeAll, expect, onTestFinished, test, vi } from 'vitest';
 import { range } from '@/core/tournament/lists';
-import { shiftUnplayed } from '@/core/tournament/scheduleEdits';
+import { listFixtures, mapFixtures } from '@/core/tournament/record';
 import { apiAt } from '@/test/support/api';
 import { publishTournament, startFixture } from '@/test/support/published';
 import { startTestServer } from '@/test/support/server';
@@ -37,12 +37,12 @@ test('a patch reproduces a schedule whose order of play is reversed', async () =
   const slug = await publishTournament(api, tournament);
   const spectator = await connectSpectator(server.url, slug);
 
-  const fixtures = tournament.schedule.fixtures.map((fixture, index, allFixtures) => {
-    const { time, court } = allFixtures.at(-1 - index);
+  const fixtures = listFixtures(tournament);
+  const reversed = mapFixtures(tournament, (fixture) => {
+    const { time, court } = fixtures.at(-1 - fixtures.indexOf(fixture));
     return { ...fixture, time, court };
   });
-  const schedule = { ...tournament.schedule, fixtures };
-  await putRecord(api, 'tournaments', { ...tournament, schedule }, 1);
+  await putRecord(api, 'tournaments', reversed, 1);
 
   await soon(() => spectator.messages.at(-1)).toHaveProperty('patch');
   expect(spectator.details).toEqual((await get(`/live/${slug}`)).body.details);
@@ -89,10 +89,8 @@ test('a court’s feed goes on to its next match, and follows a late schedule', 
   await startFixture(api, desk.tournament, desk.match(2));
   await soon(shown).toEqual([2, 3, 'playing']);
 
-  await putRecord(api, 'tournaments', shiftUnplayed(desk.tournament, desk.view, 15), 1);
-  await soon(() => Date.parse(court.details.next.time) - Date.parse(desk.match(3).time)).toBe(
-    15 * 60_000,
-  );
+  await putRecord(api, 'tournaments', desk.win('T1').begin(2).runLate(15).tournament, 1);
+  await soon(() => court.details.next.time).toBe(desk.toInstant('10:55'));
 });
 
 test('a crowd that opens, polls and connects together costs no more queries than one spectator', async () => {
