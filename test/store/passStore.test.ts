@@ -28,7 +28,8 @@ beforeEach(async () => {
   [organizer, volunteer] = [await world.device(), await world.device(null)];
   ({ tournament } = organize('singleElim', 4));
   fixture = firstMatchOn(tournament, 1);
-  for (const { id, name } of tournament.teams) await organizer.teams.save({ ...newTeam(name), id });
+  for (const { id, name } of tournament.divisions[0].teams)
+    await organizer.teams.save({ ...newTeam(name), id });
   await organizer.tournaments.create(tournament);
 });
 

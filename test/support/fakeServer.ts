@@ -76,7 +76,7 @@ export function createFakeServer() {
       },
       makePass(tournamentId, court) {
         const { courts } = owner.find('tournament', tournamentId).record;
-        if (!courts.some(({ id }) => id === court)) refuse('notFound');
+        if (!courts.some(({ number }) => number === court)) refuse('notFound');
         const made = passes(tournamentId).find((other) => other.court === court);
         const pass = made ?? { tournamentId, court, expiresAt: NEVER, secret: randomUUID() };
         callers.set(pass.secret, { owner, pass });

@@ -27,7 +27,10 @@ test('a point sends that match’s update and nothing else', async () => {
     {
       type: 'state',
       state: null,
-      patch: [{ op: 'replace', path: '/fixtures/2/score/sets/0/0', value: 1 }],
+      patch: [
+        { op: 'replace', path: '/fixtures/2/score/lastEventAt', value: expect.any(String) },
+        { op: 'replace', path: '/fixtures/2/score/sets/0/0', value: 1 },
+      ],
     },
   ]);
 });
@@ -57,7 +60,7 @@ test('results flow on to the final ranking, on another server too', async () => 
   const poll = async () => (await get(`/live/${slug}`)).body.details;
 
   let scorer;
-  for (let details = await poll(); !details.ranking; details = await poll()) {
+  for (let details = await poll(); !details.divisions[0].ranking; details = await poll()) {
     scorer = await startFixture(
       api,
       tournament,
@@ -66,10 +69,10 @@ test('results flow on to the final ranking, on another server too', async () => 
     await scorer.send((table) => table.winSets('BB'));
   }
   await soon(() => spectator.details).toEqual(await poll());
-  expect(spectator.details.ranking).toHaveLength(6);
+  expect(spectator.details.divisions[0].ranking).toHaveLength(6);
 
   await scorer.send((table) => table.undo());
-  await soon(() => spectator.details.ranking).toBeNull();
+  await soon(() => spectator.details.divisions[0].ranking).toBeNull();
 });
 
 test('a court’s feed goes on to its next match, and follows a late schedule', async () => {
