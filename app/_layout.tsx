@@ -6,7 +6,7 @@ import { enableScreens } from 'react-native-screens';
 import { AppStack } from '@/components/shell/AppStack';
 import { RootCrashScreen } from '@/components/shell/CrashScreen';
 import { Preferences } from '@/components/shell/Preferences';
-import { Loading } from '@/components/ui';
+import { DoubleTapGuard, Loading } from '@/components/ui';
 import { requestPersistentStorage } from '@/lib/browserStorage';
 import { keepAppForOffline } from '@/lib/offlineReload';
 import { useTypefaces } from '@/lib/theme/useTypefaces';
@@ -36,6 +36,7 @@ export default function RootLayout() {
           {settingsRead && typefacesLoaded ? <AppStack /> : <Loading />}
         </StoresProvider>
       </Preferences>
+      <DoubleTapGuard />
     </GestureHandlerRootView>
   );
 }

@@ -11,6 +11,8 @@ export const THEMES = ['system', 'light', 'dark'] as const;
 const settingsSchema = z.object({
   language: z.enum(LANGUAGE_CHOICES),
   theme: z.enum(THEMES),
+  /** Conflict choices of this device that were overruled, and that the scorer has given up. */
+  dismissedChoiceIds: z.array(z.string()).optional(),
 });
 
 export type Settings = z.infer<typeof settingsSchema>;

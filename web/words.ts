@@ -11,14 +11,17 @@ import {
 import type { Translate } from '@/lib/i18n/translate';
 import { teamsFrom } from './board';
 
-/** The current set of `board` ("Set 3"), or its ending. */
-export function getPhaseText(t: Translate, board: Board): string {
+function getSetOrEndingText(t: Translate, board: Board): string {
   if (board.kind === 'heat')
     return board.endedAt ? t('result.title') : t('heat.target', { count: board.target });
   const { ending, set } = board;
   if (!ending) return t('stats.set', { set });
   return isRegularEnding(ending) ? t('result.title') : t(`ending.${ending}`);
 }
+
+/** The current set of `board` ("Set 3") or its ending, with a mark during a conflict. */
+export const getPhaseText = (t: Translate, board: Board) =>
+  dotted(getSetOrEndingText(t, board), board.inConflict && t('spectator.lastAgreed'));
 
 /** "Dunes 18–16 Breakers": the points while it is played, and the sets at the end. */
 export function scoreLine(board: Board): string {

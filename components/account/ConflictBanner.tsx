@@ -1,30 +1,28 @@
 import { useState } from 'react';
 import { Button, Icon } from '@/components/ui';
-import { openConflict } from '@/core/log/conflict';
 import type { MatchLog } from '@/core/schemas/event';
 import { useWords } from '@/lib/i18n/useWords';
 import { ConflictSheet } from './ConflictSheet';
+import { useConflictNotice } from './useConflictNotice';
 
 /** One line, since the scoreboard has no more to spare. Nothing without a conflict. */
 export function ConflictBanner({ id, log }: { id: string; log: MatchLog }) {
   const { t } = useWords();
   const [open, setOpen] = useState(false);
-  const conflict = openConflict(log);
-  if (!conflict && open) setOpen(false);
-  if (!conflict) return null;
+  const notice = useConflictNotice(log);
+  if (!notice && open) setOpen(false);
+  if (!notice) return null;
   return (
     <>
       <Button
         variant="danger"
         icon="git-compare-outline"
-        label={t('conflict.banner')}
+        label={t(notice.acceptOverrule ? 'conflict.overruled' : 'conflict.banner')}
         onPress={() => setOpen(true)}
       >
         <Icon name="chevron-forward" size={18} tone="live" />
       </Button>
-      {open && (
-        <ConflictSheet id={id} log={log} conflict={conflict} onClose={() => setOpen(false)} />
-      )}
+      {open && <ConflictSheet id={id} log={log} {...notice} onClose={() => setOpen(false)} />}
     </>
   );
 }

@@ -1,17 +1,19 @@
 import { usePress } from '@/components/match/usePress';
-import { Button, Card, SectionTitle, Sheet, Text } from '@/components/ui';
-import { settleConflict, type Conflict } from '@/core/log/conflict';
+import { Button, Card, Divider, SectionTitle, Sheet, Text } from '@/components/ui';
+import { getAgreedLog } from '@/core/log/agreedLog';
 import { previewLog } from '@/core/log/applyAction';
-import { summarize } from '@/core/log/summary';
+import { settleConflict } from '@/core/log/conflict';
 import type { MatchLog } from '@/core/schemas/event';
 import { useWords } from '@/lib/i18n/useWords';
 import { useDevice } from '@/store/useDevice';
+import { ConflictScore } from './ConflictScore';
 import { RecordedActions } from './RecordedActions';
+import type { ConflictNotice } from './useConflictNotice';
 
-type Props = { id: string; log: MatchLog; conflict: Conflict; onClose: () => void };
+type Props = ConflictNotice & { id: string; log: MatchLog; onClose: () => void };
 
 /** What each device recorded, and the score that each choice leads to. */
-export function ConflictSheet({ id, log, conflict, onClose }: Props) {
+export function ConflictSheet({ id, log, conflict, acceptOverrule, onClose }: Props) {
   const { t } = useWords();
   const press = usePress(id);
   const thisDevice = useDevice().deviceId;
@@ -31,15 +33,15 @@ export function ConflictSheet({ id, log, conflict, onClose }: Props) {
     };
   }
 
-  function choiceButton(label: string, kept: string[]) {
-    const choice = settleConflict(conflict, kept);
+  function renderChoice(label: string, keptDeviceIds: string[]) {
+    const choice = settleConflict(conflict, keptDeviceIds);
     const after = previewLog(log, choice);
     return (
-      <Button label={label} onPress={() => press(choice)}>
-        <Text variant="score" tone="accent">
-          {after.ok && summarize(after.value)?.sets.at(-1)?.join('–')}
-        </Text>
-      </Button>
+      <>
+        <Divider />
+        {after.ok && <ConflictScore log={after.value} />}
+        <Button label={label} onPress={() => press(choice)} />
+      </>
     );
   }
 
@@ -47,20 +49,33 @@ export function ConflictSheet({ id, log, conflict, onClose }: Props) {
     <Sheet
       open
       onClose={onClose}
-      title={t('conflict.banner')}
-      footer={choiceButton(t('conflict.keepBoth'), deviceIds)}
+      title={t(acceptOverrule ? 'conflict.overruled' : 'conflict.banner')}
+      footer={
+        acceptOverrule && (
+          <Button variant="primary" label={t('conflict.accept')} onPress={acceptOverrule} />
+        )
+      }
     >
-      <Text tone="muted">{t('conflict.explanation')}</Text>
+      <Text tone="muted">
+        {t(acceptOverrule ? 'conflict.overruledExplanation' : 'conflict.explanation')}
+      </Text>
+      <SectionTitle title={t(acceptOverrule ? 'conflict.currentScore' : 'spectator.lastAgreed')} />
+      <ConflictScore log={getAgreedLog(log)} />
       {devices.map(({ deviceId, events }, index) => {
         const { name, keep } = wordsFor(deviceId, index + 1);
         return (
-          <Card key={deviceId}>
+          <Card key={deviceId} role="group" aria-label={name}>
             <SectionTitle title={name} />
             <RecordedActions log={log} events={events} />
-            {choiceButton(keep, [deviceId])}
+            {renderChoice(keep, [deviceId])}
           </Card>
         );
       })}
+      <Card role="group" aria-label={t('conflict.bothDevices')}>
+        <SectionTitle title={t('conflict.bothDevices')} />
+        <Text tone="muted">{t('conflict.bothHint')}</Text>
+        {renderChoice(t('conflict.keepBoth'), deviceIds)}
+      </Card>
     </Sheet>
   );
 }

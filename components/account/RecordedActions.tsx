@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { Button, Column, Row, Text } from '@/components/ui';
+import { getDeviceTime } from '@/core/log/matchTime';
 import { replay } from '@/core/match/replay';
 import type { MatchLog } from '@/core/schemas/event';
 import { eventText, eventTypeText } from '@/lib/i18n/eventWords';
@@ -26,7 +27,7 @@ export function RecordedActions({ log, events }: { log: MatchLog; events: MatchL
               {teams ? eventText(t, teams, event) : eventTypeText(t, event)}
             </Text>
             <Text variant="caption" tone="muted" tabular>
-              {formatTime(language, event.createdAt)}
+              {formatTime(language, getDeviceTime(event))}
             </Text>
           </Row>
         ))}

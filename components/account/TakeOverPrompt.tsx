@@ -37,7 +37,7 @@ export function TakeOverPrompt({ log }: { log: MatchLog }) {
     <Sheet open onBack={goBack} title={t('takeOver.title')} footer={footer}>
       <ScoreCard summary={summary} />
       <Text tone="muted">
-        {t('takeOver.message', { time: formatTime(language, last.createdAt) })}
+        {t('takeOver.message', { time: formatTime(language, summary.lastEventAt) })}
       </Text>
     </Sheet>
   );

@@ -41,13 +41,13 @@ export function UndoButton({ log, onPress, lockedReason, grow, pressOnTouchEnd }
   const { t, language } = useWords();
   const palette = usePalette();
   const isNarrow = useIsNarrow();
+  const played = findMatchOrHeat(log);
   const undo = nextUndo(log);
   const action = undo.ok ? actionText(t, log, undo.value.target) : null;
   const available = undo.ok ? undo.value.available : 0;
   const counted = `${t('eventType.undo')} (${available})`;
 
   async function confirmAndUndo() {
-    const played = findMatchOrHeat(log);
     if (!action || !played?.endedAt || !isLateChange(played, Date.now())) return onPress();
     const isConfirmed = await confirm({
       title: t('match.lateUndo.title'),
@@ -64,6 +64,7 @@ export function UndoButton({ log, onPress, lockedReason, grow, pressOnTouchEnd }
 
   return (
     <Touchable
+      repeatable={!played?.endedAt}
       pressOnTouchEnd={pressOnTouchEnd}
       aria-label={action ? `${counted}: ${action}` : counted}
       disabledReason={lockedReason ?? (!undo.ok && getViolationText(t, undo.error))}

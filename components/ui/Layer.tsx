@@ -2,6 +2,7 @@ import { useEffect, useId, type ReactNode } from 'react';
 import { Keyboard, Modal, Platform, Pressable, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SCRIM } from '@/constants/colours';
+import { DoubleTapGuard } from './DoubleTapGuard';
 import { LayerBelow, useTurn } from './useTurn';
 
 type Props = {
@@ -33,6 +34,7 @@ export function Scrim({ onClose, children }: Pick<Props, 'onClose' | 'children'>
         style={StyleSheet.absoluteFill}
       />
       {children}
+      <DoubleTapGuard />
     </GestureHandlerRootView>
   );
 }

@@ -30,6 +30,7 @@ export function NumberField({ value, onChange, stepper, style, ...field }: Numbe
     return (
       <IconButton
         filled
+        repeatable
         icon={sign > 0 ? 'add' : 'remove'}
         label={t(sign > 0 ? 'field.increase' : 'field.decrease', { name: field.label })}
         disabledReason={

@@ -3,13 +3,15 @@ import { StyleSheet } from 'react-native';
 import { SPACE } from '@/constants/layout';
 import { getMainScore, type Scores } from '@/core/log/mainScore';
 import type { MatchSummary } from '@/core/schemas/match';
+import { useWords } from '@/lib/i18n/useWords';
+import { Badge } from './Badge';
 import { Card } from './Card';
 import { Row } from './Row';
 import { TeamLine } from './TeamLine';
 import { Text } from './Text';
 import type { TouchableProps } from './Touchable';
 
-type RankedScores = Scores & Pick<MatchSummary, 'ranking'>;
+type RankedScores = Scores & Pick<MatchSummary, 'ranking'> & { inConflict?: boolean };
 
 type Props = Pick<TouchableProps, 'onPress'> & {
   /** Once there is one, it gives the teams and their score. */
@@ -36,8 +38,21 @@ export function ScoreCard({ summary, sides = [], header, children, ...rest }: Pr
           </TeamLine>
         );
       })}
+      {summary?.inConflict && <ConflictMark />}
       {children}
     </Card>
+  );
+}
+
+function ConflictMark() {
+  const { t } = useWords();
+  return (
+    <Row wrap>
+      <Badge icon="git-compare-outline" tone="live" label={t('conflict.banner')} />
+      <Text variant="caption" tone="muted">
+        {t('spectator.lastAgreed')}
+      </Text>
+    </Row>
   );
 }
 

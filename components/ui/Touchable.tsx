@@ -4,11 +4,13 @@ import {
   Pressable,
   StyleSheet,
   View,
+  type GestureResponderEvent,
   type PressableProps,
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
 import { TOUCH } from '@/constants/layout';
+import { getTap, guardTap, isSecondTap } from './DoubleTapGuard';
 import { toast } from './overlays';
 import { getWebPressProps } from './webPressProps';
 
@@ -16,6 +18,8 @@ export type TouchableProps = Omit<PressableProps, 'style' | 'disabled' | 'onPres
   onPress?: () => unknown;
   /** Disables the control. A tap on it then shows this text in a toast. */
   disabledReason?: string | false | null;
+  /** Counts every one of several quick taps. Otherwise a double tap counts once. */
+  repeatable?: boolean;
   /** On the web, calls `onPress` on `touchend`, before `click`. Not for a control that can scroll. */
   pressOnTouchEnd?: boolean;
   style?: StyleProp<ViewStyle>;
@@ -28,13 +32,22 @@ export function Touchable(props: TouchableProps) {
     onPress,
     disabledReason,
     pressOnTouchEnd,
+    repeatable = pressOnTouchEnd,
     role = 'button',
     style,
     children,
     ...rest
   } = props;
   const isDisabled = !!disabledReason;
-  const handlePress = () => (disabledReason ? toast(disabledReason) : onPress?.());
+
+  function handlePress(event?: GestureResponderEvent) {
+    const tap = getTap(event);
+    if (tap && isSecondTap(tap)) return;
+    if (disabledReason) return toast(disabledReason);
+    if (tap && !repeatable) guardTap(tap);
+    onPress?.();
+  }
+
   const platformProps =
     Platform.OS === 'web'
       ? getWebPressProps({ role, isDisabled, pressOnTouchEnd, handlePress })

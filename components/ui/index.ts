@@ -8,6 +8,7 @@ export { ChoiceList, type Option } from './ChoiceList';
 export { ChoiceSheet } from './ChoiceSheet';
 export { ColourPicker } from './ColourPicker';
 export { DateTimeField } from './DateTimeField';
+export { DOUBLE_TAP_MS, DoubleTapGuard } from './DoubleTapGuard';
 export { EmptyState } from './EmptyState';
 export { Field, FieldError } from './Field';
 export { FittedTitle } from './FittedTitle';

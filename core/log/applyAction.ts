@@ -7,7 +7,8 @@ import { isEdit, type Edit } from '@/core/schemas/correction';
 import type { MatchEvent, MatchLog } from '@/core/schemas/event';
 import type { Approval } from '@/core/schemas/scoreSheet';
 import { createApprovalPayload } from '@/core/scoreSheet/approvals';
-import { findClosingSignature, isApproval } from './closure';
+import { findClosingSignature, isApproval, listContestableEvents } from './closure';
+import { openConflict } from './conflict';
 import { isLateChange } from './lateChange';
 import { appendEvent, isLogCorrection, PREVIEW_STAMP, type Stamp } from './log';
 import { nextUndo } from './undo';
@@ -63,7 +64,10 @@ function getContextFields(log: MatchLog, now: number): Payload {
   const played = findMatchOrHeat(log);
   const ending = played?.state.ending;
   const isLate = played && (ending === 'played' || ending === 'draw') && isLateChange(played, now);
-  return { ...(isLate && { originalEnd: played.endedAt }) };
+  return {
+    ...(isLate && { originalEnd: played.endedAt }),
+    ...(openConflict(log) && { seenCount: listContestableEvents(log).length }),
+  };
 }
 
 /** Appends `action` to the log of a match or a heat, if the rules allow it. */

@@ -1,3 +1,4 @@
+import { instantSchema } from '@/core/schemas/common';
 import type { MatchEvent, MatchLog } from '@/core/schemas/event';
 
 // A match keeps the clock with which it started, and `createdAt` is in that "match time". When a
@@ -36,8 +37,12 @@ export function getClockOffset({ payload: { clockOffset } }: MatchEvent): number
 }
 
 /** Returns the instant that the device's own clock showed when it wrote `event`. */
-export const getDeviceTime = (event: MatchEvent): string =>
-  new Date(Date.parse(event.createdAt) - getClockOffset(event)).toISOString();
+export function getDeviceTime(event: MatchEvent): string {
+  const clockOffset = getClockOffset(event);
+  if (clockOffset === 0) return event.createdAt;
+  const deviceTime = new Date(Date.parse(event.createdAt) - clockOffset).toISOString();
+  return instantSchema.safeParse(deviceTime).data ?? event.createdAt;
+}
 
 /** `jumpMs` is the time that the monotonic clock did not measure. A positive one can also be sleep. */
 function isClockChange(jumpMs: number): boolean {

@@ -6,7 +6,9 @@ import { setScores } from '@/core/match/state';
 import type { MatchLog } from '@/core/schemas/event';
 import type { MatchSummary } from '@/core/schemas/match';
 import { findClosingSignature } from './closure';
+import { getAgreedLog } from './agreedLog';
 import { openConflict } from './conflict';
+import { getDeviceTime } from './matchTime';
 
 type Outcome = Omit<
   MatchSummary,
@@ -49,27 +51,31 @@ const heatOutcome = ({ state, startedAt, endedAt }: Heat): Outcome => ({
   endedAt,
 });
 
-function outcomeOf(log: MatchLog): Outcome | null {
+function getOutcome(log: MatchLog, inConflict: boolean): Outcome | null {
   if (isHeat(log)) {
     const { heat } = replayHeat(log);
     return heat && heatOutcome(heat);
   }
   const { match } = replay(log);
-  return match && !isBareStart(match.history) ? matchOutcome(match) : null;
+  return match && (inConflict || !isBareStart(match.history)) ? matchOutcome(match) : null;
 }
 
-/** Null before the start, after a reset, and once a result with no play is undone. */
+/**
+ * Null before the start, after a reset, and once a result with no play is undone. During a conflict
+ * it gives the last agreed score.
+ */
 export function summarize(log: MatchLog): MatchSummary | null {
-  const outcome = outcomeOf(log);
+  const inConflict = openConflict(log) !== null;
+  const outcome = getOutcome(getAgreedLog(log), inConflict);
   const last = log.at(-1);
   if (!outcome || !last) return null;
   const statusWhenOver = outcome.ranking || outcome.ending === 'draw' ? 'finished' : 'abandoned';
   return {
     ...outcome,
     status: outcome.ending ? statusWhenOver : 'live',
-    inConflict: openConflict(log) !== null,
     ...(findClosingSignature(log) && { isClosed: true }),
-    lastEventAt: last.createdAt,
+    inConflict,
+    lastEventAt: getDeviceTime(last),
     lastDeviceId: last.deviceId,
     eventCount: log.length,
   };

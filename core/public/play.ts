@@ -1,5 +1,6 @@
 import { heatRanking } from '@/core/heat/heat';
 import { isHeat, replayHeat, type Heat } from '@/core/heat/replay';
+import { getAgreedLog } from '@/core/log/agreedLog';
 import { getClock } from '@/core/match/clock';
 import { placesOf, serverOf } from '@/core/match/court';
 import { currentPause, pointAtStake, type Pause } from '@/core/match/prompts';
@@ -94,8 +95,7 @@ function heatBoard({ state, endedAt }: Heat, serverTime: ServerTime): HeatBoard 
   };
 }
 
-/** The log of a match or a heat as spectators may see it. */
-export function publicPlay(log: MatchLog, showNames: boolean, serverTime: ServerTime): Play {
+function createPlay(log: MatchLog, showNames: boolean, serverTime: ServerTime): Play {
   if (isHeat(log)) {
     const { heat } = replayHeat(log);
     return { ...NO_PLAY, board: heat && heatBoard(heat, serverTime) };
@@ -107,4 +107,12 @@ export function publicPlay(log: MatchLog, showNames: boolean, serverTime: Server
     history: toPublicHistory(match.history),
     statistics: toPublicStatistics(statisticsOf(match), showNames),
   };
+}
+
+/** The log of a match or a heat as spectators may see it. */
+export function publicPlay(log: MatchLog, showNames: boolean, serverTime: ServerTime): Play {
+  const agreedLog = getAgreedLog(log);
+  const play = createPlay(agreedLog, showNames, serverTime);
+  if (agreedLog === log || !play.board) return play;
+  return { ...play, board: { ...play.board, inConflict: true } };
 }

@@ -44,7 +44,10 @@ export interface HeatBoard {
   endedAt: number | null;
 }
 
-export type Board = MatchBoard | HeatBoard;
+export type Board = (MatchBoard | HeatBoard) & {
+  /** Two devices scored apart, and the board shows the last score that they agree on. */
+  inConflict?: true;
+};
 
 export type HistoryLine = Pick<HistoryEntry, 'set' | 'action' | 'mark' | 'score' | 'effects'>;
 

@@ -1,6 +1,7 @@
 import { dequal } from 'dequal';
 import type { MatchCommand } from '@/core/commands/match';
 import { isStart } from '@/core/log/log';
+import { getDeviceTime } from '@/core/log/matchTime';
 import { summarize } from '@/core/log/summary';
 import type { MatchLog } from '@/core/schemas/event';
 import type { MatchRecord, MatchSummary } from '@/core/schemas/match';
@@ -28,7 +29,8 @@ const standingOf = ({ summary }: StoredMatch) =>
 export function fullerSummary(theirs: MatchSummary | null, events: MatchLog) {
   if (!theirs) return summarize(events);
   const endedElsewhere =
-    theirs.status !== 'live' && !events.some(({ createdAt }) => createdAt === theirs.lastEventAt);
+    theirs.status !== 'live' &&
+    !events.some((event) => getDeviceTime(event) === theirs.lastEventAt);
   return endedElsewhere || theirs.eventCount > events.length ? theirs : summarize(events);
 }
 

@@ -2,6 +2,7 @@ import { parseArgs } from 'node:util';
 import { chromium } from '@playwright/test';
 import { chromiumPath } from '@/test/support/chromium';
 import { createTestDatabase } from '@/test/support/database';
+import { CORRECTION_CHECKS } from './faults/corrections';
 import { INPUT_CHECKS } from './faults/input';
 import { KILL_CHECKS } from './faults/kills';
 import { LIMIT_CHECKS } from './faults/limits';
@@ -16,6 +17,7 @@ const CHECKS = {
   ...STORAGE_CHECKS,
   ...OUTAGE_CHECKS,
   ...INPUT_CHECKS,
+  ...CORRECTION_CHECKS,
   ...LIMIT_CHECKS,
   ...MEMORY_CHECKS,
 };

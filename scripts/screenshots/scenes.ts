@@ -108,7 +108,11 @@ export const VISITS: Visit[] = [
     player: [CLOSE, tap('match.inPosition', { position: 'VI', who: '' })],
     liberos: ['match.libero.manage'],
     history: [CLOSE, 'match.history.title'],
-    'correct-rally': [tapNamed(() => '18–16')],
+    'correct-entry': [tapNamed(() => '18–16')],
+    'correct-remove': ['match.entry.remove'],
+    'correct-insert': [BACK, 'match.entry.insert'],
+    'correct-substitution': ['eventType.substitution'],
+    'correct-sanction': ['eventType.sanction', 'person.coach'],
   }),
   visit('organizer', ({ cup }) => `/app/match/${cup.live.matchId}`, {
     'match-menu': [MORE],

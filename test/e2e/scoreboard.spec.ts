@@ -98,6 +98,7 @@ test('acceptance 6: a third timeout is disabled, says why, and adds no event', a
   await board.timeout('A');
   await expect(board.timeoutButton('A')).toBeDisabled();
 
+  await board.timeoutButton('A').hover();
   await board.timeoutButton('A').click({ force: true });
   await expect(page.getByText('No timeouts are left in this set.')).toBeVisible();
   await expect(board.undoButton).toHaveAccessibleName('Undo (2): Timeout, Team A');

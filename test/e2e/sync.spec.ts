@@ -92,7 +92,10 @@ for (const [choice, score] of [
       /this device.*Point, Team A.*the other device.*Point, Team B/i,
     );
     await expectAccessible(phone.page);
-    await button(phone.page, `${choice} ${score.join('–')}`).click();
+    await expect(phone.page.getByRole('group').filter({ has: phone.button(choice) })).toContainText(
+      `Team A${score[0]}Team B${score[1]}`,
+    );
+    await button(phone.page, choice).click();
     for (const device of both) {
       await expect(device.button('Scored on two devices')).toBeHidden();
       await device.expectScore(...score);

@@ -116,6 +116,7 @@
   min-width: 3.2em;
   font-variant-numeric: tabular-nums;
 }
+.history [data-mark='cancelled'],
 .history [data-mark='struck'] {
   color: var(--muted);
   text-decoration: line-through;

@@ -1,5 +1,5 @@
 import { Button, List, SectionTitle, Sheet } from '@/components/ui';
-import { hasPlayedSet } from '@/core/match/corrections/edits';
+import { canCorrectHistory } from '@/core/match/corrections/edits';
 import { pairingText } from '@/lib/i18n/text';
 import { useWords } from '@/lib/i18n/useWords';
 import { leftToRight } from '../board/shown';
@@ -17,7 +17,7 @@ export function HistorySheet({ id, match, press, open, close }: Desk) {
   const { t } = useWords();
   const lockedReason = useResultLock(id);
   const { state, log } = match;
-  const openEntry = hasPlayedSet(match) ? open : undefined;
+  const openEntry = canCorrectHistory(match) ? open : undefined;
 
   function renderItem({ item }: { item: HistoryItem }) {
     if (item.kind === 'set') return <SectionTitle title={t('stats.set', { set: item.set })} />;

@@ -6,7 +6,6 @@ import type { Sanction } from '@/core/schemas/playAction';
 import { namedPerson } from '@/lib/i18n/playerWords';
 import { dotted } from '@/lib/i18n/text';
 import { useWords } from '@/lib/i18n/useWords';
-import { TapShield } from '../board/TapShield';
 import type { Desk } from '../desk';
 import { ButtonPair } from './ButtonPair';
 import { finish } from './finish';
@@ -70,7 +69,6 @@ export function SanctionSheet({ side: firstSide, player, ...desk }: Props) {
         value={chosen}
         onChange={({ kind }) => setHeavier(kind)}
       />
-      <TapShield />
     </Sheet>
   );
 }

@@ -1,3 +1,4 @@
+import { findClosingSignature } from '@/core/log/closure';
 import type { Action } from '@/core/schemas/action';
 import {
   editableActionSchema,
@@ -26,8 +27,9 @@ export function getStatesAround(
   return { before: relabelState(states[index - 1] ?? after), after: relabelState(after) };
 }
 
-/** False for a match with only a typed result or a default, which Undo takes back. */
-export const hasPlayedSet = ({ history }: Pick<Match, 'history'>) =>
+/** False for a closed match, and for one with only a typed result or a default, which Undo takes back. */
+export const canCorrectHistory = ({ log, history }: Match) =>
+  !findClosingSignature(log) &&
   history.some(
     ({ action }) =>
       action.type === 'setStart' || (action.type === 'matchStart' && action.payload.opening),

@@ -1,8 +1,10 @@
 import { describe, expect, test } from 'vitest';
-import { openConflict, settleConflict } from '@/core/log/conflict';
+import { RESET } from '@/core/log/applyAction';
+import { findOverruledChoice, openConflict, settleConflict } from '@/core/log/conflict';
 import { appendEvent, mergeEvents } from '@/core/log/log';
 import { summarize } from '@/core/log/summary';
 import { replay } from '@/core/match/replay';
+import { publicPlay } from '@/core/public/play';
 import { setupFor, start, Table } from '@/test/support/table';
 
 const merged = (mine, theirs) => new Table(mergeEvents(mine.log, theirs.log), mine.deviceId);
@@ -90,6 +92,40 @@ describe('two devices that scored apart', () => {
     expect(openConflict(table.log)).toBeNull();
   });
 
+  test('rallies scored after both logs met are kept, whichever device is chosen', () => {
+    expect(keep(both.play('AA'), tablet).score).toBe('3–3');
+  });
+
+  test('those rallies stay undisputed when the devices part again', () => {
+    const shared = both.play('AA');
+    const table = merged(shared.play('A'), new Table(shared.log, tablet.deviceId).play('B'));
+    expect(keep(table, tablet).score).toBe('3–4');
+  });
+
+  test('a rally is disputed if its device had seen only part of the other log', () => {
+    expect(keep(merged(both.play('A'), tablet.play('B')), tablet).score).toBe('1–4');
+  });
+
+  test('a reset ends the conflict', () => {
+    const { log } = both.press(RESET).press({ type: 'matchStart', payload: setupFor() });
+    expect(summarize(log)).toMatchObject({ inConflict: false, sets: [[0, 0]] });
+  });
+
+  test('only the device whose choice was overruled is told', () => {
+    const { log } = merged(keep(both, phone), keep(merged(tablet, phone), tablet));
+    const [earlier, later] = log.slice(-2);
+    expect(findOverruledChoice(log, earlier.deviceId)).toEqual({
+      choiceId: earlier.id,
+      conflict: openConflict(both.log),
+    });
+    expect(findOverruledChoice(log, later.deviceId)).toBeNull();
+  });
+
+  test('the same choice on both devices overrules nobody', () => {
+    const { log } = merged(keep(both, phone), keep(merged(tablet, phone), phone));
+    expect(findOverruledChoice(log, log.at(-2).deviceId)).toBeNull();
+  });
+
   test('a point that arrives after the choice opens the whole conflict again', () => {
     const table = merged(keep(both, phone), tablet.play('B'));
     expect(openConflict(table.log).fromSeq).toBe(4);
@@ -106,4 +142,19 @@ test('of two starts the earlier stands, unless a choice drops it', () => {
   expect([table.score, table.state.format]).toEqual(['1–1', table.log[0].payload.format]);
   expect(summarize(keep(table, tablet).log)).toMatchObject({ discipline: 'beach', sets: [[0, 1]] });
   expect(summarize(keep(table, phone).log)).toMatchObject({ discipline: 'indoor', sets: [[1, 0]] });
+});
+
+describe('after two devices record the same three rallies from 21–19 in set 3', () => {
+  const agreed = start().winSets('AA').nextSet().playTo(21, 19);
+  const { log } = merged(agreed.play('AAA'), new Table(agreed.log).play('AAA'));
+
+  test('the summary gives the last agreed score, and no winner', () => {
+    const { sets } = summarize(agreed.log);
+    expect(summarize(log)).toMatchObject({ sets, status: 'live', ranking: null, inConflict: true });
+  });
+
+  test('the public board gives the last agreed score, marked', () => {
+    const { board } = publicPlay(log, false, Date.parse);
+    expect(board).toMatchObject({ scores: [21, 19], winner: null, inConflict: true });
+  });
 });

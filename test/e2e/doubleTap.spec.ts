@@ -1,0 +1,37 @@
+import { quickBoard } from './support/boards';
+import { button, openTab } from './support/shell';
+import { expect, test } from './support/test';
+
+/** Taps the screen twice where `target` is, without waiting for anything to accept the second tap. */
+async function doubleTap(target) {
+  await target.tap({ trial: true });
+  const { x, y, width, height } = await target.boundingBox();
+  const page = target.page();
+  await page.touchscreen.tap(x + width / 2, y + height / 2);
+  await page.waitForTimeout(150);
+  await page.touchscreen.tap(x + width / 2 + 5, y + height / 2 + 5);
+}
+
+test('a double tap on Timeout uses one timeout', async ({ page }) => {
+  const board = await quickBoard(page);
+  await doubleTap(board.timeoutButton('A'));
+  await board.play('A');
+  await expect(board.timeoutButton('A')).toContainText('1 of 2');
+});
+
+test('a double tap that opens a sheet does not close it again', async ({ page }) => {
+  const board = await quickBoard(page);
+  await doubleTap(board.button(/^More$/));
+  await board.confirm('Correct a mistake');
+  await expect(board.sheet('Correct a mistake')).toBeVisible();
+});
+
+test('a double tap on Save does not reach the tab beneath', async ({ page }) => {
+  await page.goto('/app');
+  await openTab(page, 'Teams');
+  await button(page, 'New team').click();
+  await page.getByLabel('Team name').fill('Lakeside');
+  await doubleTap(button(page, 'Save'));
+  await button(page, /Lakeside/).tap({ trial: true });
+  await expect(page.getByRole('tab', { name: 'Teams' })).toHaveAttribute('aria-selected', 'true');
+});
