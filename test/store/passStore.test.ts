@@ -115,7 +115,9 @@ test("a match of a discarded schedule goes on as the volunteer's own", async () 
   await join(volunteer, 1);
   await volunteer.play(await volunteer.startMatch(fixture), 'AA');
   await elapse();
-  await done(organizer.tournaments.dispatch(tournament.id, [createRedrawEdit(tournament)]));
+  await done(
+    organizer.tournaments.dispatch(tournament.id, [createRedrawEdit(tournament, [fixture.id])]),
+  );
   await elapse();
   await volunteer.play(fixture.id, 'B');
   expect([volunteer.matchIds(), await volunteer.score(fixture.id)]).toEqual([[fixture.id], '2–1']);

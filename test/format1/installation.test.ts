@@ -1,0 +1,112 @@
+import { cpSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { drizzle } from 'drizzle-orm/node-postgres';
+import { migrate } from 'drizzle-orm/node-postgres/migrator';
+import { afterEach, beforeEach, expect, onTestFinished, test } from 'vitest';
+import { resolveTournament } from '@/core/tournament/view/resolve';
+import journal from '@/server/db/migrations/meta/_journal.json';
+import { apiAt } from '@/test/support/api';
+import { createTestDatabase } from '@/test/support/database';
+import { done, openDevice, realApi } from '@/test/support/device';
+import { startTestServer } from '@/test/support/server';
+import { describeView } from './describeView';
+import sample from './installation.json';
+
+// The sample is a database, an organizer's phone and a volunteer's phone. Matches 3 and 4 stand at
+// 1–1 on the server. Offline, the phones scored them on to 3–1 and 1–4, and the organizer ran late.
+
+const POLL_OPTIONS = { timeout: 30_000 };
+
+let database, server;
+
+async function applyFirstMigration(url) {
+  const directory = mkdtempSync(join(tmpdir(), 'rallybook-'));
+  cpSync('server/db/migrations', directory, { recursive: true });
+  writeFileSync(
+    join(directory, 'meta/_journal.json'),
+    JSON.stringify({ ...journal, entries: journal.entries.slice(0, 1) }),
+  );
+  const db = drizzle(url);
+  await migrate(db, { migrationsFolder: directory });
+  await db.$client.end();
+  rmSync(directory, { recursive: true });
+}
+
+async function openPhone(values, online = true) {
+  const phone = await openDevice({
+    values: new Map(Object.entries(values)),
+    api: realApi(server.url),
+    online,
+  });
+  onTestFinished(phone.close);
+  return phone;
+}
+
+const fetchPublicView = async () =>
+  (await apiAt(server.url)('GET', `/live/${sample.slug}`)).body.details;
+const fetchScore = async (number) =>
+  (await fetchPublicView()).fixtures.find((fixture) => fixture.number === number).score.sets[0];
+const listTournamentNames = (phone) =>
+  [...phone.tournaments.state.getState().own.values()].map(({ record }) => record.name);
+
+beforeEach(async () => {
+  database = await createTestDatabase();
+  await applyFirstMigration(database.url);
+  for (const [table, rows] of Object.entries(sample.tables)) {
+    await database.query(
+      `insert into ${table} select * from json_populate_recordset(null::${table}, $1)`,
+      [JSON.stringify(rows)],
+    );
+  }
+  await database.query(`update sessions set expires_at = now() + interval '1 day'`);
+  server = await startTestServer({ database });
+});
+
+afterEach(async () => {
+  await server.close();
+  await database.drop();
+});
+
+test('the public link shows the same fixtures and tables', async () => {
+  expect(describeView(await fetchPublicView())).toEqual(sample.published);
+});
+
+test('the organizer’s phone shows the same fixtures and tables without a signal', async () => {
+  const phone = await openPhone(sample.organizer, false);
+  const view = resolveTournament(
+    phone.tournament(sample.tournamentId),
+    (id) => phone.match(id)?.summary,
+  );
+  expect(describeView(view)).toEqual(sample.onPhone);
+});
+
+test('the organizer’s unsent edit and points reach the server', async () => {
+  await openPhone(sample.organizer);
+  await expect
+    .poll(async () => describeView(await fetchPublicView()), POLL_OPTIONS)
+    .toEqual(sample.onPhone);
+  await expect.poll(() => fetchScore(3), POLL_OPTIONS).toEqual([3, 1]);
+});
+
+test('the volunteer’s unsent points reach the server under the stored pass', async () => {
+  await openPhone(sample.volunteer);
+  await expect.poll(() => fetchScore(4), POLL_OPTIONS).toEqual([1, 4]);
+});
+
+test('the unsent edit is kept as a copy if the server has moved on', async () => {
+  const tablet = await openPhone({ session: sample.organizer.session });
+  await expect.poll(() => tablet.tournament(sample.tournamentId), POLL_OPTIONS).toBeDefined();
+  await done(
+    tablet.tournaments.dispatch(sample.tournamentId, [
+      { type: 'editDetails', fields: { name: 'Renamed' } },
+    ]),
+  );
+  await expect.poll(async () => (await fetchPublicView()).name, POLL_OPTIONS).toBe('Renamed');
+
+  const phone = await openPhone(sample.organizer);
+  await expect
+    .poll(() => listTournamentNames(tablet), POLL_OPTIONS)
+    .toEqual(['Renamed', 'Harbour Open (2)']);
+  expect(phone.tournaments.state.getState().all.get(sample.tournamentId).dropped).toHaveLength(1);
+});
