@@ -1,10 +1,10 @@
 import { dequal } from 'dequal';
 import type { Source } from '@/core/schemas/fixture';
 import type { Tournament } from '@/core/schemas/tournament';
-import { groupBy } from '../lists';
+import { addTo, groupBy } from '../lists';
 import { listFixtures, mapFixtures, omitUndefined } from '../record';
 import { getSourceKey, getTableKey } from '../sources';
-import { isUnplayed } from '../view/queries';
+import { compareByTimeAndCourt, isUnplayed } from '../view/queries';
 import { resolveTournament } from '../view/resolve';
 import { toSource } from '../view/sides';
 import type { FixtureView, SideView, SummaryLookup, TournamentView } from '../view/types';
@@ -25,58 +25,48 @@ function getLoserKey({ id: fixtureId, sides, winner }: FixtureView): string {
  */
 function findCustomaryKeys(tournament: Tournament, placed: FixtureView[]): Map<string, string> {
   const keys = new Map<string, string>();
-  const usualOrders = listUsualOrders(tournament);
   for (const courtFixtures of groupBy(placed, ({ court }) => court).values()) {
     courtFixtures.forEach((fixture, index) => {
       const previous = courtFixtures[index - 1];
       if (previous && fixture.group === undefined) keys.set(fixture.id, getLoserKey(previous));
     });
-    const courtIds = courtFixtures.map(({ id }) => id);
-    for (const order of usualOrders) {
-      const orderIds = order.map(({ fixtureId }) => fixtureId);
-      if (
-        !dequal(
-          courtIds.filter((id) => orderIds.includes(id)),
-          orderIds,
-        )
-      )
-        continue;
-      for (const { fixtureId, duty } of order) keys.set(fixtureId, getSourceKey(duty));
-    }
+  }
+  const placedById = new Map(placed.map((fixture) => [fixture.id, fixture]));
+  for (const order of listUsualOrders(tournament)) {
+    const fixtures = order.flatMap(({ fixtureId }) => placedById.get(fixtureId) ?? []);
+    const isFollowed = fixtures.every((fixture, index) => {
+      const previous = fixtures[index - 1] ?? fixture;
+      return previous.court === fixture.court && compareByTimeAndCourt(previous, fixture) <= 0;
+    });
+    if (fixtures.length < order.length || !isFollowed) continue;
+    for (const { fixtureId, duty } of order) keys.set(fixtureId, getSourceKey(duty));
   }
   return keys;
 }
 
-/** The time between `fixture` and the candidate's nearest match on the same court. */
-function getCourtDistance({ matches }: DutyCandidate, fixture: FixtureView): number {
-  const { start } = getPeriod(fixture);
-  const courtMatches = matches.filter(({ court }) => court === fixture.court);
-  return Math.min(
+/** The time between `start` and the candidate's nearest match on `court`. */
+const getCourtDistance = ({ slots }: DutyCandidate, court: number | null, start: number) =>
+  slots.reduce(
+    (nearest, slot) =>
+      slot.court === court ? Math.min(nearest, Math.abs(slot.start - start)) : nearest,
     Number.MAX_SAFE_INTEGER,
-    ...courtMatches.map((match) => Math.abs(getPeriod(match).start - start)),
   );
-}
 
-/** The idle teams of the fixture's group, or else all that are idle among `divisionCandidates`. */
-function listEligible(divisionCandidates: DutyCandidate[], fixture: FixtureView): DutyCandidate[] {
-  const [period, tableKey] = [getPeriod(fixture), getTableKey(fixture)];
-  const idle = divisionCandidates.filter((candidate) => isIdle(candidate, period));
-  const ofGroup = idle.filter(({ tableKeys }) => tableKeys.has(tableKey));
-  return ofGroup.length > 0 ? ofGroup : idle;
-}
-
-/** The eligible team with the fewest duties, and among those the one that plays nearest on that court. */
+/** The idle one of `candidates` with the fewest duties, and among those the one that plays nearest on that court. */
 function chooseCandidate(
-  divisionCandidates: DutyCandidate[],
   fixture: FixtureView,
+  candidates: DutyCandidate[] = [],
 ): DutyCandidate | undefined {
-  const eligible = listEligible(divisionCandidates, fixture);
-  const fewestDuties = Math.min(...eligible.map(({ dutyCount }) => dutyCount));
-  const [nearest] = eligible
-    .filter(({ dutyCount }) => dutyCount === fewestDuties)
-    .map((candidate) => ({ candidate, distance: getCourtDistance(candidate, fixture) }))
-    .sort((a, b) => a.distance - b.distance);
-  return nearest?.candidate;
+  const period = getPeriod(fixture);
+  let best: DutyCandidate | undefined;
+  let bestDistance = Infinity;
+  for (const candidate of candidates) {
+    if ((best && candidate.dutyCount > best.dutyCount) || !isIdle(candidate, period)) continue;
+    const distance = getCourtDistance(candidate, fixture.court, period.start);
+    if (candidate.dutyCount !== best?.dutyCount || distance < bestDistance)
+      [best, bestDistance] = [candidate, distance];
+  }
+  return best;
 }
 
 /** By fixture id, the duty of each unplayed fixture for which the organizer chose none. */
@@ -88,8 +78,12 @@ function chooseDuties(
   const candidates = findDutyCandidates(tournament, view);
   const byDivision = groupBy([...candidates.values()], ({ divisionId }) => divisionId);
   const chosen = new Map<FixtureView, DutyCandidate>();
+  const byTable = new Map<string, DutyCandidate[]>();
+  for (const candidate of candidates.values())
+    for (const key of candidate.tableKeys) addTo(byTable, key, candidate);
   const findBest = (fixture: FixtureView) =>
-    chooseCandidate(byDivision.get(fixture.divisionId) ?? [], fixture);
+    chooseCandidate(fixture, byTable.get(getTableKey(fixture))) ??
+    chooseCandidate(fixture, byDivision.get(fixture.divisionId));
   const findCurrent = ({ duty }: FixtureView) =>
     duty ? candidates.get(getSourceKey(duty)) : undefined;
 

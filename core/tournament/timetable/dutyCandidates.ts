@@ -21,8 +21,9 @@ export interface DutyCandidate {
   /** Its matches and its duties. */
   occupied: OccupiedSlots;
   /** The unavailability of each team that it can turn out to be. */
-  unavailable: Set<OccupiedSlots>;
-  matches: FixtureView[];
+  unavailable: OccupiedSlots[];
+  /** The court and start of each of its matches. */
+  slots: { court: number | null; start: number }[];
   tableKeys: Set<string>;
   dutyCount: number;
 }
@@ -31,7 +32,7 @@ export const isIdle = ({ lifetime, occupied, unavailable }: DutyCandidate, perio
   lifetime.start <= period.start &&
   period.end <= lifetime.end &&
   occupied.isFree(period) &&
-  [...unavailable].every((slots) => slots.isFree(period));
+  unavailable.every((slots) => slots.isFree(period));
 
 const listPlaceSides = ({ stageId, kind, group, letter, lines, pending }: GroupTable): SideView[] =>
   [...lines, ...pending].map((_, index) => ({
@@ -78,18 +79,16 @@ export function findDutyCandidates(
     if (candidates.has(key)) return;
     const origins =
       unavailableSlots.size > 0 ? (openByKey.get(awaitedKey) ?? []).flatMap(listPlayers) : [];
+    const ownSlots = unavailableSlots.get(key);
     candidates.set(key, {
       side,
       divisionId,
       lifetime: { start: getCompletion(awaitedKey), end: Infinity },
       occupied: new OccupiedSlots(),
-      unavailable: new Set(
-        [
-          unavailableSlots.get(key) ?? [],
-          origins.flatMap((origin) => [...origin.unavailable]),
-        ].flat(),
-      ),
-      matches: [],
+      unavailable: ownSlots
+        ? [ownSlots]
+        : [...new Set(origins.flatMap((origin) => origin.unavailable))],
+      slots: [],
       tableKeys: new Set(),
       dutyCount: 0,
     });
@@ -112,7 +111,7 @@ export function findDutyCandidates(
   const feederKeys = new Set(feederTables.map(getTableKey));
   const all = [...candidates.values()];
   for (const fixture of inDependencyOrder) {
-    const tableKey = getTableKey(fixture);
+    const [tableKey, period] = [getTableKey(fixture), getOpenPeriod(fixture)];
     const outcomes = listOutcomeKeys(fixture.id).flatMap((key) => candidates.get(key) ?? []);
     // Any team of the division can be in a match that is still to be paired.
     const isUnpaired = fixture.sides.some(({ kind }) => kind === 'undecided');
@@ -120,13 +119,14 @@ export function findDutyCandidates(
       ? all.filter(({ divisionId }) => divisionId === fixture.divisionId)
       : listPlayers(fixture);
     for (const candidate of [...players, ...outcomes]) {
-      candidate.matches.push(fixture);
       if (fixture.group !== undefined) candidate.tableKeys.add(tableKey);
-      if (fixture.time) candidate.occupied.add(getPeriod(fixture));
+      if (fixture.time) {
+        candidate.occupied.add(period);
+        candidate.slots.push({ court: fixture.court, start: period.start });
+      }
       if (feederKeys.has(tableKey)) endLifetime(candidate, getCompletion(tableKey));
     }
-    if (outcomes.length > 0)
-      for (const player of players) endLifetime(player, getOpenPeriod(fixture).start);
+    if (outcomes.length > 0) for (const player of players) endLifetime(player, period.start);
   }
 
   // Once its stage is complete, a place that is compared across groups goes by its rank there.

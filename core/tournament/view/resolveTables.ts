@@ -31,6 +31,7 @@ export function resolveTables(
   const { buildTable } = STAGE_MODULES[stage.kind];
   if (!buildTable) return [];
 
+  const seeding = [...parts.teams.values()];
   const fixturesByGroup = groupBy(stageFixtures, ({ group }) => group);
   const stagesByEntry = new Map(
     laterStages.flatMap((later) =>
@@ -47,8 +48,7 @@ export function resolveTables(
     const stageId = stage.id;
     const fixtures = fixturesByGroup.get(group) ?? [];
     const sides = entries.map((entry) => resolveSource(entry, parts));
-    const members = new Set(listKnownTeams(sides));
-    const teams = [...parts.teams.values()].filter((team) => members.has(team));
+    const teams = listKnownTeams(sides).sort((a, b) => seeding.indexOf(a) - seeding.indexOf(b));
     const pending = sides.filter((side) => side.kind !== 'team' && !isBye(side));
     return {
       divisionId,
