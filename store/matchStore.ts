@@ -103,6 +103,7 @@ export function createMatchStore(
       return withLog({ match: id, tournament: tournamentId }, async (repository) => {
         const before = repository.match.entries.get(id)?.record;
         const fields = { ...NO_DETAILS, ...before, ...Object.fromEntries(given), id };
+        delete fields.draft;
         const updatedAt = new Date(dependencies.now()).toISOString();
         const storedLog = await repository.log.open(id);
         const sheetDetails = getInitialDetails({
@@ -120,6 +121,19 @@ export function createMatchStore(
         return ok(id);
       }).catch(toErrorResult);
     },
+
+    /** Creates a match that has a setup and no events yet. */
+    createDraft: (details: MatchDetails) =>
+      toResult(
+        owners.change({}, async (repository) => {
+          const updatedAt = new Date(dependencies.now()).toISOString();
+          const record = { ...NO_DETAILS, ...details, id: dependencies.newId(), updatedAt };
+          await saveEdit(repository.match, matchModel, record);
+          // With an empty log on the device, `start` does not wait for the server's.
+          await toResult(repository.log.write(emptyLog(record)));
+          return record.id;
+        }),
+      ),
 
     /** Gives the log as it was saved. */
     press: (id: string, presses: Presses): Promise<ActionResult<MatchLog>> =>

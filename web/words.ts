@@ -41,6 +41,7 @@ export function pageHeading(t: Translate, { state, details }: PublicView): strin
   if (details.kind === 'court')
     return dotted(getCourtLabel(t, details.court), details.tournament.name);
   if (state?.kind === 'match') return pairingText(state.teams);
+  if (details.draft) return pairingText(details.draft.teams);
   const fixture = details.partOf?.fixture;
   if (fixture?.kind === 'heat') return getRoundName(t, fixture.name);
   const teams = state?.pairs ?? (fixture && listShownTeams(t, fixture));
@@ -56,8 +57,10 @@ export function pageSubheading(t: Translate, { state, details }: PublicView): st
       progress.total > 0 && t('organizer.progress', progress),
     );
   }
-  if (!details.partOf)
-    return dotted(state?.kind === 'match' && t(`discipline.${state.discipline}`), details.court);
+  if (!details.partOf) {
+    const discipline = state?.kind === 'match' ? state.discipline : details.draft?.discipline;
+    return dotted(discipline && t(`discipline.${discipline}`), details.court);
+  }
   const { tournament, fixture } = details.partOf;
   const stage = fixture.kind !== 'heat' && getRoundName(t, fixture.name);
   return dotted(

@@ -7,10 +7,12 @@ import { TournamentCard } from '@/components/tournament/TournamentCard';
 import { Ball, Button, EmptyState, Row, Screen, SectionTitle, Text } from '@/components/ui';
 import { useIsNarrow } from '@/lib/hooks/useIsNarrow';
 import { useWords } from '@/lib/i18n/useWords';
+import { useDraftRecords } from '@/store/draftHooks';
 import { useMatchList, type ListedMatch } from '@/store/matchHooks';
 import { useTournamentItems } from '@/store/tournamentHooks';
 import { CourtPassCard } from './CourtPassCard';
 import { InstallOffer } from './InstallOffer';
+import { DraftCard } from './DraftCard';
 import { MatchCard } from './MatchCard';
 import { StartButtons } from './StartButtons';
 
@@ -25,6 +27,7 @@ export function HomeScreen() {
   const { t } = useWords();
   const isNarrow = useIsNarrow();
   const matches = useMatchList();
+  const drafts = useDraftRecords();
   const tournaments = useTournamentItems().slice(0, MOST_TOURNAMENTS);
   const onTop = matches.slice(0, MOST_ON_TOP).filter(({ summary }) => summary.status === 'live');
   const recent = matches.slice(onTop.length, onTop.length + MOST_RECENT);
@@ -51,9 +54,11 @@ export function HomeScreen() {
       <AccountDeletedNotice />
       <SyncBlockerNotice />
       <CourtPassCard />
-      {matches.length === 0 && <EmptyState title={t('home.empty')} message={t('home.emptyHint')} />}
+      {matches.length + drafts.length === 0 && <EmptyState title={t('home.empty')} message={t('home.emptyHint')} />}
       {onTop.map(cardOf)}
       <StartButtons />
+      {drafts.length > 0 && <SectionTitle title={t('draft.list')} />}
+      {drafts.map((record) => <DraftCard key={record.id} record={record} />)}
       <InstallOffer />
       {tournaments.length > 0 && <SectionTitle title={t('tabs.tournaments')} />}
       {tournaments.map(({ record }) => (

@@ -43,7 +43,7 @@ const isEditForTeam = ({ teams, format }: MatchState, side: Side, { teamId, line
   lineup.positions.length === format.playersOnCourt;
 
 /** Returns `state` with the shirt numbers typed in `edits` on its rosters. */
-export function applyTypedNumbers(state: MatchState, edits: OpeningEdits): MatchState {
+export function applyTypedNumbers(state: MatchState, edits: OpeningEdits, sidesWithoutRoster: readonly Side[]): MatchState {
   return SIDES.reduce((current, side) => {
     const edit = edits.lineups[side];
     if (!edit?.typedNumbers || !isEditForTeam(current, side, edit)) return current;
@@ -51,7 +51,7 @@ export function applyTypedNumbers(state: MatchState, edits: OpeningEdits): Match
     const teams = withSide(
       current.teams,
       side,
-      edit.replacesRoster ? { ...team, players: [] } : team,
+      edit.replacesRoster && sidesWithoutRoster.includes(side) ? { ...team, players: [] } : team,
     );
     return withTypedPlayers(updated(current, { teams }), side, edit.typedNumbers);
   }, state);

@@ -43,7 +43,7 @@ export function createOpeningDraft(t: Translate, options: Options) {
   const { matchState, edits, onChange, recordedOpening, sidesWithoutRoster = [] } = options;
   const state = recordedOpening
     ? withoutHindsight(matchState)
-    : applyTypedNumbers(matchState, edits);
+    : applyTypedNumbers(matchState, edits, sidesWithoutRoster);
   const { lineups: defaultLineups, ...defaultToss } = recordedOpening ?? firstDraft(matchState);
   const toss = { ...defaultToss, ...edits.toss };
 

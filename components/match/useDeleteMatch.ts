@@ -1,5 +1,6 @@
 import { attempt, confirm } from '@/components/ui';
 import { findMatchFixture } from '@/core/tournament/record';
+import { listMatchTeams } from '@/core/match/matchStatus';
 import { pairingText } from '@/lib/i18n/text';
 import { useWords } from '@/lib/i18n/useWords';
 import { useMatchItem } from '@/store/matchHooks';
@@ -11,7 +12,7 @@ export function useDeleteMatch(id: string) {
   const { matches } = useStores();
   const item = useMatchItem(id);
   const tournament = useTournamentItem(item?.record.tournamentId)?.record;
-  const teams = pairingText(item?.summary?.teams ?? []);
+  const teams = pairingText(item ? listMatchTeams(item) : []);
   return {
     teams,
     disabledReason:

@@ -12,12 +12,13 @@ import {
   SwitchRow,
 } from '@/components/ui';
 import { SPACE } from '@/constants/layout';
-import { hasSameRules, PRESETS } from '@/core/match/presets';
+import { hasSameRules, presetNameOf, PRESETS } from '@/core/match/presets';
 import type { MatchFormat } from '@/core/schemas/format';
 import { allowancesText, scoringText } from '@/lib/i18n/formatWords';
 import { dotted } from '@/lib/i18n/text';
 import { useWords } from '@/lib/i18n/useWords';
 import { DisciplineChoice } from './DisciplineChoice';
+import { RuleSetSheet } from './rules/RuleSetSheet';
 import { useFormatOptions } from './rules/useFormatOptions';
 import { RulesSheet } from './RulesSheet';
 
@@ -35,9 +36,10 @@ const withScoreOnly = ({ scoreOnly, ...rules }: MatchFormat, isScoreOnly: boolea
 
 export function FormatEditor({ value, onChange, label, fixedDiscipline }: Props) {
   const { t } = useWords();
-  const [sheet, setSheet] = useState<'formats' | 'rules' | null>(null);
+  const [sheet, setSheet] = useState<'formats' | 'rules' | 'ruleSet' | null>(null);
   const options = useFormatOptions(value.discipline);
   const selected = options.find(({ format }) => hasSameRules(format, value));
+  const ruleSet = selected?.ruleSet;
   const chips = options.filter((option) => option.isFeatured || option === selected);
   const title = label ?? t('format.title');
   const scoring = scoringText(t, value);
@@ -81,6 +83,15 @@ export function FormatEditor({ value, onChange, label, fixedDiscipline }: Props)
             trailing={<Icon name="options-outline" size={24} tone="accent" />}
             onPress={() => setSheet('rules')}
           />
+          {(!!ruleSet || !presetNameOf(value)) && (
+            <ListRow
+              icon={ruleSet ? 'bookmark' : 'bookmark-outline'}
+              tone="accent"
+              title={t(ruleSet ? 'ruleSet.manage' : 'ruleSet.save')}
+              trailing={null}
+              onPress={() => setSheet('ruleSet')}
+            />
+          )}
           <Divider />
           <SwitchRow
             label={t('format.scoreOnly')}
@@ -103,6 +114,7 @@ export function FormatEditor({ value, onChange, label, fixedDiscipline }: Props)
           onClose={closeSheet}
         />
       )}
+      {sheet === 'ruleSet' && <RuleSetSheet format={withScoreOnly(value, false)} ruleSet={ruleSet} onClose={closeSheet} />}
       {sheet === 'rules' && <RulesSheet format={value} onChange={onChange} onClose={closeSheet} />}
     </>
   );

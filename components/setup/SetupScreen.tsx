@@ -1,13 +1,16 @@
+import { dequal } from 'dequal';
+import { getCalendars } from 'expo-localization';
 import { router } from 'expo-router';
-import { useEffect, useState } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useController, useFormState, useWatch } from 'react-hook-form';
 import { BackHandler, Platform } from 'react-native';
 import { LineupScreen } from '@/components/lineup/LineupScreen';
 import { createOpeningDraft } from '@/components/lineup/openingDraft';
 import { SideChoice } from '@/components/lineup/SideChoice';
-import { Button, FormText, Row, Screen, SectionTitle, useLeaveGuard } from '@/components/ui';
+import { attempt, Button, FormText, goBack, Row, Screen, SectionTitle, useLeaveGuard } from '@/components/ui';
+import type { DraftRecord } from '@/core/match/matchStatus';
 import { getMinPlayers } from '@/core/match/roster';
-import { SIDES, type Side } from '@/core/match/sides';
+import { bySide, SIDES, type Side } from '@/core/match/sides';
 import { NO_OPENING_EDITS } from '@/core/schemas/openingEdits';
 import type { SetOpening } from '@/core/schemas/setup';
 import { checkRoster } from '@/core/team/checkRoster';
@@ -15,7 +18,9 @@ import { useSchemaForm } from '@/lib/hooks/useSchemaForm';
 import { getViolationText } from '@/lib/i18n/matchWords';
 import { useWords } from '@/lib/i18n/useWords';
 import type { MatchDetails } from '@/store/matchStore';
+import { useStores } from '@/store/StoresProvider';
 import { FormatEditor } from './FormatEditor';
+import { ScheduleSheet } from './ScheduleSheet';
 import { enteredMatch, setupFormSchema, type SetupValues } from './setupForm';
 import { TeamCard } from './TeamCard';
 import { startOf, useMatchStart } from './useMatchStart';
@@ -25,17 +30,24 @@ type Props = {
   subtitle?: string;
   /** A fixture's match can start without the lineups, and its screen moves on once it is live. */
   fixture?: MatchDetails;
+  /** The match that was saved for later. Its screen also moves on once it is live. */
+  saved?: DraftRecord;
+  /** Header actions. `leaveScreen` goes back without asking about unsaved edits. */
+  renderActions?: (leaveScreen: () => void) => ReactNode;
 };
 
-export function SetupScreen({ initial, subtitle, fixture }: Props) {
+export function SetupScreen({ initial, subtitle, fixture, saved, renderActions }: Props) {
   const { t } = useWords();
+  const { matches } = useStores();
   const startMatch = useMatchStart();
   const { control, handleSubmit } = useSchemaForm(setupFormSchema, initial);
   const { value: format, onChange: setFormat } = useController({ control, name: 'format' }).field;
   const teams = useWatch({ control, name: 'teams' });
   const [showsLineups, setShowsLineups] = useState(false);
+  const [isScheduling, setScheduling] = useState(false);
+  const savedEdits = saved?.draft.openingEdits ?? NO_OPENING_EDITS;
   // The edits are held here so that they outlive LineupScreen, which Back unmounts.
-  const [openingEdits, setOpeningEdits] = useState(NO_OPENING_EDITS);
+  const [openingEdits, setOpeningEdits] = useState(savedEdits);
   const draft = createOpeningDraft(t, {
     matchState: enteredMatch(t, format, teams),
     edits: openingEdits,
@@ -43,7 +55,8 @@ export function SetupScreen({ initial, subtitle, fixture }: Props) {
     sidesWithoutRoster: SIDES.filter((side) => teams[side].players.length === 0),
   });
   const { isDirty } = useFormState({ control });
-  const leave = useLeaveGuard(isDirty || draft.isDirty || showsLineups);
+  const leave = useLeaveGuard(isDirty || !dequal(openingEdits, savedEdits) || showsLineups);
+  const leaveScreen = () => leave(goBack);
 
   useEffect(() => {
     if (!showsLineups || Platform.OS !== 'android') return;
@@ -56,9 +69,21 @@ export function SetupScreen({ initial, subtitle, fixture }: Props) {
 
   const createStartHandler = (opening: Partial<SetOpening>) =>
     handleSubmit(async ({ court, referee }) => {
-      const id = await startMatch({ ...fixture, court, referee }, startOf(draft.state, opening));
-      if (id && !fixture) leave(() => router.replace(`/match/${id}`));
+      const id = await startMatch({ id: saved?.id, ...fixture, court, referee }, startOf(draft.state, opening));
+      if (id && !fixture && !saved) leave(() => router.replace(`/match/${id}`));
     });
+
+  const saveDraft = (scheduledAt: string) =>
+    handleSubmit(async ({ court, referee }) => {
+      const namedTeams = bySide((side) => {
+        const { name, colour } = draft.state.teams[side];
+        return { ...teams[side], name, colour };
+      });
+      const timeZone = getCalendars()[0].timeZone ?? 'UTC';
+      const fields = { court, referee, scheduledAt, draft: { format, teams: namedTeams, openingEdits, timeZone } };
+      const saving = saved ? matches.edit(saved.id, fields) : matches.createDraft(fields);
+      if (await attempt(t, saving)) leaveScreen();
+    })();
 
   if (showsLineups) {
     return (
@@ -79,6 +104,7 @@ export function SetupScreen({ initial, subtitle, fixture }: Props) {
   const lineupError = (draft.hasLineupEdits || hasShortRoster) && draft.validationError;
   const footer = (
     <Row>
+      {!fixture && <Button grow label={t('draft.save')} onPress={handleSubmit(() => setScheduling(true))} />}
       {!format.scoreOnly && (
         <Button
           grow
@@ -103,7 +129,7 @@ export function SetupScreen({ initial, subtitle, fixture }: Props) {
   );
 
   return (
-    <Screen title={t('setup.title')} subtitle={subtitle} footer={footer}>
+    <Screen title={t('setup.title')} subtitle={subtitle} actions={renderActions?.(leaveScreen)} footer={footer}>
       <SectionTitle title={t('tabs.teams')} />
       {SIDES.map((side) => (
         <TeamCard
@@ -117,7 +143,7 @@ export function SetupScreen({ initial, subtitle, fixture }: Props) {
       {canSkipLineups && (
         <SideChoice
           label={t('toss.firstServe')}
-          teams={teams}
+          teams={draft.state.teams}
           value={draft.toss.firstServer}
           onChange={(firstServer) => draft.editToss({ firstServer })}
         />
@@ -132,6 +158,7 @@ export function SetupScreen({ initial, subtitle, fixture }: Props) {
         label={t('setup.referee')}
         autoCapitalize="words"
       />
+      {isScheduling && <ScheduleSheet scheduledAt={saved?.scheduledAt} onSave={saveDraft} onClose={() => setScheduling(false)} />}
     </Screen>
   );
 }

@@ -1,11 +1,11 @@
 import { useFormState } from 'react-hook-form';
 import { Button, Sheet, Text } from '@/components/ui';
+import type { TeamEntry } from '@/core/schemas/matchDraft';
 import { applyShirtNumbers, matchShirtsSchema } from '@/core/team/shirtNumbers';
 import { useSchemaForm } from '@/lib/hooks/useSchemaForm';
 import { personText } from '@/lib/i18n/matchWords';
 import { useWords } from '@/lib/i18n/useWords';
 import { NumberRow } from './NumberRow';
-import type { TeamEntry } from './setupForm';
 
 type Props = { team: TeamEntry; onChange: (team: TeamEntry) => void; onClose: () => void };
 
@@ -18,7 +18,7 @@ export function ShirtsSheet({ team, onChange, onClose }: Props) {
   const { isDirty } = useFormState({ control });
 
   const saveShirts = handleSubmit(({ shirts }) => {
-    onChange({ ...team, ...applyShirtNumbers(team, shirts) });
+    if (isDirty) onChange({ ...team, ...applyShirtNumbers(team, shirts), hasOwnRoster: true });
     onClose();
   });
 

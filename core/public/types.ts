@@ -6,6 +6,7 @@ import type { MatchFormat } from '@/core/schemas/format';
 import type { TeamBadge } from '@/core/schemas/team';
 import type { Court, Tournament } from '@/core/schemas/tournament';
 import type { FixtureView, TournamentView } from '@/core/tournament/view/types';
+import type { PublicDraft } from './draft';
 import type { PublicStatistics } from './statistics';
 
 export type PublicTeam = Pick<TeamBadge, 'name' | 'colour'>;
@@ -69,6 +70,8 @@ export interface TournamentHeading extends Pick<Tournament, 'name' | 'discipline
 export interface PublicMatch extends Omit<Play, 'board'> {
   kind: 'match';
   court: string;
+  /** Set for a match that was saved for later and has not started. */
+  draft?: PublicDraft | null;
   /** Set where the match is seen through its tournament. */
   partOf: { tournament: TournamentHeading; fixture: FixtureView } | null;
 }

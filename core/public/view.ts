@@ -2,6 +2,7 @@ import type { MatchRecord } from '@/core/schemas/match';
 import type { Tournament } from '@/core/schemas/tournament';
 import { getCourtStatus, isContest } from '@/core/tournament/view/queries';
 import type { TournamentView } from '@/core/tournament/view/types';
+import { toPublicDraft } from './draft';
 import type { Details, Play, PublicView } from './types';
 
 /** What a slug stands for. */
@@ -33,7 +34,8 @@ export function matchShown(subject: Subject, { court, matchId }: Part): string |
 function detailsOf(subject: Subject, part: Part, play: Omit<Play, 'board'>): Details | undefined {
   if (subject.kind === 'match') {
     if (part.court !== undefined || part.matchId) return undefined;
-    return { kind: 'match', court: subject.record.court, partOf: null, ...play };
+    const draft = toPublicDraft(subject.record);
+    return { kind: 'match', court: subject.record.court, draft, partOf: null, ...play };
   }
   const { record, view } = subject;
   const { name, discipline, timeZone } = record;

@@ -2,6 +2,7 @@ import * as z from 'zod';
 import { countSchema, idSchema, instantSchema, optionalNameSchema, textSchema } from './common';
 import { matchDetailsSchema } from './details';
 import { disciplineSchema } from './format';
+import { matchDraftSchema } from './matchDraft';
 import { syncedRecordFields } from './syncedRecord';
 import { teamBadgeSchema } from './team';
 
@@ -18,6 +19,8 @@ export const matchRecordSchema = z.object({
   details: matchDetailsSchema.optional(),
   remarks: textSchema(MAX_REMARKS_LENGTH),
   scheduledAt: instantSchema.nullable(),
+  /** Removed when the match starts. */
+  draft: matchDraftSchema.optional(),
 });
 
 export const endingSchema = z.enum([

@@ -4,6 +4,7 @@ import type { FieldModel } from '@/core/commands/model';
 import { ruleSetModel } from '@/core/commands/ruleSet';
 import { teamModel } from '@/core/commands/team';
 import { findMissingEvents, mergeEvents } from '@/core/log/log';
+import { isDraft } from '@/core/match/matchStatus';
 import type { MatchLog } from '@/core/schemas/event';
 import type { MatchRecord } from '@/core/schemas/match';
 import type { RuleSet } from '@/core/schemas/ruleSet';
@@ -46,7 +47,8 @@ export async function readWholeMatch(
   id: string,
 ): Promise<WholeMatch | undefined> {
   const [entry, log] = [repository.match.entries.get(id), await repository.log.read(id)];
-  return entry && log && { record: entry.record, events: log.events };
+  if (!entry || (!log && !isDraft(entry))) return undefined;
+  return { record: entry.record, events: log?.events ?? [] };
 }
 
 /** `target` with whatever `source` has and it lacks, or unchanged if that would be invalid. */

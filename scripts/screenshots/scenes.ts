@@ -171,6 +171,10 @@ export const VISITS: Visit[] = [
     'lineup-numbered': [CLOSE, CLOSE, 'home.newMatch', 'setup.toLineups'],
     'lineup-typed': ['lineup.typeNumbers'],
     'lineup-add-number': [CLOSE, 'lineup.addNumber'],
+    'rule-set': [CLOSE, BACK, 'format.edit', type('format.field.pointCap', () => '27'), 'common.done', 'ruleSet.save'],
+    'draft-time': [type('ruleSet.name', ({ t }) => t('ruleSet.example')), 'common.save', 'draft.save'],
+    'home-draft': ['common.save'],
+    'draft-setup': ['draft.planned'],
   }),
   visit('referee', ({ matches }) => `/app/match/${matches.heat}`, {
     heat: [],

@@ -3,18 +3,11 @@ import { extractText } from 'unpdf';
 import { start } from '@/test/support/table';
 import { signIn } from './support/account';
 import { boardAt } from './support/boards';
+import { publishMatch } from './support/publishMatch';
 import { Scoreboard } from './support/scoreboard';
 import { pickFormat } from './support/setup';
 import { button } from './support/shell';
 import { expect, expectAccessible, test } from './support/test';
-
-/** Publishes the match on `page` and opens its public page in `spectator`. */
-async function publishTo(page: Page, spectator: Page) {
-  await button(page, 'Publish').click();
-  await page.getByRole('switch', { name: 'Public live page' }).click();
-  await spectator.goto(await page.getByText(/\/m\/\w+$/).innerText());
-  await page.keyboard.press('Escape');
-}
 
 /** From Result, prints the report in `printer` and returns the text of the PDF. */
 async function readPdfText(page: Page, printer: Page) {
@@ -50,7 +43,7 @@ test.describe('from Quick match to the PDF and the public page', () => {
     await expect(page).toHaveURL(/\/result$/);
 
     const spectator = await anotherDevice();
-    await publishTo(page, spectator);
+    await spectator.goto(await publishMatch(page));
     await expect(spectator.locator('.figure')).toHaveText(['2', '1']);
     await expect(spectator.locator('.sets .set')).toHaveText(['4', '3', '1', '3', '0', '3']);
     const text = await readPdfText(page, spectator);
@@ -64,7 +57,7 @@ test.describe('from Quick match to the PDF and the public page', () => {
     const board = new Scoreboard(page);
     await board.play('ABBA');
     const spectator = await anotherDevice();
-    await publishTo(page, spectator);
+    await spectator.goto(await publishMatch(page));
 
     await board.button(/^Pause the clock/).click();
     await expect(spectator.getByRole('timer')).toHaveText(/Clock paused 1[345]:\d\d/);
@@ -104,7 +97,7 @@ test.describe('from Quick match to the PDF and the public page', () => {
     await expect(page).toHaveURL(/\/result$/);
 
     const spectator = await anotherDevice();
-    await publishTo(page, spectator);
+    await spectator.goto(await publishMatch(page));
     await expect(spectator.locator('.sets .set')).toHaveText(['25', '0']);
     expect(await readPdfText(page, spectator)).toContain('7 for 2 (0–0), 2 for 7 (0–0)');
   });
@@ -122,7 +115,7 @@ test.describe('from Quick match to the PDF and the public page', () => {
     await expectAccessible(page);
 
     const spectator = await anotherDevice();
-    await publishTo(page, spectator);
+    await spectator.goto(await publishMatch(page));
     await expect(spectator.locator('.half').last()).toContainText('Serving');
     await board.play('A'.repeat(24));
     await button(page, 'Names and colours').click();

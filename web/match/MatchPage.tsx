@@ -16,6 +16,7 @@ import { getPhaseText, scoreLine } from '../words';
 import { HeatList } from './HeatList';
 import { History } from './History';
 import { LeadChart } from './LeadChart';
+import { PlannedMatchCard } from './PlannedMatch';
 import { PlayerTable } from './PlayerTable';
 import { ScoreHalves } from './ScoreHalves';
 import { SetScores } from './SetScores';
@@ -39,6 +40,7 @@ export function MatchPage({ state, details }: { state: Board | null; details: Pu
       <p className="spoken" aria-live="polite" aria-atomic>
         {state && scoreLine(state)}
       </p>
+      {!state && details.draft && <PlannedMatchCard draft={details.draft} />}
       {!state && <BeforePlay partOf={details.partOf} />}
       {state?.kind === 'match' && <InPlay board={state} details={details} />}
       {state?.kind === 'heat' && (

@@ -1,6 +1,7 @@
 import type { PublicView } from '@/core/public/types';
 import type { LayoutProps } from '../hooks/useLive';
 import { useWakeLock } from '../hooks/useWakeLock';
+import { PlannedMatchTv } from '../match/PlannedMatch';
 import { usePage } from '../pageContext';
 import { EmptyNote } from '../ui/EmptyNote';
 import { StaleSign } from '../ui/StaleSign';
@@ -32,7 +33,8 @@ function Programme({ view }: { view: PublicView }) {
       <h1 className="spoken">{pageHeading(t, view)}</h1>
       {details.kind === 'court' && <CourtTv board={state} details={details} />}
       {details.kind === 'match' && state && <TvBoard board={state} />}
-      {details.kind === 'match' && !state && (
+      {details.kind === 'match' && !state && details.draft && <PlannedMatchTv draft={details.draft} />}
+      {details.kind === 'match' && !state && !details.draft && (
         <EmptyNote title={t('spectator.notStarted')} message={t('spectator.notStartedText')} />
       )}
     </>
