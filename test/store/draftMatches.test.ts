@@ -47,11 +47,12 @@ test('a draft that is started offline on a second device becomes live on the fir
   expect([first.match(id).record.draft, await first.score(id)]).toEqual([undefined, '1–1']);
 });
 
-test('a backup holds a draft that was created on another device', async () => {
-  const { second, id } = await createSyncedDraft();
-  const restored = await openDevice();
-  await done(restored.backups.restore(await done(second.backups.save())));
-  expect(isDraft(restored.match(id))).toBe(true);
+test('a draft that was restored from a backup is in the next backup', async () => {
+  const [first, second, third] = [await openDevice(), await openDevice(), await openDevice()];
+  const id = await done(first.matches.createDraft(FIELDS));
+  await done(second.backups.restore(await done(first.backups.save())));
+  await done(third.backups.restore(await done(second.backups.save())));
+  expect(isDraft(third.match(id))).toBe(true);
 });
 
 test('the public view of a draft has no players', () => {
