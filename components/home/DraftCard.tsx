@@ -7,7 +7,8 @@ import { useWords } from '@/lib/i18n/useWords';
 
 export function DraftCard({ record: { id, draft, scheduledAt, court } }: { record: DraftRecord }) {
   const { t, language } = useWords();
-  const time = scheduledAt && dotted(formatDay(language, scheduledAt), formatTime(language, scheduledAt));
+  const time =
+    scheduledAt && dotted(formatDay(language, scheduledAt), formatTime(language, scheduledAt));
   return (
     <ScoreCard
       sides={[draft.teams.A, draft.teams.B]}

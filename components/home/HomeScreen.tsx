@@ -54,11 +54,15 @@ export function HomeScreen() {
       <AccountDeletedNotice />
       <SyncBlockerNotice />
       <CourtPassCard />
-      {matches.length + drafts.length === 0 && <EmptyState title={t('home.empty')} message={t('home.emptyHint')} />}
+      {matches.length + drafts.length === 0 && (
+        <EmptyState title={t('home.empty')} message={t('home.emptyHint')} />
+      )}
       {onTop.map(cardOf)}
       <StartButtons />
       {drafts.length > 0 && <SectionTitle title={t('draft.list')} />}
-      {drafts.map((record) => <DraftCard key={record.id} record={record} />)}
+      {drafts.map((record) => (
+        <DraftCard key={record.id} record={record} />
+      ))}
       <InstallOffer />
       {tournaments.length > 0 && <SectionTitle title={t('tabs.tournaments')} />}
       {tournaments.map(({ record }) => (

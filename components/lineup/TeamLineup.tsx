@@ -40,12 +40,9 @@ export function TeamLineup({ draft, side }: { draft: OpeningDraft; side: Side })
       return { value, label: namedPerson(t, team, value), disabledReason };
     });
 
-  const gapReasons = positions.flatMap((player, index) => {
-    const starter = previous && state.openings[previous.set]?.lineups[side].positions[index];
-    const violation =
-      player === null && typeof starter === 'number' && whyIneligible(state, side, starter);
-    return violation ? getViolationText(t, violation) : [];
-  });
+  const gapReasons = positions.includes(null)
+    ? bench.flatMap(({ disabledReason }) => disabledReason ?? [])
+    : [];
   const closeSheet = () => setSheet(null);
   const canAddPlayer = draft.canAddPlayers && team.players.length < MAX_ROSTER;
   const isUnnamed = team.players.every(({ name }) => !name);

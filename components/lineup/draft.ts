@@ -1,5 +1,5 @@
+import { whyIneligible } from '@/core/match/eligibility';
 import { likelyOpening, previousLineup } from '@/core/match/lineup';
-import { shirtNumbers } from '@/core/match/roster';
 import { bySide, SIDES, withSide, type Side, type Sides } from '@/core/match/sides';
 import { updated, type MatchState } from '@/core/match/state';
 import { withTypedPlayers } from '@/core/match/typedPlayers';
@@ -15,6 +15,18 @@ export type Toss = Omit<SetOpening, 'lineups'>;
 
 type Draft = Toss & { lineups: Sides<LineupDraft> };
 
+const padPositions = ({ format }: MatchState, positions: Positions): Positions =>
+  Array.from({ length: format.playersOnCourt }, (_, index) => positions[index] ?? null);
+
+/** A recorded opening, with a null for each position that a short-handed team left empty. */
+export const toDraft = (state: MatchState, opening: SetOpening): Draft => ({
+  ...opening,
+  lineups: bySide((side) => {
+    const { positions, liberos } = opening.lineups[side];
+    return { positions: padPositions(state, positions), liberos };
+  }),
+});
+
 /**
  * The likely opening without its guesses: the first lineup of a roster with a bench is empty, and so
  * is the position of a starter who may no longer play.
@@ -29,10 +41,7 @@ export function firstDraft(state: MatchState): Draft {
       state.set === 1 &&
       players.some(({ name }) => name) &&
       players.length > positions.length + liberos.length;
-    const places = Array.from({ length: state.format.playersOnCourt }, (_, index) =>
-      isGuess ? null : (positions[index] ?? null),
-    );
-    return { positions: places, liberos };
+    return { positions: padPositions(state, isGuess ? [] : positions), liberos };
   });
   return { ...likely, lineups };
 }
@@ -43,7 +52,11 @@ const isEditForTeam = ({ teams, format }: MatchState, side: Side, { teamId, line
   lineup.positions.length === format.playersOnCourt;
 
 /** Returns `state` with the shirt numbers typed in `edits` on its rosters. */
-export function applyTypedNumbers(state: MatchState, edits: OpeningEdits, sidesWithoutRoster: readonly Side[]): MatchState {
+export function applyTypedNumbers(
+  state: MatchState,
+  edits: OpeningEdits,
+  sidesWithoutRoster: readonly Side[],
+): MatchState {
   return SIDES.reduce((current, side) => {
     const edit = edits.lineups[side];
     if (!edit?.typedNumbers || !isEditForTeam(current, side, edit)) return current;
@@ -67,15 +80,14 @@ export function reconcileLineup(
   edit: LineupEdit,
 ): LineupDraft | null {
   if (!isEditForTeam(state, side, edit)) return null;
-  const team = state.teams[side];
   const { maxLiberos } = state.format;
   const { lineup } = edit;
 
-  const isOnRoster = (player: number | null) =>
-    player !== null && shirtNumbers(team).includes(player);
+  const isEligible = (player: number | null) =>
+    player !== null && !whyIneligible(state, side, player);
   return {
-    positions: lineup.positions.map((player) => (isOnRoster(player) ? player : null)),
-    liberos: lineup.liberos.filter(isOnRoster).slice(0, maxLiberos),
+    positions: lineup.positions.map((player) => (isEligible(player) ? player : null)),
+    liberos: lineup.liberos.filter(isEligible).slice(0, maxLiberos),
   };
 }
 

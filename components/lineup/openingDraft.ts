@@ -12,6 +12,7 @@ import {
   filled,
   firstDraft,
   reconcileLineup,
+  toDraft,
   type LineupDraft,
   type Positions,
   type Toss,
@@ -44,7 +45,9 @@ export function createOpeningDraft(t: Translate, options: Options) {
   const state = recordedOpening
     ? withoutHindsight(matchState)
     : applyTypedNumbers(matchState, edits, sidesWithoutRoster);
-  const { lineups: defaultLineups, ...defaultToss } = recordedOpening ?? firstDraft(matchState);
+  const { lineups: defaultLineups, ...defaultToss } = recordedOpening
+    ? toDraft(state, recordedOpening)
+    : firstDraft(matchState);
   const toss = { ...defaultToss, ...edits.toss };
 
   const lineupEdits = bySide((side): LineupEdit => {

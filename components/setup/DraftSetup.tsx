@@ -25,7 +25,11 @@ export function DraftSetup({ record }: { record: DraftRecord }) {
       renderActions={(leaveScreen) => (
         <>
           <PublishAction id={id} />
-          <IconButton icon="trash-outline" label={t('match.delete')} onPress={() => deletion.remove(leaveScreen)} />
+          <IconButton
+            icon="trash-outline"
+            label={t('match.delete')}
+            onPress={() => deletion.remove(leaveScreen)}
+          />
         </>
       )}
     />

@@ -114,7 +114,9 @@ export function FormatEditor({ value, onChange, label, fixedDiscipline }: Props)
           onClose={closeSheet}
         />
       )}
-      {sheet === 'ruleSet' && <RuleSetSheet format={withScoreOnly(value, false)} ruleSet={ruleSet} onClose={closeSheet} />}
+      {sheet === 'ruleSet' && (
+        <RuleSetSheet format={withScoreOnly(value, false)} ruleSet={ruleSet} onClose={closeSheet} />
+      )}
       {sheet === 'rules' && <RulesSheet format={value} onChange={onChange} onClose={closeSheet} />}
     </>
   );

@@ -23,18 +23,33 @@ export function ScheduleSheet({ scheduledAt, onSave, onClose }: Props) {
   const { t } = useWords();
   const [value, setValue] = useState(() => getInitialValue(scheduledAt));
   const [isSaving, startSaving] = useTransition();
-  const saveMatch = () => startSaving(() => onSave(parseISO(`${value.date}T${value.time}`).toISOString()));
+  const saveMatch = () =>
+    startSaving(() => onSave(parseISO(`${value.date}T${value.time}`).toISOString()));
   return (
     <Sheet
       open
       onClose={onClose}
       title={t('draft.save')}
-      footer={<Button variant="primary" label={t('common.save')} busy={isSaving} onPress={saveMatch} />}
+      footer={
+        <Button variant="primary" label={t('common.save')} busy={isSaving} onPress={saveMatch} />
+      }
     >
       <Text tone="muted">{t('draft.hint')}</Text>
       <Row>
-        <DateTimeField grow mode="date" label={t('report.date')} value={value.date} onChange={(date) => setValue({ ...value, date })} />
-        <DateTimeField grow mode="time" label={t('draft.time')} value={value.time} onChange={(time) => setValue({ ...value, time })} />
+        <DateTimeField
+          grow
+          mode="date"
+          label={t('report.date')}
+          value={value.date}
+          onChange={(date) => setValue({ ...value, date })}
+        />
+        <DateTimeField
+          grow
+          mode="time"
+          label={t('draft.time')}
+          value={value.time}
+          onChange={(time) => setValue({ ...value, time })}
+        />
       </Row>
     </Sheet>
   );

@@ -7,7 +7,16 @@ import { BackHandler, Platform } from 'react-native';
 import { LineupScreen } from '@/components/lineup/LineupScreen';
 import { createOpeningDraft } from '@/components/lineup/openingDraft';
 import { SideChoice } from '@/components/lineup/SideChoice';
-import { attempt, Button, FormText, goBack, Row, Screen, SectionTitle, useLeaveGuard } from '@/components/ui';
+import {
+  attempt,
+  Button,
+  FormText,
+  goBack,
+  Row,
+  Screen,
+  SectionTitle,
+  useLeaveGuard,
+} from '@/components/ui';
 import type { DraftRecord } from '@/core/match/matchStatus';
 import { getMinPlayers } from '@/core/match/roster';
 import { bySide, SIDES, type Side } from '@/core/match/sides';
@@ -69,7 +78,10 @@ export function SetupScreen({ initial, subtitle, fixture, saved, renderActions }
 
   const createStartHandler = (opening: Partial<SetOpening>) =>
     handleSubmit(async ({ court, referee }) => {
-      const id = await startMatch({ id: saved?.id, ...fixture, court, referee }, startOf(draft.state, opening));
+      const id = await startMatch(
+        { id: saved?.id, ...fixture, court, referee },
+        startOf(draft.state, opening),
+      );
       if (id && !fixture && !saved) leave(() => router.replace(`/match/${id}`));
     });
 
@@ -80,7 +92,12 @@ export function SetupScreen({ initial, subtitle, fixture, saved, renderActions }
         return { ...teams[side], name, colour };
       });
       const timeZone = getCalendars()[0].timeZone ?? 'UTC';
-      const fields = { court, referee, scheduledAt, draft: { format, teams: namedTeams, openingEdits, timeZone } };
+      const fields = {
+        court,
+        referee,
+        scheduledAt,
+        draft: { format, teams: namedTeams, openingEdits, timeZone },
+      };
       const saving = saved ? matches.edit(saved.id, fields) : matches.createDraft(fields);
       if (await attempt(t, saving)) leaveScreen();
     })();
@@ -104,7 +121,9 @@ export function SetupScreen({ initial, subtitle, fixture, saved, renderActions }
   const lineupError = (draft.hasLineupEdits || hasShortRoster) && draft.validationError;
   const footer = (
     <Row>
-      {!fixture && <Button grow label={t('draft.save')} onPress={handleSubmit(() => setScheduling(true))} />}
+      {!fixture && (
+        <Button grow label={t('draft.save')} onPress={handleSubmit(() => setScheduling(true))} />
+      )}
       {!format.scoreOnly && (
         <Button
           grow
@@ -129,7 +148,12 @@ export function SetupScreen({ initial, subtitle, fixture, saved, renderActions }
   );
 
   return (
-    <Screen title={t('setup.title')} subtitle={subtitle} actions={renderActions?.(leaveScreen)} footer={footer}>
+    <Screen
+      title={t('setup.title')}
+      subtitle={subtitle}
+      actions={renderActions?.(leaveScreen)}
+      footer={footer}
+    >
       <SectionTitle title={t('tabs.teams')} />
       {SIDES.map((side) => (
         <TeamCard
@@ -158,7 +182,13 @@ export function SetupScreen({ initial, subtitle, fixture, saved, renderActions }
         label={t('setup.referee')}
         autoCapitalize="words"
       />
-      {isScheduling && <ScheduleSheet scheduledAt={saved?.scheduledAt} onSave={saveDraft} onClose={() => setScheduling(false)} />}
+      {isScheduling && (
+        <ScheduleSheet
+          scheduledAt={saved?.scheduledAt}
+          onSave={saveDraft}
+          onClose={() => setScheduling(false)}
+        />
+      )}
     </Screen>
   );
 }

@@ -53,7 +53,9 @@ export function enteredMatch(t: Translate, format: MatchFormat, entries: Sides<T
     const entry = entries[side];
     if (!entry.typed) return enteredTeam(t, side, entry, format);
     const opponent = entries[opponentOf(side)];
-    const colour = opponent.typed ? DEFAULT_TEAM_COLOURS[side] : getDistinctTeamColour(side, opponent.colour);
+    const colour = opponent.typed
+      ? DEFAULT_TEAM_COLOURS[side]
+      : getDistinctTeamColour(side, opponent.colour);
     return enteredTeam(t, side, { ...entry, colour }, format);
   });
   return unstartedMatch({ format, teams });

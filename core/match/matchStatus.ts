@@ -10,8 +10,9 @@ interface SummarizedMatch {
 export type DraftRecord = MatchRecord & { draft: MatchDraft };
 
 /** A match is a draft from the saving of its setup until its first event. */
-export const isDraft = <T extends SummarizedMatch>(match: T): match is T & { record: DraftRecord } =>
-  !match.summary && !!match.record.draft;
+export const isDraft = <T extends SummarizedMatch>(
+  match: T,
+): match is T & { record: DraftRecord } => !match.summary && !!match.record.draft;
 
 export function listMatchTeams({ record: { draft }, summary }: SummarizedMatch): TeamBadge[] {
   return summary?.teams ?? (draft ? [draft.teams.A, draft.teams.B] : []);

@@ -5,7 +5,11 @@ import { startSet } from './support/setup';
 import { button } from './support/shell';
 import { expect, test } from './support/test';
 
-test('saved rules and a planned match reach a second device, which starts it', async ({ page, account, anotherDevice }) => {
+test('saved rules and a planned match reach a second device, which starts it', async ({
+  page,
+  account,
+  anotherDevice,
+}) => {
   await signIn(page, account.login);
   await button(page, 'New match').click();
   await page.getByLabel('Name of team A').fill('Dunes');

@@ -33,7 +33,9 @@ function Programme({ view }: { view: PublicView }) {
       <h1 className="spoken">{pageHeading(t, view)}</h1>
       {details.kind === 'court' && <CourtTv board={state} details={details} />}
       {details.kind === 'match' && state && <TvBoard board={state} />}
-      {details.kind === 'match' && !state && details.draft && <PlannedMatchTv draft={details.draft} />}
+      {details.kind === 'match' && !state && details.draft && (
+        <PlannedMatchTv draft={details.draft} />
+      )}
       {details.kind === 'match' && !state && !details.draft && (
         <EmptyNote title={t('spectator.notStarted')} message={t('spectator.notStartedText')} />
       )}

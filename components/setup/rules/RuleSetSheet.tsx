@@ -25,7 +25,9 @@ export function RuleSetSheet({ format, ruleSet, onClose }: Props) {
   const { control, handleSubmit } = useSchemaForm(formSchema, { name: ruleSet?.name ?? '' });
   const { isDirty, isSubmitting } = useFormState({ control });
   const typedName = fold(useWatch({ control, name: 'name' }).trim());
-  const duplicate = useRuleSets().find(({ id, name }) => id !== ruleSet?.id && fold(name) === typedName);
+  const duplicate = useRuleSets().find(
+    ({ id, name }) => id !== ruleSet?.id && fold(name) === typedName,
+  );
   const renameError = !!ruleSet && !!duplicate && t('ruleSet.nameTaken');
 
   const saveRuleSet = handleSubmit(async ({ name }) => {
@@ -53,7 +55,14 @@ export function RuleSetSheet({ format, ruleSet, onClose }: Props) {
       subtitle={scoringText(t, format)}
       footer={
         <Row>
-          {ruleSet && <Button grow variant="danger" label={t('common.delete')} onPress={() => deleteRuleSet(ruleSet)} />}
+          {ruleSet && (
+            <Button
+              grow
+              variant="danger"
+              label={t('common.delete')}
+              onPress={() => deleteRuleSet(ruleSet)}
+            />
+          )}
           <Button
             grow
             variant="primary"

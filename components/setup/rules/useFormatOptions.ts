@@ -22,7 +22,9 @@ interface FormatOption {
 export function useFormatOptions(discipline: Discipline): FormatOption[] {
   const { t, language } = useWords();
   const lastFormat = useLastFormat();
-  const ruleSets = sortByName(language, useRuleSets()).filter(({ format }) => format.discipline === discipline);
+  const ruleSets = sortByName(language, useRuleSets()).filter(
+    ({ format }) => format.discipline === discipline,
+  );
   const isLastUsed = (format: MatchFormat) => !!lastFormat && hasSameRules(format, lastFormat);
   const createOption = (key: string, label: string, format: MatchFormat, index: number) => ({
     key,
@@ -32,9 +34,15 @@ export function useFormatOptions(discipline: Discipline): FormatOption[] {
   });
 
   const options = [
-    ...ruleSets.map((ruleSet, index) => ({ ...createOption(ruleSet.id, ruleSet.name, ruleSet.format, index), ruleSet })),
-    ...presetsOf(discipline).map((name, index) => createOption(name, t(`preset.${name}`), PRESETS[name], index)),
+    ...ruleSets.map((ruleSet, index) => ({
+      ...createOption(ruleSet.id, ruleSet.name, ruleSet.format, index),
+      ruleSet,
+    })),
+    ...presetsOf(discipline).map((name, index) =>
+      createOption(name, t(`preset.${name}`), PRESETS[name], index),
+    ),
   ];
-  if (lastFormat?.discipline !== discipline || options.some(({ format }) => isLastUsed(format))) return options;
+  if (lastFormat?.discipline !== discipline || options.some(({ format }) => isLastUsed(format)))
+    return options;
   return [createOption('lastUsed', t('format.lastUsed'), lastFormat, 0), ...options];
 }
