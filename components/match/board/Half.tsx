@@ -30,19 +30,35 @@ type Props = {
   /** The tags at the foot. */
   stake?: string | null;
   serve?: string | null;
-  /** Enlarges the name and the marks, to be read from a distance. */
+  /** For the score-only board: enlarges the name and the marks, to be read from a distance. */
   scale?: number;
 };
 
 /** The height of two tags, which is kept free above and below the points. */
 const TAGS_HEIGHT = 58;
+/** The height of one row of marks, in a half that is wide enough to put them side by side. */
+const MARK_ROW_HEIGHT = 44;
 /** A digit's height and width, as shares of its font size. */
 const DIGIT = { height: 0.76, width: 0.62 };
 
-function typeSizes({ width, height }: Room, name: string, points: number, scale: number) {
-  const nameLines = height > 240 * scale * scale ? 2 : 1;
+/** The dots for sets are the smallest mark, so they grow faster than the others. */
+const getDotScale = (scale: number) => scale * scale;
+
+function typeSizes(
+  { width, height }: Room,
+  name: string,
+  points: number,
+  scale: number,
+  isWide: boolean,
+) {
+  const nameLines = !isWide && height > 240 * scale * scale ? 2 : 1;
   const usualName = Math.min(34 * scale, Math.max(15, Math.min(width / 8, height / 10)));
-  const margin = Math.max(TAGS_HEIGHT * scale, nameLines * usualName * 1.2 + SPACE.xxl * scale);
+  const margin = isWide
+    ? MARK_ROW_HEIGHT * scale
+    : Math.max(
+        TAGS_HEIGHT * scale,
+        nameLines * usualName * 1.2 + SPACE.lg * (1 + getDotScale(scale)),
+      );
   const digits = Math.max(2, String(points).length);
   const fitting = Math.min((height - 2 * margin) / DIGIT.height, width / digits / DIGIT.width);
   const unbroken = (width - SPACE.lg) / CAPITAL_WIDTH / widestWord(name);
@@ -73,7 +89,9 @@ export function Half(props: Props) {
   const isStill = useReducedMotion();
   const [room, setRoom] = useState<Room>({ width: 0, height: 0 });
   const ink = inkOn(colour);
-  const { nameLines, nameSize, figureSize } = typeSizes(room, name, points, scale);
+  const isWide = props.scale !== undefined && room.width > room.height;
+  const markStyle = isWide ? styles.row : styles.stack;
+  const { nameLines, nameSize, figureSize } = typeSizes(room, name, points, scale, isWide);
   const borderColor = getContrast(colour, palette.background) < 1.35 ? palette.muted : colour;
   const sets = setsToWin && t('match.setsWon', { sets: setsWon });
   const spoken = [`${action}, ${name}`, part, String(points), stake, serve, sets].filter(Boolean);
@@ -90,14 +108,14 @@ export function Half(props: Props) {
           { backgroundColor: colour, borderColor },
         ]}
       >
-        <View style={styles.stack}>
+        <View style={markStyle}>
           <Text
             variant="title"
             colour={ink}
             centred
             numberOfLines={nameLines}
             allowFontScaling={false}
-            style={[styles.name, { fontSize: nameSize }]}
+            style={[isWide ? styles.nameInRow : styles.name, { fontSize: nameSize }]}
           >
             {name}
           </Text>
@@ -107,7 +125,7 @@ export function Half(props: Props) {
             </Text>
           )}
           {setsToWin && (
-            <SetDots won={setsWon} needed={setsToWin} colour={colour} scale={scale * scale} />
+            <SetDots won={setsWon} needed={setsToWin} colour={colour} scale={getDotScale(scale)} />
           )}
         </View>
         <View style={[styles.centre, room.width === 0 && styles.unmeasured]}>
@@ -123,7 +141,7 @@ export function Half(props: Props) {
             </Text>
           </Animated.View>
         </View>
-        <View style={styles.stack}>
+        <View style={markStyle}>
           {stake && <StakeTag label={stake} scale={scale} />}
           {serve && <ServeTag label={serve} colour={colour} scale={scale} />}
         </View>
@@ -153,6 +171,14 @@ const styles = StyleSheet.create({
   },
   tall: { paddingVertical: SPACE.md },
   stack: { alignItems: 'center', gap: SPACE.xs },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACE.lg,
+    paddingHorizontal: SPACE.sm,
+  },
+  nameInRow: { paddingHorizontal: SPACE.xs },
   name: { alignSelf: 'stretch' },
   centre: { position: 'absolute', inset: 0, justifyContent: 'center', pointerEvents: 'none' },
   unmeasured: { opacity: 0 },

@@ -1,5 +1,6 @@
 import { useState } from 'react';
-import { Button, Sheet } from '@/components/ui';
+import { Button, Notice, Sheet } from '@/components/ui';
+import { decide } from '@/core/match/decide';
 import { nextDelaySanction, nextSanction } from '@/core/match/sanctions';
 import type { Side } from '@/core/match/sides';
 import type { Sanction } from '@/core/schemas/playAction';
@@ -39,6 +40,9 @@ export function SanctionSheet({ side: firstSide, player, ...desk }: Props) {
   const chosen = listSanctions(offender).find(({ kind }) => kind === (heavier ?? next));
   const giving = (payload: Sanction) => ({ type: 'sanction', team: side, payload }) as const;
   const who = offender === 'delay' ? t('match.sanction.delay') : namedPerson(t, team, offender);
+  const preview = chosen && decide(state, giving(chosen));
+  const leavesTeamIncomplete =
+    preview?.ok && preview.value.effects.some(({ kind }) => kind === 'incomplete');
 
   function startAgain() {
     setOffender(undefined);
@@ -69,6 +73,16 @@ export function SanctionSheet({ side: firstSide, player, ...desk }: Props) {
         value={chosen}
         onChange={({ kind }) => setHeavier(kind)}
       />
+      {leavesTeamIncomplete && (
+        <Notice kind="warning" message={t('match.sanction.leavesIncomplete')}>
+          {state.format.subsPerSet !== null && (
+            <Button
+              label={t('match.latePlayer.title')}
+              onPress={() => desk.open({ kind: 'latePlayer' })}
+            />
+          )}
+        </Notice>
+      )}
     </Sheet>
   );
 }
