@@ -1,7 +1,6 @@
-import { typedResultDoubts } from '@/core/match/results';
 import { getMinPlayers } from '@/core/match/roster';
 import { hasDecidingSet, hasPointTarget, mostSets } from '@/core/match/setRules';
-import { scoreText, type Score } from '@/core/match/sides';
+import { scoreText } from '@/core/match/sides';
 import type { MatchFormat, MatchLength } from '@/core/schemas/format';
 import { dotted } from './text';
 import type { Translate } from './translate';
@@ -49,19 +48,4 @@ export function allowancesText(t: Translate, format: MatchFormat): string {
     !format.scoreOnly && playerRules,
     serveLimit && t('format.serveLimit', { serves: serveLimit.serves }),
   );
-}
-
-/** One sentence for each part of a typed result that does not fit `format`. */
-export function listTypedResultDoubts(t: Translate, format: MatchFormat, sets: readonly Score[]) {
-  const doubts = typedResultDoubts(format, sets);
-  const sentences = sets.flatMap((score, index) =>
-    doubts?.oddSets.includes(index + 1)
-      ? t('typed.oddSet', { set: index + 1, score: scoreText(score) })
-      : [],
-  );
-  if (!doubts?.tooFewSets) return sentences;
-  const tooFewSets = format.fixedSets
-    ? t('format.missingSets', { sets: format.fixedSets })
-    : t('typed.tooFewSets', { count: format.setsToWin });
-  return [...sentences, tooFewSets];
 }
