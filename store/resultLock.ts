@@ -1,4 +1,5 @@
 import { dequal } from 'dequal';
+import { isApproval } from '@/core/log/closure';
 import { isLogCorrection } from '@/core/log/log';
 import { summarize } from '@/core/log/summary';
 import type { MatchLog } from '@/core/schemas/event';
@@ -15,7 +16,7 @@ function getResult(events: MatchLog) {
 
 /**
  * Returns a refusal if extending `log` to `nextEvents` would change a fixture's result after a
- * dependent match has begun, otherwise null. Settling a conflict is exempt.
+ * dependent match has begun, otherwise null. Reopening and settling a conflict are exempt.
  */
 export function checkResultLock(repository: OwnerRepository, log: StoredLog, nextEvents: MatchLog) {
   const { id, tournamentId } = log.record;
@@ -23,7 +24,8 @@ export function checkResultLock(repository: OwnerRepository, log: StoredLog, nex
   if (!tournamentId || !getSummary(id)?.ending) return null;
 
   const appended = nextEvents.slice(log.events.length);
-  if (appended.every((event) => isLogCorrection(event, 'conflict'))) return null;
+  if (appended.every((event) => isApproval(event) || isLogCorrection(event, 'conflict')))
+    return null;
   if (dequal(getResult(log.events), getResult(nextEvents))) return null;
 
   const tournament = repository.tournament.entries.get(tournamentId)?.record;

@@ -68,7 +68,10 @@ export function teamForMatch(
 }
 
 /** The roster's liberos, as far as the format allows them and the team can spare them. */
-export function rosterLiberos({ players }: MatchTeam, format: MatchFormat): number[] {
+export function rosterLiberos(
+  { players }: Pick<MatchTeam, 'players'>,
+  format: MatchFormat,
+): number[] {
   const spare = Math.max(0, players.length - format.playersOnCourt);
   return players
     .filter(({ libero }) => libero)

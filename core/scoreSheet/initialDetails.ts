@@ -1,4 +1,4 @@
-import { SIDES, type Side } from '@/core/match/sides';
+import { bySide, SIDES, type Sides } from '@/core/match/sides';
 import type { MatchDetails } from '@/core/schemas/details';
 import { matchSetupSchema, type MatchTeam, type RosterEntry } from '@/core/schemas/setup';
 import type { Team } from '@/core/schemas/team';
@@ -28,10 +28,24 @@ function findLicence({ players }: Team, { name, number }: RosterEntry) {
   return namesakes.find((player) => isUnique || player.number === number)?.licence;
 }
 
-const listTeamEntries = (side: Side, { players }: MatchTeam, saved: Team) => [
-  ...Object.entries(saved.staff ?? {}).map(([key, value]) => [`${side}.${key}`, value]),
-  ...players.map((player) => [`${side}.${player.number}.licence`, findLicence(saved, player)]),
-];
+/** The staff of `savedTeams`, and their licences for the players of `teams`. */
+export function getTeamDetails(
+  teams: Sides<Pick<MatchTeam, 'players'>>,
+  savedTeams: Sides<Team | undefined>,
+): MatchDetails {
+  const entries = SIDES.flatMap((side) => {
+    const saved = savedTeams[side];
+    if (!saved) return [];
+    return [
+      ...Object.entries(saved.staff ?? {}).map(([key, value]) => [`${side}.${key}`, value]),
+      ...teams[side].players.map((player) => [
+        `${side}.${player.number}.licence`,
+        findLicence(saved, player),
+      ]),
+    ];
+  });
+  return Object.fromEntries(entries);
+}
 
 /**
  * The details with which a match starts, or undefined if there are none: the saved teams' staff and
@@ -45,16 +59,18 @@ export function getInitialDetails({
 }: MatchStart): MatchDetails | undefined {
   const teams = findTeams(actions);
   const previousTeams = findTeams(previous.log);
-  const teamEntries = SIDES.flatMap((side) => {
-    const saved = teams && findSavedTeam(teams[side].id);
-    return saved ? listTeamEntries(side, teams[side], saved) : [];
-  });
+  const teamDetails =
+    teams &&
+    getTeamDetails(
+      teams,
+      bySide((side) => findSavedTeam(teams[side].id)),
+    );
   const keptDetails = filterDetails(previous.details ?? {}, (key) => {
     const side = getDetailSide(key);
     return !side || !teams || !previousTeams || teams[side].id === previousTeams[side].id;
   });
   const details = filterDetails({
-    ...Object.fromEntries(teamEntries),
+    ...teamDetails,
     ...defaults,
     ...keptDetails,
   });

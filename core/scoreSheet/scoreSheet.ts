@@ -8,16 +8,20 @@ import { bySide, SIDES, type Side, type Sides } from '@/core/match/sides';
 import type { GivenSanction, MatchState } from '@/core/match/state';
 import type { MatchLog } from '@/core/schemas/event';
 import type { SheetDetails, Signature } from '@/core/schemas/scoreSheet';
+import type { MatchTeam } from '@/core/schemas/setup';
 import type { SheetRecord } from './details';
 import { listRemarks, type Remark } from './remarks';
 import { getSetFigures, type SetFigures } from './setFigures';
 import { getSignedSheet } from './signatures';
 import { listTransitions, type Transition } from './transitions';
 
+export type SheetTeam = Pick<MatchTeam, 'name' | 'players' | 'captain'>;
+
 export type SanctionEntry = GivenSanction & { isOnBench: boolean };
 
 /** Everything that a score sheet prints. `Side` is the log's: `teamA` gives the printed letters. */
-export interface ScoreSheet extends Pick<MatchState, 'format' | 'teams' | 'winner' | 'ending'> {
+export interface ScoreSheet extends Pick<MatchState, 'format' | 'winner' | 'ending'> {
+  teams: Sides<SheetTeam>;
   /** The team that started on the scorer's left. Null before the toss. */
   teamA: Side | null;
   liberos: Sides<readonly number[]>;
@@ -40,7 +44,7 @@ export const usesScoreSheet = (log: MatchLog, record?: SheetRecord) =>
 
 /** A sheet with only its header and rosters, to be filled in on paper. */
 export const createBlankScoreSheet = (
-  { format, teams }: Pick<MatchState, 'format' | 'teams'>,
+  { format, teams }: Pick<ScoreSheet, 'format' | 'teams'>,
   details: SheetDetails,
 ): ScoreSheet => ({
   format,

@@ -43,6 +43,8 @@ function getStatus(
   { stage, result, event }: StoredSignature,
 ): SignatureEntry['status'] {
   if (stage === 'preMatch') return 'valid';
+  if (isClosingSignature(event))
+    return event === findClosingSignature(match.log) ? 'valid' : 'voided';
   if (listReopenings(match).some((reopening) => reopening.event.createdAt > event.createdAt)) {
     return 'voided';
   }

@@ -9,7 +9,13 @@ export type TournamentViolation =
     }
   | { code: 'tooManyFixtures'; count: number; limit: number }
   | {
-      code: 'dependentBegun' | 'begun' | 'awaitsMatch' | 'feedsAnother' | 'changesBegunMatch';
+      code:
+        | 'dependentBegun'
+        | 'begun'
+        | 'awaitsMatch'
+        | 'feedsAnother'
+        | 'changesBegunMatch'
+        | 'signedAndClosed';
       number: number;
     }
   | { code: 'hasPlayed' | 'alreadyEntered' | 'mayMeetItself' | 'teamInFixture'; team: string }

@@ -139,6 +139,9 @@ export const VISITS: Visit[] = [
     'sign-result': ['official.firstReferee'],
     'score-sheet': ['scoreSheet.view'],
   }),
+  visit('organizer', ({ cup }) => `/app/tournament/${cup.id}`, {
+    'blank-sheets': [MORE, 'scoreSheet.blank.title'],
+  }),
   visit('referee', ({ matches }) => `/app/match/${matches.closed}/result`, {
     'result-closed': [],
     'signatures-closed': ['signature.closed'],

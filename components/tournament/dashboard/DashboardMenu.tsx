@@ -90,6 +90,11 @@ export function DashboardMenu({ onOpenSheet, onClose }: Props) {
           title={t('dashboard.pdf')}
           onPress={leadTo(`/report/tournament/${id}`)}
         />
+        <ListRow
+          icon="print-outline"
+          title={t('scoreSheet.blank.title')}
+          onPress={leadTo(`/report/sheets/${id}`)}
+        />
       </View>
       <Divider />
       <View>

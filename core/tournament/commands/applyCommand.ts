@@ -130,7 +130,12 @@ export function applyCommand(
   getSummary: SummaryLookup,
 ): CommandResult {
   const mayDiscard = DISCARDING_TYPES.includes(command.type);
-  const tournament = discardMatches(stored, (mayDiscard && command.discards) || []);
+  const discards = (mayDiscard && command.discards) || [];
+  const closedId = discards.find((matchId) => getSummary(matchId)?.isClosed);
+  const closed = closedId && findMatchFixture(stored, closedId);
+  if (closed) return err({ code: 'signedAndClosed', number: closed.number ?? 0 });
+
+  const tournament = discardMatches(stored, discards);
   const result = runHandler(
     tournament,
     command,

@@ -27,7 +27,8 @@ function getCountingMatchIds(tournament: Tournament, getSummary: SummaryLookup):
 
 /**
  * A begun match keeps its fixture, number, court and time, and still counts, unless `discards` lists
- * it. Returns the matches for which the change from `stored` to `next` breaks that, or null.
+ * it and it is not closed. Returns the matches for which the change from `stored` to `next` breaks
+ * that, or null.
  */
 export function checkTransition(
   stored: Tournament,
@@ -35,7 +36,7 @@ export function checkTransition(
   getSummary: SummaryLookup,
   discards: readonly string[],
 ): TransitionViolation | null {
-  const discardedIds = new Set(discards);
+  const discardedIds = new Set(discards.filter((matchId) => !getSummary(matchId)?.isClosed));
   const begun = listFixtures(stored).filter(
     ({ matchId }) => !discardedIds.has(matchId) && getSummary(matchId),
   );

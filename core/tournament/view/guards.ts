@@ -42,14 +42,19 @@ export function checkStart(fixture: FixtureView): TournamentViolation | null {
 }
 
 /**
- * A result can be changed until a match that takes a side from it has begun. A Swiss pairing names
- * its teams, so it locks no earlier result.
+ * A result can be changed until its match is closed, or a match that takes a side from it has begun.
+ * A Swiss pairing names its teams, so it locks no earlier result.
  */
 export function checkResultChange(
   tournament: Pick<Tournament, 'divisions'>,
   view: TournamentView,
   fixtureId: string,
 ): TournamentViolation | null {
+  const own = view.fixtures.find(({ id }) => id === fixtureId);
+  // Accepting the teams that a match recorded changes nothing that was signed.
+  if (own?.score?.isClosed && own.state !== 'wrongTeams')
+    return { code: 'signedAndClosed', number: own.number ?? 0 };
+
   const dependentIds = findDependentIds(tournament, fixtureId);
   // A match between the wrong teams does not rest on this result, and the change may mend it.
   const dependent = view.fixtures.find(

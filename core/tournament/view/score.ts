@@ -36,6 +36,7 @@ export function toFixtureScore(sides: SideView[], summary: MatchSummary): Fixtur
     startedAt,
     endedAt,
     lastEventAt,
+    ...(summary.isClosed && { isClosed: true }),
   };
   const sideIndexes = teams.map(({ id }) => findSideIndex(sides, id));
   const isOrdered = sideIndexes.every((sideIndex, index) => sideIndex === index);

@@ -48,7 +48,7 @@ export type FixtureState =
 /** Each list of numbers follows `teams`, which follow the fixture's sides unless they are the wrong teams. */
 export interface FixtureScore extends Pick<
   MatchSummary,
-  'sets' | 'setsWon' | 'setsToWin' | 'fixedSets' | 'serving' | 'ranking' | 'endedAt'
+  'sets' | 'setsWon' | 'setsToWin' | 'fixedSets' | 'serving' | 'ranking' | 'endedAt' | 'isClosed'
 > {
   teams: TeamBadge[];
   /** A withdrawal is a default with no match behind it. */
