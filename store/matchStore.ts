@@ -108,7 +108,7 @@ export function createMatchStore(
         const storedLog = await repository.log.open(id);
         const sheetDetails = getInitialDetails({
           actions: [presses].flat(),
-          defaults: details.details,
+          entered: details.details,
           previous: { log: storedLog?.events ?? [], details: before?.details },
           findSavedTeam: (teamId) => owners.shown.team.state.getState().all.get(teamId)?.record,
         });

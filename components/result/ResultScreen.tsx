@@ -11,6 +11,7 @@ import { useResultLock } from '@/components/match/useResultLock';
 import { PublishSheet } from '@/components/publish/PublishSheet';
 import { ScoreSheetLinks } from '@/components/scoreSheet/ScoreSheetLinks';
 import { Button, Card, goBack, IconButton, Row, Screen, SectionTitle } from '@/components/ui';
+import { findClosingSignature } from '@/core/log/closure';
 import type { Match } from '@/core/match/replay';
 import { SIDES } from '@/core/match/sides';
 import { statisticsOf } from '@/core/match/statistics';
@@ -125,10 +126,14 @@ export function ResultScreen({ id, match }: { id: string; match: Match }) {
             <TeamStatisticsCard key={side} name={state.teams[side].name} team={teams[side]} />
           ))}
           <SanctionList state={state} />
-          <SectionTitle title={t('setup.details')} />
-          <RecordField id={id} name="remarks" />
-          <RecordField id={id} name="referee" />
-          <RecordField id={id} name="court" />
+          {!findClosingSignature(log) && (
+            <>
+              <SectionTitle title={t('setup.details')} />
+              <RecordField id={id} name="remarks" />
+              <RecordField id={id} name="referee" />
+              <RecordField id={id} name="court" />
+            </>
+          )}
           {!isOfficial && sheetLinks}
         </>
       )}

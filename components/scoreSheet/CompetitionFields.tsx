@@ -1,67 +1,18 @@
-import { lightFormat } from 'date-fns/lightFormat';
-import { parseISO } from 'date-fns/parseISO';
-import { Button, DateTimeField, Field, Segmented, TextField } from '@/components/ui';
-import { SIDES } from '@/core/match/sides';
+import { TextField } from '@/components/ui';
 import { MAX_NAME_LENGTH } from '@/core/schemas/common';
-import { EVENT_FIELDS, TOSS_FIELDS } from '@/core/schemas/details';
+import { EVENT_FIELDS } from '@/core/schemas/details';
 import { useWords } from '@/lib/i18n/useWords';
 import type { DraftProps } from './detailsDraft';
 
-/** A time on the day of the match, in the device's time zone. */
-function ScheduledTimeField({ match, draft: { scheduledAt }, onChange }: DraftProps) {
+export function CompetitionFields({ draft, onChange }: DraftProps) {
   const { t } = useWords();
-  const label = t('details.scheduledAt');
-  if (!scheduledAt) {
-    return (
-      <Button icon="add" label={label} onPress={() => onChange({ scheduledAt: match.startedAt })} />
-    );
-  }
-  const day = lightFormat(scheduledAt, 'yyyy-MM-dd');
-  return (
-    <>
-      <DateTimeField
-        mode="time"
-        label={label}
-        value={lightFormat(scheduledAt, 'HH:mm')}
-        onChange={(time) => onChange({ scheduledAt: parseISO(`${day}T${time}`).toISOString() })}
-      />
-      <Button
-        variant="quiet"
-        label={t('common.clear')}
-        onPress={() => onChange({ scheduledAt: '' })}
-      />
-    </>
-  );
-}
-
-export function CompetitionFields(props: DraftProps) {
-  const { match, record, draft, onChange } = props;
-  const { t } = useWords();
-  const { teams, format } = match.state;
-  const teamOptions = SIDES.map((side) => ({ value: String(side), label: teams[side].name }));
-  return (
-    <>
-      {[...EVENT_FIELDS, 'court' as const].map((key) => (
-        <TextField
-          key={key}
-          label={t(key === 'court' ? 'setup.court' : `details.${key}`)}
-          maxLength={MAX_NAME_LENGTH}
-          value={draft[key] ?? ''}
-          onChange={(value) => onChange({ [key]: value })}
-        />
-      ))}
-      {!record.tournamentId && <ScheduledTimeField {...props} />}
-      {!format.rotates &&
-        TOSS_FIELDS.map((key) => (
-          <Field key={key} label={t(`details.${key}`)}>
-            <Segmented
-              label={t(`details.${key}`)}
-              options={teamOptions}
-              value={draft[key]}
-              onChange={(side) => onChange({ [key]: side === draft[key] ? '' : side })}
-            />
-          </Field>
-        ))}
-    </>
-  );
+  return EVENT_FIELDS.map((key) => (
+    <TextField
+      key={key}
+      label={t(`details.${key}`)}
+      maxLength={MAX_NAME_LENGTH}
+      value={draft[key] ?? ''}
+      onChange={(value) => onChange({ [key]: value })}
+    />
+  ));
 }

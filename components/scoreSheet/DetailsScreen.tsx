@@ -14,13 +14,13 @@ import { filterDetails, getRecordDetails, toSheetRecord } from '@/core/scoreShee
 import { getSignedSheet } from '@/core/scoreSheet/signatures';
 import { useWords } from '@/lib/i18n/useWords';
 import { useStores } from '@/store/StoresProvider';
-import { CompetitionFields } from './CompetitionFields';
+import { MatchFields } from './MatchFields';
 import { OfficialFields } from './OfficialFields';
 import { TeamFields } from './TeamFields';
 import type { MatchProps } from './WithMatch';
 
 const TABS = ['match', 'officials', 'teams'] as const;
-const FIELDS_BY_TAB = { match: CompetitionFields, officials: OfficialFields, teams: TeamFields };
+const FIELDS_BY_TAB = { match: MatchFields, officials: OfficialFields, teams: TeamFields };
 
 export function DetailsScreen({ match, record }: MatchProps) {
   const { t } = useWords();

@@ -11,12 +11,17 @@ import { useStores } from '@/store/StoresProvider';
 import type { DraftProps } from './detailsDraft';
 import { PersonFields } from './PersonFields';
 
-export function OfficialFields({ record, draft, onChange }: DraftProps) {
+/** `record` is the match that is being edited, if it is stored. */
+export function OfficialFields({
+  record,
+  draft,
+  onChange,
+}: DraftProps & { record?: { id: string } }) {
   const { t } = useWords();
   const { matches } = useStores();
   const [lastOfficials] = useState(() => {
     const records = Array.from(matches.state.getState().all.values(), (entry) => entry.record);
-    return findLastOfficials(records.filter(({ id }) => id !== record.id));
+    return findLastOfficials(records.filter(({ id }) => id !== record?.id));
   });
   const offered = getOfficialsForEmptyRoles(lastOfficials, draft);
   const offeredNames = listOfficialNames(offered);

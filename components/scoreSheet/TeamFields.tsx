@@ -6,8 +6,9 @@ import { namedPerson } from '@/lib/i18n/playerWords';
 import { useWords } from '@/lib/i18n/useWords';
 import type { DraftProps } from './detailsDraft';
 import { LicenceField, PersonFields } from './PersonFields';
+import type { MatchProps } from './WithMatch';
 
-export function TeamFields({ match: { state }, draft, onChange }: DraftProps) {
+export function TeamFields({ match: { state }, draft, onChange }: MatchProps & DraftProps) {
   const { t } = useWords();
   const [side, setSide] = useState(state.left);
   const team = state.teams[side];

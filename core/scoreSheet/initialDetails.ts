@@ -10,8 +10,8 @@ type Entry = { type: string; payload?: unknown };
 interface MatchStart {
   /** The actions that start the match. */
   actions: readonly Entry[];
-  /** What the caller knows, such as a fixture's competition. */
-  defaults?: MatchDetails;
+  /** What the setup or the fixture gives. It overrides the rest, and an empty string clears a value. */
+  entered?: MatchDetails;
   /** The log and details that the match already has, as after a reset. */
   previous: { log: readonly Entry[]; details?: MatchDetails };
   findSavedTeam: (id: string) => Team | undefined;
@@ -49,11 +49,11 @@ export function getTeamDetails(
 
 /**
  * The details with which a match starts, or undefined if there are none: the saved teams' staff and
- * licences, `defaults`, and the previous details, less those of a team that has been replaced.
+ * licences, the previous details less those of a team that has been replaced, and `entered`.
  */
 export function getInitialDetails({
   actions,
-  defaults,
+  entered,
   previous,
   findSavedTeam,
 }: MatchStart): MatchDetails | undefined {
@@ -71,8 +71,8 @@ export function getInitialDetails({
   });
   const details = filterDetails({
     ...teamDetails,
-    ...defaults,
     ...keptDetails,
+    ...entered,
   });
   return Object.keys(details).length > 0 ? details : undefined;
 }

@@ -35,13 +35,10 @@ describe('the details with which a match starts', () => {
     expect(getDetails({ players })).toEqual({ 'B.2.licence': 'L2' });
   });
 
-  it('keep what was typed earlier over a fixture’s values', () => {
-    const previous = { log: [], details: { phase: 'Replay' } };
-    const defaults = { competition: 'Cup', phase: 'Final' };
-    expect(getDetails(undefined, { previous, defaults })).toEqual({
-      competition: 'Cup',
-      phase: 'Replay',
-    });
+  it('keep earlier values unless the setup changes or clears them', () => {
+    const previous = { log: [], details: { hall: 'Dome', phase: 'Group A', city: 'Leeds' } };
+    const entered = { phase: 'Final', city: '' };
+    expect(getDetails(undefined, { previous, entered })).toEqual({ hall: 'Dome', phase: 'Final' });
   });
 
   it('drop the licences of a team that has been replaced', () => {
