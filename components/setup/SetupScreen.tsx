@@ -7,6 +7,7 @@ import { BackHandler, Platform } from 'react-native';
 import { LineupScreen } from '@/components/lineup/LineupScreen';
 import { createOpeningDraft } from '@/components/lineup/openingDraft';
 import { SideChoice } from '@/components/lineup/SideChoice';
+import { SetupDetails } from '@/components/scoreSheet/SetupDetails';
 import {
   attempt,
   Button,
@@ -22,6 +23,7 @@ import { getMinPlayers } from '@/core/match/roster';
 import { bySide, SIDES, type Side } from '@/core/match/sides';
 import { NO_OPENING_EDITS } from '@/core/schemas/openingEdits';
 import type { SetOpening } from '@/core/schemas/setup';
+import { filterDetails } from '@/core/scoreSheet/details';
 import { checkRoster } from '@/core/team/checkRoster';
 import { useSchemaForm } from '@/lib/hooks/useSchemaForm';
 import { getViolationText } from '@/lib/i18n/matchWords';
@@ -54,6 +56,8 @@ export function SetupScreen({ initial, subtitle, fixture, saved, renderActions }
   const teams = useWatch({ control, name: 'teams' });
   const [showsLineups, setShowsLineups] = useState(false);
   const [isScheduling, setScheduling] = useState(false);
+  const [initialDetails] = useState((saved ?? fixture)?.details);
+  const [details, setDetails] = useState(initialDetails);
   const savedEdits = saved?.draft.openingEdits ?? NO_OPENING_EDITS;
   // The edits are held here so that they outlive LineupScreen, which Back unmounts.
   const [openingEdits, setOpeningEdits] = useState(savedEdits);
@@ -64,7 +68,9 @@ export function SetupScreen({ initial, subtitle, fixture, saved, renderActions }
     sidesWithoutRoster: SIDES.filter((side) => teams[side].players.length === 0),
   });
   const { isDirty } = useFormState({ control });
-  const leave = useLeaveGuard(isDirty || !dequal(openingEdits, savedEdits) || showsLineups);
+  const leave = useLeaveGuard(
+    isDirty || details !== initialDetails || !dequal(openingEdits, savedEdits) || showsLineups,
+  );
   const leaveScreen = () => leave(goBack);
 
   useEffect(() => {
@@ -79,7 +85,7 @@ export function SetupScreen({ initial, subtitle, fixture, saved, renderActions }
   const createStartHandler = (opening: Partial<SetOpening>) =>
     handleSubmit(async ({ court, referee }) => {
       const id = await startMatch(
-        { id: saved?.id, ...fixture, court, referee },
+        { id: saved?.id, ...fixture, court, referee, details },
         startOf(draft.state, opening),
       );
       if (id && !fixture && !saved) leave(() => router.replace(`/match/${id}`));
@@ -95,6 +101,7 @@ export function SetupScreen({ initial, subtitle, fixture, saved, renderActions }
       const fields = {
         court,
         referee,
+        details: details && filterDetails(details),
         scheduledAt,
         draft: { format, teams: namedTeams, openingEdits, timeZone },
       };
@@ -182,6 +189,7 @@ export function SetupScreen({ initial, subtitle, fixture, saved, renderActions }
         label={t('setup.referee')}
         autoCapitalize="words"
       />
+      <SetupDetails control={control} details={details ?? {}} onChange={setDetails} />
       {isScheduling && (
         <ScheduleSheet
           scheduledAt={saved?.scheduledAt}

@@ -96,6 +96,7 @@ export const VISITS: Visit[] = [
     'setup-team': ['setup.pickSaved'],
     setup: [firstTeam, 'setup.pickSaved', secondTeam],
     'setup-shirts': ['setup.shirts'],
+    'setup-details': [CLOSE, 'details.title'],
     'setup-rules': [CLOSE, 'format.edit'],
     lineup: [CLOSE, 'setup.toLineups'],
     'lineup-libero': ['lineup.addLibero'],
