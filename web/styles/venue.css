@@ -59,6 +59,9 @@
   flex: 1 1 0;
   max-width: max-content;
 }
+.venue .coming .caption {
+  white-space: normal;
+}
 .coming time {
   color: var(--accent);
   font-weight: 600;

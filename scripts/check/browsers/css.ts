@@ -22,6 +22,7 @@ function listDeclarationFeatures(declaration: Declaration): string[] {
   const previous = declaration.prev();
   const hasFallback = previous?.type === 'decl' && previous.prop === prop;
   if (hasFallback) return [];
+  if (/format\(\w/.test(value)) return ['css.at-rules.font-face.src.format_keyword'];
 
   const mayBeFlexGap = GAP_PROPERTIES.includes(prop) && !hasSibling(declaration, isGridDisplay);
   const functionNames = listMatches(value, /[a-z-]+(?=\()/g);

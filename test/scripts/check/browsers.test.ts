@@ -21,6 +21,7 @@ test.each([
   ['a{color:color-mix(in srgb,red,blue)}', ['css.types.color.color-mix']],
   ['a:is(b){top:0}', ['css.selectors.is']],
   ['@layer base{a{top:0}}', ['css.at-rules.layer']],
+  ['@font-face{src:url(a) format(woff2)}', ['css.at-rules.font-face.src.format_keyword']],
   ['a{display:grid;gap:1px}', []],
   ['a{height:100vh;height:100dvh}', []],
   ['a{width:clamp(1px,2vw,3px)}', []],
