@@ -22,6 +22,9 @@ const BUILDS: Build[] = [
 const OPTIONAL_FEATURES = [
   'api.Navigator.wakeLock',
   'api.WakeLock',
+  'api.Window.navigation',
+  'api.Navigation',
+  'api.NavigateEvent',
   'api.Document.exitFullscreen',
   'api.Document.fullscreenElement',
   'api.Element.requestFullscreen',

@@ -5,6 +5,12 @@ import { isUnsupported } from './compatibility';
 const LOOKBEHIND_FEATURE = 'javascript.regular_expressions.lookbehind_assertion';
 const CONTEXT_LENGTH = 60;
 
+/** Syntax from ES2018 or earlier, which esbuild rewrites only as a precaution. */
+const VALID_SYNTAX = {
+  'regexp-unicode-property-escapes': true,
+  'function-or-class-property-access': true,
+};
+
 const getExcerpt = (code: string, index: number) =>
   code.slice(Math.max(0, index - CONTEXT_LENGTH), index + CONTEXT_LENGTH).replace(/\s+/g, ' ');
 
@@ -17,7 +23,10 @@ export function findUnsupportedSyntax(script: string, browser: Browser): string 
 
   // esbuild rewrites exactly the syntax that its target lacks.
   const original = transformSync(script).code;
-  const lowered = transformSync(script, { target: browser.name + browser.version }).code;
+  const lowered = transformSync(script, {
+    target: browser.name + browser.version,
+    supported: VALID_SYNTAX,
+  }).code;
   if (lowered === original) return null;
   const loweredLines = new Set(lowered.split('\n'));
   const rewrittenLine = original.split('\n').find((line) => !loweredLines.has(line));

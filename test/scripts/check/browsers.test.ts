@@ -38,8 +38,8 @@ test.each([
   expect(findUnsupportedSyntax(script, SAFARI_15)).not.toBeNull(),
 );
 
-test('Safari 15 parses named groups and logical assignment', () => {
-  expect(findUnsupportedSyntax('x ??= /(?<name>a)/', SAFARI_15)).toBeNull();
+test('Safari 15 parses named groups, Unicode properties and logical assignment', () => {
+  expect(findUnsupportedSyntax('x ??= /(?<name>\\p{L})/u', SAFARI_15)).toBeNull();
 });
 
 test('an API is identified by its type, not by its name', () => {
