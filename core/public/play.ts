@@ -5,7 +5,7 @@ import { getClock } from '@/core/match/clock';
 import { placesOf, serverOf } from '@/core/match/court';
 import { currentPause, pointAtStake, type Pause } from '@/core/match/prompts';
 import { isBareStart, replay, type Match } from '@/core/match/replay';
-import { bySide, type Side } from '@/core/match/sides';
+import type { Side } from '@/core/match/sides';
 import type { MatchState } from '@/core/match/state';
 import { statisticsOf } from '@/core/match/statistics';
 import type { MatchLog } from '@/core/schemas/event';

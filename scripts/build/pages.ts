@@ -17,6 +17,9 @@ buildSync({
   logLevel: 'warning',
 });
 // Fontsource writes font formats as keywords, which Chromium before 108 rejects and esbuild keeps.
-writeFileSync(STYLESHEET, readFileSync(STYLESHEET, 'utf8').replace(/format\((\w+)\)/g, 'format("$1")'));
+writeFileSync(
+  STYLESHEET,
+  readFileSync(STYLESHEET, 'utf8').replace(/format\((\w+)\)/g, 'format("$1")'),
+);
 for (const picture of ['icon.png', 'favicon.png'])
   cpSync(`assets/${picture}`, `dist/pages/${picture}`);
