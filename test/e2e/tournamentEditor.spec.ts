@@ -23,7 +23,7 @@ test('a schedule across the change to summer time shows the venue’s clock', as
   await signIn(page, account.login);
   const organizer = new Organizer(page);
   await organizer.fillDetails({ courts: 1 });
-  await organizer.field('First day').fill('2027-03-28');
+  await organizer.field('First day').fill('2037-03-29');
   await organizer.field('Start time').fill('00:30');
   await organizer.field('Minutes a match').fill('60');
   await organizer.button('Time zone: America/Los Angeles').click();
@@ -36,7 +36,7 @@ test('a schedule across the change to summer time shows the venue’s clock', as
     await expect(heading(page, slot)).toBeVisible();
   }
   await organizer.fixture(3).click();
-  await expect(organizer.field('Day')).toHaveValue('2027-03-28');
+  await expect(organizer.field('Day')).toHaveValue('2037-03-29');
   await organizer.field('Time').fill('04:00');
   await organizer.finishWith('Save');
   await organizer.openDashboard();
@@ -48,7 +48,7 @@ test('a schedule across the change to summer time shows the venue’s clock', as
     );
   await expect
     .poll(storedTimes)
-    .toEqual(['2027-03-27T23:30:00.000Z', '2027-03-28T00:30:00.000Z', '2027-03-28T02:00:00.000Z']);
+    .toEqual(['2037-03-28T23:30:00.000Z', '2037-03-29T00:30:00.000Z', '2037-03-29T02:00:00.000Z']);
 });
 
 test.describe('signed in', () => {
@@ -175,16 +175,17 @@ test.describe('signed in', () => {
     await expect(organizer.button('Save')).toBeDisabled();
     await organizer.finishWith('Close');
 
-    await organizer.button('Replace or withdraw a team').click();
+    await organizer.button('Teams and late entries').click();
     await organizer.button('4 Sandpipers').click();
     await organizer.choose('Replace the team');
     await organizer.field('New team').fill('Latecomers');
+    await organizer.choose('Continue');
     await organizer.finishWith('Save');
     await organizer.button('Back').click();
     await expect(organizer.fixture(1)).toHaveAccessibleName(/Dunes Latecomers$/);
   });
 
-  test('editing keeps results, and generating again asks before it discards them', async ({
+  test('editing keeps results, and another format asks before it discards them', async ({
     page,
   }) => {
     await organizer.create({ format: 'Single elimination', teams: 4 });
@@ -193,22 +194,133 @@ test.describe('signed in', () => {
     await organizer.fromMenu('Edit tournament');
     await organizer.field('Start time').fill('11:00');
     await organizer.button('Save').click();
-    await organizer.finishWith('Move the matches');
-    await organizer.openDashboard();
+    await expect(organizer.dialog).toContainText('2 matches move.');
+    await organizer.finishWith('Save');
     await expect(heading(page, '11:00 · Semi-final')).toBeVisible();
     await expect(organizer.fixture(1)).toContainText('21–15, 21–18');
 
     await organizer.fromMenu('Edit tournament');
     await organizer.tab('Format');
     await organizer.formatCard('Round-robin').click();
-    await organizer.button('Generate schedule').click();
-    await expect(organizer.dialog).toContainText('1 match has been played or begun.');
-    await organizer.finishWith('Generate again');
-    await organizer.openDashboard();
+    await organizer.button('Save').click();
+    await expect(organizer.dialog).toContainText('1 match that has begun would no longer count.');
+    await organizer.finishWith('Save');
     await expect(organizer.fixture(1)).toContainText('Start');
 
     await organizer.fromMenu('Delete tournament');
     await organizer.button('Delete').click();
     await expect(page.getByText('No tournaments yet')).toBeVisible();
+  });
+
+  test('a start at 20:30 says how many matches do not fit, and offers remedies', async ({ page }) => {
+    await organizer.fillDetails({ discipline: 'Indoor' });
+    await organizer.field('Start time').fill('20:30');
+    await organizer.fillDraw({ format: 'Round-robin', teams: 5 });
+    await expect(organizer.formatCard('Round-robin')).toHaveAccessibleName(/ 6 do not fit/);
+
+    await organizer.button('Generate schedule').click();
+    await expect(organizer.dialog).toContainText('6 matches are left without a time.');
+    await organizer.radio(/^Play on until Sun/).click();
+    await organizer.finishWith('Generate schedule');
+    await expect(page.getByText(/Due to finish: Sun.* 12:45/)).toBeVisible();
+  });
+
+  test('a draft that does not fit can be corrected after cancelling', async ({ page }) => {
+    await organizer.fillDetails({ discipline: 'Indoor' });
+    await organizer.field('Start time').fill('20:30');
+    await organizer.fillDraw({ format: 'Round-robin', teams: 5 });
+    await organizer.button('Generate schedule').click();
+    await organizer.finishWith('Cancel');
+
+    await organizer.tab('Details');
+    await organizer.field('Start time').fill('10:00');
+    await organizer.tab('Format');
+    await organizer.generate();
+    await expect(page.getByText(/Due to finish: .*16:15/)).toBeVisible();
+  });
+
+  test('a double tap on Generate stops at the preview', async ({ page }) => {
+    await organizer.fillDetails();
+    await organizer.fillDraw({ format: 'Single elimination', teams: 4 });
+    await organizer.button('Generate schedule').dblclick({ delay: 100 });
+    await organizer.switch('Lock the schedule').click();
+    await expect(page).toHaveURL(/\/preview$/);
+  });
+
+  test('a format keeps its options while another card is chosen', async () => {
+    await organizer.fillDetails();
+    await organizer.fillDraw({ format: 'Playoffs', teams: 8 });
+    await organizer.setOption('Teams that advance from each', 3);
+    await organizer.switch('Match for third place').click();
+    await organizer.formatCard('Swiss').click();
+    await organizer.formatCard('Playoffs').click();
+    await expect(organizer.switch('Match for third place')).toBeChecked();
+    await expect(organizer.formatCard('Playoffs')).toHaveAccessibleName(/ 18 matches /);
+  });
+
+  test('the double-elimination card follows the second-final switch', async () => {
+    await organizer.fillDetails();
+    await organizer.fillDraw({ format: 'Double elimination', teams: 4 });
+    const card = organizer.formatCard('Double elimination');
+    await expect(card).toContainText('A second final may follow.');
+    await organizer.switch('Second final').click();
+    await expect(card).toContainText('One match decides the final');
+    await expect(card).not.toContainText('A second final may follow.');
+  });
+
+  test('court 1 of 3 is removed during play, and its played match keeps it', async () => {
+    await organizer.create({ format: 'Single elimination', teams: 4, courts: 3 });
+    await organizer.typeResult(1);
+    await organizer.fromMenu('Edit tournament');
+    await organizer.button('Name or remove').click();
+    await organizer.field('Court 2').fill('Centre');
+    await organizer.choose('Remove: Court 1');
+    await organizer.finishWith('Done');
+    await expect(organizer.field('Courts')).toHaveValue('2');
+
+    await organizer.button('Save').click();
+    await expect(organizer.dialog).toContainText('1 match moves.');
+    await organizer.finishWith('Save');
+    await expect(await organizer.reveal(1)).toContainText('Court 1');
+    await expect(await organizer.reveal(3)).toContainText('Centre');
+  });
+
+  test('retyping the number of courts keeps their names', async () => {
+    await organizer.fillDetails();
+    await organizer.button('Name or remove').click();
+    await organizer.field('Court 2').fill('Centre');
+    await organizer.finishWith('Done');
+    await organizer.field('Courts').fill('1');
+    await organizer.field('Courts').fill('12');
+    await organizer.button('Name or remove').click();
+    await expect(organizer.field('Court 2')).toHaveValue('Centre');
+  });
+
+  test('a season in home halls plays on each home team’s weekday', async ({ page }) => {
+    await organizer.fillDetails({ discipline: 'Indoor' });
+    await organizer.radio('League season').click();
+    await organizer.radio('Home halls').click();
+    await organizer.tab('Teams');
+    await organizer.field('Team names').fill('Dunes\nBreakers');
+    await organizer.button('Add 2 teams').click();
+    for (const [team, hall, weekday] of [
+      ['1 Dunes', 'North Hall', 'Monday'],
+      ['2 Breakers', 'South Hall', 'Thursday'],
+    ]) {
+      await organizer.button(`${team} No home hall`).click();
+      await organizer.choose('Home hall');
+      await organizer.field('Name of the hall').fill(hall);
+      await organizer.select('Weekday', weekday);
+      await organizer.choose('Done');
+      await expect(organizer.field('Name of the hall')).toHaveCount(0);
+      await organizer.finishWith('Done');
+    }
+    await organizer.tab('Format');
+    await organizer.setOption('Times that teams meet', 2);
+    await expect(organizer.formatCard('Round-robin')).toHaveAccessibleName(/2 evenings 18 Jun last date/);
+    await organizer.generate();
+    await organizer.openDashboard();
+    await expect(organizer.fixture(1)).toContainText(/(North|South) Hall/);
+    await expectAccessible(page);
   });
 });

@@ -63,6 +63,19 @@ export class TournamentEditor {
     return this.page.getByRole('tab', { name }).click();
   }
 
+  radio(name: string | RegExp) {
+    return this.page.getByRole('radio', { name, exact: true });
+  }
+
+  switch(name: string) {
+    return this.page.getByRole('switch', { name });
+  }
+
+  /** Chooses `value` among the segments of the option `label`. */
+  setOption(label: string, value: number) {
+    return this.field(label).getByRole('radio', { name: String(value) }).click();
+  }
+
   formatCard(format: string) {
     return this.page.getByRole('radio', { name: new RegExp(`^${format} `) });
   }
@@ -87,6 +100,12 @@ export class TournamentEditor {
     await this.field('Team names').fill(names.join('\n'));
     await this.button('Continue').click();
     await this.formatCard(format).click();
+  }
+
+  /** On the details step. `preset` is the name of a ranking rule, such as "League". */
+  async setRankingRule(preset: string) {
+    await this.select('Order of the standings', preset);
+    await expect(this.page.getByRole('dialog')).toHaveCount(0);
   }
 
   async generate() {
