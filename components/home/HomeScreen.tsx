@@ -3,13 +3,12 @@ import { StyleSheet } from 'react-native';
 import { AccountDeletedNotice } from '@/components/account/AccountDeletedNotice';
 import { PendingBadge } from '@/components/account/PendingBadge';
 import { SyncBlockerNotice } from '@/components/account/SyncBlockerNotice';
-import { TournamentCard } from '@/components/tournament/TournamentCard';
+import { FeaturedTournaments } from '@/components/tournament/FeaturedTournaments';
 import { Ball, Button, EmptyState, Row, Screen, SectionTitle, Text } from '@/components/ui';
 import { useIsNarrow } from '@/lib/hooks/useIsNarrow';
 import { useWords } from '@/lib/i18n/useWords';
 import { useDraftRecords } from '@/store/draftHooks';
 import { useMatchList, type ListedMatch } from '@/store/matchHooks';
-import { useTournamentItems } from '@/store/tournamentHooks';
 import { CourtPassCard } from './CourtPassCard';
 import { InstallOffer } from './InstallOffer';
 import { DraftCard } from './DraftCard';
@@ -19,7 +18,6 @@ import { StartButtons } from './StartButtons';
 /** More matches in progress would push Quick match off a small phone, so the rest go below it. */
 const MOST_ON_TOP = 2;
 const MOST_RECENT = 5;
-const MOST_TOURNAMENTS = 2;
 
 const cardOf = (match: ListedMatch) => <MatchCard key={match.record.id} match={match} />;
 
@@ -28,7 +26,6 @@ export function HomeScreen() {
   const isNarrow = useIsNarrow();
   const matches = useMatchList();
   const drafts = useDraftRecords();
-  const tournaments = useTournamentItems().slice(0, MOST_TOURNAMENTS);
   const onTop = matches.slice(0, MOST_ON_TOP).filter(({ summary }) => summary.status === 'live');
   const recent = matches.slice(onTop.length, onTop.length + MOST_RECENT);
 
@@ -64,10 +61,7 @@ export function HomeScreen() {
         <DraftCard key={record.id} record={record} />
       ))}
       <InstallOffer />
-      {tournaments.length > 0 && <SectionTitle title={t('tabs.tournaments')} />}
-      {tournaments.map(({ record }) => (
-        <TournamentCard key={record.id} id={record.id} />
-      ))}
+      <FeaturedTournaments />
       {recent.length > 0 && <SectionTitle title={t('home.recent')} />}
       {recent.map(cardOf)}
       {matches.length > 0 && (

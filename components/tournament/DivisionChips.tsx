@@ -8,21 +8,30 @@ type Props = {
   /** Null: all divisions. */
   value: string | null;
   onChange: (divisionId: string | null) => void;
+  /** Leaves out the chip for all divisions. */
+  requiresDivision?: boolean;
 };
 
 /** Renders nothing for a single division. */
-export function DivisionChips({ divisions, value, onChange }: Props) {
+export function DivisionChips({ divisions, value, onChange, requiresDivision }: Props) {
   const { t } = useWords();
   if (divisions.length < 2) return null;
   return (
-    <ScrollView horizontal showsHorizontalScrollIndicator={false} style={styles.scroller}>
+    <ScrollView
+      horizontal
+      keyboardShouldPersistTaps="handled"
+      showsHorizontalScrollIndicator={false}
+      style={styles.scroller}
+    >
       <Row role="radiogroup" aria-label={t('dashboard.division')}>
-        <Chip
-          role="radio"
-          label={t('dashboard.allDivisions')}
-          selected={value === null}
-          onPress={() => onChange(null)}
-        />
+        {!requiresDivision && (
+          <Chip
+            role="radio"
+            label={t('dashboard.allDivisions')}
+            selected={value === null}
+            onPress={() => onChange(null)}
+          />
+        )}
         {divisions.map(({ id, name }, index) => (
           <Chip
             key={id}

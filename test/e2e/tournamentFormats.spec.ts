@@ -25,11 +25,11 @@ async function typeResults(from, to) {
 }
 
 async function expectFinished(places) {
-  const winner = await organizer.button(/^Winner /).innerText();
+  const winner = await organizer.button(/^(Winner|Group winners) /).innerText();
   const ranking = async () => (await organizer.finalRanking()).map((line) => parseInt(line));
   await expect.poll(ranking).toEqual(places);
   const [first] = await organizer.finalRanking();
-  expect(winner).toContain(first.slice(2).toUpperCase());
+  expect(winner.toUpperCase()).toContain(first.slice(2).toUpperCase());
 }
 
 for (const { format, teams, matches, places } of FORMATS) {
@@ -49,7 +49,7 @@ for (const { format, teams, matches, places } of FORMATS) {
 test('Swiss goes from the editor to a winner, a round at a time', async () => {
   await organizer.fillDetails();
   await organizer.fillDraw({ format: 'Swiss', teams: 4 });
-  await organizer.field('Rounds').getByRole('radio', { name: '2' }).click();
+  await organizer.setOption('Rounds', 2);
   await organizer.generate();
   await organizer.openDashboard();
   await typeResults(1, 2);
@@ -63,9 +63,10 @@ test('Custom goes from fixtures made by hand to a winner', async () => {
   await organizer.plan({ format: 'Custom', teams: 3 });
   await organizer.addFixture('Breakers', 'High Tide');
   await organizer.addFixture('Winner of match 1', 'Dunes', { isFinal: true });
-  await expect(organizer.page.getByRole('alert')).toHaveCount(0);
+  await expect(organizer.button(/^Clashes/)).toHaveCount(0);
 
   await organizer.fixture(1).click();
+  await organizer.button('Change the match').click();
   await organizer.select('First team', 'Loser of match 2');
   await expect(organizer.dialog).toContainText('A match cannot depend on its own result.');
   await organizer.select('First team', 'Breakers');

@@ -7,8 +7,8 @@ import { SPACE } from '@/constants/layout';
 import type { Tournament } from '@/core/schemas/tournament';
 import { toDraft } from '@/core/tournament/commands/draw';
 import { useWords } from '@/lib/i18n/useWords';
+import { DivisionChips } from '../DivisionChips';
 import { sizeText } from '../sizeText';
-import { DivisionTabs } from '../teams/DivisionTabs';
 import { DeleteDraftButton } from './DeleteDraftButton';
 import { DetailsStep } from './DetailsStep';
 import { useEditorForm } from './form';
@@ -80,7 +80,8 @@ export function EditorSteps() {
             onChange={(chosen) => submit(() => setStep(chosen))}
           />
           {step !== 'details' && (
-            <DivisionTabs
+            <DivisionChips
+              requiresDivision
               divisions={draft.divisions}
               value={division.id}
               onChange={(id) => submit(() => selectDivision(id))}

@@ -5,6 +5,7 @@ import {
   type FormatEdit,
   type FormatSwitch,
 } from '@/core/tournament/draft/formats';
+import { listTeams } from '@/core/tournament/record';
 import { getFittedOptions, getOptionChoices } from '@/core/tournament/templates/options';
 import { getCardText } from '@/lib/i18n/editorWords';
 import { useWords } from '@/lib/i18n/useWords';
@@ -19,6 +20,9 @@ const NUMBER_OPTIONS = [
   'advancePerGroup',
   'legs',
 ] as const;
+
+/** Above this many teams the switches have no hints, since each hint plans a timetable. */
+const MAX_TEAMS_FOR_HINTS = 64;
 
 /** The chosen format's options, as far as the number of teams allows them. */
 export function FormatOptions() {
@@ -36,8 +40,9 @@ export function FormatOptions() {
     divisionId: division.id,
     options,
   });
+  const showsHints = listTeams(draft).length <= MAX_TEAMS_FOR_HINTS;
   const getToggledCard = useTrialCards(
-    switches.map(({ name, toggledOptions }) => ({
+    (showsHints ? switches : []).map(({ name, toggledOptions }) => ({
       key: name,
       draft,
       edit: createEdit(toggledOptions),
@@ -70,7 +75,7 @@ export function FormatOptions() {
         <SwitchRow
           key={formatSwitch.name}
           label={t(`tournament.option.${formatSwitch.name}`)}
-          hint={getSwitchHint(formatSwitch)}
+          hint={showsHints ? getSwitchHint(formatSwitch) : undefined}
           value={formatSwitch.isOn}
           onChange={() => applyEdits(createEdit(formatSwitch.toggledOptions))}
         />

@@ -67,7 +67,7 @@ export function SeedSheet({ team, onClose }: { team: Entrant; onClose: () => voi
         {draft.divisions.length > 1 && (
           <Select
             grow
-            label={t('editor.division.title')}
+            label={t('dashboard.division')}
             options={draft.divisions.map(({ id, name }) => ({ value: id, label: name }))}
             value={divisionField.value}
             onChange={divisionField.onChange}

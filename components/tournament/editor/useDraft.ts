@@ -13,7 +13,7 @@ export interface DraftState {
   opened: Tournament;
   draft: Tournament;
   /** The division that the teams and format steps show. By default it is the first. */
-  divisionId?: string;
+  divisionId?: string | null;
 }
 
 export const DraftContext = createContext<StoreApi<DraftState> | null>(null);
@@ -42,7 +42,7 @@ export function useDraft() {
     getDraft: () => getState().draft,
     updateDraft,
     applyEdits: (...edits: TournamentEdit[]) => updateDraft((current) => editDraft(current, edits)),
-    selectDivision: (id: string) => setState({ divisionId: id }),
+    selectDivision: (id: string | null) => setState({ divisionId: id }),
     markSaved: (saved: Tournament) => setState({ opened: saved, draft: saved }),
   };
 }

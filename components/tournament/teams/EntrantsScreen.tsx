@@ -7,8 +7,8 @@ import { includesTeam, listEntryGroups } from '@/core/tournament/view/entrants';
 import { getEntrantNote } from '@/lib/i18n/editorWords';
 import { getTableName } from '@/lib/i18n/tournamentWords';
 import { useWords } from '@/lib/i18n/useWords';
+import { DivisionChips } from '../DivisionChips';
 import { useScope } from '../scope';
-import { DivisionTabs } from './DivisionTabs';
 import { EntrantRow } from './EntrantRow';
 import { EntrantSheet } from './EntrantSheet';
 import { LateEntrySheet } from './LateEntrySheet';
@@ -16,7 +16,7 @@ import { LateEntrySheet } from './LateEntrySheet';
 export function EntrantsScreen() {
   const { t, language } = useWords();
   const { tournament, view } = useScope();
-  const [divisionId, setDivisionId] = useState<string>();
+  const [divisionId, setDivisionId] = useState<string | null>(null);
   const [teamId, setTeamId] = useState<string>();
   const [isAdding, setIsAdding] = useState(false);
   const division = getDivisionOrFirst(tournament, divisionId);
@@ -56,7 +56,8 @@ export function EntrantsScreen() {
       subtitle={tournament.name}
       scroll={false}
       header={
-        <DivisionTabs
+        <DivisionChips
+          requiresDivision
           divisions={tournament.divisions}
           value={division.id}
           onChange={setDivisionId}

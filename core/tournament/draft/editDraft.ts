@@ -8,7 +8,10 @@ export const editDraft = (draft: Tournament, edits: readonly TournamentEdit[]) =
   applyEdits(draft, edits, { at: draft.updatedAt, getSummary: NO_SUMMARIES });
 
 /** The division with `divisionId`, or the first one if there is none. */
-export function getDivisionOrFirst({ divisions }: Tournament, divisionId?: string): Division {
+export function getDivisionOrFirst(
+  { divisions }: Tournament,
+  divisionId?: string | null,
+): Division {
   const division = divisions.find(({ id }) => id === divisionId) ?? divisions[0];
   if (!division) throw new Error('tournament.divisions is empty');
   return division;

@@ -104,6 +104,8 @@ export const roundRobin: StageModule = {
       );
     });
   },
+  countFixtures: ({ entries, options: { legs = 1 } }) =>
+    entries.reduce((count, { length }) => count + (legs * length * (length - 1)) / 2, 0),
   listLateEntries: (stage, entry) => listGroupAdditions(stage, entry),
   buildTable: (group) => ({
     kind: group.stage.entries.length > 1 ? 'group' : 'league',

@@ -35,6 +35,8 @@ export interface StageModule {
   minGroupSize?: number;
   /** Adds every fixture that `stage` owes its entries, each after those that it depends on. */
   draw(builder: FixtureBuilder, stage: Stage, context: DrawContext): void;
+  /** The number of fixtures that `draw` adds. Defined where it can far exceed `MAX_FIXTURES`. */
+  countFixtures?(stage: Stage): number;
   /**
    * Each way to add `entry` without changing a pairing, best first. `fixtures` are the stage's
    * resolved fixtures.

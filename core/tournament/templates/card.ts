@@ -1,6 +1,6 @@
 import { err, ok } from '@/core/result';
 import type { Source } from '@/core/schemas/fixture';
-import type { Stage } from '@/core/schemas/stage';
+import { MAX_FIXTURES, type Stage } from '@/core/schemas/stage';
 import type { Division, Tournament, TournamentFormat } from '@/core/schemas/tournament';
 import {
   checkDivision,
@@ -11,14 +11,21 @@ import {
   toDraft,
 } from '../commands/draw';
 import { groupBy, sum } from '../lists';
-import { findDivision, replaceDivision } from '../record';
+import {
+  findDivision,
+  listFixtures,
+  listStages,
+  mapDivisionStages,
+  replaceDivision,
+} from '../record';
 import { getSourceKey, isBye } from '../sources';
+import { STAGE_MODULES } from '../stages';
 import { planAfresh } from '../timetable/plan';
 import { getPlayDate } from '../timetable/windows';
 import { isKnownTimeZone } from '../timeZone';
 import { getFinishTime, isCertainContest, isPendingSecondFinal, isUnplaced } from '../view/queries';
 import { NO_SUMMARIES, resolveTournament } from '../view/resolve';
-import type { TournamentResult } from '../violation';
+import type { TournamentResult, TournamentViolation } from '../violation';
 
 export interface FormatCard {
   /** The division's matches, without heats and a possible second final. */
@@ -51,6 +58,7 @@ function countFewestMatches({ stages, teams }: Division): number {
 
   for (const stage of [...stages].reverse()) {
     const stageId = stage.id;
+    const unpairedRoundCount = countUnpairedRounds(stage);
     for (const { id: fixtureId, sides } of [...stage.fixtures].reverse()) {
       const [onWin, onLoss] = [
         getCount({ kind: 'winner', fixtureId }),
@@ -68,11 +76,33 @@ function countFewestMatches({ stages, teams }: Division): number {
           getCount({ kind: 'best', stageId, place, rank })
         );
       });
-      for (const entry of entries)
-        addCount(entry, Math.min(...laterCounts) + countUnpairedRounds(stage));
+      for (const entry of entries) addCount(entry, Math.min(...laterCounts) + unpairedRoundCount);
     });
   }
   return Math.min(...teams.map(({ id }) => counts.get(id) ?? 0));
+}
+
+const drawTrial = (division: Division) =>
+  drawDivision(division, { isReseeded: true, createIds: createTrialIds });
+
+/** Rejects `divisions` without drawing the stages whose `countFixtures` alone exceed the limit. */
+function checkCountedFixtures(divisions: Division[]): TournamentViolation | null {
+  const countFixtures = (stage: Stage) => STAGE_MODULES[stage.kind].countFixtures?.(stage) ?? 0;
+  const countedTotal = sum(listStages({ divisions }).map(countFixtures));
+  if (countedTotal <= MAX_FIXTURES) return null;
+  const emptyCountedStage = (stage: Stage) =>
+    countFixtures(stage) ? { ...stage, entries: [] } : stage;
+  const partlyDrawn = divisions.map((division) =>
+    drawTrial(mapDivisionStages(division, emptyCountedStage)),
+  );
+  const otherMatches = listFixtures({ divisions: partlyDrawn }).filter(
+    ({ sides }) => !sides.some(isBye),
+  );
+  return {
+    code: 'tooManyFixtures',
+    count: countedTotal + otherMatches.length,
+    limit: MAX_FIXTURES,
+  };
 }
 
 /**
@@ -90,10 +120,10 @@ export function buildFormatCard(
   if (!isKnownTimeZone(tournament.timeZone)) return err({ code: 'unknownTimeZone' });
 
   const draft = toDraft(replaceDivision(tournament, trialDivision));
-  const divisions = draft.divisions
-    .filter((each) => !checkDivision(draft, each))
-    .map((each) => drawDivision(each, { isReseeded: true, createIds: createTrialIds }));
-  const drawn = { ...draft, divisions, isDrawn: true };
+  const divisions = draft.divisions.filter((each) => !checkDivision(draft, each));
+  const countedExcess = checkCountedFixtures(divisions);
+  if (countedExcess) return err(countedExcess);
+  const drawn = { ...draft, divisions: divisions.map(drawTrial), isDrawn: true };
   const excess = checkFixtureCount(drawn);
   if (excess) return err(excess);
 

@@ -73,7 +73,9 @@ export class TournamentEditor {
 
   /** Chooses `value` among the segments of the option `label`. */
   setOption(label: string, value: number) {
-    return this.field(label).getByRole('radio', { name: String(value) }).click();
+    return this.field(label)
+      .getByRole('radio', { name: String(value) })
+      .click();
   }
 
   formatCard(format: string) {

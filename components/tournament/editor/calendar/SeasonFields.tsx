@@ -1,14 +1,12 @@
-import { StyleSheet } from 'react-native';
-import { Chip, Field, Row, Segmented } from '@/components/ui';
+import { Field, Segmented } from '@/components/ui';
 import type { Season } from '@/core/schemas/calendar';
-import { getWeekdayName, WEEKDAYS } from '@/lib/i18n/editorWords';
 import { useWords } from '@/lib/i18n/useWords';
-import { toggleItem } from '../listEdits';
 import { useDraft } from '../useDraft';
 import { HoursFields } from './HoursFields';
+import { WeekdayChoice } from './WeekdayChoice';
 
 export function SeasonFields({ season }: { season: Season }) {
-  const { t, language } = useWords();
+  const { t } = useWords();
   const { applyEdits } = useDraft();
   const { weekdays, usesHomeHalls } = season;
   const editSeason = (fields: Partial<Season>) =>
@@ -36,17 +34,7 @@ export function SeasonFields({ season }: { season: Season }) {
             label={t('editor.season.weekdays')}
             error={weekdays.length === 0 ? t('editor.season.noWeekday') : undefined}
           >
-            <Row wrap gap="xs" style={styles.chips}>
-              {WEEKDAYS.map((weekday) => (
-                <Chip
-                  key={weekday}
-                  label={getWeekdayName(language, weekday, 'short')}
-                  aria-label={getWeekdayName(language, weekday, 'long')}
-                  selected={weekdays.includes(weekday)}
-                  onPress={() => editSeason({ weekdays: toggleItem(weekdays, weekday).sort() })}
-                />
-              ))}
-            </Row>
+            <WeekdayChoice value={weekdays} onChange={(value) => editSeason({ weekdays: value })} />
           </Field>
           <HoursFields value={season} onChange={editSeason} />
         </>
@@ -54,5 +42,3 @@ export function SeasonFields({ season }: { season: Season }) {
     </>
   );
 }
-
-const styles = StyleSheet.create({ chips: { rowGap: 0 } });

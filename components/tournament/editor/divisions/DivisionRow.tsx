@@ -22,7 +22,7 @@ export function DivisionRow() {
   return (
     <>
       <SettingsCard
-        label={t('editor.division.title')}
+        label={t('dashboard.division')}
         title={division.name}
         subtitle={dotted(
           t('organizer.teamCount', { count: division.teams.length }),
@@ -68,7 +68,7 @@ function DivisionSheet({ onClose }: { onClose: () => void }) {
       open
       onClose={onClose}
       dirty={isDirty}
-      title={t('editor.division.title')}
+      title={t('dashboard.division')}
       footer={<SheetActions onDone={save} onRemove={removeDivision} />}
     >
       <FormText control={control} name="name" label={t('editor.itemName')} autoCapitalize="words" />

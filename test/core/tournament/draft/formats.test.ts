@@ -38,6 +38,18 @@ describe('the switches of a format card', () => {
   });
 });
 
+it('a card over the limit counts the matches of every stage', () => {
+  const draft = createDraft('playoffs', 120);
+  const edit = {
+    type: 'setFormat',
+    divisionId: draft.divisions[0].id,
+    options: { groupCount: 2, legs: 2 },
+  } as const;
+  expect(buildTrialCard(draft, edit)).toMatchObject({
+    error: { code: 'tooManyFixtures', count: 2 * 60 * 59 + 3 },
+  });
+});
+
 it('playoffs chosen during a round-robin keep its results', () => {
   const day = organize('roundRobin', 8).win('T1', 'T2');
   const { changes } = day.preview(
