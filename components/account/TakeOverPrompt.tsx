@@ -3,14 +3,15 @@ import { TapShield } from '@/components/match/board/TapShield';
 import { Button, goBack, Row, ScoreCard, Sheet, Text } from '@/components/ui';
 import { isLogCorrection } from '@/core/log/log';
 import { summarize } from '@/core/log/summary';
-import type { MatchLog } from '@/core/schemas/event';
 import { formatTime } from '@/lib/i18n/format';
 import { useWords } from '@/lib/i18n/useWords';
+import { useMatchLog } from '@/store/matchHooks';
 import { useDevice } from '@/store/useDevice';
 
 /** Covers a live match whose last action came from another device, and shows its running score. */
-export function TakeOverPrompt({ log }: { log: MatchLog }) {
+export function TakeOverPrompt({ id }: { id: string }) {
   const { t, language } = useWords();
+  const { log = [] } = useMatchLog(id);
   const { deviceId } = useDevice();
   const [takenOverAt, setTakenOverAt] = useState<string>();
   const last = log.at(-1);

@@ -41,7 +41,6 @@ export function HeatBoard({ id, heat: { state, log, startedAt }, press, onTypeTo
   return (
     <BoardFrame
       id={id}
-      log={log}
       header={
         <BoardHeader
           id={id}

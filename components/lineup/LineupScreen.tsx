@@ -4,10 +4,13 @@ import { Button, Card, Column, ListRow, Row, Screen, Sheet } from '@/components/
 import { needsToss } from '@/core/match/setRules';
 import { useIsNarrow } from '@/lib/hooks/useIsNarrow';
 import { useWords } from '@/lib/i18n/useWords';
+import { BothLineups } from './BothLineups';
 import { SHORT_SCREEN } from './CourtPlaces';
 import { LineupEditor } from './LineupEditor';
 import { TossFields } from './TossFields';
 import type { OpeningDraft } from './openingDraft';
+
+const MIN_TABLET_WINDOW = { width: 720, height: 580 };
 
 type Props = {
   draft: OpeningDraft;
@@ -21,11 +24,14 @@ type Props = {
 export function LineupScreen({ draft, onStart, children, ...header }: Props) {
   const { t } = useWords();
   const [tossing, setTossing] = useState(false);
-  const isShort = useWindowDimensions().height < SHORT_SCREEN;
+  const { width, height } = useWindowDimensions();
   const isNarrow = useIsNarrow();
-  const Footer = isShort ? Row : Column;
+  const isTablet = width >= MIN_TABLET_WINDOW.width && height >= MIN_TABLET_WINDOW.height;
+  const hasFooterRow = height < SHORT_SCREEN || isTablet;
+  const Footer = hasFooterRow ? Row : Column;
   const { state, opening, validationError } = draft;
   const { set, teams } = state;
+  const showsBothTeams = isTablet && !state.format.scoreOnly;
   const subtitle = t('stats.set', { set });
 
   const start = { label: t('lineup.start', { set }), onPress: onStart };
@@ -33,7 +39,7 @@ export function LineupScreen({ draft, onStart, children, ...header }: Props) {
   const footer = (action: typeof start) => (
     <Footer gap="sm">
       {!!children && (
-        <View style={isShort && [styles.beside, isNarrow && styles.narrow]}>{children}</View>
+        <View style={hasFooterRow && [styles.beside, isNarrow && styles.narrow]}>{children}</View>
       )}
       <Button grow variant="primary" disabledReason={validationError} {...action} />
     </Footer>
@@ -46,7 +52,7 @@ export function LineupScreen({ draft, onStart, children, ...header }: Props) {
       subtitle={subtitle}
       footer={footer(needsToss(state) ? toss : start)}
     >
-      <LineupEditor draft={draft} />
+      {showsBothTeams ? <BothLineups draft={draft} /> : <LineupEditor draft={draft} />}
       {!needsToss(state) && (
         <Card>
           <ListRow

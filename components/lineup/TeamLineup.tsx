@@ -95,6 +95,7 @@ export function TeamLineup({ draft, side }: { draft: OpeningDraft; side: Side })
         <Row>
           <Button
             grow
+            repeatable
             icon="refresh"
             label={t(format.rotates ? 'lineup.rotate' : 'lineup.changeOrder')}
             onPress={() => arrange(rotated(positions))}

@@ -14,7 +14,7 @@ export function MatchScreen({ id, log }: { id: string; log: MatchLog }) {
   if (match) {
     return (
       <UntilResult id={id} isOver={match.state.phase === 'over'}>
-        <Scoreboard id={id} match={match} />
+        <Scoreboard id={id} />
       </UntilResult>
     );
   }

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { Badge, confirm, Icon, Text, Touchable } from '@/components/ui';
+import { Badge, confirm, Icon, Text, Touchable, type TouchableProps } from '@/components/ui';
 import { RADIUS, SPACE } from '@/constants/layout';
 import { replayHeat } from '@/core/heat/replay';
 import { findMatchOrHeat } from '@/core/log/applyAction';
@@ -17,14 +17,23 @@ import { useWords } from '@/lib/i18n/useWords';
 import { usePalette } from '@/lib/theme/usePalette';
 import { ONE_LINE } from './board/fit';
 
-type Props = {
-  log: MatchLog;
+interface UndoDescription {
+  /** What Undo would take back. */
+  action: string | null;
+  available: number;
+  disabledReason: string | null;
+}
+
+type CommonProps = Pick<TouchableProps, 'pressOnTouchEnd'> & {
   onPress: () => unknown;
-  /** Why the match may not be changed at all. */
-  lockedReason?: string | null;
   /** Fills the room that its parent has. */
   grow?: boolean;
-  pressOnTouchEnd?: boolean;
+};
+
+type Props = CommonProps & {
+  log: MatchLog;
+  /** Why the match may not be changed at all. */
+  lockedReason?: string | null;
 };
 
 function actionText(t: Translate, log: MatchLog, event: MatchEvent) {
@@ -36,16 +45,20 @@ function actionText(t: Translate, log: MatchLog, event: MatchEvent) {
   return winner ? dotted(t('heat.rally'), winner.team.name) : eventTypeText(t, event);
 }
 
-/** Names what it would take back, and counts the undos that are left. */
-export function UndoButton({ log, onPress, lockedReason, grow, pressOnTouchEnd }: Props) {
-  const { t, language } = useWords();
-  const palette = usePalette();
-  const isNarrow = useIsNarrow();
-  const played = findMatchOrHeat(log);
+export function describeUndo(t: Translate, log: MatchLog): UndoDescription {
   const undo = nextUndo(log);
-  const action = undo.ok ? actionText(t, log, undo.value.target) : null;
-  const available = undo.ok ? undo.value.available : 0;
-  const counted = `${t('eventType.undo')} (${available})`;
+  if (!undo.ok)
+    return { action: null, available: 0, disabledReason: getViolationText(t, undo.error) };
+  const { target, available } = undo.value;
+  return { action: actionText(t, log, target), available, disabledReason: null };
+}
+
+/** The Undo button of `log`. Long after the end of the match, it asks first. */
+export function UndoButton({ log, onPress, lockedReason, ...rest }: Props) {
+  const { t, language } = useWords();
+  const played = findMatchOrHeat(log);
+  const undo = describeUndo(t, log);
+  const { action } = undo;
 
   async function confirmAndUndo() {
     if (!action || !played?.endedAt || !isLateChange(played, Date.now())) return onPress();
@@ -63,12 +76,28 @@ export function UndoButton({ log, onPress, lockedReason, grow, pressOnTouchEnd }
   }
 
   return (
-    <Touchable
+    <UndoButtonView
+      {...rest}
+      {...undo}
+      disabledReason={lockedReason ?? undo.disabledReason}
       repeatable={!played?.endedAt}
-      pressOnTouchEnd={pressOnTouchEnd}
-      aria-label={action ? `${counted}: ${action}` : counted}
-      disabledReason={lockedReason ?? (!undo.ok && getViolationText(t, undo.error))}
       onPress={confirmAndUndo}
+    />
+  );
+}
+
+type ViewProps = CommonProps & UndoDescription & Pick<TouchableProps, 'repeatable'>;
+
+/** Names what it would take back, and counts the undos that are left. */
+export function UndoButtonView({ action, available, grow, ...rest }: ViewProps) {
+  const { t } = useWords();
+  const palette = usePalette();
+  const isNarrow = useIsNarrow();
+  const counted = `${t('eventType.undo')} (${available})`;
+  return (
+    <Touchable
+      {...rest}
+      aria-label={action ? `${counted}: ${action}` : counted}
       style={[styles.button, { backgroundColor: palette.raised }, grow && styles.grow]}
     >
       <View style={styles.line}>

@@ -9,11 +9,18 @@ import { MatchTimeProvider } from './MatchTimeProvider';
 type Props = { id: string; children: (log: MatchLog) => ReactNode };
 
 /** A screen that needs a match's log, or else what stands in its way. */
-export function WithLog({ id, children }: Props) {
+export function WithLog(props: Props) {
+  return (
+    <MatchTimeProvider id={props.id}>
+      <LogLoader {...props} />
+    </MatchTimeProvider>
+  );
+}
+
+function LogLoader({ id, children }: Props) {
   const { t } = useWords();
   const opened = useMatchLog(id);
-  if (opened.status === 'ready')
-    return <MatchTimeProvider log={opened.log}>{children(opened.log)}</MatchTimeProvider>;
+  if (opened.status === 'ready') return children(opened.log);
   if (opened.status === 'missing') {
     return opened.keptAs ? <Redirect href={`/match/${opened.keptAs}`} /> : <NotFound />;
   }

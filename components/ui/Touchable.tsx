@@ -32,7 +32,7 @@ export function Touchable(props: TouchableProps) {
     onPress,
     disabledReason,
     pressOnTouchEnd,
-    repeatable = pressOnTouchEnd,
+    repeatable,
     role = 'button',
     style,
     children,

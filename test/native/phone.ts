@@ -1,5 +1,9 @@
 /** Stand-ins for the native modules that jest-expo does not cover. */
 import { jest } from '@jest/globals';
+import { Dimensions } from 'react-native';
+
+// React Native's default for tests is 750 by 1334, which is a tablet.
+Dimensions.set({ window: { ...Dimensions.get('window'), width: 390, height: 844 } });
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),

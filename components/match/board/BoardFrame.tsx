@@ -1,18 +1,17 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { ConflictBanner } from '@/components/account/ConflictBanner';
 import { SPACE, TOUCH } from '@/constants/layout';
-import { openConflict } from '@/core/log/conflict';
-import type { MatchLog } from '@/core/schemas/event';
+import { BoardConflictBanner } from './BoardConflictBanner';
 import { BoardScreen } from './BoardScreen';
-import { useFit } from './fit';
+import { TABLE_SIZES, useFit } from './fit';
 
 type Part = 'header' | 'status' | 'court' | 'left' | 'right';
 type ControlsPart = 'leftControls' | 'rightControls' | 'controls';
 
 type Props = Record<Part | ControlsPart, ReactNode> & {
   id: string;
-  log: MatchLog;
+  /** Makes it the scorer's table: a bench under each half, and `status` in the space that is left. */
+  table?: Record<'leftBench' | 'rightBench', ReactNode>;
   /** Lies over all the controls. */
   shield?: ReactNode;
   /** What takes no room, and outlasts a turn of the phone: sheets and announcements. */
@@ -20,41 +19,62 @@ type Props = Record<Part | ControlsPart, ReactNode> & {
 };
 
 /** Where the parts of a scoreboard stand, upright or sideways. */
-export function BoardFrame({ id, log, ...parts }: Props) {
+export function BoardFrame({ id, table, ...parts }: Props) {
   const { sideways, gap, edge, control, hasSpareLine } = useFit();
   const row = [styles.row, { gap }];
+  const controlRow = [row, { height: table ? TABLE_SIZES.control : control }];
+  const hasOneControlRow = sideways || !!table;
   // The header's outer buttons reach past it, and must not lie over a half or off the screen.
   const headerInset = { paddingHorizontal: Math.max(0, SPACE.md - (sideways ? gap : edge)) };
 
+  const renderTeam = (half: ReactNode, bench: ReactNode) => (
+    <View style={[styles.fill, { gap }]}>
+      {half}
+      {bench}
+    </View>
+  );
+  const leftTeam = renderTeam(parts.left, table?.leftBench);
+  const rightTeam = renderTeam(parts.right, table?.rightBench);
+
   return (
-    <BoardScreen log={log}>
+    <BoardScreen id={id}>
       <View style={[sideways && styles.row, styles.fill, { gap }]}>
-        {sideways && parts.left}
+        {sideways && leftTeam}
         {/* It keeps its place in the tree, so that a turn of the phone closes none of its sheets. */}
         <View style={sideways && [styles.middle, { gap }]}>
           <View style={[sideways && styles.lowHeader, headerInset]}>{parts.header}</View>
           <View style={[sideways && styles.fill, { gap }]}>
-            <ConflictBanner id={id} log={log} />
-            {parts.status}
-            {(hasSpareLine || !openConflict(log)) && parts.court}
+            <BoardConflictBanner id={id} compactContent={hasSpareLine ? undefined : parts.status}>
+              {table ? (
+                <View style={sideways ? [styles.fill, { gap }] : [row, styles.uprightTable]}>
+                  <View style={!sideways && styles.uprightCourt}>{parts.court}</View>
+                  <View style={styles.fill}>{parts.status}</View>
+                </View>
+              ) : (
+                <>
+                  {parts.status}
+                  {parts.court}
+                </>
+              )}
+            </BoardConflictBanner>
           </View>
         </View>
         {sideways ? (
-          parts.right
+          rightTeam
         ) : (
           <View style={[row, styles.fill]}>
-            {parts.left}
-            {parts.right}
+            {leftTeam}
+            {rightTeam}
           </View>
         )}
       </View>
       <View style={{ gap }}>
-        <View style={[row, { height: control }]}>
+        <View style={controlRow}>
           <View style={[row, styles.fill]}>{parts.leftControls}</View>
-          {sideways && <View style={[row, styles.middle]}>{parts.controls}</View>}
+          {hasOneControlRow && <View style={[row, styles.middle]}>{parts.controls}</View>}
           <View style={[row, styles.fill]}>{parts.rightControls}</View>
         </View>
-        {!sideways && <View style={[row, { height: control }]}>{parts.controls}</View>}
+        {!hasOneControlRow && <View style={controlRow}>{parts.controls}</View>}
         {parts.shield}
       </View>
       {parts.children}
@@ -66,5 +86,7 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   row: { flexDirection: 'row' },
   middle: { flex: 1.8 },
+  uprightTable: { minHeight: 252 },
+  uprightCourt: { flex: 1.15 },
   lowHeader: { height: TOUCH, justifyContent: 'center' },
 });

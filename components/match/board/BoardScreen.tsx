@@ -3,13 +3,12 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { TakeOverPrompt } from '@/components/account/TakeOverPrompt';
 import { SPACE } from '@/constants/layout';
-import type { MatchLog } from '@/core/schemas/event';
 import { useScreenAwake } from '@/lib/hooks/useScreenAwake';
 import { usePalette } from '@/lib/theme/usePalette';
 import { useFit } from './fit';
 
 /** The root of every scoreboard layout. It fills the safe area and keeps the screen on. */
-export function BoardScreen({ log, children }: { log: MatchLog; children: ReactNode }) {
+export function BoardScreen({ id, children }: { id: string; children: ReactNode }) {
   useScreenAwake();
   const palette = usePalette();
   const insets = useSafeAreaInsets();
@@ -26,7 +25,7 @@ export function BoardScreen({ log, children }: { log: MatchLog; children: ReactN
   return (
     <View role="main" style={style}>
       {children}
-      <TakeOverPrompt log={log} />
+      <TakeOverPrompt id={id} />
     </View>
   );
 }

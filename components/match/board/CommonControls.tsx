@@ -1,22 +1,23 @@
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/ui';
-import type { MatchState } from '@/core/match/state';
 import { useWords } from '@/lib/i18n/useWords';
 import { Cards } from '../Cards';
-import type { Desk } from '../desk';
-import { UndoButton } from '../UndoButton';
 import { getDisabledReason } from '../getDisabledReason';
+import { useMatchSelector, useScoreboard } from '../ScoreboardContext';
+import { describeUndo, UndoButtonView } from '../UndoButton';
+import { useBoardLayout } from './boardLayout';
 import { Control } from './Control';
 import { useFit } from './fit';
 
-export function CommonControls({ match: { log, state }, press, open }: Omit<Desk, 'id' | 'close'>) {
+export function CommonControls() {
   const { t } = useWords();
+  const { open } = useScoreboard();
+  const { left } = useBoardLayout();
   const { gap } = useFit();
-  const { left } = state;
   return (
     <>
       <View style={styles.share}>
-        <UndoButton log={log} onPress={() => press({ type: 'undo' })} grow pressOnTouchEnd />
+        <UndoControl />
       </View>
       <View style={[styles.share, styles.pair, { gap }]}>
         <Control
@@ -24,19 +25,38 @@ export function CommonControls({ match: { log, state }, press, open }: Omit<Desk
           picture={<Cards kind="expulsion" />}
           onPress={() => open({ kind: 'sanction', side: left })}
         />
-        <SwapControl state={state} press={press} />
+        <SwapControl />
       </View>
     </>
   );
 }
 
-export function SwapControl({ state, press }: Pick<Desk, 'press'> & { state: MatchState }) {
+export function UndoControl() {
   const { t } = useWords();
+  const { press } = useScoreboard();
+  const undo = useMatchSelector(({ log }) => describeUndo(t, log));
+  return (
+    <UndoButtonView
+      {...undo}
+      grow
+      repeatable
+      pressOnTouchEnd
+      onPress={() => press({ type: 'undo' })}
+    />
+  );
+}
+
+export function SwapControl() {
+  const { t } = useWords();
+  const { press } = useScoreboard();
+  const disabledReason = useMatchSelector(({ state }) =>
+    getDisabledReason(t, state, { type: 'sideSwitch' }),
+  );
   return (
     <Control
       label={t('eventType.sideSwitch')}
       picture={<Icon name="swap-horizontal" />}
-      disabledReason={getDisabledReason(t, state, { type: 'sideSwitch' })}
+      disabledReason={disabledReason}
       onPress={() => press({ type: 'sideSwitch' })}
     />
   );

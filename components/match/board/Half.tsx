@@ -1,5 +1,5 @@
 import { getContrast } from 'color2k';
-import { useState, type ReactNode } from 'react';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { css, useReducedMotion } from 'react-native-reanimated';
 import { Text, Touchable } from '@/components/ui';
@@ -20,8 +20,6 @@ type Props = {
   name: string;
   colour: string;
   points: number;
-  /** Shows the points, where they are known sooner than `points`. */
-  children?: ReactNode;
   onPress: () => void;
   /** Under the name: a heat has the pair's part, and a match the team's sets. */
   part?: string;
@@ -97,56 +95,52 @@ export function Half(props: Props) {
   const spoken = [`${action}, ${name}`, part, String(points), stake, serve, sets].filter(Boolean);
 
   return (
-    <View style={styles.fill} onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout)}>
-      <Touchable
-        pressOnTouchEnd
-        aria-label={`${spoken.join('. ')}.`}
-        onPress={onPress}
-        style={[
-          styles.half,
-          nameLines > 1 && styles.tall,
-          { backgroundColor: colour, borderColor },
-        ]}
-      >
-        <View style={markStyle}>
+    <Touchable
+      onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout)}
+      repeatable
+      pressOnTouchEnd
+      aria-label={`${spoken.join('. ')}.`}
+      onPress={onPress}
+      style={[styles.half, nameLines > 1 && styles.tall, { backgroundColor: colour, borderColor }]}
+    >
+      <View style={markStyle}>
+        <Text
+          variant="title"
+          colour={ink}
+          centred
+          numberOfLines={nameLines}
+          allowFontScaling={false}
+          style={[isWide ? styles.nameInRow : styles.name, { fontSize: nameSize }]}
+        >
+          {name}
+        </Text>
+        {part && (
+          <Text variant="label" colour={ink} {...ONE_LINE}>
+            {part}
+          </Text>
+        )}
+        {setsToWin && (
+          <SetDots won={setsWon} needed={setsToWin} colour={colour} scale={getDotScale(scale)} />
+        )}
+      </View>
+      <View style={[styles.centre, room.width === 0 && styles.unmeasured]}>
+        <Animated.View key={points} style={!isStill && motion.pop}>
           <Text
-            variant="title"
+            variant="score"
             colour={ink}
             centred
-            numberOfLines={nameLines}
             allowFontScaling={false}
-            style={[isWide ? styles.nameInRow : styles.name, { fontSize: nameSize }]}
+            style={{ fontSize: figureSize }}
           >
-            {name}
+            {points}
           </Text>
-          {part && (
-            <Text variant="label" colour={ink} {...ONE_LINE}>
-              {part}
-            </Text>
-          )}
-          {setsToWin && (
-            <SetDots won={setsWon} needed={setsToWin} colour={colour} scale={getDotScale(scale)} />
-          )}
-        </View>
-        <View style={[styles.centre, room.width === 0 && styles.unmeasured]}>
-          <Animated.View key={points} style={!isStill && motion.pop}>
-            <Text
-              variant="score"
-              colour={ink}
-              centred
-              allowFontScaling={false}
-              style={{ fontSize: figureSize }}
-            >
-              {props.children ?? points}
-            </Text>
-          </Animated.View>
-        </View>
-        <View style={markStyle}>
-          {stake && <StakeTag label={stake} scale={scale} />}
-          {serve && <ServeTag label={serve} colour={colour} scale={scale} />}
-        </View>
-      </Touchable>
-    </View>
+        </Animated.View>
+      </View>
+      <View style={markStyle}>
+        {stake && <StakeTag label={stake} scale={scale} />}
+        {serve && <ServeTag label={serve} colour={colour} scale={scale} />}
+      </View>
+    </Touchable>
   );
 }
 
@@ -159,7 +153,6 @@ const motion = css.create({
 });
 
 const styles = StyleSheet.create({
-  fill: { flex: 1 },
   half: {
     flex: 1,
     justifyContent: 'space-between',

@@ -5,7 +5,7 @@ import { SPACE, TOUCH } from '@/constants/layout';
 import { needsNewLineups } from '@/core/match/lineup';
 import { needsToss } from '@/core/match/setRules';
 import { useWords } from '@/lib/i18n/useWords';
-import type { Desk } from '../desk';
+import { useScoreboard, useWholeMatch } from '../ScoreboardContext';
 import { useNextSetDraft } from '../useNextSetDraft';
 
 const openLineups = (id: string) => router.push(`/match/${id}/lineup`);
@@ -18,8 +18,10 @@ export function LineupButton({ id }: { id: string }) {
 }
 
 /** Starts the next set with the lineups as entered or as before, unless one has a gap or there is a toss to make. */
-export function StartSetButton({ id, match: { state }, press, open }: Desk) {
+export function StartSetButton() {
   const { t } = useWords();
+  const { id, press, open } = useScoreboard();
+  const { state } = useWholeMatch();
   const { draft, startActions } = useNextSetDraft(id, state);
   const needsReview = needsNewLineups(state) && !draft.hasLineupEdits;
 

@@ -1,21 +1,22 @@
 import { IconButton } from '@/components/ui';
-import type { Match } from '@/core/match/replay';
 import { scoreText } from '@/core/match/sides';
 import { useWords } from '@/lib/i18n/useWords';
-import type { OpenSheet } from '../desk';
+import { useMatchSelector, useScoreboard } from '../ScoreboardContext';
 import { BoardHeader } from './BoardHeader';
 
-export function MatchHeader({ id, match, open }: { id: string; match: Match; open: OpenSheet }) {
+export function MatchHeader() {
   const { t } = useWords();
-  const { phase, set, finishedSets, left } = match.state;
-  const isAfterSet = phase === 'beforeSet' && set > 1;
+  const { id, open } = useScoreboard();
+  const heading = useMatchSelector(({ state: { phase, set, finishedSets, left }, startedAt }) => ({
+    title:
+      phase === 'beforeSet' && set > 1
+        ? t('match.interval.title', { set: set - 1 })
+        : t('stats.set', { set }),
+    detail: finishedSets.map((score) => scoreText(score, left)).join(', '),
+    startedAt,
+  }));
   return (
-    <BoardHeader
-      id={id}
-      title={isAfterSet ? t('match.interval.title', { set: set - 1 }) : t('stats.set', { set })}
-      detail={finishedSets.map((score) => scoreText(score, left)).join(', ')}
-      startedAt={match.startedAt}
-    >
+    <BoardHeader id={id} {...heading}>
       <IconButton
         icon="ellipsis-horizontal"
         label={t('common.more')}

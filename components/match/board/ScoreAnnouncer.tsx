@@ -2,12 +2,13 @@ import { serverOf } from '@/core/match/court';
 import { pointAtStake } from '@/core/match/prompts';
 import type { MatchState } from '@/core/match/state';
 import { consequenceTexts } from '@/lib/i18n/matchWords';
+import type { Translate } from '@/lib/i18n/translate';
 import { useWords } from '@/lib/i18n/useWords';
+import { useMatchSelector } from '../ScoreboardContext';
 import { Announcer } from './Announcer';
 import { leftToRight } from './shown';
 
-export function ScoreAnnouncer({ state }: { state: MatchState }) {
-  const { t } = useWords();
+function getAnnouncement(t: Translate, state: MatchState): string {
   const { teams, score, serving } = state;
   const sentences = consequenceTexts(t, teams, state);
   if (state.phase === 'playing') {
@@ -23,5 +24,11 @@ export function ScoreAnnouncer({ state }: { state: MatchState }) {
       ...(stake ? [t(`match.${stake}`)] : []),
     );
   }
-  return <Announcer message={sentences.join('. ')} />;
+  return sentences.join('. ');
+}
+
+export function ScoreAnnouncer() {
+  const { t } = useWords();
+  const message = useMatchSelector(({ state }) => getAnnouncement(t, state));
+  return <Announcer message={message} />;
 }

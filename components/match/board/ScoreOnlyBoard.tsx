@@ -1,16 +1,14 @@
-import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { ConflictBanner } from '@/components/account/ConflictBanner';
 import { SPACE } from '@/constants/layout';
 import type { Side } from '@/core/match/sides';
-import type { Desk } from '../desk';
-import { UndoButton } from '../UndoButton';
+import { useMatchSelector, useScoreboard } from '../ScoreboardContext';
+import { BoardConflictBanner } from './BoardConflictBanner';
+import { useBoardLayout, type BoardLayoutProps } from './boardLayout';
 import { BoardScreen } from './BoardScreen';
-import { SwapControl } from './CommonControls';
+import { SwapControl, UndoControl } from './CommonControls';
 import { useFit } from './fit';
 import { StartSetButton } from './IntervalControls';
 import { MatchHeader } from './MatchHeader';
-import { leftToRight } from './shown';
 import { StatusRow } from './StatusRow';
 import { TimeoutControl } from './TeamControls';
 import { TeamHalf } from './TeamHalf';
@@ -20,33 +18,22 @@ const BASE_WINDOW_SIZE = 430;
 const MAX_SCALE = 1.8;
 const MAX_STATUS_SCALE = 1.6;
 
-type Props = Desk & {
-  onPoint: (side: Side) => void;
-  /** Lies over the controls. */
-  shield: ReactNode;
-  /** Sheets and announcements, which take no room. */
-  children: ReactNode;
-};
-
 /** A scoreboard without players, whose two numbers fill the screen. */
-export function ScoreOnlyBoard({ onPoint, shield, children, ...context }: Props) {
-  const { id, match, press, open } = context;
-  const { state, log } = match;
+export function ScoreOnlyBoard({ onPoint, shield, children }: BoardLayoutProps) {
+  const { id } = useScoreboard();
   const { width, height } = useWindowDimensions();
   const { sideways, gap, edge, control } = useFit();
   const scale = Math.min(MAX_SCALE, Math.max(1, Math.min(width, height) / BASE_WINDOW_SIZE));
   const statusScale = Math.min(MAX_STATUS_SCALE, scale);
-  const [left, right] = leftToRight(state);
-  const inInterval = state.phase === 'beforeSet';
-  const hasTimeouts = !inInterval && state.format.timeoutsPerSet > 0;
+  const { left, right, inInterval } = useBoardLayout();
+  const hasTimeouts =
+    useMatchSelector(({ state }) => state.format.timeoutsPerSet > 0) && !inInterval;
   const row = [styles.row, { gap }];
   const controlRow = [row, { height: control }];
 
-  const renderTimeout = (side: Side) => (
-    <TimeoutControl state={state} side={side} press={press} scale={statusScale} />
-  );
+  const renderTimeout = (side: Side) => <TimeoutControl side={side} scale={statusScale} />;
   return (
-    <BoardScreen log={log}>
+    <BoardScreen id={id}>
       <View style={sideways && [row, styles.centred]}>
         <View
           style={[
@@ -54,16 +41,16 @@ export function ScoreOnlyBoard({ onPoint, shield, children, ...context }: Props)
             { paddingHorizontal: Math.max(SPACE.xs, SPACE.md - edge) },
           ]}
         >
-          <MatchHeader id={id} match={match} open={open} />
+          <MatchHeader />
         </View>
         <View style={sideways && styles.wide}>
-          <StatusRow match={match} press={press} open={open} scale={statusScale} />
+          <StatusRow scale={statusScale} />
         </View>
       </View>
-      <ConflictBanner id={id} log={log} />
+      <BoardConflictBanner id={id} />
       <View style={[row, styles.fill]}>
         {[left, right].map((side) => (
-          <TeamHalf key={side} state={state} side={side} onPoint={onPoint} scale={scale} />
+          <TeamHalf key={side} side={side} onPoint={onPoint} scale={scale} />
         ))}
       </View>
       <View style={{ gap }}>
@@ -76,14 +63,10 @@ export function ScoreOnlyBoard({ onPoint, shield, children, ...context }: Props)
         <View style={controlRow}>
           {hasTimeouts && sideways && renderTimeout(left)}
           <View style={styles.wide}>
-            <UndoButton log={log} onPress={() => press({ type: 'undo' })} grow pressOnTouchEnd />
+            <UndoControl />
           </View>
           <View style={[styles.row, styles.fill]}>
-            {inInterval ? (
-              <StartSetButton {...context} />
-            ) : (
-              <SwapControl state={state} press={press} />
-            )}
+            {inInterval ? <StartSetButton /> : <SwapControl />}
           </View>
           {hasTimeouts && sideways && renderTimeout(right)}
         </View>

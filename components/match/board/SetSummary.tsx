@@ -2,7 +2,6 @@ import { StyleSheet } from 'react-native';
 import { Card, Row, Text } from '@/components/ui';
 import { SPACE } from '@/constants/layout';
 import { likelyOpening } from '@/core/match/lineup';
-import type { Match } from '@/core/match/replay';
 import { setRecords } from '@/core/match/setRecord';
 import { needsToss } from '@/core/match/setRules';
 import type { Side } from '@/core/match/sides';
@@ -10,14 +9,16 @@ import { formatDuration } from '@/lib/i18n/format';
 import { effectText } from '@/lib/i18n/matchWords';
 import { dotted } from '@/lib/i18n/text';
 import { useWords } from '@/lib/i18n/useWords';
+import { useWholeMatch } from '../ScoreboardContext';
 import { ONE_LINE } from './fit';
 import { leftToRight } from './shown';
 
 const TWO_LINES = { centred: true, numberOfLines: 2, maxFontSizeMultiplier: 1 };
 
 /** Stands in the court's place through an interval: the set just played, and what comes next. */
-export function SetSummary({ match }: { match: Match }) {
+export function SetSummary() {
   const { t } = useWords();
+  const match = useWholeMatch();
   const { state } = match;
   const { set, teams } = state;
   const last = setRecords(match).at(-1);

@@ -1,22 +1,26 @@
 import { StyleSheet } from 'react-native';
-import { Card, Icon, TeamMark, Text, Touchable } from '@/components/ui';
+import { Card, Icon, Text, Touchable } from '@/components/ui';
 import { SPACE, TOUCH } from '@/constants/layout';
 import { scaleType } from '@/constants/type';
 import { awaitedReplacement } from '@/core/match/eligibility';
-import { currentNotices, currentPause, type Pause } from '@/core/match/prompts';
+import { currentNotices, currentPause } from '@/core/match/prompts';
 import type { Match } from '@/core/match/replay';
-import { scoreText } from '@/core/match/sides';
-import { effectText, entryText, getPauseText, teamNamedBy } from '@/lib/i18n/matchWords';
+import { effectText, getPauseText } from '@/lib/i18n/matchWords';
 import { dotted } from '@/lib/i18n/text';
 import type { Translate } from '@/lib/i18n/translate';
 import { useWords } from '@/lib/i18n/useWords';
 import { usePalette } from '@/lib/theme/usePalette';
+import { useMatchSelector, useScoreboard } from '../ScoreboardContext';
+import { useBenchSelection } from '../table/BenchSelection';
 import { Countdown } from './Countdown';
+import { ONE_LINE } from './fit';
+import { LastAction } from './LastAction';
 
 /** Characters, beyond which a prompt needs smaller type to fit a small phone. */
 const LONG_PROMPT = 34;
 
-function promptText(t: Translate, match: Match, pause: Pause | null) {
+function getPromptText(t: Translate, match: Match) {
+  const pause = currentPause(match);
   const { teams } = match.state;
   const awaited = awaitedReplacement(match.state);
   return dotted(
@@ -27,26 +31,28 @@ function promptText(t: Translate, match: Match, pause: Pause | null) {
 }
 
 type Props = {
-  match: Match;
   scale: number;
   /** Omits the prompt's icon, to leave room for the clock. */
   isCompact: boolean;
-  onHistory: () => void;
+  /** Above the newest entries, a heading replaces the last action. */
+  isHistoryHeading?: boolean;
 };
 
 /**
  * The last action, or in amber what must happen before the next rally. It keeps its place and
  * size, so a prompt never moves a control and never needs dismissing. It opens the history.
  */
-export function StatusLine({ match, scale, isCompact, onHistory }: Props) {
+export function StatusLine({ scale, isCompact, isHistoryHeading }: Props) {
   const { t } = useWords();
   const { accentFill, onAccent } = usePalette();
-  const { teams, left } = match.state;
-  const entry = match.history.at(-1);
-  if (!entry) return null;
-  const pause = currentPause(match);
-  const prompt = promptText(t, match, pause);
-  const side = teamNamedBy(entry.action);
+  const { open } = useScoreboard();
+  const { selection } = useBenchSelection();
+  const pause = useMatchSelector(currentPause);
+  const prompt = useMatchSelector((match) =>
+    selection
+      ? t('match.table.pickPlayerOut', { player: selection.player })
+      : getPromptText(t, match),
+  );
   const promptVariant = isCompact || prompt.length > LONG_PROMPT ? 'label' : 'strong';
 
   return (
@@ -56,10 +62,11 @@ export function StatusLine({ match, scale, isCompact, onHistory }: Props) {
       style={[
         styles.line,
         { height: TOUCH * scale },
+        isHistoryHeading && styles.heading,
         !!prompt && { backgroundColor: accentFill, borderColor: accentFill },
       ]}
     >
-      {prompt ? (
+      {!!prompt && (
         <>
           {!isCompact && (
             <Icon name={pause ? 'timer-outline' : 'megaphone-outline'} colour={onAccent} />
@@ -83,30 +90,18 @@ export function StatusLine({ match, scale, isCompact, onHistory }: Props) {
             />
           )}
         </>
-      ) : (
-        <>
-          <TeamMark colour={side ? teams[side].colour : undefined} />
-          <Text
-            variant="strong"
-            tabular
-            maxFontSizeMultiplier={1.3}
-            style={[styles.score, scaleType('strong', scale)]}
-          >
-            {scoreText(entry.score, left)}
-          </Text>
-          <Text
-            variant="caption"
-            tone="muted"
-            grow
-            numberOfLines={2}
-            maxFontSizeMultiplier={1.2}
-            style={scaleType('caption', scale)}
-          >
-            {entryText(t, teams, entry)}
-          </Text>
-        </>
       )}
-      <Touchable aria-label={t('match.history.title')} onPress={onHistory} style={styles.whole}>
+      {!prompt && isHistoryHeading && (
+        <Text variant="section" tone="muted" {...ONE_LINE}>
+          {t('match.history.title')}
+        </Text>
+      )}
+      {!prompt && !isHistoryHeading && <LastAction scale={scale} />}
+      <Touchable
+        aria-label={t('match.history.title')}
+        onPress={() => open({ kind: 'history' })}
+        style={styles.whole}
+      >
         <Icon name="list" colour={prompt ? onAccent : undefined} />
       </Touchable>
     </Card>
@@ -128,5 +123,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     paddingRight: SPACE.md,
   },
-  score: { flexShrink: 0 },
+  heading: { borderColor: 'transparent' },
 });

@@ -1,27 +1,31 @@
 import { Column, Row } from '@/components/ui';
 import { getClock } from '@/core/match/clock';
-import type { Desk } from '../desk';
+import { useMatchSelector, useScoreboard, useWholeMatch } from '../ScoreboardContext';
 import { ClockButton } from './ClockButton';
 import { useFit } from './fit';
 import { StatusLine } from './StatusLine';
 
-type Props = Pick<Desk, 'match' | 'press' | 'open'> & { scale?: number };
+type Props = { scale?: number; isHistoryHeading?: boolean };
 
 /** The status line and, in a timed match, the clock beside it. */
-export function StatusRow({ match, press, open, scale = 1 }: Props) {
+export function StatusRow({ scale = 1, isHistoryHeading }: Props) {
   const { gap } = useFit();
-  const clock = getClock(match);
+  const hasClock = useMatchSelector((match) => !!getClock(match));
   return (
     <Row style={{ gap, alignItems: 'stretch' }}>
       <Column grow>
-        <StatusLine
-          match={match}
-          scale={scale}
-          isCompact={!!clock}
-          onHistory={() => open({ kind: 'history' })}
-        />
+        <StatusLine scale={scale} isCompact={hasClock} isHistoryHeading={isHistoryHeading} />
       </Column>
-      {clock && <ClockButton clock={clock} scale={scale} match={match} press={press} open={open} />}
+      {hasClock && <MatchClock scale={scale} />}
     </Row>
+  );
+}
+
+function MatchClock({ scale }: { scale: number }) {
+  const { press, open } = useScoreboard();
+  const match = useWholeMatch();
+  const clock = getClock(match);
+  return (
+    clock && <ClockButton clock={clock} scale={scale} match={match} press={press} open={open} />
   );
 }

@@ -1,26 +1,25 @@
 import type { Side } from '@/core/match/sides';
-import type { MatchState } from '@/core/match/state';
 import { useWords } from '@/lib/i18n/useWords';
-import type { Desk } from '../desk';
 import { getDisabledReason } from '../getDisabledReason';
+import { useMatchSelector, useScoreboard } from '../ScoreboardContext';
 import { Control } from './Control';
 
-type Props = Pick<Desk, 'press' | 'open'> & { state: MatchState; side: Side };
-
 /** Sub stays open after the limit, since an injured player can still be replaced. */
-export function TeamControls({ state, side, press, open }: Props) {
+export function TeamControls({ side }: { side: Side }) {
   const { t } = useWords();
-  const { subsPerSet } = state.format;
-  const { substitutions } = state.courts[side];
-  const team = state.teams[side].name;
-  const subs = substitutions.length;
+  const { open } = useScoreboard();
+  const { team, used, limit } = useMatchSelector(({ state }) => ({
+    team: state.teams[side].name,
+    used: state.courts[side].substitutions.length,
+    limit: state.format.subsPerSet,
+  }));
   return (
     <>
-      <TimeoutControl state={state} side={side} press={press} />
-      {subsPerSet !== null && (
+      <TimeoutControl side={side} />
+      {limit !== null && (
         <Control
           label={t('match.sub.short')}
-          detail={t('match.used', { used: subs, limit: subsPerSet })}
+          detail={t('match.used', { used, limit })}
           team={team}
           onPress={() => open({ kind: 'substitution', side })}
         />
@@ -29,23 +28,22 @@ export function TeamControls({ state, side, press, open }: Props) {
   );
 }
 
-export function TimeoutControl({
-  state,
-  side,
-  press,
-  scale,
-}: Omit<Props, 'open'> & { scale?: number }) {
+export function TimeoutControl({ side, scale }: { side: Side; scale?: number }) {
   const { t } = useWords();
+  const { press } = useScoreboard();
+  const timeouts = useMatchSelector(({ state }) => ({
+    team: state.teams[side].name,
+    detail: t('match.used', {
+      used: state.courts[side].timeouts,
+      limit: state.format.timeoutsPerSet,
+    }),
+    disabledReason: getDisabledReason(t, state, { type: 'timeout', team: side }),
+  }));
   return (
     <Control
+      {...timeouts}
       label={t('eventType.timeout')}
-      detail={t('match.used', {
-        used: state.courts[side].timeouts,
-        limit: state.format.timeoutsPerSet,
-      })}
-      team={state.teams[side].name}
       scale={scale}
-      disabledReason={getDisabledReason(t, state, { type: 'timeout', team: side })}
       onPress={() => press({ type: 'timeout', team: side })}
     />
   );

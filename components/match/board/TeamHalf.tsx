@@ -1,34 +1,29 @@
 import { pointAtStake } from '@/core/match/prompts';
 import { getMaxSetsWon } from '@/core/match/setRules';
 import type { Side } from '@/core/match/sides';
-import type { MatchState } from '@/core/match/state';
 import { getServeText } from '@/lib/i18n/playerWords';
 import { useWords } from '@/lib/i18n/useWords';
-import { FreshPoints } from './FreshPoints';
+import { useMatchSelector } from '../ScoreboardContext';
 import { Half } from './Half';
 import { shownScore } from './shown';
 
-type Props = { state: MatchState; side: Side; onPoint: (side: Side) => void; scale?: number };
+type Props = { side: Side; onPoint: (side: Side) => void; scale?: number };
 
-export function TeamHalf({ state, side, onPoint, scale }: Props) {
+export function TeamHalf({ side, onPoint, scale }: Props) {
   const { t } = useWords();
-  const { name, colour } = state.teams[side];
-  const stake = state.winner === side ? 'winner' : pointAtStake(state, side);
-  const serves = state.phase === 'playing' && state.serving === side;
+  const half = useMatchSelector(({ state }) => {
+    const stake = state.winner === side ? 'winner' : pointAtStake(state, side);
+    return {
+      name: state.teams[side].name,
+      colour: state.teams[side].colour,
+      points: shownScore(state)[side],
+      setsWon: state.setsWon[side],
+      setsToWin: getMaxSetsWon(state.format),
+      stake: stake && t(`match.${stake}`),
+      serve: state.phase === 'playing' && state.serving === side ? getServeText(t, state) : null,
+    };
+  });
   return (
-    <Half
-      action={t('eventType.point')}
-      name={name}
-      scale={scale}
-      colour={colour}
-      points={shownScore(state)[side]}
-      onPress={() => onPoint(side)}
-      setsWon={state.setsWon[side]}
-      setsToWin={getMaxSetsWon(state.format)}
-      stake={stake && t(`match.${stake}`)}
-      serve={serves ? getServeText(t, state) : null}
-    >
-      <FreshPoints side={side} />
-    </Half>
+    <Half {...half} action={t('eventType.point')} scale={scale} onPress={() => onPoint(side)} />
   );
 }

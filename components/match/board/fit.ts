@@ -19,6 +19,12 @@ const SIDEWAYS = [
 ];
 const SMALLEST = { gap: SPACE.xs, edge: SPACE.sm, control: TOUCH, disc: 40 };
 
+/** The smallest windows that hold the scorer's table: the benches and the history beside the court. */
+const MIN_TABLE_UPRIGHT = { width: 720, height: 920 };
+const MIN_TABLE_SIDEWAYS = { width: 940, height: 580 };
+
+export const TABLE_SIZES = { control: 56, disc: 52, halfScale: 1.2 };
+
 /** How the scoreboard's parts are sized in this window. */
 export function useFit() {
   const { width, height } = useWindowDimensions();
@@ -26,5 +32,7 @@ export function useFit() {
   const { gap, edge, control, disc } =
     (sideways ? SIDEWAYS : UPRIGHT).find((size) => width >= size.width && height >= size.height) ??
     SMALLEST;
-  return { sideways, gap, edge, control, disc, hasSpareLine: height >= 440 };
+  const minTable = sideways ? MIN_TABLE_SIDEWAYS : MIN_TABLE_UPRIGHT;
+  const hasTable = width >= minTable.width && height >= minTable.height;
+  return { sideways, hasTable, gap, edge, control, disc, hasSpareLine: height >= 440 };
 }

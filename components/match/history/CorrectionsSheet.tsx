@@ -23,19 +23,23 @@ export function CorrectionsSheet({ match: { state }, open, close }: Desk) {
         disabledReason={unplayed}
         onPress={() => open({ kind: 'opening', set })}
       />
-      <ListRow
-        icon="refresh"
-        title={t('match.fault.title')}
-        subtitle={t('match.fault.hint')}
-        disabledReason={unplayed}
-        onPress={() => open({ kind: 'rotationFault' })}
-      />
-      <ListRow
-        icon="person-add-outline"
-        title={t('match.latePlayer.title')}
-        subtitle={t('match.latePlayer.hint')}
-        onPress={() => open({ kind: 'latePlayer' })}
-      />
+      {!state.format.scoreOnly && (
+        <>
+          <ListRow
+            icon="refresh"
+            title={t('match.fault.title')}
+            subtitle={t('match.fault.hint')}
+            disabledReason={unplayed}
+            onPress={() => open({ kind: 'rotationFault' })}
+          />
+          <ListRow
+            icon="person-add-outline"
+            title={t('match.latePlayer.title')}
+            subtitle={t('match.latePlayer.hint')}
+            onPress={() => open({ kind: 'latePlayer' })}
+          />
+        </>
+      )}
     </Sheet>
   );
 }

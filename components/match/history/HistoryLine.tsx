@@ -24,9 +24,11 @@ type EntryProps = Pick<MatchState, 'teams' | 'left'> & {
   entry: HistoryEntry;
   /** Without it the line is read-only. */
   open?: OpenSheet;
+  /** Keeps the line `TOUCH` high: it omits what followed, and truncates a long text. */
+  isCompact?: boolean;
 };
 
-export function EntryLine({ teams, left, entry, open }: EntryProps) {
+export function EntryLine({ teams, left, entry, open, isCompact }: EntryProps) {
   const { t } = useWords();
   const { action, mark } = entry;
   const side = teamNamedBy(action);
@@ -36,7 +38,8 @@ export function EntryLine({ teams, left, entry, open }: EntryProps) {
       colour={side ? teams[side].colour : undefined}
       score={scoreText(entry.score, left)}
       text={entryText(t, teams, entry)}
-      notes={consequenceTexts(t, teams, entry)}
+      notes={isCompact ? [] : consequenceTexts(t, teams, entry)}
+      isCompact={isCompact}
       mark={mark}
       onPress={onPress}
     >
@@ -64,14 +67,20 @@ type LineProps = {
   text: string;
   notes: string[];
   mark: HistoryEntry['mark'] | 'skipped';
+  isCompact?: boolean;
   onPress?: (() => void) | null;
   children?: ReactNode;
 };
 
-function Line({ colour, score, text, notes, mark, onPress, children }: LineProps) {
+function Line({ colour, score, text, notes, mark, isCompact, onPress, children }: LineProps) {
   const { t } = useWords();
   const styles = useStyles();
   const isCounted = mark !== 'struck' && mark !== 'cancelled' && mark !== 'skipped';
+  const badge = mark && (
+    <Badge label={t(`match.history.${mark}`)} tone={isCounted ? 'violet' : 'live'} />
+  );
+  const textProps = isCompact && { numberOfLines: 2, maxFontSizeMultiplier: 1 };
+  const style = [styles.line, isCompact && styles.compact];
   const content = (
     <>
       <TeamMark colour={colour} />
@@ -79,7 +88,11 @@ function Line({ colour, score, text, notes, mark, onPress, children }: LineProps
         {score}
       </Text>
       <View style={styles.description}>
-        <Text tone={isCounted ? 'text' : 'muted'} style={!isCounted && styles.struck}>
+        <Text
+          {...textProps}
+          tone={isCounted ? 'text' : 'muted'}
+          style={!isCounted && styles.struck}
+        >
           {text}
         </Text>
         {notes.length > 0 && (
@@ -87,23 +100,20 @@ function Line({ colour, score, text, notes, mark, onPress, children }: LineProps
             {notes.join('\n')}
           </Text>
         )}
-        {mark && (
-          <View style={styles.mark}>
-            <Badge label={t(`match.history.${mark}`)} tone={isCounted ? 'violet' : 'live'} />
-          </View>
-        )}
+        {!isCompact && badge && <View style={styles.mark}>{badge}</View>}
       </View>
+      {isCompact && badge}
       {children}
     </>
   );
   if (!onPress)
     return (
-      <View accessible style={styles.line}>
+      <View accessible style={style}>
         {content}
       </View>
     );
   return (
-    <Touchable accessibilityHint={t('match.correct.title')} onPress={onPress} style={styles.line}>
+    <Touchable accessibilityHint={t('match.correct.title')} onPress={onPress} style={style}>
       {content}
     </Touchable>
   );
@@ -119,6 +129,7 @@ const useStyles = createThemedStyles((palette) => ({
     borderBottomWidth: StyleSheet.hairlineWidth,
     borderColor: palette.line,
   },
+  compact: { height: TOUCH, paddingVertical: 0, borderBottomWidth: 0 },
   score: { minWidth: 52, flexShrink: 0 },
   description: { flex: 1, gap: 2 },
   struck: { textDecorationLine: 'line-through' },

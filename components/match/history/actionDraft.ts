@@ -31,15 +31,15 @@ export interface DraftFieldsProps {
 }
 
 /** Lists the types of action that can be inserted at `state`. */
-export function listInsertableTypes({ phase, format, teams, courts }: MatchState) {
+export function listInsertableTypes({ phase, format, courts }: MatchState) {
   const isPlaying = phase === 'playing';
-  const hasPlayers = SIDES.some((side) => teams[side].players.length > 0);
+  const hasPlayers = !format.scoreOnly;
   const isAvailable = {
     point: isPlaying,
     timeout: isPlaying && format.timeoutsPerSet > 0,
     substitution: isPlaying && hasPlayers && format.subsPerSet !== null,
     libero: isPlaying && SIDES.some((side) => courts[side].liberos.length > 0),
-    sanction: phase !== 'over',
+    sanction: hasPlayers && phase !== 'over',
     sideSwitch: isPlaying,
   };
   return DRAFT_TYPES.filter((type) => isAvailable[type]);

@@ -7,7 +7,6 @@ import type { Action } from '@/core/schemas/action';
 import { namedPerson } from '@/lib/i18n/playerWords';
 import { useWords } from '@/lib/i18n/useWords';
 import { playerName } from '../board/shown';
-import { TapShield } from '../board/TapShield';
 import type { Desk } from '../desk';
 import { getDisabledReason } from '../getDisabledReason';
 import { finish } from './finish';
@@ -78,7 +77,6 @@ export function PlayerSheet({ side, player, ...desk }: Desk & { side: Side; play
             onPress={() => desk.open({ kind: 'liberos', side })}
           />
         )}
-        <TapShield />
       </Column>
     </Sheet>
   );
