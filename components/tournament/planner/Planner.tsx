@@ -1,11 +1,13 @@
 import { useState } from 'react';
 import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
+import { useWords } from '@/lib/i18n/useWords';
 import { MoveBar } from './MoveBar';
 import { PlannerViewport, type PlannerProps } from './PlannerViewport';
 import type { Size } from './visibleContent';
 
 /** The schedule as courts by time. It fills its parent. */
 export function Planner(props: PlannerProps) {
+  const { t } = useWords();
   const [viewport, setViewport] = useState<Size>();
   const { movingFixture } = props.moves;
 
@@ -17,7 +19,12 @@ export function Planner(props: PlannerProps) {
 
   return (
     <View style={styles.fill}>
-      <View style={styles.fill} onLayout={handleLayout}>
+      <View
+        role="region"
+        aria-label={t('dashboard.editTimes')}
+        style={styles.fill}
+        onLayout={handleLayout}
+      >
         {viewport && <PlannerViewport {...props} viewport={viewport} />}
       </View>
       {movingFixture && <MoveBar fixture={movingFixture} moves={props.moves} />}

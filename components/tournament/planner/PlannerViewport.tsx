@@ -152,5 +152,6 @@ const styles = StyleSheet.create({
   absolute: { position: 'absolute' },
   header: { height: HEADER_HEIGHT, justifyContent: 'center' },
   corner: { width: TIME_WIDTH, height: HEADER_HEIGHT },
-  labels: { position: 'absolute', top: 0, bottom: 0, pointerEvents: 'box-none' },
+  // It has no height, so it covers no tile.
+  labels: { position: 'absolute', top: 0 },
 });

@@ -8,7 +8,7 @@ import type { Moves } from './useMoves';
 import type { PlannerScroll } from './usePlannerScroll';
 
 const HOLD_MS = 250;
-const MOUSE_SLOP = 8;
+const SLOP = 8;
 const TICK_MS = 32;
 
 /** Within `margin` of an edge, the grid scrolls by `step` at each tick. */
@@ -17,6 +17,12 @@ const AUTO_SCROLL = { margin: 28, step: 16 };
 function getScrollStep(position: number, start: number, end: number) {
   if (position < start + AUTO_SCROLL.margin) return -AUTO_SCROLL.step;
   return position > end - AUTO_SCROLL.margin ? AUTO_SCROLL.step : 0;
+}
+
+interface DragEnd {
+  point: Point;
+  /** False if the system cancelled the gesture. */
+  isReleased: boolean;
 }
 
 interface Options {
@@ -32,6 +38,7 @@ interface Options {
  */
 export function usePlannerDrag({ layout, viewport, scroll, moves }: Options) {
   const [isDragging, setIsDragging] = useState(false);
+  const [dragEnd, setDragEnd] = useState<DragEnd>();
   const origin = useSharedValue<Point>({ x: 0, y: 0 });
   const pointer = useSharedValue<Point>({ x: 0, y: 0 });
   // A browser follows the end of a drag with a click, which is no tap.
@@ -47,21 +54,27 @@ export function usePlannerDrag({ layout, viewport, scroll, moves }: Options) {
     setIsDragging(cell?.kind === 'fixture' && moves.startMove(cell.fixture));
   }
 
-  function endDrag(point: Point, isReleased: boolean) {
+  // It runs in an effect, because a gesture's callback can predate the render that began the move.
+  const endDrag = useEffectEvent(({ point, isReleased }: DragEnd) => {
     setTimeout(() => suppressesPress.set(false));
     setIsDragging(false);
     const cell = isDragging && isReleased ? findCell(point) : null;
     const isOwnCell = cell?.kind === 'fixture' && cell.fixture.id === moves.movingFixture?.id;
     if (cell && !isOwnCell) void moves.finishMove(cell);
     else moves.setHoveredCell(null);
-  }
+  });
+
+  useEffect(() => {
+    if (dragEnd) endDrag(dragEnd);
+  }, [dragEnd]);
 
   const trackPointer = useEffectEvent(() => {
     const point = pointer.get();
     const { x, y } = scroll.getOffset();
     const stepX = getScrollStep(point.x, TIME_WIDTH, viewport.width);
     const stepY = getScrollStep(point.y, HEADER_HEIGHT, viewport.height);
-    if (stepX || stepY) scroll.scrollTo({ x: x + stepX, y: y + stepY });
+    const hasMoved = Math.hypot(point.x - origin.get().x, point.y - origin.get().y) > SLOP;
+    if (hasMoved && (stepX || stepY)) scroll.scrollTo({ x: x + stepX, y: y + stepY });
     moves.setHoveredCell(findCell(point));
   });
 
@@ -90,15 +103,15 @@ export function usePlannerDrag({ layout, viewport, scroll, moves }: Options) {
       })
       .onEnd(({ x, y }, isReleased) => {
         'worklet';
-        scheduleOnRN(endDrag, { x, y }, isReleased);
+        scheduleOnRN(setDragEnd, { point: { x, y }, isReleased });
       });
 
   const gesture = Gesture.Race(
-    addHandlers(Gesture.Pan().activateAfterLongPress(HOLD_MS), false),
+    addHandlers(Gesture.Pan().activateAfterLongPress(HOLD_MS).withTestId('planner-drag'), false),
     addHandlers(
       Gesture.Pan()
         .enabled(Platform.OS === 'web')
-        .minDistance(MOUSE_SLOP),
+        .minDistance(SLOP),
       true,
     ),
   );
