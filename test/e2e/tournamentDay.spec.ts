@@ -12,7 +12,7 @@ const TO_THREE = { ...PRESETS.beachSingleSet, pointsPerSet: 3 };
 /** Ends on the organizer's list of court passes. */
 async function prepare(page, account, teamCount) {
   const settings = {
-    matchFormat: TO_THREE,
+    stage: { matchFormat: TO_THREE },
     options: { thirdPlace: true },
     startDate: new Date().toISOString().slice(0, 10),
   };

@@ -1,4 +1,4 @@
-import { changeFixtures } from '@/core/tournament/schedule';
+import { mapFixtures } from '@/core/tournament/record';
 import { accepted } from '@/test/support/api';
 import { uploadTournament } from '@/test/support/playedTournament';
 import { organize } from '@/test/support/tournaments';
@@ -115,7 +115,10 @@ test('a result goes to the right team in a match that was recorded the other way
   const desk = organize('singleElim', 2);
   await uploadTournament(api, desk, 1);
   const { version } = await accepted(putRecord(api, 'tournaments', desk.tournament));
-  const swapped = changeFixtures(desk.tournament, ({ sides }) => ({ sides: [...sides].reverse() }));
+  const swapped = mapFixtures(desk.tournament, (fixture) => ({
+    ...fixture,
+    sides: [...fixture.sides].reverse(),
+  }));
   await accepted(putRecord(api, 'tournaments', swapped, version));
 
   await organizer.button(/^Harbour Open/).click();
@@ -124,4 +127,46 @@ test('a result goes to the right team in a match that was recorded the other way
   await organizer.choose('Win by default: T2');
   await organizer.finishWith('Continue');
   await expect(organizer.fixture(1)).toHaveAccessibleName(/By default T2 2 T1 0$/);
+});
+
+test('a move to a court that another device has closed is reported until dismissed', async ({
+  page,
+  context,
+  account,
+  browserErrors,
+}) => {
+  browserErrors.allowStatus(409);
+  const driver = organize('singleElim', 4, { courts: 3 });
+  await uploadTournament(account.api, driver);
+  await organizer.button(/^Harbour Open/).click();
+  await context.setOffline(true);
+  await organizer.openOptions(2);
+  await organizer.finishWith('Court 3');
+  driver.edit({ type: 'closeCourt', courtId: driver.court(3).id });
+  await accepted(putRecord(account.api, 'tournaments', driver.tournament, 1));
+  await context.setOffline(false);
+
+  const notice = page.getByText('Moving a match (Match 2): That court has been closed or removed.');
+  await expect(notice).toBeVisible();
+  await page.reload();
+  await organizer.button('Dismiss').click();
+  await expect(notice).toHaveCount(0);
+});
+
+test('a result typed offline for a match that was redrawn can be attached', async ({
+  context,
+  account,
+}) => {
+  const driver = organize('singleElim', 4);
+  await uploadTournament(account.api, driver);
+  await organizer.button(/^Harbour Open/).click();
+  await context.setOffline(true);
+  await organizer.typeResult(1);
+  driver.edit({ type: 'setFormat', divisionId: driver.division.id, format: 'roundRobin' });
+  await accepted(putRecord(account.api, 'tournaments', driver.tournament, 1));
+  await context.setOffline(false);
+
+  await organizer.button('Scored, but not in the schedule · 1').click();
+  await organizer.finishWith('Count as match');
+  await expect(organizer.page.getByRole('main').getByText('1 of 6 played').last()).toBeVisible();
 });

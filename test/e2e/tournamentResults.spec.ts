@@ -34,15 +34,15 @@ test('a result can be changed until a match that depends on it has begun', async
 test('an impossible result is refused, and an odd one is queried', async ({ page }) => {
   await organizer.create({ format: 'Round-robin', teams: 3 });
   await organizer.fillResult(1, '18');
-  await organizer.choose('Save');
+  await organizer.button('Save').click();
   await expect(organizer.dialog).toContainText('Fill this in.');
   const second = organizer.dialog.getByRole('textbox').nth(1);
   await second.fill('18');
-  await organizer.choose('Save');
+  await organizer.button('Save').click();
   await expect(organizer.dialog).toContainText('Set 1 is level.');
 
   await second.fill('17');
-  await organizer.choose('Save');
+  await organizer.button('Save').click();
   await expect(organizer.dialog).toContainText('Set 1 would not end 18–17');
   await organizer.finishWith('Yes, save it');
   await organizer.tab('Standings');
@@ -78,7 +78,7 @@ for (const [choice, final] of [
     await organizer.button('No winner · Match 1').click();
     await organizer.choose(choice);
     await organizer.finishWith('Continue');
-    await expect(page.getByText('needs your decision')).toHaveCount(0);
+    await expect(page.getByText('Needs your attention')).toHaveCount(0);
     if (final) await expect(await organizer.reveal(3)).toHaveAccessibleName(final);
     else await expect(page.getByRole('main').getByText('1 of 2 played')).toBeVisible();
   });
@@ -119,7 +119,7 @@ test('a day that runs late is shifted, moved to a free court and filtered', asyn
   await organizer.typeResult(1);
   await organizer.fromMenu('Running late');
   await organizer.field('Minutes late').fill('20');
-  await expect(organizer.dialog).toContainText('from 09:00 to 09:20');
+  await expect(organizer.dialog).toContainText('Match 2: 09:00 → 09:20');
   await organizer.finishWith('Move 2 matches');
   for (const name of ['09:00 · Semi-final', '09:20 · Semi-final', '10:10 · Final']) {
     await expect(page.getByRole('heading', { name })).toBeVisible();
@@ -132,7 +132,7 @@ test('a day that runs late is shifted, moved to a free court and filtered', asyn
   await page.getByRole('radio', { name: 'Court 3' }).click();
   await expect(cards).toHaveText([/^Match 2 · Court 3/]);
   await organizer.button('Clear the filter: Court 3').click();
-  await organizer.button('Team').click();
-  await page.getByRole('radio', { name: 'Dunes' }).click();
+  await organizer.button('Team or match').click();
+  await page.getByRole('radio', { name: 'Dunes', exact: true }).click();
   await expect(cards).toHaveText([/Dunes/, /Dunes/]);
 });

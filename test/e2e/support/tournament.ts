@@ -93,6 +93,26 @@ export class Organizer extends TournamentEditor {
     await expect(this.page.getByRole('dialog')).toHaveCount(0);
   }
 
+  /** Waits for an empty result form, and types `digits` without a tap. */
+  async typeDigits(digits: string) {
+    const firstBox = this.page.getByRole('textbox', { name: /^Set 1, / }).first();
+    await expect(firstBox).toHaveValue('');
+    await expect(firstBox).toBeFocused();
+    await this.page.keyboard.type(digits);
+  }
+
+  /** The team listed first wins each of the last `count` open matches, entered with Save and next. */
+  async typeOpenResults(count: number) {
+    await this.button(/^Type in the result: /)
+      .first()
+      .click();
+    for (let remaining = count; remaining > 0; remaining--) {
+      await this.typeDigits('21152118');
+      await this.button(remaining > 1 ? 'Save and next' : 'Save').click();
+    }
+    await expect(this.page.getByRole('dialog')).toHaveCount(0);
+  }
+
   /** From the dashboard, and back to it. */
   async withdraw(team: string) {
     await this.fromMenu('Teams and late entries');
