@@ -30,6 +30,25 @@ test('on a phone, taps move a match, and Undo takes the move back', async ({ pag
   await expect(organizer.fixture(3)).toHaveAccessibleName(/09:50 · Court 1/);
 });
 
+test('on a phone, a finger holds a match and drags it', async ({ page, account }) => {
+  const organizer = await openTournament({ page, account }, organize('roundRobin', 8, ONE_DAY));
+  await organizer.fromMenu('Times and courts');
+  const [start, end] = [
+    await getCentre(organizer.fixture(1)),
+    await getCentre(organizer.fixture(4)),
+  ];
+  const session = await page.context().newCDPSession(page);
+  const touch = (type, ...touchPoints) =>
+    session.send('Input.dispatchTouchEvent', { type, touchPoints });
+  await touch('touchStart', start);
+  await expect(organizer.button('Cancel')).toBeVisible();
+  await touch('touchMove', { x: start.x, y: end.y });
+  await touch('touchMove', end);
+  await expect(page.getByText('Swap with match 4')).toBeVisible();
+  await touch('touchEnd');
+  await expect(organizer.fixture(1)).toHaveAccessibleName(/09:50 · Court 2/);
+});
+
 test('a clash stays listed until its match takes a suggested slot', async ({ page, account }) => {
   const driver = organize('singleElim', 4, ONE_DAY);
   const slot = { courtId: driver.court(1).id, time: driver.toInstant('08:00', PLAY_DATE) };

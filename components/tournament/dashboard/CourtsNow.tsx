@@ -3,7 +3,6 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Button, Card, Column, Row, SectionTitle, Text } from '@/components/ui';
 import { MAX_WIDTH, RADIUS, SPACE } from '@/constants/layout';
 import type { Court } from '@/core/schemas/tournament';
-import { listOpenCourts } from '@/core/tournament/record';
 import { getCourtStatus } from '@/core/tournament/view/queries';
 import { getCourtLabel } from '@/lib/i18n/tournamentWords';
 import { useWords } from '@/lib/i18n/useWords';
@@ -34,7 +33,9 @@ export function CourtsNow() {
   const { tournament, view } = useScope();
   const [expanded, setExpanded] = useState(false);
   const fitting = useWindowDimensions().width < MAX_WIDTH.screen ? 6 : 12;
-  const courts = listOpenCourts(tournament);
+  const courts = tournament.courts.filter(
+    ({ isClosed, number }) => !isClosed || getCourtStatus(view.fixtures, number).live,
+  );
 
   return (
     <Column role="region" aria-label={t('dashboard.courts')} style={styles.section}>

@@ -16,6 +16,7 @@ export function DatePager({ options, value, onChange }: Props) {
     return (
       <IconButton
         filled
+        repeatable
         icon={step < 0 ? 'chevron-back' : 'chevron-forward'}
         label={t(step < 0 ? 'dashboard.previousDate' : 'dashboard.nextDate')}
         disabledReason={!option && t('dashboard.noOtherDate')}

@@ -56,7 +56,7 @@ export function PlannerViewport({
   });
   const scroll = usePlannerScroll();
   const { offsetX, horizontalProps, verticalProps, roundedOffset } = scroll;
-  const drag = usePlannerDrag({ layout, viewport, scroll, moves });
+  const { setContainer, ...drag } = usePlannerDrag({ layout, viewport, scroll, moves });
   const stickyStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offsetX.get() }] }));
   const { movingFixture } = moves;
   const { rows, cells } = getVisibleContent(
@@ -80,7 +80,7 @@ export function PlannerViewport({
 
   return (
     <GestureDetector gesture={drag.gesture} touchAction="manipulation">
-      <View collapsable={false} style={styles.fill}>
+      <View ref={setContainer} collapsable={false} style={styles.fill}>
         <Animated.ScrollView
           {...horizontalProps}
           horizontal

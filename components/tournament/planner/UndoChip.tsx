@@ -6,6 +6,7 @@ export function UndoChip({ moves }: { moves: Moves }) {
   const { t } = useWords();
   return (
     <Chip
+      repeatable
       icon="arrow-undo"
       label={t('dashboard.planner.undo')}
       disabledReason={!moves.canUndo && t('dashboard.planner.nothingToUndo')}

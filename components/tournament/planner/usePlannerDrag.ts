@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent, useState } from 'react';
-import { Platform } from 'react-native';
+import { Platform, type View } from 'react-native';
 import { Gesture, PointerType, type PanGesture } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
@@ -39,10 +39,11 @@ interface Options {
 export function usePlannerDrag({ layout, viewport, scroll, moves }: Options) {
   const [isDragging, setIsDragging] = useState(false);
   const [dragEnd, setDragEnd] = useState<DragEnd>();
+  const [container, setContainer] = useState<View | null>(null);
   const origin = useSharedValue<Point>({ x: 0, y: 0 });
   const pointer = useSharedValue<Point>({ x: 0, y: 0 });
-  // A browser follows the end of a drag with a click, which is no tap.
-  const suppressesPress = useSharedValue(false);
+  // It is cleared after a timeout, because a browser follows the end of a drag with a click.
+  const isActive = useSharedValue(false);
 
   const findCell = (point: Point) =>
     point.x <= viewport.width && point.y <= viewport.height
@@ -56,7 +57,7 @@ export function usePlannerDrag({ layout, viewport, scroll, moves }: Options) {
 
   // It runs in an effect, because a gesture's callback can predate the render that began the move.
   const endDrag = useEffectEvent(({ point, isReleased }: DragEnd) => {
-    setTimeout(() => suppressesPress.set(false));
+    setTimeout(() => isActive.set(false));
     setIsDragging(false);
     const cell = isDragging && isReleased ? findCell(point) : null;
     const isOwnCell = cell?.kind === 'fixture' && cell.fixture.id === moves.movingFixture?.id;
@@ -84,6 +85,14 @@ export function usePlannerDrag({ layout, viewport, scroll, moves }: Options) {
     return () => clearInterval(timer);
   }, [isDragging]);
 
+  // A browser turns a moving finger into a scroll, which cancels the gesture, unless that is prevented.
+  useEffect(() => {
+    if (Platform.OS !== 'web' || !(container instanceof HTMLElement)) return;
+    const preventScroll = (event: TouchEvent) => isActive.get() && event.preventDefault();
+    container.addEventListener('touchmove', preventScroll, { passive: false });
+    return () => container.removeEventListener('touchmove', preventScroll);
+  }, [container, isActive]);
+
   const addHandlers = (pan: PanGesture, isMouseOnly: boolean) =>
     pan
       .onBegin(({ x, y }) => {
@@ -94,7 +103,7 @@ export function usePlannerDrag({ layout, viewport, scroll, moves }: Options) {
         'worklet';
         if (isMouseOnly && pointerType !== PointerType.MOUSE) return;
         pointer.set({ x, y });
-        suppressesPress.set(true);
+        isActive.set(true);
         scheduleOnRN(startDrag, origin.get());
       })
       .onUpdate(({ x, y }) => {
@@ -116,5 +125,5 @@ export function usePlannerDrag({ layout, viewport, scroll, moves }: Options) {
     ),
   );
 
-  return { gesture, isDragging, pointer, isPressSuppressed: () => suppressesPress.get() };
+  return { gesture, setContainer, isDragging, pointer, isPressSuppressed: () => isActive.get() };
 }
