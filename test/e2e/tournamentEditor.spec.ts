@@ -224,9 +224,9 @@ test.describe('signed in', () => {
 
     await organizer.button('Generate schedule').click();
     await expect(organizer.dialog).toContainText('6 matches are left without a time.');
-    await organizer.radio(/^Play on until Sun/).click();
+    await organizer.radio(/^Play on until Mon/).click();
     await organizer.finishWith('Generate schedule');
-    await expect(page.getByText(/Due to finish: Sun.* 12:45/)).toBeVisible();
+    await expect(page.getByText(/Due to finish: Mon.* 21:45/)).toBeVisible();
   });
 
   test('a draft that does not fit can be corrected after cancelling', async ({ page }) => {

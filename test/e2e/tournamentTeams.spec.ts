@@ -60,8 +60,8 @@ test.describe('after the first result in two groups of four', () => {
   test('a team that has not played moves to the other group', async () => {
     await chooseTeamAction('Breakers', 'Move to another group');
     await organizer.radio(/^Group A/).click();
-    await expect(organizer.dialog).toContainText('3 unplayed matches are removed.');
-    await confirmChange('4 matches are added.', 'Save');
+    await expect(organizer.dialog).toContainText('3 matches get other teams.');
+    await confirmChange('1 match is added.', 'Save');
     await expectGroup('Breakers', 'A');
   });
 
