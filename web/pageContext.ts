@@ -1,7 +1,7 @@
 import { createContext, useContext } from 'react';
 import type { Language, Translate } from '@/lib/i18n/translate';
 
-export const OPTION_NAMES = ['team', 'tab', 'mirror', 'position'] as const;
+export const OPTION_NAMES = ['division', 'team', 'tab', 'mirror', 'position'] as const;
 
 /** What the query of a page's address holds. */
 export type PageOptions = Partial<Record<(typeof OPTION_NAMES)[number], string>>;

@@ -1,5 +1,6 @@
 import type { Board, MatchBoard, PublicView } from '@/core/public/types';
 import { isRegularEnding } from '@/core/tournament/view/queries';
+import { getRoundPath } from '@/lib/i18n/divisionWords';
 import { dotted, pairingText } from '@/lib/i18n/text';
 import {
   getCourtLabel,
@@ -61,8 +62,8 @@ export function pageSubheading(t: Translate, { state, details }: PublicView): st
     const discipline = state?.kind === 'match' ? state.discipline : details.draft?.discipline;
     return dotted(discipline && t(`discipline.${discipline}`), details.court);
   }
-  const { tournament, fixture } = details.partOf;
-  const stage = fixture.kind !== 'heat' && getRoundName(t, fixture.name);
+  const { tournament, fixture, divisions } = details.partOf;
+  const stage = fixture.kind !== 'heat' && getRoundPath(t, divisions, fixture);
   return dotted(
     getFixtureTitle(t, fixture),
     stage,

@@ -2,6 +2,7 @@ import { useStore } from 'zustand';
 import { attempt, Notice, SwitchRow } from '@/components/ui';
 import { matchPath, tournamentPath } from '@/core/public/addresses';
 import type { Publishable } from '@/lib/api/syncApi';
+import { listOpenCourts } from '@/core/tournament/record';
 import { useWords } from '@/lib/i18n/useWords';
 import { useMatchItem } from '@/store/matchHooks';
 import { useStores } from '@/store/StoresProvider';
@@ -61,7 +62,10 @@ export function PublishControls({ entity, id }: { entity: Publishable; id: strin
             disabledReason={offline || progress}
             onChange={setShowNames}
           />
-          <ScreenLinks slug={slug} courts={isMatch ? undefined : tournament?.record.courts} />
+          <ScreenLinks
+            slug={slug}
+            courts={isMatch || !tournament ? undefined : listOpenCourts(tournament.record)}
+          />
         </>
       )}
     </>

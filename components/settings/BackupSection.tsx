@@ -1,3 +1,4 @@
+import { lightFormat } from 'date-fns/lightFormat';
 import { useState } from 'react';
 import { Button, Card, Notice, Row, SectionTitle, Text } from '@/components/ui';
 import {
@@ -6,7 +7,7 @@ import {
   type BackupProblem,
   type RestoreReport,
 } from '@/lib/backup/backup';
-import { offerBackupFile } from '@/lib/backup/backupFile';
+import { offerFile } from '@/lib/offerFile';
 import { useWords } from '@/lib/i18n/useWords';
 import { pickFile } from '@/lib/pickFile';
 import type { ImportOptions } from '@/lib/storage/importing';
@@ -30,7 +31,7 @@ export function BackupSection() {
   async function save(): Promise<Outcome> {
     const backup = await backups.save();
     if (!backup.ok) return fileFailed;
-    await offerBackupFile(backup.value);
+    await offerFile(`rallybook-${lightFormat(new Date(), 'yyyy-MM-dd')}`, 'json', backup.value);
   }
 
   const describeProblem = (problem: BackupProblem | 'notSaved'): Outcome => ({

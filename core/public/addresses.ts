@@ -15,3 +15,7 @@ export const fixturePath = (slug: string, matchId: string) =>
   `${tournamentPath(slug)}/match/${matchId}`;
 
 export const qrCodePath = (slug: string) => `${tournamentPath(slug)}/qr.svg`;
+
+/** The calendar feed of the team `teamId`, or of the whole tournament. */
+export const getCalendarPath = (slug: string, teamId?: string) =>
+  `${tournamentPath(slug)}${teamId ? `/team/${teamId}` : ''}/calendar.ics`;

@@ -9,6 +9,7 @@ import type { Side } from '@/core/match/sides';
 import type { MatchState } from '@/core/match/state';
 import { statisticsOf } from '@/core/match/statistics';
 import type { MatchLog } from '@/core/schemas/event';
+import type { TeamBadge } from '@/core/schemas/team';
 import { toPublicHistory } from './history';
 import { pickFields } from './pickFields';
 import { toPublicStatistics } from './statistics';
@@ -20,6 +21,15 @@ const PUBLIC_PAUSE_KINDS: readonly Pause['kind'][] = ['timeout', 'technicalTimeo
 
 /** From an event's `createdAt` to milliseconds on the server's clock. */
 type ServerTime = (createdAt: string) => number;
+
+/** The name that spectators see for a team of the log. */
+export type TeamNameLookup = (team: Pick<TeamBadge, 'id' | 'name'>) => string;
+
+interface Presentation {
+  showNames: boolean;
+  serverTime: ServerTime;
+  getTeamName: TeamNameLookup;
+}
 
 const pair = <T>(valueOf: (side: Side) => T): Pair<T> => [valueOf('A'), valueOf('B')];
 
@@ -46,7 +56,10 @@ function getPublicClock(match: Match, serverTime: ServerTime): MatchBoard['clock
   return { remainingMs, endsAt: runningSince ? serverTime(runningSince) + remainingMs : null };
 }
 
-function matchBoard(match: Match, showNames: boolean, serverTime: ServerTime): MatchBoard {
+function matchBoard(
+  match: Match,
+  { showNames, serverTime, getTeamName }: Presentation,
+): MatchBoard {
   const { state, endedAt } = match;
   const { phase, set, teams, courts, left, winner, ending, format } = state;
   return {
@@ -55,7 +68,7 @@ function matchBoard(match: Match, showNames: boolean, serverTime: ServerTime): M
     setsToWin: format.setsToWin,
     ...(format.fixedSets && { fixedSets: format.fixedSets }),
     timeoutsPerSet: format.timeoutsPerSet,
-    teams: pair((side) => ({ name: teams[side].name, colour: teams[side].colour })),
+    teams: pair((side) => ({ name: getTeamName(teams[side]), colour: teams[side].colour })),
     phase,
     set,
     scores: pair((side) => state.score[side]),
@@ -76,7 +89,7 @@ function matchBoard(match: Match, showNames: boolean, serverTime: ServerTime): M
   };
 }
 
-function heatBoard({ state, endedAt }: Heat, serverTime: ServerTime): HeatBoard {
+function heatBoard({ state, endedAt }: Heat, { serverTime, getTeamName }: Presentation): HeatBoard {
   const roleOf = (seed: number) => {
     if (state.ending) return null;
     if (seed === state.holder) return 'holders';
@@ -85,9 +98,9 @@ function heatBoard({ state, endedAt }: Heat, serverTime: ServerTime): HeatBoard 
   return {
     kind: 'heat',
     target: state.target,
-    pairs: heatRanking(state).map(({ team: { name, colour }, points, seed }) => ({
-      name,
-      colour,
+    pairs: heatRanking(state).map(({ team, points, seed }) => ({
+      name: getTeamName(team),
+      colour: team.colour,
       points,
       role: roleOf(seed),
     })),
@@ -95,24 +108,29 @@ function heatBoard({ state, endedAt }: Heat, serverTime: ServerTime): HeatBoard 
   };
 }
 
-function createPlay(log: MatchLog, showNames: boolean, serverTime: ServerTime): Play {
+function createPlay(log: MatchLog, presentation: Presentation): Play {
   if (isHeat(log)) {
     const { heat } = replayHeat(log);
-    return { ...NO_PLAY, board: heat && heatBoard(heat, serverTime) };
+    return { ...NO_PLAY, board: heat && heatBoard(heat, presentation) };
   }
   const { match } = replay(log);
   if (!match || isBareStart(match.history)) return NO_PLAY;
   return {
-    board: matchBoard(match, showNames, serverTime),
+    board: matchBoard(match, presentation),
     history: toPublicHistory(match.history),
-    statistics: toPublicStatistics(statisticsOf(match), showNames),
+    statistics: toPublicStatistics(statisticsOf(match), presentation.showNames),
   };
 }
 
 /** The log of a match or a heat as spectators may see it. */
-export function publicPlay(log: MatchLog, showNames: boolean, serverTime: ServerTime): Play {
+export function publicPlay(
+  log: MatchLog,
+  showNames: boolean,
+  serverTime: ServerTime,
+  getTeamName: TeamNameLookup = ({ name }) => name,
+): Play {
   const agreedLog = getAgreedLog(log);
-  const play = createPlay(agreedLog, showNames, serverTime);
+  const play = createPlay(agreedLog, { showNames, serverTime, getTeamName });
   if (agreedLog === log || !play.board) return play;
   return { ...play, board: { ...play.board, inConflict: true } };
 }

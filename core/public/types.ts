@@ -5,7 +5,7 @@ import type { MatchState } from '@/core/match/state';
 import type { MatchFormat } from '@/core/schemas/format';
 import type { TeamBadge } from '@/core/schemas/team';
 import type { Court, Tournament } from '@/core/schemas/tournament';
-import type { FixtureView, TournamentView } from '@/core/tournament/view/types';
+import type { DivisionView, FixtureView, TournamentView } from '@/core/tournament/view/types';
 import type { PublicDraft } from './draft';
 import type { PublicStatistics } from './statistics';
 
@@ -73,7 +73,11 @@ export interface PublicMatch extends Omit<Play, 'board'> {
   /** Set for a match that was saved for later and has not started. */
   draft?: PublicDraft | null;
   /** Set where the match is seen through its tournament. */
-  partOf: { tournament: TournamentHeading; fixture: FixtureView } | null;
+  partOf: {
+    tournament: TournamentHeading;
+    fixture: FixtureView;
+    divisions: Pick<DivisionView, 'id' | 'name'>[];
+  } | null;
 }
 
 export interface PublicTournament extends TournamentHeading, TournamentView {

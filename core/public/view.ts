@@ -1,5 +1,7 @@
 import type { MatchRecord } from '@/core/schemas/match';
+import type { TeamBadge } from '@/core/schemas/team';
 import type { Tournament } from '@/core/schemas/tournament';
+import { listTeams } from '@/core/tournament/record';
 import { getCourtStatus, isContest } from '@/core/tournament/view/queries';
 import type { TournamentView } from '@/core/tournament/view/types';
 import { toPublicDraft } from './draft';
@@ -31,6 +33,12 @@ export function matchShown(subject: Subject, { court, matchId }: Part): string |
   return matchId && fixtureOf(subject.view, matchId)?.matchId;
 }
 
+/** In a tournament the organizer's name for `team` applies, whatever the scorer has renamed it to. */
+export const getPublicTeamName = (subject: Subject, team: Pick<TeamBadge, 'id' | 'name'>) =>
+  (subject.kind === 'tournament' &&
+    listTeams(subject.record).find(({ id }) => id === team.id)?.name) ||
+  team.name;
+
 function detailsOf(subject: Subject, part: Part, play: Omit<Play, 'board'>): Details | undefined {
   if (subject.kind === 'match') {
     if (part.court !== undefined || part.matchId) return undefined;
@@ -50,7 +58,14 @@ function detailsOf(subject: Subject, part: Part, play: Omit<Play, 'board'>): Det
 
   if (part.matchId) {
     const fixture = fixtureOf(view, part.matchId);
-    return fixture && { kind: 'match', court: '', partOf: { tournament, fixture }, ...play };
+    return (
+      fixture && {
+        kind: 'match',
+        court: '',
+        partOf: { tournament, fixture, divisions: divisions.map(({ id, name }) => ({ id, name })) },
+        ...play,
+      }
+    );
   }
   if (part.court !== undefined) {
     const court = courts.find(({ number }) => number === part.court);

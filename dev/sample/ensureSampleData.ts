@@ -1,11 +1,5 @@
-import { randomUUID } from 'node:crypto';
-import { format, roundToNearestMinutes, subMinutes } from 'date-fns';
 import { eq } from 'drizzle-orm';
 import { teamForMatch } from '@/core/match/roster';
-import type { Team } from '@/core/schemas/team';
-import type { Tournament } from '@/core/schemas/tournament';
-import { applyEdits } from '@/core/tournament/commands/applyCommand';
-import { createTournament, getFirstDivisionId } from '@/core/tournament/defaults';
 import { getFixtureMatchFormat } from '@/core/tournament/matchSetup';
 import { listTeamsToPlay } from '@/core/tournament/view/queries';
 import { resolveTournament } from '@/core/tournament/view/resolve';
@@ -20,40 +14,15 @@ import { putMatch, putTeam, putTournament } from '@/server/sync/saving';
 import { testIdentity } from '../localProvider';
 import { TEST_LOGINS } from '../loginPage';
 import { playBetween } from './play';
-import { sampleTeams } from './teams';
-
-/** Three slots played, and the fourth in its second set. */
-const MINUTES_UNDER_WAY = 3 * 75 + 25;
-
-function sampleTournament(teams: Team[], now: Date): Tournament {
-  const start = roundToNearestMinutes(subMinutes(now, MINUTES_UNDER_WAY), { nearestTo: 5 });
-  const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
-  const id = randomUUID();
-  const [divisionId, at] = [getFirstDivisionId(id), now.toISOString()];
-  const window = {
-    date: format(start, 'yyyy-MM-dd'),
-    firstStart: format(start, 'HH:mm'),
-    lastStart: format(subMinutes(start, 1), 'HH:mm'),
-    courtIds: null,
-  };
-  const drawn = applyEdits(
-    { ...createTournament({ id, now: at, timeZone }), name: 'Harbour Cup', windows: [window] },
-    [
-      { type: 'addTeams', divisionId, teams },
-      { type: 'setFormat', divisionId, format: 'playoffs' },
-      { type: 'generateSchedule' },
-    ],
-    { at, getSummary: () => null },
-  );
-  if (!drawn.ok) throw new Error(`The sample tournament was refused: ${drawn.error.code}`);
-  return drawn.value;
-}
+import { createSamplePairs, sampleTeams } from './teams';
+import { createSampleWeekend } from './weekend';
 
 async function storeSample(context: Context, caller: Caller) {
   const now = new Date(context.now());
   const updatedAt = now.toISOString();
-  const teams = sampleTeams(updatedAt);
-  const tournament = sampleTournament(teams, now);
+  const { men, women } = createSamplePairs(updatedAt);
+  const teams = [...sampleTeams(updatedAt), ...men, ...women];
+  const tournament = createSampleWeekend(men, women, now);
   for (const record of teams) await putTeam(context, caller, { record, baseVersion: 0 });
   await putTournament(context, caller, { record: tournament, baseVersion: 0 });
 

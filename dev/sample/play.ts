@@ -23,7 +23,7 @@ function nextPress(log: MatchLog, setup: Omit<MatchSetup, 'opening'>): LogAction
   };
 }
 
-/** Random rallies from one time to another. Presses after the match's end are refused, as ever. */
+/** Plays random rallies from the timestamp `from` until the match ends or `until` is reached. */
 export function playBetween(
   matchId: string,
   setup: Omit<MatchSetup, 'opening'>,
@@ -32,7 +32,7 @@ export function playBetween(
 ) {
   const deviceId = randomUUID();
   let log: MatchLog = [];
-  for (let now = from; now < until; now += MS_A_PRESS) {
+  for (let now = from; now < until && !replay(log).match?.state.ending; now += MS_A_PRESS) {
     const next = applyAction(log, nextPress(log, setup), {
       id: randomUUID(),
       matchId,

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { Player, Team } from '@/core/schemas/team';
+import { inTwos } from '@/core/tournament/lists';
 
 const CLUBS = [
   ['Harbour City', 'HAR', '#1F66E0'],
@@ -36,3 +37,32 @@ export const sampleTeams = (updatedAt: string): Team[] =>
       };
     }),
   }));
+
+const PAIR_SURNAMES = {
+  men: `Alder Brandt Castro Duarte Eklund Falk Greco Haas Ibarra Jansen Keller Lindqvist Moretti Novak
+    Ortega Petrov Quist Rocha Sandoval Thiel Ueda Varga Weber Yilmaz Zeller Aydin Bellini Cruz
+    Dahl Engel Fontaine Górski`,
+  women: `Amaral Bakker Conti Demir Ekberg Fischer Garnier Holm Iversen Jiménez Kowal Laurent Marino
+    Nyberg Olsen Pereira Ramos Sauer Torres Urban Vidal Winter Young Zając`,
+};
+
+function createPairs(surnames: string, updatedAt: string): Team[] {
+  return inTwos(surnames.split(/\s+/)).map((names, pairIndex) => ({
+    id: randomUUID(),
+    name: names.join(' / '),
+    code: names.join('').slice(0, 3).toUpperCase(),
+    colour: (CLUBS[pairIndex % CLUBS.length] ?? CLUBS[0])[2],
+    updatedAt,
+    players: names.map((name, index) => ({
+      id: randomUUID(),
+      number: index + 1,
+      name,
+      role: 'player',
+    })),
+  }));
+}
+
+export const createSamplePairs = (updatedAt: string) => ({
+  men: createPairs(PAIR_SURNAMES.men, updatedAt),
+  women: createPairs(PAIR_SURNAMES.women, updatedAt),
+});

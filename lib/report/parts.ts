@@ -19,7 +19,7 @@ export type Report = {
 /** Two such parts and a date stay within a file name's 255 bytes in any script. */
 const LONGEST_PART = 28;
 
-const fileNameOf = (parts: string[]) =>
+export const createFileName = (parts: string[]) =>
   parts
     .map((part) => [...part].slice(0, LONGEST_PART).join(''))
     .flatMap((part) => part.match(/[\p{L}\p{M}\p{N}]+/gu)?.join('-') ?? [])
@@ -32,7 +32,7 @@ export function report(
   body: Content,
   paper = PAPER,
 ): Report {
-  const fileName = fileNameOf(name);
+  const fileName = createFileName(name);
   const page = html`<!doctype html>
     <html lang="${language}">
       <head>

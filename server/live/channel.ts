@@ -6,7 +6,7 @@ import { toPublicEvent } from '@/core/public/event';
 import type { LiveMessage } from '@/core/public/messages';
 import type { PublicView } from '@/core/public/types';
 import type { MatchEvent } from '@/core/schemas/event';
-import { createJsonPatch } from './patch';
+import { createDetailsPatch } from './patch';
 
 /** What may wait unsent for one spectator, besides a whole view: about sixty points. */
 const MAX_BACKLOG_BYTES = 128 * 1024;
@@ -87,7 +87,7 @@ export class Channel {
   }
 
   private encodeUpdate(previous: PublicView, { state, details }: PublicView): Buffer {
-    const patch = createJsonPatch(previous.details, details);
+    const patch = createDetailsPatch(previous.details, details);
     return patch.length > MAX_PATCH_LENGTH
       ? this.snapshot()
       : encode({ type: 'state', state, patch });

@@ -1,6 +1,6 @@
 import { setImmediate as endOfTurn, setTimeout as sleep } from 'node:timers/promises';
 import { findMissingEvents } from '@/core/log/log';
-import { matchShown, publicView, type Part } from '@/core/public/view';
+import { getPublicTeamName, matchShown, publicView, type Part } from '@/core/public/view';
 import type { Context } from '../context';
 import { hasQueriesInHand } from '../db/database';
 import { Channel } from './channel';
@@ -75,7 +75,9 @@ export class Room {
     let shown = id ? before : NO_MATCH;
     if (id && (all || fresh.has(id) || id !== before.id)) {
       const match = fresh.has(id) ? fresh.get(id) : await this.source.match(id);
-      shown = match ? showMatch(before, match, showNames) : { ...NO_MATCH, id };
+      shown = match
+        ? showMatch(before, match, showNames, (team) => getPublicTeamName(subject, team))
+        : { ...NO_MATCH, id };
     }
     showing.shown = shown;
     const hasGoneOn = shown !== before && shown.id === before.id;

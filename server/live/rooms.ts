@@ -89,7 +89,7 @@ export function createRooms(context: Context) {
   /** Calls `callback` once the channel of `topic` reflects every change that the feed has delivered. */
   async function withChannel<T>(
     topic: Topic,
-    callback: (channel: Channel, releaseChannel: () => void) => T,
+    callback: (place: Place, releaseChannel: () => void) => T,
   ): Promise<T> {
     if (isFeedDown()) throw createOutageFailure();
     const { slug, court, matchId } = topic;
@@ -104,7 +104,7 @@ export function createRooms(context: Context) {
     function releaseChannel() {
       if (isRegistered() && !entry.channel.isWatched) idle.set(path, entry);
     }
-    const result = callback(entry.channel, releaseChannel);
+    const result = callback(entry, releaseChannel);
     releaseChannel();
     if (isNew) evictOverBudget();
     return result;
@@ -125,10 +125,18 @@ export function createRooms(context: Context) {
   }, SWEEP_MS);
 
   return {
-    channelOf: (topic: Topic) => withChannel(topic, (channel) => channel),
+    channelOf: (topic: Topic) => withChannel(topic, ({ channel }) => channel),
+
+    /** What `slug` stands for. `viewVersion` changes with its public view. */
+    getSubject: (slug: string) =>
+      withChannel({ slug }, ({ room: { source }, channel }) => ({
+        subject: source.subject,
+        recordVersion: source.tournamentVersion,
+        viewVersion: channel.version,
+      })),
 
     admit: (topic: Topic, spectator: Spectator) =>
-      withChannel(topic, (channel, releaseChannel) => {
+      withChannel(topic, ({ channel }, releaseChannel) => {
         const { socket } = spectator;
         if (socket.readyState !== socket.OPEN) return;
         channel.join(spectator);

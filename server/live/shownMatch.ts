@@ -1,5 +1,5 @@
 import { dequal } from 'dequal';
-import { NO_PLAY, publicPlay } from '@/core/public/play';
+import { NO_PLAY, publicPlay, type TeamNameLookup } from '@/core/public/play';
 import type { Play } from '@/core/public/types';
 import type { MatchLog } from '@/core/schemas/event';
 import type { StoredMatch } from '../db/matchLogs';
@@ -34,11 +34,16 @@ function reusingLines({ history: earlier }: Play, play: Play): Play {
   return { ...play, history };
 }
 
-export function showMatch(before: ShownMatch, match: StoredMatch, showNames: boolean): ShownMatch {
+export function showMatch(
+  before: ShownMatch,
+  match: StoredMatch,
+  showNames: boolean,
+  getTeamName: TeamNameLookup,
+): ShownMatch {
   const { record, log } = match;
   const delays = delaysAfter(before, match);
   // The scorer's clock may be wrong and an upload late: the quickest tells how far the clocks differ.
   const serverTime = (createdAt: string) => Date.parse(createdAt) + Math.min(...delays);
-  const play = reusingLines(before.play, publicPlay(log, showNames, serverTime));
+  const play = reusingLines(before.play, publicPlay(log, showNames, serverTime, getTeamName));
   return { id: record.id, log, logSize: match.size, delays, play };
 }

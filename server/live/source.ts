@@ -32,6 +32,8 @@ export class Source {
   /** Null for a slug that is unknown, unpublished or deleted. */
   subject: Subject | null = null;
   showNames = false;
+  /** The stored version of the tournament in `subject`. */
+  tournamentVersion = 0;
 
   private owned?: Owned;
   /** Undefined while the match is unread, and so may be in any tournament. */
@@ -130,6 +132,7 @@ export class Source {
     const played = await readMatches(db, inTournament(key));
     this.summaries = new Map(played.map(({ record, summary }) => [record.id, summary]));
     this.showNames = entry.publication.showNames;
+    this.tournamentVersion = entry.version;
     this.resolve(entry.record);
   }
 

@@ -6,15 +6,18 @@ import type { Strings } from '@/web/strings';
 const USED = Object.entries({
   '': 'spectator stats discipline ending sanction person event eventType effect',
   'common.': 'appName live minutes hoursMinutes',
+  'dashboard.': 'allDivisions division form crossTable previousDate nextDate winner',
   'entrant.': 'withdrawn',
+  'fixture.': 'duty noTime',
   'format.': 'cap oneSet bestOf fixedSets lastSet',
   'heat.': 'target holders challengers serving',
   'match.': 'setPoint matchPoint interval.name history',
   'organizer.': 'progress',
+  'report.': 'date',
   'result.': 'title',
   'team.': 'roles',
   'tournament.':
-    'schedule standings bracket finalRanking match court bye status stage side state column columnShort tieBreak',
+    'schedule standings bracket finalRanking match court bye status stage stageTitle side state column columnShort tieBreak amongTied',
 }).flatMap(([area, names]) => names.split(' ').map((name) => `${area}${name}.`));
 
 const isUsed = ([key]: [string, string]) => USED.some((start) => `${key}.`.startsWith(start));

@@ -7,6 +7,7 @@ import { addressOf, viewAt } from '@/web/address';
 import { OPTION_NAMES, type PageOptions } from '@/web/pageContext';
 import type { Context } from '../context';
 import type { Rooms } from '../live/rooms';
+import { createCalendarRoutes } from './calendarRoutes';
 import { ASSETS, renderPage } from './Document';
 import { sharedReplies } from './replies';
 import { signInPageRoutes } from './signInPages';
@@ -32,6 +33,7 @@ export function publicRoutes(context: Context, rooms: Rooms) {
   );
   router.use(ASSETS, express.static(folders.pages));
   router.use(signInPageRoutes(context));
+  router.use(createCalendarRoutes(context, rooms, send));
 
   router.get(/^\/live\//i, async ({ path }, response) => {
     const channel = await rooms.channelOf(addressOf(path));

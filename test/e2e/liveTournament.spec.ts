@@ -70,13 +70,13 @@ test('a spectator picks a team, sees its next match first, and the table moves',
   await expect(page.getByRole('heading', { level: 2 }).first()).toHaveText('Next match');
   // The browser is in London, and the tournament in Berlin.
   const next = page.getByRole('group', { name: 'Next match' });
-  await expect(next).toContainText(new RegExp(`Court 2.*${desk.tournament.startTime}`));
+  await expect(next).toContainText(/Court 2.*09:00/);
   await expect(page.getByRole('tabpanel').getByRole('link')).toHaveCount(3);
 
   await page.getByRole('tab', { name: 'Standings' }).click();
   await finish(2);
   await expect(page.getByRole('row').nth(1)).toHaveText(new RegExp(`^1${name}.*42–0$`));
-  await expect(next).not.toContainText(desk.tournament.startTime);
+  await expect(next).not.toContainText('09:00');
 });
 
 test('a court’s TV and overlay go on by themselves, to the final ranking', async ({

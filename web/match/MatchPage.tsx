@@ -2,6 +2,7 @@ import { bySide } from '@/core/match/sides';
 import { tournamentPath } from '@/core/public/addresses';
 import type { Board, MatchBoard, PublicMatch } from '@/core/public/types';
 import { teamOn } from '../board';
+import { getDutyText } from '@/lib/i18n/divisionWords';
 import { queryOf, usePage } from '../pageContext';
 import { FixtureTeams } from '../tournament/FixtureTeams';
 import { FixtureNote } from '../tournament/FixtureNote';
@@ -63,6 +64,7 @@ function BeforePlay({ partOf }: Pick<PublicMatch, 'partOf'>) {
             <FixtureNote fixture={partOf.fixture} />
           </p>
           <FixtureTeams fixture={partOf.fixture} />
+          {partOf.fixture.duty && <p className="caption duty">{getDutyText(t, partOf.fixture)}</p>}
         </div>
       )}
       {!partOf?.fixture.score && (

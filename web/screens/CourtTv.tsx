@@ -1,15 +1,11 @@
 import type { Board, PublicCourt } from '@/core/public/types';
 import type { FixtureView } from '@/core/tournament/view/types';
+import { getDutyText, getRoundPath } from '@/lib/i18n/divisionWords';
 import { dotted, pairingText } from '@/lib/i18n/text';
-import {
-  getCourtLabel,
-  getFixtureTitle,
-  getRoundName,
-  listShownTeams,
-} from '@/lib/i18n/tournamentWords';
+import { getCourtLabel, getFixtureTitle, listShownTeams } from '@/lib/i18n/tournamentWords';
 import { useCourtBoard } from '../hooks/useCourtBoard';
 import { usePage } from '../pageContext';
-import { Ranking } from '../tournament/Ranking';
+import { Rankings } from '../tournament/Ranking';
 import { EmptyNote } from '../ui/EmptyNote';
 import { painted } from '../ui/TeamRow';
 import { Time } from '../ui/Time';
@@ -19,23 +15,27 @@ import { TvBoard } from './TvBoard';
 
 export function CourtTv({ board, details }: { board: Board | null; details: PublicCourt }) {
   const { t } = usePage();
-  const { tournament, court, next } = details;
-  const ranking = details.divisions[0]?.ranking;
-  const shown = useCourtBoard(board, next ?? ranking);
+  const { tournament, court, next, divisions } = details;
+  const showsRankings = !next && divisions.some(({ ranking }) => ranking);
+  const shown = useCourtBoard(board, next !== null || showsRankings);
   const fixture = shown ? details.fixture : next;
   return (
     <>
       {shown && <TvBoard board={shown} />}
       {!shown && next && <NextMatch fixture={next} timeZone={tournament.timeZone} />}
-      {!shown && ranking && <Ranking ranking={ranking} />}
-      {!shown && !next && !ranking && (
+      {!shown && showsRankings && <Rankings divisions={divisions} />}
+      {!shown && !next && !showsRankings && (
         <EmptyNote title={tournament.name} message={t('spectator.noNextMatch')} />
       )}
       <div className="ticker">
         <p className="name">
           <b className="display">{getCourtLabel(t, court)}</b>{' '}
           {fixture
-            ? dotted(getFixtureTitle(t, fixture), getRoundName(t, fixture.name))
+            ? dotted(
+                getFixtureTitle(t, fixture),
+                getRoundPath(t, divisions, fixture),
+                !shown && getDutyText(t, fixture),
+              )
             : tournament.name}
         </p>
         {shown && next && (

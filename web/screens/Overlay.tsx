@@ -31,7 +31,7 @@ export function Overlay({ view, stale }: LayoutProps) {
 function CourtBar({ board, details }: { board: Board | null; details: PublicCourt }) {
   const { t } = usePage();
   const { next, tournament } = details;
-  const shown = useCourtBoard(board, next);
+  const shown = useCourtBoard(board, Boolean(next));
   if (shown) return <Bar board={shown} />;
   if (!next) return null;
   return (

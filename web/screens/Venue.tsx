@@ -1,27 +1,35 @@
 import { qrCodePath } from '@/core/public/addresses';
 import type { PublicTournament } from '@/core/public/types';
 import { isUnplayed, isSettled } from '@/core/tournament/view/queries';
+import { getDivisionName, getDutyText } from '@/lib/i18n/divisionWords';
+import { dotted } from '@/lib/i18n/text';
 import { getCourtName, listShownTeams } from '@/lib/i18n/tournamentWords';
 import { usePage } from '../pageContext';
-import { CourtCards } from '../tournament/CourtCards';
-import { Ranking } from '../tournament/Ranking';
+import { CourtCards, listShownCourts } from '../tournament/CourtCards';
+import { showsDuty } from '../tournament/FixtureCard';
+import { Rankings } from '../tournament/Ranking';
+import { useSelectedDivision } from '../tournament/useSelection';
 import { EmptyNote } from '../ui/EmptyNote';
 import { Header } from '../ui/Header';
 import { Section } from '../ui/Section';
 import { Time } from '../ui/Time';
 
-const COMING_MATCHES = 5;
+/** A row with a duty line is taller. */
+const COMING_MATCH_COUNT = { plain: 5, withDuty: 4 };
 /** The room for the courts in rem, and what one card needs in em. */
 const ROOM = { width: 68, height: 41 };
-const CARD = { width: 17, heading: 3.9, line: 2.1 };
+const CARD = { width: 17, heading: 3.9, line: 2.1, duty: 1.4 };
 
 /** The number of columns in which every court fits with the largest type. */
-function courtGrid({ courts, fixtures }: PublicTournament) {
+function getCourtGrid(tournament: PublicTournament) {
+  const { fixtures } = tournament;
+  const courts = listShownCourts(tournament);
+  const dutyHeight = fixtures.some(showsDuty) ? CARD.duty : 0;
   const heats = fixtures.filter((fixture) => fixture.kind === 'heat' && !isSettled(fixture));
   const lines = Math.max(2, ...heats.map(({ sides }) => sides.length));
   const sizes = courts.map((_, index) => {
     const rows = Math.ceil(courts.length / (index + 1));
-    const height = rows * (CARD.heading + lines * CARD.line);
+    const height = rows * (CARD.heading + lines * CARD.line + dutyHeight);
     return Math.min(ROOM.width / ((index + 1) * CARD.width), ROOM.height / height);
   });
   const largest = Math.max(0, ...sizes);
@@ -33,25 +41,27 @@ function courtGrid({ courts, fixtures }: PublicTournament) {
 
 export function Venue({ tournament }: { tournament: PublicTournament }) {
   const { t, slug } = usePage();
-  const { fixtures, timeZone } = tournament;
-  const ranking = tournament.divisions[0]?.ranking;
-  const coming = fixtures.filter(isUnplayed).slice(0, COMING_MATCHES);
+  const { narrowed } = useSelectedDivision(tournament);
+  const { fixtures, divisions, timeZone } = narrowed;
+  const coming = fixtures
+    .filter((fixture) => fixture.time && isUnplayed(fixture))
+    .slice(0, COMING_MATCH_COUNT[fixtures.some(showsDuty) ? 'withDuty' : 'plain']);
   return (
     <div className="venue">
       <div className="stack">
         <Header view={{ state: null, details: tournament }} />
         {fixtures.length === 0 ? (
           <EmptyNote title={t('spectator.noSchedule')} message={t('spectator.noScheduleText')} />
-        ) : ranking ? (
-          <Ranking ranking={ranking} />
+        ) : narrowed.status === 'finished' ? (
+          <Rankings divisions={divisions} />
         ) : (
           <div
             className="hall"
-            style={courtGrid(tournament)}
+            style={getCourtGrid(narrowed)}
             role="group"
             aria-label={t('spectator.courtsNow')}
           >
-            <CourtCards tournament={tournament} />
+            <CourtCards tournament={narrowed} />
           </div>
         )}
       </div>
@@ -63,7 +73,10 @@ export function Venue({ tournament }: { tournament: PublicTournament }) {
                 <li key={fixture.id}>
                   <p className="caption name">
                     <Time time={fixture.time} timeZone={timeZone} /> ·{' '}
-                    {getCourtName(t, tournament.courts, fixture.court)}
+                    {dotted(
+                      getCourtName(t, tournament.courts, fixture.court),
+                      getDivisionName(divisions, fixture.divisionId),
+                    )}
                   </p>
                   <p className="pairing">
                     {listShownTeams(t, fixture).map(({ name }, index) => (
@@ -72,6 +85,7 @@ export function Venue({ tournament }: { tournament: PublicTournament }) {
                       </b>
                     ))}
                   </p>
+                  {fixture.duty && <p className="caption name">{getDutyText(t, fixture)}</p>}
                 </li>
               ))}
             </ol>

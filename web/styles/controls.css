@@ -75,6 +75,7 @@ a[href]:active {
   word-break: break-word;
 }
 .back::before,
+.dates button::before,
 .picker::after {
   content: '';
   flex: none;

@@ -191,3 +191,78 @@
   border-style: dashed;
   background: var(--background);
 }
+.fixture > .duty {
+  display: block;
+  min-height: 0;
+}
+.duty[data-followed='true'] {
+  color: var(--accent);
+  font-weight: 600;
+}
+.rankings {
+  display: grid;
+  gap: 1.07em;
+}
+.ranked .caption {
+  max-width: 40%;
+  text-align: right;
+}
+[data-verdict='win'] {
+  color: var(--fine);
+}
+[data-verdict='draw'] {
+  color: var(--muted);
+}
+[data-verdict='loss'] {
+  color: var(--live);
+}
+.form i::before {
+  content: attr(data-letter);
+  margin-right: 0.4em;
+  font-size: 0.8em;
+  font-style: normal;
+  font-weight: 600;
+}
+.toggle {
+  border-top: 1px solid var(--line);
+}
+.cross {
+  overflow-x: auto;
+  font-size: 0.87em;
+}
+.cross th:first-child {
+  position: sticky;
+  left: 0;
+  min-width: 9em;
+  background: var(--card);
+}
+.cross tr > :not(:first-child) {
+  text-align: center;
+  white-space: nowrap;
+}
+.cross [data-diagonal='true'] {
+  background: var(--raised);
+}
+.dates {
+  display: grid;
+  grid-template-columns: 56px minmax(0, 1fr) 56px;
+  gap: 8px;
+}
+.dates button:disabled {
+  opacity: 0.4;
+  cursor: default;
+}
+.dates button::before {
+  display: block;
+  margin: auto;
+}
+.dates .nextDate::before {
+  transform: rotate(-135deg);
+}
+.calendar a {
+  display: flex;
+  align-items: center;
+  min-height: 48px;
+  color: var(--accent);
+  font-weight: 600;
+}

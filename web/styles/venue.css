@@ -142,3 +142,17 @@
 .tv .heat .badge {
   font-size: 2.2rem;
 }
+.tv .rankings {
+  flex: 1;
+  grid-template-columns: repeat(auto-fit, minmax(21rem, 1fr));
+  grid-auto-rows: minmax(0, 1fr);
+  min-height: 0;
+}
+.tv [data-multiple='true'] .ranking h2,
+.tv [data-multiple='true'] .ranking .ranked {
+  font-size: 1.7rem;
+  white-space: nowrap;
+}
+.tv [data-multiple='true'] .more {
+  display: none;
+}

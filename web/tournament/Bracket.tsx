@@ -1,18 +1,27 @@
 import { layoutBracket, type BracketSection } from '@/core/tournament/view/bracket';
-import type { TournamentView } from '@/core/tournament/view/types';
+import type { FixtureView, TournamentView } from '@/core/tournament/view/types';
+import { getRoundPath } from '@/lib/i18n/divisionWords';
 import { getFixtureTitle, getRoundName } from '@/lib/i18n/tournamentWords';
 import { usePage } from '../pageContext';
 import { Section } from '../ui/Section';
-import { FixtureCard } from './FixtureCard';
+import { FixtureCard, showsDuty } from './FixtureCard';
 
 const SIZES = { boxWidth: 212, boxHeight: 100, columnGap: 24, rowGap: 12 };
 
-export const bracketOf = (view: TournamentView) => layoutBracket(view, SIZES);
+const DUTY_LINE_HEIGHT = 17;
 
-export function Bracket({ sections }: { sections: BracketSection[] }) {
+const getBoxHeight = (fixtures: FixtureView[]) =>
+  SIZES.boxHeight +
+  (fixtures.some((fixture) => fixture.isInBracket && showsDuty(fixture)) ? DUTY_LINE_HEIGHT : 0);
+
+export const layoutPageBracket = (view: TournamentView) =>
+  layoutBracket(view, { ...SIZES, boxHeight: getBoxHeight(view.fixtures) });
+
+export function Bracket({ sections, view }: { sections: BracketSection[]; view: TournamentView }) {
   const { t } = usePage();
-  return sections.map(({ key, name, width, height, columns, boxes, lines }) => (
-    <Section key={key} title={getRoundName(t, name)}>
+  const boxHeight = getBoxHeight(view.fixtures);
+  return sections.map(({ key, width, height, columns, boxes, lines, ...label }) => (
+    <Section key={key} title={getRoundPath(t, view.divisions, label)}>
       <div className="bracket">
         {columns.length > 1 && (
           <p className="rounds caption" style={{ width, gap: SIZES.columnGap }}>
@@ -31,7 +40,7 @@ export function Bracket({ sections }: { sections: BracketSection[] }) {
             <FixtureCard
               key={fixture.id}
               fixture={fixture}
-              style={{ left: x, top: y, width: SIZES.boxWidth, height: SIZES.boxHeight }}
+              style={{ left: x, top: y, width: SIZES.boxWidth, height: boxHeight }}
             >
               {getFixtureTitle(t, fixture)}
             </FixtureCard>

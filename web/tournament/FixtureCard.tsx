@@ -1,7 +1,9 @@
 import type { CSSProperties, ReactNode } from 'react';
 import { fixturePath } from '@/core/public/addresses';
-import { isContest, listKnownTeams } from '@/core/tournament/view/queries';
+import { isContest, isSettled, listKnownTeams } from '@/core/tournament/view/queries';
+import { isDutyOf } from '@/core/tournament/view/teamSchedule';
 import type { FixtureView } from '@/core/tournament/view/types';
+import { getDutyText } from '@/lib/i18n/divisionWords';
 import { queryOf, usePage } from '../pageContext';
 import { FixtureNote } from './FixtureNote';
 import { FixtureTeams } from './FixtureTeams';
@@ -13,8 +15,10 @@ interface Props {
   style?: CSSProperties;
 }
 
+export const showsDuty = (fixture: FixtureView) => fixture.duty !== null && !isSettled(fixture);
+
 export function FixtureCard({ fixture, children, style }: Props) {
-  const { slug, options } = usePage();
+  const { t, slug, options } = usePage();
   return (
     <a
       className="card fixture"
@@ -26,6 +30,11 @@ export function FixtureCard({ fixture, children, style }: Props) {
         <span className="grow">{children}</span> <FixtureNote fixture={fixture} />
       </p>
       <FixtureTeams fixture={fixture} />
+      {showsDuty(fixture) && (
+        <p className="caption name duty" data-followed={isDutyOf(fixture, options.team)}>
+          {getDutyText(t, fixture)}
+        </p>
+      )}
     </a>
   );
 }

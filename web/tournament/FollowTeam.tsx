@@ -1,59 +1,64 @@
 import type { PublicTournament } from '@/core/public/types';
 import { isInPlay, findNextFixture } from '@/core/tournament/view/queries';
+import { findNextDuty, getTeamOutlook } from '@/core/tournament/view/teamSchedule';
+import type { FixtureView, TeamView } from '@/core/tournament/view/types';
 import { sortByName } from '@/lib/i18n/text';
 import { getCourtName } from '@/lib/i18n/tournamentWords';
 import { usePage } from '../pageContext';
+import { Picker } from '../ui/Picker';
 import { Section } from '../ui/Section';
 import { Time } from '../ui/Time';
 import { FixtureCard } from './FixtureCard';
+import { useFollowedTeam } from './useSelection';
 
-/** A link may name a team that has since been replaced. */
-export function useFollowedTeam({ divisions }: PublicTournament) {
-  const { options } = usePage();
-  return divisions.flatMap(({ teams }) => teams).find(({ id }) => id === options.team);
+interface Props {
+  tournament: PublicTournament;
 }
 
-export function FollowTeam({ tournament }: { tournament: PublicTournament }) {
+export function FollowTeam({ tournament }: Props) {
   const { t, language, choose } = usePage();
   const team = useFollowedTeam(tournament);
-  const next = team && findNextFixture(tournament.fixtures, team.id);
+  const teams = tournament.divisions.flatMap((division) => division.teams);
   return (
     <>
-      <div className="picker">
-        <label className="caption" htmlFor="team">
-          {t('spectator.followTeam')}
-        </label>
-        <select
-          id="team"
-          value={team?.id ?? ''}
-          onChange={({ target }) => choose('team', target.value)}
-        >
-          <option value="">{t('spectator.allTeams')}</option>
-          {sortByName(
-            language,
-            tournament.divisions.flatMap(({ teams }) => teams),
-          ).map(({ id, name }) => (
-            <option key={id} value={id}>
-              {name}
-            </option>
-          ))}
-        </select>
-      </div>
+      <Picker
+        label={t('spectator.followTeam')}
+        options={[{ id: '', name: t('spectator.allTeams') }, ...sortByName(language, teams)]}
+        value={team?.id ?? ''}
+        onChange={(id) => choose('team', id)}
+      />
       {team && tournament.status !== 'finished' && (
-        <Section
-          className="next"
-          title={t(next && isInPlay(next) ? 'spectator.playingNow' : 'spectator.nextMatch')}
-        >
-          {next ? (
-            <FixtureCard fixture={next}>
-              <b className="display court">{getCourtName(t, tournament.courts, next.court)}</b>{' '}
-              <Time time={next.time} timeZone={tournament.timeZone} withDay />
-            </FixtureCard>
-          ) : (
-            <p className="card muted">{t('spectator.noNextMatch')}</p>
-          )}
-        </Section>
+        <NextFixtures tournament={tournament} team={team} />
       )}
+    </>
+  );
+}
+
+function NextFixtures({ tournament, team }: Props & { team: TeamView }) {
+  const { t } = usePage();
+  const next = findNextFixture(tournament.fixtures, team.id);
+  const duty = findNextDuty(tournament.fixtures, team.id);
+  const renderCard = (fixture: FixtureView) => (
+    <FixtureCard fixture={fixture}>
+      <b className="display court">
+        {getCourtName(t, tournament.courts, fixture.court) || t('fixture.noTime')}
+      </b>{' '}
+      <Time time={fixture.time} timeZone={tournament.timeZone} withDay />
+    </FixtureCard>
+  );
+  return (
+    <>
+      <Section
+        className="next"
+        title={t(next && isInPlay(next) ? 'spectator.playingNow' : 'spectator.nextMatch')}
+      >
+        {next ? (
+          renderCard(next)
+        ) : (
+          <p className="card muted">{t(`spectator.outlook.${getTeamOutlook(tournament, team)}`)}</p>
+        )}
+      </Section>
+      {duty && <Section title={t('spectator.nextDuty')}>{renderCard(duty)}</Section>}
     </>
   );
 }

@@ -1,71 +1,84 @@
 import { useState } from 'react';
 import type { PublicTournament } from '@/core/public/types';
-import { groupBy } from '@/core/tournament/lists';
-import { isSettled, filterFixtures } from '@/core/tournament/view/queries';
+import { getDayInZone } from '@/core/tournament/clock';
+import { findOpeningDate, groupByDate } from '@/core/tournament/view/playDates';
+import { filterFixtures, isUnplaced } from '@/core/tournament/view/queries';
+import { listTeamSchedule } from '@/core/tournament/view/teamSchedule';
 import { formatDay } from '@/lib/i18n/format';
-import { dotted } from '@/lib/i18n/text';
-import { getFixtureTitle, getCourtName, getRoundName } from '@/lib/i18n/tournamentWords';
 import { usePage } from '../pageContext';
-import { Time } from '../ui/Time';
-import { FixtureCard } from './FixtureCard';
-import { useFollowedTeam } from './FollowTeam';
+import { Picker } from '../ui/Picker';
+import { FixtureList } from './FixtureList';
+import { useFollowedTeam } from './useSelection';
 
-const PAGE = 72;
+interface Props {
+  tournament: PublicTournament;
+}
 
-/** A long schedule opens near the matches of the moment, and grows both ways. */
-export function Schedule({ tournament }: { tournament: PublicTournament }) {
-  const { t, language } = usePage();
-  const { timeZone } = tournament;
-  const teamId = useFollowedTeam(tournament)?.id;
-  const fixtures = filterFixtures(tournament.fixtures, { teamId });
-  const [{ from, to }, setShown] = useState(() => {
-    const current = fixtures.findIndex((fixture) => !isSettled(fixture));
-    const first = Math.max(0, Math.min(current, fixtures.length - PAGE));
-    return { from: first, to: first + PAGE };
+/** Every date of the followed team, or else one date at a time. */
+export function Schedule({ tournament }: Props) {
+  const team = useFollowedTeam(tournament);
+  return team ? (
+    <FixtureList
+      tournament={tournament}
+      fixtures={listTeamSchedule(tournament.fixtures, team.id)}
+    />
+  ) : (
+    <DateSchedule tournament={tournament} />
+  );
+}
+
+function DateSchedule({ tournament }: Props) {
+  const { now } = usePage();
+  const [selectedDate, setSelectedDate] = useState('');
+  const getDate = (time: string) => getDayInZone(time, tournament.timeZone);
+  const groups = groupByDate(filterFixtures(tournament.fixtures), getDate);
+  const dates = groups.flatMap(({ date }) => date ?? []);
+  const shownDate = dates.includes(selectedDate)
+    ? selectedDate
+    : findOpeningDate(groups, getDate(new Date(now).toISOString()));
+  const isLastDate = !shownDate || shownDate === dates[dates.length - 1];
+  // Fixtures without a time follow every date if they are still to be played, else the last date.
+  const fixtures = groups.flatMap((group) => {
+    if (group.date) return group.date === shownDate ? group.fixtures : [];
+    return isLastDate ? group.fixtures : group.fixtures.filter(isUnplaced);
   });
-  const slots = [...groupBy(fixtures.slice(from, to), ({ time }) => time)];
-  const dayOf = (time?: string | null) => time && formatDay(language, time, timeZone);
-
-  if (fixtures.length === 0) return <p className="card muted">{t('spectator.noNextMatch')}</p>;
   return (
     <>
-      {from > 0 && (
-        <button
-          className="card more"
-          onClick={() => setShown({ from: Math.max(0, from - PAGE), to })}
-        >
-          {t('spectator.showEarlier')}
-        </button>
+      {shownDate && dates.length > 1 && (
+        <DatePicker dates={dates} value={shownDate} onChange={setSelectedDate} />
       )}
-      {slots.map(([time, slot], index) => (
-        <div key={time} className="section">
-          {time && (
-            <h2 className="display">
-              <Time
-                time={time}
-                timeZone={timeZone}
-                withDay={dayOf(time) !== dayOf(slots[index - 1]?.[0])}
-              />
-            </h2>
-          )}
-          <div className="cards">
-            {slot.map((fixture) => (
-              <FixtureCard key={fixture.id} fixture={fixture}>
-                {dotted(
-                  getFixtureTitle(t, fixture),
-                  getRoundName(t, fixture.name),
-                  getCourtName(t, tournament.courts, fixture.court),
-                )}
-              </FixtureCard>
-            ))}
-          </div>
-        </div>
-      ))}
-      {to < fixtures.length && (
-        <button className="card more" onClick={() => setShown({ from, to: to + PAGE })}>
-          {t('spectator.showMore')}
-        </button>
-      )}
+      <FixtureList key={shownDate} tournament={tournament} fixtures={fixtures} />
     </>
+  );
+}
+
+interface DatePickerProps {
+  dates: string[];
+  value: string;
+  onChange: (date: string) => void;
+}
+
+function DatePicker({ dates, value, onChange }: DatePickerProps) {
+  const { t, language } = usePage();
+  const renderStepButton = (name: 'previousDate' | 'nextDate', date?: string) => (
+    <button
+      className={`card ${name}`}
+      aria-label={t(`dashboard.${name}`)}
+      disabled={!date}
+      onClick={() => date && onChange(date)}
+    />
+  );
+  const index = dates.indexOf(value);
+  return (
+    <div className="dates">
+      {renderStepButton('previousDate', dates[index - 1])}
+      <Picker
+        label={t('report.date')}
+        options={dates.map((date) => ({ id: date, name: formatDay(language, date) }))}
+        value={value}
+        onChange={onChange}
+      />
+      {renderStepButton('nextDate', dates[index + 1])}
+    </div>
   );
 }

@@ -1,20 +1,28 @@
 import { goesThrough } from '@/core/tournament/view/queries';
 import { getLineFigures } from '@/core/tournament/standings/tableFigures';
-import type { GroupTable } from '@/core/tournament/view/types';
-import { getLineNote, getTableName } from '@/lib/i18n/tournamentWords';
+import { getRecentForm, hasCrossTable } from '@/core/tournament/view/tableResults';
+import type { GroupTable, TournamentView } from '@/core/tournament/view/types';
+import { getQualifiedLineNote, getTablePath } from '@/lib/i18n/divisionWords';
+import { dotted } from '@/lib/i18n/text';
+import { getStageName } from '@/lib/i18n/tournamentWords';
 import { usePage } from '../pageContext';
 import { Section } from '../ui/Section';
 import { Swatch } from '../ui/TeamRow';
+import { CrossTableToggle } from './CrossTable';
+import { RecentForm } from './RecentForm';
 
-export function Standings({ tables }: { tables: GroupTable[] }) {
-  return tables.map((table) => <Table key={table.group} table={table} />);
+export function Standings({ view }: { view: TournamentView }) {
+  return view.tables.map((table) => (
+    <Table key={`${table.stageId}/${table.group}`} table={table} view={view} />
+  ));
 }
 
-function Table({ table }: { table: GroupTable }) {
+function Table({ table, view }: { table: GroupTable; view: TournamentView }) {
   const { t, options } = usePage();
-  const columns = table.columns;
+  const { columns } = table;
+  const formByTeam = getRecentForm(table, view.fixtures);
   return (
-    <Section title={getTableName(t, table)}>
+    <Section title={getTablePath(t, view.divisions, table)}>
       <div className="card flush">
         <table className={columns.length > 3 ? 'standings wide' : 'standings'}>
           <thead>
@@ -39,7 +47,8 @@ function Table({ table }: { table: GroupTable }) {
                     <Swatch colour={line.team.colour} />
                     <div className="grow">
                       {line.team.name}
-                      <p className="caption">{getLineNote(t, line)}</p>
+                      <RecentForm verdicts={formByTeam.get(line.team.id)} />
+                      <p className="caption">{getQualifiedLineNote(t, table, line)}</p>
                     </div>
                   </div>
                 </th>
@@ -50,10 +59,12 @@ function Table({ table }: { table: GroupTable }) {
             ))}
           </tbody>
         </table>
+        {hasCrossTable(table) && <CrossTableToggle table={table} fixtures={view.fixtures} />}
       </div>
       {table.advancing > 0 && (
         <p className="caption legend">
-          <i className="place" data-through /> {t('spectator.goesThrough')}
+          <i className="place" data-through />{' '}
+          {dotted(t('spectator.goesThrough'), getStageName(t, table.destinations[0] ?? null))}
         </p>
       )}
     </Section>

@@ -3,23 +3,27 @@ import { getStatusName } from '@/lib/i18n/tournamentWords';
 import { usePage } from '../pageContext';
 import { EmptyNote } from '../ui/EmptyNote';
 import { Header } from '../ui/Header';
+import { Picker } from '../ui/Picker';
 import { Section } from '../ui/Section';
 import { Tabs } from '../ui/Tabs';
-import { Bracket, bracketOf } from './Bracket';
-import { CourtCards } from './CourtCards';
+import { Bracket, layoutPageBracket } from './Bracket';
+import { CalendarLinks } from './CalendarLinks';
+import { CourtCards, useCourtsTitle } from './CourtCards';
 import { FollowTeam } from './FollowTeam';
-import { Ranking } from './Ranking';
+import { Rankings } from './Ranking';
 import { Schedule } from './Schedule';
 import { Standings } from './Standings';
+import { useSelectedDivision } from './useSelection';
 
 interface Props {
   tournament: PublicTournament;
 }
 
 export function TournamentPage({ tournament }: Props) {
-  const { t } = usePage();
-  const { status, fixtures } = tournament;
-  const ranking = tournament.divisions[0]?.ranking;
+  const { t, choose } = usePage();
+  const { status, fixtures, divisions } = tournament;
+  const { division, narrowed } = useSelectedDivision(tournament);
+  const courtsTitle = useCourtsTitle(narrowed);
   return (
     <>
       <Header view={{ state: null, details: tournament }}>
@@ -30,19 +34,27 @@ export function TournamentPage({ tournament }: Props) {
       ) : (
         <div className="columns tournament">
           <div className="stack">
-            <FollowTeam tournament={tournament} />
-            {ranking ? (
-              <Ranking ranking={ranking} />
-            ) : (
-              <Section title={t('spectator.courtsNow')}>
+            {divisions.length > 1 && (
+              <Picker
+                label={t('dashboard.division')}
+                options={[{ id: '', name: t('dashboard.allDivisions') }, ...divisions]}
+                value={division?.id ?? ''}
+                onChange={(id) => choose('division', id)}
+              />
+            )}
+            <FollowTeam tournament={narrowed} />
+            <Rankings divisions={narrowed.divisions} />
+            {narrowed.status !== 'finished' && (
+              <Section title={courtsTitle}>
                 <div className="cards courts">
-                  <CourtCards tournament={tournament} />
+                  <CourtCards tournament={narrowed} />
                 </div>
               </Section>
             )}
           </div>
           <div className="stack">
-            <Results tournament={tournament} />
+            <Results tournament={narrowed} />
+            {status !== 'finished' && <CalendarLinks tournament={narrowed} />}
           </div>
         </div>
       )}
@@ -52,11 +64,11 @@ export function TournamentPage({ tournament }: Props) {
 
 function Results({ tournament }: Props) {
   const { t, options, choose } = usePage();
-  const sections = bracketOf(tournament);
+  const sections = layoutPageBracket(tournament);
   const panels = {
-    schedule: <Schedule key={options.team} tournament={tournament} />,
-    standings: tournament.tables.length > 0 && <Standings tables={tournament.tables} />,
-    bracket: sections.length > 0 && <Bracket sections={sections} />,
+    schedule: <Schedule key={`${options.division}/${options.team}`} tournament={tournament} />,
+    standings: tournament.tables.length > 0 && <Standings view={tournament} />,
+    bracket: sections.length > 0 && <Bracket sections={sections} view={tournament} />,
   };
   const tabs = (['schedule', 'standings', 'bracket'] as const)
     .filter((key) => panels[key])

@@ -95,6 +95,11 @@ export function DashboardMenu({ onOpenSheet, onClose }: Props) {
           title={t('scoreSheet.blank.title')}
           onPress={leadTo(`/report/sheets/${id}`)}
         />
+        <ListRow
+          icon="download-outline"
+          title={t('csv.title')}
+          onPress={leadTo(`/tournament/${id}/export`)}
+        />
       </View>
       <Divider />
       <View>

@@ -11,12 +11,7 @@ import { useScope } from '../scope';
 import { VERDICT_LOOKS } from './RecentForm';
 import { useTableTitle } from './useTableTitle';
 
-/** Every cell is rendered at once, so larger tables have no cross table. */
-const MAX_TEAMS = 32;
 const LINE_HEIGHT = 21;
-
-export const hasCrossTable = ({ kind, lines }: GroupTable) =>
-  kind !== 'heat' && lines.length > 2 && lines.length <= MAX_TEAMS;
 
 const getScoreText = ({ score }: CrossTableEntry) => score?.join('–') ?? '·';
 

@@ -1,16 +1,7 @@
 import type { GroupTable } from '@/core/tournament/view/types';
-import { dotted } from '@/lib/i18n/text';
-import { getStageName, getTableName } from '@/lib/i18n/tournamentWords';
+import { getTablePath } from '@/lib/i18n/divisionWords';
 import { useWords } from '@/lib/i18n/useWords';
-import { useFixtureWords } from '../fixture/useFixtureWords';
+import { useScope } from '../scope';
 
-/** Women · Second phase · Group E */
-export function useTableTitle(table: GroupTable) {
-  const { t } = useWords();
-  const { getDivisionName } = useFixtureWords();
-  return dotted(
-    getDivisionName(table.divisionId),
-    getStageName(t, table.stageLabel),
-    getTableName(t, table),
-  );
-}
+export const useTableTitle = (table: GroupTable) =>
+  getTablePath(useWords().t, useScope().tournament.divisions, table);

@@ -2,9 +2,22 @@ import { addTo } from '../lists';
 import { getVerdict } from '../standings/tally';
 import { isContest, listKnownTeams } from './queries';
 import { getDisplayedScore } from './score';
-import type { FixtureView, GroupTable, MatchVerdict, TeamView } from './types';
+import type { FixtureView, GroupTable, MatchVerdict, TableColumn, TeamView } from './types';
 
 const FORM_LENGTH = 5;
+
+/** Every cell is rendered at once, so a larger table has no cross table. */
+const MAX_CROSS_TABLE_TEAMS = 32;
+
+/** The table column that counts each verdict. */
+export const VERDICT_COLUMNS: Record<MatchVerdict, TableColumn> = {
+  win: 'wins',
+  draw: 'draws',
+  loss: 'losses',
+};
+
+export const hasCrossTable = ({ kind, lines }: GroupTable) =>
+  kind !== 'heat' && lines.length > 2 && lines.length <= MAX_CROSS_TABLE_TEAMS;
 
 export interface CrossTableEntry<F = FixtureView> {
   fixture: F;

@@ -5,6 +5,7 @@ import {
 } from '@/core/tournament/view/bracket';
 import { groupBy } from '@/core/tournament/lists';
 import type { TournamentView, FixtureView } from '@/core/tournament/view/types';
+import { getRoundPath } from '@/lib/i18n/divisionWords';
 import { getFixtureTitle, getRoundName } from '@/lib/i18n/tournamentWords';
 import type { Translate } from '@/lib/i18n/translate';
 import { html } from '../html';
@@ -23,7 +24,7 @@ function sizesFor(columns: number): BracketSizes {
 }
 
 /** A bracket larger than a page is cut into page-sized tiles, and so stays readable at any size. */
-function tiles(t: Translate, part: BracketSection, columns: number) {
+function tiles(t: Translate, part: BracketSection, columns: number, title: string) {
   const { boxWidth, boxHeight, columnGap, rowGap } = sizesFor(columns);
   const [across, down] = [columns * (boxWidth + columnGap), ROWS_A_PAGE * (boxHeight + rowGap)];
   const byTile = groupBy(
@@ -52,7 +53,7 @@ function tiles(t: Translate, part: BracketSection, columns: number) {
       </div>`;
     });
     return html`<div class="whole spaced">
-      <h3>${getRoundName(t, part.name)}</h3>
+      <h3>${title}</h3>
       <div class="tile" style="height:${height + TITLE_HEIGHT}px">
         <svg
           style="bottom:0"
@@ -75,6 +76,6 @@ export function bracketSection(t: Translate, view: TournamentView) {
   const parts = layoutBracket(view, sizesFor(columns));
   return section(
     t('tournament.bracket'),
-    parts.flatMap((part) => tiles(t, part, columns)),
+    parts.flatMap((part) => tiles(t, part, columns, getRoundPath(t, view.divisions, part))),
   );
 }

@@ -6,12 +6,13 @@ import {
   needsStateLabel,
   getPlayedWinnerIndex,
 } from '@/core/tournament/view/queries';
-import type { FixtureView } from '@/core/tournament/view/types';
+import type { FixtureView, TournamentView } from '@/core/tournament/view/types';
+import { getRoundPath } from '@/lib/i18n/divisionWords';
 import { formatDay, formatTime } from '@/lib/i18n/format';
 import { dotted } from '@/lib/i18n/text';
 import {
   getCourtName,
-  getRoundName,
+  getSideName,
   getStateName,
   listShownTeams,
 } from '@/lib/i18n/tournamentWords';
@@ -47,19 +48,21 @@ function renderResultCell(t: Translate, fixture: FixtureView) {
 export function renderScheduleSection(
   { t, language }: Words,
   { courts, timeZone }: Tournament,
-  fixtures: FixtureView[],
+  { fixtures, divisions }: TournamentView,
 ) {
   const columns = [
     ...[t('report.number'), t('report.start')].map(figure),
     ...[t('setup.court'), t('report.round'), t('tabs.teams'), t('result.title')].map(words),
+    ...(fixtures.some(({ duty }) => duty) ? [words(t('fixture.dutyTeam'))] : []),
   ];
   const row = (fixture: FixtureView) => [
     fixture.number,
     fixture.time && formatTime(language, fixture.time, timeZone),
     getCourtName(t, courts, fixture.court),
-    getRoundName(t, fixture.name),
+    getRoundPath(t, divisions, fixture),
     teamsCell(t, fixture),
     renderResultCell(t, fixture),
+    fixture.duty && getSideName(t, fixture.duty),
   ];
   const days = groupBy(
     filterFixtures(fixtures),

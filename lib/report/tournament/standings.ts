@@ -1,12 +1,12 @@
 import { goesThrough } from '@/core/tournament/view/queries';
 import { getLineFigures } from '@/core/tournament/standings/tableFigures';
-import type { GroupTable, TableLine } from '@/core/tournament/view/types';
-import { getLineNote, getTableName } from '@/lib/i18n/tournamentWords';
+import type { GroupTable, TableLine, TournamentView } from '@/core/tournament/view/types';
+import { getQualifiedLineNote, getTablePath } from '@/lib/i18n/divisionWords';
 import type { Translate } from '@/lib/i18n/translate';
 import { html } from '../html';
 import { boldIf, figure, section, table, words } from '../parts';
 
-function groupTable(t: Translate, group: GroupTable, named: boolean) {
+function groupTable(t: Translate, group: GroupTable, title: string | false) {
   const figures = group.columns;
   const columns = [
     figure(t('tournament.column.place')),
@@ -18,17 +18,23 @@ function groupTable(t: Translate, group: GroupTable, named: boolean) {
     const name = boldIf(group.complete && goesThrough(group, line), line.team.name);
     return [
       line.place,
-      html`${name} <small>${getLineNote(t, line)}</small>`,
+      html`${name} <small>${getQualifiedLineNote(t, group, line)}</small>`,
       ...figures.map((key) => values[key]),
     ];
   };
   return html`<div class="whole spaced">
-    ${named && html`<h3>${getTableName(t, group)}</h3>`}${table(columns, group.lines.map(row))}
+    ${title && html`<h3>${title}</h3>`}${table(columns, group.lines.map(row))}
   </div>`;
 }
 
-export const standingsSection = (t: Translate, tables: GroupTable[]) =>
+export const standingsSection = (t: Translate, { tables, divisions }: TournamentView) =>
   section(
     t('tournament.standings'),
-    tables.map((group) => groupTable(t, group, tables.length > 1)),
+    tables.map((group) =>
+      groupTable(
+        t,
+        group,
+        (tables.length > 1 || divisions.length > 1) && getTablePath(t, divisions, group),
+      ),
+    ),
   );

@@ -51,6 +51,36 @@ export const TOURNAMENT_STYLES = html`<style>
   }
 </style>`;
 
+export const ORDER_OF_PLAY_STYLES = html`<style>
+  .order + .order {
+    break-before: page;
+  }
+  @media screen {
+    .order + .order {
+      margin-top: 48px;
+    }
+  }
+  .order table {
+    margin-top: 10px;
+  }
+  .side {
+    display: flex;
+    gap: 3px;
+    align-items: center;
+    margin: 1px 0;
+    font-size: 12px;
+  }
+  .side i {
+    flex: none;
+    width: 32px;
+    height: 19px;
+    border: 1px solid;
+    font-style: normal;
+    line-height: 17px;
+    text-align: center;
+  }
+</style>`;
+
 export const PASS_STYLES = html`<style>
   .pass {
     display: inline-block;

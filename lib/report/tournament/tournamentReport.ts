@@ -1,21 +1,35 @@
 import type { Tournament } from '@/core/schemas/tournament';
-import { listTeams } from '@/core/tournament/record';
-import type { FinalPlace, TournamentView } from '@/core/tournament/view/types';
+import { listStages, listTeams } from '@/core/tournament/record';
+import type { DivisionView, TournamentView } from '@/core/tournament/view/types';
+import { getRankingNote, getRankingTitle } from '@/lib/i18n/divisionWords';
 import { formatDate } from '@/lib/i18n/format';
 import { scoringText } from '@/lib/i18n/formatWords';
+import { dotted } from '@/lib/i18n/text';
 import { getFormatName, getStatusName } from '@/lib/i18n/tournamentWords';
+import type { Translate } from '@/lib/i18n/translate';
 import { html } from '../html';
 import { facts, masthead, report, section, type Words } from '../parts';
 import { bracketSection } from './bracket';
-import { qrCode } from './qrCode';
+import { getSelectedDivisionName, renderPublicLink } from './heading';
 import { renderScheduleSection } from './schedule';
 import { standingsSection } from './standings';
 import { TOURNAMENT_STYLES } from './styles';
 
-const rankedLine = ({ place, team }: FinalPlace) =>
-  html`<p class="whole"><b>${place}</b> ${team.name}</p>`;
+function renderRankingSection(t: Translate, { divisions }: TournamentView, division: DivisionView) {
+  const lines = division.ranking?.map(
+    ({ place, team }) =>
+      html`<p class="whole">
+        <b>${place}</b>
+        <span>${team.name} <small>${getRankingNote(t, division, team)}</small></span>
+      </p>`,
+  );
+  return (
+    lines &&
+    section(getRankingTitle(t, divisions, division.id), [html`<div class="ranking">${lines}</div>`])
+  );
+}
 
-/** `publicLink` is null while the tournament is not published. */
+/** `view` holds one division or all. `publicLink` is null while the tournament is not published. */
 export function tournamentReport(
   wording: Words,
   tournament: Tournament,
@@ -23,34 +37,37 @@ export function tournamentReport(
   publicLink: string | null,
 ) {
   const { t, language } = wording;
-  const { name, windows, divisions } = tournament;
-  const { tables, fixtures } = view;
+  const { name, windows } = tournament;
+  const divisions = tournament.divisions.filter(({ id }) =>
+    view.divisions.some((shown) => shown.id === id),
+  );
+  const divisionName = getSelectedDivisionName(tournament, view);
+  const status = (divisionName && view.divisions[0]?.status) || view.status;
+  const joinDistinct = (texts: string[]) => [...new Set(texts)].join(', ');
   const startDate = windows[0]?.date ?? tournament.updatedAt.slice(0, 10);
-  const ranking = view.divisions[0]?.ranking;
-  const follow = publicLink && [
-    html`<p class="follow"><b>${t('report.follow')}</b><br /><small>${publicLink}</small></p>`,
-    qrCode(publicLink),
-  ];
-
-  return report(wording, [name, startDate], TOURNAMENT_STYLES, [
-    masthead(t, t('report.tournament'), name, follow),
+  return report(wording, [name, divisionName, startDate], TOURNAMENT_STYLES, [
+    masthead(
+      t,
+      t('report.tournament'),
+      dotted(name, divisionName),
+      renderPublicLink(t, publicLink),
+    ),
     facts([
       [t('report.date'), formatDate(language, startDate)],
       [t('report.timeZone'), tournament.timeZone],
-      [t('report.format'), divisions.map(({ format }) => getFormatName(t, format)).join(', ')],
-      [t('tabs.teams'), listTeams(tournament).length],
+      [t('report.format'), joinDistinct(divisions.map(({ format }) => getFormatName(t, format)))],
+      [t('tabs.teams'), listTeams({ divisions }).length],
       [
         t(`discipline.${tournament.discipline}`),
-        divisions.map(({ stages }) => scoringText(t, stages[0].matchFormat)).join(', '),
+        joinDistinct(
+          listStages({ divisions }).map(({ matchFormat }) => scoringText(t, matchFormat)),
+        ),
       ],
-      [t('report.status'), getStatusName(t, view.status)],
+      [t('report.status'), getStatusName(t, status)],
     ]),
-    ranking &&
-      section(t('tournament.finalRanking'), [
-        html`<div class="ranking">${ranking.map(rankedLine)}</div>`,
-      ]),
-    standingsSection(t, tables),
+    view.divisions.map((division) => renderRankingSection(t, view, division)),
+    standingsSection(t, view),
     bracketSection(t, view),
-    renderScheduleSection(wording, tournament, fixtures),
+    renderScheduleSection(wording, tournament, view),
   ]);
 }

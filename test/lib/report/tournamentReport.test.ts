@@ -5,6 +5,7 @@ import { passSheet } from '@/lib/report/tournament/passSheet';
 import { tournamentReport } from '@/lib/report/tournament/tournamentReport';
 import { openPrinter } from '@/test/support/pdf';
 import { organize } from '@/test/support/tournaments';
+import { organizeWeekend } from '@/test/support/weekend';
 
 const LINK = 'https://scores.example/t/0123456789abcdef';
 const words = wordsFor('en');
@@ -31,6 +32,18 @@ it('prints the final ranking, and heats as ranked lists', async () => {
   expect(text).toContain(heat.join(' '));
 });
 
+it('ranks a team that withdrew before play last, and marks it', async () => {
+  const { text } = await printer.print(
+    reportOf(organize('singleElim', 6).withdraw('T1').playOut()),
+  );
+  expect(text).toContain('6 T1 Withdrawn');
+});
+
+it('prints a final ranking for each division', async () => {
+  const { text } = await printer.print(reportOf(organizeWeekend().playOut()));
+  expect(text).toMatch(/Men · Final ranking.*Women · Final ranking/i);
+});
+
 it('cuts a bracket larger than a page into tiles that hold every match once', async () => {
   const { text } = await printer.print(reportOf(organize('doubleElim', 64)));
   const drawn = [...text.matchAll(/Match (\d+)/g)].map(([, number]) => Number(number));
@@ -47,7 +60,7 @@ it('prints six court passes on a page, each with its own code', async () => {
   const { tournament } = organize('roundRobin', 4, { courts: 6, name: '<b>&" Open' });
   const passes = tournament.courts.map((court) => ({
     court,
-    link: `https://scores.example/app/pass#${String(court.id).repeat(43)}`,
+    link: `https://scores.example/app/pass#${String(court.number).repeat(43)}`,
     expiresAt: '2027-06-07T22:00:00.000Z',
   }));
   const sheet = passSheet(words, tournament, passes);

@@ -1,7 +1,10 @@
 import fc from 'fast-check';
 import { applyPatch } from 'fast-json-patch';
 import { expect, test } from 'vitest';
-import { createJsonPatch } from '@/server/live/patch';
+import { NO_PLAY } from '@/core/public/play';
+import { publicView } from '@/core/public/view';
+import { createDetailsPatch, createJsonPatch } from '@/server/live/patch';
+import { createRedrawEdit, organize } from '@/test/support/tournaments';
 
 const roundTripJson = (value) => JSON.parse(JSON.stringify(value));
 
@@ -40,4 +43,36 @@ test('a validated patch turns the previous JSON into the next, whichever keys ar
     expect(newDocument).toStrictEqual(roundTripJson(next));
   });
   fc.assert(property, { numRuns: 1000 });
+});
+
+const getDetails = ({ tournament, view }) =>
+  publicView({ kind: 'tournament', record: tournament, view }, {}, NO_PLAY).details;
+
+const moveToLastDay = (driver) =>
+  driver.edit({
+    type: 'rescheduleFixture',
+    fixtureId: driver.match(1).id,
+    slot: { courtId: driver.court(1).id, time: driver.toInstant('12:00', '2027-06-11') },
+  });
+
+test('moving a fixture past all others takes one removal and one insertion', () => {
+  const driver = organize('roundRobin', 10);
+  expect(createDetailsPatch(getDetails(driver), getDetails(moveToLastDay(driver)))).toMatchObject([
+    { op: 'remove', path: '/fixtures/0' },
+    { op: 'add', path: '/fixtures/44' },
+  ]);
+});
+
+test.each([
+  ['a move', moveToLastDay],
+  ['a delay', (driver) => driver.runLate(20)],
+  ['a late entry', (driver) => driver.addTeam('Late')],
+  ['a withdrawal', (driver) => driver.withdraw('T3')],
+  ['a redraw', (driver) => driver.edit(createRedrawEdit(driver.tournament))],
+])('the patch for %s reproduces the tournament', (_, applyChange) => {
+  const driver = organize('roundRobin', 6);
+  const previous = getDetails(driver);
+  const next = getDetails(applyChange(driver));
+  const patch = roundTripJson(createDetailsPatch(previous, next));
+  expect(applyPatch(roundTripJson(previous), patch).newDocument).toStrictEqual(roundTripJson(next));
 });

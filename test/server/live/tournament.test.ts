@@ -115,3 +115,18 @@ test('a crowd that opens, polls and connects together costs no more queries than
   expect(alone).toBeGreaterThan(0);
   expect(await queriesFor(100)).toBe(alone);
 });
+
+test('a scorer’s rename does not change the names on a tournament’s board', async () => {
+  const driver = organize('singleElim', 2);
+  const slug = await publishTournament(api, driver.tournament);
+  const scorer = await startFixture(api, driver.tournament, driver.match(1));
+  const { A, B } = scorer.table.state.teams;
+  const swapped = {
+    A: { name: B.name, colour: A.colour, players: [] },
+    B: { name: A.name, colour: B.colour, players: [] },
+  };
+  await scorer.send((table) => table.correct({ kind: 'names', teams: swapped }));
+
+  const { state } = (await get(`/live/${slug}/court/1`)).body;
+  expect(state.teams.map(({ name }) => name)).toEqual(['T1', 'T2']);
+});
