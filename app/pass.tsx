@@ -1,8 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
-import { JoinCourt } from '@/components/pass/JoinCourt';
+import { JoinPass } from '@/components/pass/JoinPass';
 import { PassScreen } from '@/components/pass/PassScreen';
 
 export default function PassRoute() {
   const { '#': secret } = useLocalSearchParams<{ '#'?: string }>();
-  return secret ? <JoinCourt key={secret} secret={secret} /> : <PassScreen />;
+  return secret ? <JoinPass key={secret} secret={secret} /> : <PassScreen />;
 }

@@ -2,6 +2,7 @@ import type { RequestHandler } from 'express';
 import type { Logger } from 'pino';
 import type { SignInProvider } from './auth/provider';
 import type { MatchLogs } from './db/matchLogs';
+import type { TournamentSnapshots } from './db/tournamentSnapshots';
 import type { Storage } from './db/write';
 import type { Settings } from './settings';
 
@@ -19,4 +20,5 @@ export interface ServerParts {
 
 export interface Context extends ServerParts, Storage {
   matchLogs: MatchLogs;
+  tournamentSnapshots: TournamentSnapshots;
 }

@@ -5,6 +5,7 @@ import { openDatabase } from './db/database';
 import { openFeed } from './db/feed';
 import { createMatchLogs } from './db/matchLogs';
 import { migrateDatabase } from './db/migrate';
+import { createTournamentSnapshots } from './db/tournamentSnapshots';
 import { limitConnections } from './http/capacity';
 import { createApp } from './http/createApp';
 import { createUpgradeListener } from './http/upgrades';
@@ -23,7 +24,13 @@ export async function createServer(parts: ServerParts) {
   await migrateDatabase(settings.DATABASE_URL, folders.migrations);
   const feed = await openFeed(settings.DATABASE_URL, logger);
   const db = openDatabase(settings.DATABASE_URL, settings.DATABASE_CONNECTIONS);
-  const context: Context = { ...parts, db, feed, matchLogs: createMatchLogs({ db, feed }) };
+  const context: Context = {
+    ...parts,
+    db,
+    feed,
+    matchLogs: createMatchLogs({ db, feed }),
+    tournamentSnapshots: createTournamentSnapshots(db),
+  };
 
   const live = createLive(context);
   const sync = createSyncSocket(context);

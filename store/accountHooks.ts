@@ -11,9 +11,6 @@ export type ProviderState =
 /** Null for a guest. An account whose session has ended stays, with its sync `paused`. */
 export const useAccount = () => useStore(useStores().account.state, ({ account }) => account);
 
-/** The court pass that this device scores with, if any. */
-export const useCourtPass = () => useStore(useStores().passes.state, ({ pass }) => pass);
-
 /** How many records on this device belong to no account. */
 export function useGuestData() {
   const stores = useStores();

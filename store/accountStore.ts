@@ -57,7 +57,11 @@ export function createAccountStore(
 
   async function enter({ account, token }: Session) {
     const onAccountDeleted = () => void (isDeletingHere || toResult(followAccountDeletion));
-    await sync.begin('account', { owner: `account.${account.id}`, token, onAccountDeleted });
+    await sync.begin('account', {
+      owner: `account.${account.id}`,
+      createApi: (api) => api.as(token),
+      onAccountDeleted,
+    });
     state.setState({ account });
   }
 

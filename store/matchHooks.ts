@@ -39,6 +39,14 @@ export const useMatchItem = (id: string | null | undefined): MatchItem | undefin
 export const useDroppedMatchCommands = (id: string) =>
   useStore(useStores().matches.state, ({ all }) => all.get(id)?.dropped);
 
+/** Whether the server lacks an event of match `id`, or a change of its record. */
+export function useHasUnsentChanges(id: string) {
+  const { matches } = useStores();
+  const isRecordUnsent = useStore(matches.state, ({ all }) => !!all.get(id)?.isUnsent);
+  const hasUnsentEvents = useStore(matches.logs, ({ all }) => !!all.get(id)?.unsent.size);
+  return isRecordUnsent || hasUnsentEvents;
+}
+
 const GONE: ErrorCode[] = ['notFound', 'deleted', 'forbidden'];
 
 /** Reads a match's log from the device or else the server, and follows it. */

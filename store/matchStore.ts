@@ -6,7 +6,7 @@ import { matchEventSchema, type MatchLog } from '@/core/schemas/event';
 import { matchRecordSchema, type MatchRecord } from '@/core/schemas/match';
 import type { Unstamped } from '@/core/schemas/syncedRecord';
 import { getInitialDetails } from '@/core/scoreSheet/initialDetails';
-import { saveEdit } from '@/lib/storage/editing';
+import { dispatchOrThrow, saveEdit } from '@/lib/storage/editing';
 import { checked } from '@/lib/storage/json';
 import type { OwnerRepository } from '@/lib/storage/repository';
 import { toErrorResult, toResult, AppError, type ActionResult } from '@/lib/errors';
@@ -14,6 +14,8 @@ import { emptyLog, type StoredLog } from '@/lib/storage/packedLog';
 import type { DeviceStore } from './deviceStore';
 import type { Owners } from './owners';
 import type { Dependencies } from './dependencies';
+import { checkPassAccess } from './passAccess';
+import type { PassStore } from './passStore';
 import { checkResultLock } from './resultLock';
 import type { SyncStore } from './syncStore';
 
@@ -34,6 +36,7 @@ export function createMatchStore(
   owners: Owners,
   sync: SyncStore,
   device: DeviceStore,
+  passes: PassStore,
   dependencies: Dependencies,
 ) {
   /** Validates `presses` and saves them in one write: either all are stored or none. */
@@ -54,7 +57,9 @@ export function createMatchStore(
       unsent.add(checked(next.value.at(-1), matchEventSchema).id);
       events = next.value;
     }
-    const refusal = checkResultLock(repository, log, events);
+    const refusal =
+      checkPassAccess(repository, log, { passes: passes.state.getState().passes, deviceId }) ??
+      checkResultLock(repository, log, events);
     if (refusal) return err(refusal);
     const { id, tournamentId } = log.record;
     if (tournamentId && !repository.match.entries.get(id)?.summary) {
@@ -153,6 +158,16 @@ export function createMatchStore(
           const before = { ...entry.record, ...original };
           await saveEdit(match, matchModel, { ...before, ...details, id }, before);
         }),
+      ),
+
+    /** Sets the dispute of team `teamId`, or without a `reason` removes it. */
+    setDispute: (id: string, teamId: string, reason: string | undefined) =>
+      toResult(
+        owners.change({ match: id }, ({ match }) =>
+          dispatchOrThrow(match, id, [
+            { type: 'setField', field: 'disputes', key: teamId, value: reason },
+          ]),
+        ),
       ),
 
     /** `forbidden` for a fixture's match, which is reset instead. */

@@ -48,7 +48,7 @@ export async function openStores(dependencies: Dependencies) {
     ruleSets: createRuleSetStore(owners, dependencies),
     teams: createTeamStore(owners, dependencies),
     tournaments: createTournamentStore(owners, dependencies),
-    matches: createMatchStore(owners, sync, device, dependencies),
+    matches: createMatchStore(owners, sync, device, passes, dependencies),
     droppedCommands: createDroppedCommands(owners),
     publishing: createPublishing(owners, sync),
     backups: createBackups(owners),

@@ -10,13 +10,18 @@ import {
 import type { Dependencies } from './dependencies';
 import type { DeviceStore } from './deviceStore';
 
-/** The two owners that can be present beside the guest, both at once. */
-export type Role = 'account' | 'pass';
+/** The passes that the device holds for one tournament share a repository and a sync engine. */
+export type PassRole = `pass.${string}`;
+
+/** The owners that can be present beside the guest, all at once. */
+export type Role = 'account' | PassRole;
+
+export const getPassRole = (tournamentId: string): PassRole => `pass.${tournamentId}`;
 
 export interface Shown<E> {
-  /** By id: the account's records, the guest's and the court pass's. */
+  /** By id: the account's records, the guest's and the passes'. */
   all: ReadonlyMap<string, E>;
-  /** Without those that only a court pass brings. */
+  /** Without those that only a pass brings. */
   own: ReadonlyMap<string, E>;
   guestIds: ReadonlySet<string>;
 }
@@ -30,7 +35,7 @@ export function createOwners(
   onLocalChange: () => void,
 ) {
   const repositories = new Map<Owner, OwnerRepository>();
-  const present: Partial<Record<Role, OwnerRepository>> = {};
+  const present = new Map<Role, OwnerRepository>();
 
   function getRepository(owner: Owner) {
     const onChange = (concern: Concern): void => shown[concern].refresh();
@@ -42,18 +47,20 @@ export function createOwners(
   }
 
   const guest = getRepository('guest');
+  const listOwn = () => [present.get('account'), guest].filter((each) => each !== undefined);
+  const listByPass = () => [...present].flatMap(([role, each]) => (role === 'account' ? [] : each));
   /** Where two hold one id, as when organizers scan their own pass, the first counts. */
-  const visible = () => [present.account, guest, present.pass].filter((each) => each !== undefined);
-  const home = () => present.account ?? guest;
+  const visible = () => [...listOwn(), ...listByPass()];
+  const home = () => present.get('account') ?? guest;
 
   function show<E>(entriesOf: (repository: OwnerRepository) => ReadonlyMap<string, E>) {
     const join = (some: OwnerRepository[]) =>
       new Map(some.reverse().flatMap((each) => [...entriesOf(each)]));
     function current(): Shown<E> {
-      const own = join(visible().filter((repository) => repository !== present.pass));
+      const own = join(listOwn());
       return {
         own,
-        all: present.pass ? join(visible()) : own,
+        all: listByPass().length > 0 ? join(visible()) : own,
         guestIds: new Set(entriesOf(guest).keys()),
       };
     }
@@ -80,7 +87,8 @@ export function createOwners(
     ) ?? home();
 
   function showInRole(role: Role, repository: OwnerRepository | undefined) {
-    present[role] = repository;
+    if (repository) present.set(role, repository);
+    else present.delete(role);
     for (const { refresh } of Object.values(shown)) refresh();
   }
 
@@ -92,7 +100,8 @@ export function createOwners(
     home,
     holderOf,
     showInRole,
-    inRole: (role: Role) => present[role],
+    listByPass,
+    inRole: (role: Role) => present.get(role),
 
     load: () =>
       storage.runExclusive(async () => {

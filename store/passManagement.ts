@@ -1,14 +1,29 @@
+import { isSameTarget, type Pass, type PassTarget } from '@/core/schemas/pass';
 import { toResult } from '@/lib/errors';
 import type { SyncStore } from './syncStore';
 
-/** The organizer's operations on a tournament's court passes. Each needs a connection. */
+/** The organizer's operations on a tournament's passes. Each needs a connection. */
 export const createPassManagement = (sync: SyncStore) => ({
   listPasses: (tournamentId: string) =>
     toResult(sync.asAccount(({ api }) => api.passes(tournamentId))),
 
-  createPass: (tournamentId: string, court: number) =>
-    toResult(sync.asAccount(({ api }) => api.makePass(tournamentId, court))),
+  createPass: (tournamentId: string, target: PassTarget) =>
+    toResult(sync.asAccount(({ api }) => api.makePass(tournamentId, target))),
 
-  revokePass: (tournamentId: string, court: number) =>
-    toResult(sync.asAccount(({ api }) => api.revokePass(tournamentId, court))),
+  /** The pass of each of `targets`. One that exists is kept, so printing again spoils no card. */
+  createPasses: (tournamentId: string, targets: PassTarget[]) =>
+    toResult(
+      sync.asAccount(async ({ api }) => {
+        const issued = await api.passes(tournamentId);
+        const passes: Pass[] = [];
+        for (const target of targets) {
+          const existing = issued.find((pass) => isSameTarget(pass, target));
+          passes.push(existing ?? (await api.makePass(tournamentId, target)));
+        }
+        return passes;
+      }),
+    ),
+
+  revokePass: (tournamentId: string, target: PassTarget) =>
+    toResult(sync.asAccount(({ api }) => api.revokePass(tournamentId, target))),
 });

@@ -2,33 +2,40 @@ import { dequal } from 'dequal';
 import { createStore } from 'zustand/vanilla';
 import { ok } from '@/core/result';
 import type { RecordRef } from '@/core/schemas/sync';
-import type { OwnerRepository, Owner } from '@/lib/storage/repository';
+import type { CallerApi, SyncApi } from '@/lib/api/syncApi';
+import type { Owner } from '@/lib/storage/repository';
 import { toResult, AppError, type AppResult } from '@/lib/errors';
 import type { SyncContext } from '@/lib/sync/context';
 import { createSyncEngine, type SyncEngine } from '@/lib/sync/engine';
 import { rehomePassMatches } from '@/lib/sync/passMatches';
 import { requeueRejected } from '@/lib/sync/queue';
 import { isAllSent, type SyncStatus } from '@/lib/sync/status';
-import type { Owners, Role } from './owners';
+import type { Owners, PassRole, Role } from './owners';
 import type { Dependencies } from './dependencies';
 
-/** A role's status is null while nobody has that role. */
-export interface SyncState extends Record<Role, SyncStatus | null> {
+export interface SyncState {
   online: boolean;
+  /** Null for a guest. */
+  account: SyncStatus | null;
+  passes: ReadonlyMap<PassRole, SyncStatus>;
 }
 
 interface Caller {
   owner: Owner;
-  token: string;
+  createApi: (api: SyncApi) => CallerApi;
   /** Ask for every record again, not only for what changed. */
   fromScratch?: boolean;
-  covers?: (repository: OwnerRepository, ref: RecordRef) => boolean;
+  covers?: (ref: RecordRef) => boolean;
   onAccountDeleted?: () => void;
 }
 
-/** Runs one sync engine for the account and one for the court pass. */
+/** Runs one sync engine for the account and one for each tournament that a pass opens. */
 export function createSyncStore(owners: Owners, { server, now }: Dependencies) {
-  const state = createStore<SyncState>(() => ({ online: !!server, account: null, pass: null }));
+  const state = createStore<SyncState>(() => ({
+    online: !!server,
+    account: null,
+    passes: new Map(),
+  }));
   const engines = new Map<Role, SyncEngine>();
   let isClosed = false;
 
@@ -38,6 +45,16 @@ export function createSyncStore(owners: Owners, { server, now }: Dependencies) {
   });
 
   const sendChanges = () => engines.forEach((engine) => engine.sendChanges());
+
+  function setStatus(role: Role, status: SyncStatus | null) {
+    const current = state.getState();
+    if (dequal(status, role === 'account' ? current.account : current.passes.get(role))) return;
+    if (role === 'account') return state.setState({ account: status });
+    const passes = new Map(current.passes);
+    if (status) passes.set(role, status);
+    else passes.delete(role);
+    state.setState({ passes });
+  }
 
   function stopEngine(role: Role) {
     engines.get(role)?.stop();
@@ -55,7 +72,7 @@ export function createSyncStore(owners: Owners, { server, now }: Dependencies) {
     const repository = owners.inRole(role);
     stopEngine(role);
     await owners.assign(role, null);
-    state.setState({ [role]: null });
+    setStatus(role, null);
     await repository?.runExclusive(async () => {
       if (isAllSent(repository)) await repository.erase();
     });
@@ -66,14 +83,13 @@ export function createSyncStore(owners: Owners, { server, now }: Dependencies) {
     const repository = owners.inRole(role);
     stopEngine(role);
     owners.showInRole(role, undefined);
-    state.setState({ [role]: null });
+    setStatus(role, null);
     await repository?.discardUnreadable();
     await repository?.erase();
   }
 
   async function afterChanges() {
-    const pass = owners.inRole('pass');
-    if (pass) await rehomePassMatches(pass, owners.home());
+    for (const pass of owners.listByPass()) await rehomePassMatches(pass, owners.home());
     sendChanges();
   }
 
@@ -91,7 +107,7 @@ export function createSyncStore(owners: Owners, { server, now }: Dependencies) {
 
     async begin(
       role: Role,
-      { owner, token, fromScratch, covers = () => true, onAccountDeleted }: Caller,
+      { owner, createApi, fromScratch, covers = () => true, onAccountDeleted }: Caller,
     ) {
       if (owners.inRole(role)?.owner === owner) stopEngine(role);
       else await endRole(role);
@@ -102,13 +118,13 @@ export function createSyncStore(owners: Owners, { server, now }: Dependencies) {
         {
           repository,
           now,
-          api: server.api.as(token),
+          api: createApi(server.api),
           keeper: owners.home,
           afterChanges,
           onAccountDeleted: () => onAccountDeleted?.(),
-          covers: (ref) => covers(repository, ref),
+          covers,
         },
-        (status) => dequal(status, state.getState()[role]) || state.setState({ [role]: status }),
+        (status) => setStatus(role, status),
       );
       stopEngine(role);
       engines.set(role, engine);
@@ -130,8 +146,9 @@ export function createSyncStore(owners: Owners, { server, now }: Dependencies) {
       engineOf('account').afterSending(call),
 
     async download(matchId: string) {
-      const isByPass = owners.holderOf({ match: matchId }) === owners.inRole('pass');
-      await engineOf(isByPass ? 'pass' : 'account').download(matchId);
+      const holder = owners.holderOf({ match: matchId });
+      const role = [...engines.keys()].find((other) => owners.inRole(other) === holder);
+      await engineOf(role ?? 'account').download(matchId);
     },
 
     /** Offers the server again what it refused. */

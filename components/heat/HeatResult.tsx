@@ -1,4 +1,5 @@
 import { ConflictBanner } from '@/components/account/ConflictBanner';
+import { UploadBlockerNotice } from '@/components/account/UploadBlockerNotice';
 import { PublishAction } from '@/components/match/board/BoardHeader';
 import { TapShield } from '@/components/match/board/TapShield';
 import { ButtonPair } from '@/components/match/sheets/ButtonPair';
@@ -38,6 +39,7 @@ export function HeatResult({ id, heat, press, onTypeTotals }: HeatProps) {
       }
     >
       <ConflictBanner id={id} log={log} />
+      <UploadBlockerNotice id={id} />
       <SectionTitle title={t('tournament.finalRanking')} />
       <HeatTable state={state} />
       <Text variant="caption" tone="muted">

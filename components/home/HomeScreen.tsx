@@ -9,10 +9,10 @@ import { useIsNarrow } from '@/lib/hooks/useIsNarrow';
 import { useWords } from '@/lib/i18n/useWords';
 import { useDraftRecords } from '@/store/draftHooks';
 import { useMatchList, type ListedMatch } from '@/store/matchHooks';
-import { CourtPassCard } from './CourtPassCard';
 import { InstallOffer } from './InstallOffer';
 import { DraftCard } from './DraftCard';
 import { MatchCard } from './MatchCard';
+import { PassCards } from './PassCards';
 import { StartButtons } from './StartButtons';
 
 /** More matches in progress would push Quick match off a small phone, so the rest go below it. */
@@ -50,7 +50,7 @@ export function HomeScreen() {
     >
       <AccountDeletedNotice />
       <SyncBlockerNotice />
-      <CourtPassCard />
+      <PassCards />
       {matches.length + drafts.length === 0 && (
         <EmptyState title={t('home.empty')} message={t('home.emptyHint')} />
       )}

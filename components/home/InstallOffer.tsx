@@ -3,7 +3,8 @@ import { BackupSection } from '@/components/settings/BackupSection';
 import { Card, ListRow, Notice, Sheet } from '@/components/ui';
 import { isIosBrowserTab } from '@/lib/browserStorage';
 import { useWords } from '@/lib/i18n/useWords';
-import { useAccount, useCourtPass, useGuestData } from '@/store/accountHooks';
+import { useAccount, useGuestData } from '@/store/accountHooks';
+import { useHeldPasses } from '@/store/passHooks';
 
 const STEPS = [
   ['share', 'share-outline'],
@@ -15,10 +16,10 @@ const STEPS = [
 export function InstallOffer() {
   const { t } = useWords();
   const account = useAccount();
-  const pass = useCourtPass();
+  const hasPass = useHeldPasses().length > 0;
   const { teams, matches } = useGuestData();
   const [isOpen, setIsOpen] = useState(false);
-  if (account || pass || !isIosBrowserTab()) return null;
+  if (account || hasPass || !isIosBrowserTab()) return null;
 
   return (
     <>

@@ -3,13 +3,15 @@ import { NotFound } from '@/components/ui';
 import { replayHeat } from '@/core/heat/replay';
 import { replay } from '@/core/match/replay';
 import type { MatchLog } from '@/core/schemas/event';
-import { useMatchOnScreen } from '@/store/matchHooks';
+import { useMatchItem, useMatchOnScreen } from '@/store/matchHooks';
+import { ClearedMatch } from './ClearedMatch';
 import { Scoreboard } from './Scoreboard';
 import { UntilResult } from './UntilResult';
 
 /** Scores whichever the log holds: a match or a side-out heat. */
 export function MatchScreen({ id, log }: { id: string; log: MatchLog }) {
   useMatchOnScreen(id);
+  const tournamentId = useMatchItem(id)?.record.tournamentId;
   const { match } = replay(log);
   if (match) {
     return (
@@ -19,5 +21,10 @@ export function MatchScreen({ id, log }: { id: string; log: MatchLog }) {
     );
   }
   const { heat } = replayHeat(log);
-  return heat ? <HeatScreen id={id} heat={heat} /> : <NotFound />;
+  if (heat) return <HeatScreen id={id} heat={heat} />;
+  return tournamentId ? (
+    <ClearedMatch id={id} tournamentId={tournamentId} log={log} />
+  ) : (
+    <NotFound />
+  );
 }

@@ -1,47 +1,57 @@
-import { useEffect, useState } from 'react';
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useState } from 'react';
 import { SharedLink } from '@/components/publish/SharedLink';
+import { useScope } from '@/components/tournament/scope';
 import { attempt, Button, confirm, Loading, Notice, Sheet } from '@/components/ui';
-import type { CourtPass } from '@/core/schemas/account';
-import type { Court } from '@/core/schemas/tournament';
+import type { Pass, PassTarget } from '@/core/schemas/pass';
 import { passLink } from '@/lib/account/passLink';
-import { getFailureText } from '@/lib/i18n/failureWords';
-import { getCourtLabel } from '@/lib/i18n/tournamentWords';
+import { getTargetDivisionName, getTargetName } from '@/lib/i18n/passWords';
+import { dotted } from '@/lib/i18n/text';
 import { useWords } from '@/lib/i18n/useWords';
 import type { AppResult } from '@/lib/errors';
 import { useStores } from '@/store/StoresProvider';
+import { PassFailureNotice } from './PassFailureNotice';
 
-type Props = { tournamentId: string; court: Court; onClose: () => void };
-
-/** Shows a court's pass, which it makes if there is none. */
-export function PassSheet({ tournamentId, court, onClose }: Props) {
+/** Shows the pass of `target`, which it makes if there is none. */
+export function PassSheet({ target, onClose }: { target: PassTarget; onClose: () => void }) {
   const { t } = useWords();
   const { passes, serverUrl } = useStores();
-  const [pass, setPass] = useState<AppResult<CourtPass>>();
+  const { tournament } = useScope();
+  const { id } = tournament;
+  const [pass, setPass] = useState<AppResult<Pass>>();
 
-  useEffect(
-    () => void passes.createPass(tournamentId, court.number).then(setPass),
-    [passes, tournamentId, court.number],
+  const loadPass = useCallback(
+    () => void passes.createPass(id, target).then(setPass),
+    [passes, id, target],
   );
+  useFocusEffect(loadPass);
 
-  async function revoke() {
-    const agreed = await confirm({
+  async function revokePass() {
+    const isConfirmed = await confirm({
       title: t('pass.revokeTitle'),
       message: t('pass.revokeMessage'),
       confirmLabel: t('pass.revoke'),
       destructive: true,
     });
-    if (agreed && (await attempt(t, passes.revokePass(tournamentId, court.number)))) onClose();
+    if (isConfirmed && (await attempt(t, passes.revokePass(id, target)))) onClose();
   }
 
   return (
-    <Sheet open onClose={onClose} title={getCourtLabel(t, court)} subtitle={t('pass.single')}>
+    <Sheet
+      open
+      onClose={onClose}
+      title={getTargetName(t, tournament, target)}
+      subtitle={dotted(t(`pass.kind.${target.kind}`), getTargetDivisionName(tournament, target))}
+    >
       {!pass && <Loading />}
-      {pass && !pass.ok && <Notice kind="error" message={getFailureText(t, pass.error)} />}
+      {pass && !pass.ok && (
+        <PassFailureNotice error={pass.error} tournamentId={id} onRetry={loadPass} />
+      )}
       {pass?.ok && (
         <>
           <SharedLink link={passLink(serverUrl, pass.value.secret)} />
-          <Notice icon="lock-closed" message={t('pass.keepPrivate')} />
-          <Button variant="danger" label={t('pass.revoke')} onPress={revoke} />
+          <Notice icon="lock-closed" message={t('pass.private')} />
+          <Button variant="danger" label={t('pass.revoke')} onPress={revokePass} />
         </>
       )}
     </Sheet>

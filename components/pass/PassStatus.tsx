@@ -1,13 +1,20 @@
 import { SyncStatusRow } from '@/components/account/SyncStatusRow';
 import { Notice } from '@/components/ui';
+import type { Pass } from '@/core/schemas/pass';
 import { useWords } from '@/lib/i18n/useWords';
+import { getPassRole } from '@/store/owners';
+import { useEndedSecrets } from '@/store/passHooks';
 import { useSyncStatus } from '@/store/syncHooks';
 
-export function PassStatus({ onlyTrouble }: { onlyTrouble?: boolean }) {
+export function PassStatus({ pass, warningsOnly }: { pass: Pass; warningsOnly?: boolean }) {
   const { t } = useWords();
-  const status = useSyncStatus('pass');
+  const status = useSyncStatus(getPassRole(pass.tournamentId));
+  const hasEnded = useEndedSecrets().includes(pass.secret);
   if (!status) return null;
-  if (status.phase === 'paused') return <Notice kind="warning" message={t('sync.paused.pass')} />;
-  if (status.uncoveredEvents > 0) return <Notice kind="warning" message={t('pass.moved')} />;
-  return !onlyTrouble && <SyncStatusRow status={status} />;
+  if (hasEnded) return <Notice kind="warning" message={t('unsent.passEnded.message')} />;
+  if (status.uncoveredEvents > 0) {
+    const textKey = pass.kind === 'court' ? 'pass.moved' : 'pass.uncovered';
+    return <Notice kind="warning" message={t(textKey)} />;
+  }
+  return !warningsOnly && <SyncStatusRow status={status} />;
 }

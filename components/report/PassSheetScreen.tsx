@@ -1,51 +1,45 @@
-import { useEffect, useState } from 'react';
-import { Button, EmptyState, Loading, Screen } from '@/components/ui';
-import { ok } from '@/core/result';
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useState } from 'react';
+import { PassFailureNotice } from '@/components/pass/PassFailureNotice';
+import { EmptyState, Loading, Screen } from '@/components/ui';
+import type { Pass, PassKind } from '@/core/schemas/pass';
 import type { Tournament } from '@/core/schemas/tournament';
-import { passLink } from '@/lib/account/passLink';
-import { getFailureText } from '@/lib/i18n/failureWords';
+import { isInactiveTarget, listPassTargets } from '@/core/tournament/passTargets';
 import { useWords } from '@/lib/i18n/useWords';
-import { passSheet, type PrintedPass } from '@/lib/report/tournament/passSheet';
-import { type AppResult } from '@/lib/errors';
-import type { Stores } from '@/store/openStores';
+import { passSheet } from '@/lib/report/tournament/passSheet';
+import type { AppResult } from '@/lib/errors';
 import { useStores } from '@/store/StoresProvider';
 import { ReportScreen } from './ReportScreen';
 
-/** A court keeps the pass that it has, so printing again spoils no card. */
-async function everyPass({ passes, serverUrl }: Stores, { id, courts }: Tournament) {
-  const printed: PrintedPass[] = [];
-  for (const court of courts) {
-    const made = await passes.createPass(id, court.number);
-    if (!made.ok) return made;
-    const { secret, expiresAt } = made.value;
-    printed.push({ court, expiresAt, link: passLink(serverUrl, secret) });
-  }
-  return ok(printed);
-}
-
-export function PassSheetScreen({ tournament }: { tournament: Tournament }) {
+/** The printed passes of one `kind`, without closed courts and withdrawn teams. */
+export function PassSheetScreen({ tournament, kind }: { tournament: Tournament; kind: PassKind }) {
   const words = useWords();
   const { t } = words;
-  const stores = useStores();
-  const [passes, setPasses] = useState<AppResult<PrintedPass[]> | null>(null);
-  const title = t('report.passes');
+  const { passes, serverUrl } = useStores();
+  const [created, setCreated] = useState<AppResult<Pass[]>>();
+  const title = t('pass.title');
 
-  useEffect(() => {
-    if (!passes) void everyPass(stores, tournament).then(setPasses);
-  }, [passes, stores, tournament]);
+  const loadPasses = useCallback(() => {
+    const targets = listPassTargets(tournament).filter(
+      (target) => target.kind === kind && !isInactiveTarget(tournament, target),
+    );
+    void passes.createPasses(tournament.id, targets).then(setCreated);
+  }, [passes, tournament, kind]);
+  useFocusEffect(loadPasses);
 
-  if (passes?.ok) {
-    return <ReportScreen title={title} report={passSheet(words, tournament, passes.value)} />;
+  if (created?.ok) {
+    const report = passSheet(words, tournament, created.value, serverUrl);
+    return <ReportScreen title={title} report={report} />;
   }
   return (
     <Screen title={title}>
-      {passes ? (
-        <EmptyState
-          icon="qr-code-outline"
-          title={t('report.noPasses')}
-          message={getFailureText(t, passes.error)}
-        >
-          <Button variant="primary" label={t('common.retry')} onPress={() => setPasses(null)} />
+      {created ? (
+        <EmptyState icon="qr-code-outline" title={t('report.noPasses')}>
+          <PassFailureNotice
+            error={created.error}
+            tournamentId={tournament.id}
+            onRetry={loadPasses}
+          />
         </EmptyState>
       ) : (
         <Loading />

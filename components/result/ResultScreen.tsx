@@ -2,12 +2,14 @@ import { router } from 'expo-router';
 import { useDeferredValue, useState } from 'react';
 import { ConflictBanner } from '@/components/account/ConflictBanner';
 import { DroppedMatchCommands } from '@/components/account/DroppedMatchCommands';
+import { UploadBlockerNotice } from '@/components/account/UploadBlockerNotice';
 import { MatchHistory } from '@/components/match/MatchHistory';
 import { NamesSheet } from '@/components/match/sheets/NamesSheet';
 import { UndoButton } from '@/components/match/UndoButton';
 import { useDeleteMatch } from '@/components/match/useDeleteMatch';
 import { usePress } from '@/components/match/usePress';
 import { useResultLock } from '@/components/match/useResultLock';
+import { ResultDisputes } from '@/components/pass/ResultDisputes';
 import { PublishSheet } from '@/components/publish/PublishSheet';
 import { ScoreSheetLinks } from '@/components/scoreSheet/ScoreSheetLinks';
 import { Button, Card, goBack, IconButton, Row, Screen, SectionTitle } from '@/components/ui';
@@ -102,8 +104,10 @@ export function ResultScreen({ id, match }: { id: string; match: Match }) {
   return (
     <Screen title={t('result.title')} subtitle={subtitle} actions={actions} footer={footer}>
       <ConflictBanner id={id} log={log} />
+      <UploadBlockerNotice id={id} />
       <DroppedMatchCommands id={id} />
       <FinalScore match={match} sets={sets} />
+      <ResultDisputes matchId={id} />
       <UndoButton log={log} lockedReason={lockedReason} onPress={() => press({ type: 'undo' })} />
       {tournament && !byPass && (
         <Button

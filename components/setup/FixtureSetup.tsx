@@ -18,6 +18,7 @@ import {
   getTournamentViolationText,
 } from '@/lib/i18n/tournamentWords';
 import { useWords } from '@/lib/i18n/useWords';
+import { useCoveringPasses } from '@/store/passHooks';
 import { useSavedTeam } from '@/store/teamHooks';
 import { knownTeam } from './setupForm';
 import { SetupScreen } from './SetupScreen';
@@ -33,10 +34,11 @@ export function FixtureSetup({
   const { t } = useWords();
   const resolved = useResolvedTournament(tournamentId);
   const fixture = resolved?.view.fixtures.find(({ id }) => id === fixtureId);
+  const isCovered = useCoveringPasses(tournamentId, fixture?.matchId ?? '')?.length !== 0;
   if (!resolved || !fixture) return <NotFound />;
-  if (hasBegun(fixture)) return <Redirect href={`/match/${fixture.matchId}`} />;
+  if (isCovered && hasBegun(fixture)) return <Redirect href={`/match/${fixture.matchId}`} />;
 
-  const refusal = checkStart(fixture);
+  const refusal = isCovered ? checkStart(fixture) : ({ code: 'notCovered' } as const);
   if (!refusal) return <ReadyFixture tournament={resolved.tournament} fixture={fixture} />;
   return (
     <Screen title={t('setup.title')} subtitle={resolved.tournament.name}>

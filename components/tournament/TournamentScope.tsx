@@ -1,5 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { NotFound } from '@/components/ui';
+import type { PassTarget } from '@/core/schemas/pass';
+import { createPassCoverage } from '@/core/tournament/passCoverage';
 import type { FixtureView } from '@/core/tournament/view/types';
 import { useIsByPass } from '@/store/tournamentHooks';
 import { FixtureSheet } from './fixture/FixtureSheet';
@@ -8,13 +10,13 @@ import { useResolvedTournament } from './useResolvedTournament';
 
 type Props = {
   id: string;
-  /** The fixtures that Save and next goes through. By default: all for the organizer, none for a pass. */
-  canScore?: (fixture: FixtureView) => boolean;
+  /** For a pass's screen, where only the fixtures that it covers are scored. */
+  pass?: PassTarget;
   children: ReactNode;
 };
 
 /** Resolves a tournament once for a whole screen, and holds the sheet that its fixtures open. */
-export function TournamentScope({ id, canScore, children }: Props) {
+export function TournamentScope({ id, pass, children }: Props) {
   const resolved = useResolvedTournament(id);
   const byPass = useIsByPass(id);
   const [selectedDivisionId, setDivisionId] = useState<string | null>(null);
@@ -23,10 +25,14 @@ export function TournamentScope({ id, canScore, children }: Props) {
 
   const { divisions, fixtures } = resolved.view;
   const fixture = sheet && fixtures.find((other) => other.id === sheet.fixtureId);
+  const coverage = createPassCoverage(resolved.tournament, (matchId) =>
+    resolved.summaries.get(matchId),
+  );
   const scope = {
     ...resolved,
     byPass,
-    canScore: canScore ?? (() => !byPass),
+    pass: byPass ? pass : undefined,
+    canScore: ({ matchId }: FixtureView) => (pass ? coverage.coversMatch(pass, matchId) : !byPass),
     divisionId: divisions.find((division) => division.id === selectedDivisionId)?.id ?? null,
     setDivisionId,
     showOptions: (fixtureId: string, step: FixtureStep = 'options') =>

@@ -1,4 +1,5 @@
 import { createContext, use } from 'react';
+import type { PassTarget } from '@/core/schemas/pass';
 import type { FixtureView } from '@/core/tournament/view/types';
 import type { ResolvedTournament } from './useResolvedTournament';
 
@@ -8,6 +9,8 @@ export type FixtureStep = 'options' | 'result' | 'postpone' | 'edit';
 interface Scope extends ResolvedTournament {
   /** A volunteer's pass opened it, rather than the organizer's account. */
   byPass: boolean;
+  /** The pass whose screen this is. Undefined for the organizer, also on a pass's screen. */
+  pass: PassTarget | undefined;
   canScore: (fixture: FixtureView) => boolean;
   /** The division that lists, tables and brackets show. Null: all. */
   divisionId: string | null;

@@ -37,17 +37,5 @@ export const sessionSchema = z.object({
   account: accountSchema,
 });
 
-/** `GET /pass`: what the calling pass covers. */
-export const passScopeSchema = z.object({
-  tournamentId: idSchema,
-  court: z.int().min(1),
-  expiresAt: instantSchema,
-});
-
-/** A pass as its organizer sees it. The secret is the volunteer's bearer token. */
-export const courtPassSchema = passScopeSchema.extend({ secret: z.string() });
-
 export type Account = z.infer<typeof accountSchema>;
 export type Session = z.infer<typeof sessionSchema>;
-export type PassScope = z.infer<typeof passScopeSchema>;
-export type CourtPass = z.infer<typeof courtPassSchema>;

@@ -7,6 +7,7 @@ import { syncedRecordFields } from './syncedRecord';
 import { teamBadgeSchema } from './team';
 
 export const MAX_REMARKS_LENGTH = 2000;
+export const MAX_DISPUTE_LENGTH = 500;
 
 /** What is known of a match besides its log. */
 export const matchRecordSchema = z.object({
@@ -21,6 +22,10 @@ export const matchRecordSchema = z.object({
   scheduledAt: instantSchema.nullable(),
   /** Removed when the match starts. */
   draft: matchDraftSchema.optional(),
+  /** By team id, why that team's captain disputes the result. Never public. */
+  disputes: z.record(idSchema, textSchema(MAX_DISPUTE_LENGTH).min(1)).optional(),
+  /** It was begun by pass, and became the scorer's own when its fixture left the schedule. */
+  wasUnscheduled: z.boolean().optional(),
 });
 
 export const endingSchema = z.enum([

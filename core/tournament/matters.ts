@@ -6,17 +6,29 @@ import type { FixtureView } from './view/types';
 
 /** Fixtures that the organizer has to act on, all for the same reason. */
 export interface Matter {
-  kind: 'disputed' | 'clashes' | 'overflow' | 'postponed' | 'overdue';
+  kind: 'disputed' | 'disputedByTeam' | 'clashes' | 'overflow' | 'postponed' | 'overdue';
   fixtures: FixtureView[];
 }
 
-/** The most urgent first. `clashes` is the result of `findClashes`. */
+interface MatterSources {
+  /** The result of `findClashes`. */
+  clashes: ReadonlyMap<string, Clash[]>;
+  /** The ids of the matches whose result a captain disputes. */
+  disputedMatchIds?: ReadonlySet<string>;
+  now: string;
+}
+
+/** The most urgent first. */
 export function listMatters(
   fixtures: FixtureView[],
-  { clashes, now }: { clashes: ReadonlyMap<string, Clash[]>; now: string },
+  { clashes, disputedMatchIds, now }: MatterSources,
 ): Matter[] {
   const matters: Matter[] = [
     { kind: 'disputed', fixtures: fixtures.filter((fixture) => isDisputed(fixture)) },
+    {
+      kind: 'disputedByTeam',
+      fixtures: fixtures.filter(({ matchId }) => disputedMatchIds?.has(matchId)),
+    },
     { kind: 'clashes', fixtures: fixtures.filter(({ id }) => clashes.has(id)) },
     { kind: 'overflow', fixtures: listOverflow(fixtures) },
     {

@@ -40,6 +40,8 @@ export type TournamentViolation =
         | 'sidesUnknown'
         | 'notPlayed'
         | 'hasResult'
+        | 'notCovered'
+        | 'reportedElsewhere'
         | 'outsiders'
         | 'roundUnfinished'
         | 'firstRound'

@@ -1,12 +1,8 @@
 import axios, { type AxiosResponse } from 'axios';
 import * as z from 'zod';
-import {
-  courtPassSchema,
-  passScopeSchema,
-  providerSchema,
-  sessionSchema,
-} from '@/core/schemas/account';
+import { providerSchema, sessionSchema } from '@/core/schemas/account';
 import { FAILURE_STATUS, failureSchema } from '@/core/schemas/failure';
+import { getTargetKey, passSchema, passScopeSchema, type PassTarget } from '@/core/schemas/pass';
 import { PROTOCOL_HEADER, PROTOCOL_VERSION } from '@/core/schemas/protocol';
 import {
   matchDownloadSchema,
@@ -44,6 +40,8 @@ const COLLECTION_PATHS = {
 
 const pathOf = (entity: Entity, id: string) => `/${COLLECTION_PATHS[entity]}/${id}`;
 const passesOf = (tournamentId: string) => `${pathOf('tournament', tournamentId)}/passes`;
+const getPassPath = (tournamentId: string, target: PassTarget) =>
+  `${passesOf(tournamentId)}/${getTargetKey(target)}`;
 
 const anyEntrySchema = z.object({ record: z.object({ id: z.string() }), version: z.int() });
 const replyWithEntrySchema = z.union([anyEntrySchema, z.object({ current: anyEntrySchema })]);
@@ -116,9 +114,9 @@ export function createHttpApi(address: string, WebSocket?: unknown): SyncApi {
         ),
       unpublish: (entity, id) =>
         reply(http.delete(`${pathOf(entity, id)}/publish`), publicationSchema),
-      passes: (id) => reply(http.get(passesOf(id)), z.array(courtPassSchema)),
-      makePass: (id, court) => reply(http.put(`${passesOf(id)}/${court}`), courtPassSchema),
-      revokePass: (id, court) => emptyReply(http.delete(`${passesOf(id)}/${court}`)),
+      passes: (id) => reply(http.get(passesOf(id)), z.array(passSchema)),
+      makePass: (id, target) => reply(http.put(getPassPath(id, target)), passSchema),
+      revokePass: (id, target) => emptyReply(http.delete(getPassPath(id, target))),
       passScope: () => reply(http.get('/pass'), passScopeSchema),
       signOut: () => emptyReply(http.post('/auth/signout')),
       deleteAccount: () => emptyReply(http.delete('/account')),

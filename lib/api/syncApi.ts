@@ -1,5 +1,6 @@
-import type { CourtPass, PassScope, Session } from '@/core/schemas/account';
+import type { Session } from '@/core/schemas/account';
 import type { MatchEvent } from '@/core/schemas/event';
+import type { Pass, PassScope, PassTarget } from '@/core/schemas/pass';
 import type {
   Changes,
   Entity,
@@ -38,7 +39,7 @@ export interface SyncSocket {
   close(): void;
 }
 
-/** The calls made with a session's token or a court pass's secret. */
+/** The calls made with a session's token or a pass's secret. */
 export interface CallerApi {
   put(
     entity: Entity,
@@ -58,9 +59,9 @@ export interface CallerApi {
     baseVersion?: number,
   ): Promise<Publication>;
   unpublish(entity: Publishable, id: string): Promise<Publication>;
-  passes(tournamentId: string): Promise<CourtPass[]>;
-  makePass(tournamentId: string, court: number): Promise<CourtPass>;
-  revokePass(tournamentId: string, court: number): Promise<void>;
+  passes(tournamentId: string): Promise<Pass[]>;
+  makePass(tournamentId: string, target: PassTarget): Promise<Pass>;
+  revokePass(tournamentId: string, target: PassTarget): Promise<void>;
   passScope(): Promise<PassScope>;
   signOut(): Promise<void>;
   deleteAccount(): Promise<void>;

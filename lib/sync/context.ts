@@ -7,7 +7,7 @@ export interface SyncContext {
   repository: OwnerRepository;
   api: CallerApi;
   now: () => number;
-  /** Whether the caller may write this record. A pass covers only its own court's matches. */
+  /** Whether the caller may write this record. A pass covers only some matches. */
   covers: (ref: RecordRef) => boolean;
   /** Where unsent events go when their match is deleted elsewhere. */
   keeper: () => OwnerRepository;

@@ -1,14 +1,15 @@
 import { findMatchFixture } from '@/core/tournament/record';
-import {
-  importMatch,
-  copyAsOrdinary,
-  keptIdOf,
-  moveMatch,
-  readWholeMatch,
-} from '@/lib/storage/importing';
+import { importMatch, keptIdOf, moveMatch, readWholeMatch } from '@/lib/storage/importing';
 import type { OwnerRepository } from '@/lib/storage/repository';
 
 const MAX_COPIES_PER_MATCH = 32;
+
+async function copyAsUnscheduled(from: OwnerRepository, to: OwnerRepository, id: string) {
+  const match = await readWholeMatch(from, id);
+  if (!match) return;
+  const record = { ...match.record, tournamentId: null, fixtureId: null, wasUnscheduled: true };
+  await importMatch(to, { ...match, record });
+}
 
 /**
  * Hands the device's own repository the matches that a pass should no longer hold: those of a discarded
@@ -21,7 +22,7 @@ export async function rehomePassMatches(pass: OwnerRepository, home: OwnerReposi
       if (isOrganizer) {
         if (unsent.size > 0) await moveMatch(pass, home, id);
       } else if (pass.match.entries.get(id)?.open && !findMatchFixture(tournament.record, id)) {
-        await copyAsOrdinary(pass, home, id);
+        await copyAsUnscheduled(pass, home, id);
         await pass.drop({ entity: 'match', id });
       }
     }

@@ -7,7 +7,7 @@ import { queueOf } from './events';
 interface Backlog {
   /** Unsent events other than `matchStart`: four points offline are 4. */
   pendingEvents: number;
-  /** Those of them whose fixture is not on the pass's court. They wait for a pass that covers it. */
+  /** Those of them whose match no working pass covers. They wait for one that does. */
   uncoveredEvents: number;
   /** Unsent teams, tournaments, match records and deletions. */
   pendingRecords: number;

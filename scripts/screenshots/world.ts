@@ -3,7 +3,7 @@ import { formatInTimeZone } from 'date-fns-tz';
 import { mergeEvents } from '@/core/log/log';
 import { summarize } from '@/core/log/summary';
 import { PRESETS } from '@/core/match/presets';
-import { courtPassSchema } from '@/core/schemas/account';
+import { passSchema } from '@/core/schemas/pass';
 import type { MatchLog } from '@/core/schemas/event';
 import type { MatchFormat } from '@/core/schemas/format';
 import type { MatchRecord } from '@/core/schemas/match';
@@ -90,7 +90,7 @@ async function runCup(api: Api, names: Names) {
     slug,
     live: desk.match(LIVE_MATCH),
     next: desk.match(LIVE_MATCH + 1),
-    secret: courtPassSchema.parse(pass).secret,
+    secret: passSchema.parse(pass).secret,
   };
 }
 

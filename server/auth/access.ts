@@ -1,7 +1,9 @@
 import { and, eq, ne, sql } from 'drizzle-orm';
 import type { MatchRecord } from '@/core/schemas/match';
-import type { MatchEntry, Publication, TournamentEntry } from '@/core/schemas/sync';
-import type { TournamentView } from '@/core/tournament/view/types';
+import type { PassTarget } from '@/core/schemas/pass';
+import type { MatchEntry, TournamentEntry } from '@/core/schemas/sync';
+import type { PassCoverage } from '@/core/tournament/passCoverage';
+import type { Context } from '../context';
 import type { Queries } from '../db/database';
 import type { Notice } from '../db/feed';
 import { KEY_PLACEHOLDERS, memoizeStatement, type RecordKey } from '../db/queryHelpers';
@@ -9,24 +11,25 @@ import { fixtures } from '../db/schema';
 import { fixturesOf } from '../db/tournaments';
 import { Failure } from '../failure';
 import type { AccountCaller, Caller, PassCaller } from './callers';
+import { NO_LINK, redactMatch } from './passFields';
 
 // What a caller may read and write, over HTTP and on a socket. Every key holds the caller's
 // account, so an account may do anything with what it can name. The rules here are for passes.
 
-const beyondCourt = () =>
-  new Failure('forbidden', "A court pass covers only its own court's matches.");
+const createNotCoveredFailure = () =>
+  new Failure('forbidden', 'A pass only reads and scores the matches that it covers.');
 
 export function asAccount(caller: Caller): AccountCaller {
-  if (caller.kind === 'pass') throw beyondCourt();
+  if (caller.kind === 'pass') throw createNotCoveredFailure();
   return caller;
 }
 
 export function asPass(caller: Caller): PassCaller {
-  if (caller.kind !== 'pass') throw new Failure('forbidden', 'The token is not a court pass.');
+  if (caller.kind !== 'pass') throw new Failure('forbidden', 'The token is not a pass.');
   return caller;
 }
 
-export const tournamentKeyOf = (pass: PassCaller): RecordKey => ({
+const getTournamentKey = (pass: PassCaller): RecordKey => ({
   ownerId: pass.ownerId,
   id: pass.tournamentId,
 });
@@ -37,6 +40,10 @@ export const ownKey = (caller: Caller, id: string): RecordKey => ({
   id,
 });
 
+/** The tournament of `pass`, no older than the start of its call. */
+export const readPassSnapshot = ({ tournamentSnapshots }: Context, pass: PassCaller) =>
+  tournamentSnapshots.read(getTournamentKey(pass), pass.latestChange);
+
 const selectCourts = memoizeStatement((db) =>
   db
     .select({ court: fixtures.court })
@@ -45,13 +52,27 @@ const selectCourts = memoizeStatement((db) =>
     .prepare('select_courts'),
 );
 
-/** The key of a match to read or score. For a pass, its fixture must be on that court right now. */
-export async function matchKey(db: Queries, caller: Caller, id: string): Promise<RecordKey> {
-  if (caller.kind === 'pass') {
-    const courts = await selectCourts(db).execute({ ...tournamentKeyOf(caller), matchId: id });
-    if (!courts.some(({ court }) => court === caller.court)) throw beyondCourt();
+async function coversMatch(context: Context, pass: PassCaller, matchId: string) {
+  const { target } = pass;
+  if (target.kind !== 'court') {
+    return (await readPassSnapshot(context, pass)).coverage.coversMatch(target, matchId);
+  }
+  // Nearly every point comes by a court pass, for which one row gives the answer.
+  const courts = await selectCourts(context.db).execute({ ...getTournamentKey(pass), matchId });
+  return courts.some(({ court }) => court === target.court);
+}
+
+/** The key of a match to read or score. A pass must cover it right now. */
+export async function matchKey(context: Context, caller: Caller, id: string): Promise<RecordKey> {
+  if (caller.kind === 'pass' && !(await coversMatch(context, caller, id))) {
+    throw createNotCoveredFailure();
   }
   return { ownerId: caller.ownerId, id };
+}
+
+export async function readCoveredMatchIds(context: Context, pass: PassCaller) {
+  const { coverage } = await readPassSnapshot(context, pass);
+  return new Set(coverage.listFixtures(pass.target).map(({ matchId }) => matchId));
 }
 
 /** A pass cannot take a match out of its tournament, nor name the fixture of another match. */
@@ -61,46 +82,53 @@ export async function checkMatchRecord(
   { id, tournamentId, fixtureId }: MatchRecord,
 ) {
   if (caller.kind === 'account') return;
-  if (tournamentId !== caller.tournamentId || !fixtureId) throw beyondCourt();
+  if (tournamentId !== caller.tournamentId || !fixtureId) throw createNotCoveredFailure();
   const isOfOtherMatch = and(
-    fixturesOf(tournamentKeyOf(caller)),
+    fixturesOf(getTournamentKey(caller)),
     eq(fixtures.id, fixtureId),
     ne(fixtures.matchId, id),
   );
-  if (await db.$count(fixtures, isOfOtherMatch)) throw beyondCourt();
+  if (await db.$count(fixtures, isOfOtherMatch)) throw createNotCoveredFailure();
+}
+
+/**
+ * `sent` with the disputes of `stored` that `caller` may not change. A team pass sets or removes its
+ * team's, a desk pass removes any, and a court pass changes none.
+ */
+export function keepProtectedDisputes(
+  caller: Caller,
+  stored: MatchRecord | undefined,
+  sent: MatchRecord,
+): MatchRecord {
+  if (caller.kind === 'account' || !(stored?.disputes || sent.disputes)) return sent;
+  const { target } = caller;
+  const entries = Object.keys({ ...stored?.disputes, ...sent.disputes }).flatMap((teamId) => {
+    const sentReason = sent.disputes?.[teamId];
+    const isAllowed =
+      target.kind === 'team' ? teamId === target.teamId : target.kind === 'desk' && !sentReason;
+    const reason = isAllowed ? sentReason : stored?.disputes?.[teamId];
+    return reason ? [[teamId, reason] as const] : [];
+  });
+  return { ...sent, disputes: Object.fromEntries(entries) };
 }
 
 /** Whether a write to the caller's account may have changed what the caller reads. */
 export function concerns(caller: Caller, notice: Notice) {
   if (caller.kind === 'account') return true;
   if (notice.kind === 'match') return notice.tournamentId === caller.tournamentId;
-  return notice.kind !== 'tournament' || notice.id === caller.tournamentId;
+  if (notice.kind === 'tournament') return notice.id === caller.tournamentId;
+  return notice.kind !== 'ruleSet';
 }
-
-const NO_LINK: Publication = { published: false, slug: null, showNames: false };
 
 /** A link that is switched off stays the owner's secret. */
-export const entryFor = <T extends MatchEntry | TournamentEntry>(caller: Caller, entry: T): T =>
-  caller.kind === 'account' || entry.publication.published
-    ? entry
-    : { ...entry, publication: NO_LINK };
+export const entryFor = <T extends MatchEntry | TournamentEntry>(
+  { kind }: Pick<Caller, 'kind'>,
+  entry: T,
+): T =>
+  kind === 'account' || entry.publication.published ? entry : { ...entry, publication: NO_LINK };
 
-/** Of another court's match, a pass gets the summary. Version 0 keeps the blanks from being saved. */
-export function matchForPass(
-  pass: PassCaller,
-  match: MatchEntry,
-  court: number | null,
-): MatchEntry {
-  if (court === pass.court) return entryFor(pass, match);
-  const record = { ...match.record, referee: '', remarks: '', details: undefined };
-  return { record, version: 0, publication: NO_LINK, summary: match.summary };
-}
-
-/** The teams whose rosters a pass may read: those due on its court. */
-export const teamIdsForPass = (pass: PassCaller, view: TournamentView) => [
-  ...new Set(
-    view.fixtures
-      .filter(({ court }) => court === pass.court)
-      .flatMap(({ sides }) => sides.flatMap((side) => (side.kind === 'team' ? side.team.id : []))),
-  ),
-];
+/** A pass reads the whole of a match that it covers, and the result of any other. */
+export const matchForPass = (target: PassTarget, coverage: PassCoverage, match: MatchEntry) =>
+  coverage.coversMatch(target, match.record.id)
+    ? entryFor({ kind: 'pass' }, match)
+    : redactMatch(match);

@@ -1,4 +1,4 @@
-import type { PassScope } from '@/core/schemas/account';
+import type { PassTarget } from '@/core/schemas/pass';
 import type { Context } from '../context';
 import { Failure } from '../failure';
 import { preparePassLookup } from './passes';
@@ -17,9 +17,12 @@ export interface AccountCaller extends OnAccount {
   tokenHash: string;
 }
 
-export interface PassCaller extends OnAccount, PassScope {
+export interface PassCaller extends OnAccount {
   kind: 'pass';
   passId: string;
+  tournamentId: string;
+  target: PassTarget;
+  expiresAt: string;
 }
 
 export type Caller = AccountCaller | PassCaller;

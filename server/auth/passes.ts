@@ -1,7 +1,14 @@
 import { createHmac } from 'node:crypto';
 import { millisecondsInDay } from 'date-fns/constants';
 import { and, eq, gt, sql } from 'drizzle-orm';
-import type { CourtPass } from '@/core/schemas/account';
+import {
+  getTargetKey,
+  isSameTarget,
+  targetKeySchema,
+  type Pass,
+  type PassTarget,
+} from '@/core/schemas/pass';
+import { listPassTargets } from '@/core/tournament/passTargets';
 import type { Context } from '../context';
 import type { Queries } from '../db/database';
 import { hasKey, type RecordKey } from '../db/queryHelpers';
@@ -32,12 +39,12 @@ const computeExpiry = (endsAt: string) =>
   new Date(Math.min(Date.parse(endsAt) + MARGIN, MAX_EXPIRY_MS)).toISOString();
 
 export function preparePassLookup(context: Context) {
-  const { ownerId, tournamentId, court } = passes;
+  const { ownerId, tournamentId } = passes;
   const statement = context.db
     .select({
       ownerId,
       tournamentId,
-      court,
+      targetKey: passes.target,
       endsAt: tournaments.endsAt,
       latestChange: accounts.change,
       epoch: accounts.epoch,
@@ -56,50 +63,55 @@ export function preparePassLookup(context: Context) {
     if (hashOf(secret) !== hashOf(secretOf(context, id))) return undefined;
     const [found] = await statement.execute({ id, ended: instantIn(context, -MARGIN) });
     if (!found) return undefined;
-    const { endsAt, ...pass } = found;
-    return { kind: 'pass', passId: id, ...pass, expiresAt: computeExpiry(endsAt) };
+    const { endsAt, targetKey, ...pass } = found;
+    const target = targetKeySchema.parse(targetKey);
+    return { kind: 'pass', passId: id, ...pass, target, expiresAt: computeExpiry(endsAt) };
   };
 }
 
-async function termsOf(db: Queries, key: RecordKey) {
+async function readPassTerms(db: Queries, key: RecordKey) {
   const [tournament] = await db.select().from(tournaments).where(hasKey(tournaments, key));
   if (!tournament) throw await whyMissing(db, 'tournament', key);
-  return { courts: tournament.setup.courts, expiresAt: computeExpiry(tournament.endsAt) };
+  return {
+    targets: listPassTargets(tournament.setup),
+    expiresAt: computeExpiry(tournament.endsAt),
+  };
 }
 
+/** The passes that work: the courts' by number, then the desk's, then the teams'. */
 export async function listPasses(
   context: Context,
   key: RecordKey,
   db: Queries = context.db,
-): Promise<CourtPass[]> {
-  const { expiresAt } = await termsOf(db, key);
+): Promise<Pass[]> {
+  const { targets, expiresAt } = await readPassTerms(db, key);
   if (expiresAt <= instantIn(context, 0)) return [];
-  const rows = await db.select().from(passes).where(passesOf(key)).orderBy(passes.court);
-  return rows.map(({ id, tournamentId, court }) => ({
-    tournamentId,
-    court,
-    expiresAt,
-    secret: secretOf(context, id),
-  }));
+  const rows = await db.select().from(passes).where(passesOf(key));
+  const idByTargetKey = new Map(rows.map(({ target, id }) => [target, id]));
+  return targets.flatMap((target) => {
+    const id = idByTargetKey.get(getTargetKey(target));
+    return id ? { ...target, tournamentId: key.id, expiresAt, secret: secretOf(context, id) } : [];
+  });
 }
 
-/** The court's pass, made if it has none. */
-export const issuePass = (context: Context, key: RecordKey, court: number) =>
+/** The pass of `target`, made if it has none. */
+export const issuePass = (context: Context, key: RecordKey, target: PassTarget) =>
   write(context, { kind: 'access', ownerId: key.ownerId }, async (tx) => {
-    const { courts } = await termsOf(tx, key);
-    if (!courts.some(({ number }) => number === court)) {
-      throw new Failure('notFound', 'The tournament has no such court.');
+    const { targets } = await readPassTerms(tx, key);
+    if (!targets.some((other) => isSameTarget(other, target))) {
+      throw new Failure('notFound', `The tournament has no such ${target.kind}.`);
     }
+    const row = { ownerId: key.ownerId, tournamentId: key.id, target: getTargetKey(target) };
     await tx
       .insert(passes)
-      .values({ ownerId: key.ownerId, tournamentId: key.id, court, id: randomSecret(12) })
+      .values({ ...row, id: randomSecret(12) })
       .onConflictDoNothing();
-    const pass = (await listPasses(context, key, tx)).find((issued) => issued.court === court);
+    const pass = (await listPasses(context, key, tx)).find((other) => isSameTarget(other, target));
     if (!pass) throw new Failure('forbidden', 'The tournament is over, so a pass would not work.');
     return pass;
   });
 
-export const revokePass = (context: Context, key: RecordKey, court: number) =>
+export const revokePass = (context: Context, key: RecordKey, target: PassTarget) =>
   write(context, { kind: 'access', ownerId: key.ownerId }, (tx) =>
-    tx.delete(passes).where(and(passesOf(key), eq(passes.court, court))),
+    tx.delete(passes).where(and(passesOf(key), eq(passes.target, getTargetKey(target)))),
   );

@@ -13,7 +13,14 @@ const id = z.string();
 
 /** `access`: a session or a pass was revoked. `account`: the account is gone, with all it owned. */
 const noticeSchema = z.union([
-  z.object({ kind: z.literal('match'), ownerId: id, id, tournamentId: id.nullable() }),
+  z.object({
+    kind: z.literal('match'),
+    ownerId: id,
+    id,
+    tournamentId: id.nullable(),
+    /** By `isPlayOnlyChange`: a point, a timeout or the like, which affects no other match. */
+    isPlayOnly: z.boolean().optional(),
+  }),
   z.object({ kind: z.literal('tournament'), ownerId: id, id }),
   z.object({ kind: z.literal('team'), ownerId: id, id }),
   z.object({ kind: z.literal('ruleSet'), ownerId: id, id }),

@@ -1,6 +1,7 @@
 import { LRUCache } from 'lru-cache';
 import pLimit from 'p-limit';
 import { mergeEvents } from '@/core/log/log';
+import { isPlayOnlyChange } from '@/core/log/playOnlyChange';
 import { summarize } from '@/core/log/summary';
 import type { MatchEvent, MatchLog } from '@/core/schemas/event';
 import type { MatchEntry } from '@/core/schemas/sync';
@@ -109,7 +110,12 @@ export function createMatchLogs({ db, feed }: Storage) {
     await checkLogQuota(db, before.ownerId, before.size, size);
     const derived = { summary: summarize(log), storedAt: new Date().toISOString() };
     const key = { ownerId: before.ownerId, id: before.record.id };
-    const notice = { kind: 'match', ...key, tournamentId: before.record.tournamentId } as const;
+    const notice = {
+      kind: 'match',
+      ...key,
+      tournamentId: before.record.tournamentId,
+      isPlayOnly: isPlayOnlyChange(before.summary, derived.summary),
+    } as const;
     return feed.announce(
       notice,
       async (payload) => {

@@ -1,9 +1,11 @@
 import { dequal } from 'dequal';
 import { and, eq, inArray, notInArray, sql, type SQL } from 'drizzle-orm';
+import { getTargetKey } from '@/core/schemas/pass';
 import type { TournamentEntry } from '@/core/schemas/sync';
 import type { Tournament } from '@/core/schemas/tournament';
 import { getTournamentEnd } from '@/core/tournament/timetable/windows';
 import { groupBy } from '@/core/tournament/lists';
+import { listPassTargets } from '@/core/tournament/passTargets';
 import { listStages, mapStages } from '@/core/tournament/record';
 import { insertAll } from './bulk';
 import type { Queries } from './database';
@@ -105,11 +107,11 @@ export async function saveTournament(tx: Queries, tournament: Tournament, revisi
     .values(row)
     .onConflictDoUpdate({ target: [tournaments.ownerId, tournaments.id], set: row });
 
-  // A removed court's pass could no longer be seen or revoked.
-  const courtNumbers = setup.courts.map((court) => court.number);
+  // The pass of a removed court or team could no longer be seen or revoked.
+  const targetKeys = listPassTargets(tournament).map(getTargetKey);
   await tx
     .delete(passes)
-    .where(and(passesOf({ ownerId, id }), notInArray(passes.court, courtNumbers)));
+    .where(and(passesOf({ ownerId, id }), notInArray(passes.target, targetKeys)));
 
   await saveFixtures(tx, ownerId, tournament);
 

@@ -3,7 +3,6 @@ import * as z from 'zod';
 import { cursorSchema, pushRequestSchema } from '@/core/schemas/sync';
 import type { Caller } from '../auth/callers';
 import type { Context } from '../context';
-import type { Queries } from '../db/database';
 import { bodyReader } from '../http/body';
 import { getProtocol } from '../http/protocol';
 import { callerHandlers, idIn, numeral } from '../http/requests';
@@ -30,16 +29,15 @@ function cursorIn(request: Request, { latestChange }: Caller) {
   return since > latestChange ? 0 : since;
 }
 
-async function readChangesPage(db: Queries, caller: Caller, since: number) {
+async function readChangesPage(context: Context, caller: Caller, since: number) {
   if (since === caller.latestChange) return noChanges(since);
   return caller.kind === 'pass'
-    ? passChanges(db, caller, since)
-    : accountChanges(db, caller, since);
+    ? passChanges(context, caller, since)
+    : accountChanges(context.db, caller, since);
 }
 
 export function syncRoutes(context: Context) {
   const withCaller = callerHandlers(context);
-  const { db } = context;
 
   return Router()
     .post(
@@ -53,7 +51,7 @@ export function syncRoutes(context: Context) {
     .get(
       '/sync/changes',
       withCaller(async (caller, request) => {
-        const page = await readChangesPage(db, caller, cursorIn(request, caller));
+        const page = await readChangesPage(context, caller, cursorIn(request, caller));
         const changes = { ...page, epoch: caller.epoch };
         if (getProtocol(request) > 1) return changes;
         return toProtocol1Changes(changes, parseInput(verifySchema, request.query).verify);

@@ -5,7 +5,7 @@ import * as z from 'zod';
 import { idSchema } from '@/core/schemas/common';
 import { FAILURE_STATUS } from '@/core/schemas/failure';
 import { appMessageSchema, type ServerMessage } from '@/core/schemas/sync';
-import { concerns } from '../auth/access';
+import { asPass, concerns, readCoveredMatchIds } from '../auth/access';
 import type { Caller } from '../auth/callers';
 import type { Context } from '../context';
 import type { Change } from '../db/feed';
@@ -35,6 +35,8 @@ export function serveDevice(
   let eventInHand: string | null = null;
   let answering = true;
   let nudges: 'none' | 'sent' | 'due' = 'none';
+  /** For a pass. It is read at the first point after any other change. */
+  let coveredMatchIds: Promise<Set<string>> | undefined;
 
   function send(message: ServerMessage) {
     if (socket.bufferedAmount > MAX_UNSENT_BYTES) socket.terminate();
@@ -74,6 +76,7 @@ export function serveDevice(
     const message = parseInput(appMessageSchema, json);
     if (message.type === 'hello') {
       protocol = message.protocol;
+      coveredMatchIds = undefined;
       await admit(message.token);
       answering = true;
       return send({ type: 'ready' });
@@ -97,14 +100,29 @@ export function serveDevice(
     nudges = 'none';
   }
 
+  async function nudgeIfCovered(token: string, matchId: string) {
+    coveredMatchIds ??= identify(token).then((pass) => readCoveredMatchIds(context, asPass(pass)));
+    try {
+      if (!(await coveredMatchIds).has(matchId)) return;
+    } catch {
+      // The pull that follows reports the error.
+      coveredMatchIds = undefined;
+    }
+    await nudge();
+  }
+
   function hear(change: Change) {
     if (!greeted) return;
     const { token, caller } = greeted;
+    const isPlayOnly = change.kind === 'match' && change.isPlayOnly;
+    if (!isPlayOnly) coveredMatchIds = undefined;
     if (change.kind === 'reload') return void attend(() => admit(token).then(() => void nudge()));
     if (change.kind === 'access' || change.kind === 'account')
       return void attend(() => admit(token));
     const isOwn = change.appended?.events.every(({ id }) => id === eventInHand);
-    if (!isOwn && concerns(caller, change)) void nudge();
+    if (isOwn || !concerns(caller, change)) return;
+    if (isPlayOnly && caller.kind === 'pass') void nudgeIfCovered(token, change.id);
+    else void nudge();
   }
 
   socket.on('close', following.stop);

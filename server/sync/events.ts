@@ -15,11 +15,12 @@ import { enforceClosure } from './closure';
 import { measureEvents } from '../memoryBudget';
 
 async function appendEvents(
-  { db, matchLogs }: Context,
+  context: Context,
   caller: Caller,
   push: PushRequest,
 ): Promise<PushReply> {
-  const key = await matchKey(db, caller, push.matchId);
+  const { db, matchLogs } = context;
+  const key = await matchKey(context, caller, push.matchId);
   const events = mergeEvents([], push.events);
 
   function buildReply({ log, change }: StoredMatch) {
@@ -54,12 +55,13 @@ export async function storeEvents(context: Context, caller: Caller, push: PushRe
 }
 
 export async function downloadMatch(
-  { db, matchLogs }: Context,
+  context: Context,
   caller: Caller,
   id: string,
   since: number,
 ): Promise<MatchDownload> {
-  const key = await matchKey(db, caller, id);
+  const { db, matchLogs } = context;
+  const key = await matchKey(context, caller, id);
   const [match] = await db.select().from(matches).where(hasKey(matches, key));
   if (!match) throw await whyMissing(db, 'match', key);
   const events = await matchLogs.limitMemory(key, 0, () =>

@@ -4,8 +4,15 @@ import type { MatchRecord } from '@/core/schemas/match';
 import type { RuleSet } from '@/core/schemas/ruleSet';
 import type { Team } from '@/core/schemas/team';
 import type { Tournament } from '@/core/schemas/tournament';
-import { checkMatchRecord, entryFor, matchKey, ownKey } from '../auth/access';
+import {
+  checkMatchRecord,
+  entryFor,
+  keepProtectedDisputes,
+  matchKey,
+  ownKey,
+} from '../auth/access';
 import type { Caller } from '../auth/callers';
+import type { Context } from '../context';
 import type { Queries } from '../db/database';
 import type { RecordNotice } from '../db/feed';
 import { inTournament, matchNotice, readMatchEntry, readMatches, saveMatch } from '../db/matches';
@@ -43,6 +50,8 @@ interface RecordStore<T> {
   check?(tx: Queries, current: Entry<T>): Promise<void>;
   /** Completes a record sent under protocol 1 from the stored one. */
   complete?(stored: T, sent: T): T;
+  /** Restores in `sent` the fields that the caller may not change. */
+  protect?(stored: T | undefined, sent: T): T;
 }
 
 /**
@@ -53,11 +62,12 @@ const putRecord = <T extends object>(
   storage: Storage,
   notice: RecordNotice,
   { record: sent, baseVersion, protocol }: Put<T>,
-  { read, save, check, complete = keepOmittedFields }: RecordStore<T>,
+  { read, save, check, protect, complete = keepOmittedFields }: RecordStore<T>,
 ) =>
   write(storage, notice, async (tx, change) => {
     const current = await read(tx);
-    const record = current && protocol === 1 ? complete(current.record, sent) : sent;
+    const completed = current && protocol === 1 ? complete(current.record, sent) : sent;
+    const record = protect?.(current?.record, completed) ?? completed;
     // A repeat of a PUT whose reply was lost.
     if (dequal(current?.record, record)) return { ...current, change };
     if (!current) {
@@ -117,15 +127,16 @@ export function putTournament(storage: Storage, caller: Caller, put: Put<Tournam
   });
 }
 
-export async function putMatch(storage: Storage, caller: Caller, put: Put<MatchRecord>) {
+export async function putMatch(context: Context, caller: Caller, put: Put<MatchRecord>) {
   const { id, tournamentId } = put.record;
-  await checkMatchRecord(storage.db, caller, put.record);
-  const key = await matchKey(storage.db, caller, id);
-  return putRecord(storage, await matchNotice(storage.db, key, tournamentId), put, {
+  await checkMatchRecord(context.db, caller, put.record);
+  const key = await matchKey(context, caller, id);
+  return putRecord(context, await matchNotice(context.db, key, tournamentId), put, {
     async read(tx) {
       const entry = await readMatchEntry(tx, key);
       return entry && entryFor(caller, put.protocol === 1 ? toProtocol1Match(entry) : entry);
     },
     save: saveMatch,
+    protect: (stored, sent) => keepProtectedDisputes(caller, stored, sent),
   });
 }

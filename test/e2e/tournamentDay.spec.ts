@@ -23,7 +23,7 @@ async function prepare(page, account, teamCount) {
   const organizer = new Organizer(page);
   await signIn(page, account.login);
   await button(page, /Harbour Open/).click();
-  await organizer.fromMenu('Court passes');
+  await organizer.fromMenu('Passes');
   return { organizer, slug };
 }
 
@@ -130,7 +130,7 @@ test('points scored under a revoked pass go up under the next one', async ({
   await expect(button(page, /^Court 1/)).toContainText('No pass yet');
   await board.play('AA');
   await button(volunteer, 'Back').click();
-  await expect(volunteer.getByRole('alert')).toContainText('Your points stay on this device');
+  await expect(volunteer.getByRole('alert')).toContainText('They stay on this device');
   expect(sent.join()).not.toContain(revoked.split('#')[1]);
 
   const latecomer = await anotherDevice();

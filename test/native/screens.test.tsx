@@ -69,7 +69,7 @@ it.each(['https://scores.example.org/app/pass#secret', 'rallybook://pass#secret'
     else Linking.getInitialURL.mockResolvedValueOnce(link);
     await launch(null);
     // This build has no server. Without the secret, the screen would ask for a code to scan.
-    expect(await screen.findByText('The court could not be opened')).toBeTruthy();
+    expect(await screen.findByText('The pass could not be opened')).toBeTruthy();
   },
 );
 

@@ -1,5 +1,5 @@
 import { expect } from 'vitest';
-import { accepted } from '@/test/support/api';
+import { accepted, apiAt } from '@/test/support/api';
 import { CALLS } from '@/test/support/calls';
 import { greetedSocket, openSyncSocket } from '@/test/support/syncSocket';
 import { pushEvents } from '@/test/support/uploads';
@@ -33,7 +33,7 @@ test('other devices and passes hear of it, on any server', async ({ server, club
       greetedSocket(url, club.pass.secret),
     ]),
   );
-  await accepted(pushEvents(club.api, [nextPoint(club.onCourt2)]));
+  await accepted(pushEvents(club.api, [nextPoint(club.onCourt1)]));
   for (const socket of listeners) expect(await socket.next()).toEqual({ type: 'changed' });
 });
 
@@ -44,6 +44,28 @@ test('nobody hears of a write that they cannot read', async ({ server, club }) =
     socket.send({ type: 'hello', token });
     expect(await socket.next()).toEqual({ type: 'ready' });
   }
+});
+
+test.for(['the same', 'another'])(
+  "a point does not tell another court's pass on %s server to pull",
+  async (serverName, { server, club }) => {
+    const { url } =
+      serverName === 'another' ? await startServer({ database: server.database }) : server;
+    const socket = await greetedSocket(url, club.pass.secret);
+    const ownerSocket = await greetedSocket(url, club.token);
+    await accepted(pushEvents(club.api, [nextPoint(club.onCourt2)]));
+    expect(await ownerSocket.next()).toEqual({ type: 'changed' });
+    // A pull waits for the same snapshot as the socket's check of the point.
+    await accepted(apiAt(url, club.pass.secret)('GET', '/sync/changes'));
+    socket.send({ type: 'hello', token: club.pass.secret });
+    expect(await socket.next()).toEqual({ type: 'ready' });
+  },
+);
+
+test("a result tells another court's pass to pull", async ({ server, club }) => {
+  const socket = await greetedSocket(server.url, club.pass.secret);
+  await accepted(pushEvents(club.api, club.onCourt2.table.winSets('AA').log));
+  expect(await socket.next()).toEqual({ type: 'changed' });
 });
 
 test('with no hello, or a wrong token, it is refused and closed', async ({ server, club }) => {
@@ -63,7 +85,7 @@ test("another account's match is not found", async ({ server, club }) => {
 test.for([
   ['POST /auth/signout', ({ token }) => token],
   ['DELETE /account', ({ token }) => token, 'accountDeleted'],
-  ['DELETE /tournaments/:id/passes/:court', ({ pass }) => pass.secret],
+  ['DELETE /tournaments/:id/passes/:target', ({ pass }) => pass.secret],
 ])(
   '%s closes a socket that is open on another server',
   async ([route, tokenOf, code = 'unauthorized'], { server, club }) => {

@@ -6,11 +6,15 @@ import { createRedrawEdit, organize } from '@/test/support/tournaments';
 let world, organizer, volunteer, tournament, fixture;
 
 async function join(device, court) {
-  const { secret } = await done(organizer.passes.createPass(tournament.id, court));
+  const { secret } = await done(
+    organizer.passes.createPass(tournament.id, { kind: 'court', court }),
+  );
   await done(device.passes.join(secret));
   await elapse();
   return secret;
 }
+
+const removeSelectedPass = ({ passes }) => passes.remove(passes.state.getState().passes[0].secret);
 
 const moveToCourt2 = () =>
   done(
@@ -46,22 +50,22 @@ test('a volunteer scores through a reload without a signal, and uploads later', 
   });
   expect(await organizer.score(fixture.id)).toBe('2–1');
 
-  await done(volunteer.passes.leave());
+  await done(removeSelectedPass(volunteer));
   expect([...volunteer.storage.values.keys()]).toEqual(['device/id']);
 });
 
 test.each(['', 'guess', 'new\nline'])('the secret %j opens nothing', async (secret) => {
   expect(await volunteer.passes.join(secret)).toEqual({ ok: false, error: 'unauthorized' });
-  expect(volunteer.passes.state.getState().pass).toBeNull();
+  expect(volunteer.passes.state.getState().passes).toEqual([]);
 });
 
 test('points scored under a revoked pass go up under the next one', async () => {
   await join(volunteer, 1);
-  await done(organizer.passes.revokePass(tournament.id, 1));
+  await done(organizer.passes.revokePass(tournament.id, { kind: 'court', court: 1 }));
   await volunteer.play(await volunteer.startMatch(fixture), 'AB');
   await elapse();
   expect(volunteer.status()).toMatchObject({ phase: 'paused', pendingEvents: 2 });
-  await done(volunteer.passes.leave());
+  await done(removeSelectedPass(volunteer));
   await join(volunteer, 1);
   expect(await organizer.score(fixture.id)).toBe('1–1');
 });
@@ -106,7 +110,7 @@ test('organizers can score with their own pass', async () => {
   await organizer.play(await organizer.startMatch(fixture), 'A');
   await elapse();
   await organizer.play(fixture.id, 'A');
-  await done(organizer.passes.leave());
+  await done(removeSelectedPass(organizer));
   await elapse();
   expect(world.ask('download', fixture.id, 0).events).toEqual(await organizer.log(fixture.id));
 });
@@ -131,7 +135,7 @@ test("unsent points of a deleted tournament stay as the volunteer's own match", 
     await done(organizer.tournaments.remove(tournament.id));
     await elapse();
   });
-  await done(volunteer.passes.leave());
+  await done(removeSelectedPass(volunteer));
   expect(await Promise.all(volunteer.matchIds().map(volunteer.score))).toEqual(['2–0']);
 });
 
@@ -149,7 +153,7 @@ test("points under a revoked pass go up when the organizer signs in on the volun
   await join(volunteer, 1);
   await volunteer.play(await volunteer.startMatch(fixture), 'AA');
   await elapse();
-  await done(organizer.passes.revokePass(tournament.id, 1));
+  await done(organizer.passes.revokePass(tournament.id, { kind: 'court', court: 1 }));
   await volunteer.play(fixture.id, 'BBB');
   await done(volunteer.account.signIn());
   await elapse();
@@ -164,7 +168,7 @@ test('a match scored on after leaving its court returns to the tournament, once'
   await join(volunteer, 1);
   await apart([volunteer], async () => {
     await volunteer.play(await volunteer.startMatch(fixture), 'AA');
-    await done(volunteer.passes.leave());
+    await done(removeSelectedPass(volunteer));
     await volunteer.play(volunteer.matchIds()[0], 'B');
   });
   await join(volunteer, 1);
@@ -178,7 +182,7 @@ test("a signed-in volunteer's copy returns to the tournament after every rejoin"
   for (const expectedScore of ['1–1', '2–2', '3–3']) {
     await apart([ben], async () => {
       await ben.play(fixture.id, 'A');
-      await done(ben.passes.leave());
+      await done(removeSelectedPass(ben));
     });
     await ben.play(ben.matchIds()[0], 'B');
     await join(ben, 1);
@@ -195,7 +199,7 @@ test('a copy made with an event in flight returns to the tournament', async () =
   volunteer.storage.removeItem = (key) => elapse(100).then(() => removeItem(key));
   volunteer.api.slow = () => 10;
   await volunteer.play(fixture.id, 'A');
-  await done(volunteer.passes.leave());
+  await done(removeSelectedPass(volunteer));
   volunteer.api.slow = undefined;
 
   await volunteer.play(volunteer.matchIds()[0], 'B');
@@ -208,7 +212,7 @@ test('a pass keeps syncing if leaving it fails', async () => {
   volunteer.storage.removeItem = () => Promise.reject(new Error('The keychain is locked'));
   await apart([volunteer], async () => {
     await volunteer.play(await volunteer.startMatch(fixture), 'A');
-    expect(await volunteer.passes.leave()).toEqual({ ok: false, error: 'notSaved' });
+    expect(await removeSelectedPass(volunteer)).toEqual({ ok: false, error: 'notSaved' });
   });
   expect([await organizer.score(fixture.id), volunteer.matchIds()]).toEqual(['1–0', []]);
 });

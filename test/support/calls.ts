@@ -46,11 +46,11 @@ export const CALLS = {
     'GET',
     `/tournaments/${tournament.id}/passes`,
   ],
-  'PUT /tournaments/:id/passes/:court': ({ tournament }) => [
+  'PUT /tournaments/:id/passes/:target': ({ tournament }) => [
     'PUT',
     `/tournaments/${tournament.id}/passes/2`,
   ],
-  'DELETE /tournaments/:id/passes/:court': ({ tournament }) => [
+  'DELETE /tournaments/:id/passes/:target': ({ tournament }) => [
     'DELETE',
     `/tournaments/${tournament.id}/passes/1`,
   ],

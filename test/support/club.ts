@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { courtPassSchema } from '@/core/schemas/account';
+import { passSchema } from '@/core/schemas/pass';
 import type { Team, TeamBadge } from '@/core/schemas/team';
 import { listTeamsToPlay } from '@/core/tournament/view/queries';
 import type { FixtureView } from '@/core/tournament/view/types';
@@ -66,7 +66,7 @@ export async function foundClub(server: AnyServer) {
       fixtureId: desk.match(number).id,
     });
 
-  const pass = courtPassSchema.parse(
+  const pass = passSchema.parse(
     await accepted(api('PUT', `/tournaments/${tournament.id}/passes/1`)),
   );
   return {

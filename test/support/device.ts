@@ -91,7 +91,7 @@ async function launch({ api, session, online = true, values, ...parts }: Options
     matchIds: () => [...matches.state.getState().own.keys()],
     team: (id: string) => teams.state.getState().all.get(id)?.record,
     tournament: (id: string) => tournaments.state.getState().all.get(id)?.record,
-    status: () => sync.state.getState().pass ?? sync.state.getState().account,
+    status: () => [...sync.state.getState().passes.values()][0] ?? sync.state.getState().account,
     setOnline: (isOnline: boolean) => reportConnection?.(isOnline),
 
     startMatch: (details: MatchDetails = {}, setup = setupFor()) =>

@@ -1,36 +1,47 @@
 import { randomUUID } from 'node:crypto';
+import { isSameTarget } from '@/core/schemas/pass';
+import { createPassCoverage } from '@/core/tournament/passCoverage';
+import { listPassTargets } from '@/core/tournament/passTargets';
 import { findMatchFixture } from '@/core/tournament/record';
-import { resolveTournament } from '@/core/tournament/view/resolve';
 import { challengeOf } from '@/lib/account/signIn';
-import { matchForPass, teamIdsForPass } from '@/server/auth/access';
+import { matchForPass } from '@/server/auth/access';
+import { redactTournament } from '@/server/auth/passFields';
 import { createFakeAccount, refuse } from './fakeAccount';
 
 const NEVER = '2999-01-01T00:00:00.000Z';
 
-/** The calls that a court pass may make. Any other is forbidden. */
+/** The calls that a pass may make. Any other is forbidden. */
 function passCalls({ calls, find }, { secret, ...scope }) {
   const tournament = () => find('tournament', scope.tournamentId).record;
-  const courtOf = (matchId) => findMatchFixture(tournament(), matchId)?.court;
-  const onCourt = (matchId) => courtOf(matchId) === scope.court || refuse('forbidden');
+
+  function getCoverage() {
+    const { matches } = calls.changes(0, Infinity);
+    const getSummary = (id) => matches.find(({ record }) => record.id === id)?.summary;
+    return createPassCoverage(tournament(), getSummary);
+  }
+  const checkCovered = (matchId) =>
+    getCoverage().coversMatch(scope, matchId) || refuse('forbidden');
 
   return {
     passScope: () => scope,
-    put: (entity, record, version) => onCourt(record.id) && calls.put(entity, record, version),
-    push: (request) => onCourt(request.matchId) && calls.push(request),
-    download: (id, since) => onCourt(id) && calls.download(id, since),
+    put: (entity, record, version) => checkCovered(record.id) && calls.put(entity, record, version),
+    push: (request) => checkCovered(request.matchId) && calls.push(request),
+    download: (id, since) => checkCovered(id) && calls.download(id, since),
     changes(since) {
       const [changed, all] = [calls.changes(since, Infinity), calls.changes(0, Infinity)];
-      const summaryOf = (id) => all.matches.find(({ record }) => record.id === id)?.summary;
-      const teamIds = teamIdsForPass(scope, resolveTournament(tournament(), summaryOf));
+      const coverage = getCoverage();
+      const teamIds = coverage.listFixtures(scope).flatMap(coverage.listPlayingTeamIds);
       return {
         ...changed,
         deleted: [],
         ruleSets: [],
         teams: all.teams.filter(({ record }) => teamIds.includes(record.id)),
-        tournaments: changed.tournaments.filter(({ record }) => record.id === scope.tournamentId),
+        tournaments: changed.tournaments
+          .filter(({ record }) => record.id === scope.tournamentId)
+          .map((entry) => ({ ...entry, record: redactTournament(entry.record) })),
         matches: changed.matches
-          .filter(({ record }) => courtOf(record.id))
-          .map((entry) => matchForPass(scope, entry, courtOf(entry.record.id))),
+          .filter(({ record }) => findMatchFixture(tournament(), record.id))
+          .map((entry) => matchForPass(scope, coverage, entry)),
       };
     },
   };
@@ -39,7 +50,7 @@ function passCalls({ calls, find }, { secret, ...scope }) {
 /** The server in memory. Devices reach it through `createFakeApi`. */
 export function createFakeServer() {
   const owners = new Map();
-  /** By token: a session's `{owner}`, or a court pass's `{owner, pass}`. */
+  /** By token: a session's `{owner}`, or a pass's `{owner, pass}`. */
   const callers = new Map();
   const deletedSessions = new Set();
   const codes = new Map();
@@ -74,16 +85,22 @@ export function createFakeServer() {
         owner.calls.remove(entity, id);
         revoke(isPassOf(id));
       },
-      makePass(tournamentId, court) {
-        const { courts } = owner.find('tournament', tournamentId).record;
-        if (!courts.some(({ number }) => number === court)) refuse('notFound');
-        const made = passes(tournamentId).find((other) => other.court === court);
-        const pass = made ?? { tournamentId, court, expiresAt: NEVER, secret: randomUUID() };
+      makePass(tournamentId, target) {
+        const isTarget = (other) => isSameTarget(other, target);
+        const targets = listPassTargets(owner.find('tournament', tournamentId).record);
+        if (!targets.some(isTarget)) refuse('notFound');
+        const existing = passes(tournamentId).find(isTarget);
+        const pass = existing ?? {
+          ...target,
+          tournamentId,
+          expiresAt: NEVER,
+          secret: randomUUID(),
+        };
         callers.set(pass.secret, { owner, pass });
         return pass;
       },
-      revokePass: (id, court) =>
-        revoke((caller) => isPassOf(id)(caller) && caller.pass.court === court),
+      revokePass: (id, target) =>
+        revoke((caller) => isPassOf(id)(caller) && isSameTarget(caller.pass, target)),
       signOut: () => revoke((_, other) => other === token),
       deleteAccount() {
         owners.delete(owner.account.name);

@@ -1,9 +1,12 @@
 import { useLocalSearchParams } from 'expo-router';
 import { PassSheetScreen } from '@/components/report/PassSheetScreen';
 import { NotFound } from '@/components/ui';
+import { PASS_KINDS } from '@/core/schemas/pass';
 import { useTournamentItem } from '@/store/tournamentHooks';
 
 export default function PassSheetRoute() {
-  const item = useTournamentItem(useLocalSearchParams<{ id: string }>().id);
-  return item ? <PassSheetScreen tournament={item.record} /> : <NotFound />;
+  const { id, kind } = useLocalSearchParams<{ id: string; kind?: string }>();
+  const item = useTournamentItem(id);
+  const passKind = PASS_KINDS.find((other) => other === kind) ?? 'court';
+  return item ? <PassSheetScreen tournament={item.record} kind={passKind} /> : <NotFound />;
 }

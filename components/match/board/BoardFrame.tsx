@@ -1,5 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { UploadBlockerBanner } from '@/components/account/UploadBlockerNotice';
+import { useUploadBlocker } from '@/components/account/useUploadBlocker';
 import { SPACE, TOUCH } from '@/constants/layout';
 import { BoardConflictBanner } from './BoardConflictBanner';
 import { BoardScreen } from './BoardScreen';
@@ -21,6 +23,7 @@ type Props = Record<Part | ControlsPart, ReactNode> & {
 /** Where the parts of a scoreboard stand, upright or sideways. */
 export function BoardFrame({ id, table, ...parts }: Props) {
   const { sideways, gap, edge, control, hasSpareLine } = useFit();
+  const blocker = useUploadBlocker(id);
   const row = [styles.row, { gap }];
   const controlRow = [row, { height: table ? TABLE_SIZES.control : control }];
   const hasOneControlRow = sideways || !!table;
@@ -44,6 +47,7 @@ export function BoardFrame({ id, table, ...parts }: Props) {
         <View style={sideways && [styles.middle, { gap }]}>
           <View style={[sideways && styles.lowHeader, headerInset]}>{parts.header}</View>
           <View style={[sideways && styles.fill, { gap }]}>
+            {blocker && <UploadBlockerBanner blocker={blocker} />}
             <BoardConflictBanner id={id} compactContent={hasSpareLine ? undefined : parts.status}>
               {table ? (
                 <View style={sideways ? [styles.fill, { gap }] : [row, styles.uprightTable]}>
@@ -53,7 +57,7 @@ export function BoardFrame({ id, table, ...parts }: Props) {
               ) : (
                 <>
                   {parts.status}
-                  {parts.court}
+                  {(hasSpareLine || !blocker) && parts.court}
                 </>
               )}
             </BoardConflictBanner>

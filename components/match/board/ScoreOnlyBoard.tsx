@@ -1,4 +1,6 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { UploadBlockerBanner } from '@/components/account/UploadBlockerNotice';
+import { useUploadBlocker } from '@/components/account/useUploadBlocker';
 import { SPACE } from '@/constants/layout';
 import type { Side } from '@/core/match/sides';
 import { useMatchSelector, useScoreboard } from '../ScoreboardContext';
@@ -23,6 +25,7 @@ export function ScoreOnlyBoard({ onPoint, shield, children }: BoardLayoutProps) 
   const { id } = useScoreboard();
   const { width, height } = useWindowDimensions();
   const { sideways, gap, edge, control } = useFit();
+  const blocker = useUploadBlocker(id);
   const scale = Math.min(MAX_SCALE, Math.max(1, Math.min(width, height) / BASE_WINDOW_SIZE));
   const statusScale = Math.min(MAX_STATUS_SCALE, scale);
   const { left, right, inInterval } = useBoardLayout();
@@ -47,6 +50,7 @@ export function ScoreOnlyBoard({ onPoint, shield, children }: BoardLayoutProps) 
           <StatusRow scale={statusScale} />
         </View>
       </View>
+      {blocker && <UploadBlockerBanner blocker={blocker} />}
       <BoardConflictBanner id={id} />
       <View style={[row, styles.fill]}>
         {[left, right].map((side) => (

@@ -9,6 +9,8 @@ import {
   Text,
   type IconName,
 } from '@/components/ui';
+import { RESET } from '@/core/log/applyAction';
+import { getEffectiveEvents } from '@/core/log/effectiveEvents';
 import { useWords } from '@/lib/i18n/useWords';
 import { useMatchPreferences } from '@/store/scorerHooks';
 import { useStores } from '@/store/StoresProvider';
@@ -25,12 +27,13 @@ const ENDINGS: [EndingKind, IconName][] = [
   ['abandoned', 'flag-outline'],
 ];
 
-export function MenuSheet({ id, match: { state }, open, close }: Desk) {
+export function MenuSheet({ id, match: { state, log }, press, open, close }: Desk) {
   const { t } = useWords();
   const deletion = useDeleteMatch(id);
   const { scorer } = useStores();
   const hidesPlayers = !!useMatchPreferences(id)?.hidesPlayers;
   const { scoreOnly, timeLimit } = state.format;
+  const hasPoints = getEffectiveEvents(log).some(({ type }) => type === 'point');
   const endings = ENDINGS.filter(
     ([ending]) => ending !== 'matchTime' || timeLimit?.scope === 'match',
   );
@@ -96,6 +99,19 @@ export function MenuSheet({ id, match: { state }, open, close }: Desk) {
             onPress={() => open({ kind: 'ending', ending })}
           />
         ))}
+        {!!deletion.disabledReason && !hasPoints && (
+          <ListRow
+            icon="close-circle-outline"
+            tone="live"
+            title={t('fixture.cancel')}
+            subtitle={t('fixture.cancelHint')}
+            trailing={null}
+            onPress={() => {
+              close();
+              return press(RESET);
+            }}
+          />
+        )}
         {!deletion.disabledReason && (
           <ListRow
             icon="trash-outline"

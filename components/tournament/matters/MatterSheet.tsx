@@ -1,4 +1,5 @@
 import { StyleSheet } from 'react-native';
+import { DisputeLines } from '@/components/pass/DisputeLines';
 import { Column, Icon, List, ScoreCard, Sheet, Text } from '@/components/ui';
 import { SPACE } from '@/constants/layout';
 import type { Matter } from '@/core/tournament/matters';
@@ -14,6 +15,7 @@ import { Remedies } from './Remedies';
 
 const FIXTURE_STEPS: Record<Matter['kind'], FixtureStep> = {
   disputed: 'options',
+  disputedByTeam: 'options',
   clashes: 'options',
   overflow: 'postpone',
   postponed: 'postpone',
@@ -55,6 +57,7 @@ export function MatterSheet({
       }
     >
       <ClashLines fixtureId={item.id} />
+      <DisputeLines matchId={item.matchId} />
     </ScoreCard>
   );
 

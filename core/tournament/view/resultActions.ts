@@ -1,3 +1,5 @@
+import type { PassKind } from '@/core/schemas/pass';
+import { isBeforeFirstPoint } from './startOrder';
 import type { FixtureState, FixtureView } from './types';
 
 /** An action that sets, changes or clears a result without scoring the match. */
@@ -10,6 +12,7 @@ export type ResultAction =
   | 'void'
   | 'accept'
   | 'replay'
+  | 'cancel'
   | 'clear';
 
 const ACTIONS_BY_STATE: Partial<Record<FixtureState, ResultAction[]>> = {
@@ -22,13 +25,18 @@ const ACTIONS_BY_STATE: Partial<Record<FixtureState, ResultAction[]>> = {
 };
 
 const MATCH_ONLY_ACTIONS: ResultAction[] = ['default', 'doubleDefault', 'void'];
-const COURT_PASS_ACTIONS: ResultAction[] = ['type', 'change', 'default'];
+const SCORER_ACTIONS: ResultAction[] = ['type', 'change', 'default', 'cancel'];
 
-/** `byPass` restricts the list to the actions that a court pass permits. */
+/** `accept` edits the tournament, which no pass can. */
+const isAllowedForPass = (action: ResultAction, passKind: PassKind) =>
+  passKind === 'desk' ? action !== 'accept' : SCORER_ACTIONS.includes(action);
+
+/** Without `passKind`, the organizer's actions. */
 export const listResultActions = (
-  { state, kind }: Pick<FixtureView, 'state' | 'kind'>,
-  { byPass }: { byPass: boolean },
+  { state, kind, score }: Pick<FixtureView, 'state' | 'kind' | 'score'>,
+  passKind?: PassKind,
 ) =>
   (ACTIONS_BY_STATE[state] ?? [])
+    .map((action) => (action === 'clear' && isBeforeFirstPoint(score) ? 'cancel' : action))
     .filter((action) => kind === 'match' || !MATCH_ONLY_ACTIONS.includes(action))
-    .filter((action) => !byPass || COURT_PASS_ACTIONS.includes(action));
+    .filter((action) => !passKind || isAllowedForPass(action, passKind));

@@ -1,32 +1,39 @@
-import type { Court, Tournament } from '@/core/schemas/tournament';
+import type { Pass } from '@/core/schemas/pass';
+import type { Tournament } from '@/core/schemas/tournament';
+import { passLink } from '@/lib/account/passLink';
 import { formatDateTime } from '@/lib/i18n/format';
+import { getTargetDivisionName, getTargetName } from '@/lib/i18n/passWords';
 import { dotted } from '@/lib/i18n/text';
-import { getCourtLabel } from '@/lib/i18n/tournamentWords';
 import { createCutOutReport } from '../cutOutReport';
 import { html } from '../html';
 import type { Words } from '../parts';
 import { qrCode } from './qrCode';
 import { PASS_STYLES } from './styles';
 
-export type PrintedPass = { court: Court; link: string; expiresAt: string };
-
-/** A card for each court, six to a page, to be cut out along the dashes. */
-export function passSheet(wording: Words, tournament: Tournament, passes: PrintedPass[]) {
+/** A card for each of `passes`, six to a page, to be cut out along the dashes. */
+export function passSheet(
+  wording: Words,
+  tournament: Tournament,
+  passes: Pass[],
+  serverUrl: string | null,
+) {
   const { t, language } = wording;
   const { name, windows, timeZone } = tournament;
-  const cards = passes.map(({ court, link, expiresAt }) => {
-    const time = formatDateTime(language, expiresAt, timeZone);
+  const cards = passes.map((pass) => {
+    const time = formatDateTime(language, pass.expiresAt, timeZone);
     return html`<div class="pass whole">
-      <p class="brand">${dotted(t('common.appName'), t('report.pass'))}</p>
-      <h1>${getCourtLabel(t, court)}</h1>
-      <b>${name}</b>${qrCode(link)}
-      <p>${t('report.passHint')}</p>
+      <p class="brand">${dotted(t('common.appName'), t(`pass.kind.${pass.kind}`))}</p>
+      <h1>${getTargetName(t, tournament, pass)}</h1>
+      <b>${dotted(name, getTargetDivisionName(tournament, pass))}</b>
+      ${qrCode(passLink(serverUrl, pass.secret))}
+      <p>${t(`pass.printedHint.${pass.kind}`)}</p>
       <small>${t('report.passWarning', { time })}</small>
     </div>`;
   });
+  const kindName = passes[0] ? t(`pass.tab.${passes[0].kind}`) : '';
   return createCutOutReport(
     wording,
-    [name, t('report.passes'), windows[0]?.date ?? ''],
+    [name, t('pass.title'), kindName, windows[0]?.date ?? ''],
     PASS_STYLES,
     cards,
   );

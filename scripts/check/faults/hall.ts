@@ -1,5 +1,5 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import { courtPassSchema } from '@/core/schemas/account';
+import { passSchema } from '@/core/schemas/pass';
 import { accepted } from '@/test/support/api';
 import { done, openDevice, realApi, type Device } from '@/test/support/device';
 import { publishTournament, startFixture } from '@/test/support/published';
@@ -43,7 +43,7 @@ export async function openHall(rig: Rig, courts: number, addresses: [string, str
     await startFixture(api, tournament, fixture);
     const pass = await accepted(api('PUT', `/tournaments/${tournament.id}/passes/${court}`));
     const device = await deviceAt(addressOf(number));
-    await done(device.passes.join(courtPassSchema.parse(pass).secret));
+    await done(device.passes.join(passSchema.parse(pass).secret));
     spectators.push(connectSpectator(rig, addressOf(number + 1), { slug, matchId }, tournament));
     return scorerOn(rig, device, matchId);
   }

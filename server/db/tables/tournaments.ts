@@ -73,11 +73,12 @@ export const passes = pgTable(
   {
     ownerId: uuid().notNull(),
     tournamentId: uuid().notNull(),
-    court: smallint().notNull(),
+    /** A court's number, a team's id, or `desk`. */
+    target: text().notNull(),
     id: text().notNull().unique(),
   },
   (pass) => [
-    primaryKey({ columns: [pass.ownerId, pass.tournamentId, pass.court] }),
+    primaryKey({ columns: [pass.ownerId, pass.tournamentId, pass.target] }),
     ofTournament('passes_tournament_fk', pass),
   ],
 );

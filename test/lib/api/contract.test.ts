@@ -221,9 +221,13 @@ describe.each(Object.keys(SERVERS))('%s', (name) => {
     for (const { id, name } of tournament.divisions[0].teams)
       await ana.put('team', { ...newTeam(name), id }, 0);
     const elsewhere = await begin(ana, { ...firstMatchOn(tournament, 2), referee: 'Ana' });
-    const { secret, ...scope } = await ana.makePass(tournament.id, 1);
-    expect(await ana.passes(tournament.id)).toEqual([await ana.makePass(tournament.id, 1)]);
-    expect(await problemOf(ana.makePass(tournament.id, 9))).toBe('notFound');
+    const { secret, ...scope } = await ana.makePass(tournament.id, { kind: 'court', court: 1 });
+    expect(await ana.passes(tournament.id)).toEqual([
+      await ana.makePass(tournament.id, { kind: 'court', court: 1 }),
+    ]);
+    expect(await problemOf(ana.makePass(tournament.id, { kind: 'court', court: 9 }))).toBe(
+      'notFound',
+    );
 
     const pass = server.api.as(secret);
     expect(await pass.passScope()).toEqual(scope);
@@ -237,7 +241,7 @@ describe.each(Object.keys(SERVERS))('%s', (name) => {
     expect(await problemOf(pass.put('team', newTeam(), 0))).toBe('forbidden');
     expect(await problemOf(pass.publish('tournament', tournament.id, true))).toBe('forbidden');
 
-    await ana.revokePass(tournament.id, 1);
+    await ana.revokePass(tournament.id, { kind: 'court', court: 1 });
     expect(await problemOf(pass.changes(0))).toBe('unauthorized');
   });
 

@@ -205,7 +205,7 @@ describe('a volunteer', () => {
   });
 
   async function joinCourt(court) {
-    const { secret } = world.ask('makePass', tournament.id, court);
+    const { secret } = world.ask('makePass', tournament.id, { kind: 'court', court });
     await done(volunteer.passes.join(secret));
     await elapse();
   }
@@ -224,7 +224,7 @@ describe('a volunteer', () => {
     await apart([volunteer], async () => {
       phone.setOnline(false);
       restoreBackup();
-      world.ask('revokePass', tournament.id, 1);
+      world.ask('revokePass', tournament.id, { kind: 'court', court: 1 });
     });
     await joinCourt(1);
     expect(getServerEvents(fixtureMatchId)).toHaveLength(3);
@@ -246,7 +246,7 @@ describe('a volunteer', () => {
 
   test('uploads a lost match of an earlier court after returning to that court', async () => {
     await joinCourt(1);
-    world.ask('makePass', tournament.id, 2);
+    world.ask('makePass', tournament.id, { kind: 'court', court: 2 });
     restoreBackup = world.server.backUp('ana');
     phone.setOnline(false);
     const fixtureMatchId = await scoreFirstMatch();

@@ -1,0 +1,71 @@
+import type { Fixture } from '@/core/schemas/fixture';
+import type { MatchSummary } from '@/core/schemas/match';
+import type { PassTarget } from '@/core/schemas/pass';
+import type { Tournament } from '@/core/schemas/tournament';
+import { listFixtures } from './record';
+import { listTeamIds } from './sources';
+import { listKnownTeams } from './view/queries';
+import { resolveTournament } from './view/resolve';
+import type { SideView, SummaryLookup } from './view/types';
+
+/** Whether other results decide who plays in `fixture`. */
+export const dependsOnResults = ({ sides, acceptedTeamIds }: Fixture) =>
+  !acceptedTeamIds && sides.some(({ kind }) => kind !== 'team');
+
+const fixtureIndexes = new WeakMap<Tournament, Map<string, Fixture>>();
+
+function getFixturesByMatchId(tournament: Tournament) {
+  const index =
+    fixtureIndexes.get(tournament) ??
+    new Map(listFixtures(tournament).map((fixture) => [fixture.matchId, fixture]));
+  fixtureIndexes.set(tournament, index);
+  return index;
+}
+
+export type PassCoverage = ReturnType<typeof createPassCoverage>;
+
+/**
+ * Which matches each pass covers, for the server and the app alike. It resolves the tournament at
+ * most once, and only for a fixture that depends on results, so create another after a result.
+ */
+export function createPassCoverage(tournament: Tournament, getSummary: SummaryLookup) {
+  const fixtures = getFixturesByMatchId(tournament);
+  let sidesByFixtureId: Map<string, SideView[]> | undefined;
+
+  /** The ids of the teams that are known to play in `fixture`. */
+  function listPlayingTeamIds(fixture: Fixture) {
+    if (!dependsOnResults(fixture)) return fixture.acceptedTeamIds ?? listTeamIds(fixture.sides);
+    sidesByFixtureId ??= new Map(
+      resolveTournament(tournament, getSummary).fixtures.map(({ id, sides }) => [id, sides]),
+    );
+    return listKnownTeams(sidesByFixtureId.get(fixture.id) ?? []).map(({ id }) => id);
+  }
+
+  function coversFixture(target: PassTarget, fixture: Fixture) {
+    if (target.kind === 'desk') return true;
+    if (target.kind === 'court') return fixture.court === target.court;
+    const recordedTeams = getSummary(fixture.matchId)?.teams;
+    const isBetweenOthers = recordedTeams?.every(({ id }) => id !== target.teamId);
+    return !isBetweenOthers && listPlayingTeamIds(fixture).includes(target.teamId);
+  }
+
+  return {
+    listPlayingTeamIds,
+
+    listFixtures: (target: PassTarget) =>
+      [...fixtures.values()].filter((fixture) => coversFixture(target, fixture)),
+
+    coversMatch(target: PassTarget, matchId: string) {
+      const fixture = fixtures.get(matchId);
+      return fixture !== undefined && coversFixture(target, fixture);
+    },
+  };
+}
+
+/** A team pass can dispute a result that another device entered last, but not change it. */
+export const isReportedElsewhere = (
+  { kind }: PassTarget,
+  summary: MatchSummary | null | undefined,
+  deviceId: string,
+) =>
+  kind === 'team' && !!summary?.ending && !summary.inConflict && summary.lastDeviceId !== deviceId;

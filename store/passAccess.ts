@@ -1,0 +1,38 @@
+import { summarize } from '@/core/log/summary';
+import type { Pass } from '@/core/schemas/pass';
+import { createPassCoverage, isReportedElsewhere } from '@/core/tournament/passCoverage';
+import type { TournamentViolation } from '@/core/tournament/violation';
+import type { StoredLog } from '@/lib/storage/packedLog';
+import type { OwnerRepository } from '@/lib/storage/repository';
+import { getPassRole } from './owners';
+
+/** Those of `passes` that cover match `matchId`, by the records in `repository`. */
+export function listCoveringPasses(
+  repository: OwnerRepository,
+  passes: readonly Pass[],
+  matchId: string,
+) {
+  const getSummary = (id: string) => repository.match.entries.get(id)?.summary;
+  return passes.filter((pass) => {
+    const tournament = repository.tournament.entries.get(pass.tournamentId)?.record;
+    return tournament && createPassCoverage(tournament, getSummary).coversMatch(pass, matchId);
+  });
+}
+
+/**
+ * Returns a violation if `repository` is a pass's, and `holder` may not extend `log`. A match that
+ * has begun here can go on after its pass has ceased to cover it, so that no point is lost.
+ */
+export function checkPassAccess(
+  repository: OwnerRepository,
+  log: StoredLog,
+  holder: { passes: readonly Pass[]; deviceId: string },
+): TournamentViolation | null {
+  const { id, tournamentId } = log.record;
+  if (!tournamentId || repository.owner !== getPassRole(tournamentId)) return null;
+  const summary = repository.match.entries.get(id)?.summary;
+  const covering = listCoveringPasses(repository, holder.passes, id);
+  if (covering.length === 0) return summarize(log.events) ? null : { code: 'notCovered' };
+  const isReadOnly = covering.every((pass) => isReportedElsewhere(pass, summary, holder.deviceId));
+  return isReadOnly ? { code: 'reportedElsewhere' } : null;
+}
