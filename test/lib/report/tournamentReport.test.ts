@@ -59,14 +59,17 @@ it('carries the public QR code only while there is a link', async () => {
 it('prints six court passes on a page, each with its own code', async () => {
   const { tournament } = organize('roundRobin', 4, { courts: 6, name: '<b>&" Open' });
   const passes = tournament.courts.map((court) => ({
-    court,
-    link: `https://scores.example/app/pass#${String(court.number).repeat(43)}`,
+    kind: 'court',
+    court: court.number,
+    secret: String(court.number).repeat(39),
     expiresAt: '2027-06-07T22:00:00.000Z',
   }));
-  const sheet = passSheet(words, tournament, passes);
+  const sheet = passSheet(words, tournament, passes, 'https://scores.example');
   const { text, pages } = await printer.print(sheet);
   expect(pages).toBe(1);
   expect(text).toContain('Court 6 <b>&" Open');
   expect(text).toContain('Valid until 8 Jun 2027, 00:00');
-  expect(await printer.scan(sheet)).toEqual(passes.map(({ link }) => link));
+  expect(await printer.scan(sheet)).toEqual(
+    passes.map(({ secret }) => `https://scores.example/app/pass#${secret}`),
+  );
 });
