@@ -106,6 +106,8 @@ test('unsent points outlive a sign-out, and go up under their own account only',
   baseURL,
 }) => {
   browserErrors.allowOffline();
+  // A revocation whose reply is cut off by a navigation is sent again.
+  browserErrors.allowStatus(401);
   const other = await signInAt(baseURL);
   await signIn(page, account.login);
   await context.setOffline(true);

@@ -91,7 +91,7 @@ async function watchLongMatches(rig: Rig) {
   const longId = await uploadLongMatch(api, start().play('AB').log, alternatePoints);
 
   const copyIds: string[] = [];
-  while (copyIds.length < (rig.short ? 40 : 113)) copyIds.push(await copyMatch(rig, longId));
+  while (copyIds.length < (rig.short ? 70 : 113)) copyIds.push(await copyMatch(rig, longId));
   await Promise.all(copyIds.map((id) => watchMatch(rig, api, id)));
 
   await accepted(api('GET', '/health'));
