@@ -42,7 +42,7 @@ export function SyncStatusRow({ status }: { status: SyncStatus }) {
         }
       />
       {blocker && <Notice kind="warning" message={t(BLOCKER_TEXTS[blocker])} />}
-      {hasEvicted && !blocker && (
+      {hasEvicted && blocker !== 'storageFull' && (
         <Notice title={t('sync.phase.storageFull')} message={t('sync.evicted')} />
       )}
       {rejected.length > 0 && (

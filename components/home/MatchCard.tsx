@@ -39,7 +39,7 @@ export function MatchCard({ match: { record, summary } }: { match: ListedMatch }
         }
       >
         {isNarrow && caption}
-        <DeviceOnlyBadge store="matches" id={record.id} />
+        <DeviceOnlyBadge matchId={record.id} />
       </ScoreCard>
     );
   }
@@ -63,7 +63,7 @@ export function MatchCard({ match: { record, summary } }: { match: ListedMatch }
           </Text>
         )}
       </Row>
-      <DeviceOnlyBadge store="matches" id={record.id} />
+      <DeviceOnlyBadge matchId={record.id} />
     </ScoreCard>
   );
 }

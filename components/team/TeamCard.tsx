@@ -1,21 +1,23 @@
 import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
-import { DeviceOnlyBadge } from '@/components/account/DeviceOnlyBadge';
 import { Card, Icon, ListRow, Text } from '@/components/ui';
 import { inkOn } from '@/constants/colours';
 import { RADIUS, SPACE, TOUCH } from '@/constants/layout';
 import { MAX_CODE_LENGTH, type Team } from '@/core/schemas/team';
+import { dotted } from '@/lib/i18n/text';
 import { useWords } from '@/lib/i18n/useWords';
 import { usePalette } from '@/lib/theme/usePalette';
+import { useIsDeviceOnly } from '@/store/accountHooks';
 
 export function TeamCard({ team: { id, name, code, colour, players } }: { team: Team }) {
   const { t } = useWords();
   const palette = usePalette();
+  const isDeviceOnly = useIsDeviceOnly('teams', id);
   return (
     <Card onPress={() => router.navigate(`/team/${id}`)} style={styles.card}>
       <ListRow
         title={name}
-        subtitle={t('team.playerCount', { count: players.length })}
+        subtitle={dotted(t('team.playerCount', { count: players.length }), isDeviceOnly && t('sync.deviceOnly'))}
         leading={
           <View
             aria-hidden
@@ -34,7 +36,6 @@ export function TeamCard({ team: { id, name, code, colour, players } }: { team: 
         }
         trailing={<Icon name="chevron-forward" size={18} tone="muted" />}
       />
-      <DeviceOnlyBadge store="teams" id={id} />
     </Card>
   );
 }

@@ -11,8 +11,6 @@ import { pushEvents, uploadMatch } from '@/test/support/uploads';
 import { feedPath } from '@/web/address';
 import type { Checks, Rig } from './rig';
 
-// Each check stores more than the server's heap could hold, so an unbounded server would crash.
-
 /** 45 KB of JSON, and about 1 MB of heap. */
 const HEAVY_NOTE = { type: 'note', team: null, payload: { list: Array(15_000).fill({}) } };
 
@@ -37,12 +35,13 @@ async function uploadLongMatch(api: Api, log: MatchLog, createContent: CreateCon
   return id;
 }
 
-/** Publishes a match and opens a spectator's socket. Resolves at its first message, or its end. */
+/** Publishes a match and opens a spectator's socket. Resolves once it has the match's state. */
 async function watchMatch(rig: Rig, api: Api, matchId: string) {
   const { slug } = await accepted(api('POST', `/matches/${matchId}/publish`));
   const socket = new WebSocket(rig.server.url.replace('http', 'ws') + feedPath({ slug }));
   rig.afterwards(() => socket.terminate());
-  await Promise.race([once(socket, 'message'), once(socket, 'close')]);
+  const [first] = await Promise.race([once(socket, 'message'), once(socket, 'close')]);
+  assert.match(String(first), /^\{"type":"state"/);
   return socket;
 }
 
@@ -90,10 +89,15 @@ async function watchLongMatches(rig: Rig) {
   const alternatePoints: CreateContent = (index) => ({ team: index % 2 ? 'B' : 'A' });
   const longId = await uploadLongMatch(api, start().play('AB').log, alternatePoints);
 
-  const copyIds: string[] = [];
-  while (copyIds.length < (rig.short ? 70 : 113)) copyIds.push(await copyMatch(rig, longId));
-  await Promise.all(copyIds.map((id) => watchMatch(rig, api, id)));
+  const longSockets: WebSocket[] = [];
+  while (longSockets.length < (rig.short ? 16 : 113)) {
+    longSockets.push(await watchMatch(rig, api, await copyMatch(rig, longId)));
+  }
 
+  assert.ok(
+    longSockets.some(({ readyState }) => readyState !== WebSocket.OPEN),
+    'Every long log is still in memory',
+  );
   await accepted(api('GET', '/health'));
   assert.equal(
     ordinarySocket.readyState,
