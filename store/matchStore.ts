@@ -62,9 +62,7 @@ export function createMatchStore(
       checkResultLock(repository, log, events);
     if (refusal) return err(refusal);
     const { id, tournamentId } = log.record;
-    if (tournamentId && !repository.match.entries.get(id)?.summary) {
-      await repository.recordMatchStart(tournamentId, id);
-    }
+    if (tournamentId) await repository.saveSeenSummary(tournamentId, id);
     await repository.log.write({ ...log, events, unsent });
     return ok(events);
   }

@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { DeviceOnlyBadge } from '@/components/account/DeviceOnlyBadge';
 import { Badge, ScoreCard, Text } from '@/components/ui';
 import type { DraftRecord } from '@/core/match/matchStatus';
 import { formatDay, formatTime } from '@/lib/i18n/format';
@@ -21,6 +22,8 @@ export function DraftCard({ record: { id, draft, scheduledAt, court } }: { recor
           </Text>
         </>
       }
-    />
+    >
+      <DeviceOnlyBadge matchId={id} />
+    </ScoreCard>
   );
 }

@@ -17,7 +17,10 @@ export function TeamCard({ team: { id, name, code, colour, players } }: { team: 
     <Card onPress={() => router.navigate(`/team/${id}`)} style={styles.card}>
       <ListRow
         title={name}
-        subtitle={dotted(t('team.playerCount', { count: players.length }), isDeviceOnly && t('sync.deviceOnly'))}
+        subtitle={dotted(
+          t('team.playerCount', { count: players.length }),
+          isDeviceOnly && t('sync.deviceOnly'),
+        )}
         leading={
           <View
             aria-hidden

@@ -1,13 +1,17 @@
 import type { Result } from '@/core/result';
+import type { MatchSummary } from '@/core/schemas/match';
 import { MAX_COMMAND_QUEUES, type SyncedRecord } from '@/core/schemas/syncedRecord';
+
+/** By match id. Null is a match that has not begun. */
+export type SummaryById = Record<string, MatchSummary | null>;
 
 export interface QueuedCommand<C> {
   number: number;
   /** When it was dispatched. It becomes the record's `updatedAt`. */
   at: string;
   command: C;
-  /** The matches that this device began after this command and before the next. */
-  laterMatchIds?: string[];
+  /** The summaries that it saw of the matches that this device changed before its next command. */
+  seenSummaries?: SummaryById;
 }
 
 /** One device's unsent commands for one record. */
@@ -39,17 +43,21 @@ export const removeCommandsUpTo = <C>(queue: CommandQueue<C>, number: number): C
   commands: queue.commands.filter((queued) => queued.number > number),
 });
 
-export const listLaterMatchIds = (commands: readonly QueuedCommand<unknown>[]) =>
-  commands.flatMap(({ laterMatchIds = [] }) => laterMatchIds);
+/** The summaries that the first of `commands` saw: for each match, the earliest that is stored. */
+export const collectSeenSummaries = (commands: readonly QueuedCommand<unknown>[]) =>
+  commands.reduce<SummaryById>(
+    (earlier, { seenSummaries }) => ({ ...seenSummaries, ...earlier }),
+    {},
+  );
 
 /**
  * Applies the commands of `queue` that `base` does not include yet, and drops those that fail.
- * `applyCommand` also gets the matches that this device began after the command.
+ * `applyCommand` also gets the summaries that the command saw of matches changed here since.
  */
 export function replayQueue<R extends SyncedRecord, C, V>(
   base: R,
   queue: CommandQueue<C>,
-  applyCommand: (record: R, command: C, laterMatchIds: ReadonlySet<string>) => Result<R, V>,
+  applyCommand: (record: R, command: C, seenSummaries: SummaryById) => Result<R, V>,
 ) {
   const pending = removeCommandsUpTo(queue, base.commandQueues?.[queue.id] ?? 0).commands;
   const commands: QueuedCommand<C>[] = [];
@@ -58,16 +66,16 @@ export function replayQueue<R extends SyncedRecord, C, V>(
 
   for (const [index, queued] of pending.entries()) {
     const { number, command, at } = queued;
-    const result = applyCommand(record, command, new Set(listLaterMatchIds(pending.slice(index))));
+    const result = applyCommand(record, command, collectSeenSummaries(pending.slice(index)));
     if (result.ok) {
       record = { ...result.value, updatedAt: at, commandQueues: base.commandQueues };
       commands.push(queued);
       continue;
     }
     dropped.push({ number, command, violation: result.error });
-    const previous = queued.laterMatchIds && commands.pop();
+    const previous = queued.seenSummaries && commands.pop();
     if (previous)
-      commands.push({ ...previous, laterMatchIds: listLaterMatchIds([previous, queued]) });
+      commands.push({ ...previous, seenSummaries: collectSeenSummaries([previous, queued]) });
   }
 
   return {

@@ -84,7 +84,7 @@ export function createStateSchema<R extends object, C extends object, V>(
   });
   const queuedSchema = numberedSchema.extend({
     at: instantSchema,
-    laterMatchIds: z.array(idSchema).optional(),
+    seenSummaries: z.record(idSchema, matchEntrySchema.shape.summary).optional(),
   });
   const violation = z.union([z.literal('unexpected'), model.violationSchema]);
   return z.object({

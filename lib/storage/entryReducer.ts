@@ -1,5 +1,10 @@
 import type { GetSummary, RecordModel } from '@/core/commands/model';
-import { markQueueApplied, replayQueue, type CommandQueue } from '@/core/commands/queue';
+import {
+  markQueueApplied,
+  replayQueue,
+  type CommandQueue,
+  type SummaryById,
+} from '@/core/commands/queue';
 import { ok, type Result } from '@/core/result';
 import type { SyncedRecord } from '@/core/schemas/syncedRecord';
 import { reportUnexpectedError } from '@/lib/errors';
@@ -12,22 +17,21 @@ export interface ReducerDependencies {
   now: () => number;
   newId: () => string;
   getSummary: GetSummary;
-  /** Whether only this device knows that the match has begun. */
-  isStartUnsent: (matchId: string) => boolean;
+  isAheadOfServer: (matchId: string) => boolean;
 }
 
 /** The transitions of an entry's state. They write nothing. */
 export function createEntryReducer<R extends SyncedRecord, C, V>(
   model: RecordModel<R, C, V>,
-  { uploads, now, newId, getSummary, isStartUnsent }: ReducerDependencies,
+  { uploads, now, newId, getSummary, isAheadOfServer }: ReducerDependencies,
 ) {
   type State = EntryState<R, C, V>;
   type Entry = LocalEntry<R, C, V>;
 
-  /** A command does not see the matches that its own device began after it. */
-  function replayCommand(record: R, command: C, laterMatchIds: ReadonlySet<string>) {
+  /** A command does not see what its own device scored after it, until the server has that too. */
+  function replayCommand(record: R, command: C, seenSummaries: SummaryById) {
     const getEarlierSummary: GetSummary = (id) =>
-      laterMatchIds.has(id) && isStartUnsent(id) ? null : getSummary(id);
+      id in seenSummaries && isAheadOfServer(id) ? seenSummaries[id] : getSummary(id);
     try {
       return model.applyCommand(record, command, getEarlierSummary);
     } catch (error) {

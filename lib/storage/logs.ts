@@ -1,6 +1,5 @@
 import { dequal } from 'dequal';
 import type { MatchCommand } from '@/core/commands/match';
-import { isStart } from '@/core/log/log';
 import { getDeviceTime } from '@/core/log/matchTime';
 import { summarize } from '@/core/log/summary';
 import type { MatchLog } from '@/core/schemas/event';
@@ -132,12 +131,9 @@ export function createLogs({
     isEvictable: (id: string) =>
       uploads && onDevice.has(id) && !isOnScreen(id) && matches.entries.get(id)?.open === false,
 
-    /** Whether the match was begun here, and the server is not known to have any start of it. */
-    isStartUnsent(id: string) {
-      const log = entries.get(id);
-      const start = log?.events.findLast(isStart);
-      return Boolean(start && log?.unsent.has(start.id) && !matches.entries.get(id)?.behind);
-    },
+    /** Whether the log has unsent events, and lacks none that the server is known to have. */
+    isAheadOfServer: (id: string) =>
+      Boolean(entries.get(id)?.unsent.size) && !matches.entries.get(id)?.behind,
 
     async remove(id: string) {
       if (!onDevice.has(id)) return;

@@ -59,7 +59,7 @@ export function createOwnerRepository(
     newId,
     keyPrefix: `${owner}/${entity}`,
     getSummary: (id) => match.entries.get(id)?.summary,
-    isStartUnsent: (id) => log.isStartUnsent(id),
+    isAheadOfServer: (id) => log.isAheadOfServer(id),
     onChange: () => onChange(entity),
     beforeEviction: pullState.markIncomplete,
   });
@@ -184,13 +184,14 @@ export function createOwnerRepository(
     forgetDeletion: ({ entity, id }: RecordRef) =>
       saveDeletions(deletions.filter((other) => other.entity !== entity || other.id !== id)),
 
-    /** Records that a match begins after its tournament's unsent commands, for their replay. */
-    async recordMatchStart(tournamentId: string, matchId: string) {
+    /** Before a match changes here, stores its summary with its tournament's last unsent command. */
+    async saveSeenSummary(tournamentId: string, matchId: string) {
       const queue = tournament.entries.get(tournamentId)?.queue;
       const last = queue?.commands.at(-1);
-      if (!queue || !last) return;
-      const laterMatchIds = [...(last.laterMatchIds ?? []), matchId];
-      const commands = [...queue.commands.slice(0, -1), { ...last, laterMatchIds }];
+      if (!queue || !last || last.seenSummaries?.[matchId] !== undefined) return;
+      const summary = match.entries.get(matchId)?.summary ?? null;
+      const seenSummaries = { ...last.seenSummaries, [matchId]: summary };
+      const commands = [...queue.commands.slice(0, -1), { ...last, seenSummaries }];
       await tournament.patch(tournamentId, { queue: { ...queue, commands } });
     },
 

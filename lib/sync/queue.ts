@@ -1,4 +1,4 @@
-import { listLaterMatchIds } from '@/core/commands/queue';
+import { collectSeenSummaries } from '@/core/commands/queue';
 import type { RecordRef } from '@/core/schemas/sync';
 import type { OwnerRepository } from '@/lib/storage/repository';
 import { hasErrorCode } from '@/lib/errors';
@@ -71,8 +71,8 @@ interface UploadProgress {
 const MAX_BLOCKING_ATTEMPTS = 3;
 
 /**
- * The matches that were begun here after an unsent command of their tournament. If they arrived
- * first, the server would refuse that command for moving a begun match.
+ * The matches that were scored here after an unsent command of their tournament. If they arrived
+ * first, the server could refuse that command for moving a begun match.
  */
 const listBlockedMatchIds = (
   { tournament }: OwnerRepository,
@@ -81,7 +81,7 @@ const listBlockedMatchIds = (
   [...tournament.unsynced].flatMap(([id, { queue, isRejected }]) => {
     const attemptCount = getAttemptCount(getItemId('upsert', { entity: 'tournament', id }));
     const isBlocking = queue && !isRejected && attemptCount < MAX_BLOCKING_ATTEMPTS;
-    return isBlocking ? listLaterMatchIds(queue.commands) : [];
+    return isBlocking ? Object.keys(collectSeenSummaries(queue.commands)) : [];
   });
 
 /** What waits to go up. */

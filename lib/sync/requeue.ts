@@ -1,24 +1,21 @@
+import { isDraft } from '@/core/match/matchStatus';
 import type { RecordRef } from '@/core/schemas/sync';
 import type { SyncContext } from './context';
 
 /**
  * Marks a record and its events as unsent. The record keeps its version, which is sent as
- * `baseVersion`, so the highest version wins. A match with no local log or edit is dropped instead.
+ * `baseVersion`, so the highest version wins. A played match with no local log or edit is dropped.
  */
 export async function requeueRecord({ repository }: SyncContext, ref: RecordRef) {
-  const collection = repository.getCollection(ref.entity);
-  const entry = collection.entries.get(ref.id);
-  if (!entry) return;
-  if (ref.entity === 'match') {
-    const log = await repository.log.read(ref.id);
-    if (!log) return entry.isUnsent ? undefined : repository.drop(ref);
-    await repository.log.write({
-      ...log,
-      cursor: 0,
-      unsent: new Set(log.events.map(({ id }) => id)),
-    });
+  const match = ref.entity === 'match' ? repository.match.entries.get(ref.id) : undefined;
+  const log = match && (await repository.log.read(ref.id));
+  if (log) {
+    const unsent = new Set(log.events.map(({ id }) => id));
+    await repository.log.write({ ...log, cursor: 0, unsent });
+  } else if (match && !match.isUnsent && !isDraft(match)) {
+    return repository.drop(ref);
   }
-  await collection.patch(ref.id, { isBaseUnsent: true, isUnsent: true });
+  await repository.getCollection(ref.entity).patch(ref.id, { isBaseUnsent: true, isUnsent: true });
 }
 
 /** Queues every record, event and deletion again, for a database restored from a backup. */

@@ -5,7 +5,15 @@ import {
   tournamentPath,
   venuePath,
 } from '@/core/public/addresses';
-import { emulateIosSafari, openSecondTab, tap, tapNamed, type, type Visit } from './visit';
+import {
+  emulateIosSafari,
+  openSecondTab,
+  storeSyncNotices,
+  tap,
+  tapNamed,
+  type,
+  type Visit,
+} from './visit';
 import { LIVE_MATCH } from './world';
 
 const CLOSE = 'common.close';
@@ -38,6 +46,10 @@ export const EMPTY_VISITS: Visit[] = [
     match: ['setup.quickMatch', 'setup.start'],
     timeout: ['eventType.timeout'],
     'publish-guest': ['publish.title'],
+  }),
+  visit('guest', () => '/app', {
+    'account-deleted': [storeSyncNotices],
+    'dropped-command': ['tabs.teams'],
   }),
   page('matches', () => '/app/matches'),
   visit('guest', () => '/app', { 'newer-tab': [openSecondTab] }),

@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import type { TextKey, Translate } from '@/lib/i18n/translate';
 import { fillStorage } from '@/test/e2e/support/storedMatches';
+import { newTeam } from '@/test/support/device';
 import type { World } from './world';
 
 type Stage = { page: Page; t: Translate; world: World };
@@ -36,6 +37,20 @@ export const type =
   (label: TextKey, textOf: (stage: Stage) => string): Step =>
   (stage) =>
     stage.page.getByRole('textbox', { name: stage.t(label), exact: true }).fill(textOf(stage));
+
+/** Reloads with what only another device can cause: a dropped command, and a deleted account. */
+export const storeSyncNotices: Step = async ({ page, world }) => {
+  const team = newTeam(world.names.teams[0]?.name, []);
+  const player = { id: team.id, number: 7, name: world.names.referee };
+  const command = { type: 'editPlayer', player, changes: [] };
+  const dropped = [{ number: 1, command, violation: 'playerRemoved' }];
+  const serialize = (data: object) => JSON.stringify({ format: 2, data });
+  await fillStorage(page, {
+    [`guest/team/${team.id}`]: serialize({ base: team, version: 1, dropped }),
+    'device/accountDeleted': serialize({ keptMatchCount: 2 }),
+  });
+  await page.goto('/app');
+};
 
 export const openSecondTab: Step = async ({ page, t }) => {
   const second = await page.context().newPage();

@@ -5,7 +5,10 @@ import { startQuickMatch } from './support/setup';
 import { button, createTeam, openTab } from './support/shell';
 import { expect, expectAccessible, test } from './support/test';
 
-test('with a hanging server, the scoreboard counts the pending points', async ({ page, account }) => {
+test('with a hanging server, the scoreboard counts the pending points', async ({
+  page,
+  account,
+}) => {
   await page.routeWebSocket(/sync\/socket/, () => {});
   await signIn(page, account.login);
   await page.route(/\/(matches|sync)\//, () => {});

@@ -33,22 +33,23 @@ test("the record's queue number includes dropped commands", () => {
   expect(record.commandQueues).toEqual({ queue: 2 });
 });
 
-test('a command is told of the matches begun after it, not before it', () => {
-  const queue = createQueue('abc');
-  queue.commands[1].laterMatchIds = ['match'];
-  const seen = [];
-  replayQueue(BASE, queue, (record, _, laterMatchIds) => {
-    seen.push([...laterMatchIds]);
+test('each command gets the summary that a match had at its time', () => {
+  const queue = createQueue('abcd');
+  queue.commands[1].seenSummaries = { match: null };
+  queue.commands[2].seenSummaries = { match: 'live' };
+  const received = [];
+  replayQueue(BASE, queue, (record, _, seenSummaries) => {
+    received.push(seenSummaries);
     return ok(record);
   });
-  expect(seen).toEqual([['match'], ['match'], []]);
+  expect(received).toEqual([{ match: null }, { match: null }, { match: 'live' }, {}]);
 });
 
-test('a dropped command passes its later matches to the command before it', () => {
+test('a dropped command passes its summaries to the command before it', () => {
   const queue = createQueue('a!');
-  queue.commands[1].laterMatchIds = ['match'];
+  queue.commands[1].seenSummaries = { match: null };
   const { commands } = replayQueue(BASE, queue, appendLetter).queue;
-  expect(commands).toMatchObject([{ laterMatchIds: ['match'] }]);
+  expect(commands).toMatchObject([{ seenSummaries: { match: null } }]);
 });
 
 test('a full map of queues evicts the least recently used', () => {
