@@ -1,5 +1,7 @@
 import { useState } from 'react';
-import { Segmented } from '@/components/ui';
+import { StyleSheet } from 'react-native';
+import { Badge, Column, Row, Segmented, TeamMark, Text } from '@/components/ui';
+import { SPACE } from '@/constants/layout';
 import { needsNewLineup } from '@/core/match/lineup';
 import { SIDES, type Side } from '@/core/match/sides';
 import { useWords } from '@/lib/i18n/useWords';
@@ -14,7 +16,14 @@ function shortened(name: string) {
   return letters.length > LONGEST_NAME ? `${letters.slice(0, LONGEST_NAME - 1).join('')}…` : name;
 }
 
-export function LineupEditor({ draft }: { draft: OpeningDraft }) {
+type Props = {
+  draft: OpeningDraft;
+  /** Shows the lineups side by side, instead of one tab for each. */
+  showsBothTeams?: boolean;
+};
+
+/** Both layouts share one tree, so that rotating a tablet keeps the open sheet of the team last touched. */
+export function LineupEditor({ draft, showsBothTeams }: Props) {
   const { t } = useWords();
   const [shown, setShown] = useState<Side>(
     draft.invalidSide ?? SIDES.find((side) => needsNewLineup(draft.state, side)) ?? 'A',
@@ -28,8 +37,48 @@ export function LineupEditor({ draft }: { draft: OpeningDraft }) {
   });
   return (
     <>
-      <Segmented tabs label={t('tabs.teams')} options={options} value={shown} onChange={setShown} />
-      <TeamLineup key={shown} draft={draft} side={shown} />
+      {!showsBothTeams && (
+        <Segmented
+          tabs
+          label={t('tabs.teams')}
+          options={options}
+          value={shown}
+          onChange={setShown}
+        />
+      )}
+      <Row style={styles.columns}>
+        {(showsBothTeams ? SIDES : [shown]).map((side) => (
+          <Column
+            key={side}
+            grow
+            role="region"
+            aria-label={teams[side].name}
+            onTouchStart={() => setShown(side)}
+          >
+            {showsBothTeams && <TeamHeading draft={draft} side={side} />}
+            <TeamLineup draft={draft} side={side} />
+          </Column>
+        ))}
+      </Row>
     </>
   );
 }
+
+function TeamHeading({ draft, side }: { draft: OpeningDraft; side: Side }) {
+  const { teams, format } = draft.state;
+  const playerCount = draft.opening.lineups[side].positions.length;
+  return (
+    <Row>
+      <TeamMark colour={teams[side].colour} />
+      <Text role="heading" aria-level={2} variant="heading" grow numberOfLines={2}>
+        {teams[side].name}
+      </Text>
+      <Badge
+        label={`${playerCount}/${format.playersOnCourt}`}
+        tone={playerCount < format.playersOnCourt ? 'accent' : 'fine'}
+      />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ columns: { alignItems: 'flex-start', gap: SPACE.xxl } });

@@ -4,7 +4,6 @@ import { Button, Card, Column, ListRow, Row, Screen, Sheet } from '@/components/
 import { needsToss } from '@/core/match/setRules';
 import { useIsNarrow } from '@/lib/hooks/useIsNarrow';
 import { useWords } from '@/lib/i18n/useWords';
-import { BothLineups } from './BothLineups';
 import { SHORT_SCREEN } from './CourtPlaces';
 import { LineupEditor } from './LineupEditor';
 import { TossFields } from './TossFields';
@@ -31,7 +30,6 @@ export function LineupScreen({ draft, onStart, children, ...header }: Props) {
   const Footer = hasFooterRow ? Row : Column;
   const { state, opening, validationError } = draft;
   const { set, teams } = state;
-  const showsBothTeams = isTablet && !state.format.scoreOnly;
   const subtitle = t('stats.set', { set });
 
   const start = { label: t('lineup.start', { set }), onPress: onStart };
@@ -52,7 +50,7 @@ export function LineupScreen({ draft, onStart, children, ...header }: Props) {
       subtitle={subtitle}
       footer={footer(needsToss(state) ? toss : start)}
     >
-      {showsBothTeams ? <BothLineups draft={draft} /> : <LineupEditor draft={draft} />}
+      <LineupEditor draft={draft} showsBothTeams={isTablet} />
       {!needsToss(state) && (
         <Card>
           <ListRow
