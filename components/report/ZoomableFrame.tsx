@@ -34,12 +34,14 @@ export function ZoomableFrame({ title, report: { html, paper }, frameRef }: Prop
       <Row style={styles.controls}>
         <IconButton
           filled
+          repeatable
           icon="remove"
           label={t('report.zoomOut')}
           onPress={() => setZoomLevel(Math.max(0, zoomLevel - 1))}
         />
         <IconButton
           filled
+          repeatable
           icon="add"
           label={t('report.zoomIn')}
           onPress={() => setZoomLevel(Math.min(MAX_ZOOM_LEVEL, zoomLevel + 1))}

@@ -51,6 +51,7 @@ export function ResultScreen({ id, match }: { id: string; match: Match }) {
     record?.court,
     durationMs !== null && formatDuration(t, durationMs),
   );
+  const isClosed = !!findClosingSignature(log);
   const isOfficial = usesScoreSheet(log, record);
   const sheetLinks = (
     <Card>
@@ -120,6 +121,7 @@ export function ResultScreen({ id, match }: { id: string; match: Match }) {
         variant="quiet"
         icon="create-outline"
         label={t('match.names.title')}
+        disabledReason={isClosed && t('refusal.matchClosed')}
         onPress={() => setSheet('names')}
       />
       {isOfficial && sheetLinks}
@@ -130,7 +132,7 @@ export function ResultScreen({ id, match }: { id: string; match: Match }) {
             <TeamStatisticsCard key={side} name={state.teams[side].name} team={teams[side]} />
           ))}
           <SanctionList state={state} />
-          {!findClosingSignature(log) && (
+          {!isClosed && (
             <>
               <SectionTitle title={t('setup.details')} />
               <RecordField id={id} name="remarks" />

@@ -21,6 +21,7 @@ export function ClosedNotice({ record, closing }: { record: MatchRecord; closing
     <>
       <Notice icon="lock-closed" title={t('signature.closed')} message={t('signature.closedHint')}>
         <Button
+          variant="quiet"
           icon="lock-open-outline"
           label={t('signature.reopen')}
           disabledReason={

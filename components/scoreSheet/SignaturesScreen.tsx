@@ -5,7 +5,7 @@ import { findClosingSignature } from '@/core/log/closure';
 import type { SignatureStage } from '@/core/schemas/scoreSheet';
 import { getSignedSheet, hasSameRole, type SigningRole } from '@/core/scoreSheet/signatures';
 import { isSignerExpected, listSigners } from '@/core/scoreSheet/signers';
-import { getSignerText } from '@/lib/i18n/scoreSheetWords';
+import { getSignerRoleText } from '@/lib/i18n/scoreSheetWords';
 import { pairingText } from '@/lib/i18n/text';
 import { useWords } from '@/lib/i18n/useWords';
 import { ClosedNotice } from './ClosedNotice';
@@ -36,7 +36,7 @@ export function SignaturesScreen({ match, record }: MatchProps) {
     nextRole && !closing ? (
       <Button
         variant="primary"
-        label={t('signature.next', { signer: getSignerText(t, teams, nextRole.signer) })}
+        label={t('signature.next', { signer: getSignerRoleText(t, nextRole.signer) })}
         onPress={() => openSignScreen(id, nextRole)}
       />
     ) : isOver ? (

@@ -1,19 +1,17 @@
-import type { Sides } from '@/core/match/sides';
 import type { Signer } from '@/core/schemas/scoreSheet';
+import { getDetailSide } from '@/core/scoreSheet/details';
+import type { Names } from './matchWords';
 import type { Translate } from './translate';
 
+export function getSignerRoleText(t: Translate, signer: Signer) {
+  if (signer === 'A.captain' || signer === 'B.captain') return t('team.roles.captain');
+  if (signer === 'A.coach' || signer === 'B.coach') return t('person.coach');
+  return t(`official.${signer}`);
+}
+
 /** "Scorer", or "Captain, Northside". */
-export function getSignerText(t: Translate, teams: Sides<{ name: string }>, signer: Signer) {
-  switch (signer) {
-    case 'A.captain':
-      return t('report.captainOf', { team: teams.A.name });
-    case 'B.captain':
-      return t('report.captainOf', { team: teams.B.name });
-    case 'A.coach':
-      return `${t('person.coach')}, ${teams.A.name}`;
-    case 'B.coach':
-      return `${t('person.coach')}, ${teams.B.name}`;
-    default:
-      return t(`official.${signer}`);
-  }
+export function getSignerText(t: Translate, teams: Names, signer: Signer) {
+  const role = getSignerRoleText(t, signer);
+  const side = getDetailSide(signer);
+  return side ? `${role}, ${teams[side].name}` : role;
 }

@@ -25,7 +25,9 @@ async function openSheetEntry(page: Page, entry: string | RegExp) {
 
 test('a guest fills in the score sheet offline, has it signed and closed, and reopens it', async ({
   page,
+  browserErrors,
 }) => {
+  browserErrors.allowOffline();
   const { log, matchId } = start('indoorSingleSet', { rosterSize: 8 }).playTo(24, 20);
   await page.goto('/app');
   await stockDevice(page, [log]);

@@ -15,6 +15,13 @@ async function startQuickMatch() {
   await tapAndWait(/Start/);
 }
 
+async function startFromSetup() {
+  await tapAndWait('Beach', { role: 'radio' });
+  await tapAndWait('Lineups and toss');
+  await tapAndWait('Continue to the toss');
+  await tapAndWait('Start set 1');
+}
+
 async function openSheetEntry(name) {
   await tapAndWait('More');
   await tapAndWait(/Score sheet/);
@@ -52,11 +59,20 @@ it('copies a saved team’s staff to the sheet', async () => {
   await tapAndWait(/Pick a saved team/);
   await tapAndWait(/Lakeside/, { role: 'radio' });
   await type('Name of team A', 'Old Town');
-  await tapAndWait('Lineups and toss');
-  await tapAndWait('Continue to the toss');
-  await tapAndWait('Start set 1');
+  await startFromSetup();
 
   expect(await readScoreSheet()).toContain('Kim Lee');
+});
+
+it('prints details that were typed in match setup', async () => {
+  await launch('/match/new');
+  await tapAndWait(/Match details/);
+  await type('Competition', 'County League');
+  await type('First referee', 'Maria Rossi');
+  await tapAndWait('Done');
+  await startFromSetup();
+
+  expect(await readScoreSheet()).toMatch(/County League.*Maria Rossi/s);
 });
 
 it('offers a delay warning for a second improper request', async () => {

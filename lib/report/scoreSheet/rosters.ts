@@ -3,6 +3,7 @@ import { STAFF_ROLES, type StaffRole } from '@/core/schemas/details';
 import type { RosterEntry } from '@/core/schemas/setup';
 import type { ScoreSheet } from '@/core/scoreSheet/scoreSheet';
 import { listTeamSigners } from '@/core/scoreSheet/signers';
+import { getSignerRoleText } from '@/lib/i18n/scoreSheetWords';
 import {
   circleIf,
   createRange,
@@ -116,7 +117,7 @@ function renderRoster(context: SheetContext, side: Side, height: number) {
     ),
     renderRow(
       signers.map((signer) => {
-        const label = t(signer === `${side}.coach` ? 'person.coach' : 'team.roles.captain');
+        const label = getSignerRoleText(t, signer);
         return renderLabelled(signatureWidth, HEIGHTS.signatures, label, (signatureHeight) =>
           renderSignature(context, signatureWidth, signatureHeight, 'preMatch', signer),
         );
