@@ -75,7 +75,7 @@ describe('on a phone', () => {
     await openSheets('Type in the result: Match 1');
     await typeSets('25', '20', '25', '9');
     await tap('Save and next');
-    await shown('RESULT · MATCH 2', 'heading');
+    expect(await screen.findByLabelText('Result · Match 2')).toBeTruthy();
   });
 
   it('previews a delay', async () => {
@@ -89,6 +89,7 @@ describe('on a phone', () => {
     await openSheets('More', /Open or close a court/);
     await tap('Court 1', { role: 'switch' });
     expect(screen.getByText(/^\d matches move\.$/)).toBeTruthy();
+    await tap('Cancel');
   });
 
   it('lists a match that is postponed to no date', async () => {
@@ -101,7 +102,7 @@ describe('on a phone', () => {
     await openDashboard();
     await tap('Standings', { role: 'tab' });
     await openSheets(/^Cross table/);
-    await shown('CROSS TABLE', 'heading');
+    expect(screen.getByLabelText('Cross table')).toBeTruthy();
   });
 });
 

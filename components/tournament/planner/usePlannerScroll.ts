@@ -1,48 +1,44 @@
 import { useState } from 'react';
-import type { NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
 import type Animated from 'react-native-reanimated';
-import { useAnimatedRef, useScrollOffset } from 'react-native-reanimated';
+import { useAnimatedRef, useAnimatedScrollHandler, useSharedValue } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
 import { roundScrollOffset } from '../bracket/BracketWindow';
 import type { Point } from './layout';
 
+function useScrollAxis(axis: keyof Point) {
+  const ref = useAnimatedRef<Animated.ScrollView>();
+  const offset = useSharedValue(0);
+  const [roundedOffset, setRoundedOffset] = useState(0);
+  const reportOffset = (value: number) => setRoundedOffset(roundScrollOffset(value));
+
+  const onScroll = useAnimatedScrollHandler(({ contentOffset, layoutMeasurement }) => {
+    // On the web, a hidden screen has no size and reports the offset 0.
+    if (layoutMeasurement.height === 0) return;
+    offset.set(contentOffset[axis]);
+    scheduleOnRN(reportOffset, contentOffset[axis]);
+  });
+
+  const scrollTo = (value: number) => ref.current?.scrollTo({ [axis]: Math.max(0, value), animated: false });
+
+  return { props: { ref, onScroll, scrollEventThrottle: 16 }, offset, roundedOffset, scrollTo };
+}
+
 /** The planner's two nested scroll views: horizontal outside, vertical inside. */
 export function usePlannerScroll() {
-  const horizontalRef = useAnimatedRef<Animated.ScrollView>();
-  const verticalRef = useAnimatedRef<Animated.ScrollView>();
-  const offsetX = useScrollOffset(horizontalRef);
-  const offsetY = useScrollOffset(verticalRef);
-  const [roundedX, setRoundedX] = useState(0);
-  const [roundedY, setRoundedY] = useState(0);
-
-  const createScrollHandler =
-    (axis: keyof Point, setRounded: (offset: number) => void) =>
-    ({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) => {
-      // On the web, a hidden screen has no size and reports the offset 0.
-      if (nativeEvent.layoutMeasurement.height > 0)
-        setRounded(roundScrollOffset(nativeEvent.contentOffset[axis]));
-    };
-
-  function scrollTo({ x, y }: Point) {
-    horizontalRef.current?.scrollTo({ x: Math.max(0, x), animated: false });
-    verticalRef.current?.scrollTo({ y: Math.max(0, y), animated: false });
-  }
+  const horizontal = useScrollAxis('x');
+  const vertical = useScrollAxis('y');
 
   return {
-    horizontalProps: {
-      ref: horizontalRef,
-      scrollEventThrottle: 16,
-      onScroll: createScrollHandler('x', setRoundedX),
-    },
-    verticalProps: {
-      ref: verticalRef,
-      scrollEventThrottle: 16,
-      onScroll: createScrollHandler('y', setRoundedY),
-    },
-    offsetX,
+    horizontalProps: horizontal.props,
+    verticalProps: vertical.props,
+    offsetX: horizontal.offset,
     /** Changes rarely, so it decides which cells are rendered. */
-    roundedOffset: { x: roundedX, y: roundedY },
-    getOffset: (): Point => ({ x: offsetX.get(), y: offsetY.get() }),
-    scrollTo,
+    roundedOffset: { x: horizontal.roundedOffset, y: vertical.roundedOffset },
+    getOffset: (): Point => ({ x: horizontal.offset.get(), y: vertical.offset.get() }),
+    scrollTo({ x, y }: Point) {
+      horizontal.scrollTo(x);
+      vertical.scrollTo(y);
+    },
   };
 }
 
