@@ -25,9 +25,18 @@ const page = (scene: string, to: Visit['to']) => visit('guest', to, { [scene]: [
 
 const firstTeam = tapNamed(({ world }) => world.names.teams[0]?.name ?? '');
 const secondTeam = tapNamed(({ world }) => world.names.teams[1]?.name ?? '');
-const nextMatchOptions = tapNamed(({ t }) =>
-  t('organizer.optionsFor', { name: t('tournament.match', { number: LIVE_MATCH + 1 }) }),
-);
+const nextMatch = tap('tournament.match', { number: LIVE_MATCH + 1 });
+
+/** A match that a search has found opens in a sheet on a phone, but in the side panel on a tablet. */
+async function openPanelOptions({ page, t }: Parameters<typeof nextMatch>[0]) {
+  const title = t('tournament.match', { number: LIVE_MATCH + 1 });
+  const panel = page.getByRole('region', { name: title });
+  await panel.or(page.getByRole('dialog', { name: title })).waitFor();
+  const name = t('organizer.optionsFor', { name: title });
+  if (await panel.isVisible()) await panel.getByRole('button', { name }).click();
+}
+
+const NEXT_MATCH_OPTIONS = ['dashboard.search', nextMatch, openPanelOptions] as const;
 
 /** What is seen before anything has been entered. */
 export const EMPTY_VISITS: Visit[] = [
@@ -220,10 +229,12 @@ export const VISITS: Visit[] = [
   }),
   visit('organizer', ({ cup }) => `/app/tournament/${cup.id}`, {
     schedule: [],
-    'schedule-filter': ['tournament.column.team'],
-    fixture: [CLOSE, 'dashboard.toPlay', nextMatchOptions],
+    'schedule-filter': ['dashboard.search'],
+    'fixture-selected': [nextMatch],
+    fixture: [openPanelOptions],
     'fixture-result': ['fixture.type'],
-    'fixture-setup': [CLOSE, nextMatchOptions, 'fixture.score'],
+    postpone: [CLOSE, ...NEXT_MATCH_OPTIONS, 'fixture.postpone'],
+    'fixture-setup': [CLOSE, ...NEXT_MATCH_OPTIONS, 'fixture.score'],
     standings: [BACK, 'tournament.standings'],
     bracket: ['tournament.bracket'],
     'publish-tournament': ['publish.title'],
@@ -231,9 +242,12 @@ export const VISITS: Visit[] = [
   visit('organizer', ({ cup }) => `/app/tournament/${cup.id}`, {
     'tournament-menu': [MORE],
     'running-late': ['dashboard.late'],
-    'tournament-report': [CLOSE, MORE, 'dashboard.pdf'],
+    courts: [CLOSE, MORE, 'dashboard.court.title'],
+    'edit-preview': ['dashboard.closeGaps'],
+    'tournament-report': ['common.cancel', CLOSE, MORE, 'dashboard.pdf'],
     preview: [BACK, MORE, 'dashboard.editTimes'],
-    'preview-fixture': [tap('tournament.match', { number: 1 })],
+    'planner-move': ['dashboard.search', nextMatch],
+    'preview-fixture': ['fixture.otherTime'],
     passes: [CLOSE, BACK, MORE, 'dashboard.passes'],
     pass: [
       tapNamed(({ t, world }) => world.names.courts[0] || t('tournament.court', { number: 1 })),
@@ -276,6 +290,13 @@ export const VISITS: Visit[] = [
     'entrant-replace': ['entrant.replace'],
     'entrant-swap': [CLOSE, firstTeam, 'entrant.swap'],
     'entrant-late': [CLOSE, 'entrant.lateEntry'],
+  }),
+  visit('referee', ({ leagueId }) => `/app/tournament/${leagueId}`, {
+    'season-schedule': [],
+    'overdue-results': ['dashboard.matter.overdue'],
+    'postpone-date': [CLOSE, MORE, 'dashboard.postponeDate'],
+    'season-standings': [CLOSE, 'tournament.standings'],
+    'cross-table': ['dashboard.crossTable'],
   }),
   visit('referee', ({ finished }) => `/app/tournament/${finished.id}`, {
     'schedule-finished': [],

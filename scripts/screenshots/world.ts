@@ -20,6 +20,7 @@ import { signInAt, type SignedIn } from '@/test/support/signIn';
 import { Table } from '@/test/support/table';
 import { createDraft, organize } from '@/test/support/tournaments';
 import { pushEvents, putRecord, uploadMatch } from '@/test/support/uploads';
+import { uploadLeague } from './league';
 import { begin, DEVICE_ID, endingAt, intoThirdSet, playOn } from './matches';
 import type { Names } from './names';
 
@@ -175,6 +176,7 @@ export async function createWorld(url: string, names: Names) {
       id: knockout.tournament.id,
       slug: await publish(referee.api, `/tournaments/${knockout.tournament.id}`),
     },
+    leagueId: await uploadLeague(referee.api, settingsFor(names)),
     custom: { id: custom.id, slug: await publishTournament(referee.api, custom) },
     storage: {
       guest: {},

@@ -1,26 +1,22 @@
 import { useEffect, useEffectEvent } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { Text } from '@/components/ui';
-import {
-  buildPlannerGrid,
-  findFixtureCell,
-  type PlannerCell,
-} from '@/core/tournament/planner/grid';
+import { findFixtureCell, type PlannerCell } from '@/core/tournament/planner/grid';
 import type { FixtureView } from '@/core/tournament/view/types';
 import { dotted } from '@/lib/i18n/text';
 import { getCourtLabel } from '@/lib/i18n/tournamentWords';
 import { useWords } from '@/lib/i18n/useWords';
 import { usePalette } from '@/lib/theme/usePalette';
 import { TILE_TEXT } from '../fixture/DutyLine';
-import { useScope } from '../scope';
 import { CellView } from './CellView';
 import { DragGhost } from './DragGhost';
-import { CELL_GAP, getColumnLeft, HEADER_HEIGHT, layoutPlanner, TIME_WIDTH } from './layout';
+import { CELL_GAP, getColumnLeft, HEADER_HEIGHT, TIME_WIDTH } from './layout';
 import { RowLabel } from './RowLabel';
 import type { Moves } from './useMoves';
 import { usePlannerDrag } from './usePlannerDrag';
+import { usePlannerLayout } from './usePlannerLayout';
 import { usePlannerScroll } from './usePlannerScroll';
 import { getRevealOffset, getVisibleContent, type Size } from './visibleContent';
 
@@ -46,14 +42,7 @@ export function PlannerViewport({
 }: PlannerProps & { viewport: Size }) {
   const { t } = useWords();
   const { background } = usePalette();
-  const { tournament, view } = useScope();
-  const grid = buildPlannerGrid(tournament, view);
-  const layout = layoutPlanner(grid, {
-    viewportWidth: viewport.width,
-    fontScale: useWindowDimensions().fontScale,
-    sideCount: view.fixtures.reduce((most, { sides }) => Math.max(most, sides.length), 2),
-    hasDuty: tournament.planning.hasDuty,
-  });
+  const { grid, layout } = usePlannerLayout(viewport.width);
   const scroll = usePlannerScroll();
   const { offsetX, horizontalProps, verticalProps, roundedOffset } = scroll;
   const { setContainer, ...drag } = usePlannerDrag({ layout, viewport, scroll, moves });

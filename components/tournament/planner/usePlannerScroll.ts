@@ -18,7 +18,8 @@ function useScrollAxis(axis: keyof Point) {
     scheduleOnRN(reportOffset, contentOffset[axis]);
   });
 
-  const scrollTo = (value: number) => ref.current?.scrollTo({ [axis]: Math.max(0, value), animated: false });
+  const scrollTo = (value: number) =>
+    ref.current?.scrollTo({ [axis]: Math.max(0, value), animated: false });
 
   return { props: { ref, onScroll, scrollEventThrottle: 16 }, offset, roundedOffset, scrollTo };
 }

@@ -10,13 +10,14 @@ import { useTableTitle } from './useTableTitle';
 
 const MAX_LINES = 20;
 
-/** Selects only the columns that every screen shows. */
-const TABLE_WIDTH = 0;
+const TABLE_WIDTH = 320;
 
 /** The top of `table` with its main figures, for the side panel. */
 export function CompactTable({ table }: { table: GroupTable }) {
   const { t } = useWords();
-  const columns = useColumns(table, TABLE_WIDTH);
+  const columns = useColumns(table, TABLE_WIDTH).filter(
+    ({ name }) => name !== 'points' || table.kind === 'heat',
+  );
   return (
     <View>
       <SectionTitle title={useTableTitle(table)} />

@@ -44,7 +44,7 @@ export function TablePart({ table, from, to, width, onPick, onOpenSheet }: Props
             )}
             {hasCrossTable(table) && (
               <IconButton
-                icon="apps-outline"
+                icon="grid-outline"
                 tone="muted"
                 label={dotted(t('dashboard.crossTable'), title)}
                 onPress={() => onOpenSheet('crossTable')}
@@ -86,6 +86,6 @@ export function TablePart({ table, from, to, width, onPick, onOpenSheet }: Props
 
 // The negative margins keep a table's spacing the same with and without these buttons.
 const styles = StyleSheet.create({
-  crossTable: { marginVertical: -SPACE.md, marginRight: -SPACE.xs },
+  crossTable: { marginVertical: -SPACE.md },
   tieOrder: { marginTop: -SPACE.md },
 });
