@@ -149,7 +149,7 @@ test('a move to a court that another device has closed is reported until dismiss
   const notice = page.getByText('Moving a match (Match 2): That court has been closed or removed.');
   await expect(notice).toBeVisible();
   await page.reload();
-  await organizer.button('Dismiss').click();
+  await organizer.button('Got it').click();
   await expect(notice).toHaveCount(0);
 });
 

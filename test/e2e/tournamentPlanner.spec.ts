@@ -77,6 +77,7 @@ test.describe('on a tablet', () => {
     const organizer = await openTournament({ page, account }, organize('singleElim', 4, ONE_DAY));
     await dragOver(page, organizer.fixture(1), await getCentre(organizer.fixture(2)));
     await expect(page.getByText('Swap with match 2')).toBeVisible();
+    await expect(organizer.fixture(2)).toHaveCSS('box-shadow', /inset/);
     await page.mouse.up();
     await expect(organizer.fixture(1)).toHaveAccessibleName(/09:00 · Court 2/);
     await expect(organizer.fixture(2)).toHaveAccessibleName(/09:00 · Court 1/);
