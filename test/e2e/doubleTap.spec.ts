@@ -1,6 +1,8 @@
+import { signIn } from './support/account';
 import { quickBoard } from './support/boards';
 import { button, openTab } from './support/shell';
 import { expect, test } from './support/test';
+import { TournamentEditor } from './support/tournamentEditor';
 
 /** Taps the screen twice where `target` is, without waiting for anything to accept the second tap. */
 async function doubleTap(target) {
@@ -34,4 +36,14 @@ test('a double tap on Save does not reach the tab beneath', async ({ page }) => 
   await doubleTap(button(page, 'Save'));
   await button(page, /Lakeside/).tap({ trial: true });
   await expect(page.getByRole('tab', { name: 'Teams' })).toHaveAttribute('aria-selected', 'true');
+});
+
+test('a double tap on Generate schedule stops at the preview', async ({ page, account }) => {
+  await signIn(page, account.login);
+  const editor = new TournamentEditor(page);
+  await editor.fillDetails();
+  await editor.fillDraw({ teams: 4, format: 'Single elimination' });
+  await doubleTap(editor.button('Generate schedule'));
+  await editor.button('Done').tap({ trial: true });
+  await expect(page).toHaveURL(/\/preview$/);
 });

@@ -130,7 +130,7 @@ test('Undo is within reach during a countdown, which follows the clock through a
 }) => {
   const board = await quickBoard(page);
   await board.play('B');
-  const calledAt = Date.now() + 1000;
+  const calledAt = Date.now() + 60_000;
   await page.clock.setFixedTime(calledAt);
   await board.timeout('A');
   await expect(page.getByRole('timer')).toHaveText('0:30');
@@ -142,6 +142,14 @@ test('Undo is within reach during a countdown, which follows the clock through a
   await expect(page.getByRole('timer')).toBeHidden();
   await board.undo();
   await board.expectScore(0, 0);
+});
+
+test('a timeout counts down after the clock is set back an hour', async ({ page }) => {
+  const board = await quickBoard(page);
+  await board.play('B');
+  await page.clock.setSystemTime(Date.now() - 3_600_000);
+  await board.timeout('A');
+  await expect(page.getByRole('timer')).toHaveText(/0:[12]\d/);
 });
 
 test('on the beach, Undo takes the side switch and technical timeout with the point', async ({

@@ -68,6 +68,26 @@ test('a match begun on one phone is continued on another', async ({ phone, table
   await phone.expectServer('B', 2);
 });
 
+test('a scorer whose choice is overruled on another device is told', async ({ phone, tablet, browserErrors }) => {
+  browserErrors.allowStatus(409);
+  const both = [phone, tablet];
+  await openOnBoth(phone, tablet);
+  for (const device of both) await setOffline(device, true);
+  await phone.play('A');
+  await tablet.play('B');
+  for (const device of both) await setOffline(device, false);
+  for (const device of both) await device.button('Scored on two devices').click();
+
+  for (const device of both) await setOffline(device, true);
+  for (const device of both) await device.confirm('Keep this device’s');
+  for (const device of both) await setOffline(device, false);
+
+  await phone.button('Your choice was overruled').click();
+  await phone.confirm('Accept');
+  await expect(phone.button('Your choice was overruled')).toBeHidden();
+  await phone.expectScore(1, 1);
+});
+
 for (const [choice, score] of [
   ['Keep both', [3, 1]],
   ['Keep this device’s', [3, 0]],

@@ -6,8 +6,8 @@ import { createCorrectionFlood, FLOOD_CORRECTIONS } from './correctionFlood';
 
 const EVENT_COUNT = 10_000;
 const SHORT_LOG_COUNT = 20;
-/** Linear replay gives a ratio near 1, and quadratic replay one near `SHORT_LOG_COUNT`. */
-const MAX_COST_RATIO = 5;
+/** Linear replay gives a ratio near 1, and a scan of all steps for each correction about 5. */
+const MAX_COST_RATIO = 2.5;
 const ATTEMPT_COUNT = 2;
 
 /** Returns the least CPU milliseconds needed to derive what a server derives from the logs. */
