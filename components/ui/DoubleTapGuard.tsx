@@ -4,6 +4,8 @@ import { create } from 'zustand';
 /** Longer than a double tap, and shorter than it takes to read what a tap has opened. */
 export const DOUBLE_TAP_MS = 450;
 
+const TICK_MS = 50;
+
 /** How far the second tap of a double tap can land from the first, along each axis. */
 const DOUBLE_TAP_SLOP = 28;
 
@@ -21,11 +23,19 @@ export function getTap(event?: GestureResponderEvent): Tap | null {
   return x && y ? { x, y } : null;
 }
 
+/**
+ * Counts `remainingMs` down in ticks. A long render uses up only one tick, so the guard outlasts the
+ * slow appearance of the next screen.
+ */
+function releaseGuardAfter(tap: Tap, remainingMs: number) {
+  if (useGuardedTap.getState().tap !== tap) return;
+  if (remainingMs <= 0) useGuardedTap.setState({ tap: null });
+  else setTimeout(() => releaseGuardAfter(tap, remainingMs - TICK_MS), TICK_MS);
+}
+
 export function guardTap(tap: Tap) {
   useGuardedTap.setState({ tap });
-  setTimeout(() => {
-    if (useGuardedTap.getState().tap === tap) useGuardedTap.setState({ tap: null });
-  }, DOUBLE_TAP_MS);
+  releaseGuardAfter(tap, DOUBLE_TAP_MS);
 }
 
 /** Detects a second tap that arrives before `DoubleTapGuard` has rendered. */

@@ -68,7 +68,11 @@ test('a match begun on one phone is continued on another', async ({ phone, table
   await phone.expectServer('B', 2);
 });
 
-test('a scorer whose choice is overruled on another device is told', async ({ phone, tablet, browserErrors }) => {
+test('a scorer whose choice is overruled on another device is told', async ({
+  phone,
+  tablet,
+  browserErrors,
+}) => {
   browserErrors.allowStatus(409);
   const both = [phone, tablet];
   await openOnBoth(phone, tablet);

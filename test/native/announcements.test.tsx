@@ -42,6 +42,7 @@ it('announces an error notice', async () => {
   await tap('More');
   await tap(/Correct a mistake/);
   await tap(/Rotation fault/);
+  await type('Points to cancel', '1');
   await pause();
   expect(findAnnouncements(/more than the team/)).toHaveLength(1);
 });

@@ -49,9 +49,10 @@ it('adds a missed timeout from the history', async () => {
 
 it('substitutes from the bench on a tablet', async () => {
   await resizeWindow({ width: 1180, height: 820 });
-  await tap('No. 7', { role: 'checkbox' });
-  const court = within(screen.getByLabelText('On court, Team A'));
+  const bench = within(screen.getByLabelText('Bench · Team B'));
+  const court = within(screen.getByLabelText('On court, Team B'));
 
+  await act(async () => fireEvent.press(bench.getByLabelText('No. 7')));
   await act(async () => fireEvent.press(court.getByLabelText('Position V: 5')));
 
   expect(await court.findByLabelText('Position V: 7')).toBeOnTheScreen();

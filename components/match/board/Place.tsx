@@ -116,6 +116,6 @@ const styles = StyleSheet.create({
   beside: { flexDirection: 'row' },
   centredDisc: { paddingRight: POSITION_WIDTH },
   name: { fontSize: 12, minHeight: 18 },
-  largeName: { fontSize: 14 },
+  largeName: { fontSize: 14, paddingHorizontal: SPACE.xs },
   position: { minWidth: POSITION_WIDTH, fontSize: 11 },
 });

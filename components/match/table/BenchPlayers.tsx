@@ -18,7 +18,7 @@ export function BenchPlayers({ side }: { side: Side }) {
   const { t } = useWords();
   const { open } = useScoreboard();
   const players = useMatchSelector(({ state }) => listPlayersOffCourt(state, side));
-  const [width, setWidth] = useState(0);
+  const [width, setWidth] = useState(Infinity);
   const capacity = MAX_ROW_COUNT * Math.max(1, Math.floor((width + SPACE.xs) / (TOUCH + SPACE.xs)));
   const overflows = players.length > capacity;
   return (
