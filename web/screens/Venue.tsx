@@ -15,7 +15,7 @@ import { Section } from '../ui/Section';
 import { Time } from '../ui/Time';
 
 /** A row with a duty line is taller. */
-const COMING_MATCH_COUNT = { plain: 5, withDuty: 4 };
+const COMING_MATCH_COUNT = { plain: 5, withDuty: 3 };
 /** The room for the courts in rem, and what one card needs in em. */
 const ROOM = { width: 68, height: 41 };
 const CARD = { width: 17, heading: 3.9, line: 2.1, duty: 1.4 };

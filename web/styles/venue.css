@@ -46,6 +46,7 @@
 .coming .rows > li {
   display: grid;
   padding: 0.55em 0;
+  white-space: nowrap;
 }
 .pairing {
   display: flex;
