@@ -5,7 +5,7 @@ import { listOpenCourts } from '../record';
 import { isSettled, isUnplayed, listKnownTeams, listTeamsToPlay } from '../view/queries';
 import type { FixtureView, TournamentView } from '../view/types';
 import { listAwaitedKeys, listOwnKeys } from './dependencies';
-import { getPeriod, getUnavailableSlots, listSlotHolders } from './periods';
+import { getPeriod, getUnavailableSlots, isPlayedInAdvance, listSlotHolders } from './periods';
 
 /** `number` is the other match's. */
 export type Clash =
@@ -74,10 +74,10 @@ function listOrderClashes(fixtures: FixtureView[]): FixtureClash[] {
 
 /** Returns the clashes by fixture id. A fixture that is settled, unplaced or played in advance has none. */
 export function findClashes(tournament: Tournament, view: TournamentView): Map<string, Clash[]> {
-  const slotHolders = new Set(listSlotHolders(view.fixtures));
+  const inProgress = new Set(listSlotHolders(view.fixtures).filter((fixture) => !isSettled(fixture) && !isPlayedInAdvance(fixture)));
   const fixtures = view.fixtures.filter(
     (fixture) =>
-      fixture.time && (isUnplayed(fixture) || (slotHolders.has(fixture) && !isSettled(fixture))),
+      fixture.time && (isUnplayed(fixture) || inProgress.has(fixture)),
   );
   const rest = tournament.planning.restMinutes * millisecondsInMinute;
   const clashes = new Map<string, Clash[]>();

@@ -16,7 +16,7 @@ export function getPeriod(fixture: FixtureView, start = Date.parse(fixture.time 
 }
 
 /** Whether the match ended, or is expected to end, before its scheduled start. */
-function isPlayedInAdvance(fixture: FixtureView): boolean {
+export function isPlayedInAdvance(fixture: FixtureView): boolean {
   const { startedAt, endedAt } = fixture.score ?? {};
   const end = endedAt ? Date.parse(endedAt) : Date.parse(startedAt ?? '') + getDuration(fixture);
   return end <= getPeriod(fixture).start;
