@@ -27,7 +27,7 @@ const CORRECTED_RANKINGS = { singleElim: '1 T1, 2 T3, 3 T2, 4 T4, 5 T5, 5 T6, 5 
 describe.each(samples)('a $record.format of stored format 1', (sample) => {
   it('opens with the same fixtures, tables and ranking', () => {
     const ranking = CORRECTED_RANKINGS[sample.record.format] ?? sample.expected.ranking;
-expect(describeView(openSample(sample).view)).toEqual({ ...sample.expected, ranking });
+    expect(describeView(openSample(sample).view)).toEqual({ ...sample.expected, ranking });
   });
 
   it('keeps its matches when its stages are drawn again', () => {

@@ -74,10 +74,13 @@ function listOrderClashes(fixtures: FixtureView[]): FixtureClash[] {
 
 /** Returns the clashes by fixture id. A fixture that is settled, unplaced or played in advance has none. */
 export function findClashes(tournament: Tournament, view: TournamentView): Map<string, Clash[]> {
-  const inProgress = new Set(listSlotHolders(view.fixtures).filter((fixture) => !isSettled(fixture) && !isPlayedInAdvance(fixture)));
+  const inProgress = new Set(
+    listSlotHolders(view.fixtures).filter(
+      (fixture) => !isSettled(fixture) && !isPlayedInAdvance(fixture),
+    ),
+  );
   const fixtures = view.fixtures.filter(
-    (fixture) =>
-      fixture.time && (isUnplayed(fixture) || inProgress.has(fixture)),
+    (fixture) => fixture.time && (isUnplayed(fixture) || inProgress.has(fixture)),
   );
   const rest = tournament.planning.restMinutes * millisecondsInMinute;
   const clashes = new Map<string, Clash[]>();

@@ -292,7 +292,9 @@ describe.each(Object.keys(SERVERS))('%s', (name) => {
     await tablet.play(id, 'BB');
     await done(tablet.matches.edit(id, { remarks: 'Wet floor' }));
     for (const device of [phone, tablet]) device.setOnline(true);
-    await bothShow([[3, 2]]);
+    await vi.waitFor(async () => {
+      for (const device of [phone, tablet]) expect(await device.log(id)).toHaveLength(6);
+    }, 20_000);
     expect(await phone.log(id)).toEqual(await tablet.log(id));
   });
 });

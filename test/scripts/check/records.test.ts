@@ -81,7 +81,7 @@ describe('a published table', () => {
   test.each(
     Object.entries({
       'place 1 is X, published as Z': ({ matches }) => (matches[0].sets[0][1] = 19),
-      'wins of Z is 1, published as 2': ({ expected }) => (expected[0].wins = 2),
+      'wins of X is 1, published as 2': ({ expected }) => (expected[1].wins = 2),
       'Y played, but is not in the published table': ({ expected }) => expected.pop(),
     }),
   )('fails with "%s"', (difference, edit) => expect(check(edit)).toBe(difference));
