@@ -22,7 +22,7 @@ export function useUploadBlocker(matchId: string): UploadBlocker | null {
   const isDeviceOnly = useIsDeviceOnly('matches', matchId);
 
   const fixture = tournament && findMatchFixture(tournament, matchId);
-  if (record?.wasUnscheduled || (tournament && !fixture)) return { kind: 'redrawn' };
+  if (tournament ? !fixture : record?.wasUnscheduled) return { kind: 'redrawn' };
   if (!tournament || !coveringPasses) {
     return isSessionEnded && !isDeviceOnly ? { kind: 'signedOut' } : null;
   }

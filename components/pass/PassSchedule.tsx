@@ -1,9 +1,11 @@
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { PendingBadge } from '@/components/account/PendingBadge';
 import { ZoneNote } from '@/components/tournament/dashboard/ZoneNote';
 import { FixtureList } from '@/components/tournament/fixture/FixtureList';
 import { useScope } from '@/components/tournament/scope';
 import { Column, EmptyState, IconButton, Screen } from '@/components/ui';
+import { SPACE } from '@/constants/layout';
 import type { Pass } from '@/core/schemas/pass';
 import { filterFixtures, isSettled, selectDivision } from '@/core/tournament/view/queries';
 import { findDueFixture } from '@/core/tournament/view/startOrder';
@@ -47,7 +49,7 @@ export function PassSchedule({ pass }: { pass: Pass }) {
       <FixtureList
         fixtures={[...toPlay, ...fixtures.filter(isSettled).reverse()]}
         header={
-          <Column gap="sm">
+          <Column gap="sm" style={styles.header}>
             <PassNotices pass={pass} />
             {pass.kind === 'desk' && <DeskTools filter={filter} onChange={setFilter} />}
             <ZoneNote />
@@ -66,3 +68,5 @@ export function PassSchedule({ pass }: { pass: Pass }) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ header: { paddingBottom: SPACE.sm } });
