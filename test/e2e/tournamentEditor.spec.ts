@@ -151,8 +151,8 @@ test.describe('signed in', () => {
     await organizer.tab('Format');
     await organizer.formatCard('Single elimination').click();
     await organizer.generate();
-    await expect(organizer.fixture(1)).toHaveAccessibleName(/Dunes – Old Town$/);
-    await expect(organizer.fixture(2)).toHaveAccessibleName(/Seagulls – Winner of match 1$/);
+    await expect(organizer.fixture(1)).toHaveAccessibleName(/Dunes – Old Town ·/);
+    await expect(organizer.fixture(2)).toHaveAccessibleName(/Seagulls – Winner of match 1 ·/);
   });
 
   test('a clash shows as it arises, and a locked schedule still lets a team be replaced', async ({
@@ -184,7 +184,7 @@ test.describe('signed in', () => {
     await organizer.choose('Continue');
     await organizer.finishWith('Save');
     await organizer.button('Back').click();
-    await expect(organizer.fixture(1)).toHaveAccessibleName(/Dunes – Latecomers$/);
+    await expect(organizer.fixture(1)).toHaveAccessibleName(/Dunes – Latecomers ·/);
   });
 
   test('editing keeps results, and another format asks before it discards them', async ({

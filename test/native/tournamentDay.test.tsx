@@ -114,5 +114,5 @@ it('takes a result in the side panel of a tablet', async () => {
   await tap(/^Match 1 /);
   await typeSets('25', '20', '25', '9');
   await tap('Save');
-  await shown(/^Match 1 .*2–0/);
+  await shown(/^Match 1 .*Dunes 2 – Seagulls 0/);
 });

@@ -13,7 +13,12 @@ import {
 import { getDisplayedScore } from '@/core/tournament/view/score';
 import type { FixtureView } from '@/core/tournament/view/types';
 import { dotted, pairingText } from '@/lib/i18n/text';
-import { getClashText, getFixtureTitle, getStateName } from '@/lib/i18n/tournamentWords';
+import {
+  getClashText,
+  getFixtureTitle,
+  getSideName,
+  getStateName,
+} from '@/lib/i18n/tournamentWords';
 import { useWords } from '@/lib/i18n/useWords';
 import { usePalette } from '@/lib/theme/usePalette';
 import { DutyLine, TILE_TEXT } from '../fixture/DutyLine';
@@ -44,15 +49,19 @@ export function PlannerTile({ fixture, highlight, isFilteredOut, onPress }: Prop
   const divisionColour = getDivisionColour(
     divisions.findIndex(({ id }) => id === fixture.divisionId),
   );
+  // It starts with the visible text in its order, so that voice control finds the tile (WCAG 2.5.3).
   const label = dotted(
     getFixtureTitle(t, fixture),
     getRoundPath(fixture),
+    stateName,
+    pairingText(
+      teams.map(({ name }, index) => ({ name: score ? `${name} ${score[index]}` : name })),
+    ),
+    fixture.duty
+      ? `${getSideName(t, fixture.duty)} (${t('fixture.dutyTeam')})`
+      : getDutyText(fixture),
     when(fixture),
     where(fixture),
-    pairingText(teams),
-    stateName,
-    score?.join('–'),
-    getDutyText(fixture),
     ...clashes.map((clash) => getClashText(t, clash)),
   );
 
