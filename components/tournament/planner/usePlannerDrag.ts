@@ -52,24 +52,25 @@ export function usePlannerDrag({ layout, viewport, scroll, moves }: Options) {
 
   function startDrag(point: Point) {
     const cell = findCell(point);
+    setDragEnd(undefined);
     setIsDragging(cell?.kind === 'fixture' && moves.startMove(cell.fixture));
   }
 
-  // It runs in an effect, because a gesture's callback can predate the render that began the move.
-  const endDrag = useEffectEvent(({ point, isReleased }: DragEnd) => {
+  // The next tick ends the drag, because this closure can predate the render that began the move.
+  function reportDragEnd(end: DragEnd) {
     setTimeout(() => isActive.set(false));
+    setDragEnd(end);
+  }
+
+  function endDrag({ point, isReleased }: DragEnd) {
     setIsDragging(false);
-    const cell = isDragging && isReleased ? findCell(point) : null;
+    const cell = isReleased ? findCell(point) : null;
     const isOwnCell = cell?.kind === 'fixture' && cell.fixture.id === moves.movingFixture?.id;
     if (cell && !isOwnCell) void moves.finishMove(cell);
     else moves.setHoveredCell(null);
-  });
+  }
 
-  useEffect(() => {
-    if (dragEnd) endDrag(dragEnd);
-  }, [dragEnd]);
-
-  const trackPointer = useEffectEvent(() => {
+  function trackPointer() {
     const point = pointer.get();
     const { x, y } = scroll.getOffset();
     const stepX = getScrollStep(point.x, TIME_WIDTH, viewport.width);
@@ -77,12 +78,19 @@ export function usePlannerDrag({ layout, viewport, scroll, moves }: Options) {
     const hasMoved = Math.hypot(point.x - origin.get().x, point.y - origin.get().y) > SLOP;
     if (hasMoved && (stepX || stepY)) scroll.scrollTo({ x: x + stepX, y: y + stepY });
     moves.setHoveredCell(findCell(point));
+  }
+
+  const handleTick = useEffectEvent((stopTimer: () => void) => {
+    if (!dragEnd) return trackPointer();
+    stopTimer();
+    endDrag(dragEnd);
   });
 
   useEffect(() => {
     if (!isDragging) return;
-    const timer = setInterval(() => trackPointer(), TICK_MS);
-    return () => clearInterval(timer);
+    const stopTimer = () => clearInterval(timer);
+    const timer = setInterval(() => handleTick(stopTimer), TICK_MS);
+    return stopTimer;
   }, [isDragging]);
 
   // A browser turns a moving finger into a scroll, which cancels the gesture, unless that is prevented.
@@ -112,7 +120,7 @@ export function usePlannerDrag({ layout, viewport, scroll, moves }: Options) {
       })
       .onEnd(({ x, y }, isReleased) => {
         'worklet';
-        scheduleOnRN(setDragEnd, { point: { x, y }, isReleased });
+        scheduleOnRN(reportDragEnd, { point: { x, y }, isReleased });
       });
 
   const gesture = Gesture.Race(
