@@ -26,7 +26,7 @@ function PassCard({ pass }: { pass: Pass }) {
         tone={hasEnded ? 'muted' : 'violet'}
         title={dotted(
           t(`pass.kind.${pass.kind}`),
-          tournament && getTargetName(t, tournament, pass),
+          pass.kind !== 'desk' && tournament && getTargetName(t, tournament, pass),
         )}
         subtitle={dotted(
           tournament?.name,

@@ -8,7 +8,7 @@ import { Column, EmptyState, IconButton, Screen } from '@/components/ui';
 import { SPACE } from '@/constants/layout';
 import type { Pass } from '@/core/schemas/pass';
 import { filterFixtures, isSettled, selectDivision } from '@/core/tournament/view/queries';
-import { findDueFixture } from '@/core/tournament/view/startOrder';
+import { findDueFixture, sortForPass } from '@/core/tournament/view/startOrder';
 import { getTargetDivisionName, getTargetName } from '@/lib/i18n/passWords';
 import { dotted } from '@/lib/i18n/text';
 import { useWords } from '@/lib/i18n/useWords';
@@ -26,7 +26,6 @@ export function PassSchedule({ pass }: { pass: Pass }) {
   const [filter, setFilter] = useState<DeskFilter>({});
   const covered = selectDivision(view, divisionId).fixtures.filter(canScore);
   const fixtures = filterFixtures(covered, filter);
-  const toPlay = fixtures.filter((fixture) => !isSettled(fixture));
   const due = findDueFixture(fixtures, pass);
 
   return (
@@ -47,13 +46,13 @@ export function PassSchedule({ pass }: { pass: Pass }) {
       }
     >
       <FixtureList
-        fixtures={[...toPlay, ...fixtures.filter(isSettled).reverse()]}
+        fixtures={sortForPass(fixtures, pass)}
         header={
           <Column gap="sm" style={styles.header}>
             <PassNotices pass={pass} />
             {pass.kind === 'desk' && <DeskTools filter={filter} onChange={setFilter} />}
             <ZoneNote />
-            {toPlay.length === 0 && <FinalRankings fixtures={fixtures} />}
+            {fixtures.every(isSettled) && <FinalRankings fixtures={fixtures} />}
           </Column>
         }
         empty={

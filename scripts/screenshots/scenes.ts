@@ -253,6 +253,8 @@ export const VISITS: Visit[] = [
       tapNamed(({ t, world }) => world.names.courts[0] || t('tournament.court', { number: 1 })),
     ],
     'passes-report': [CLOSE, 'pass.print'],
+    'team-passes': [BACK, 'pass.tab.team'],
+    'team-passes-report': ['pass.print'],
   }),
   visit('organizer', ({ cup }) => `/app/tournament/${cup.id}/edit`, {
     'editor-details': [],
@@ -305,6 +307,12 @@ export const VISITS: Visit[] = [
     tournaments: [BACK, 'tabs.tournaments'],
   }),
   visit('guest', ({ cup }) => `/app/pass#${cup.secret}`, { court: [], 'court-menu': [MORE] }),
+  visit('guest', ({ cup }) => `/app/pass#${cup.deskSecret}`, { 'desk-pass': [] }),
+  visit('guest', ({ cup }) => `/app/pass#${cup.teamSecret}`, {
+    'team-pass': [],
+    'team-pass-result': [tap('tournament.match', { number: 1 })],
+    'team-pass-dispute': ['dispute.raise'],
+  }),
   visit('guest', ({ cup }) => tournamentPath(cup.slug), {
     'web-schedule': [],
     'web-standings': ['tournament.standings'],

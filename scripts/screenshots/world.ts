@@ -85,13 +85,18 @@ async function runCup(api: Api, names: Names) {
     const summary = summarize(log);
     if (summary) desk.summaries.set(fixture.matchId, summary);
   }
-  const pass = await accepted(api('PUT', `/tournaments/${tournament.id}/passes/1`));
+  async function issueSecret(target: string | undefined) {
+    const pass = await accepted(api('PUT', `/tournaments/${tournament.id}/passes/${target}`));
+    return passSchema.parse(pass).secret;
+  }
   return {
     id: tournament.id,
     slug,
     live: desk.match(LIVE_MATCH),
     next: desk.match(LIVE_MATCH + 1),
-    secret: passSchema.parse(pass).secret,
+    secret: await issueSecret('1'),
+    deskSecret: await issueSecret('desk'),
+    teamSecret: await issueSecret(listTeamsToPlay(desk.match(1))[0]?.id),
   };
 }
 

@@ -1,11 +1,26 @@
 import type { PassTarget } from '@/core/schemas/pass';
-import { findNextFixture, getCourtStatus, isInPlay, listKnownTeams } from './queries';
+import {
+  findNextFixture,
+  getCourtStatus,
+  hasBegun,
+  isInPlay,
+  isSettled,
+  listKnownTeams,
+} from './queries';
 import { findSideIndex } from './score';
 import type { FixtureScore, FixtureView } from './types';
 
 /** Whether a match is live with no point scored, so that its start can be cancelled. */
 export const isBeforeFirstPoint = (score: Pick<FixtureScore, 'ending' | 'sets'> | null) =>
   score?.ending === null && score.sets.flat().every((points) => points === 0);
+
+/** The matches to play, then the results, the latest first. A captain gets the last result on top, to check it. */
+export function sortForPass(fixtures: FixtureView[], { kind }: PassTarget) {
+  const toPlay = fixtures.filter((fixture) => !isSettled(fixture));
+  const settled = fixtures.filter(isSettled).reverse();
+  const onTop = kind === 'team' ? settled.filter(hasBegun).slice(0, 1) : [];
+  return [...new Set([...onTop, ...toPlay, ...settled])];
+}
 
 /** The one of `fixtures` that the holder of a pass for `target` deals with next. */
 export function findDueFixture(fixtures: FixtureView[], target: PassTarget) {
