@@ -4,7 +4,7 @@ import type { FailureCode } from '@/core/schemas/failure';
 
 /**
  * `notSaved`: the device's storage refused the write. `unreachable`: no valid reply came from the
- * server. `unexpected`: any exception other than an `AppError`, which is a bug. The rest are the
+ * server. `unexpected`: an exception other than an `AppError`, which is a bug. The rest are the
  * server's error codes, which the device also gives where it can tell.
  */
 export type ErrorCode = FailureCode | 'notSaved' | 'unreachable' | 'unexpected';

@@ -1,11 +1,10 @@
 import { StyleSheet } from 'react-native';
 import { Button, IconButton, SectionTitle, Text } from '@/components/ui';
 import { SPACE } from '@/constants/layout';
-import { getRecentForm } from '@/core/tournament/view/tableResults';
+import { getRecentForm, hasCrossTable } from '@/core/tournament/view/tableResults';
 import { listOrderableTies } from '@/core/tournament/view/ties';
 import type { GroupTable } from '@/core/tournament/view/types';
 import { dotted } from '@/lib/i18n/text';
-import { hasCrossTable } from '@/core/tournament/view/tableResults';
 import { useWords } from '@/lib/i18n/useWords';
 import { useScope } from '../scope';
 import { PendingRow, TableHead, TableRow } from './TableRow';

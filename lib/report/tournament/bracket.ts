@@ -4,7 +4,7 @@ import {
   type BracketSizes,
 } from '@/core/tournament/view/bracket';
 import { groupBy } from '@/core/tournament/lists';
-import type { TournamentView, FixtureView } from '@/core/tournament/view/types';
+import type { TournamentView } from '@/core/tournament/view/types';
 import { getRoundPath } from '@/lib/i18n/divisionWords';
 import { getFixtureTitle, getRoundName } from '@/lib/i18n/tournamentWords';
 import type { Translate } from '@/lib/i18n/translate';

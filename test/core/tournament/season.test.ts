@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 import { getClockTime, getDayInZone, getWeekday } from '@/core/tournament/clock';
-import { groupBy, range, sum } from '@/core/tournament/lists';
+import { range, sum } from '@/core/tournament/lists';
 import { suggestSlots } from '@/core/tournament/timetable/freeSlots';
 import { filterFixtures, isUnplaced } from '@/core/tournament/view/queries';
 import { createDraft, describeSides, drawDraft, editDraft } from '@/test/support/tournaments';
