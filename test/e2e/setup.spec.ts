@@ -121,6 +121,7 @@ test('a fixture comes prefilled and starts with one tap, unless its teams are un
   await expect(page.getByText('Ana serves')).toBeVisible();
 
   await page.goto(`${page.url()}/report`);
+  await page.getByRole('tab', { name: 'Match report' }).click();
   await expect(reportPreview(page)).toContainText('Harbour Open · Match 1 · Semi-final');
   await expect(reportPreview(page)).toContainText('Maria Rossi');
 });
