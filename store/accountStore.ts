@@ -27,6 +27,9 @@ interface AccountState {
 
 const attachingKeyOf = ({ owner }: OwnerRepository) => `${owner}/attaching`;
 
+const isMatchUnsent = ({ match, log }: OwnerRepository, id: string) =>
+  log.has(id) && Boolean(match.entries.get(id)?.isUnsent || log.entries.get(id)?.unsent.size);
+
 export function createAccountStore(
   owners: Owners,
   sync: SyncStore,
@@ -75,14 +78,9 @@ export function createAccountStore(
     // One turn, so that no point is scored between the copy and the erasure.
     await owners.change({}, async (repository) => {
       if (repository === owners.guest) return;
-      const keptIds = [...repository.match.entries]
-        .filter(
-          ([id, { isUnsent }]) =>
-            (isUnsent && repository.log.has(id)) ||
-            repository.log.entries.get(id)?.unsent.size ||
-            isOnScreen(id),
-        )
-        .map(([id]) => id);
+      const keptIds = [...repository.match.entries.keys()].filter(
+        (id) => isMatchUnsent(repository, id) || isOnScreen(id),
+      );
       for (const id of keptIds) await copyAsOrdinary(repository, owners.guest, id);
       const deletionNotice = { keptMatchCount: keptIds.length };
       await toResult(storage.write(DELETION_NOTICE_KEY, deletionNotice));

@@ -15,12 +15,7 @@ const WIFI_WITHOUT_INTERNET = {
 
 it("counts a hall's Wi-Fi without internet as online", async () => {
   jest.useFakeTimers();
-  NativeModules.RNCNetInfo = {
-    getCurrentState: async () => WIFI_WITHOUT_INTERNET,
-    configure() {},
-    addListener() {},
-    removeListeners() {},
-  };
+  NativeModules.RNCNetInfo.getCurrentState = async () => WIFI_WITHOUT_INTERNET;
   globalThis.fetch = async (url) => ({ status: url === 'http://hall.test/' ? 200 : 502 });
   const report = jest.fn();
 
