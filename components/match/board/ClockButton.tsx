@@ -83,7 +83,7 @@ function ClockFace({ label, icon, seconds, scale, isHighlighted, onPress }: Face
   const backgroundColor = isHighlighted ? palette.accentFill : palette.raised;
   return (
     <Touchable
-      aria-label={dotted(label, clockText(seconds))}
+      aria-label={icon && dotted(label, clockText(seconds))}
       onPress={onPress}
       style={[styles.button, { backgroundColor, minWidth: 92 * scale }]}
     >
