@@ -245,6 +245,8 @@ export const VISITS: Visit[] = [
     courts: [CLOSE, MORE, 'dashboard.court.title'],
     'edit-preview': ['dashboard.closeGaps'],
     'tournament-report': ['common.cancel', CLOSE, MORE, 'dashboard.pdf'],
+    'order-of-play': ['report.kind.courts'],
+    'csv-export': [BACK, MORE, 'csv.title'],
     preview: [BACK, MORE, 'dashboard.editTimes'],
     'planner-move': ['dashboard.search', nextMatch],
     'preview-fixture': ['fixture.otherTime'],

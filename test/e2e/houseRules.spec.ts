@@ -65,7 +65,7 @@ test.describe('from Quick match to the PDF and the public page', () => {
     await board.button(/^Restart the clock · 1[345]:/).click();
     await expect(board.button(/^Pause the clock/)).toBeVisible();
     await page.clock.fastForward('15:00');
-    await board.button('End play · 0:00').click();
+    await board.button('0:00 End play').click();
     await board.confirm('Time is up');
 
     await expect(page.getByRole('group', { name: 'Final score' })).toContainText('Draw');
