@@ -40,6 +40,7 @@ for (const [data, visits] of Object.entries({ empty: EMPTY_VISITS, 'in use': VIS
       world,
       browserErrors,
     }) => {
+      test.slow(Object.keys(visit.scenes).length > 6, 'Each scene is audited in two themes.');
       // A revoked pass and an unpublished link are among them.
       if (data === 'empty') browserErrors.allowStatus(401, 404);
       for await (const scene of scenesOf(visit, { page, world, t: translatorFor('en') })) {
