@@ -37,8 +37,9 @@ export const getVoidedClosingId = ({ type, payload }: MatchEvent) =>
 
 /** The signature that has closed the match: the first that is not void. Null while it is open. */
 export function findClosingSignature(log: MatchLog): MatchEvent | null {
-  const isVoid = ({ id }: MatchEvent) => log.some((event) => getVoidedClosingId(event) === id);
-  return log.find((event) => isClosingSignature(event) && !isVoid(event)) ?? null;
+  const approvals = log.filter(isApproval);
+  const voidedIds = new Set(approvals.map(getVoidedClosingId));
+  return approvals.find((event) => isClosingSignature(event) && !voidedIds.has(event.id)) ?? null;
 }
 
 /**
