@@ -10,6 +10,9 @@ import type { Words } from '../parts';
 import { qrCode } from './qrCode';
 import { PASS_STYLES } from './styles';
 
+/** A longer name is set smaller, so that six cards always fit on a page. */
+const MAX_LARGE_TITLE_LENGTH = 16;
+
 /** A card for each of `passes`, six to a page, to be cut out along the dashes. */
 export function passSheet(
   wording: Words,
@@ -20,11 +23,12 @@ export function passSheet(
   const { t, language } = wording;
   const { name, windows, timeZone } = tournament;
   const cards = passes.map((pass) => {
+    const title = getTargetName(t, tournament, pass);
     const time = formatDateTime(language, pass.expiresAt, timeZone);
     return html`<div class="pass whole">
       <p class="brand">${dotted(t('common.appName'), t(`pass.kind.${pass.kind}`))}</p>
-      <h1>${getTargetName(t, tournament, pass)}</h1>
-      <b>${dotted(name, getTargetDivisionName(tournament, pass))}</b>
+      <h1 class="${title.length > MAX_LARGE_TITLE_LENGTH ? 'long' : ''}">${title}</h1>
+      <b>${dotted(getTargetDivisionName(tournament, pass), name)}</b>
       ${qrCode(passLink(serverUrl, pass.secret))}
       <p>${t(`pass.printedHint.${pass.kind}`)}</p>
       <small>${t('report.passWarning', { time })}</small>

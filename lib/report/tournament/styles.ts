@@ -94,6 +94,18 @@ export const PASS_STYLES = html`<style>
   .pass h1 {
     margin: 2px 0;
   }
+  .pass h1.long {
+    max-height: 36px;
+    overflow: hidden;
+    font-size: 15px;
+    line-height: 18px;
+  }
+  .pass b {
+    display: block;
+    overflow: hidden;
+    text-overflow: ellipsis;
+    white-space: nowrap;
+  }
   small {
     display: block;
     margin-top: 3px;

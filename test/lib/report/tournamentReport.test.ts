@@ -4,7 +4,7 @@ import { wordsFor } from '@/lib/i18n/useWords';
 import { passSheet } from '@/lib/report/tournament/passSheet';
 import { tournamentReport } from '@/lib/report/tournament/tournamentReport';
 import { openPrinter } from '@/test/support/pdf';
-import { organize } from '@/test/support/tournaments';
+import { createBadges, organize } from '@/test/support/tournaments';
 import { organizeWeekend } from '@/test/support/weekend';
 
 const LINK = 'https://scores.example/t/0123456789abcdef';
@@ -72,4 +72,20 @@ it('prints six court passes on a page, each with its own code', async () => {
   expect(await printer.scan(sheet)).toEqual(
     passes.map(({ secret }) => `https://scores.example/app/pass#${secret}`),
   );
+});
+
+it('prints six team passes with long names on one page', async () => {
+  const name = 'Volleyballgemeinschaft Oberschleißheim-Unterpfaffenhofen ';
+  const teams = createBadges(6, name);
+  const { tournament } = organize('roundRobin', 6, { teams, name: `${name}Cup` });
+  const passes = teams.map(({ id }) => ({
+    kind: 'team',
+    teamId: id,
+    secret: id,
+    expiresAt: '2027-06-07T22:00:00.000Z',
+  }));
+  const sheet = passSheet(words, tournament, passes, 'https://scores.example');
+  const { text, pages } = await printer.print(sheet);
+  expect(pages).toBe(1);
+  expect(text).toContain('hofen 6');
 });
