@@ -2,6 +2,7 @@ import type { Fixture } from '@/core/schemas/fixture';
 import type { MatchSummary } from '@/core/schemas/match';
 import type { PassTarget } from '@/core/schemas/pass';
 import type { Tournament } from '@/core/schemas/tournament';
+import { groupBy } from './lists';
 import { listFixtures } from './record';
 import { listTeamIds } from './sources';
 import { listKnownTeams } from './view/queries';
@@ -9,15 +10,22 @@ import { resolveTournament } from './view/resolve';
 import type { SideView, SummaryLookup } from './view/types';
 
 /** Whether other results decide who plays in `fixture`. */
-export const dependsOnResults = ({ sides, acceptedTeamIds }: Fixture) =>
+const dependsOnResults = ({ sides, acceptedTeamIds }: Fixture) =>
   !acceptedTeamIds && sides.some(({ kind }) => kind !== 'team');
 
-const fixtureIndexes = new WeakMap<Tournament, Map<string, Fixture>>();
+function indexFixtures(fixtures: Fixture[]) {
+  return {
+    all: fixtures,
+    dependent: fixtures.filter(dependsOnResults),
+    byCourt: groupBy(fixtures, ({ court }) => court),
+    byMatchId: new Map(fixtures.map((fixture) => [fixture.matchId, fixture])),
+  };
+}
 
-function getFixturesByMatchId(tournament: Tournament) {
-  const index =
-    fixtureIndexes.get(tournament) ??
-    new Map(listFixtures(tournament).map((fixture) => [fixture.matchId, fixture]));
+const fixtureIndexes = new WeakMap<Tournament, ReturnType<typeof indexFixtures>>();
+
+function getFixtureIndex(tournament: Tournament) {
+  const index = fixtureIndexes.get(tournament) ?? indexFixtures(listFixtures(tournament));
   fixtureIndexes.set(tournament, index);
   return index;
 }
@@ -29,7 +37,7 @@ export type PassCoverage = ReturnType<typeof createPassCoverage>;
  * most once, and only for a fixture that depends on results, so create another after a result.
  */
 export function createPassCoverage(tournament: Tournament, getSummary: SummaryLookup) {
-  const fixtures = getFixturesByMatchId(tournament);
+  const fixtures = getFixtureIndex(tournament);
   let sidesByFixtureId: Map<string, SideView[]> | undefined;
 
   /** The ids of the teams that are known to play in `fixture`. */
@@ -53,10 +61,16 @@ export function createPassCoverage(tournament: Tournament, getSummary: SummaryLo
     listPlayingTeamIds,
 
     listFixtures: (target: PassTarget) =>
-      [...fixtures.values()].filter((fixture) => coversFixture(target, fixture)),
+      target.kind === 'court'
+        ? (fixtures.byCourt.get(target.court) ?? [])
+        : fixtures.all.filter((fixture) => coversFixture(target, fixture)),
+
+    /** Those of `listFixtures` whose teams other results decide. */
+    listDependentFixtures: (target: PassTarget) =>
+      fixtures.dependent.filter((fixture) => coversFixture(target, fixture)),
 
     coversMatch(target: PassTarget, matchId: string) {
-      const fixture = fixtures.get(matchId);
+      const fixture = fixtures.byMatchId.get(matchId);
       return fixture !== undefined && coversFixture(target, fixture);
     },
   };

@@ -1,5 +1,4 @@
 import { and, eq, inArray } from 'drizzle-orm';
-import { dependsOnResults } from '@/core/tournament/passCoverage';
 import { entryFor, matchForPass, readPassSnapshot } from '../auth/access';
 import type { PassCaller } from '../auth/callers';
 import { redactTeam, redactTournament } from '../auth/passFields';
@@ -29,12 +28,10 @@ export async function passChanges(
   const hasNewResult = changed.some(({ entry }) => entry.summary?.status !== 'live');
 
   // After an edit or a result, a fixture can be newly covered or have other teams.
-  const covered = coverage.listFixtures(pass.target);
-  const affected = covered.filter(
-    (fixture) => isEdited || (hasNewResult && dependsOnResults(fixture)),
-  );
+  const affectedByResult = hasNewResult ? coverage.listDependentFixtures(pass.target) : [];
+  const affected = isEdited ? coverage.listFixtures(pass.target) : affectedByResult;
   const affectedMatches = affected.flatMap(({ matchId }) => matches.get(matchId) ?? []);
-  const withNewRosters = snapshot.teamChange > since ? covered : affected;
+  const withNewRosters = snapshot.teamChange > since ? coverage.listFixtures(pass.target) : affected;
   const teamIds = withNewRosters.flatMap(coverage.listPlayingTeamIds);
 
   return {
