@@ -312,7 +312,11 @@ export const VISITS: Visit[] = [
   visit('guest', ({ cup }) => `/app/pass#${cup.deskSecret}`, { 'desk-pass': [] }),
   visit('guest', ({ cup }) => `/app/pass#${cup.teamSecret}`, {
     'team-pass': [],
-    'team-pass-result': [tapNamed(({ t }) => t('organizer.optionsFor', { name: t('tournament.match', { number: 1 }) }))],
+    'team-pass-result': [
+      tapNamed(({ t }) =>
+        t('organizer.optionsFor', { name: t('tournament.match', { number: 1 }) }),
+      ),
+    ],
     'team-pass-dispute': ['dispute.raise'],
   }),
   visit('guest', ({ cup }) => tournamentPath(cup.slug), {

@@ -31,7 +31,8 @@ export async function passChanges(
   const affectedByResult = hasNewResult ? coverage.listDependentFixtures(pass.target) : [];
   const affected = isEdited ? coverage.listFixtures(pass.target) : affectedByResult;
   const affectedMatches = affected.flatMap(({ matchId }) => matches.get(matchId) ?? []);
-  const withNewRosters = snapshot.teamChange > since ? coverage.listFixtures(pass.target) : affected;
+  const withNewRosters =
+    snapshot.teamChange > since ? coverage.listFixtures(pass.target) : affected;
   const teamIds = withNewRosters.flatMap(coverage.listPlayingTeamIds);
 
   return {
