@@ -65,6 +65,7 @@ test('Results shows the statistics and history, and keeps the remarks', async ({
 test('Undo on Results takes back the match point', async ({ page }) => {
   await openResult(page, start('beach').winSets('BB'));
   await button(page, /^Undo/).click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Undo' }).click();
   await new Scoreboard(page, { A: 'Harbour City', B: 'Northside' }).expectScore(0, 20);
 });
 

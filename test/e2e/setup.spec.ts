@@ -133,7 +133,7 @@ test('a saved team of five plays short-handed until a latecomer fills the gap', 
   await stockDevice(
     page,
     [],
-    [savedTeam(badge('Dunes'), { Ana: 3, Bea: 5, Cai: 7, Dia: 9, Eva: 11 })],
+    [savedTeam(createBadge('Dunes'), { Ana: 3, Bea: 5, Cai: 7, Dia: 9, Eva: 11 })],
   );
   await button(page, 'New match').click();
   await pickTeam(page, 'A', 'Dunes');
