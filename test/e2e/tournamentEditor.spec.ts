@@ -44,9 +44,9 @@ test('a schedule across the change to summer time shows the venue’s clock', as
   await expect(page.getByText('Times are the venue’s: Europe/Berlin.')).toBeVisible();
 
   const storedTimes = async () =>
-    JSON.stringify((await account.api('GET', '/sync/changes?since=0')).body).match(
-      /(?<="time":")[^"]+/g,
-    );
+    JSON.stringify((await account.api('GET', '/sync/changes?since=0')).body)
+      .match(/(?<="time":")[^"]+/g)
+      ?.sort();
   await expect
     .poll(storedTimes)
     .toEqual(['2037-03-28T23:30:00.000Z', '2037-03-29T00:30:00.000Z', '2037-03-29T02:00:00.000Z']);

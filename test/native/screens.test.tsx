@@ -47,6 +47,7 @@ it('plans a tournament, types in a result and shows the tables', async () => {
   await tap('Done');
 
   await tap('Options: Match 1');
+  await pause();
   await tap(/Type in the result/);
   await pause();
   for (const field of screen.getAllByLabelText(/Set [12]/)) {
