@@ -127,12 +127,10 @@ export function createRooms(context: Context) {
   return {
     channelOf: (topic: Topic) => withChannel(topic, ({ channel }) => channel),
 
-    /** What `slug` stands for. `viewVersion` changes with its public view. */
     getSubject: (slug: string) =>
-      withChannel({ slug }, ({ room: { source }, channel }) => ({
+      withChannel({ slug }, ({ room: { source } }) => ({
         subject: source.subject,
         recordVersion: source.tournamentVersion,
-        viewVersion: channel.version,
       })),
 
     admit: (topic: Topic, spectator: Spectator) =>

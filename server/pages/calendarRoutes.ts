@@ -1,4 +1,5 @@
 import { Router } from 'express';
+import ical from 'ical-generator';
 import { getCalendarPath, tournamentPath } from '@/core/public/addresses';
 import { listTeams } from '@/core/tournament/record';
 import { pickLanguage } from '@/lib/i18n/languages';
@@ -6,7 +7,7 @@ import { addressOf } from '@/web/address';
 import { translatorFrom } from '@/web/strings';
 import type { Context } from '../context';
 import type { Rooms } from '../live/rooms';
-import { renderCalendarFeed } from './calendarFeed';
+import { buildCalendarData } from './calendarFeed';
 import { pageStrings } from './pageStrings';
 import type { sharedReplies } from './replies';
 
@@ -20,7 +21,7 @@ export function createCalendarRoutes(
     const { params, query } = request;
     const { slug } = addressOf(tournamentPath(String(params.slug)));
     const teamId = params.teamId && String(params.teamId).toLowerCase();
-    const { subject, recordVersion, viewVersion } = await rooms.getSubject(slug);
+    const { subject, recordVersion } = await rooms.getSubject(slug);
     if (subject?.kind !== 'tournament') return void response.sendStatus(404);
     const team = listTeams(subject.record).find(({ id }) => id === teamId);
     if (teamId && !team) return void response.sendStatus(404);
@@ -28,17 +29,17 @@ export function createCalendarRoutes(
     const language = pickLanguage(
       typeof query.lang === 'string' ? [query.lang] : request.acceptsLanguages(),
     );
+    const calendarData = buildCalendarData(translatorFrom(language, pageStrings(language)), {
+      ...subject,
+      version: recordVersion,
+      publicUrl: settings.PUBLIC_URL,
+      slug,
+      team,
+    });
     response.type('ics');
-    sendCached(response, JSON.stringify([viewVersion, 'calendar', teamId, language]), () =>
-      Buffer.from(
-        renderCalendarFeed(translatorFrom(language, pageStrings(language)), {
-          ...subject,
-          version: recordVersion,
-          publicUrl: settings.PUBLIC_URL,
-          slug,
-          team,
-        }),
-      ),
+    // Keyed by content, because most changes of the view are points, which leave the feed as it is.
+    sendCached(response, JSON.stringify(calendarData), () =>
+      Buffer.from(ical(calendarData).toString()),
     );
   });
 }

@@ -72,6 +72,14 @@ test('a match without a date has no event', async () => {
   expect(await readEvents(await publishFeed(driver))).toHaveLength(2);
 });
 
+test('the feed of 528 matches has the next 500', async () => {
+  const driver = organize('roundRobin', 33, { courts: 16 });
+  const events = await readEvents(await publishFeed(driver));
+  expect(events.map(({ uid }) => uid)).toEqual(
+    driver.view.fixtures.slice(0, 500).map(({ id }) => id),
+  );
+});
+
 test('a team’s feed has only its matches', async () => {
   const driver = organize('roundRobin', 4);
   const events = await readEvents(await publishFeed(driver, driver.team('T2').id));
