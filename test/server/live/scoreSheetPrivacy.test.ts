@@ -46,7 +46,9 @@ test('no page or feed holds a detail, a signature, a remark or a protest', async
 
   const paths = [
     ...['', '/tv', '/overlay'].map((suffix) => `/m/${matchSlug}${suffix}`),
-    ...['', '/tv', '/court/1/tv', `/match/${record.id}`].map((suffix) => `/t/${slug}${suffix}`),
+    ...['', '/tv', '/calendar.ics', '/court/1/tv', `/match/${record.id}`].map(
+      (suffix) => `/t/${slug}${suffix}`,
+    ),
     ...feeds.map((feed) => `/live/${feed}`),
   ];
   const replies = await Promise.all(paths.map((path) => apiAt(server.url)('GET', path)));
