@@ -12,7 +12,7 @@ const USED = Object.entries({
   'format.': 'cap oneSet bestOf fixedSets lastSet',
   'heat.': 'target holders challengers serving',
   'match.': 'setPoint matchPoint interval.name history',
-  'note.': 'line',
+  'note.': 'line.recovery line.medicalTimeout',
   'organizer.': 'progress',
   'report.': 'date',
   'result.': 'title',
