@@ -28,6 +28,21 @@ const MOVES = [
   [6, () => ({ type: 'undo' })],
   [3, (_, team) => ({ type: 'timeout', team })],
   [2, () => ({ type: 'sideSwitch' })],
+  [
+    2,
+    (_, team, player, x) => ({
+      type: 'note',
+      payload: pick(
+        [
+          { kind: 'improperRequest', team },
+          { kind: 'protest', team },
+          { kind: 'recovery', team, player },
+          { kind: 'remark', text: 'Wet floor' },
+        ],
+        x,
+      ),
+    }),
+  ],
   [2, (_, __, x) => ({ type: 'clock', payload: { kind: pick(['pause', 'resume'], x) } })],
   [
     4,

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
+import { getAgreedLog } from '@/core/log/agreedLog';
 import { mergeEvents } from '@/core/log/log';
 import { summarize } from '@/core/log/summary';
 import { replay } from '@/core/match/replay';
@@ -74,7 +75,10 @@ test('no sequence of events throws, even two matches shuffled into one with even
         ({ type }, index) => type === 'matchStart' || index % gap !== 1,
       );
       expect(matchSummarySchema.safeParse(summarize(log)).error).toBeUndefined();
-      expect(statisticsOf(replay(log).match).sets).toHaveLength(summarize(log).sets.length);
+      expect(() => statisticsOf(replay(log).match)).not.toThrow();
+      expect(statisticsOf(replay(getAgreedLog(log)).match).sets).toHaveLength(
+        summarize(log).sets.length,
+      );
     },
   );
   fc.assert(property, { numRuns: 60 });
