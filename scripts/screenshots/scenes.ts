@@ -279,6 +279,7 @@ export const VISITS: Visit[] = [
     'editor-season': ['editor.step.details', 'editor.season.title'],
     'editor-season-dates': ['editor.season.skipDates'],
     'editor-entry-list': [
+      CLOSE,
       'editor.step.teams',
       'paste.entriesTitle',
       type(
