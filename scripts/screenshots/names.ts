@@ -1,14 +1,14 @@
 import { sampleTeams } from '@/dev/sample/teams';
 
 const LONG_TEAMS = [
+  'Volleyball Club Friedrichshafen Juniors 1',
+  'Volleyball Club Friedrichshafen Juniors 2',
   'Volleyballgemeinschaft Oberschleißheim-Unterpfaffenhofen III',
   'Волейбольный клуб «Динамо-Нефтехимик» Ленинградской области',
-  'Międzyszkolny Klub Sportowy Siatkarz Kędzierzyn-Koźle',
-  'Associação Desportiva e Recreativa de São João da Madeira',
+  'Volleyball Club Friedrichshafen Seniors',
+  'Müller-Lüdenscheidt / Schwarzenberger',
   'Kahramanmaraş Büyükşehir Belediyesi Gençlik ve Spor Kulübü',
-  'Entente Sportive de Saint-Rémy-lès-Chevreuse Volley-Ball',
-  'Polisportiva Dilettantistica Castelnuovo di Garfagnana',
-  'University of the Highlands and Islands Volleyball Club',
+  'Międzyszkolny Klub Sportowy Siatkarz Kędzierzyn-Koźle U18',
 ];
 const LONG_PLAYERS = [
   'Maria-Magdalena Wiśniewska-Fernández de Córdoba',
