@@ -16,6 +16,9 @@ export const TYPE = {
   caption: { fontFamily: FONTS.regular, fontSize: 13, lineHeight: 18 },
 };
 
+/** Text follows the user's text size setting up to this multiplier. */
+export const MAX_FONT_SCALE = 2;
+
 /** An ordinary capital of the display face, as a share of its font size. */
 export const CAPITAL_WIDTH = 0.56;
 

@@ -7,6 +7,7 @@ import { scoreText, SIDES } from '@/core/match/sides';
 import { formatDateTime, formatDuration } from '@/lib/i18n/format';
 import { EMPTY } from '@/lib/i18n/statisticsWords';
 import { useWords } from '@/lib/i18n/useWords';
+import { useFontScale } from '@/lib/theme/fontScale';
 
 const SET_WIDTH = 20;
 /** A name, the sets won and the margins. */
@@ -14,7 +15,8 @@ const ROOM_BESIDE_SETS = 240;
 
 export function FinalScore({ match, sets }: { match: Match; sets: SetRecord[] }) {
   const { t, language } = useWords();
-  const { width, fontScale } = useWindowDimensions();
+  const { width } = useWindowDimensions();
+  const fontScale = useFontScale();
   const { teams, setsWon, winner, ending } = match.state;
   const setsFit = width / fontScale >= ROOM_BESIDE_SETS + sets.length * (SET_WIDTH + SPACE.sm);
   const below = sets.filter(({ durationMs }) => durationMs !== null || !setsFit);

@@ -9,6 +9,7 @@ import type { SetRecord } from '@/core/match/setRecord';
 import { SIDES, type Side, type Sides } from '@/core/match/sides';
 import type { TeamBadge } from '@/core/schemas/team';
 import { useWords } from '@/lib/i18n/useWords';
+import { useFontScale } from '@/lib/theme/fontScale';
 import { usePalette } from '@/lib/theme/usePalette';
 
 const FAINT = 1.5;
@@ -19,7 +20,8 @@ const MARGINS = 74;
 export function WhoLed({ teams, sets }: { teams: Sides<TeamBadge>; sets: SetRecord[] }) {
   const { t } = useWords();
   const palette = usePalette();
-  const { width, fontScale } = useWindowDimensions();
+  const { width } = useWindowDimensions();
+  const fontScale = useFontScale();
   const [chosen, setChosen] = useState(1);
   const played = sets.filter(({ leads }) => leads.length > 0);
   const shown = played.find(({ set }) => set === chosen) ?? played[0];

@@ -7,10 +7,11 @@ import { Appearance, Platform, useColorScheme } from 'react-native';
 import { PALETTES } from '@/constants/colours';
 import { pickLanguage } from '@/lib/i18n/languages';
 import { WordsContext, wordsFor } from '@/lib/i18n/useWords';
+import { FontScaleProvider } from '@/lib/theme/fontScale';
 import { PaletteContext } from '@/lib/theme/usePalette';
 import { useSettings } from '@/store/useSettings';
 
-/** Gives the chosen language and theme to the app, and to what the system draws around it. */
+/** Provides the language, theme and text size, and applies the theme to the system UI. */
 export function Preferences({ children }: { children: ReactNode }) {
   const { theme, language: chosen } = useSettings();
   const deviceScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
@@ -36,7 +37,7 @@ export function Preferences({ children }: { children: ReactNode }) {
       <PaletteContext value={palette}>
         <ThemeProvider value={{ ...DefaultTheme, dark: scheme === 'dark', colors }}>
           <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
-          {children}
+          <FontScaleProvider>{children}</FontScaleProvider>
         </ThemeProvider>
       </PaletteContext>
     </WordsContext>

@@ -1,7 +1,7 @@
 import { useState, type ComponentProps } from 'react';
-import { useWindowDimensions } from 'react-native';
 import { CAPITAL_WIDTH, TYPE } from '@/constants/type';
 import { widestWord, widthInCapitals } from '@/lib/i18n/text';
+import { useFontScale } from '@/lib/theme/fontScale';
 import { Text } from './Text';
 
 const SMALLEST = 17;
@@ -18,7 +18,7 @@ type Props = Pick<ComponentProps<typeof Text>, 'role' | 'colour'> & {
 /** A title that takes smaller type before it is cut short. Its parent gives it its width. */
 export function FittedTitle({ title, large, lines = 1, ...rest }: Props) {
   const [width, setWidth] = useState(Infinity);
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const variant = large ? 'display' : 'title';
   const usual = TYPE[variant].fontSize * Math.min(fontScale, MOST_ENLARGED);
   const aLine = widthInCapitals(title) / (1 + (lines - 1) * WRAPPED_LINE);

@@ -1,10 +1,11 @@
 import { Children } from 'react';
 import { StyleSheet, Text as NativeText, type TextProps } from 'react-native';
 import { TONES, type Tone } from '@/constants/colours';
-import { TYPE, type TextVariant } from '@/constants/type';
+import { MAX_FONT_SCALE, TYPE, type TextVariant } from '@/constants/type';
 import { capitals } from '@/lib/i18n/text';
 import { useWords } from '@/lib/i18n/useWords';
 import { createThemedStyles } from '@/lib/theme/createThemedStyles';
+import { useScaledTextStyle } from '@/lib/theme/fontScale';
 
 const UPPERCASE_VARIANTS: TextVariant[] = ['display', 'title', 'section'];
 
@@ -33,20 +34,20 @@ export function Text({
 }: Props) {
   const toneStyles = useToneStyles();
   const { language } = useWords();
+  const scaledStyle = useScaledTextStyle(
+    [
+      styles[variant],
+      variant !== 'score' && styles.wraps,
+      (tabular || variant === 'score') && styles.tabular,
+      centred && styles.centred,
+      grow && styles.grow,
+      colour ? { color: colour } : toneStyles[tone],
+      style,
+    ],
+    rest,
+  );
   return (
-    <NativeText
-      maxFontSizeMultiplier={2}
-      {...rest}
-      style={[
-        styles[variant],
-        variant !== 'score' && styles.wraps,
-        (tabular || variant === 'score') && styles.tabular,
-        centred && styles.centred,
-        grow && styles.grow,
-        colour ? { color: colour } : toneStyles[tone],
-        style,
-      ]}
-    >
+    <NativeText maxFontSizeMultiplier={MAX_FONT_SCALE} {...rest} style={scaledStyle}>
       {UPPERCASE_VARIANTS.includes(variant)
         ? Children.map(children, (part) =>
             typeof part === 'string' ? capitals(language, part) : part,

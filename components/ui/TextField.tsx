@@ -1,6 +1,8 @@
 import { useState, type ReactNode, type Ref } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import { SPACE } from '@/constants/layout';
+import { MAX_FONT_SCALE } from '@/constants/type';
+import { useScaledTextStyle } from '@/lib/theme/fontScale';
 import { usePalette } from '@/lib/theme/usePalette';
 import { Field, useInputLook, type FieldProps } from './Field';
 import { Row } from './Row';
@@ -32,6 +34,17 @@ export function TextField({
   const palette = usePalette();
   const [focused, setFocused] = useState(false);
   const { box, text } = useInputLook(error, focused);
+  const scaledStyle = useScaledTextStyle(
+    [
+      box,
+      text,
+      styles.input,
+      input.multiline && styles.multiline,
+      focused && [styles.ring, { outlineColor: box.borderColor }],
+      style,
+    ],
+    input,
+  );
   return (
     <Field {...{ label, hideLabel, hint, error, hideError, grow, minWidth }}>
       <Row gap="xs">
@@ -42,6 +55,7 @@ export function TextField({
           accessibilityHint={error ?? hint}
           autoCorrect={!!input.multiline}
           placeholderTextColor={palette.muted}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           {...input}
           onChangeText={onChange}
           onFocus={() => setFocused(true)}
@@ -49,14 +63,7 @@ export function TextField({
             setFocused(false);
             onBlur?.(event);
           }}
-          style={[
-            box,
-            text,
-            styles.input,
-            input.multiline && styles.multiline,
-            focused && [styles.ring, { outlineColor: box.borderColor }],
-            style,
-          ]}
+          style={scaledStyle}
         />
         {trailing}
       </Row>

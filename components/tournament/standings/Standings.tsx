@@ -7,6 +7,7 @@ import { selectDivision } from '@/core/tournament/view/queries';
 import type { DivisionView, GroupTable } from '@/core/tournament/view/types';
 import { useIsWide } from '@/lib/hooks/useIsWide';
 import { useWords } from '@/lib/i18n/useWords';
+import { useFontScale } from '@/lib/theme/fontScale';
 import { DivisionFilter } from '../DivisionFilter';
 import { useScope } from '../scope';
 import { EntrantSheet } from '../teams/EntrantSheet';
@@ -27,7 +28,8 @@ export function Standings() {
   const { t } = useWords();
   const { view, divisionId } = useScope();
   const { divisions, tables } = selectDivision(view, divisionId);
-  const { width: windowWidth, fontScale } = useWindowDimensions();
+  const { width: windowWidth } = useWindowDimensions();
+  const fontScale = useFontScale();
   const [teamId, setTeamId] = useState<string>();
   const [sheet, setSheet] = useState<{ kind: TableSheet; tableKey: string }>();
   const sheetTable = tables.find((table) => getTableKey(table) === sheet?.tableKey);

@@ -1,7 +1,7 @@
-import { useWindowDimensions } from 'react-native';
 import { sum } from '@/core/tournament/lists';
 import type { GroupTable } from '@/core/tournament/view/types';
 import { useWords } from '@/lib/i18n/useWords';
+import { useFontScale } from '@/lib/theme/fontScale';
 
 /** Each column's width, and the narrowest table that shows it. */
 const COLUMNS = {
@@ -19,7 +19,7 @@ const TWO_DIGITS = 18;
 /** A narrow table leaves out the columns that matter least, to keep names readable. */
 export function useColumns(table: GroupTable, tableWidth: number) {
   const { t } = useWords();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const names = table.columns;
   const optional = names.filter((name) => name === 'matchPoints' || name === 'draws');
   const room = tableWidth / fontScale - sum(optional.map((name) => COLUMNS[name].width));
