@@ -13,6 +13,12 @@ const UNTRANSPILED = [
 
 const SOURCE_FILES = '\\.[jt]sx?$';
 
+const BABEL_OPTIONS = {
+  presets: ['babel-preset-expo'],
+  // Metro compiles import() itself, and Jest's CommonJS loader cannot run it.
+  plugins: ['@babel/plugin-transform-dynamic-import'],
+};
+
 function projectFor(platform) {
   const { transform, transformIgnorePatterns } = require(`jest-expo/${platform}/jest-preset`);
   const [babel, options] = transform[SOURCE_FILES];
@@ -21,7 +27,7 @@ function projectFor(platform) {
     testMatch: ['<rootDir>/test/native/*.test.tsx'],
     resolver: 'react-native-worklets/jest/resolver.js',
     setupFilesAfterEnv: ['<rootDir>/test/native/phone.ts'],
-    transform: { [SOURCE_FILES]: [babel, { ...options, presets: ['babel-preset-expo'] }] },
+    transform: { [SOURCE_FILES]: [babel, { ...options, ...BABEL_OPTIONS }] },
     transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
       pattern.replace('.pnpm', UNTRANSPILED.join('|')),
     ),

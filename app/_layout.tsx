@@ -11,7 +11,7 @@ import { requestPersistentStorage } from '@/lib/browserStorage';
 import { keepAppForOffline } from '@/lib/offlineReload';
 import { useTypefaces } from '@/lib/theme/useTypefaces';
 import { StoresProvider } from '@/store/StoresProvider';
-import { useSettings } from '@/store/useSettings';
+import { loadSettings } from '@/store/useSettings';
 
 void SplashScreen.preventAutoHideAsync();
 keepAppForOffline();
@@ -26,7 +26,7 @@ export default function RootLayout() {
   const [settingsRead, setSettingsRead] = useState(false);
 
   useEffect(() => {
-    void Promise.resolve(useSettings.persist.rehydrate()).then(() => setSettingsRead(true));
+    void loadSettings().then(() => setSettingsRead(true));
   }, []);
 
   return (

@@ -1,8 +1,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { getLocales, type Locale } from 'expo-localization';
 import * as z from 'zod';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
-import { LANGUAGES } from '@/lib/i18n/languages';
+import { err } from '@/core/result';
+import { LANGUAGES, pickLanguage } from '@/lib/i18n/languages';
+import { loadLanguage } from '@/lib/i18n/loadLanguage';
 import { throwNotSaved, toResult } from '@/lib/errors';
 
 export const LANGUAGE_CHOICES = ['system', ...LANGUAGES] as const;
@@ -27,6 +30,23 @@ export const useSettings = create<Settings>()(
   }),
 );
 
+export const resolveLanguage = (choice: Settings['language'], deviceLocales: Locale[]) =>
+  choice === 'system' ? pickLanguage(deviceLocales.map((locale) => locale.languageTag)) : choice;
+
+/** Reads the stored settings and loads their language. A failed download leaves the fallback. */
+export async function loadSettings() {
+  await useSettings.persist.rehydrate();
+  const { language } = useSettings.getState();
+  await loadLanguage(resolveLanguage(language, getLocales())).catch(console.warn);
+}
+
 /** Applies at once. The outcome is that of storing it. */
 export const changeSettings = (changes: Partial<Settings>) =>
   toResult(Promise.resolve(useSettings.setState(changes)).catch(throwNotSaved));
+
+/** Keeps the current language if the new one cannot be downloaded. */
+export const changeLanguage = (language: Settings['language']) =>
+  loadLanguage(resolveLanguage(language, getLocales())).then(
+    () => changeSettings({ language }),
+    () => err('unreachable'),
+  );

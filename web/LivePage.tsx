@@ -1,18 +1,18 @@
 import { useEffect, useMemo, useState } from 'react';
-import type { Language } from '@/lib/i18n/translate';
+import { createTranslator, type Language, type Message } from '@/lib/i18n/translate';
 import { feedPath, viewAt, type Address } from './address';
 import { useLive, type Snapshot } from './hooks/useLive';
 import { ClockContext, PageContext, queryOf, type Page, type PageOptions } from './pageContext';
 import { Overlay } from './screens/Overlay';
 import { Tv } from './screens/Tv';
 import { Site } from './Site';
-import { translatorFrom, type Strings } from './strings';
 import { pageTitle } from './words';
 
 /** What the server rendered the page from, and hands to the browser with it. */
 export interface PageData extends Snapshot {
   language: Language;
-  strings: Strings;
+  /** The messages of `language` that the pages use, by dotted key. */
+  strings: Record<string, Message>;
   options: PageOptions;
 }
 
@@ -28,7 +28,7 @@ export function LivePage({ address, data }: { address: Address; data: PageData }
   const now = Math.floor(live.serverTime / QUARTER_HOUR_MS) * QUARTER_HOUR_MS;
   const page = useMemo(
     (): Page => ({
-      t: translatorFrom(language, strings),
+      t: createTranslator(language, (key) => strings[key]),
       language,
       slug: address.slug,
       now,

@@ -2,17 +2,16 @@ import { attempt, Field, SectionTitle, Segmented, Select } from '@/components/ui
 import { LANGUAGE_NAMES } from '@/lib/i18n/languages';
 import { useWords } from '@/lib/i18n/useWords';
 import {
+  changeLanguage,
   changeSettings,
   LANGUAGE_CHOICES,
   THEMES,
   useSettings,
-  type Settings,
 } from '@/store/useSettings';
 
 export function DisplaySection() {
   const { t } = useWords();
   const settings = useSettings();
-  const change = (changes: Partial<Settings>) => attempt(t, changeSettings(changes));
 
   return (
     <>
@@ -24,14 +23,14 @@ export function DisplaySection() {
           label: value === 'system' ? t('settings.deviceLanguage') : LANGUAGE_NAMES[value],
         }))}
         value={settings.language}
-        onChange={(language) => change({ language })}
+        onChange={(language) => attempt(t, changeLanguage(language))}
       />
       <Field label={t('settings.theme')}>
         <Segmented
           label={t('settings.theme')}
           options={THEMES.map((value) => ({ value, label: t(`settings.themes.${value}`) }))}
           value={settings.theme}
-          onChange={(theme) => change({ theme })}
+          onChange={(theme) => attempt(t, changeSettings({ theme }))}
         />
       </Field>
     </>

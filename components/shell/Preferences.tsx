@@ -5,35 +5,39 @@ import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect, type ReactNode } from 'react';
 import { Appearance, Platform, useColorScheme } from 'react-native';
 import { PALETTES } from '@/constants/colours';
-import { pickLanguage } from '@/lib/i18n/languages';
-import { WordsContext, wordsFor } from '@/lib/i18n/useWords';
+import { FALLBACK_WORDS, loadLanguage, useLoadedLanguages } from '@/lib/i18n/loadLanguage';
+import { WordsContext } from '@/lib/i18n/useWords';
 import { FontScaleProvider } from '@/lib/theme/fontScale';
 import { PaletteContext } from '@/lib/theme/usePalette';
-import { useSettings } from '@/store/useSettings';
+import { resolveLanguage, useSettings } from '@/store/useSettings';
 
 /** Provides the language, theme and text size, and applies the theme to the system UI. */
 export function Preferences({ children }: { children: ReactNode }) {
   const { theme, language: chosen } = useSettings();
   const deviceScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
-  const deviceLanguage = pickLanguage(useLocales().map((locale) => locale.languageTag));
   const scheme = theme === 'system' ? deviceScheme : theme;
-  const language = chosen === 'system' ? deviceLanguage : chosen;
+  const language = resolveLanguage(chosen, useLocales());
+  const words = useLoadedLanguages((loaded) => loaded[language] ?? FALLBACK_WORDS);
   const palette = PALETTES[scheme];
   const { background, card, text, accent, line, live } = palette;
   const colors = { background, card, text, primary: accent, border: line, notification: live };
 
   useEffect(() => {
+    loadLanguage(language).catch(console.warn);
+  }, [language]);
+
+  useEffect(() => {
     void setBackgroundColorAsync(background);
     if (Platform.OS === 'web') {
-      document.documentElement.lang = language;
+      document.documentElement.lang = words.language;
       document.documentElement.style.colorScheme = scheme;
     } else {
       Appearance.setColorScheme(theme === 'system' ? 'unspecified' : theme);
     }
-  }, [background, language, scheme, theme]);
+  }, [background, words.language, scheme, theme]);
 
   return (
-    <WordsContext value={wordsFor(language)}>
+    <WordsContext value={words}>
       <PaletteContext value={palette}>
         <ThemeProvider value={{ ...DefaultTheme, dark: scheme === 'dark', colors }}>
           <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />

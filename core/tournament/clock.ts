@@ -1,7 +1,7 @@
 import { addMinutes } from 'date-fns/addMinutes';
 import { millisecondsInDay, minutesInDay } from 'date-fns/constants';
 import { lightFormat } from 'date-fns/lightFormat';
-import { fromZonedTime } from 'date-fns-tz';
+import { fromZonedTime } from 'date-fns-tz/fromZonedTime';
 import { getOrCreate } from './lists';
 import { resolveTimeZone } from './timeZone';
 

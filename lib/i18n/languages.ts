@@ -1,7 +1,5 @@
-import type { Language } from './translate';
-
 /** Each language by its own name, so that it can be found from any other. */
-export const LANGUAGE_NAMES: Record<Language, string> = {
+export const LANGUAGE_NAMES = {
   de: 'Deutsch',
   en: 'English',
   es: 'Español',
@@ -12,6 +10,8 @@ export const LANGUAGE_NAMES: Record<Language, string> = {
   tr: 'Türkçe',
   ru: 'Русский',
 };
+
+export type Language = keyof typeof LANGUAGE_NAMES;
 
 export const LANGUAGES = Object.keys(LANGUAGE_NAMES) as Language[];
 

@@ -1,43 +1,36 @@
-import { I18n } from 'i18n-js';
-import * as pluralRules from 'make-plural/cardinals';
-import de from './de.json';
-import en from './en.json';
-import es from './es.json';
-import fr from './fr.json';
-import it from './it.json';
-import pl from './pl.json';
-import pt from './pt.json';
-import ru from './ru.json';
-import tr from './tr.json';
-import { fillPlaceholders } from './fill';
-import { LANGUAGES } from './languages';
+import { de, en, es, fr, it, pl, pt, ru, tr } from 'make-plural/cardinals';
+import type englishCatalogue from './en.json';
+import type { Language } from './languages';
 
-export const CATALOGUES = { de, en, es, fr, it, pl, pt, ru, tr } satisfies Record<
-  string,
-  typeof en
->;
+export type { Language };
 
-export type Language = keyof typeof CATALOGUES;
+export type Catalogue = typeof englishCatalogue;
 
 /** The dotted path of every string. An object of plural forms counts as one string. */
 type Paths<T> = {
   [K in keyof T & string]: T[K] extends string | { other: string } ? K : `${K}.${Paths<T[K]>}`;
 }[keyof T & string];
 
-export type TextKey = Paths<typeof en>;
+export type TextKey = Paths<Catalogue>;
+
+/** A string, or its plural forms by CLDR category. */
+export type Message = string | Partial<Record<Intl.LDMLPluralRule, string>>;
 
 /** Fills each `%{name}` from `values`. A `count` picks the plural form. */
 export type Translate = (key: TextKey, values?: Record<string, string | number>) => string;
 
-const i18n = new I18n(CATALOGUES);
+export type Words = { t: Translate; language: Language };
 
-i18n.interpolate = (_, message, values) => fillPlaceholders(message, values);
+// Hermes has no Intl.PluralRules.
+const PLURAL_RULES = { de, en, es, fr, it, pl, pt, ru, tr };
 
-for (const language of LANGUAGES) {
-  i18n.pluralization.register(language, (_, count) => [pluralRules[language](count)]);
-}
-
-export const translatorFor =
-  (locale: Language): Translate =>
-  (key, values) =>
-    i18n.t(key, { ...values, locale });
+/** The translator of the app, the server, the PDFs and the pages. An unknown key translates to itself. */
+export const createTranslator =
+  (language: Language, getMessage: (key: TextKey) => Message | undefined): Translate =>
+  (key, values = {}) => {
+    const message = getMessage(key);
+    const template =
+      typeof message === 'object' ? message[PLURAL_RULES[language](Number(values.count))] : message;
+    // One pass, so that a team named "%{score}" stays as typed.
+    return (template ?? key).replace(/%\{(\w+)\}/g, (_, name: string) => String(values[name]));
+  };

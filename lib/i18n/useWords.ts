@@ -1,9 +1,7 @@
 import { createContext, use } from 'react';
-import { translatorFor, type Language } from './translate';
+import { FALLBACK_WORDS } from './loadLanguage';
 
-export const wordsFor = (language: Language) => ({ language, t: translatorFor(language) });
-
-export const WordsContext = createContext(wordsFor('en'));
+export const WordsContext = createContext(FALLBACK_WORDS);
 
 /** The app's language and its translator. Both change together, so every screen follows at once. */
 export const useWords = () => use(WordsContext);

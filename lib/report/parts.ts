@@ -1,11 +1,11 @@
 import { BALL_PATH } from '@/constants/ball';
 import { EMPTY } from '@/lib/i18n/statisticsWords';
-import type { Language, Translate } from '@/lib/i18n/translate';
+import type { Translate, Words } from '@/lib/i18n/translate';
 import { html, type Content, type Html } from './html';
 import { PAPER, type Paper } from './paper';
 import { renderPageStyles } from './styles';
 
-export type Words = { t: Translate; language: Language };
+export type { Words };
 
 /** A document that loads nothing and runs no script. Its file name has no extension. */
 export type Report = {

@@ -10,7 +10,7 @@ import type { MatchLog } from '@/core/schemas/event';
 import type { MatchSetup, SetOpening } from '@/core/schemas/setup';
 import { createScoreSheet } from '@/core/scoreSheet/scoreSheet';
 import { getViolationText } from '@/lib/i18n/matchWords';
-import { translatorFor } from '@/lib/i18n/translate';
+import { translatorFor } from '@/lib/i18n/catalogues';
 import { readRallyOrder } from './matchesServiceRounds';
 import type { RecordedMatch, RecordedRally, RecordedSet } from './recordedMatch';
 

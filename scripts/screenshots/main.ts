@@ -3,7 +3,7 @@ import { parseArgs } from 'node:util';
 import { chromium, type Page } from '@playwright/test';
 import * as z from 'zod';
 import { LANGUAGES } from '@/lib/i18n/languages';
-import { translatorFor } from '@/lib/i18n/translate';
+import { translatorFor } from '@/lib/i18n/catalogues';
 import { chromiumPath } from '@/test/support/chromium';
 import { startTestServer } from '@/test/support/server';
 import { NAMES } from './names';

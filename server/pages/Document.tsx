@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { renderToStaticMarkup, renderToString } from 'react-dom/server';
 import { PALETTES, TONES, washOf } from '@/constants/colours';
 import { dotted } from '@/lib/i18n/text';
-import { translatorFor } from '@/lib/i18n/translate';
+import { translatorFor } from '@/lib/i18n/catalogues';
 import { addressOf } from '@/web/address';
 import { LivePage, type PageData } from '@/web/LivePage';
 import { pageHeading, pageSubheading, pageTitle } from '@/web/words';

@@ -1,5 +1,6 @@
 import { renderToStaticMarkup } from 'react-dom/server';
-import { translatorFor, type Language, type TextKey } from '@/lib/i18n/translate';
+import { translatorFor } from '@/lib/i18n/catalogues';
+import type { Language, TextKey } from '@/lib/i18n/translate';
 import { EmptyNote } from '@/web/ui/EmptyNote';
 import { NATIVE_REDIRECT, WEB_REDIRECT_PATH, type SignInNoticeName } from '../auth/signIn';
 import { Head } from './Document';

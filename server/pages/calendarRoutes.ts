@@ -2,13 +2,12 @@ import { Router } from 'express';
 import ical from 'ical-generator';
 import { getCalendarPath, tournamentPath } from '@/core/public/addresses';
 import { listTeams } from '@/core/tournament/record';
+import { translatorFor } from '@/lib/i18n/catalogues';
 import { pickLanguage } from '@/lib/i18n/languages';
 import { addressOf } from '@/web/address';
-import { translatorFrom } from '@/web/strings';
 import type { Context } from '../context';
 import type { Rooms } from '../live/rooms';
 import { buildCalendarData } from './calendarFeed';
-import { pageStrings } from './pageStrings';
 import type { sharedReplies } from './replies';
 
 export function createCalendarRoutes(
@@ -29,7 +28,7 @@ export function createCalendarRoutes(
     const language = pickLanguage(
       typeof query.lang === 'string' ? [query.lang] : request.acceptsLanguages(),
     );
-    const calendarData = buildCalendarData(translatorFrom(language, pageStrings(language)), {
+    const calendarData = buildCalendarData(translatorFor(language), {
       ...subject,
       version: recordVersion,
       publicUrl: settings.PUBLIC_URL,

@@ -1,6 +1,6 @@
+import { CATALOGUES } from '@/lib/i18n/catalogues';
 import { LANGUAGES } from '@/lib/i18n/languages';
-import { CATALOGUES, type Language } from '@/lib/i18n/translate';
-import type { Strings } from '@/web/strings';
+import type { Language, Message } from '@/lib/i18n/translate';
 
 /** The texts that the pages use, each with all that stands under it. */
 const USED = Object.entries({
@@ -21,11 +21,13 @@ const USED = Object.entries({
     'schedule standings bracket finalRanking match court bye status stage stageTitle side state column columnShort tieBreak amongTied',
 }).flatMap(([area, names]) => names.split(' ').map((name) => `${area}${name}.`));
 
-const isUsed = ([key]: [string, string]) => USED.some((start) => `${key}.`.startsWith(start));
+const isUsed = ([key]: [string, Message]) => USED.some((start) => `${key}.`.startsWith(start));
 
-const flatten = (texts: object, prefix = ''): [string, string][] =>
+const flatten = (texts: object, prefix = ''): [string, Message][] =>
   Object.entries(texts).flatMap(([name, text]) =>
-    typeof text === 'string' ? [[prefix + name, text]] : flatten(text, `${prefix}${name}.`),
+    typeof text === 'string' || 'other' in text
+      ? [[prefix + name, text]]
+      : flatten(text, `${prefix}${name}.`),
   );
 
 const STRINGS = new Map(
@@ -35,4 +37,5 @@ const STRINGS = new Map(
   ]),
 );
 
-export const pageStrings = (language: Language): Strings => STRINGS.get(language) ?? {};
+export const pageStrings = (language: Language): Record<string, Message> =>
+  STRINGS.get(language) ?? {};

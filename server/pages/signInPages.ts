@@ -1,6 +1,6 @@
 import { Router } from 'express';
 import { pickLanguage } from '@/lib/i18n/languages';
-import { translatorFor } from '@/lib/i18n/translate';
+import { translatorFor } from '@/lib/i18n/catalogues';
 import { getProviderSignOutUrl, NOTICE_PATH } from '../auth/signIn';
 import type { Context } from '../context';
 import { NOTICE_TEXTS, renderSignInNotice } from './SignInNotice';

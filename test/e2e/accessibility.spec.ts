@@ -1,5 +1,5 @@
 import { TOUCH } from '@/constants/layout';
-import { translatorFor } from '@/lib/i18n/translate';
+import { translatorFor } from '@/lib/i18n/catalogues';
 import { NAMES } from '@/scripts/screenshots/names';
 import { EMPTY_VISITS, VISITS } from '@/scripts/screenshots/scenes';
 import { scenesOf, settle } from '@/scripts/screenshots/visit';

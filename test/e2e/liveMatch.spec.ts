@@ -1,7 +1,7 @@
 import { gzipSync } from 'node:zlib';
 import type { Page } from '@playwright/test';
 import { PNG } from 'pngjs';
-import { CATALOGUES } from '@/lib/i18n/translate';
+import { CATALOGUES } from '@/lib/i18n/catalogues';
 import { createTestDatabase } from '@/test/support/database';
 import { publish, publishMatch } from '@/test/support/published';
 import { startBuiltServer } from '@/test/support/builtServer';

@@ -20,7 +20,7 @@ import { NO_SUMMARIES, resolveTournament } from '@/core/tournament/view/resolve'
 import type { FixtureView } from '@/core/tournament/view/types';
 import type { TournamentResult } from '@/core/tournament/violation';
 import { getSideName } from '@/lib/i18n/tournamentWords';
-import { translatorFor } from '@/lib/i18n/translate';
+import { translatorFor } from '@/lib/i18n/catalogues';
 
 /** 08:00 in Berlin, an hour before the first match. */
 export const NOW = '2027-06-05T06:00:00.000Z';

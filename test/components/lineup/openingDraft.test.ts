@@ -3,7 +3,7 @@ import { createOpeningDraft } from '@/components/lineup/openingDraft';
 import { shirtNumbers } from '@/core/match/roster';
 import { unstartedMatch } from '@/core/match/state';
 import { NO_OPENING_EDITS } from '@/core/schemas/openingEdits';
-import { translatorFor } from '@/lib/i18n/translate';
+import { translatorFor } from '@/lib/i18n/catalogues';
 import { setupFor, start } from '@/test/support/table';
 
 /** Returns a function that gives the draft with all edits so far, as a screen's next render would. */

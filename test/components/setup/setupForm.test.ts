@@ -2,7 +2,7 @@ import { expect, test } from 'vitest';
 import { enteredMatch, knownTeam, typedTeam } from '@/components/setup/setupForm';
 import { NAMED_TEAM_COLOURS } from '@/constants/colours';
 import { PRESETS } from '@/core/match/presets';
-import { translatorFor } from '@/lib/i18n/translate';
+import { translatorFor } from '@/lib/i18n/catalogues';
 
 const COLOURS = Object.fromEntries(NAMED_TEAM_COLOURS.map(({ name, colour }) => [name, colour]));
 

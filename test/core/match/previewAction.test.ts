@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { previewAction } from '@/core/match/previewAction';
 import { changesBetween } from '@/lib/i18n/changeWords';
-import { translatorFor } from '@/lib/i18n/translate';
+import { translatorFor } from '@/lib/i18n/catalogues';
 import { start } from '@/test/support/table';
 
 const rallyTo = (winner, { id }) => ({

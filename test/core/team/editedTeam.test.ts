@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { editedTeamSchema } from '@/core/team/editedTeam';
 import { issueWords } from '@/lib/i18n/issueWords';
-import { translatorFor } from '@/lib/i18n/translate';
+import { translatorFor } from '@/lib/i18n/catalogues';
 
 function faultsOf(numbers, fields = {}) {
   const players = numbers.map((number) => ({ id: randomUUID(), number, name: '', role: 'player' }));

@@ -1,7 +1,7 @@
 import { expect, it } from 'vitest';
 import { layoutBracket } from '@/core/tournament/view/bracket';
 import { getRoundName } from '@/lib/i18n/tournamentWords';
-import { translatorFor } from '@/lib/i18n/translate';
+import { translatorFor } from '@/lib/i18n/catalogues';
 import { organize, describeSides } from '@/test/support/tournaments';
 
 const SIZES = { boxWidth: 100, boxHeight: 40, columnGap: 20, rowGap: 10 };

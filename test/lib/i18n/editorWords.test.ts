@@ -7,7 +7,7 @@ import {
   getRankingRuleText,
   getStageTitle,
 } from '@/lib/i18n/editorWords';
-import { translatorFor } from '@/lib/i18n/translate';
+import { translatorFor } from '@/lib/i18n/catalogues';
 import { createDraft } from '@/test/support/tournaments';
 
 const t = translatorFor('en');

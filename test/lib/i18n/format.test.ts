@@ -8,7 +8,7 @@ import {
   formatTime,
 } from '@/lib/i18n/format';
 import { capitals, matchesSearch, sortByName } from '@/lib/i18n/text';
-import { translatorFor } from '@/lib/i18n/translate';
+import { translatorFor } from '@/lib/i18n/catalogues';
 
 const t = translatorFor('en');
 

@@ -1,6 +1,8 @@
 import { describe, expect, test } from 'vitest';
+import { CATALOGUES, translatorFor } from '@/lib/i18n/catalogues';
 import { LANGUAGES, pickLanguage } from '@/lib/i18n/languages';
-import { CATALOGUES, translatorFor } from '@/lib/i18n/translate';
+import { loadLanguage, useLoadedLanguages } from '@/lib/i18n/loadLanguage';
+import { createTranslator } from '@/lib/i18n/translate';
 
 /** Each text by its key: a string, or an object of plural forms. */
 const textsOf = (node, prefix = '') =>
@@ -53,4 +55,15 @@ test.each([
   expect([1, 2, 5, 21, 22].map((count) => t('format.substitutions', { count })).join(', ')).toBe(
     counted,
   );
+});
+
+test('a value that looks like a placeholder is not filled again', () => {
+  const t = createTranslator('en', () => '%{team} leads %{score}');
+  expect(t('common.live', { team: '%{score}', score: '2–1' })).toBe('%{score} leads 2–1');
+});
+
+test.each(LANGUAGES)('loadLanguage loads the catalogue of %s', async (language) => {
+  await loadLanguage(language);
+  const { t } = useLoadedLanguages.getState()[language];
+  expect(t('crash.message')).toBe(CATALOGUES[language].crash.message);
 });

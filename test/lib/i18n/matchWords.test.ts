@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { eventText } from '@/lib/i18n/eventWords';
 import { consequenceTexts, entryText, getViolationText } from '@/lib/i18n/matchWords';
-import { translatorFor } from '@/lib/i18n/translate';
+import { translatorFor } from '@/lib/i18n/catalogues';
 import { anyPlay } from '@/test/support/anyPlay';
 import { start } from '@/test/support/table';
 

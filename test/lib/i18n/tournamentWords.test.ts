@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { getCourtName } from '@/lib/i18n/tournamentWords';
-import { translatorFor } from '@/lib/i18n/translate';
+import { translatorFor } from '@/lib/i18n/catalogues';
 
 const COURTS = [
   { number: 1, name: 'Centre' },

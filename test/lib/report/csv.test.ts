@@ -1,7 +1,7 @@
 import Papa from 'papaparse';
 import { expect, test } from 'vitest';
 import { selectDivision } from '@/core/tournament/view/queries';
-import { wordsFor } from '@/lib/i18n/useWords';
+import { wordsFor } from '@/lib/i18n/catalogues';
 import { renderCsv } from '@/lib/report/tournament/csv';
 import { createBadge, organize } from '@/test/support/tournaments';
 import { organizeWeekend } from '@/test/support/weekend';

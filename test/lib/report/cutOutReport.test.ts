@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { translatorFor } from '@/lib/i18n/translate';
+import { translatorFor } from '@/lib/i18n/catalogues';
 import { createCutOutReport } from '@/lib/report/cutOutReport';
 import { html } from '@/lib/report/html';
 import { PASS_STYLES } from '@/lib/report/tournament/styles';

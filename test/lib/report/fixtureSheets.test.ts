@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { translatorFor } from '@/lib/i18n/translate';
+import { translatorFor } from '@/lib/i18n/catalogues';
 import { createFixtureSheet, getFixtureDetails } from '@/lib/report/scoreSheet/fixtureSheets';
 import { addDraftDivision, createDraft, drawDraft, organize } from '@/test/support/tournaments';
 

@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { bySide } from '@/core/match/sides';
 import { LANGUAGES } from '@/lib/i18n/languages';
-import { wordsFor } from '@/lib/i18n/useWords';
+import { wordsFor } from '@/lib/i18n/catalogues';
 import { buildMatchReport } from '@/lib/report/match/matchReport';
 import { openPrinter } from '@/test/support/pdf';
 import { leagueMatch, REPORT_DETAILS } from '@/test/support/reports';

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { wordsFor } from '@/lib/i18n/useWords';
+import { wordsFor } from '@/lib/i18n/catalogues';
 import { createOrderOfPlayReport } from '@/lib/report/tournament/orderOfPlay';
 import { openPrinter } from '@/test/support/pdf';
 import { organize } from '@/test/support/tournaments';

@@ -2,7 +2,7 @@ import { beforeAll, describe, expect, it } from 'vitest';
 import { bySide } from '@/core/match/sides';
 import { createBlankScoreSheet } from '@/core/scoreSheet/scoreSheet';
 import { LANGUAGES } from '@/lib/i18n/languages';
-import { wordsFor } from '@/lib/i18n/useWords';
+import { wordsFor } from '@/lib/i18n/catalogues';
 import { buildScoreSheet, buildScoreSheets } from '@/lib/report/scoreSheet/scoreSheetReport';
 import { openPrinter } from '@/test/support/pdf';
 import {

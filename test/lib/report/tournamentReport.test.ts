@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
 import { range } from '@/core/tournament/lists';
-import { wordsFor } from '@/lib/i18n/useWords';
+import { wordsFor } from '@/lib/i18n/catalogues';
 import { passSheet } from '@/lib/report/tournament/passSheet';
 import { tournamentReport } from '@/lib/report/tournament/tournamentReport';
 import { openPrinter } from '@/test/support/pdf';

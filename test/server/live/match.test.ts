@@ -1,14 +1,14 @@
 import { once } from 'node:events';
 import { afterAll, beforeAll, beforeEach, describe, expect, onTestFinished, test } from 'vitest';
 import { LANGUAGES } from '@/lib/i18n/languages';
-import { translatorFor } from '@/lib/i18n/translate';
+import { translatorFor } from '@/lib/i18n/catalogues';
+import { createTranslator } from '@/lib/i18n/translate';
 import { pageStrings } from '@/server/pages/pageStrings';
 import { apiAt } from '@/test/support/api';
 import { publish, publishMatch, Scorer } from '@/test/support/published';
 import { startTestServer } from '@/test/support/server';
 import { fiveSetMatch, start, Table } from '@/test/support/table';
 import { blankMatchRecord, pushEvents, putRecord } from '@/test/support/uploads';
-import { translatorFrom } from '@/web/strings';
 import { connectSpectator, soon } from './spectator';
 
 let server, api, get;
@@ -78,7 +78,7 @@ test.each(LANGUAGES)(
     const html = await (await fetch(`${server.url}/m/unknown`, { headers })).text();
     const [inApp, onPage] = [
       translatorFor(language),
-      translatorFrom(language, pageStrings(language)),
+      createTranslator(language, (key) => pageStrings(language)[key]),
     ];
     expect(html).toContain(`<html lang="${language}"`);
     expect(html).toContain(inApp('spectator.unavailable'));
