@@ -82,6 +82,17 @@ export async function settle(page: Page) {
   } while ((await spinners.count()) > 0);
 }
 
+/** Emulates the browser's text size setting, which is the default font size of the root element. */
+export async function setTextSize(page: Page, percent: number) {
+  await page.evaluate((fontSize) => {
+    const sheet = new CSSStyleSheet();
+    sheet.replaceSync(`:where(html) { font-size: ${fontSize} }`);
+    document.adoptedStyleSheets = [sheet];
+    visualViewport?.dispatchEvent(new Event('resize'));
+  }, `${percent}%`);
+  await settle(page);
+}
+
 /** Walks a browser that has not run the app yet through a visit, pausing at each scene. */
 export async function* scenesOf({ by, to, scenes }: Visit, stage: Stage) {
   const { page, world } = stage;
