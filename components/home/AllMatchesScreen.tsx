@@ -18,6 +18,7 @@ export function AllMatchesScreen() {
     <Screen title={t('home.allMatches')} scroll={false}>
       <SearchField label={t('home.searchByTeam')} value={query} onChange={setQuery} />
       <List
+        filterKey={query}
         data={found}
         keyExtractor={({ record }) => record.id}
         renderItem={({ item }) => (

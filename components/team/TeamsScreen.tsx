@@ -38,6 +38,7 @@ export function TeamsScreen() {
         <SearchField label={t('home.searchByTeam')} value={query} onChange={setQuery} />
       )}
       <List
+        filterKey={query}
         data={teams.filter(({ name, code }) => matchesSearch(query, name, code))}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => <TeamCard team={item} />}

@@ -1,5 +1,5 @@
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import { Activity } from 'react';
+import { Activity, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '@/constants/layout';
 import { useHasWaited } from '@/lib/hooks/useHasWaited';
@@ -11,10 +11,20 @@ const OFFSCREEN_RENDER_DELAY_MS = 400;
 
 const ItemSeparator = () => <View style={styles.separator} />;
 
+type Props<Item> = FlashListProps<Item> & {
+  /** Identifies the search or filter that selected `data`. A change scrolls to the top. */
+  filterKey?: string | null;
+};
+
 /** A virtualized list, for a screen or sheet with `scroll={false}`. */
-export function List<Item>(props: FlashListProps<Item>) {
+export function List<Item>({ filterKey, ...props }: Props<Item>) {
   const { listRef, isHidden, data } = useListSuspension(props.data);
   const rendersOffscreenItems = useHasWaited(OFFSCREEN_RENDER_DELAY_MS);
+
+  useEffect(() => {
+    listRef.current?.scrollToTop({ animated: false });
+  }, [listRef, filterKey]);
+
   return (
     <Activity mode={isHidden ? 'hidden' : 'visible'}>
       <FlashList

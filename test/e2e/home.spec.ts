@@ -45,6 +45,19 @@ test('an old match is found by team name and deleted after a question', async ({
   await expect(button(page, /^Delete match/)).toHaveAccessibleName(/Dunes/);
 });
 
+test('a search scrolls All matches back to the first result', async ({ page }) => {
+  const logs = Array.from({ length: 20 }, (_, index) => wonBy(`Dunes ${index + 1}`));
+  await stockDevice(page, logs);
+  await button(page, 'All matches').click();
+  await button(page, 'Delete match: Dunes 20 – Northside').hover();
+  await page.mouse.wheel(0, 5000);
+  await expect(button(page, 'Delete match: Dunes 1 – Northside')).toBeInViewport();
+
+  await page.getByRole('searchbox').fill('dunes');
+
+  await expect(button(page, 'Delete match: Dunes 20 – Northside')).toBeInViewport();
+});
+
 test('a cold start returns to the match on screen, unless a link leads elsewhere', async ({
   page,
 }) => {

@@ -71,6 +71,7 @@ export function ScheduleList() {
     <View style={styles.column}>
       <DivisionFilter />
       <FixtureList
+        filterKey={divisionId}
         fixtures={page?.fixtures ?? fixtures}
         header={header}
         empty={

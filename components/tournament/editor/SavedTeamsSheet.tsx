@@ -64,6 +64,7 @@ export function SavedTeamsSheet({ limitText, onClose }: Props) {
         <SearchField label={t('common.search')} value={query} onChange={setQuery} />
       )}
       <List
+        filterKey={query}
         data={saved.filter(({ name, code }) => matchesSearch(query, name, code))}
         keyExtractor={({ id }) => id}
         renderItem={renderItem}

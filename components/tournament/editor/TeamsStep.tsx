@@ -65,6 +65,7 @@ export function TeamsStep() {
   return (
     <>
       <List
+        filterKey={division.id}
         data={teams}
         keyExtractor={({ id }) => id}
         renderItem={renderItem}

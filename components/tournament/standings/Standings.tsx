@@ -81,6 +81,7 @@ export function Standings() {
     <View style={[styles.column, { maxWidth: listWidth }]}>
       <DivisionFilter />
       <List
+        filterKey={divisionId}
         data={rows}
         keyExtractor={({ parts: [first] }) => `${first?.block.key} ${first?.from}`}
         renderItem={renderItem}

@@ -76,7 +76,7 @@ export function EntrantsScreen() {
         {t('entrant.hint')}
       </Text>
       <List
-        key={division.id}
+        filterKey={division.id}
         data={rows}
         keyExtractor={({ team }) => team.id}
         ItemSeparatorComponent={null}
