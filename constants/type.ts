@@ -18,6 +18,9 @@ export const TYPE = {
 
 /** Text follows the user's text size setting up to this multiplier. */
 export const MAX_FONT_SCALE = 2;
+/** Like the platforms' own bars, a fixed header and footer grow less, to leave room for the content. */
+export const MAX_HEADER_FONT_SCALE = 1.3;
+export const MAX_FOOTER_FONT_SCALE = 1.4;
 
 /** An ordinary capital of the display face, as a share of its font size. */
 export const CAPITAL_WIDTH = 0.56;

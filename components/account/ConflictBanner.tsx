@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { Button, Icon } from '@/components/ui';
+import { MAX_HEADER_FONT_SCALE } from '@/constants/type';
 import type { MatchLog } from '@/core/schemas/event';
 import { useWords } from '@/lib/i18n/useWords';
 import { ConflictSheet } from './ConflictSheet';
@@ -18,6 +19,7 @@ export function ConflictBanner({ id, log }: { id: string; log: MatchLog }) {
         variant="danger"
         icon="git-compare-outline"
         label={t(notice.acceptOverrule ? 'conflict.overruled' : 'conflict.banner')}
+        maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
         onPress={() => setOpen(true)}
       >
         <Icon name="chevron-forward" size={18} tone="live" />

@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import { Badge } from '@/components/ui';
+import { MAX_HEADER_FONT_SCALE } from '@/constants/type';
 import { useWords } from '@/lib/i18n/useWords';
 import { usePendingEvents } from '@/store/syncHooks';
 
@@ -12,6 +13,7 @@ export function PendingBadge({ compact }: { compact?: boolean }) {
       <Badge
         icon="cloud-offline-outline"
         label={compact ? String(count) : t('sync.pending', { count })}
+        maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
       />
     </View>
   );

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { Button, Icon, Notice, Sheet, Text, useAnnouncement } from '@/components/ui';
+import { MAX_HEADER_FONT_SCALE } from '@/constants/type';
 import { useWords } from '@/lib/i18n/useWords';
 import { useHasUnsentChanges } from '@/store/matchHooks';
 import { SignInPrompt } from './SignInPrompt';
@@ -31,7 +32,13 @@ export function UploadBlockerBanner({ blocker }: { blocker: UploadBlocker }) {
   useAnnouncement(title);
   return (
     <>
-      <Button variant="danger" icon="alert-circle" label={title} onPress={() => setIsOpen(true)}>
+      <Button
+        variant="danger"
+        icon="alert-circle"
+        label={title}
+        maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+        onPress={() => setIsOpen(true)}
+      >
         <Icon name="chevron-forward" size={18} tone="live" />
       </Button>
       <Sheet open={isOpen} onClose={closeSheet} title={title}>

@@ -20,7 +20,7 @@ export function MatchCard({ match: { record, summary } }: { match: ListedMatch }
   if (summary.status === 'live') {
     const set = !heat && t('home.set', { set: Math.max(1, sets.length) });
     const caption = (
-      <Text variant="caption" tone="muted" numberOfLines={1}>
+      <Text variant="caption" tone="muted" numberOfLines={isNarrow ? undefined : 1}>
         {dotted(discipline, set, record.court)}
       </Text>
     );

@@ -8,8 +8,10 @@ import type { RosterField } from '@/core/team/roster';
 import { assignColumn, type ColumnMapping, type Table, type TableColumn } from '@/core/team/table';
 import { useWords } from '@/lib/i18n/useWords';
 import { createThemedStyles } from '@/lib/theme/createThemedStyles';
+import { useFontScale } from '@/lib/theme/fontScale';
 
 const SAMPLE_ROW_COUNT = 3;
+const MAX_COLUMN_WIDTH = 180;
 
 type Props<Field extends string> = {
   table: Table<Field>;
@@ -23,6 +25,7 @@ export function ColumnPicker<Field extends RosterField | EntryField>(props: Prop
   const { header, columns, dataRows, mapping } = table;
   const { t } = useWords();
   const styles = useStyles();
+  const fontScale = useFontScale();
   const [editedColumn, setEditedColumn] = useState<TableColumn>();
   if (columns.length < 2) return null;
 
@@ -44,7 +47,7 @@ export function ColumnPicker<Field extends RosterField | EntryField>(props: Prop
           </Text>
           <Icon name="chevron-down" size={14} tone={fieldTone} />
         </Row>
-        <Column gap="xs" style={styles.cells}>
+        <Column gap="xs" style={[styles.cells, { maxWidth: MAX_COLUMN_WIDTH * fontScale }]}>
           {header && (
             <Text variant="label" tone="muted" numberOfLines={1}>
               {column.heading || '—'}
@@ -101,5 +104,5 @@ const useStyles = createThemedStyles((palette) => ({
   column: { flexGrow: 1, backgroundColor: palette.card },
   field: { padding: SPACE.md, borderBottomWidth: 1, borderColor: palette.line },
   mappedField: { backgroundColor: washOf(palette, 'accent') },
-  cells: { maxWidth: 180, padding: SPACE.md },
+  cells: { padding: SPACE.md },
 }));

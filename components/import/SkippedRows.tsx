@@ -25,9 +25,7 @@ export function SkippedRows({ result }: { result: ImportResult<unknown> }) {
     >
       {skippedRows.slice(0, MAX_VISIBLE_ROWS).map(({ line, text, reason }) => (
         <Column key={line} gap="xs">
-          <Text variant="label" numberOfLines={2}>
-            {t('paste.line', { line, text })}
-          </Text>
+          <Text variant="label">{t('paste.line', { line, text })}</Text>
           <Text variant="caption">
             {t(`paste.reasons.${reason}`, { limit: LIMITS[reason] ?? MAX_NAME_LENGTH })}
           </Text>

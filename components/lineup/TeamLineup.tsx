@@ -1,6 +1,6 @@
 import { useRef, useState } from 'react';
 import { StyleSheet, type View } from 'react-native';
-import { Button, Column, IconButton, Notice, Row, Text, toast } from '@/components/ui';
+import { Button, Column, ControlRow, IconButton, Notice, Row, Text, toast } from '@/components/ui';
 import { POSITION_NAMES } from '@/core/match/court';
 import { whyIneligible } from '@/core/match/eligibility';
 import { previousLineup, rotated } from '@/core/match/lineup';
@@ -92,7 +92,7 @@ export function TeamLineup({ draft, side }: { draft: OpeningDraft; side: Side })
           onPress={vacate}
           onDrop={drop}
         />
-        <Row>
+        <ControlRow>
           <Button
             grow
             repeatable
@@ -117,7 +117,7 @@ export function TeamLineup({ draft, side }: { draft: OpeningDraft; side: Side })
           ) : (
             <Button grow icon="backspace-outline" label={t('common.clear')} onPress={clear} />
           )}
-        </Row>
+        </ControlRow>
       </Column>
       <Column style={styles.pane}>
         <Bench

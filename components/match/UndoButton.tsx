@@ -105,7 +105,7 @@ export function UndoButtonView({ action, available, grow, ...rest }: ViewProps) 
         <Text variant={isNarrow ? 'label' : 'strong'} {...ONE_LINE} maxFontSizeMultiplier={1}>
           {t('eventType.undo')}
         </Text>
-        <Badge label={String(available)} tone="accent" />
+        <Badge label={String(available)} tone="accent" maxFontSizeMultiplier={1} />
       </View>
       {action && (
         <Text variant="caption" tone="muted" numberOfLines={1} maxFontSizeMultiplier={1} centred>

@@ -1,5 +1,5 @@
 import { useRef, useState, type ReactNode } from 'react';
-import { Button, Row, Screen, Text, toast } from '@/components/ui';
+import { Button, ControlRow, Screen, Text, toast } from '@/components/ui';
 import { useWords } from '@/lib/i18n/useWords';
 import { canShareReports, printReport, shareReport } from '@/lib/report/output';
 import type { Report } from '@/lib/report/parts';
@@ -31,7 +31,7 @@ export function ReportScreen({ title, hint, report, children }: Props) {
   }
 
   const footer = (
-    <Row>
+    <ControlRow>
       {canShareReports && (
         <Button
           grow
@@ -50,7 +50,7 @@ export function ReportScreen({ title, hint, report, children }: Props) {
         busy={busy === 'print'}
         onPress={() => send('print')}
       />
-    </Row>
+    </ControlRow>
   );
 
   return (

@@ -1,5 +1,5 @@
-import { StyleSheet, View } from 'react-native';
-import { Row, TextField } from '@/components/ui';
+import { StyleSheet } from 'react-native';
+import { ControlRow, TextField } from '@/components/ui';
 import { MAX_NAME_LENGTH } from '@/core/schemas/common';
 import type { PersonField } from '@/core/schemas/details';
 import { MAX_LICENCE_LENGTH } from '@/core/schemas/team';
@@ -10,17 +10,16 @@ type LicenceProps = { person: string; value?: string; onChange: (value: string) 
 export function LicenceField({ person, value = '', onChange }: LicenceProps) {
   const { t } = useWords();
   return (
-    <View style={styles.licence}>
-      <TextField
-        hideLabel
-        label={t('details.licenceOf', { person })}
-        placeholder={t('details.licence')}
-        autoCapitalize="characters"
-        maxLength={MAX_LICENCE_LENGTH}
-        value={value}
-        onChange={onChange}
-      />
-    </View>
+    <TextField
+      hideLabel
+      label={t('details.licenceOf', { person })}
+      placeholder={t('details.licence')}
+      autoCapitalize="characters"
+      maxLength={MAX_LICENCE_LENGTH}
+      value={value}
+      onChange={onChange}
+      width={128}
+    />
   );
 }
 
@@ -34,7 +33,7 @@ type Props = {
 /** The name and licence of an official or a member of staff. */
 export function PersonFields({ label, getValue, onChange }: Props) {
   return (
-    <Row style={styles.row}>
+    <ControlRow style={styles.row}>
       <TextField
         grow
         label={label}
@@ -48,11 +47,10 @@ export function PersonFields({ label, getValue, onChange }: Props) {
         value={getValue('licence')}
         onChange={(value) => onChange('licence', value)}
       />
-    </Row>
+    </ControlRow>
   );
 }
 
 const styles = StyleSheet.create({
   row: { alignItems: 'flex-end' },
-  licence: { width: '38%' },
 });

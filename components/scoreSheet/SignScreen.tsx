@@ -78,7 +78,7 @@ export function SignScreen({ match, record, stage, signer }: MatchProps & Signin
   return (
     <Screen
       title={signerText}
-      subtitle={dotted(knownName, t(`signature.stage.${stage}`))}
+      subtitle={dotted(t(`signature.stage.${stage}`), knownName)}
       scroll={false}
       wide={isLandscape}
       actions={

@@ -13,6 +13,7 @@ import { getSignerText } from '@/lib/i18n/scoreSheetWords';
 import { dotted } from '@/lib/i18n/text';
 import { useWords } from '@/lib/i18n/useWords';
 import { getSignaturePath, getSignatureViewBox } from '@/lib/signaturePath';
+import { useIsTextEnlarged } from '@/lib/theme/fontScale';
 import { usePalette } from '@/lib/theme/usePalette';
 
 export const openSignScreen = (id: string, { stage, signer }: SigningRole) =>
@@ -29,6 +30,7 @@ type Props = {
 export function SignerRow({ id, match, details, role, signature }: Props) {
   const { t, language } = useWords();
   const palette = usePalette();
+  const isTextEnlarged = useIsTextEnlarged();
   const violation = checkSigning(match, role);
   const isValid = signature?.status === 'valid';
   const strokes = isValid ? signature.strokes : null;
@@ -58,7 +60,7 @@ export function SignerRow({ id, match, details, role, signature }: Props) {
       disabledReason={violation && getViolationText(t, violation)}
       onPress={isValid && violation ? undefined : () => openSignScreen(id, role)}
       trailing={
-        strokes ? (
+        strokes && !isTextEnlarged ? (
           <Svg aria-hidden width={72} height={36} viewBox={getSignatureViewBox(strokes)}>
             <Path d={getSignaturePath(strokes)} fill={palette.text} />
           </Svg>

@@ -4,6 +4,7 @@ import { Row, SectionTitle, Text } from '@/components/ui';
 import { STAFF_ROLES } from '@/core/schemas/details';
 import { namedPerson } from '@/lib/i18n/playerWords';
 import { useWords } from '@/lib/i18n/useWords';
+import { useIsTextEnlarged } from '@/lib/theme/fontScale';
 import type { DraftProps } from './detailsDraft';
 import { LicenceField, PersonFields } from './PersonFields';
 import type { MatchProps } from './WithMatch';
@@ -11,6 +12,7 @@ import type { MatchProps } from './WithMatch';
 export function TeamFields({ match: { state }, draft, onChange }: MatchProps & DraftProps) {
   const { t } = useWords();
   const [side, setSide] = useState(state.left);
+  const isStacked = useIsTextEnlarged();
   const team = state.teams[side];
   return (
     <>
@@ -26,8 +28,8 @@ export function TeamFields({ match: { state }, draft, onChange }: MatchProps & D
       ))}
       {team.players.length > 0 && <SectionTitle title={t('details.playerLicences')} />}
       {team.players.map(({ number }) => (
-        <Row key={number}>
-          <Text grow>{namedPerson(t, team, number)}</Text>
+        <Row key={number} stacked={isStacked}>
+          <Text grow={!isStacked}>{namedPerson(t, team, number)}</Text>
           <LicenceField
             person={namedPerson(t, team, number)}
             value={draft[`${side}.${number}.licence`]}

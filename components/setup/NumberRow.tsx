@@ -1,14 +1,6 @@
 import type { FieldValues } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
-import {
-  Column,
-  FieldError,
-  NumberField,
-  Row,
-  Text,
-  useFieldBinding,
-  type FieldBinding,
-} from '@/components/ui';
+import { StyleSheet } from 'react-native';
+import { LabelledRow, NumberField, useFieldBinding, type FieldBinding } from '@/components/ui';
 
 type Props<Values extends FieldValues, Output> = FieldBinding<Values, Output> & {
   label: string;
@@ -23,23 +15,18 @@ export function NumberRow<Values extends FieldValues, Output>({
 }: Props<Values, Output>) {
   const field = useFieldBinding(binding);
   return (
-    <Row gap="md">
-      <Column gap="xs" grow>
-        <Text variant="strong">{label}</Text>
-        <FieldError message={field.error} fieldLabel={label} />
-      </Column>
-      <View style={styles.field}>
-        <NumberField
-          {...field}
-          label={label}
-          placeholder={placeholder}
-          hideLabel
-          hideError
-          style={styles.input}
-        />
-      </View>
-    </Row>
+    <LabelledRow label={label} error={field.error}>
+      <NumberField
+        {...field}
+        label={label}
+        placeholder={placeholder}
+        hideLabel
+        hideError
+        width={92}
+        style={styles.input}
+      />
+    </LabelledRow>
   );
 }
 
-const styles = StyleSheet.create({ field: { width: 92 }, input: { textAlign: 'center' } });
+const styles = StyleSheet.create({ input: { textAlign: 'center' } });

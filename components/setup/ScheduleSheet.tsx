@@ -3,7 +3,7 @@ import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
 import { startOfHour } from 'date-fns/startOfHour';
 import { useState, useTransition } from 'react';
-import { Button, DateTimeField, Row, Sheet, Text } from '@/components/ui';
+import { Button, ControlRow, DateTimeField, Sheet, Text } from '@/components/ui';
 import { useWords } from '@/lib/i18n/useWords';
 
 type Props = {
@@ -35,7 +35,7 @@ export function ScheduleSheet({ scheduledAt, onSave, onClose }: Props) {
       }
     >
       <Text tone="muted">{t('draft.hint')}</Text>
-      <Row>
+      <ControlRow>
         <DateTimeField
           grow
           mode="date"
@@ -50,7 +50,7 @@ export function ScheduleSheet({ scheduledAt, onSave, onClose }: Props) {
           value={value.time}
           onChange={(time) => setValue({ ...value, time })}
         />
-      </Row>
+      </ControlRow>
     </Sheet>
   );
 }

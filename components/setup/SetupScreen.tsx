@@ -11,9 +11,9 @@ import { SetupDetails } from '@/components/scoreSheet/SetupDetails';
 import {
   attempt,
   Button,
+  ControlRow,
   FormText,
   goBack,
-  Row,
   Screen,
   SectionTitle,
   useLeaveGuard,
@@ -127,7 +127,7 @@ export function SetupScreen({ initial, subtitle, fixture, saved, renderActions }
   const hasShortRoster = SIDES.some((side) => getPlayerCount(side) < getMinPlayers(format));
   const lineupError = (draft.hasLineupEdits || hasShortRoster) && draft.validationError;
   const footer = (
-    <Row>
+    <ControlRow>
       {!fixture && (
         <Button grow label={t('draft.save')} onPress={handleSubmit(() => setScheduling(true))} />
       )}
@@ -151,7 +151,7 @@ export function SetupScreen({ initial, subtitle, fixture, saved, renderActions }
           onPress={createStartHandler(draft.hasLineupEdits ? draft.opening : draft.toss)}
         />
       )}
-    </Row>
+    </ControlRow>
   );
 
   return (

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
-import { Button, Card, IconButton, Notice, Row, Select, TeamLine } from '@/components/ui';
+import { Button, Card, ControlRow, IconButton, Notice, Select, TeamLine } from '@/components/ui';
 import { getMinPlayers } from '@/core/match/roster';
 import type { Side } from '@/core/match/sides';
 import { checkRoster } from '@/core/team/checkRoster';
@@ -47,7 +47,7 @@ export function TeamCard({ control, side, fixed, playerCount }: Props) {
         </Notice>
       )}
       {!violation && !format.scoreOnly && entry.players.length > 0 && (
-        <Row style={styles.captain}>
+        <ControlRow style={styles.captain}>
           <Select
             grow
             label={t('team.roles.captain')}
@@ -60,7 +60,7 @@ export function TeamCard({ control, side, fixed, playerCount }: Props) {
             onChange={(captain) => onChange({ ...entry, captain })}
           />
           <IconButton filled {...shirts} />
-        </Row>
+        </ControlRow>
       )}
       {playerCount < getMinPlayers(format) && (
         <Notice

@@ -14,6 +14,7 @@ import type { Player } from '@/core/schemas/team';
 import type { EditedTeam } from '@/core/team/editedTeam';
 import { assignRole } from '@/core/team/roles';
 import { useWords } from '@/lib/i18n/useWords';
+import { useFontScale, useIsTextVeryLarge } from '@/lib/theme/fontScale';
 import { RoleButton } from './RoleButton';
 
 export function PlayerRow({
@@ -30,6 +31,8 @@ export function PlayerRow({
   const path = `players.${index}` as const;
   const role = useWatch({ control, name: `${path}.role` });
   const errors = useFormState({ control }).errors.players?.[index];
+  const fontScale = useFontScale();
+  const isStacked = useIsTextVeryLarge();
   const row = { row: index + 1 };
 
   function setRole(newRole: Player['role']) {
@@ -40,33 +43,36 @@ export function PlayerRow({
     });
   }
 
+  const nameField = (
+    <FormText
+      grow={!isStacked}
+      control={control}
+      name={`${path}.name`}
+      label={t('team.nameOf', row)}
+      placeholder={t('team.playerName')}
+      hideLabel
+      hideError
+      autoCapitalize="words"
+    />
+  );
+
   return (
-    <Column gap="xs">
+    <Column gap="xs" style={isStacked && styles.stacked}>
       <Row gap="xs">
-        <View style={styles.number}>
-          <FormNumber
-            control={control}
-            name={`${path}.number`}
-            deps="players"
-            label={t('team.numberOf', row)}
-            hideLabel
-            hideError
-            enterKeyHint="next"
-            submitBehavior="submit"
-            onSubmitEditing={() => setFocus(`${path}.name`)}
-            style={styles.digits}
-          />
-        </View>
-        <FormText
-          grow
+        <FormNumber
           control={control}
-          name={`${path}.name`}
-          label={t('team.nameOf', row)}
-          placeholder={t('team.playerName')}
+          name={`${path}.number`}
+          deps="players"
+          label={t('team.numberOf', row)}
           hideLabel
           hideError
-          autoCapitalize="words"
+          enterKeyHint="next"
+          submitBehavior="submit"
+          onSubmitEditing={() => setFocus(`${path}.name`)}
+          width={NUMBER_WIDTH}
+          style={styles.digits}
         />
+        {isStacked ? <Column grow /> : nameField}
         <RoleButton label={t('team.roleOf', row)} value={role} onChange={setRole} />
         <IconButton
           icon="close"
@@ -76,10 +82,15 @@ export function PlayerRow({
           style={styles.remove}
         />
       </Row>
+      {isStacked && nameField}
       <FieldError message={errors?.number?.message} fieldLabel={t('team.numberOf', row)} />
       <FieldError message={errors?.name?.message} fieldLabel={t('team.nameOf', row)} />
       {showLicence && (
-        <View style={styles.licence}>
+        <View
+          style={
+            !isStacked && [styles.licence, { marginLeft: NUMBER_WIDTH * fontScale + SPACE.xs }]
+          }
+        >
           <Controller
             control={control}
             name={`${path}.licence`}
@@ -106,10 +117,9 @@ export function PlayerRow({
 const NUMBER_WIDTH = 56;
 
 const styles = StyleSheet.create({
-  number: { width: NUMBER_WIDTH },
+  stacked: { marginBottom: SPACE.lg },
   // Spans the name field and the role button above it.
   licence: {
-    marginLeft: NUMBER_WIDTH + SPACE.xs,
     marginRight: TOUCH - SPACE.md,
     marginBottom: SPACE.sm,
   },

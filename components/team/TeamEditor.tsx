@@ -1,13 +1,13 @@
 import { useState } from 'react';
 import { Controller, FormProvider, useFormState } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import {
   attempt,
   Button,
   ColourPicker,
+  ControlRow,
   FormText,
   goBack,
-  Row,
   Screen,
   useLeaveGuard,
 } from '@/components/ui';
@@ -53,7 +53,7 @@ export function TeamEditor({ team }: { team?: Team }) {
         />
       }
     >
-      <Row>
+      <ControlRow style={styles.names}>
         <FormText
           grow
           control={control}
@@ -61,15 +61,14 @@ export function TeamEditor({ team }: { team?: Team }) {
           label={t('team.name')}
           autoCapitalize="words"
         />
-        <View style={styles.code}>
-          <FormText
-            control={control}
-            name="code"
-            label={t('team.code')}
-            autoCapitalize="characters"
-          />
-        </View>
-      </Row>
+        <FormText
+          control={control}
+          name="code"
+          label={t('team.code')}
+          autoCapitalize="characters"
+          width={96}
+        />
+      </ControlRow>
       <Controller
         control={control}
         name="colour"
@@ -85,4 +84,4 @@ export function TeamEditor({ team }: { team?: Team }) {
   );
 }
 
-const styles = StyleSheet.create({ code: { width: 96, alignSelf: 'flex-start' } });
+const styles = StyleSheet.create({ names: { alignItems: 'flex-start' } });

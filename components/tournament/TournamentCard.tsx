@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
-import { Badge, Card, Icon, ProgressBar, Row, Text } from '@/components/ui';
+import { StyleSheet } from 'react-native';
+import { Badge, Card, ControlRow, Icon, ProgressBar, Row, Text } from '@/components/ui';
 import { getDateRange } from '@/core/tournament/draft/calendar';
 import { formatDate } from '@/lib/i18n/format';
 import { dotted } from '@/lib/i18n/text';
@@ -25,12 +26,12 @@ export function TournamentCard({ id }: { id: string }) {
         router.navigate(status === 'draft' ? `/tournament/${id}/edit` : `/tournament/${id}`)
       }
     >
-      <Row>
-        <Text variant="strong" grow numberOfLines={2}>
+      <ControlRow>
+        <Text variant="strong" style={styles.name}>
           {name}
         </Text>
         <Badge label={getStatusName(t, status)} tone={TONES[status]} />
-      </Row>
+      </ControlRow>
       <Text variant="caption" tone="muted">
         {dotted(
           t(`discipline.${discipline}`),
@@ -48,7 +49,7 @@ export function TournamentCard({ id }: { id: string }) {
       {decidedDivisions.map((division) => (
         <Row key={division.id}>
           <Icon name="trophy" size={16} tone="accent" />
-          <Text variant="label" grow numberOfLines={1}>
+          <Text variant="label" grow>
             {dotted(
               hasDivisions && division.name,
               division.winners.map(({ team }) => team.name).join(', '),
@@ -59,3 +60,5 @@ export function TournamentCard({ id }: { id: string }) {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ name: { flexGrow: 1 } });

@@ -7,14 +7,14 @@ import { Icon, type IconName } from './Icon';
 import { Row } from './Row';
 import { Text } from './Text';
 
-type Props = { label: string; tone?: Tone; icon?: IconName };
+type Props = { label: string; tone?: Tone; icon?: IconName; maxFontSizeMultiplier?: number };
 
-export function Badge({ label, tone = 'muted', icon }: Props) {
+export function Badge({ label, tone = 'muted', icon, maxFontSizeMultiplier }: Props) {
   const palette = usePalette();
   return (
     <Row gap="xs" style={[styles.badge, { backgroundColor: washOf(palette, tone) }]}>
       {icon && <Icon name={icon} size={icon === 'ellipse' ? 10 : 15} tone={tone} />}
-      <Text variant="label" tone={tone} numberOfLines={1} maxFontSizeMultiplier={1.3}>
+      <Text variant="label" tone={tone} maxFontSizeMultiplier={maxFontSizeMultiplier}>
         {label}
       </Text>
     </Row>
@@ -27,5 +27,10 @@ export function LiveBadge() {
 }
 
 const styles = StyleSheet.create({
-  badge: { paddingHorizontal: SPACE.sm, paddingVertical: 3, borderRadius: RADIUS.pill },
+  badge: {
+    maxWidth: '100%',
+    paddingHorizontal: SPACE.sm,
+    paddingVertical: 3,
+    borderRadius: RADIUS.sheet,
+  },
 });

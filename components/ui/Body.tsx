@@ -1,8 +1,10 @@
 import { useRef, type ReactNode } from 'react';
 import { Platform, ScrollView, StyleSheet, TextInput, View } from 'react-native';
 import { MAX_WIDTH, SPACE } from '@/constants/layout';
+import { MAX_FOOTER_FONT_SCALE } from '@/constants/type';
 import { useIsKeyboardUp } from '@/lib/hooks/useIsKeyboardUp';
 import { useIsOnItsSide } from '@/lib/hooks/useIsOnItsSide';
+import { FontScaleLimit } from '@/lib/theme/fontScale';
 
 type Props = { scroll: boolean; wide?: boolean; footer?: ReactNode; children: ReactNode };
 
@@ -44,7 +46,11 @@ export function Body({ scroll, wide, footer, children }: Props) {
       ) : (
         <View style={[columnStyle(wide), styles.content, styles.fixed]}>{children}</View>
       )}
-      {!!footer && !crowded && <View style={[columnStyle(wide), styles.footer]}>{footer}</View>}
+      {!!footer && !crowded && (
+        <View style={[columnStyle(wide), styles.footer]}>
+          <FontScaleLimit max={MAX_FOOTER_FONT_SCALE}>{footer}</FontScaleLimit>
+        </View>
+      )}
     </>
   );
 }

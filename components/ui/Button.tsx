@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { washOf, type Palette } from '@/constants/colours';
 import { RADIUS, SPACE } from '@/constants/layout';
+import { useIsTextVeryLarge } from '@/lib/theme/fontScale';
 import { usePalette } from '@/lib/theme/usePalette';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -22,6 +23,8 @@ type Props = Omit<TouchableProps, 'children'> & {
   busy?: boolean;
   /** Shares a row's width with its neighbours. */
   grow?: boolean;
+  /** For a button whose container cannot grow, such as the scoreboard. */
+  maxFontSizeMultiplier?: number;
   /** Shown after the label, such as a count. */
   children?: ReactNode;
 };
@@ -32,12 +35,14 @@ export function Button({
   icon,
   busy,
   grow,
+  maxFontSizeMultiplier,
   onPress,
   style,
   children,
   ...rest
 }: Props) {
   const { ground, ink } = LOOKS[variant](usePalette());
+  const isTextVeryLarge = useIsTextVeryLarge();
   const primary = variant === 'primary';
   return (
     <Touchable
@@ -54,12 +59,12 @@ export function Button({
       ]}
     >
       {busy && <ActivityIndicator aria-hidden color={ink} />}
-      {icon && !busy && <Icon name={icon} colour={ink} />}
+      {icon && !busy && !isTextVeryLarge && <Icon name={icon} colour={ink} />}
       <Text
-        variant={primary ? 'heading' : 'strong'}
+        variant={primary && !isTextVeryLarge ? 'heading' : 'strong'}
         colour={ink}
         centred
-        maxFontSizeMultiplier={1.4}
+        maxFontSizeMultiplier={maxFontSizeMultiplier}
       >
         {label}
       </Text>

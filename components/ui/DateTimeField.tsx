@@ -5,6 +5,7 @@ import { useState } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import { formatDate } from '@/lib/i18n/format';
 import { useWords } from '@/lib/i18n/useWords';
+import { useFontScale } from '@/lib/theme/fontScale';
 import { Button } from './Button';
 import { Field, FieldButton, useInputLook, type FieldProps } from './Field';
 import { Sheet } from './Sheet';
@@ -18,6 +19,7 @@ type Props = FieldProps & {
 
 function BrowserField({ mode, value, onChange, ...field }: Props) {
   const { box, text } = useInputLook(field.error);
+  const fontSize = text.fontSize * useFontScale();
   // While a part is retyped the input is empty, or in the year 20.
   const [unfinished, setUnfinished] = useState<string>();
   return (
@@ -33,7 +35,14 @@ function BrowserField({ mode, value, onChange, ...field }: Props) {
           if (target.validity.valid) onChange(target.value);
         }}
         onBlur={() => setUnfinished(undefined)}
-        style={{ ...box, ...text, borderStyle: 'solid', boxSizing: 'border-box', width: '100%' }}
+        style={{
+          ...box,
+          ...text,
+          fontSize,
+          borderStyle: 'solid',
+          boxSizing: 'border-box',
+          width: '100%',
+        }}
       />
     </Field>
   );

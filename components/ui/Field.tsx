@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { RADIUS, SPACE, TOUCH } from '@/constants/layout';
 import { FONTS } from '@/constants/type';
 import { useWords } from '@/lib/i18n/useWords';
+import { useFontScale } from '@/lib/theme/fontScale';
 import { usePalette } from '@/lib/theme/usePalette';
 import { Icon, type IconName } from './Icon';
 import { Column } from './Row';
@@ -20,6 +21,8 @@ export type FieldProps = {
   hideError?: boolean;
   /** Shares a row's width with its neighbours. */
   grow?: boolean;
+  /** A fixed width at the default text size. It is multiplied by the font scale. */
+  width?: number;
   minWidth?: number;
 };
 
@@ -58,11 +61,22 @@ export function FieldError({ message, fieldLabel }: FieldErrorProps) {
   );
 }
 
+/** At the default text size. A `ControlRow` wraps before a field with `grow` gets less than this. */
+const MIN_SHARED_WIDTH = 140;
+
 /** A label above any control, and its hint or error below. */
 export function Field(props: FieldProps & { children: ReactNode }) {
-  const { label, hideLabel, hint, error, hideError, grow, minWidth, children } = props;
+  const { label, hideLabel, hint, error, hideError, grow, width, minWidth, children } = props;
+  const fontScale = useFontScale();
   return (
-    <Column gap="xs" style={[grow && styles.grow, { minWidth }]}>
+    <Column
+      gap="xs"
+      style={[
+        grow && styles.grow,
+        grow && fontScale > 1 && { flexBasis: MIN_SHARED_WIDTH * fontScale },
+        { width: width && width * fontScale, minWidth },
+      ]}
+    >
       {!hideLabel && (
         <Text variant="label" tone="muted" style={styles.label}>
           {label}
@@ -98,12 +112,7 @@ export function FieldButton({ text, placeholder, icon, onPress, ...field }: Butt
         onPress={onPress}
         style={[box, styles.button]}
       >
-        <Text
-          tone={text ? 'text' : 'muted'}
-          grow
-          numberOfLines={1}
-          maxFontSizeMultiplier={field.grow ? 1.2 : 2}
-        >
+        <Text tone={text ? 'text' : 'muted'} grow>
           {shown}
         </Text>
         <Icon name={icon} tone="muted" />
@@ -113,7 +122,7 @@ export function FieldButton({ text, placeholder, icon, onPress, ...field }: Butt
 }
 
 const styles = StyleSheet.create({
-  grow: { flex: 1, alignSelf: 'flex-start' },
+  grow: { flexGrow: 1, flexShrink: 1, flexBasis: 0, alignSelf: 'flex-start' },
   label: { paddingBottom: 2 },
-  button: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
+  button: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm, paddingVertical: SPACE.sm },
 });

@@ -2,6 +2,8 @@ import { useEffect, useId, type ReactNode } from 'react';
 import { Keyboard, Modal, Platform, Pressable, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SCRIM } from '@/constants/colours';
+import { MAX_FONT_SCALE } from '@/constants/type';
+import { FontScaleLimit } from '@/lib/theme/fontScale';
 import { DoubleTapGuard } from './DoubleTapGuard';
 import { LayerBelow, useTurn } from './useTurn';
 
@@ -54,7 +56,9 @@ export function Layer({ label, covered, onClose, onBack = onClose, children }: P
       onRequestClose={onBack}
     >
       <LayerBelow value={id}>
-        <Scrim onClose={onClose}>{children}</Scrim>
+        <FontScaleLimit max={MAX_FONT_SCALE}>
+          <Scrim onClose={onClose}>{children}</Scrim>
+        </FontScaleLimit>
       </LayerBelow>
     </Modal>
   );

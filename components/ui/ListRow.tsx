@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Tone } from '@/constants/colours';
 import { SPACE, TOUCH } from '@/constants/layout';
+import { useIsTextVeryLarge } from '@/lib/theme/fontScale';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
@@ -14,14 +15,20 @@ export type ListRowProps = Omit<TouchableProps, 'children' | 'style'> & {
   leading?: ReactNode;
   /** A row that can be pressed ends in a chevron unless this is given; null leaves it bare. */
   trailing?: ReactNode;
+  /** With very large text, moves a wide `trailing` below the text unless both fit on one line. */
+  wrapsTrailing?: boolean;
 };
 
-export function ListRow({ title, subtitle, icon, tone, leading, trailing, ...rest }: ListRowProps) {
+export function ListRow(props: ListRowProps) {
+  const { title, subtitle, icon, tone, leading, trailing, wrapsTrailing, ...rest } = props;
+  const isTextVeryLarge = useIsTextVeryLarge();
+  const wraps = wrapsTrailing && isTextVeryLarge;
+  const rowStyle = [styles.row, isTextVeryLarge && styles.tightRow, wraps && styles.wrappingRow];
   const content = (
     <>
       {leading}
-      {icon && <Icon name={icon} size={22} tone={tone ?? 'muted'} />}
-      <View style={styles.words}>
+      {icon && !isTextVeryLarge && <Icon name={icon} size={22} tone={tone ?? 'muted'} />}
+      <View style={[styles.words, !wraps && styles.remainingWidth]}>
         <Text variant="strong" tone={tone}>
           {title}
         </Text>
@@ -34,9 +41,9 @@ export function ListRow({ title, subtitle, icon, tone, leading, trailing, ...res
       {trailing}
     </>
   );
-  if (!rest.onPress) return <View style={styles.row}>{content}</View>;
+  if (!rest.onPress) return <View style={rowStyle}>{content}</View>;
   return (
-    <Touchable {...rest} style={styles.row}>
+    <Touchable {...rest} style={rowStyle}>
       {content}
       {trailing === undefined && <Icon name="chevron-forward" size={18} tone="muted" />}
     </Touchable>
@@ -51,5 +58,8 @@ const styles = StyleSheet.create({
     minHeight: TOUCH,
     paddingVertical: SPACE.xs,
   },
-  words: { flex: 1, gap: 2, paddingVertical: SPACE.xs },
+  tightRow: { gap: 6 },
+  wrappingRow: { flexWrap: 'wrap' },
+  words: { flexGrow: 1, flexShrink: 1, gap: 2, paddingVertical: SPACE.xs },
+  remainingWidth: { flexBasis: 0 },
 });

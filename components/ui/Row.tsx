@@ -1,5 +1,6 @@
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { SPACE } from '@/constants/layout';
+import { useIsTextEnlarged } from '@/lib/theme/fontScale';
 
 type Props = ViewProps & { gap?: keyof typeof gapStyles; grow?: boolean };
 
@@ -7,13 +8,30 @@ export function Column({ gap = 'md', grow, style, ...rest }: Props) {
   return <View {...rest} style={[gapStyles[gap], grow && styles.grow, style]} />;
 }
 
-export function Row({ gap = 'sm', grow, wrap, style, ...rest }: Props & { wrap?: boolean }) {
+type RowProps = Props & {
+  wrap?: boolean;
+  /** Lays the children out as a column, for text that is too large for a row. */
+  stacked?: boolean;
+};
+
+export function Row({ gap = 'sm', grow, wrap, stacked, style, ...rest }: RowProps) {
   return (
     <View
       {...rest}
-      style={[gapStyles[gap], grow && styles.grow, styles.row, wrap && styles.wrap, style]}
+      style={[
+        gapStyles[gap],
+        grow && styles.grow,
+        !stacked && styles.row,
+        wrap && styles.wrap,
+        style,
+      ]}
     />
   );
+}
+
+/** A row of buttons or fields. With enlarged text, those that do not fit move to the next line. */
+export function ControlRow(props: Props) {
+  return <Row {...props} wrap={useIsTextEnlarged()} />;
 }
 
 const gapStyles = StyleSheet.create({

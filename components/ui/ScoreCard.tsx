@@ -4,6 +4,7 @@ import { SPACE } from '@/constants/layout';
 import { getMainScore, type Scores } from '@/core/log/mainScore';
 import type { MatchSummary } from '@/core/schemas/match';
 import { useWords } from '@/lib/i18n/useWords';
+import { useIsTextVeryLarge } from '@/lib/theme/fontScale';
 import { Badge } from './Badge';
 import { Card } from './Card';
 import { Row } from './Row';
@@ -26,10 +27,15 @@ type Props = Pick<TouchableProps, 'onPress'> & {
 
 /** A match or fixture in a list. */
 export function ScoreCard({ summary, sides = [], header, children, ...rest }: Props) {
+  const isTextVeryLarge = useIsTextVeryLarge();
   const winner = summary?.ranking?.[0];
   return (
     <Card {...rest} style={styles.card}>
-      {!!header && <Row style={styles.header}>{header}</Row>}
+      {!!header && (
+        <Row wrap={isTextVeryLarge} style={styles.header}>
+          {header}
+        </Row>
+      )}
       {(summary?.teams ?? sides).map(({ name, colour }, index) => {
         const muted = !colour || (winner !== undefined && winner !== index);
         return (
@@ -86,7 +92,7 @@ function Score({
 
 const styles = StyleSheet.create({
   card: { gap: SPACE.xs },
-  header: { minHeight: 24 },
+  header: { minHeight: 24, rowGap: 0 },
   score: { minWidth: 28, paddingRight: 2, textAlign: 'right' },
   live: { minWidth: 32, fontSize: 28 },
 });

@@ -2,7 +2,9 @@ import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACE } from '@/constants/layout';
+import { MAX_HEADER_FONT_SCALE } from '@/constants/type';
 import { useIsOnItsSide } from '@/lib/hooks/useIsOnItsSide';
+import { FontScaleLimit } from '@/lib/theme/fontScale';
 import { usePalette } from '@/lib/theme/usePalette';
 import { Body, columnStyle } from './Body';
 import { Header, type HeaderProps } from './Header';
@@ -38,12 +40,14 @@ export function Screen({ title, header, footer, scroll = true, wide, children, .
     <View role="main" style={[styles.fill, frame]}>
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         <View style={columnStyle(wide)}>
-          {title !== undefined && (
-            <Header title={title} {...rest}>
-              {isFooterOnTop && <View style={styles.beside}>{footer}</View>}
-            </Header>
-          )}
-          {header}
+          <FontScaleLimit max={MAX_HEADER_FONT_SCALE}>
+            {title !== undefined && (
+              <Header title={title} {...rest}>
+                {isFooterOnTop && <View style={styles.beside}>{footer}</View>}
+              </Header>
+            )}
+            {header}
+          </FontScaleLimit>
         </View>
         <Body scroll={scroll} wide={wide} footer={!isFooterOnTop && footer}>
           {children}

@@ -1,18 +1,20 @@
 import { StyleSheet, View } from 'react-native';
 import { SPACE, TOUCH } from '@/constants/layout';
 import { useWords } from '@/lib/i18n/useWords';
+import { useIsTextVeryLarge } from '@/lib/theme/fontScale';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { TextField, type TextFieldProps } from './TextField';
 
 export function SearchField(props: Pick<TextFieldProps, 'label' | 'value' | 'onChange'>) {
   const { t } = useWords();
+  const isTextVeryLarge = useIsTextVeryLarge();
   return (
     <TextField
       {...props}
       hideLabel
       role="searchbox"
-      placeholder={props.label}
+      placeholder={isTextVeryLarge ? t('common.search') : props.label}
       enterKeyHint="search"
       autoCapitalize="none"
       style={styles.input}

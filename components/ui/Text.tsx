@@ -1,11 +1,11 @@
 import { Children } from 'react';
 import { StyleSheet, Text as NativeText, type TextProps } from 'react-native';
 import { TONES, type Tone } from '@/constants/colours';
-import { MAX_FONT_SCALE, TYPE, type TextVariant } from '@/constants/type';
+import { TYPE, type TextVariant } from '@/constants/type';
 import { capitals } from '@/lib/i18n/text';
 import { useWords } from '@/lib/i18n/useWords';
 import { createThemedStyles } from '@/lib/theme/createThemedStyles';
-import { useScaledTextStyle } from '@/lib/theme/fontScale';
+import { useScaledTextProps } from '@/lib/theme/fontScale';
 
 const UPPERCASE_VARIANTS: TextVariant[] = ['display', 'title', 'section'];
 
@@ -34,7 +34,7 @@ export function Text({
 }: Props) {
   const toneStyles = useToneStyles();
   const { language } = useWords();
-  const scaledStyle = useScaledTextStyle(
+  const scaledProps = useScaledTextProps(
     [
       styles[variant],
       variant !== 'score' && styles.wraps,
@@ -47,7 +47,7 @@ export function Text({
     rest,
   );
   return (
-    <NativeText maxFontSizeMultiplier={MAX_FONT_SCALE} {...rest} style={scaledStyle}>
+    <NativeText {...rest} {...scaledProps}>
       {UPPERCASE_VARIANTS.includes(variant)
         ? Children.map(children, (part) =>
             typeof part === 'string' ? capitals(language, part) : part,

@@ -1,8 +1,7 @@
 import { useState, type ReactNode, type Ref } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import { SPACE } from '@/constants/layout';
-import { MAX_FONT_SCALE } from '@/constants/type';
-import { useScaledTextStyle } from '@/lib/theme/fontScale';
+import { useScaledTextProps } from '@/lib/theme/fontScale';
 import { usePalette } from '@/lib/theme/usePalette';
 import { Field, useInputLook, type FieldProps } from './Field';
 import { Row } from './Row';
@@ -23,6 +22,7 @@ export function TextField({
   error,
   hideError,
   grow,
+  width,
   minWidth,
   leading,
   trailing,
@@ -34,7 +34,7 @@ export function TextField({
   const palette = usePalette();
   const [focused, setFocused] = useState(false);
   const { box, text } = useInputLook(error, focused);
-  const scaledStyle = useScaledTextStyle(
+  const scaledProps = useScaledTextProps(
     [
       box,
       text,
@@ -46,7 +46,7 @@ export function TextField({
     input,
   );
   return (
-    <Field {...{ label, hideLabel, hint, error, hideError, grow, minWidth }}>
+    <Field {...{ label, hideLabel, hint, error, hideError, grow, width, minWidth }}>
       <Row gap="xs">
         {leading}
         <TextInput
@@ -55,7 +55,6 @@ export function TextField({
           accessibilityHint={error ?? hint}
           autoCorrect={!!input.multiline}
           placeholderTextColor={palette.muted}
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
           {...input}
           onChangeText={onChange}
           onFocus={() => setFocused(true)}
@@ -63,7 +62,7 @@ export function TextField({
             setFocused(false);
             onBlur?.(event);
           }}
-          style={scaledStyle}
+          {...scaledProps}
         />
         {trailing}
       </Row>

@@ -11,13 +11,23 @@ import {
 import { MAX_FONT_SCALE } from '@/constants/type';
 
 const DEFAULT_BROWSER_FONT_SIZE = 16;
+const MIN_VERY_LARGE_FONT_SCALE = 1.5;
 
+const SystemFontScaleContext = createContext(1);
 const FontScaleContext = createContext(1);
 
-/** The user's text size setting, where 1 is the default: the phone's, or on the web the browser's. */
+/**
+ * The user's text size setting, where 1 is the default: the phone's, or on the web the browser's.
+ * It is at most the `max` of the nearest `FontScaleLimit`.
+ */
 export const useFontScale = () => use(FontScaleContext);
 
-function getFontScale() {
+export const useIsTextEnlarged = () => useFontScale() > 1;
+
+/** Whether one long word can fill a phone's width, which leaves no room beside it. */
+export const useIsTextVeryLarge = () => useFontScale() >= MIN_VERY_LARGE_FONT_SCALE;
+
+function getSystemFontScale() {
   if (Platform.OS !== 'web') return PixelRatio.getFontScale();
   const { fontSize } = getComputedStyle(document.documentElement);
   return parseFloat(fontSize) / DEFAULT_BROWSER_FONT_SIZE;
@@ -29,25 +39,37 @@ function subscribeToDimensions(onChange: () => void) {
 }
 
 export function FontScaleProvider({ children }: { children: ReactNode }) {
-  const fontScale = useSyncExternalStore(subscribeToDimensions, getFontScale);
+  const fontScale = useSyncExternalStore(subscribeToDimensions, getSystemFontScale);
+  return (
+    <SystemFontScaleContext value={fontScale}>
+      <FontScaleLimit max={MAX_FONT_SCALE}>{children}</FontScaleLimit>
+    </SystemFontScaleContext>
+  );
+}
+
+/** Limits the font scale of `children`, such as a bar that cannot scroll. It replaces outer limits. */
+export function FontScaleLimit({ max, children }: { max: number; children: ReactNode }) {
+  const fontScale = Math.min(use(SystemFontScaleContext), max);
   return <FontScaleContext value={fontScale}>{children}</FontScaleContext>;
 }
 
 type ScalingProps = Pick<TextProps, 'allowFontScaling' | 'maxFontSizeMultiplier'>;
 
 /**
- * Multiplies `fontSize` and `lineHeight` by the font scale on the web. iOS and Android do this
- * natively, whereas react-native-web sets every size in pixels.
+ * The props that scale a `Text` or `TextInput`. iOS and Android multiply `fontSize` and `lineHeight`
+ * natively. react-native-web sets them in pixels, so there they are multiplied here.
  */
-export function useScaledTextStyle(
+export function useScaledTextProps(
   style: StyleProp<TextStyle>,
   { allowFontScaling = true, maxFontSizeMultiplier }: ScalingProps,
-): StyleProp<TextStyle> {
+) {
   const scale = Math.min(useFontScale(), maxFontSizeMultiplier ?? MAX_FONT_SCALE);
-  if (Platform.OS !== 'web' || scale === 1 || !allowFontScaling) return style;
+  if (Platform.OS !== 'web') return { style, maxFontSizeMultiplier: Math.max(scale, 1) };
+  if (scale === 1 || !allowFontScaling) return { style };
   const { fontSize, lineHeight } = StyleSheet.flatten([style]);
-  return [
-    style,
-    { fontSize: fontSize && fontSize * scale, lineHeight: lineHeight && lineHeight * scale },
-  ];
+  const sizes = {
+    fontSize: fontSize && fontSize * scale,
+    lineHeight: lineHeight && lineHeight * scale,
+  };
+  return { style: [style, sizes] };
 }

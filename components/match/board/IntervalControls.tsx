@@ -8,12 +8,21 @@ import { useWords } from '@/lib/i18n/useWords';
 import { useScoreboard, useWholeMatch } from '../ScoreboardContext';
 import { useNextSetDraft } from '../useNextSetDraft';
 
+/** Each button has half of the scoreboard's width, and a fixed height. */
+const MAX_FONT_SCALE = 1.1;
+
 const openLineups = (id: string) => router.push(`/match/${id}/lineup`);
 
 export function LineupButton({ id }: { id: string }) {
   const { t } = useWords();
   return (
-    <Button grow icon="people-outline" label={t('lineup.title')} onPress={() => openLineups(id)} />
+    <Button
+      grow
+      icon="people-outline"
+      label={t('lineup.title')}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      onPress={() => openLineups(id)}
+    />
   );
 }
 
@@ -36,6 +45,7 @@ export function StartSetButton() {
       grow
       variant="primary"
       label={t('lineup.start', { set: state.set })}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       onPress={start}
       style={styles.start}
     />

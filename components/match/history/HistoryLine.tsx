@@ -17,6 +17,7 @@ import {
 } from '@/lib/i18n/matchWords';
 import { useWords } from '@/lib/i18n/useWords';
 import { createThemedStyles } from '@/lib/theme/createThemedStyles';
+import { useIsTextVeryLarge } from '@/lib/theme/fontScale';
 import { Cards } from '../Cards';
 import type { OpenSheet } from '../desk';
 
@@ -80,14 +81,19 @@ function Line({ colour, score, text, notes, mark, isCompact, onPress, children }
     <Badge label={t(`match.history.${mark}`)} tone={isCounted ? 'violet' : 'live'} />
   );
   const textProps = isCompact && { numberOfLines: 2, maxFontSizeMultiplier: 1 };
+  const isStacked = useIsTextVeryLarge() && !isCompact;
   const style = [styles.line, isCompact && styles.compact];
+  const scoreLabel = (
+    <Text variant="strong" tabular style={styles.score}>
+      {score}
+    </Text>
+  );
   const content = (
     <>
       <TeamMark colour={colour} />
-      <Text variant="strong" tabular style={styles.score}>
-        {score}
-      </Text>
+      {!isStacked && scoreLabel}
       <View style={styles.description}>
+        {isStacked && scoreLabel}
         <Text
           {...textProps}
           tone={isCounted ? 'text' : 'muted'}

@@ -1,5 +1,5 @@
 import { useFormState, useWatch } from 'react-hook-form';
-import { attempt, Button, confirm, FormText, Row, Sheet } from '@/components/ui';
+import { attempt, Button, confirm, ControlRow, FormText, Sheet } from '@/components/ui';
 import type { MatchFormat } from '@/core/schemas/format';
 import { ruleSetSchema, type RuleSet } from '@/core/schemas/ruleSet';
 import { fold } from '@/core/team/fold';
@@ -54,7 +54,7 @@ export function RuleSetSheet({ format, ruleSet, onClose }: Props) {
       title={t(ruleSet ? 'ruleSet.manage' : 'ruleSet.save')}
       subtitle={scoringText(t, format)}
       footer={
-        <Row>
+        <ControlRow>
           {ruleSet && (
             <Button
               grow
@@ -71,7 +71,7 @@ export function RuleSetSheet({ format, ruleSet, onClose }: Props) {
             disabledReason={renameError}
             onPress={saveRuleSet}
           />
-        </Row>
+        </ControlRow>
       }
     >
       <FormText

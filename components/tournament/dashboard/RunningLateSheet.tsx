@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 import * as z from 'zod';
-import { Button, FormNumber, Row, Segmented, Select, Sheet } from '@/components/ui';
+import { Button, ControlRow, FormNumber, Segmented, Select, Sheet } from '@/components/ui';
 import { MAX_DELAY_MINUTES } from '@/core/schemas/calendar';
 import type { TournamentEdit } from '@/core/schemas/tournamentCommand';
 import { listOpenCourts } from '@/core/tournament/record';
@@ -83,7 +83,7 @@ export function RunningLateSheet({ onClose }: { onClose: () => void }) {
         stepper={SHIFT}
       />
       {selectProps.options.length > 1 && <Select {...selectProps} />}
-      <Row>
+      <ControlRow>
         <Select
           grow
           label={t('dashboard.lateFrom')}
@@ -106,7 +106,7 @@ export function RunningLateSheet({ onClose }: { onClose: () => void }) {
             onChange={setSelectedCourtId}
           />
         )}
-      </Row>
+      </ControlRow>
       <PreviewResult result={preview} />
     </Sheet>
   );

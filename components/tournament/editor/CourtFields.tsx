@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { Button, Column, NumberField, Row } from '@/components/ui';
+import { Button, ControlRow, Field, NumberField } from '@/components/ui';
 import { MAX_COURTS } from '@/core/schemas/calendar';
 import { setCourtCount } from '@/core/tournament/draft/courts';
 import { useWords } from '@/lib/i18n/useWords';
@@ -20,21 +20,21 @@ export function CourtFields() {
 
   return (
     <>
-      <Row style={styles.row}>
+      <ControlRow style={styles.row}>
         <NumberField
           {...courtCount}
           grow
           label={t('editor.courts')}
           stepper={{ min: 1, max: MAX_COURTS }}
         />
-        <Column grow>
+        <Field grow hideLabel label={t('editor.court.edit')}>
           <Button
             variant="quiet"
             label={t('editor.court.edit')}
             onPress={() => setIsEditing(true)}
           />
-        </Column>
-      </Row>
+        </Field>
+      </ControlRow>
       {isEditing && <CourtsSheet onClose={() => setIsEditing(false)} />}
     </>
   );

@@ -9,6 +9,7 @@ import type { TournamentResult } from '@/core/tournament/violation';
 import { getCardExplanation } from '@/lib/i18n/editorWords';
 import { getFormatName, getTournamentViolationText } from '@/lib/i18n/tournamentWords';
 import { useWords } from '@/lib/i18n/useWords';
+import { useIsTextVeryLarge } from '@/lib/theme/fontScale';
 import { usePalette } from '@/lib/theme/usePalette';
 import { FormatFigures } from './FormatFigures';
 import { useDraft } from './useDraft';
@@ -29,6 +30,7 @@ export function FormatChoice({ division, card, isChosen, onChoose, children }: P
   const { t } = useWords();
   const palette = usePalette();
   const { draft } = useDraft();
+  const isTextVeryLarge = useIsTextVeryLarge();
   const violation = card?.ok === false ? card.error : checkDivision(draft, division);
   return (
     <Card style={isChosen && { borderColor: palette.accent }}>
@@ -39,7 +41,11 @@ export function FormatChoice({ division, card, isChosen, onChoose, children }: P
         style={styles.choice}
       >
         <Row>
-          <Text variant="heading" tone={violation ? 'muted' : 'text'} grow>
+          <Text
+            variant={isTextVeryLarge ? 'strong' : 'heading'}
+            tone={violation ? 'muted' : 'text'}
+            grow
+          >
             {getFormatName(t, division.format)}
           </Text>
           <Icon

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { Row, Text } from '@/components/ui';
+import { ControlRow, Text } from '@/components/ui';
 import type { Tone } from '@/constants/colours';
 import { getDayInZone } from '@/core/tournament/clock';
 import { getDateRange } from '@/core/tournament/draft/calendar';
@@ -7,17 +7,19 @@ import type { FormatCard } from '@/core/tournament/templates/card';
 import { formatDayAndMonth } from '@/lib/i18n/editorWords';
 import { formatDay, formatNumber, formatTime } from '@/lib/i18n/format';
 import { useWords } from '@/lib/i18n/useWords';
+import { useIsTextEnlarged } from '@/lib/theme/fontScale';
 import { useDraft } from './useDraft';
 
 type FigureProps = { value: string; label: string; tone?: Tone };
 
 function Figure({ value, label, tone }: FigureProps) {
+  const isTextEnlarged = useIsTextEnlarged();
   return (
-    <View style={styles.figure}>
-      <Text variant="score" tone={tone} maxFontSizeMultiplier={1.3}>
+    <View style={isTextEnlarged ? styles.naturalWidth : styles.equalWidth}>
+      <Text variant="score" tone={tone}>
         {value}
       </Text>
-      <Text variant="caption" tone={tone ?? 'muted'} maxFontSizeMultiplier={1.3}>
+      <Text variant="caption" tone={tone ?? 'muted'}>
         {label}
       </Text>
     </View>
@@ -61,7 +63,7 @@ export function FormatFigures({ card }: { card: FormatCard | undefined }) {
 
   return (
     <>
-      <Row style={styles.figures}>
+      <ControlRow style={styles.figures}>
         <Figure
           value={formatCount(card?.matches)}
           label={t('editor.card.matches', { count: card?.matches ?? 0 })}
@@ -75,7 +77,7 @@ export function FormatFigures({ card }: { card: FormatCard | undefined }) {
           <Figure value={formatCount(card?.fewest)} label={t('editor.card.fewest')} />
         )}
         <Figure {...getFinishFigure()} />
-      </Row>
+      </ControlRow>
       {notes.length > 0 && (
         <Text variant="caption" tone="violet">
           {notes.join(' ')}
@@ -85,4 +87,8 @@ export function FormatFigures({ card }: { card: FormatCard | undefined }) {
   );
 }
 
-const styles = StyleSheet.create({ figures: { alignItems: 'flex-start' }, figure: { flex: 1 } });
+const styles = StyleSheet.create({
+  figures: { alignItems: 'flex-start' },
+  equalWidth: { flex: 1 },
+  naturalWidth: { flexGrow: 1, maxWidth: '100%' },
+});

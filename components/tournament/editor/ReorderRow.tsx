@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Column, IconButton, Row } from '@/components/ui';
 import { useWords } from '@/lib/i18n/useWords';
+import { useIsTextVeryLarge } from '@/lib/theme/fontScale';
 
 type Props = {
   name: string;
@@ -14,9 +15,12 @@ type Props = {
 /** An item of an ordered list, with buttons that move it up and down. */
 export function ReorderRow({ name, index, itemCount, onMove, children }: Props) {
   const { t } = useWords();
+  const isTextVeryLarge = useIsTextVeryLarge();
   return (
-    <Row style={styles.row}>
-      <Column grow>{children}</Column>
+    <Row wrap={isTextVeryLarge} style={styles.row}>
+      <Column grow style={isTextVeryLarge && styles.fullWidth}>
+        {children}
+      </Column>
       <IconButton
         icon="chevron-up"
         tone="muted"
@@ -35,4 +39,7 @@ export function ReorderRow({ name, index, itemCount, onMove, children }: Props) 
   );
 }
 
-const styles = StyleSheet.create({ row: { gap: 0 } });
+const styles = StyleSheet.create({
+  row: { justifyContent: 'flex-end', gap: 0 },
+  fullWidth: { minWidth: '100%' },
+});

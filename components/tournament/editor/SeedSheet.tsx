@@ -1,7 +1,7 @@
 import { useController, useFormState } from 'react-hook-form';
 import { View } from 'react-native';
 import * as z from 'zod';
-import { ColourPicker, FormNumber, FormText, Row, Select, Sheet } from '@/components/ui';
+import { ColourPicker, ControlRow, FormNumber, FormText, Select, Sheet } from '@/components/ui';
 import { colourSchema, idSchema } from '@/core/schemas/common';
 import type { Entrant } from '@/core/schemas/tournament';
 import type { TournamentEdit } from '@/core/schemas/tournamentCommand';
@@ -60,7 +60,7 @@ export function SeedSheet({ team, onClose }: { team: Entrant; onClose: () => voi
       }
     >
       <FormText control={control} name="name" label={t('team.name')} autoCapitalize="words" />
-      <Row>
+      <ControlRow>
         {divisionField.value === division.id && (
           <FormNumber grow control={control} name="seed" label={t('editor.seed')} stepper={seeds} />
         )}
@@ -73,7 +73,7 @@ export function SeedSheet({ team, onClose }: { team: Entrant; onClose: () => voi
             onChange={divisionField.onChange}
           />
         )}
-      </Row>
+      </ControlRow>
       <View>
         <SchedulingRows tournament={draft} team={team} onSave={(edits) => applyEdits(...edits)} />
       </View>

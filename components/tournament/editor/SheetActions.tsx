@@ -1,4 +1,4 @@
-import { Button, Row } from '@/components/ui';
+import { Button, ControlRow } from '@/components/ui';
 import { useWords } from '@/lib/i18n/useWords';
 
 type Props = { onDone: () => unknown; onRemove?: () => unknown };
@@ -7,9 +7,9 @@ type Props = { onDone: () => unknown; onRemove?: () => unknown };
 export function SheetActions({ onDone, onRemove }: Props) {
   const { t } = useWords();
   return (
-    <Row>
+    <ControlRow>
       {onRemove && <Button grow variant="danger" label={t('editor.remove')} onPress={onRemove} />}
       <Button grow variant="primary" label={t('common.done')} onPress={onDone} />
-    </Row>
+    </ControlRow>
   );
 }

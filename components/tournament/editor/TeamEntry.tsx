@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { EntryListSheet } from '@/components/import/EntryListSheet';
 import { SkippedRows } from '@/components/import/SkippedRows';
-import { Button, FormText, Row } from '@/components/ui';
+import { Button, ControlRow, FormText, Row } from '@/components/ui';
 import { MAX_TEAMS } from '@/core/schemas/stage';
 import { getTournamentViolationText } from '@/lib/i18n/tournamentWords';
 import { useWords } from '@/lib/i18n/useWords';
@@ -62,7 +62,7 @@ export function TeamEntry() {
           onPress={() => setOpenSheet('savedTeams')}
         />
       </Row>
-      <Row>
+      <ControlRow>
         <Button
           grow
           variant="quiet"
@@ -75,7 +75,7 @@ export function TeamEntry() {
           label={t('editor.division.add')}
           onPress={() => addTypedTeams() && setOpenSheet('addDivision')}
         />
-      </Row>
+      </ControlRow>
       {openSheet === 'entryList' && (
         <EntryListSheet
           initialText={names}

@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { Button, Card, Column, Row, Text, useAnnouncement } from '@/components/ui';
+import { Button, Card, Column, ControlRow, Text, useAnnouncement } from '@/components/ui';
 import { SPACE } from '@/constants/layout';
 import { getFixtureStage } from '@/core/tournament/matchSetup';
 import type { PlannerCell } from '@/core/tournament/planner/grid';
@@ -8,6 +8,8 @@ import { getSidesText, getSlotText } from '@/lib/i18n/scheduleWords';
 import { dotted } from '@/lib/i18n/text';
 import { getFixtureTitle } from '@/lib/i18n/tournamentWords';
 import { useWords } from '@/lib/i18n/useWords';
+import { FontScaleLimit } from '@/lib/theme/fontScale';
+import { TILE_TEXT } from '../fixture/DutyLine';
 import { useScope } from '../scope';
 import { isCustomStage } from './plan';
 import type { Moves } from './useMoves';
@@ -28,37 +30,39 @@ export function MoveBar({ fixture, moves }: { fixture: FixtureView; moves: Moves
   useAnnouncement(status);
 
   return (
-    <Card style={styles.bar}>
-      <Column gap="xs" style={styles.texts}>
-        <Text variant="strong" numberOfLines={1}>
-          {dotted(getFixtureTitle(t, fixture), getSidesText(t, fixture))}
-        </Text>
-        <Text
-          role="status"
-          variant="caption"
-          tone={clashText ? 'live' : 'muted'}
-          numberOfLines={2}
-          style={styles.status}
-        >
-          {status}
-        </Text>
-      </Column>
-      <Row style={styles.buttons}>
-        <Button
-          grow
-          label={t(
-            isCustomStage(getFixtureStage(tournament, fixture))
-              ? 'fixture.edit'
-              : 'fixture.otherTime',
-          )}
-          onPress={() => {
-            cancelMove();
-            showOptions(fixture.id, 'edit');
-          }}
-        />
-        <Button grow label={t('common.cancel')} onPress={cancelMove} />
-      </Row>
-    </Card>
+    <FontScaleLimit max={TILE_TEXT.maxFontSizeMultiplier}>
+      <Card style={styles.bar}>
+        <Column gap="xs" style={styles.texts}>
+          <Text variant="strong" numberOfLines={1}>
+            {dotted(getFixtureTitle(t, fixture), getSidesText(t, fixture))}
+          </Text>
+          <Text
+            role="status"
+            variant="caption"
+            tone={clashText ? 'live' : 'muted'}
+            numberOfLines={2}
+            style={styles.status}
+          >
+            {status}
+          </Text>
+        </Column>
+        <ControlRow style={styles.buttons}>
+          <Button
+            grow
+            label={t(
+              isCustomStage(getFixtureStage(tournament, fixture))
+                ? 'fixture.edit'
+                : 'fixture.otherTime',
+            )}
+            onPress={() => {
+              cancelMove();
+              showOptions(fixture.id, 'edit');
+            }}
+          />
+          <Button grow label={t('common.cancel')} onPress={cancelMove} />
+        </ControlRow>
+      </Card>
+    </FontScaleLimit>
   );
 }
 

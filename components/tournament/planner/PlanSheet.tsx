@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { Button, DateTimeField, Notice, Row, Select, Sheet } from '@/components/ui';
+import { Button, ControlRow, DateTimeField, Notice, Select, Sheet } from '@/components/ui';
 import { listOpenCourts } from '@/core/tournament/record';
 import { getClashText, getCourtLabel, getFixtureTitle } from '@/lib/i18n/tournamentWords';
 import { useWords } from '@/lib/i18n/useWords';
@@ -46,7 +46,7 @@ export function PlanSheet({ onClose, ...target }: PlanTarget & { onClose: () => 
       footer={
         <>
           {!!refusalText && !dayError && <Notice kind="error" message={refusalText} />}
-          <Row>
+          <ControlRow>
             {isCustom && fixture && (
               <Button grow variant="danger" label={t('common.delete')} onPress={deleteFixture} />
             )}
@@ -57,12 +57,12 @@ export function PlanSheet({ onClose, ...target }: PlanTarget & { onClose: () => 
               disabledReason={!edit && (refusalText ?? t('preview.chooseSides'))}
               onPress={savePlan}
             />
-          </Row>
+          </ControlRow>
         </>
       }
     >
       {isCustom && division && <CustomSides plan={plan} teams={division.teams} onChange={change} />}
-      <Row>
+      <ControlRow>
         <DateTimeField
           grow
           mode="date"
@@ -78,7 +78,7 @@ export function PlanSheet({ onClose, ...target }: PlanTarget & { onClose: () => 
           value={plan.clock}
           onChange={(clock) => change({ clock })}
         />
-      </Row>
+      </ControlRow>
       <Select
         label={t('preview.court')}
         options={listOpenCourts(tournament).map((court) => ({

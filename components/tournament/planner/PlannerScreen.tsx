@@ -1,14 +1,24 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { Button, EmptyState, IconButton, Row, Screen, Segmented } from '@/components/ui';
+import {
+  Button,
+  ControlRow,
+  EmptyState,
+  IconButton,
+  Row,
+  Screen,
+  Segmented,
+} from '@/components/ui';
 import { SPACE } from '@/constants/layout';
+import { MAX_HEADER_FONT_SCALE } from '@/constants/type';
 import { useIsOnItsSide } from '@/lib/hooks/useIsOnItsSide';
 import { useIsWide } from '@/lib/hooks/useIsWide';
 import { getFormatsText } from '@/lib/i18n/scheduleWords';
 import { dotted } from '@/lib/i18n/text';
 import { getTournamentViolationText } from '@/lib/i18n/tournamentWords';
 import { useWords } from '@/lib/i18n/useWords';
+import { FontScaleLimit } from '@/lib/theme/fontScale';
 import { useStores } from '@/store/StoresProvider';
 import { Bracket } from '../bracket/Bracket';
 import { SearchChip } from '../dashboard/SearchChip';
@@ -46,7 +56,7 @@ export function PlannerScreen() {
   return (
     <Screen
       title={t('preview.title')}
-      subtitle={dotted(name, getFormatsText(t, tournament))}
+      subtitle={dotted(getFormatsText(t, tournament), name)}
       scroll={false}
       wide
       actions={
@@ -58,7 +68,7 @@ export function PlannerScreen() {
       }
       footer={
         (tab === 'bracket' || !moves.movingFixture) && (
-          <Row>
+          <ControlRow>
             {customStage && (
               <Button
                 grow
@@ -74,45 +84,47 @@ export function PlannerScreen() {
               label={t('common.done')}
               onPress={() => router.dismissTo(`/tournament/${id}`)}
             />
-          </Row>
+          </ControlRow>
         )
       }
     >
       <View style={[styles.content, isOnItsSide && styles.sideBySide]}>
         <ScrollView style={isOnItsSide ? styles.controlsBeside : styles.controlsAbove}>
-          <Row wrap gap="md" style={styles.controls}>
-            {view.fixtures.some(({ isInBracket }) => isInBracket) && (
-              <View style={isWide ? styles.half : styles.full}>
-                <Segmented
-                  tabs
-                  label={name}
-                  options={TABS.map((value) => ({ value, label: t(`tournament.${value}`) }))}
-                  value={tab}
-                  onChange={setTab}
-                />
-              </View>
-            )}
-            {tab === 'schedule' && view.fixtures.length > 0 && (
-              <>
+          <FontScaleLimit max={MAX_HEADER_FONT_SCALE}>
+            <Row wrap gap="md" style={styles.controls}>
+              {view.fixtures.some(({ isInBracket }) => isInBracket) && (
                 <View style={isWide ? styles.half : styles.full}>
-                  <PlanSummary />
-                </View>
-                <Row wrap style={[styles.full, styles.controls]}>
-                  <DivisionFilter />
-                  <SearchChip
-                    teamId={filter.teamId}
-                    onSelectTeam={filter.selectTeam}
-                    onSelectFixture={(fixture) => {
-                      filter.setRevealedId(fixture.id);
-                      moves.startMove(fixture);
-                    }}
+                  <Segmented
+                    tabs
+                    label={name}
+                    options={TABS.map((value) => ({ value, label: t(`tournament.${value}`) }))}
+                    value={tab}
+                    onChange={setTab}
                   />
-                  <UndoChip moves={moves} />
-                  <MatterChips matters={matters} />
-                </Row>
-              </>
-            )}
-          </Row>
+                </View>
+              )}
+              {tab === 'schedule' && view.fixtures.length > 0 && (
+                <>
+                  <View style={isWide ? styles.half : styles.full}>
+                    <PlanSummary />
+                  </View>
+                  <Row wrap style={[styles.full, styles.controls]}>
+                    <DivisionFilter />
+                    <SearchChip
+                      teamId={filter.teamId}
+                      onSelectTeam={filter.selectTeam}
+                      onSelectFixture={(fixture) => {
+                        filter.setRevealedId(fixture.id);
+                        moves.startMove(fixture);
+                      }}
+                    />
+                    <UndoChip moves={moves} />
+                    <MatterChips matters={matters} />
+                  </Row>
+                </>
+              )}
+            </Row>
+          </FontScaleLimit>
         </ScrollView>
         <View style={styles.content}>
           {tab === 'bracket' ? (

@@ -1,6 +1,15 @@
 import { useController, useFormState } from 'react-hook-form';
 import * as z from 'zod';
-import { Chip, DateTimeField, Field, FormText, Row, Select, Sheet } from '@/components/ui';
+import {
+  Chip,
+  ControlRow,
+  DateTimeField,
+  Field,
+  FormText,
+  Row,
+  Select,
+  Sheet,
+} from '@/components/ui';
 import { clockTimeSchema, weekdaySchema } from '@/core/schemas/calendar';
 import { nameSchema } from '@/core/schemas/common';
 import { courtSchema } from '@/core/schemas/tournament';
@@ -66,7 +75,7 @@ export function HomeHallSheet({
         autoCapitalize="words"
       />
       <FormText control={control} name="address" label={t('editor.court.address')} />
-      <Row>
+      <ControlRow>
         <Select
           grow
           label={t('entrant.home.weekday')}
@@ -84,7 +93,7 @@ export function HomeHallSheet({
           value={time.value}
           onChange={time.onChange}
         />
-      </Row>
+      </ControlRow>
       {otherHalls.length > 0 && (
         <Field label={t('entrant.home.share')}>
           <Row wrap>

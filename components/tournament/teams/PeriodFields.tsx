@@ -1,4 +1,13 @@
-import { Card, DateTimeField, FieldError, IconButton, Row, Segmented, Text } from '@/components/ui';
+import {
+  Card,
+  ControlRow,
+  DateTimeField,
+  FieldError,
+  IconButton,
+  Row,
+  Segmented,
+  Text,
+} from '@/components/ui';
 import type { Unavailability } from '@/core/schemas/calendar';
 import type { Tournament } from '@/core/schemas/tournament';
 import { getPeriodText } from '@/lib/i18n/editorWords';
@@ -50,7 +59,7 @@ export function PeriodFields({ tournament, value, onChange, onRemove }: Props) {
         value={value.date}
         onChange={(date) => onChange({ ...value, date })}
       />
-      <Row>
+      <ControlRow>
         {TIME_FIELDS.map(
           (field) =>
             value[field] !== null && (
@@ -64,7 +73,7 @@ export function PeriodFields({ tournament, value, onChange, onRemove }: Props) {
               />
             ),
         )}
-      </Row>
+      </ControlRow>
       <FieldError message={isEmptyPeriod(value) ? t('editor.endsBeforeFrom') : undefined} />
     </Card>
   );

@@ -1,6 +1,6 @@
 import { dequal } from 'dequal';
 import { useState } from 'react';
-import { Button, DateTimeField, FieldError, Row, Sheet, Text } from '@/components/ui';
+import { Button, ControlRow, DateTimeField, FieldError, Sheet, Text } from '@/components/ui';
 import type { PlayWindow } from '@/core/schemas/calendar';
 import { insertBreak } from '@/core/tournament/draft/calendar';
 import { useWords } from '@/lib/i18n/useWords';
@@ -40,7 +40,7 @@ export function BreakSheet({ onSave, onClose }: Props) {
       }
     >
       <PlayDateSelect tournament={draft} value={date} onChange={setDate} />
-      <Row>
+      <ControlRow>
         <DateTimeField grow mode="time" label={t('editor.from')} value={from} onChange={setFrom} />
         <DateTimeField
           grow
@@ -49,7 +49,7 @@ export function BreakSheet({ onSave, onClose }: Props) {
           value={until}
           onChange={setUntil}
         />
-      </Row>
+      </ControlRow>
       <FieldError message={error} />
       <Text variant="caption" tone="muted">
         {t('editor.windows.breakHint')}

@@ -1,6 +1,14 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { Card, DateTimeField, Divider, NumberField, Row, Segmented, Select } from '@/components/ui';
+import {
+  Card,
+  ControlRow,
+  DateTimeField,
+  Divider,
+  NumberField,
+  Segmented,
+  Select,
+} from '@/components/ui';
 import { SPACE } from '@/constants/layout';
 import { MATCH_MINUTES } from '@/core/schemas/stage';
 import {
@@ -66,13 +74,13 @@ export function CalendarFields() {
         value={!!season}
         onChange={switchCalendar}
       />
-      <Row>
+      <ControlRow>
         <DateTimeField {...firstDate} grow mode="date" label={t('editor.startDate')} />
         <DateTimeField {...lastDate} grow mode="date" label={t('editor.endDate')} />
-      </Row>
+      </ControlRow>
       {season && <SeasonFields season={season} />}
       {!season && dailyHours && <HoursFields value={dailyHours} onChange={setDailyHours} />}
-      <Row>
+      <ControlRow>
         <NumberField
           {...matchMinutes}
           grow
@@ -85,7 +93,7 @@ export function CalendarFields() {
           label={t('editor.timeZone')}
           options={timeZoneOptions(timeZone.value)}
         />
-      </Row>
+      </ControlRow>
       <Card style={styles.rows}>
         {season ? <SkippedDatesRow season={season} /> : <WindowsRow />}
         <Divider />

@@ -1,4 +1,4 @@
-import { DateTimeField, Row } from '@/components/ui';
+import { ControlRow, DateTimeField } from '@/components/ui';
 import type { Hours } from '@/core/tournament/draft/calendar';
 import { setFirstStart } from '@/core/tournament/timetable/windows';
 import { useWords } from '@/lib/i18n/useWords';
@@ -8,7 +8,7 @@ type Props<Value> = { value: Value; onChange: (value: Value) => void };
 export function HoursFields<Value extends Hours>({ value, onChange }: Props<Value>) {
   const { t } = useWords();
   return (
-    <Row>
+    <ControlRow>
       <DateTimeField
         grow
         mode="time"
@@ -24,6 +24,6 @@ export function HoursFields<Value extends Hours>({ value, onChange }: Props<Valu
         value={value.lastStart}
         onChange={(lastStart) => onChange({ ...value, lastStart })}
       />
-    </Row>
+    </ControlRow>
   );
 }

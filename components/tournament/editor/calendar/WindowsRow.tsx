@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { Button, Column, List, ListRow, Row, SectionTitle, Sheet } from '@/components/ui';
+import { Button, Column, ControlRow, List, ListRow, SectionTitle, Sheet } from '@/components/ui';
 import type { PlayWindow } from '@/core/schemas/calendar';
 import { addDaysToDate } from '@/core/tournament/clock';
 import { findDailyHours, getDateRange } from '@/core/tournament/draft/calendar';
@@ -60,7 +60,7 @@ function WindowsSheet({ onClose }: { onClose: () => void }) {
 
   const footer = (
     <>
-      <Row>
+      <ControlRow>
         <Button
           grow
           icon="cafe-outline"
@@ -73,7 +73,7 @@ function WindowsSheet({ onClose }: { onClose: () => void }) {
           label={t('editor.windows.add')}
           onPress={() => setEditedIndex(windows.length)}
         />
-      </Row>
+      </ControlRow>
       <Button variant="primary" label={t('common.done')} onPress={onClose} />
     </>
   );

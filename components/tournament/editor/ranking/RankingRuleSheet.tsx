@@ -1,6 +1,5 @@
 import { useController, useFormState } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
-import { FormNumber, Row, SectionTitle, Sheet, Text } from '@/components/ui';
+import { FormNumber, LabelledRow, SectionTitle, Sheet, Text } from '@/components/ui';
 import { rankingRuleSchema, TABLE_POINTS, type RankingRule } from '@/core/schemas/rankingRule';
 import { usesMeasure } from '@/core/tournament/standings/presets';
 import { useSchemaForm } from '@/lib/hooks/useSchemaForm';
@@ -9,6 +8,8 @@ import { SheetActions } from '../SheetActions';
 import { CriteriaList } from './CriteriaList';
 
 const RESULT_KINDS = rankingRuleSchema.shape.points.keyof().options;
+/** Less than a stepper's minimum, so that the field only widens for very large text. */
+const POINTS_WIDTH = 100;
 
 type Props = { rule: RankingRule; onSave: (rule: RankingRule) => void; onClose: () => void };
 
@@ -35,23 +36,17 @@ export function RankingRuleSheet({ rule, onSave, onClose }: Props) {
         </Text>
       )}
       {RESULT_KINDS.map((kind) => (
-        <Row key={kind} gap="md">
-          <Text variant="strong" grow>
-            {t(`editor.ranking.points.${kind}`)}
-          </Text>
-          <View style={styles.points}>
-            <FormNumber
-              hideLabel
-              control={control}
-              name={`points.${kind}`}
-              label={t(`editor.ranking.points.${kind}`)}
-              stepper={TABLE_POINTS}
-            />
-          </View>
-        </Row>
+        <LabelledRow key={kind} label={t(`editor.ranking.points.${kind}`)}>
+          <FormNumber
+            hideLabel
+            control={control}
+            name={`points.${kind}`}
+            label={t(`editor.ranking.points.${kind}`)}
+            stepper={TABLE_POINTS}
+            width={POINTS_WIDTH}
+          />
+        </LabelledRow>
       ))}
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({ points: { width: 156 } });

@@ -1,6 +1,6 @@
 import { useController, useFormState } from 'react-hook-form';
 import { FormatEditor } from '@/components/setup/FormatEditor';
-import { FormNumber, FormText, Row, Sheet, SwitchRow } from '@/components/ui';
+import { ControlRow, FormNumber, FormText, Sheet, SwitchRow } from '@/components/ui';
 import { MATCH_MINUTES, stageSettingsSchema, type Stage } from '@/core/schemas/stage';
 import { STAGE_MODULES } from '@/core/tournament/stages';
 import { useSchemaForm } from '@/lib/hooks/useSchemaForm';
@@ -36,7 +36,7 @@ export function StageSheet({ stage, onClose }: { stage: Stage; onClose: () => vo
       title={getStageTitle(t, stage)}
       footer={<SheetActions onDone={save} />}
     >
-      <Row>
+      <ControlRow>
         <FormText
           grow
           control={control}
@@ -52,7 +52,7 @@ export function StageSheet({ stage, onClose }: { stage: Stage; onClose: () => vo
           label={t('editor.matchMinutes')}
           stepper={{ ...MATCH_MINUTES, step: 5 }}
         />
-      </Row>
+      </ControlRow>
       {contestKind === 'match' && (
         <FormatEditor fixedDiscipline value={matchFormat.value} onChange={matchFormat.onChange} />
       )}
