@@ -10,12 +10,14 @@ export function SetScores({ board }: { board: MatchBoard }) {
     <div className="card sets" role="group" aria-label={t('spectator.setScores')}>
       {teamsFrom(board, 'A').map((team) => (
         <TeamRow key={team.side} team={team} muted={!!board.winner && !team.won}>
-          {team.finishedSets.map((points, set) => (
-            <span key={set} className="set" data-won={points === winningPoints[set]}>
-              {points}
-            </span>
-          ))}
-          <b className="display score">{team.setsWon}</b>
+          <span className="team">
+            {team.finishedSets.map((points, set) => (
+              <span key={set} className="set" data-won={points === winningPoints[set]}>
+                {points}
+              </span>
+            ))}
+            <b className="display score">{team.setsWon}</b>
+          </span>
         </TeamRow>
       ))}
     </div>

@@ -7,6 +7,7 @@
 @import './controls.css';
 @import './match.css';
 @import './tournament.css';
+@import './reflow.css';
 @import './tv.css';
 @import './venue.css';
 @import './overlay.css';

@@ -150,7 +150,7 @@
 @media (max-width: 419px) {
   .players tr {
     display: grid;
-    grid-template-columns: 1fr 1.2fr 2fr;
+    grid-template-columns: 4.8rem 5.4rem minmax(min-content, 1fr);
     align-items: end;
   }
   .players th:first-child {

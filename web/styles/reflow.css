@@ -1,0 +1,59 @@
+/*
+ * With the browser's text enlarged, rows wrap and tables scroll sideways, so that no word breaks.
+ * Each basis and minimum is in rem, and fits a 320 px phone at the default size.
+ */
+.site .card {
+  padding-right: 14px;
+  padding-left: 14px;
+}
+.site .draw .card {
+  padding-right: 12px;
+  padding-left: 12px;
+}
+.site .header,
+.site .cards .fixture > .caption,
+.site .ranked .team,
+.history > li,
+.sets > .team {
+  flex-wrap: wrap;
+}
+.site .header > .grow {
+  flex-basis: 11rem;
+}
+.site .header .display {
+  font-size: min(clamp(1.44rem, 4vw, 2.1rem), 7.2vw);
+}
+.site .cards .caption > .grow {
+  flex-basis: 7rem;
+}
+.site .ranked .name {
+  flex-basis: 6rem;
+}
+.history .grow {
+  flex-basis: 8rem;
+}
+.sets .name {
+  flex-basis: 4rem;
+}
+.sets .team .team {
+  flex-wrap: wrap;
+  justify-content: flex-end;
+  margin-left: auto;
+}
+.site .flush {
+  overflow-x: auto;
+}
+.site .wide,
+.site .players {
+  min-width: 16rem;
+}
+.site .wide .team,
+.site .players th:first-child {
+  max-width: calc(100vw - 62px);
+}
+.totals th:first-child {
+  min-width: 5rem;
+}
+.calendar a {
+  word-break: break-word;
+}
