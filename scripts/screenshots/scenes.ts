@@ -8,6 +8,7 @@ import {
 import {
   emulateIosSafari,
   openSecondTab,
+  scrollDown,
   storeSyncNotices,
   tap,
   tapNamed,
@@ -96,6 +97,9 @@ export const VISITS: Visit[] = [
     'delete-account': ['account.delete'],
     teams: ['common.cancel', 'tabs.teams'],
     team: [firstTeam],
+    'team-number': [
+      ({ page, t }) => page.getByLabel(t('team.numberOf', { row: 1 }), { exact: true }).fill('88'),
+    ],
     'team-role': [tap('team.roleOf', { row: 1 })],
     'team-paste': [
       CLOSE,
@@ -149,6 +153,7 @@ export const VISITS: Visit[] = [
     'sheet-menu': [MORE, 'scoreSheet.title'],
     'sheet-injury': ['note.injury'],
     'sheet-request': [CLOSE, MORE, 'scoreSheet.title', 'note.improperRequest'],
+    'sheet-protest': [CLOSE, MORE, 'scoreSheet.title', 'note.protest'],
     'sheet-remark': [CLOSE, MORE, 'scoreSheet.title', 'note.remark'],
     'signatures-pre-match': [CLOSE, MORE, 'scoreSheet.title', 'signature.hint'],
     'sign-roster': [tap('report.captainOf', { team: '' })],
@@ -240,6 +245,7 @@ export const VISITS: Visit[] = [
     'publish-tournament': ['publish.title'],
   }),
   visit('organizer', ({ cup }) => `/app/tournament/${cup.id}`, {
+    'schedule-to-play': ['dashboard.toPlay', scrollDown],
     'tournament-menu': [MORE],
     'running-late': ['dashboard.late'],
     courts: [CLOSE, MORE, 'dashboard.court.title'],
@@ -265,6 +271,7 @@ export const VISITS: Visit[] = [
     'editor-ranking-presets': [CLOSE, 'editor.standingsRule'],
     'editor-ranking-rule': ['editor.ranking.edit'],
     'editor-criterion': ['editor.ranking.measure.setRatio'],
+    'editor-add-criterion': [CLOSE, 'editor.ranking.addCriterion'],
     'editor-windows': [CLOSE, CLOSE, 'editor.windows.title'],
     'editor-window': ['editor.windows.add'],
     'editor-break': [CLOSE, 'editor.windows.addBreak'],
@@ -276,7 +283,8 @@ export const VISITS: Visit[] = [
     'editor-add-division': ['common.done', CLOSE, 'editor.division.add'],
     'editor-format': [CLOSE, 'editor.step.format'],
     'editor-stages': ['editor.stage.list'],
-    'editor-season': ['editor.step.details', 'editor.season.title'],
+    'editor-stage': [tap('common.minutes', { minutes: 60 })],
+    'editor-season': [CLOSE, 'editor.step.details', 'editor.season.title'],
     'editor-season-dates': ['editor.season.skipDates'],
     'editor-entry-list': [
       CLOSE,
@@ -294,6 +302,7 @@ export const VISITS: Visit[] = [
     entrant: [firstTeam],
     'entrant-replace': ['entrant.replace'],
     'entrant-swap': [CLOSE, firstTeam, 'entrant.swap'],
+    'entrant-rename': [CLOSE, firstTeam, 'entrant.rename'],
     'entrant-late': [CLOSE, 'entrant.lateEntry'],
   }),
   visit('referee', ({ leagueId }) => `/app/tournament/${leagueId}`, {
@@ -302,6 +311,32 @@ export const VISITS: Visit[] = [
     'postpone-date': [CLOSE, MORE, 'dashboard.postponeDate'],
     'season-standings': [CLOSE, 'tournament.standings'],
     'cross-table': ['dashboard.crossTable'],
+    'entrant-deduction': [CLOSE, firstTeam, 'entrant.deduct'],
+    'entrant-withdrawal': [CLOSE, firstTeam, 'entrant.withdraw'],
+  }),
+  visit('referee', ({ leagueId }) => `/app/tournament/${leagueId}/edit`, {
+    'editor-home-halls': ['editor.season.homeHalls'],
+    'editor-home-hall': ['editor.step.teams', firstTeam, 'entrant.home.title'],
+    'editor-division': [
+      CLOSE,
+      CLOSE,
+      'editor.division.add',
+      type('editor.division.currentName', () => 'U18'),
+      type('editor.division.newName', () => 'U20'),
+      'common.add',
+      'dashboard.division',
+    ],
+  }),
+  visit('referee', ({ leagueId }) => `/app/tournament/${leagueId}`, {
+    'fixture-duty': [
+      'dashboard.search',
+      tap('tournament.match', { number: 12 }),
+      'fixture.dutyTeam',
+    ],
+  }),
+  visit('referee', ({ matches }) => `/app/match/${matches.snow}`, {
+    'interval-snow': [],
+    'interval-toss': [tap('lineup.start', { set: 3 })],
   }),
   visit('referee', ({ finished }) => `/app/tournament/${finished.id}`, {
     'schedule-finished': [],

@@ -38,6 +38,13 @@ export const type =
   (stage) =>
     stage.page.getByRole('textbox', { name: stage.t(label), exact: true }).fill(textOf(stage));
 
+/** Scrolls every list down by its height, because a virtualized list renders only what is in view. */
+export const scrollDown: Step = ({ page }) =>
+  page.locator('[role=main] *').evaluateAll((elements) => {
+    const scrollers = elements.filter((element) => getComputedStyle(element).overflowY === 'auto');
+    for (const scroller of scrollers) scroller.scrollTop += scroller.clientHeight;
+  });
+
 /** Reloads with what only another device can cause: a dropped command, and a deleted account. */
 export const storeSyncNotices: Step = async ({ page, world }) => {
   const team = newTeam(world.names.teams[0]?.name, []);

@@ -5,7 +5,6 @@ import type { Language } from '@/lib/i18n/translate';
 import { chromiumPath } from '@/test/support/chromium';
 import { startTestServer } from '@/test/support/server';
 import type { Names } from './names';
-import { EMPTY_VISITS, VISITS } from './scenes';
 import { scenesOf, type Visit } from './visit';
 import { createWorld, TIME_ZONE, type World } from './world';
 
