@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
+import { listMatchTeams } from '@/core/match/matchStatus';
 import type { MatchLog } from '@/core/schemas/event';
 import type { MatchSummary } from '@/core/schemas/match';
 import type { MatchEntry } from '@/core/schemas/sync';
@@ -35,6 +36,16 @@ export const useMatchList = (): ListedMatch[] =>
 /** While the match is on screen its summary's running score stands still: read that from the log. */
 export const useMatchItem = (id: string | null | undefined): MatchItem | undefined =>
   useStore(useStores().matches.state, ({ all }) => all.get(id ?? ''));
+
+/** The list keeps its identity until a name changes, so a point renders nothing that reads it. */
+export const useMatchTeamNames = (id: string) =>
+  useStore(
+    useStores().matches.state,
+    useShallow(({ all }) => {
+      const item = all.get(id);
+      return item ? listMatchTeams(item).map(({ name }) => name) : [];
+    }),
+  );
 
 export const useDroppedMatchCommands = (id: string) =>
   useStore(useStores().matches.state, ({ all }) => all.get(id)?.dropped);

@@ -1,18 +1,21 @@
 import { Redirect } from 'expo-router';
 import type { ReactNode } from 'react';
-import { Button, EmptyState, Loading, NotFound, Screen } from '@/components/ui';
+import { Button, EmptyState, Loading, NotFound, Screen, TeamNamesContext } from '@/components/ui';
 import type { MatchLog } from '@/core/schemas/event';
 import { useWords } from '@/lib/i18n/useWords';
-import { useMatchLog } from '@/store/matchHooks';
+import { useMatchLog, useMatchTeamNames } from '@/store/matchHooks';
 import { MatchTimeProvider } from './MatchTimeProvider';
 
 type Props = { id: string; children: (log: MatchLog) => ReactNode };
 
 /** A screen that needs a match's log, or else what stands in its way. */
 export function WithLog(props: Props) {
+  const teamNames = useMatchTeamNames(props.id);
   return (
     <MatchTimeProvider id={props.id}>
-      <LogLoader {...props} />
+      <TeamNamesContext value={teamNames}>
+        <LogLoader {...props} />
+      </TeamNamesContext>
     </MatchTimeProvider>
   );
 }

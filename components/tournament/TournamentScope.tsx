@@ -1,7 +1,8 @@
 import { useState, type ReactNode } from 'react';
-import { NotFound } from '@/components/ui';
+import { NotFound, TeamNamesProvider } from '@/components/ui';
 import type { PassTarget } from '@/core/schemas/pass';
 import { createPassCoverage } from '@/core/tournament/passCoverage';
+import { listTeams } from '@/core/tournament/record';
 import type { FixtureView } from '@/core/tournament/view/types';
 import { useIsByPass } from '@/store/tournamentHooks';
 import { FixtureSheet } from './fixture/FixtureSheet';
@@ -40,10 +41,12 @@ export function TournamentScope({ id, pass, children }: Props) {
   };
   return (
     <ScopeContext value={scope}>
-      {children}
-      {fixture && (
-        <FixtureSheet fixture={fixture} step={sheet.step} onClose={() => setSheet(undefined)} />
-      )}
+      <TeamNamesProvider teams={listTeams(resolved.tournament)}>
+        {children}
+        {fixture && (
+          <FixtureSheet fixture={fixture} step={sheet.step} onClose={() => setSheet(undefined)} />
+        )}
+      </TeamNamesProvider>
     </ScopeContext>
   );
 }

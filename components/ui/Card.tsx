@@ -3,6 +3,9 @@ import { RADIUS, SPACE } from '@/constants/layout';
 import { createThemedStyles } from '@/lib/theme/createThemedStyles';
 import { Touchable, type TouchableProps } from './Touchable';
 
+/** What the padding and borders take of a card's width. */
+export const CARD_INSET = 2 * (SPACE.lg + 1);
+
 type Props = ViewProps & Pick<TouchableProps, 'onPress'>;
 
 /** With `onPress` the whole card is one button, so `children` must contain no other button. */

@@ -1,11 +1,14 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { RADIUS, SPACE } from '@/constants/layout';
+import { useContentWidth } from '@/lib/hooks/useContentWidth';
 import { usePalette } from '@/lib/theme/usePalette';
 import { Icon, type IconName } from './Icon';
+import { NameText } from './NameText';
 import { Row } from './Row';
-import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
+
+const ICON_SIZE = 16;
 
 type Props = TouchableProps & {
   label: string;
@@ -19,6 +22,7 @@ export function Chip({ label, icon, leading, selected, role, ...rest }: Props) {
   const palette = usePalette();
   const ink = selected ? palette.onAccent : palette.text;
   const ground = selected ? palette.accentFill : palette.raised;
+  const labelWidth = useContentWidth() - 2 * SPACE.lg - ICON_SIZE - SPACE.xs;
   const spokenRole = role ?? (selected === undefined ? 'button' : 'checkbox');
   return (
     <Touchable
@@ -29,10 +33,10 @@ export function Chip({ label, icon, leading, selected, role, ...rest }: Props) {
     >
       <Row gap="xs" style={[styles.chip, { backgroundColor: ground }]}>
         {leading}
-        {icon && <Icon name={icon} size={16} colour={ink} />}
-        <Text variant="label" colour={ink} numberOfLines={1}>
+        {icon && <Icon name={icon} size={ICON_SIZE} colour={ink} />}
+        <NameText isSentence width={labelWidth} variant="label" colour={ink} numberOfLines={1}>
           {label}
-        </Text>
+        </NameText>
       </Row>
     </Touchable>
   );

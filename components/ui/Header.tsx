@@ -1,13 +1,14 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { SPACE } from '@/constants/layout';
+import { SPACE, TOUCH } from '@/constants/layout';
+import { useContentWidth } from '@/lib/hooks/useContentWidth';
 import { useIsNarrow } from '@/lib/hooks/useIsNarrow';
 import { useWords } from '@/lib/i18n/useWords';
 import { FittedTitle } from './FittedTitle';
 import { IconButton } from './IconButton';
+import { NameText } from './NameText';
 import { Row } from './Row';
-import { Text } from './Text';
 
 /** Back, or Home for a screen that a link opened. */
 export const goBack = () => (router.canGoBack() ? router.back() : router.replace('/'));
@@ -16,11 +17,14 @@ type TitleProps = { title: string; subtitle?: string; large?: boolean; lines?: n
 
 export function Titles({ title, subtitle, large, lines = 1 }: TitleProps) {
   const isNarrow = useIsNarrow();
+  const subtitleWidth = useContentWidth() - TOUCH;
   return (
     <View style={styles.titles}>
       <FittedTitle role="heading" title={title} large={large} lines={lines} />
       {!!subtitle && (
-        <Text
+        <NameText
+          isSentence
+          width={subtitleWidth}
           variant="caption"
           tone="muted"
           numberOfLines={isNarrow ? 2 : lines}
@@ -28,7 +32,7 @@ export function Titles({ title, subtitle, large, lines = 1 }: TitleProps) {
           style={isNarrow && styles.smaller}
         >
           {subtitle}
-        </Text>
+        </NameText>
       )}
     </View>
   );

@@ -1,9 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 import { RADIUS, SPACE } from '@/constants/layout';
+import { useContentWidth } from '@/lib/hooks/useContentWidth';
 import { usePalette } from '@/lib/theme/usePalette';
 import type { ChoiceProps } from './ChoiceList';
-import { Text } from './Text';
+import { NameText } from './NameText';
 import { Touchable } from './Touchable';
+
+const SEGMENT_PADDING = 6;
 
 type Props<Value> = ChoiceProps<Value> & {
   /** The segments switch between views rather than set a value. */
@@ -12,6 +15,7 @@ type Props<Value> = ChoiceProps<Value> & {
 
 export function Segmented<Value>({ label, options, value, onChange, tabs }: Props<Value>) {
   const palette = usePalette();
+  const labelWidth = (useContentWidth() - 2 * SPACE.xs) / options.length - 2 * SEGMENT_PADDING;
   // A long team name must not squeeze its neighbour into broken words.
   const floor = options.length <= 3 && ({ minWidth: `${75 / options.length}%` } as const);
   return (
@@ -33,7 +37,9 @@ export function Segmented<Value>({ label, options, value, onChange, tabs }: Prop
             style={[styles.target, floor]}
           >
             <View style={[styles.segment, chosen && { backgroundColor: palette.accentFill }]}>
-              <Text
+              <NameText
+                isSentence
+                width={labelWidth}
                 variant="strong"
                 colour={chosen ? palette.onAccent : palette.muted}
                 centred
@@ -42,7 +48,7 @@ export function Segmented<Value>({ label, options, value, onChange, tabs }: Prop
                 style={styles.label}
               >
                 {option.short ?? option.label}
-              </Text>
+              </NameText>
             </View>
           </Touchable>
         );
@@ -57,7 +63,7 @@ const styles = StyleSheet.create({
   segment: {
     flexGrow: 1,
     justifyContent: 'center',
-    paddingHorizontal: 6,
+    paddingHorizontal: SEGMENT_PADDING,
     paddingVertical: 2,
     borderRadius: RADIUS.inner,
   },
