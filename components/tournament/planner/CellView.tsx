@@ -1,6 +1,6 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Card, Text } from '@/components/ui';
-import { washOf } from '@/constants/colours';
+import { washOf, type Tone } from '@/constants/colours';
 import { RADIUS } from '@/constants/layout';
 import type { PlannerCell } from '@/core/tournament/planner/grid';
 import type { FixtureView } from '@/core/tournament/view/types';
@@ -9,68 +9,81 @@ import { dotted } from '@/lib/i18n/text';
 import { useWords } from '@/lib/i18n/useWords';
 import { usePalette } from '@/lib/theme/usePalette';
 import { useScope } from '../scope';
+import { CELL_GAP, type PlannerLayout } from './layout';
 import { PlannerTile } from './PlannerTile';
-import type { Moves } from './useMoves';
 
 type Props = {
   cell: PlannerCell;
-  frame: { left: number; top: number; width: number; height: number };
-  moves: Moves;
-  selectedId: string | undefined;
+  layout: PlannerLayout;
+  left: number;
+  top: number;
+  /** The tone of the outline that marks a selection or a drop target. */
+  highlight: Tone | undefined;
+  isMoveInProgress: boolean;
   matchesFilter: (fixture: FixtureView) => boolean;
   onPress: (cell: PlannerCell) => void;
 };
 
 /** A fixture or a free slot of the planner. A free slot is a button only during a move. */
-export function CellView({ cell, frame, moves, selectedId, matchesFilter, onPress }: Props) {
+export function CellView({
+  cell,
+  layout,
+  left,
+  top,
+  highlight,
+  isMoveInProgress,
+  matchesFilter,
+  onPress,
+}: Props) {
   const { t, language } = useWords();
   const palette = usePalette();
   const { tournament } = useScope();
-  const { movingFixture, hoveredCell, hoveredClashTexts } = moves;
-  const targetTone = hoveredClashTexts.length > 0 ? 'live' : 'fine';
-  const isTarget = cell === hoveredCell;
+  const frame = [
+    styles.cell,
+    { left, top, width: layout.columnWidth - CELL_GAP, height: layout.slotHeight - CELL_GAP },
+  ];
 
   if (cell.kind === 'fixture') {
-    const isSelected = cell.fixture.id === (movingFixture?.id ?? selectedId);
     return (
-      <View style={[styles.cell, frame]}>
-        <PlannerTile
-          fixture={cell.fixture}
-          highlight={isTarget ? targetTone : isSelected ? 'accent' : undefined}
-          isFilteredOut={!movingFixture && !isSelected && !matchesFilter(cell.fixture)}
-          onPress={() => onPress(cell)}
-        />
-      </View>
+      <PlannerTile
+        fixture={cell.fixture}
+        highlight={highlight}
+        isFilteredOut={!isMoveInProgress && !highlight && !matchesFilter(cell.fixture)}
+        onPress={() => onPress(cell)}
+        style={frame}
+      />
     );
   }
 
   return (
-    <View style={[styles.cell, frame]}>
-      <Card
-        aria-label={
-          movingFixture && dotted(t('dashboard.free'), getSlotText(t, language, tournament, cell))
-        }
-        onPress={movingFixture && (() => onPress(cell))}
-        style={[
-          styles.free,
-          isTarget && {
-            borderColor: palette[targetTone],
-            backgroundColor: washOf(palette, targetTone),
-          },
-        ]}
+    <Card
+      {...(isMoveInProgress && {
+        'aria-label': dotted(t('dashboard.free'), getSlotText(t, language, tournament, cell)),
+        onPress: () => onPress(cell),
+      })}
+      style={[
+        frame,
+        styles.free,
+        highlight && {
+          borderColor: palette[highlight],
+          backgroundColor: washOf(palette, highlight),
+        },
+      ]}
+    >
+      <Text
+        variant="caption"
+        tone={isMoveInProgress ? 'text' : 'muted'}
+        maxFontSizeMultiplier={1.3}
       >
-        <Text variant="caption" tone={movingFixture ? 'text' : 'muted'} maxFontSizeMultiplier={1.3}>
-          {t('dashboard.free')}
-        </Text>
-      </Card>
-    </View>
+        {t('dashboard.free')}
+      </Text>
+    </Card>
   );
 }
 
 const styles = StyleSheet.create({
   cell: { position: 'absolute' },
   free: {
-    flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: RADIUS.inner,

@@ -22,7 +22,7 @@ export function DragGhost({ fixture, pointer, layout }: Props) {
   });
   return (
     <Animated.View aria-hidden style={[styles.ghost, { width, height }, position]}>
-      <PlannerTile fixture={fixture} highlight="accent" />
+      <PlannerTile style={StyleSheet.absoluteFill} fixture={fixture} highlight="accent" />
     </Animated.View>
   );
 }

@@ -1,29 +1,23 @@
-import { useState } from 'react';
-import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { useMeasuredSize } from '@/lib/hooks/useMeasuredSize';
 import { useWords } from '@/lib/i18n/useWords';
 import { MoveBar } from './MoveBar';
 import { PlannerViewport, type PlannerProps } from './PlannerViewport';
-import type { Size } from './visibleContent';
 
 /** The schedule as courts by time. It fills its parent. */
 export function Planner(props: PlannerProps) {
   const { t } = useWords();
-  const [viewport, setViewport] = useState<Size>();
+  const { ref, size: viewport, onLayout } = useMeasuredSize();
   const { movingFixture } = props.moves;
-
-  function handleLayout({ nativeEvent }: LayoutChangeEvent) {
-    const { width, height } = nativeEvent.layout;
-    // On the web, a hidden screen has no size.
-    if (width > 0) setViewport({ width, height });
-  }
 
   return (
     <View style={styles.fill}>
       <View
+        ref={ref}
         role="region"
         aria-label={t('dashboard.editTimes')}
         style={styles.fill}
-        onLayout={handleLayout}
+        onLayout={onLayout}
       >
         {viewport && <PlannerViewport {...props} viewport={viewport} />}
       </View>

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { Card, Icon, Row, Text } from '@/components/ui';
 import type { Tone } from '@/constants/colours';
 import { getDivisionColour } from '@/constants/divisionColours';
@@ -33,9 +33,10 @@ type Props = {
   /** For a fixture outside the filter: the tile shows only that its slot is taken. */
   isFilteredOut?: boolean;
   onPress?: () => void;
+  style: StyleProp<ViewStyle>;
 };
 
-export function PlannerTile({ fixture, highlight, isFilteredOut, onPress }: Props) {
+export function PlannerTile({ fixture, highlight, isFilteredOut, onPress, style }: Props) {
   const { t } = useWords();
   const palette = usePalette();
   const { divisions } = useScope().view;
@@ -71,6 +72,7 @@ export function PlannerTile({ fixture, highlight, isFilteredOut, onPress }: Prop
       onPress={onPress}
       style={[
         styles.tile,
+        style,
         isFilteredOut && styles.filteredOut,
         clashes.length > 0 && { borderColor: palette.live },
         highlight && {
@@ -122,7 +124,6 @@ export function PlannerTile({ fixture, highlight, isFilteredOut, onPress }: Prop
 
 const styles = StyleSheet.create({
   tile: {
-    flex: 1,
     gap: 0,
     overflow: 'hidden',
     paddingLeft: SPACE.md,

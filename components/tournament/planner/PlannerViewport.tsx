@@ -1,10 +1,11 @@
-import { useEffect, useEffectEvent } from 'react';
+import { useDeferredValue, useEffect, useEffectEvent, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { Text } from '@/components/ui';
 import { findFixtureCell, type PlannerCell } from '@/core/tournament/planner/grid';
 import type { FixtureView } from '@/core/tournament/view/types';
+import type { Size } from '@/lib/hooks/useMeasuredSize';
 import { dotted } from '@/lib/i18n/text';
 import { getCourtLabel } from '@/lib/i18n/tournamentWords';
 import { useWords } from '@/lib/i18n/useWords';
@@ -12,13 +13,15 @@ import { usePalette } from '@/lib/theme/usePalette';
 import { TILE_TEXT } from '../fixture/DutyLine';
 import { CellView } from './CellView';
 import { DragGhost } from './DragGhost';
-import { CELL_GAP, getColumnLeft, HEADER_HEIGHT, TIME_WIDTH } from './layout';
+import { CELL_GAP, getColumnLeft, HEADER_HEIGHT, TIME_WIDTH, type Point } from './layout';
 import { RowLabel } from './RowLabel';
 import type { Moves } from './useMoves';
 import { usePlannerDrag } from './usePlannerDrag';
 import { usePlannerLayout } from './usePlannerLayout';
 import { usePlannerScroll } from './usePlannerScroll';
-import { getRevealOffset, getVisibleContent, type Size } from './visibleContent';
+import { addOverscan, getRevealOffset, getVisibleContent } from './visibleContent';
+
+const ORIGIN: Point = { x: 0, y: 0 };
 
 export type PlannerProps = {
   moves: Moves;
@@ -43,28 +46,50 @@ export function PlannerViewport({
   const { t } = useWords();
   const { background } = usePalette();
   const { grid, layout } = usePlannerLayout(viewport.width);
-  const scroll = usePlannerScroll();
+
+  function getOffsetToReveal(fixtureId: string | undefined, offset: Point) {
+    const indexes = findFixtureCell(grid, fixtureId);
+    return indexes && getRevealOffset(layout, { ...viewport, ...offset }, indexes);
+  }
+
+  const [initialOffset] = useState(() => getOffsetToReveal(revealedId, ORIGIN) ?? ORIGIN);
+  const scroll = usePlannerScroll(initialOffset);
   const { offsetX, horizontalProps, verticalProps, roundedOffset } = scroll;
-  const { setContainer, ...drag } = usePlannerDrag({ layout, viewport, scroll, moves });
+  const { setContainer, isPressSuppressed, ...drag } = usePlannerDrag({
+    layout,
+    viewport,
+    scroll,
+    moves,
+  });
   const stickyStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offsetX.get() }] }));
-  const { movingFixture } = moves;
+  const { movingFixture, hoveredCell, hoveredClashTexts, finishMove } = moves;
+  // The first render is limited to the viewport. A deferred render adds the overscan.
+  const hasOverscan = useDeferredValue(true, false);
   const { rows, cells } = getVisibleContent(
     layout,
-    { ...viewport, ...roundedOffset },
+    hasOverscan
+      ? addOverscan({ ...viewport, ...roundedOffset })
+      : { ...viewport, ...initialOffset },
     findFixtureCell(grid, movingFixture?.id),
   );
 
   const revealFixture = useEffectEvent((fixtureId: string | undefined) => {
-    const indexes = findFixtureCell(grid, fixtureId);
-    if (indexes)
-      scroll.scrollTo(getRevealOffset(layout, { ...viewport, ...scroll.getOffset() }, indexes));
+    const offset = getOffsetToReveal(fixtureId, scroll.getOffset());
+    if (offset) scroll.scrollTo(offset);
   });
   useEffect(() => revealFixture(revealedId), [revealedId, viewport.width]);
 
   function handlePress(cell: PlannerCell) {
-    if (drag.isPressSuppressed()) return;
-    if (movingFixture) void moves.finishMove(cell);
+    if (isPressSuppressed()) return;
+    if (movingFixture) void finishMove(cell);
     else if (cell.kind === 'fixture') onSelect(cell.fixture);
+  }
+
+  function getHighlight(cell: PlannerCell) {
+    if (cell === hoveredCell) return hoveredClashTexts.length > 0 ? 'live' : 'fine';
+    const isSelected =
+      cell.kind === 'fixture' && cell.fixture.id === (movingFixture?.id ?? selectedId);
+    return isSelected ? 'accent' : undefined;
   }
 
   return (
@@ -103,12 +128,15 @@ export function PlannerViewport({
               style={styles.fill}
             >
               <View style={{ height: layout.height }}>
-                {cells.map(({ key, ...cellProps }) => (
+                {cells.map(({ key, cell, left, top }) => (
                   <CellView
                     key={key}
-                    {...cellProps}
-                    moves={moves}
-                    selectedId={selectedId}
+                    cell={cell}
+                    left={left}
+                    top={top}
+                    layout={layout}
+                    highlight={getHighlight(cell)}
+                    isMoveInProgress={!!movingFixture}
                     matchesFilter={matchesFilter}
                     onPress={handlePress}
                   />

@@ -1,5 +1,6 @@
 import { useState } from 'react';
-import { findNextFixture, isSettled, listKnownTeams } from '@/core/tournament/view/queries';
+import { findNextFixture, isSettled } from '@/core/tournament/view/queries';
+import { involvesTeam } from '@/core/tournament/view/teamSchedule';
 import type { FixtureView } from '@/core/tournament/view/types';
 import { usePlayDates } from '../dashboard/usePlayDates';
 import { useScope } from '../scope';
@@ -20,11 +21,7 @@ export function usePlannerFilter() {
   }
 
   const matchesFilter = (fixture: FixtureView) =>
-    teamId
-      ? listKnownTeams([...fixture.sides, ...(fixture.duty ? [fixture.duty] : [])]).some(
-          ({ id }) => id === teamId,
-        )
-      : !divisionId || fixture.divisionId === divisionId;
+    teamId ? involvesTeam(fixture, teamId) : !divisionId || fixture.divisionId === divisionId;
 
   return { teamId, selectTeam, revealedId, setRevealedId, matchesFilter };
 }

@@ -5,10 +5,10 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { roundScrollOffset } from '../bracket/BracketWindow';
 import type { Point } from './layout';
 
-function useScrollAxis(axis: keyof Point) {
+function useScrollAxis(axis: keyof Point, initialOffset: Point) {
   const ref = useAnimatedRef<Animated.ScrollView>();
-  const offset = useSharedValue(0);
-  const [roundedOffset, setRoundedOffset] = useState(0);
+  const offset = useSharedValue(initialOffset[axis]);
+  const [roundedOffset, setRoundedOffset] = useState(roundScrollOffset(initialOffset[axis]));
   const reportOffset = (value: number) => setRoundedOffset(roundScrollOffset(value));
 
   const onScroll = useAnimatedScrollHandler(({ contentOffset, layoutMeasurement }) => {
@@ -25,9 +25,9 @@ function useScrollAxis(axis: keyof Point) {
 }
 
 /** The planner's two nested scroll views: horizontal outside, vertical inside. */
-export function usePlannerScroll() {
-  const horizontal = useScrollAxis('x');
-  const vertical = useScrollAxis('y');
+export function usePlannerScroll(initialOffset: Point) {
+  const horizontal = useScrollAxis('x', initialOffset);
+  const vertical = useScrollAxis('y', initialOffset);
 
   return {
     horizontalProps: horizontal.props,

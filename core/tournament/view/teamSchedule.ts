@@ -10,11 +10,13 @@ const isSideOf = ({ sides }: FixtureView, teamId: string) =>
 export const isDutyOf = ({ duty }: FixtureView, teamId?: string) =>
   duty?.kind === 'team' && duty.team.id === teamId;
 
+/** Whether `teamId` plays or referees `fixture`. */
+export const involvesTeam = (fixture: FixtureView, teamId: string) =>
+  isSideOf(fixture, teamId) || isDutyOf(fixture, teamId);
+
 /** The contests that `teamId` plays or referees. */
 export const listTeamSchedule = <F extends FixtureView>(fixtures: F[], teamId: string) =>
-  fixtures.filter(
-    (fixture) => isContest(fixture) && (isSideOf(fixture, teamId) || isDutyOf(fixture, teamId)),
-  );
+  fixtures.filter((fixture) => isContest(fixture) && involvesTeam(fixture, teamId));
 
 /** The first live or unplayed fixture that `teamId` referees. */
 export const findNextDuty = (fixtures: FixtureView[], teamId: string) =>
