@@ -1,9 +1,9 @@
-import { v5 } from 'uuid';
+import { parse, v5 } from 'uuid';
 import type { Fixture } from '@/core/schemas/fixture';
 import { getSourceKey } from './sources';
 
 /** A name-based UUID, so that every device derives the same id from `parentId` and `name`. */
-export const deriveId = (parentId: string, name: string) => v5(name, parentId);
+export const deriveId = (parentId: string, name: string) => v5(name, parse(parentId));
 
 /** Identifies a fixture within its stage: its position, or else its pairing and leg. */
 export const getFixtureKey = ({

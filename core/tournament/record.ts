@@ -8,8 +8,9 @@ export const listTeams = ({ divisions }: Divisions) => divisions.flatMap(({ team
 
 export const listStages = ({ divisions }: Divisions) => divisions.flatMap(({ stages }) => stages);
 
+/** Uses `concat`, which copies long arrays many times faster than `flatMap`. */
 export const listFixtures = (tournament: Divisions) =>
-  listStages(tournament).flatMap(({ fixtures }) => fixtures);
+  new Array<Fixture>().concat(...listStages(tournament).map(({ fixtures }) => fixtures));
 
 export const listOpenCourts = ({ courts }: Pick<Tournament, 'courts'>) =>
   courts.filter(({ isClosed }) => !isClosed);

@@ -43,13 +43,14 @@ export function checkTransition(
   if (begun.length === 0) return null;
 
   const nextByMatchId = new Map(listFixtures(next).map((fixture) => [fixture.matchId, fixture]));
-  const countedBefore = getCountingMatchIds(stored, getSummary);
   const countedAfter = getCountingMatchIds(next, getSummary);
+  let countedBefore: Set<string> | undefined;
   const matchIds = begun
     .filter((fixture) => {
-      const stopsCounting =
-        countedBefore.has(fixture.matchId) && !countedAfter.has(fixture.matchId);
-      return stopsCounting || !keepsIdentity(fixture, nextByMatchId.get(fixture.matchId));
+      if (!keepsIdentity(fixture, nextByMatchId.get(fixture.matchId))) return true;
+      if (countedAfter.has(fixture.matchId)) return false;
+      countedBefore ??= getCountingMatchIds(stored, getSummary);
+      return countedBefore.has(fixture.matchId);
     })
     .map(({ matchId }) => matchId);
   return matchIds.length > 0 ? { code: 'wouldDiscard', count: matchIds.length, matchIds } : null;

@@ -48,6 +48,10 @@ export function checkFixtureCount(tournament: Tournament): TournamentViolation |
   return count > MAX_FIXTURES ? { code: 'tooManyFixtures', count, limit: MAX_FIXTURES } : null;
 }
 
+/** The fixtures of `stage` if its kind can count them without a draw, and otherwise 0. */
+export const countFixturesInAdvance = (stage: Stage) =>
+  STAGE_MODULES[stage.kind].countFixtures?.(stage) ?? 0;
+
 /** The settings of `tournament` without its fixtures. Commands change a draft without planning it. */
 export const toDraft = (tournament: Tournament): Tournament => ({
   ...mapStages(tournament, (stage) => ({ ...stage, fixtures: [] })),
@@ -83,8 +87,11 @@ export function replaceFixtures(
   const builder = createFixtureBuilder((pairing) => {
     const key = getFixtureKey(pairing);
     const existing = existingByKey.get(key);
-    if (!existing)
-      return { ...createIds(stage.id, key), number: null, ...pairing, court: null, time: null };
+    if (!existing) {
+      // Not spread: in Node 20, adding keys after a leading spread gives each object its own shape.
+      const { id, matchId } = createIds(stage.id, key);
+      return { id, matchId, number: null, ...pairing, court: null, time: null };
+    }
     if (existing === pairing) return existing;
     const acceptedTeamIds = dequal(existing.sides, pairing.sides)
       ? existing.acceptedTeamIds

@@ -1,7 +1,8 @@
 import { dequal } from 'dequal';
 import { err, ok } from '@/core/result';
-import type { Stage } from '@/core/schemas/stage';
+import { MAX_FIXTURES, type Stage } from '@/core/schemas/stage';
 import type { Division, Tournament } from '@/core/schemas/tournament';
+import { sum } from '../lists';
 import { findStage, listFixtures, mapDivisionStages, replaceDivision } from '../record';
 import { isBye } from '../sources';
 import { STAGE_MODULES } from '../stages';
@@ -9,6 +10,7 @@ import type { SummaryLookup } from '../view/types';
 import {
   checkDivision,
   checkFixtureCount,
+  countFixturesInAdvance,
   createIdFactory,
   createTrialIds,
   drawDivision,
@@ -28,6 +30,13 @@ const clearPlacements = (stage: Stage): Stage => ({
   ),
 });
 
+/** Rejects a `division` that alone exceeds `MAX_FIXTURES`, without deriving its fixtures' ids. */
+function checkOversizedDraw(tournament: Tournament, division: Division, isReseeded: boolean) {
+  if (sum(division.stages.map(countFixturesInAdvance)) <= MAX_FIXTURES) return null;
+  const drawn = drawDivision(division, { isReseeded, createIds: createTrialIds });
+  return checkFixtureCount(replaceDivision(tournament, drawn));
+}
+
 /**
  * Stores `division` in `tournament` with the fixtures that its stages owe. It plans nothing. A stage
  * that has not begun loses its slots if the division is reseeded or the stage's qualifiers change.
@@ -40,14 +49,11 @@ export function storeDivision(
 ): CommandResult {
   if (!tournament.isDrawn) return ok(replaceDivision(tournament, division));
   const violation =
-    checkDivision(tournament, division) ??
-    checkFixtureCount(
-      replaceDivision(
-        tournament,
-        drawDivision(division, { isReseeded, createIds: createTrialIds }),
-      ),
-    );
+    checkDivision(tournament, division) ?? checkOversizedDraw(tournament, division, isReseeded);
   if (violation) return err(violation);
+  const drawn = drawDivision(division, { isReseeded, createIds: createIdFactory(tournament) });
+  const excess = checkFixtureCount(replaceDivision(tournament, drawn));
+  if (excess) return err(excess);
 
   const hasNewQualifiers = ({ id, entries }: Stage) =>
     id !== division.stages[0].id && !dequal(entries, findStage(tournament, id)?.entries);
@@ -55,7 +61,6 @@ export function storeDivision(
     STAGE_MODULES[stage.kind].pairing !== 'byHand' &&
     (isReseeded || hasNewQualifiers(stage)) &&
     !hasStageBegun(stage, getSummary);
-  const drawn = drawDivision(division, { isReseeded, createIds: createIdFactory(tournament) });
   return ok(
     replaceDivision(
       tournament,

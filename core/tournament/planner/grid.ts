@@ -3,7 +3,7 @@ import type { Court, Tournament } from '@/core/schemas/tournament';
 import { groupBy, range } from '../lists';
 import { listStages } from '../record';
 import { OccupiedSlots } from '../timetable/occupiedSlots';
-import { getPeriod } from '../timetable/periods';
+import { toBooking, type Booking } from '../timetable/periods';
 import { getPlayDate, listStartRanges, type StartRange } from '../timetable/windows';
 import { isKnownTimeZone } from '../timeZone';
 import { isByDefault, isContest, isWalkover } from '../view/queries';
@@ -31,20 +31,20 @@ interface CourtColumn {
   number: number;
   ranges: StartRange[];
   occupied: OccupiedSlots;
-  fixturesByStart: Map<number, FixtureView[]>;
+  bookingsByStart: Map<number, Booking[]>;
 }
 
 const toInstant = (timestamp: number) => new Date(timestamp).toISOString();
 
-function createColumn(tournament: Tournament, court: Court, fixtures: FixtureView[]): CourtColumn {
+function createColumn(tournament: Tournament, court: Court, bookings: Booking[]): CourtColumn {
   const occupied = new OccupiedSlots();
-  for (const fixture of fixtures) if (!isByDefault(fixture)) occupied.add(getPeriod(fixture));
+  for (const booking of bookings) if (!isByDefault(booking.fixture)) occupied.add(booking);
   const takesMatches = !court.isClosed && isKnownTimeZone(tournament.timeZone);
   return {
     number: court.number,
     ranges: takesMatches ? listStartRanges(tournament, court) : [],
     occupied,
-    fixturesByStart: groupBy(fixtures, (fixture) => getPeriod(fixture).start),
+    bookingsByStart: groupBy(bookings, ({ start }) => start),
   };
 }
 
@@ -53,13 +53,13 @@ function buildSlotRows(columns: CourtColumn[], start: number, duration: number):
   const time = toInstant(start);
   const depth = Math.max(
     1,
-    ...columns.map((column) => column.fixturesByStart.get(start)?.length ?? 0),
+    ...columns.map((column) => column.bookingsByStart.get(start)?.length ?? 0),
   );
   return range(depth).map((index) => ({
     kind: 'slots',
     time,
-    cells: columns.map(({ number, ranges, occupied, fixturesByStart }) => {
-      const fixture = fixturesByStart.get(start)?.[index];
+    cells: columns.map(({ number, ranges, occupied, bookingsByStart }) => {
+      const fixture = bookingsByStart.get(start)?.[index]?.fixture;
       if (fixture) return { kind: 'fixture', fixture };
       const isFree =
         index === 0 &&
@@ -90,13 +90,13 @@ export function buildPlannerGrid(tournament: Tournament, view: TournamentView): 
   const courtNumbers = new Set<number | null>(tournament.courts.map(({ number }) => number));
   const hasSlot = ({ time, court }: FixtureView) => time !== null && courtNumbers.has(court);
   const contests = view.fixtures.filter(isContest);
-  const placed = contests.filter(hasSlot);
-  const fixturesByCourt = groupBy(placed, ({ court }) => court);
+  const bookings = contests.filter(hasSlot).map(toBooking);
+  const bookingsByCourt = groupBy(bookings, ({ fixture }) => fixture.court);
   const courts = tournament.courts.filter(
-    ({ number, isClosed }) => !isClosed || fixturesByCourt.has(number),
+    ({ number, isClosed }) => !isClosed || bookingsByCourt.has(number),
   );
   const columns = courts.map((court) =>
-    createColumn(tournament, court, fixturesByCourt.get(court.number) ?? []),
+    createColumn(tournament, court, bookingsByCourt.get(court.number) ?? []),
   );
   const duration =
     Math.min(...listStages(tournament).map(({ matchMinutes }) => matchMinutes)) *
@@ -104,7 +104,7 @@ export function buildPlannerGrid(tournament: Tournament, view: TournamentView): 
 
   const rowTimes = listRowTimes(
     columns.flatMap(({ ranges }) => ranges),
-    placed.map((fixture) => getPeriod(fixture)),
+    bookings,
     duration,
   );
   const timesByDate = groupBy(rowTimes, ({ start }) => getPlayDate(tournament, toInstant(start)));

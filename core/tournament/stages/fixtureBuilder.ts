@@ -28,7 +28,7 @@ export function createFixtureBuilder(toFixture: (pairing: Pairing) => Fixture) {
   /** Adds a fixture for each two consecutive elements of `sources`. */
   function addRound(heading: Heading, sources: Source[]) {
     const outcomes = inTwos(sources).map((sides, index) =>
-      addFixture({ ...heading, position: getPosition(heading, index), sides }),
+      addFixture({ position: getPosition(heading, index), sides, ...heading }),
     );
     return {
       winners: outcomes.map(({ winner }) => winner),

@@ -5,6 +5,7 @@ import type { Division, Tournament, TournamentFormat } from '@/core/schemas/tour
 import {
   checkDivision,
   checkFixtureCount,
+  countFixturesInAdvance,
   createTrialIds,
   drawDivision,
   rebuildStages,
@@ -19,7 +20,6 @@ import {
   replaceDivision,
 } from '../record';
 import { getSourceKey, isBye } from '../sources';
-import { STAGE_MODULES } from '../stages';
 import { planAfresh } from '../timetable/plan';
 import { getPlayDate } from '../timetable/windows';
 import { isKnownTimeZone } from '../timeZone';
@@ -87,11 +87,10 @@ const drawTrial = (division: Division) =>
 
 /** Rejects `divisions` without drawing the stages whose `countFixtures` alone exceed the limit. */
 function checkCountedFixtures(divisions: Division[]): TournamentViolation | null {
-  const countFixtures = (stage: Stage) => STAGE_MODULES[stage.kind].countFixtures?.(stage) ?? 0;
-  const countedTotal = sum(listStages({ divisions }).map(countFixtures));
+  const countedTotal = sum(listStages({ divisions }).map(countFixturesInAdvance));
   if (countedTotal <= MAX_FIXTURES) return null;
   const emptyCountedStage = (stage: Stage) =>
-    countFixtures(stage) ? { ...stage, entries: [] } : stage;
+    countFixturesInAdvance(stage) ? { ...stage, entries: [] } : stage;
   const partlyDrawn = divisions.map((division) =>
     drawTrial(mapDivisionStages(division, emptyCountedStage)),
   );

@@ -5,7 +5,14 @@ import { listOpenCourts } from '../record';
 import { isSettled, isUnplayed, listKnownTeams, listTeamsToPlay } from '../view/queries';
 import type { FixtureView, TournamentView } from '../view/types';
 import { listAwaitedKeys, listOwnKeys } from './dependencies';
-import { getPeriod, getUnavailableSlots, isPlayedInAdvance, listSlotHolders } from './periods';
+import type { Period } from './occupiedSlots';
+import {
+  getUnavailableSlots,
+  isPlayedInAdvance,
+  listSlotHolders,
+  toBooking,
+  type Booking,
+} from './periods';
 
 /** `number` is the other match's. */
 export type Clash =
@@ -16,41 +23,42 @@ export type Clash =
 
 type FixtureClash = [FixtureView, Clash];
 
-const getGap = (earlier: FixtureView, later: FixtureView) =>
-  getPeriod(later).start - getPeriod(earlier).end;
+const getGap = (earlier: Period, later: Period) => later.start - earlier.end;
 
-/** Returns a function that gives the last fixture to end of those that it was given for a key before. */
+/** Returns a function that gives the last booking to end of those that it was given for a key before. */
 function createLatestTracker() {
-  const latestByKey = new Map<string | number | null, FixtureView>();
-  return (key: string | number | null, fixture?: FixtureView) => {
+  const latestByKey = new Map<string | number | null, Booking>();
+  return (key: string | number | null, booking?: Booking) => {
     const latest = latestByKey.get(key);
-    if (fixture && !(latest && getPeriod(latest).end > getPeriod(fixture).end))
-      latestByKey.set(key, fixture);
+    if (booking && !(latest && latest.end > booking.end)) latestByKey.set(key, booking);
     return latest;
   };
 }
 
-/** A court or a team in two of `fixtures` at once, or a team without its rest. `fixtures` are sorted by time. */
-function* listOverlaps(fixtures: FixtureView[], rest: number): Generator<FixtureClash> {
+/** A court or a team in two of `bookings` at once, or a team without its rest. `bookings` are sorted by time. */
+function* listOverlaps(bookings: Booking[], rest: number): Generator<FixtureClash> {
   const [trackMatch, trackEngagement] = [createLatestTracker(), createLatestTracker()];
-  for (const fixture of fixtures) {
-    const toPair = (other: FixtureView, describe: (number: number) => Clash): FixtureClash[] => [
-      [fixture, describe(other.number ?? 0)],
-      [other, describe(fixture.number ?? 0)],
+  for (const booking of bookings) {
+    const { fixture } = booking;
+    const toPair = (other: Booking, describe: (number: number) => Clash): FixtureClash[] => [
+      [fixture, describe(other.fixture.number ?? 0)],
+      [other.fixture, describe(fixture.number ?? 0)],
     ];
-    const onCourt = trackMatch(fixture.court, fixture);
-    if (onCourt && getGap(onCourt, fixture) < 0)
+    const onCourt = trackMatch(fixture.court, booking);
+    if (onCourt && getGap(onCourt, booking) < 0)
       yield* toPair(onCourt, (number) => ({ kind: 'court', number }));
 
     const players = listTeamsToPlay(fixture);
-    for (const engaged of [...players, ...listKnownTeams(fixture.duty ? [fixture.duty] : [])]) {
+    for (const engaged of fixture.duty
+      ? [...players, ...listKnownTeams([fixture.duty])]
+      : players) {
       const team = engaged.name;
-      const lastMatch = players.includes(engaged) ? trackMatch(engaged.id, fixture) : undefined;
-      const lastEngagement = trackEngagement(engaged.id, fixture);
-      if (lastMatch && lastMatch !== fixture && getGap(lastMatch, fixture) < rest) {
-        const kind = getGap(lastMatch, fixture) < 0 ? 'team' : 'rest';
+      const lastMatch = players.includes(engaged) ? trackMatch(engaged.id, booking) : undefined;
+      const lastEngagement = trackEngagement(engaged.id, booking);
+      if (lastMatch && lastMatch !== booking && getGap(lastMatch, booking) < rest) {
+        const kind = getGap(lastMatch, booking) < 0 ? 'team' : 'rest';
         yield* toPair(lastMatch, (number) => ({ kind, number, team }));
-      } else if (lastEngagement && getGap(lastEngagement, fixture) < 0) {
+      } else if (lastEngagement && getGap(lastEngagement, booking) < 0) {
         yield* toPair(lastEngagement, (number) => ({ kind: 'duty', number, team }));
       }
     }
@@ -58,17 +66,20 @@ function* listOverlaps(fixtures: FixtureView[], rest: number): Generator<Fixture
 }
 
 /** A fixture that starts before the end of one whose result it needs. */
-function listOrderClashes(fixtures: FixtureView[]): FixtureClash[] {
-  const waiting = fixtures.filter(({ state }) => state === 'waiting');
+function listOrderClashes(bookings: Booking[]): FixtureClash[] {
+  const waiting = bookings.filter(({ fixture }) => fixture.state === 'waiting');
   const trackLatest = createLatestTracker();
-  for (const fixture of waiting.length > 0 ? fixtures : []) {
-    for (const key of listOwnKeys(fixture)) trackLatest(key, fixture);
+  for (const booking of waiting.length > 0 ? bookings : []) {
+    for (const key of listOwnKeys(booking.fixture)) trackLatest(key, booking);
   }
-  return waiting.flatMap((fixture) =>
-    listAwaitedKeys(fixture)
+  return waiting.flatMap((booking) =>
+    listAwaitedKeys(booking.fixture)
       .flatMap((key) => trackLatest(key) ?? [])
-      .filter((prerequisite) => getGap(prerequisite, fixture) < 0)
-      .map(({ number }): FixtureClash => [fixture, { kind: 'order', number: number ?? 0 }]),
+      .filter((prerequisite) => getGap(prerequisite, booking) < 0)
+      .map(({ fixture }): FixtureClash => [
+        booking.fixture,
+        { kind: 'order', number: fixture.number ?? 0 },
+      ]),
   );
 }
 
@@ -79,20 +90,22 @@ export function findClashes(tournament: Tournament, view: TournamentView): Map<s
       (fixture) => !isSettled(fixture) && !isPlayedInAdvance(fixture),
     ),
   );
-  const fixtures = view.fixtures.filter(
-    (fixture) => fixture.time && (isUnplayed(fixture) || inProgress.has(fixture)),
-  );
+  const bookings = view.fixtures
+    .filter((fixture) => fixture.time && (isUnplayed(fixture) || inProgress.has(fixture)))
+    .map(toBooking);
   const rest = tournament.planning.restMinutes * millisecondsInMinute;
   const clashes = new Map<string, Clash[]>();
-  for (const [{ id }, clash] of [...listOverlaps(fixtures, rest), ...listOrderClashes(fixtures)])
+  for (const [{ id }, clash] of [...listOverlaps(bookings, rest), ...listOrderClashes(bookings)])
     addTo(clashes, id, clash);
 
   const openCourts = new Set<number | null>(listOpenCourts(tournament).map(({ number }) => number));
   const unavailableSlots = getUnavailableSlots(tournament);
-  for (const fixture of fixtures.filter(isUnplayed)) {
+  for (const booking of bookings) {
+    const { fixture } = booking;
+    if (!isUnplayed(fixture)) continue;
     if (!openCourts.has(fixture.court)) addTo(clashes, fixture.id, { kind: 'noCourt' });
     for (const { id, name } of listTeamsToPlay(fixture)) {
-      const isUnavailable = unavailableSlots.get(id)?.isFree(getPeriod(fixture)) === false;
+      const isUnavailable = unavailableSlots.get(id)?.isFree(booking) === false;
       if (isUnavailable) addTo(clashes, fixture.id, { kind: 'unavailable', team: name });
     }
   }

@@ -8,7 +8,8 @@ export const overlaps = (a: Period, b: Period) => a.start < b.end && b.start < a
 
 /** The index of the first element for which `isReached` holds. It must hold for all that follow. */
 export function findFirstIndex<T>(items: readonly T[], isReached: (item: T) => boolean): number {
-  let [low, high] = [0, items.length];
+  let low = 0;
+  let high = items.length;
   while (low < high) {
     const middle = (low + high) >> 1;
     if (isReached(items[middle] as T)) high = middle;
@@ -22,8 +23,16 @@ export class OccupiedSlots {
   /** Sorted, and merged where they touch or overlap. */
   private readonly periods: Period[] = [];
 
+  /** Does not use `findFirstIndex`, whose callback took a fifth of a large plan's time here. */
   private findIndexAfter(instant: number) {
-    return findFirstIndex(this.periods, ({ end }) => end > instant);
+    let low = 0;
+    let high = this.periods.length;
+    while (low < high) {
+      const middle = (low + high) >> 1;
+      if ((this.periods[middle] as Period).end > instant) high = middle;
+      else low = middle + 1;
+    }
+    return low;
   }
 
   add({ start, end }: Period) {
@@ -45,11 +54,10 @@ export class OccupiedSlots {
   remove(period: Period) {
     const index = this.findIndexAfter(period.start);
     const { start, end } = this.periods[index] ?? period;
-    const remainders = [
-      { start, end: period.start },
-      { start: period.end, end },
-    ];
-    this.periods.splice(index, 1, ...remainders.filter((part) => part.start < part.end));
+    const remainders: Period[] = [];
+    if (start < period.start) remainders.push({ start, end: period.start });
+    if (period.end < end) remainders.push({ start: period.end, end });
+    this.periods.splice(index, 1, ...remainders);
   }
 
   /** The earliest start, not before `from`, of a free period of `duration`. */

@@ -14,7 +14,10 @@ const getPositionKey = ({ court, start }: Position) => `${court.number}/${start}
 export function packTasks(timetable: Timetable, order: Task[], { getFrom, canStay }: PackRules) {
   for (const task of order) unassignTask(timetable, task);
   const storedKeys = new Set(
-    order.flatMap(({ storedPosition }) => (storedPosition ? getPositionKey(storedPosition) : [])),
+    order
+      .map(({ storedPosition }) => storedPosition)
+      .filter((position) => position !== null)
+      .map(getPositionKey),
   );
 
   /** Prefers a court from which no later task would have to move, and then the task's own court. */

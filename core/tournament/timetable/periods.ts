@@ -15,6 +15,14 @@ export function getPeriod(fixture: FixtureView, start = Date.parse(fixture.time 
   return { start, end: start + getDuration(fixture) };
 }
 
+/** A fixture with its period, for code that would otherwise parse its time repeatedly. */
+export type Booking = Period & { fixture: FixtureView };
+
+export function toBooking(fixture: FixtureView): Booking {
+  const { start, end } = getPeriod(fixture);
+  return { fixture, start, end };
+}
+
 /** Whether the match ended, or is expected to end, before its scheduled start. */
 export function isPlayedInAdvance(fixture: FixtureView): boolean {
   const { startedAt, endedAt } = fixture.score ?? {};

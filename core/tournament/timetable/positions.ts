@@ -31,7 +31,8 @@ function findParticipantsStart(
   { participants, duration }: Task,
   from: number,
 ): number {
-  let [start, previous] = [from, NaN];
+  let start = from;
+  let previous = NaN;
   while (start !== previous) {
     previous = start;
     for (const { occupied, unavailable } of participants) {
@@ -124,7 +125,8 @@ export function assignTask(timetable: Timetable, task: Task, position: Position)
   const { start, court } = position;
   const period = { start, end: start + task.duration };
   task.position = position;
-  for (const { occupied } of [court, ...task.participants]) occupied.add(period);
+  court.occupied.add(period);
+  for (const { occupied } of task.participants) occupied.add(period);
   court.firstFreeStart = findCourtStart(timetable, court, 0, timetable.shortestDuration);
   countMatch(timetable, task, start, 1);
 }
@@ -134,7 +136,8 @@ export function unassignTask(timetable: Timetable, task: Task) {
   const { start, court } = task.position;
   const period = { start, end: start + task.duration };
   task.position = null;
-  for (const { occupied } of [court, ...task.participants]) occupied.remove(period);
+  court.occupied.remove(period);
+  for (const { occupied } of task.participants) occupied.remove(period);
   court.firstFreeStart = Math.min(court.firstFreeStart, start - timetable.shortestDuration);
   countMatch(timetable, task, start, -1);
 }

@@ -1,4 +1,4 @@
-import { groupBy, sum } from '../lists';
+import { groupBy } from '../lists';
 import {
   canStartOnCourt,
   getEarliestStart,
@@ -28,7 +28,10 @@ const countAdjacent = ({ occupied }: Participant, start: number, duration: numbe
 /** How often the teams of `task` also play directly before or after it. */
 export const countBackToBack = ({ participants, position, duration }: Task) =>
   position
-    ? sum(participants.map((participant) => countAdjacent(participant, position.start, duration)))
+    ? participants.reduce(
+        (count, participant) => count + countAdjacent(participant, position.start, duration),
+        0,
+      )
     : 0;
 
 /** The back-to-back matches saved by moving `task` from `from` to `to`, in exchange for `other`. */

@@ -130,10 +130,12 @@ export function findNextFixture<F extends FixtureView>(fixtures: F[], teamId: st
   return findLiveFixture(listed) ?? listed.find(isUnplayed) ?? null;
 }
 
-export const sortInQualifyingOrder = ({ lines, retired }: GroupTable) =>
-  [...lines].sort(
-    (a, b) => Number(retired.includes(a.team.id)) - Number(retired.includes(b.team.id)),
-  );
+export const sortInQualifyingOrder = ({ lines, retired }: GroupTable): readonly TableLine[] =>
+  retired.length === 0
+    ? lines
+    : [...lines].sort(
+        (a, b) => Number(retired.includes(a.team.id)) - Number(retired.includes(b.team.id)),
+      );
 
 /** As the table stands. */
 export const goesThrough = (table: GroupTable, line: TableLine) =>

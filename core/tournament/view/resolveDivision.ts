@@ -32,9 +32,9 @@ export function getProgress(fixtures: FixtureView[], isDrawn: boolean): Progress
   return { status: fixtures.some(hasBegun) ? 'running' : 'scheduled', progress };
 }
 
-/** Sets `duty` in the views of `parts`. A team that has withdrawn is on duty nowhere. */
-function resolveDuties(stages: Stage[], parts: ResolvedParts) {
-  for (const { id, duty } of stages.flatMap(({ fixtures }) => fixtures)) {
+/** Sets `duty` in the views of the fixtures of `stage`. A team that has withdrawn is on duty nowhere. */
+function resolveDuties(stage: Stage, parts: ResolvedParts) {
+  for (const { id, duty } of stage.fixtures) {
     const view = duty && parts.fixtures.get(id);
     if (!view?.time || !duty) continue;
     const side = resolveSource(duty, parts);
@@ -112,7 +112,7 @@ export function resolveDivision(division: Division, isDrawn: boolean, getSummary
     allTables.push(...tables);
     return { stage, teams, fixtures, tables };
   });
-  resolveDuties(stages, parts);
+  for (const stage of stages) resolveDuties(stage, parts);
 
   const fixtures = [...parts.fixtures.values()];
   const progress = getProgress(fixtures, isDrawn);
