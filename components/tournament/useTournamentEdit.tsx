@@ -1,7 +1,7 @@
 import { attempt, confirm, toast } from '@/components/ui';
 import type { Question } from '@/components/ui/overlays';
 import type { TournamentEdit } from '@/core/schemas/tournamentCommand';
-import { previewEdits } from '@/core/tournament/commands/previewEdits';
+import { hasChanges, previewEdits } from '@/core/tournament/commands/previewEdits';
 import { findRemedies, listOverflow } from '@/core/tournament/commands/remedies';
 import { getTournamentViolationText } from '@/lib/i18n/tournamentWords';
 import { useWords } from '@/lib/i18n/useWords';
@@ -18,8 +18,15 @@ export function useTournamentEdit(tournamentId: string) {
   const applyEdits = (edits: TournamentEdit[]) =>
     attempt(t, tournaments.dispatch(tournamentId, edits));
 
-  /** Shows what `edits` will change, and applies them if the organizer agrees. */
-  async function confirmEdits(edits: TournamentEdit[], question: Omit<Question, 'details'>) {
+  /**
+   * Shows what `edits` will change, and applies them if the organizer agrees. With
+   * `onlyIfMatchesChange`, edits that change no match or table are applied without the question.
+   */
+  async function confirmEdits(
+    edits: TournamentEdit[],
+    question: Omit<Question, 'details'>,
+    { onlyIfMatchesChange = false } = {},
+  ) {
     const { tournament, context } = getSnapshot();
     const result = tournament && previewEdits(tournament, edits, context);
     if (!tournament || !result?.ok) {
@@ -31,6 +38,7 @@ export function useTournamentEdit(tournamentId: string) {
     }
 
     const preview = result.value;
+    if (onlyIfMatchesChange && !hasChanges(preview.changes)) return applyEdits(preview.edits);
     const hasOverflow = listOverflow(preview.changes.unplaced).length > 0;
     const remedies = hasOverflow ? findRemedies(preview.tournament, context) : [];
     const alternatives = remedies.flatMap((remedy) => {

@@ -16,7 +16,7 @@ import { useTournamentEdit } from '../useTournamentEdit';
 import { useEditorForm } from './form';
 import { useDraft } from './useDraft';
 
-/** The editor's save actions. A change to a drawn tournament is shown before it is applied. */
+/** The editor's save actions. A change to a tournament's matches is shown before it is applied. */
 export function useEditorSave(leave: ReturnType<typeof useLeaveGuard>) {
   const { t } = useWords();
   const { tournaments } = useStores();
@@ -35,10 +35,8 @@ export function useEditorSave(leave: ReturnType<typeof useLeaveGuard>) {
     if (!edits.ok) return showViolation(edits.error);
     if (edits.value.length === 0) return true;
     if (!stored?.isDrawn) return applyEdits(edits.value);
-    return confirmEdits(edits.value, {
-      title: t('editor.saveTitle'),
-      confirmLabel: t('common.save'),
-    });
+    const question = { title: t('editor.saveTitle'), confirmLabel: t('common.save') };
+    return confirmEdits(edits.value, question, { onlyIfMatchesChange: true });
   }
 
   async function storeDraft(draft: Tournament) {

@@ -43,6 +43,9 @@ export interface EditPreview {
   changes: TournamentChanges;
 }
 
+export const hasChanges = ({ finish, ...lists }: TournamentChanges) =>
+  finish.before !== finish.after || Object.values(lists).some(({ length }) => length > 0);
+
 const listSideKeys = ({ sides }: FixtureView) => sides.map(getSourceKey).sort();
 const listRankedIds = ({ lines }: GroupTable) => lines.map(({ team }) => team.id);
 
