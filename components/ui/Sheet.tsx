@@ -1,23 +1,16 @@
-import BottomSheet, {
-  BottomSheetView,
-  type BottomSheetBackgroundProps,
-} from '@gorhom/bottom-sheet';
 import { useIsFocused } from 'expo-router';
-import { useId, useRef, useState, type ReactNode } from 'react';
-import { KeyboardAvoidingView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useId, type ReactNode } from 'react';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { MAX_WIDTH, RADIUS, SPACE } from '@/constants/layout';
+import { MAX_WIDTH, SPACE } from '@/constants/layout';
 import { useWords } from '@/lib/i18n/useWords';
-import { usePalette } from '@/lib/theme/usePalette';
 import { Body } from './Body';
+import { FullHeightPanel } from './FullHeightPanel';
 import { Layer } from './Layer';
 import { OverlayHost } from './OverlayHost';
 import { useOverlays } from './overlays';
-import { SheetHeader, SheetHeading, MIN_HEADER_HEIGHT } from './SheetHeader';
+import { SlidingPanel } from './SlidingPanel';
 import { confirmDiscard } from './useLeaveGuard';
-
-/** After a container resize, BottomSheet ignores a target position of 0 and stays where it was. */
-const MIN_TOP_OFFSET = 1;
 
 type Props = {
   open: boolean;
@@ -49,72 +42,37 @@ function OpenSheet(props: Omit<Props, 'open'>) {
   const covered = useOverlays(
     ({ sheets, question }) => !!question || sheets.slice(0, -1).includes(id),
   );
-  const sheet = useRef<BottomSheet>(null);
   const insets = useSafeAreaInsets();
-  const marginTop = insets.top + SPACE.sm;
-  const [containerHeight, setContainerHeight] = useState(useWindowDimensions().height - marginTop);
-  const [headerHeight, onHeight] = useState(MIN_HEADER_HEIGHT);
-  const height = containerHeight - headerHeight - MIN_TOP_OFFSET;
   // A link can open another screen, and a covered scoreboard can raise a prompt.
   if (!useIsFocused()) return null;
 
   async function close() {
-    if (dirty && !(await confirmDiscard(t))) sheet.current?.expand();
-    else onClose?.();
+    if (dirty && !(await confirmDiscard(t))) return false;
+    onClose?.();
+    return true;
   }
 
+  const Panel = tall || !scroll ? FullHeightPanel : SlidingPanel;
   return (
     <Layer covered={covered} label={title} onClose={close} onBack={onBack}>
       <KeyboardAvoidingView behavior="padding" style={styles.frame}>
-        <View
-          style={[styles.frame, { marginTop }]}
-          onLayout={(event) => setContainerHeight(event.nativeEvent.layout.height)}
+        <Panel
+          title={title}
+          subtitle={subtitle}
+          marginTop={insets.top + SPACE.sm}
+          onClose={onClose && close}
         >
-          <SheetHeading value={{ title, subtitle, onHeight, onClose: onClose && close }}>
-            <BottomSheet
-              ref={sheet}
-              accessible={false}
-              accessibilityRole={null}
-              accessibilityLabel={null}
-              // Otherwise it is clipped, and a browser scrolls the clip to a field focused mid-slide.
-              detached
-              animationConfigs={SLIDE}
-              enablePanDownToClose={!!onClose}
-              enableContentPanningGesture={false}
-              enableOverDrag={false}
-              handleComponent={SheetHeader}
-              backgroundComponent={Ground}
-              onClose={close}
-            >
-              <BottomSheetView>
-                <View
-                  style={[
-                    tall || !scroll ? { height } : { maxHeight: height },
-                    { paddingBottom: insets.bottom },
-                  ]}
-                >
-                  <Body scroll={scroll} footer={footer}>
-                    {children}
-                  </Body>
-                </View>
-              </BottomSheetView>
-            </BottomSheet>
-          </SheetHeading>
-        </View>
+          <View style={[styles.body, { paddingBottom: insets.bottom }]}>
+            <Body scroll={scroll} footer={footer}>
+              {children}
+            </Body>
+          </View>
+        </Panel>
       </KeyboardAvoidingView>
       <OverlayHost sheet={id} />
     </Layer>
   );
 }
-
-function Ground({ style }: BottomSheetBackgroundProps) {
-  const { background, line } = usePalette();
-  return (
-    <View style={[style, styles.ground, { backgroundColor: background, borderColor: line }]} />
-  );
-}
-
-const SLIDE = { duration: 160 };
 
 const styles = StyleSheet.create({
   frame: {
@@ -124,9 +82,5 @@ const styles = StyleSheet.create({
     maxWidth: MAX_WIDTH.sheet,
     pointerEvents: 'box-none',
   },
-  ground: {
-    borderTopLeftRadius: RADIUS.sheet,
-    borderTopRightRadius: RADIUS.sheet,
-    borderTopWidth: 1,
-  },
+  body: { flexGrow: 1, flexShrink: 1 },
 });

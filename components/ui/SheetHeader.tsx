@@ -7,10 +7,11 @@ import { Titles } from './Header';
 import { IconButton } from './IconButton';
 import { Row } from './Row';
 
-type Heading = {
+export type Heading = {
   title: string;
   subtitle?: string;
-  onClose?: () => void;
+  /** Resolves to whether the sheet was closed: the user may cancel. */
+  onClose?: () => Promise<boolean>;
   onHeight?: (height: number) => void;
 };
 
