@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import { useDeferredValue, useState } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { ConflictBanner } from '@/components/account/ConflictBanner';
 import { DroppedMatchCommands } from '@/components/account/DroppedMatchCommands';
 import { UploadBlockerNotice } from '@/components/account/UploadBlockerNotice';
@@ -15,7 +16,6 @@ import { ScoreSheetLinks } from '@/components/scoreSheet/ScoreSheetLinks';
 import { Button, Card, goBack, IconButton, Row, Screen, SectionTitle } from '@/components/ui';
 import { findClosingSignature } from '@/core/log/closure';
 import type { Match } from '@/core/match/replay';
-import { SIDES } from '@/core/match/sides';
 import { statisticsOf } from '@/core/match/statistics';
 import { usesScoreSheet } from '@/core/scoreSheet/scoreSheet';
 import { useIsNarrow } from '@/lib/hooks/useIsNarrow';
@@ -30,6 +30,10 @@ import { SanctionList } from './SanctionList';
 import { TeamStatisticsCard } from './TeamStatisticsCard';
 import { WhoLed } from './WhoLed';
 
+/** How far down the screen the first table of players starts, at least, below the chart. */
+const TABLE_OFFSET = 850;
+const MIN_ROW_HEIGHT = 38;
+
 export function ResultScreen({ id, match }: { id: string; match: Match }) {
   const { t } = useWords();
   const record = useMatchItem(id)?.record;
@@ -40,8 +44,10 @@ export function ResultScreen({ id, match }: { id: string; match: Match }) {
   const deletion = useDeleteMatch(id);
   const [sheet, setSheet] = useState<'history' | 'names' | 'publish' | null>(null);
   const hasRoomForIcons = !useIsNarrow();
-  // The result is painted first, and the long tables below it straight after.
+  // What can be in the window is painted first, and the rest straight after.
   const isPainted = useDeferredValue(true, false);
+  const { height } = useWindowDimensions();
+  const maxVisibleRowCount = Math.max(0, Math.ceil((height - TABLE_OFFSET) / MIN_ROW_HEIGHT));
   const close = () => setSheet(null);
   const { state, log } = match;
   const { sets, teams, durationMs } = statisticsOf(match);
@@ -126,11 +132,14 @@ export function ResultScreen({ id, match }: { id: string; match: Match }) {
       />
       {isOfficial && sheetLinks}
       <WhoLed teams={state.teams} sets={sets} />
+      <TeamStatisticsCard
+        name={state.teams.A.name}
+        team={teams.A}
+        maxRowCount={isPainted ? Infinity : maxVisibleRowCount}
+      />
       {isPainted && (
         <>
-          {SIDES.map((side) => (
-            <TeamStatisticsCard key={side} name={state.teams[side].name} team={teams[side]} />
-          ))}
+          <TeamStatisticsCard name={state.teams.B.name} team={teams.B} />
           <SanctionList state={state} />
           {!isClosed && (
             <>

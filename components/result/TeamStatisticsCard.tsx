@@ -12,7 +12,9 @@ import { usePalette } from '@/lib/theme/usePalette';
 
 const COLUMNS = ['player', 'serves', 'pointsOnServe', 'sanctions'] as const;
 
-export function TeamStatisticsCard({ name, team }: { name: string; team: TeamStatistics }) {
+type Props = { name: string; team: TeamStatistics; maxRowCount?: number };
+
+export function TeamStatisticsCard({ name, team, maxRowCount }: Props) {
   const { t, language } = useWords();
   const palette = usePalette();
   const isNarrow = useIsNarrow();
@@ -21,6 +23,7 @@ export function TeamStatisticsCard({ name, team }: { name: string; team: TeamSta
 
   const rows = [...team.players]
     .sort((a, b) => b.serves - a.serves)
+    .slice(0, maxRowCount)
     .map((player) => {
       const figures = playerFigures(t, player);
       const shirt = personText(t, player.number);
