@@ -1,4 +1,4 @@
-import { Announcer } from '@/components/match/board/Announcer';
+import { Announcement, Announcer } from '@/components/match/board/Announcer';
 import { BoardFrame } from '@/components/match/board/BoardFrame';
 import { BoardHeader } from '@/components/match/board/BoardHeader';
 import { Control } from '@/components/match/board/Control';
@@ -70,13 +70,15 @@ export function HeatBoard({ id, heat: { state, log, startedAt }, press, onTypeTo
       controls={<UndoButton grow pressOnTouchEnd log={log} onPress={commands.undo} />}
       shield={<TapShield />}
     >
-      <Announcer
-        message={t('heat.announcement', {
-          holders: holders.team.name,
-          points: holders.points,
-          challengers: challengers.team.name,
-        })}
-      />
+      <Announcer>
+        <Announcement
+          message={t('heat.announcement', {
+            holders: holders.team.name,
+            points: holders.points,
+            challengers: challengers.team.name,
+          })}
+        />
+      </Announcer>
     </BoardFrame>
   );
 }

@@ -1,13 +1,14 @@
-import { StyleSheet, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet, Text, View } from 'react-native';
 import { inkOn } from '@/constants/colours';
 import { RADIUS, TOUCH } from '@/constants/layout';
+import { TYPE } from '@/constants/type';
 import { useWords } from '@/lib/i18n/useWords';
 import { usePalette } from '@/lib/theme/usePalette';
-import { Text } from './Text';
 
 type Props = {
-  /** Without one, the disc is an empty place. */
-  number?: number | null;
+  /** A shirt number, or an element that renders one. Without it, the disc is an empty position. */
+  number?: number | ReactElement | null;
   size?: number;
   /** A team's colour. */
   colour?: string;
@@ -20,11 +21,15 @@ export function PlayerDisc({ number, size = TOUCH, colour, libero, highlighted }
   const { t } = useWords();
   const palette = usePalette();
   const shape = [styles.disc, { width: size, height: size }];
-  if (typeof number !== 'number') {
+  if (number === undefined || number === null) {
     const borderColor = highlighted ? palette.accent : palette.muted;
     return <View style={[shape, styles.empty, { borderColor }]} />;
   }
   const fill = highlighted ? palette.accentFill : colour;
+  const liberoText =
+    libero && typeof number === 'number' ? t('common.liberoNumber', { number }) : '';
+  const fontSize = size * (liberoText.length > 2 ? 0.39 : 0.46);
+  const color = fill ? inkOn(fill) : palette[libero ? 'violet' : 'text'];
   return (
     <View
       style={[
@@ -33,14 +38,8 @@ export function PlayerDisc({ number, size = TOUCH, colour, libero, highlighted }
         libero && { borderWidth: 2, borderColor: palette.violet },
       ]}
     >
-      <Text
-        variant="score"
-        tone={libero ? 'violet' : 'text'}
-        colour={fill && inkOn(fill)}
-        allowFontScaling={false}
-        style={{ fontSize: size * (libero && number > 9 ? 0.39 : 0.46) }}
-      >
-        {libero ? t('common.liberoNumber', { number }) : number}
+      <Text allowFontScaling={false} style={[styles.number, { fontSize, color }]}>
+        {liberoText || number}
       </Text>
     </View>
   );
@@ -48,5 +47,6 @@ export function PlayerDisc({ number, size = TOUCH, colour, libero, highlighted }
 
 const styles = StyleSheet.create({
   disc: { alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.pill },
+  number: { ...TYPE.score, fontVariant: ['tabular-nums'] },
   empty: { borderWidth: 2, borderStyle: 'dashed' },
 });

@@ -51,9 +51,11 @@ it('substitutes from the bench on a tablet', async () => {
   await resizeWindow({ width: 1180, height: 820 });
   const bench = within(screen.getByLabelText('Bench · Team B'));
   const court = within(screen.getByLabelText('On court, Team B'));
+  const position = court.getByRole('button', { name: 'Position V:' });
+  expect(position).toHaveTextContent('V5');
 
   await act(async () => fireEvent.press(bench.getByLabelText('No. 7')));
-  await act(async () => fireEvent.press(court.getByLabelText('Position V: 5')));
+  await act(async () => fireEvent.press(position));
 
-  expect(await court.findByLabelText('Position V: 7')).toBeOnTheScreen();
+  expect(await within(position).findByText('7')).toBeOnTheScreen();
 });

@@ -26,5 +26,6 @@ it('keeps an edited lineup after a force quit', async () => {
 it('starts the next set with an edited lineup', async () => {
   await tap('Start set 2');
   await pause();
-  expect(await shown('Position VI: 1')).toHaveLength(1);
+  const [position] = await shown('Position VI:');
+  expect(position).toHaveTextContent('VI1');
 });

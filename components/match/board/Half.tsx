@@ -5,7 +5,7 @@ import Animated, { css, useReducedMotion } from 'react-native-reanimated';
 import { Text, Touchable } from '@/components/ui';
 import { inkOn } from '@/constants/colours';
 import { RADIUS, SPACE } from '@/constants/layout';
-import { CAPITAL_WIDTH } from '@/constants/type';
+import { CAPITAL_WIDTH, TYPE } from '@/constants/type';
 import { widestWord } from '@/lib/i18n/text';
 import { useWords } from '@/lib/i18n/useWords';
 import { usePalette } from '@/lib/theme/usePalette';
@@ -124,17 +124,13 @@ export function Half(props: Props) {
         )}
       </View>
       <View style={[styles.centre, room.width === 0 && styles.unmeasured]}>
-        <Animated.View key={points} style={!isStill && motion.pop}>
-          <Text
-            variant="score"
-            colour={ink}
-            centred
-            allowFontScaling={false}
-            style={{ fontSize: figureSize }}
-          >
-            {points}
-          </Text>
-        </Animated.View>
+        <Animated.Text
+          key={points}
+          allowFontScaling={false}
+          style={[styles.points, { color: ink, fontSize: figureSize }, !isStill && motion.pop]}
+        >
+          {points}
+        </Animated.Text>
       </View>
       <View style={markStyle}>
         {stake && <StakeTag label={stake} scale={scale} />}
@@ -174,5 +170,6 @@ const styles = StyleSheet.create({
   nameInRow: { paddingHorizontal: SPACE.xs },
   name: { alignSelf: 'stretch' },
   centre: { position: 'absolute', inset: 0, justifyContent: 'center', pointerEvents: 'none' },
+  points: { ...TYPE.score, fontVariant: ['tabular-nums'], textAlign: 'center' },
   unmeasured: { opacity: 0 },
 });

@@ -18,7 +18,7 @@ export function ServeTag({ label, colour, scale }: Scaled & { label: string; col
   const backgroundColor = inkOn(colour);
   const ink = inkOn(backgroundColor);
   return (
-    <Row gap="xs" style={[styles.tag, getTagSize(26, scale), { backgroundColor }]}>
+    <View style={[styles.tag, getTagSize(26, scale), { backgroundColor }]}>
       <Ball size={16 * scale} colour={ink} />
       <Text
         variant="label"
@@ -29,7 +29,7 @@ export function ServeTag({ label, colour, scale }: Scaled & { label: string; col
       >
         {label}
       </Text>
-    </Row>
+    </View>
   );
 }
 
@@ -37,7 +37,7 @@ export function ServeTag({ label, colour, scale }: Scaled & { label: string; col
 export function StakeTag({ label, scale }: Scaled & { label: string }) {
   const { accentFill, onAccent } = usePalette();
   return (
-    <Row
+    <View
       style={[
         styles.tag,
         styles.stake,
@@ -53,7 +53,7 @@ export function StakeTag({ label, scale }: Scaled & { label: string }) {
       >
         {label}
       </Text>
-    </Row>
+    </View>
   );
 }
 
@@ -79,7 +79,13 @@ export function SetDots({
 
 const styles = StyleSheet.create({
   dot: { borderRadius: RADIUS.pill },
-  tag: { maxWidth: '100%', borderRadius: RADIUS.pill },
+  tag: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.xs,
+    maxWidth: '100%',
+    borderRadius: RADIUS.pill,
+  },
   stake: { borderWidth: 1 },
   slanted: { paddingHorizontal: 2 },
 });

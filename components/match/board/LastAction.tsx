@@ -1,33 +1,45 @@
 import { StyleSheet } from 'react-native';
 import { TeamMark, Text } from '@/components/ui';
 import { scaleType } from '@/constants/type';
+import type { Match } from '@/core/match/replay';
 import { scoreText } from '@/core/match/sides';
 import { entryText, teamNamedBy } from '@/lib/i18n/matchWords';
 import { useWords } from '@/lib/i18n/useWords';
 import { useMatchSelector } from '../ScoreboardContext';
+import { MatchValue } from './MatchValue';
+
+const findLastEntry = ({ history }: Match) => history.findLast(({ mark }) => mark !== 'struck');
+
+function selectScore(match: Match) {
+  const entry = findLastEntry(match);
+  return entry && scoreText(entry.score, match.state.left);
+}
+
+function selectColour(match: Match) {
+  const entry = findLastEntry(match);
+  const side = entry && teamNamedBy(entry.action);
+  return side ? match.state.teams[side].colour : undefined;
+}
 
 /** The last entry of the history, as the items of a row. */
 export function LastAction({ scale }: { scale: number }) {
   const { t } = useWords();
-  const { colour, score, text } = useMatchSelector(({ history, state: { teams, left } }) => {
-    const entry = history.findLast(({ mark }) => mark !== 'struck');
-    const side = entry && teamNamedBy(entry.action);
-    return {
-      colour: side ? teams[side].colour : undefined,
-      score: entry && scoreText(entry.score, left),
-      text: entry && entryText(t, teams, entry),
-    };
-  });
+
+  function selectText(match: Match) {
+    const entry = findLastEntry(match);
+    return entry && entryText(t, match.state.teams, entry);
+  }
+
   return (
     <>
-      <TeamMark colour={colour} />
+      <LastTeamMark />
       <Text
         variant="strong"
         tabular
         maxFontSizeMultiplier={1.3}
         style={[styles.score, scaleType('strong', scale)]}
       >
-        {score}
+        <MatchValue select={selectScore} />
       </Text>
       <Text
         variant="caption"
@@ -37,10 +49,14 @@ export function LastAction({ scale }: { scale: number }) {
         maxFontSizeMultiplier={1.2}
         style={scaleType('caption', scale)}
       >
-        {text}
+        <MatchValue select={selectText} />
       </Text>
     </>
   );
+}
+
+function LastTeamMark() {
+  return <TeamMark colour={useMatchSelector(selectColour)} />;
 }
 
 const styles = StyleSheet.create({ score: { flexShrink: 0 } });

@@ -3,12 +3,13 @@ import { PlayerDisc, Text, Touchable } from '@/components/ui';
 import { SPACE, TOUCH } from '@/constants/layout';
 import { createBenchAction } from '@/core/match/bench';
 import { placesOf, POSITION_NAMES } from '@/core/match/court';
+import type { Match } from '@/core/match/replay';
 import type { Side } from '@/core/match/sides';
-import { dotted } from '@/lib/i18n/text';
 import { useWords } from '@/lib/i18n/useWords';
 import { getDisabledReason } from '../getDisabledReason';
-import { useMatchSelector, useScoreboard } from '../ScoreboardContext';
+import { useMatchGetter, useMatchSelector, useScoreboard } from '../ScoreboardContext';
 import { useBenchSelection } from '../table/BenchSelection';
+import { MatchValue } from './MatchValue';
 import { playerName } from './shown';
 
 type Props = {
@@ -26,43 +27,38 @@ export function Place({ layout, size, side, index, showsName }: Props) {
   const { press, open } = useScoreboard();
   const { selection } = useBenchSelection();
   const playerIn = selection?.side === side ? selection.player : null;
-  // `player` is undefined for the empty position of a short-handed team.
-  const { player, name, isLibero, serves, stateForBenchAction } = useMatchSelector(({ state }) => {
-    const place = placesOf(state, side)[index];
-    const caption =
-      place &&
-      (place.player === place.regular
-        ? playerName(state, side, place.player)
-        : t('match.table.liberoFor', { player: place.regular }));
-    return {
-      player: place?.player,
-      name: showsName ? caption : undefined,
-      isLibero: place?.player !== place?.regular,
-      serves: place?.serves,
-      stateForBenchAction: playerIn === null ? null : state,
-    };
-  });
+  const getMatch = useMatchGetter();
+  const { isEmpty, stateForBenchAction } = useMatchSelector(({ state }) => ({
+    isEmpty: !placesOf(state, side)[index],
+    stateForBenchAction: playerIn === null ? null : state,
+  }));
   const benchAction =
     stateForBenchAction &&
     playerIn !== null &&
     createBenchAction(stateForBenchAction, side, playerIn, index);
 
   function handlePress() {
-    if (benchAction) void press(benchAction);
-    else
-      open(
-        player === undefined ? { kind: 'emptyPosition', side } : { kind: 'player', side, player },
-      );
+    if (benchAction) return press(benchAction);
+    const place = placesOf(getMatch().state, side)[index];
+    open(place ? { kind: 'player', side, player: place.player } : { kind: 'emptyPosition', side });
+  }
+
+  function selectCaption({ state }: Match) {
+    const place = placesOf(state, side)[index];
+    if (!place) return '';
+    return place.player === place.regular
+      ? playerName(state, side, place.player)
+      : t('match.table.liberoFor', { player: place.regular });
   }
 
   const position = POSITION_NAMES[index] ?? '';
-  const who =
-    player === undefined
-      ? t('lineup.empty')
-      : dotted(isLibero ? t('common.liberoNumber', { number: player }) : String(player), name);
+  const positionLabel = t(layout === 'court' ? 'match.inPosition' : 'match.inOrder', {
+    position,
+    who: isEmpty ? t('lineup.empty') : '',
+  });
+  // The button takes its accessible name from its content, so a rotation does not render it.
   return (
     <Touchable
-      aria-label={t(layout === 'court' ? 'match.inPosition' : 'match.inOrder', { position, who })}
       disabledReason={benchAction && getDisabledReason(t, stateForBenchAction, benchAction)}
       onPress={handlePress}
       style={[styles.place, styles[layout]]}
@@ -74,6 +70,7 @@ export function Place({ layout, size, side, index, showsName }: Props) {
         ]}
       >
         <Text
+          aria-label={positionLabel}
           variant="caption"
           tone="muted"
           centred
@@ -82,7 +79,7 @@ export function Place({ layout, size, side, index, showsName }: Props) {
         >
           {position}
         </Text>
-        <PlayerDisc number={player} size={size} libero={isLibero} highlighted={serves} />
+        <PlaceDisc side={side} index={index} size={size} />
       </View>
       {showsName && (
         <Text
@@ -93,10 +90,29 @@ export function Place({ layout, size, side, index, showsName }: Props) {
           grow={layout === 'down'}
           style={[styles.name, size > TOUCH && styles.largeName]}
         >
-          {name}
+          <MatchValue select={selectCaption} />
         </Text>
       )}
     </Touchable>
+  );
+}
+
+/** A rotation renders only the discs of the server and the libero. The others change their text. */
+function PlaceDisc({ side, index, size }: Pick<Props, 'side' | 'index' | 'size'>) {
+  const selectPlace = ({ state }: Match) => placesOf(state, side)[index];
+  const { isEmpty, liberoNumber, serves } = useMatchSelector((match) => {
+    const place = selectPlace(match);
+    const isLibero = place && place.player !== place.regular;
+    return { isEmpty: !place, liberoNumber: isLibero ? place.player : null, serves: place?.serves };
+  });
+  const regularNumber = <MatchValue select={(match) => selectPlace(match)?.player} />;
+  return (
+    <PlayerDisc
+      number={isEmpty ? null : (liberoNumber ?? regularNumber)}
+      size={size}
+      libero={liberoNumber !== null}
+      highlighted={serves}
+    />
   );
 }
 

@@ -5,7 +5,7 @@ import { consequenceTexts } from '@/lib/i18n/matchWords';
 import type { Translate } from '@/lib/i18n/translate';
 import { useWords } from '@/lib/i18n/useWords';
 import { useMatchSelector } from '../ScoreboardContext';
-import { Announcer } from './Announcer';
+import { Announcement, Announcer } from './Announcer';
 import { leftToRight } from './shown';
 
 function getAnnouncement(t: Translate, state: MatchState): string {
@@ -27,8 +27,16 @@ function getAnnouncement(t: Translate, state: MatchState): string {
   return sentences.join('. ');
 }
 
-export function ScoreAnnouncer() {
+function ScoreAnnouncement() {
   const { t } = useWords();
   const message = useMatchSelector(({ state }) => getAnnouncement(t, state));
-  return <Announcer message={message} />;
+  return <Announcement message={message} />;
+}
+
+export function ScoreAnnouncer() {
+  return (
+    <Announcer>
+      <ScoreAnnouncement />
+    </Announcer>
+  );
 }
