@@ -1,8 +1,9 @@
 import { readFile } from 'node:fs/promises';
 import { start } from '@/test/support/table';
+import { createBackupText } from '@/test/support/uploads';
 import { Scoreboard } from './support/scoreboard';
 import { startQuickMatch } from './support/setup';
-import { backupOf, button, createTeam, openTab, pickBackup } from './support/shell';
+import { button, createTeam, openTab, pickBackup } from './support/shell';
 import { expect, expectAccessible, test } from './support/test';
 
 test.beforeEach(({ page }) => page.goto('/app'));
@@ -64,7 +65,7 @@ test('a backup carries everything to another device, and overwrites nothing newe
 test('a wrong or cut-off file is refused with the reason', async ({ page }) => {
   await pickBackup(page, 'Number,Name\n7,Anna');
   await expect(page.getByRole('alert')).toContainText('not a Rallybook backup');
-  await pickBackup(page, backupOf([start().log]).slice(0, -40));
+  await pickBackup(page, createBackupText([start().log]).slice(0, -40));
   await expect(page.getByRole('alert')).toContainText('damaged');
   await openTab(page, 'Home');
   await expect(page.getByText('No matches yet')).toBeVisible();

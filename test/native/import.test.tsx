@@ -1,7 +1,6 @@
-import { randomUUID } from 'node:crypto';
 import { expect, it } from '@jest/globals';
 import { screen } from 'expo-router/testing-library';
-import { setItemAsync } from 'expo-secure-store';
+import { storeSession } from './storage';
 import { launch, shown, tap, type } from './user';
 
 it('imports the column that is chosen as the licence', async () => {
@@ -15,9 +14,7 @@ it('imports the column that is chosen as the licence', async () => {
 });
 
 it('imports an entry list of pairs', async () => {
-  const account = { id: randomUUID(), name: 'Olga', email: null };
-  const session = { account, token: 'token', expiresAt: '2099-01-01T00:00:00.000Z' };
-  await setItemAsync('session', JSON.stringify(session));
+  await storeSession();
   await launch();
   await tap(/New tournament/);
   await type('Tournament name', 'Harbour Open');

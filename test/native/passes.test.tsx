@@ -1,42 +1,18 @@
 import { expect, it } from '@jest/globals';
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from 'expo-router/testing-library';
 import { mapFixtures } from '@/core/tournament/record';
 import { organize } from '@/test/support/tournaments';
+import { storePass, storeResult, storeTournament } from './storage';
 import { forceQuit, launch, pause, shown, tap, type } from './user';
 
 const COURT_1 = { kind: 'court', court: 1 };
 
-const storeValue = (key, data) => AsyncStorage.setItem(key, JSON.stringify({ format: 2, data }));
-
-const storeTournament = (base, owner = `pass.${base.id}`) =>
-  storeValue(`${owner}/tournament/${base.id}`, { base, version: 1 });
-
-/** Stores what a device holds once it has joined `tournament` with a pass for `target`. */
-async function storePass(tournament, target) {
-  const expiresAt = '2099-01-01T00:00:00.000Z';
-  const pass = { ...target, tournamentId: tournament.id, expiresAt, secret: 'secret' };
-  await AsyncStorage.setItem('pass', JSON.stringify([pass]));
-  await storeTournament(tournament);
-}
-
-/** Stores a result of match 1 that was entered on another device. */
-function storeResult(driver, disputes) {
-  driver.record(1, '21-15 21-18');
-  const { id: tournamentId, updatedAt } = driver.tournament;
-  const { id: fixtureId, matchId: id } = driver.match(1);
-  const blanks = { court: '', referee: '', remarks: '', scheduledAt: null };
-  return storeValue(`pass.${tournamentId}/match/${id}`, {
-    base: { id, tournamentId, fixtureId, updatedAt, disputes, ...blanks },
-    version: 1,
-    summary: driver.context.getSummary(id),
-  });
-}
+const getPassOwner = ({ id }) => `pass.${id}`;
 
 it('lets a captain dispute a result without a connection', async () => {
   const driver = organize('singleElim', 4);
   await storePass(driver.tournament, { kind: 'team', teamId: driver.team('T4').id });
-  await storeResult(driver);
+  await storeResult(driver.record(1, '21-15 21-18'), 1, { owner: getPassOwner(driver.tournament) });
   await launch();
   await tap(/Team pass · T4/);
   await tap('Options: Match 1');
@@ -50,7 +26,10 @@ it('lets a captain dispute a result without a connection', async () => {
 it('lists a dispute for the desk', async () => {
   const driver = organize('singleElim', 4);
   await storePass(driver.tournament, { kind: 'desk' });
-  await storeResult(driver, { [driver.team('T4').id]: 'We won set 2' });
+  await storeResult(driver.record(1, '21-15 21-18'), 1, {
+    owner: getPassOwner(driver.tournament),
+    disputes: { [driver.team('T4').id]: 'We won set 2' },
+  });
   await launch('/pass');
   expect(await shown(/Disputed by a captain · 1/)).toHaveLength(1);
 });
@@ -63,7 +42,8 @@ it('says on the scoreboard that a match has moved to another court', async () =>
   await tap(/Start$/);
   await pause();
   await forceQuit();
-  await storeTournament(mapFixtures(tournament, (fixture) => ({ ...fixture, court: 2 })));
+  const moved = mapFixtures(tournament, (fixture) => ({ ...fixture, court: 2 }));
+  await storeTournament(moved, getPassOwner(tournament));
   await launch();
   await tap(/Not sent: the match has moved/);
   expect(await screen.findByText(/now on Court 2/)).toBeTruthy();
@@ -89,7 +69,7 @@ it('tells a volunteer that the court is closed', async () => {
 
 it('explains each kind of pass to the organizer', async () => {
   const { tournament } = organize('singleElim', 4);
-  await storeTournament(tournament, 'guest');
+  await storeTournament(tournament);
   await launch(`/tournament/${tournament.id}/passes`);
   await tap('Desk', { role: 'tab' });
   expect(await screen.findByText(/It cannot change the draw/)).toBeTruthy();

@@ -13,10 +13,7 @@ jest.mock('@react-native-community/netinfo', () =>
   jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock'),
 );
 
-jest.mock('@gorhom/bottom-sheet', () => ({
-  __esModule: true,
-  ...jest.requireActual('@gorhom/bottom-sheet/mock'),
-}));
+jest.mock('@gorhom/bottom-sheet', () => jest.requireActual('./bottomSheet'));
 
 // The router's test library loads this mock, which lacks CSS animations. The real library runs here.
 jest.mock('react-native-reanimated/mock', () => jest.requireActual('react-native-reanimated'));

@@ -2,6 +2,8 @@ import { expect, it } from '@jest/globals';
 import { printToFileAsync } from 'expo-print';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { organize } from '@/test/support/tournaments';
+import { storeResult, storeTournament } from './storage';
 import { launch, pause, shown, tap, type } from './user';
 
 async function tapAndWait(...args) {
@@ -103,4 +105,15 @@ it('asks expo-print for a landscape page', async () => {
 
   const [{ width, height }] = printToFileAsync.mock.lastCall;
   expect(width).toBeGreaterThan(height);
+});
+
+it('previews a sheet for each unplayed match of the chosen court', async () => {
+  const driver = organize('roundRobin', 4, { discipline: 'indoor' }).begin(1);
+  await storeResult(driver, 1);
+  await launch(`/report/sheets/${await storeTournament(driver.tournament)}`);
+  await tapAndWait(/Court/);
+  await tap(/Court 1/, { role: 'radio' });
+
+  const { html } = (await screen.findByLabelText('Score sheets')).props.source;
+  expect(html.match(/Court \d(?=<)/g)).toEqual(['Court 1', 'Court 1']);
 });

@@ -1,8 +1,7 @@
-import { randomUUID } from 'node:crypto';
 import { describe, expect, it, jest } from '@jest/globals';
 import { act, fireEvent, screen, testRouter } from 'expo-router/testing-library';
-import { setItemAsync } from 'expo-secure-store';
 import { DeviceEventEmitter, Dimensions, Linking, Modal, Platform } from 'react-native';
+import { storeSession } from './storage';
 import { launch, pause, shown, tap, type } from './user';
 
 const onIos = Platform.OS === 'ios';
@@ -28,9 +27,7 @@ it('saves a team with a pasted roster, and changes the language', async () => {
 });
 
 it('plans a tournament, types in a result and shows the tables', async () => {
-  const account = { id: randomUUID(), name: 'Olga', email: null };
-  const session = { account, token: 'token', expiresAt: '2099-01-01T00:00:00.000Z' };
-  await setItemAsync('session', JSON.stringify(session));
+  await storeSession();
   await launch();
   await tap(/New tournament/);
   await type('Tournament name', 'Harbour Open');

@@ -1,10 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { expect, it } from '@jest/globals';
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from 'expo-router/testing-library';
+import { storeValue } from './storage';
 import { launch, tap } from './user';
-
-const storeValue = (key, data) => AsyncStorage.setItem(key, JSON.stringify({ format: 2, data }));
 
 it('shows a dropped team command until it is dismissed', async () => {
   const id = randomUUID();

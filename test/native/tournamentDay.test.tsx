@@ -1,19 +1,14 @@
-import { randomUUID } from 'node:crypto';
 import { describe, expect, it, jest } from '@jest/globals';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
-import { setItemAsync } from 'expo-secure-store';
 import { Dimensions } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
-import { launch, pause, shown, tap, type } from './user';
+import { storeSession } from './storage';
+import { launch, pause, shown, tap, tapInOrder, type } from './user';
 
 /** Ends in the planner of a round-robin of four teams on two courts. */
 async function planTournament() {
-  const account = { id: randomUUID(), name: 'Olga', email: null };
-  await setItemAsync(
-    'session',
-    JSON.stringify({ account, token: 'token', expiresAt: '2099-01-01T00:00:00.000Z' }),
-  );
+  await storeSession();
   await launch();
   jest.setSystemTime(new Date(2037, 5, 6, 8));
   await tap(/New tournament/);
@@ -30,14 +25,6 @@ async function layoutPlanner() {
   fireEvent(await screen.findByLabelText('Times and courts'), 'layout', {
     nativeEvent: { layout },
   });
-}
-
-/** On iOS a sheet opens only after the one before it has closed. */
-async function openSheets(...names) {
-  for (const name of names) {
-    await tap(name);
-    await pause();
-  }
 }
 
 async function typeSets(...points) {
@@ -72,7 +59,7 @@ describe('on a phone', () => {
 
   it('opens the next match after Save and next', async () => {
     await openDashboard();
-    await openSheets('Type in the result: Match 1');
+    await tapInOrder('Type in the result: Match 1');
     await typeSets('25', '20', '25', '9');
     await tap('Save and next');
     expect(await screen.findByLabelText('Result · Match 2')).toBeTruthy();
@@ -80,13 +67,13 @@ describe('on a phone', () => {
 
   it('previews a delay', async () => {
     await openDashboard();
-    await openSheets('More', /Running late/);
+    await tapInOrder('More', /Running late/);
     expect(screen.getByText('Match 1: 09:00 → 09:15')).toBeTruthy();
   });
 
   it('previews the closing of a court', async () => {
     await openDashboard();
-    await openSheets('More', /Open or close a court/);
+    await tapInOrder('More', /Open or close a court/);
     await tap('Court 1', { role: 'switch' });
     expect(screen.getByText(/^\d matches move\.$/)).toBeTruthy();
     await tap('Cancel');
@@ -94,14 +81,14 @@ describe('on a phone', () => {
 
   it('lists a match that is postponed to no date', async () => {
     await openDashboard();
-    await openSheets('Options: Match 1', /Postpone/, /No date yet/, /Postponed · 1/);
+    await tapInOrder('Options: Match 1', /Postpone/, /No date yet/, /Postponed · 1/);
     expect(screen.getByText(/^These have no date yet/)).toBeTruthy();
   });
 
   it('opens a cross table', async () => {
     await openDashboard();
     await tap('Standings', { role: 'tab' });
-    await openSheets(/^Cross table/);
+    await tapInOrder(/^Cross table/);
     expect(screen.getByLabelText('Cross table')).toBeTruthy();
   });
 });

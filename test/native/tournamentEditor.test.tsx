@@ -1,19 +1,7 @@
-import { randomUUID } from 'node:crypto';
 import { beforeEach, expect, it } from '@jest/globals';
-import { act, fireEvent, screen, within } from 'expo-router/testing-library';
-import { setItemAsync } from 'expo-secure-store';
-import { Modal } from 'react-native';
-import { launch, pause, shown, tap, type } from './user';
-
-/** Taps in the topmost sheet and pauses, since on iOS a sheet opens only after the last has closed. */
-async function tapInOrder(...names: (string | RegExp)[]) {
-  for (const name of names) {
-    const topSheet = screen.UNSAFE_queryAllByType(Modal).at(-1);
-    const button = (topSheet ? within(topSheet) : screen).getByRole('button', { name });
-    await act(async () => fireEvent.press(button));
-    await pause();
-  }
-}
+import { screen } from 'expo-router/testing-library';
+import { storeSession } from './storage';
+import { launch, shown, tap, tapInOrder, type } from './user';
 
 async function enterTeams() {
   await tap('Continue');
@@ -22,9 +10,7 @@ async function enterTeams() {
 }
 
 beforeEach(async () => {
-  const account = { id: randomUUID(), name: 'Olga', email: null };
-  const session = { account, token: 'token', expiresAt: '2099-01-01T00:00:00.000Z' };
-  await setItemAsync('session', JSON.stringify(session));
+  await storeSession();
   await launch('/tournament/new');
   await type('Tournament name', 'Harbour Open');
 });

@@ -1,6 +1,7 @@
 import { afterEach, expect, jest } from '@jest/globals';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
+import { act, fireEvent, renderRouter, screen, within } from 'expo-router/testing-library';
+import { Modal } from 'react-native';
 import { useSettings } from '@/store/useSettings';
 
 const consoleErrors = jest.spyOn(console, 'error');
@@ -18,6 +19,19 @@ export const type = async (label, text) =>
 
 /** Long enough for a prompt to accept taps, and for the scoreboard to move on to Results. */
 export const pause = () => act(() => jest.advanceTimersByTimeAsync(2000));
+
+const findTopModal = () => screen.UNSAFE_queryAllByType(Modal).at(-1);
+
+export const getTopSheet = () => within(findTopModal());
+
+/** Taps in the topmost sheet and pauses, since on iOS a sheet opens only after the last has closed. */
+export async function tapInOrder(...names: (string | RegExp)[]) {
+  for (const name of names) {
+    const button = (findTopModal() ? getTopSheet() : screen).getByRole('button', { name });
+    await act(async () => fireEvent.press(button));
+    await pause();
+  }
+}
 
 /** With null, the router asks the system which link started the app. */
 export function launch(initialUrl = '/') {

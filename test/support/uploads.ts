@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { MatchLog } from '@/core/schemas/event';
 import type { MatchRecord } from '@/core/schemas/match';
 import type { RuleSet } from '@/core/schemas/ruleSet';
+import type { Team } from '@/core/schemas/team';
 import { accepted, type Api } from './api';
 import { setupFor } from './table';
 
@@ -16,6 +17,17 @@ export const blankMatchRecord = (fields: Partial<MatchRecord> = {}): MatchRecord
   updatedAt: new Date().toISOString(),
   ...fields,
 });
+
+export const createBackupText = (logs: MatchLog[], teams: Team[] = []) =>
+  JSON.stringify({
+    app: 'rallybook',
+    format: 1,
+    teams,
+    matches: logs.map((events) => ({
+      record: blankMatchRecord({ id: events[0]?.matchId }),
+      events,
+    })),
+  });
 
 export const createRuleSet = (name = 'Club night'): RuleSet => ({
   id: randomUUID(),

@@ -1,7 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 import type { MatchLog } from '@/core/schemas/event';
 import type { Team } from '@/core/schemas/team';
-import { blankMatchRecord } from '@/test/support/uploads';
+import { createBackupText } from '@/test/support/uploads';
 
 export const button = (page: Page, name: string | RegExp) =>
   page.getByRole('button', { name, exact: true });
@@ -23,17 +23,6 @@ export async function createTeam(page: Page, name: string, roster?: string) {
   await expect(page).toHaveURL(/\/teams$/);
 }
 
-export const backupOf = (logs: MatchLog[], teams: Team[] = []) =>
-  JSON.stringify({
-    app: 'rallybook',
-    format: 1,
-    teams,
-    matches: logs.map((events) => ({
-      record: blankMatchRecord({ id: events[0]?.matchId }),
-      events,
-    })),
-  });
-
 /** From any tab, picks a file with this text in Settings. */
 export async function pickBackup(page: Page, text: string) {
   await openTab(page, 'Settings');
@@ -50,7 +39,7 @@ export async function pickBackup(page: Page, text: string) {
 
 /** Puts matches and teams on a guest's device, and ends on Home. */
 export async function stockDevice(page: Page, logs: MatchLog[], teams?: Team[]) {
-  await pickBackup(page, backupOf(logs, teams));
+  await pickBackup(page, createBackupText(logs, teams));
   await page.getByText('Backup restored').waitFor();
   await openTab(page, 'Home');
 }
