@@ -16,8 +16,6 @@ import sample from './installation.json';
 // The sample is a database, an organizer's phone and a volunteer's phone. Matches 3 and 4 stand at
 // 1–1 on the server. Offline, the phones scored them on to 3–1 and 1–4, and the organizer ran late.
 
-const POLL_OPTIONS = { timeout: 30_000 };
-
 let database, server;
 
 async function applyFirstMigration(url) {
@@ -83,30 +81,26 @@ test('the organizer’s phone shows the same fixtures and tables without a signa
 
 test('the organizer’s unsent edit and points reach the server', async () => {
   await openPhone(sample.organizer);
-  await expect
-    .poll(async () => describeView(await fetchPublicView()), POLL_OPTIONS)
-    .toEqual(sample.onPhone);
-  await expect.poll(() => fetchScore(3), POLL_OPTIONS).toEqual([3, 1]);
+  await expect.poll(async () => describeView(await fetchPublicView())).toEqual(sample.onPhone);
+  await expect.poll(() => fetchScore(3)).toEqual([3, 1]);
 });
 
 test('the volunteer’s unsent points reach the server under the stored pass', async () => {
   await openPhone(sample.volunteer);
-  await expect.poll(() => fetchScore(4), POLL_OPTIONS).toEqual([1, 4]);
+  await expect.poll(() => fetchScore(4)).toEqual([1, 4]);
 });
 
 test('the unsent edit is kept as a copy if the server has moved on', async () => {
   const tablet = await openPhone({ session: sample.organizer.session });
-  await expect.poll(() => tablet.tournament(sample.tournamentId), POLL_OPTIONS).toBeDefined();
+  await expect.poll(() => tablet.tournament(sample.tournamentId)).toBeDefined();
   await done(
     tablet.tournaments.dispatch(sample.tournamentId, [
       { type: 'editDetails', fields: { name: 'Renamed' } },
     ]),
   );
-  await expect.poll(async () => (await fetchPublicView()).name, POLL_OPTIONS).toBe('Renamed');
+  await expect.poll(async () => (await fetchPublicView()).name).toBe('Renamed');
 
   const phone = await openPhone(sample.organizer);
-  await expect
-    .poll(() => listTournamentNames(tablet), POLL_OPTIONS)
-    .toEqual(['Renamed', 'Harbour Open (2)']);
+  await expect.poll(() => listTournamentNames(tablet)).toEqual(['Renamed', 'Harbour Open (2)']);
   expect(phone.tournaments.state.getState().all.get(sample.tournamentId).dropped).toHaveLength(1);
 });
