@@ -1,5 +1,5 @@
 import { defineConfig } from '@playwright/test';
-import { chromiumPath } from './test/support/chromium';
+import { headlessChromiumPath } from './test/support/chromium';
 
 const port = process.env.E2E_PORT ?? '4010';
 const baseURL = `http://127.0.0.1:${port}`;
@@ -8,7 +8,7 @@ export default defineConfig({
   testDir: 'test/e2e',
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
-  retries: process.env.CI ? 1 : 0,
+  workers: '100%',
   timeout: 120_000,
   expect: { timeout: 15_000 },
   reporter: 'list',
@@ -21,7 +21,7 @@ export default defineConfig({
     timezoneId: 'Europe/London',
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath: chromiumPath },
+    launchOptions: { executablePath: headlessChromiumPath },
   },
   webServer: {
     command: `node --import tsx test/e2e/support/server.ts ${port}`,

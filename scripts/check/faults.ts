@@ -1,6 +1,6 @@
 import { parseArgs } from 'node:util';
 import { chromium } from '@playwright/test';
-import { chromiumPath } from '@/test/support/chromium';
+import { headlessChromiumPath } from '@/test/support/chromium';
 import { createTestDatabase } from '@/test/support/database';
 import { CORRECTION_CHECKS } from './faults/corrections';
 import { INPUT_CHECKS } from './faults/input';
@@ -35,7 +35,7 @@ async function main() {
   const database = await createTestDatabase();
   try {
     const server = await startServer(database);
-    const browser = await chromium.launch({ executablePath: chromiumPath });
+    const browser = await chromium.launch({ executablePath: headlessChromiumPath });
     const shared = { short: values.short, database, server, browser };
     await runChecks(chosen.map(([name, check]) => [name, () => withRig(shared, check)]));
     await Promise.all([browser.close(), server.stop()]);

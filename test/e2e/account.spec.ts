@@ -1,5 +1,5 @@
 import { signInAt } from '@/test/support/signIn';
-import { followSignIn, signIn } from './support/account';
+import { followSignIn, signIn, signInThroughProvider } from './support/account';
 import { Scoreboard } from './support/scoreboard';
 import { startQuickMatch } from './support/setup';
 import { button, createTeam, openTab } from './support/shell';
@@ -109,7 +109,7 @@ test('unsent points outlive a sign-out, and go up under their own account only',
   // A revocation whose reply is cut off by a navigation is sent again.
   browserErrors.allowStatus(401);
   const other = await signInAt(baseURL);
-  await signIn(page, account.login);
+  await signInThroughProvider(page, account.login);
   await context.setOffline(true);
   await scoreAndGoHome(page, 'AAA');
   await openTab(page, 'Settings');
@@ -118,7 +118,7 @@ test('unsent points outlive a sign-out, and go up under their own account only',
   await expect(page.getByText('You are a guest')).toBeVisible();
   await context.setOffline(false);
 
-  await signIn(page, other.login);
+  await signInThroughProvider(page, other.login);
   await expect(page.getByText('No matches yet')).toBeVisible();
   await openTab(page, 'Settings');
   await confirmIn(page, 'Sign out');

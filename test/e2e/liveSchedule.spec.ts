@@ -1,7 +1,9 @@
+import { addDaysToDate } from '@/core/tournament/clock';
 import { publishTournament, startFixture } from '@/test/support/published';
 import { createRedrawEdit, organize } from '@/test/support/tournaments';
 import { putRecord } from '@/test/support/uploads';
 import { organizeWeekend } from '@/test/support/weekend';
+import { getStableToday } from './support/clock';
 import { expect, expectAccessible, test } from './support/test';
 
 async function finishMatch(api, driver, number) {
@@ -43,7 +45,7 @@ test('a knocked-out team is told that it has played its last match', async ({ pa
 });
 
 test('a schedule of several dates opens at the next one', async ({ page, account }) => {
-  const startDate = new Date(Date.now() - 2 * 86_400_000).toISOString().slice(0, 10);
+  const startDate = addDaysToDate(await getStableToday('UTC'), -2);
   const settings = {
     startDate,
     timeZone: 'UTC',

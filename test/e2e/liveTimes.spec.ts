@@ -1,9 +1,7 @@
-import { formatInTimeZone } from 'date-fns-tz';
 import { publishTournament } from '@/test/support/published';
 import { organize } from '@/test/support/tournaments';
+import { getStableToday } from './support/clock';
 import { expect, test } from './support/test';
-
-const getTodayInBerlin = () => formatInTimeZone(Date.now(), 'Europe/Berlin', 'yyyy-MM-dd');
 
 const CASES = [
   { reader: 'in the same zone today', timezoneId: 'Europe/Paris', expected: '09:00' },
@@ -22,7 +20,7 @@ for (const { reader, timezoneId, startDate, expected } of CASES) {
     account,
   }) => {
     const { tournament } = organize('roundRobin', 4, {
-      startDate: startDate ?? getTodayInBerlin(),
+      startDate: startDate ?? (await getStableToday('Europe/Berlin')),
     });
     const slug = await publishTournament(account.api, tournament);
     const page = await anotherDevice({ timezoneId });

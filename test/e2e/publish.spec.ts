@@ -30,7 +30,7 @@ test('acceptance 10: a point reaches the page behind the QR code within 5 second
   await button(page, 'Publish').click();
   await publicSwitch(page).click();
   const link = await page.getByText(/\/m\/\w+$/).innerText();
-  expect(await scanQrCode(page)).toBe(link);
+  await expect.poll(() => scanQrCode(page)).toBe(link);
   await expect(page.getByRole('switch', { name: 'Show players’ names' })).not.toBeChecked();
   await expectAccessible(page);
   await expectCopies(page, {

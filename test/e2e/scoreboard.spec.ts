@@ -1,5 +1,6 @@
 import { start } from '@/test/support/table';
 import { boardAt, quickBoard } from './support/boards';
+import { runWithPausedClock } from './support/clock';
 import { Scoreboard } from './support/scoreboard';
 import { expect, test } from './support/test';
 
@@ -167,6 +168,7 @@ test('on the beach, Undo takes the side switch and technical timeout with the po
 test('ten quick taps are ten points, and those after set point land on nothing', async ({
   page,
 }) => {
+  await page.clock.install();
   const board = await boardAt(page, start().playTo(12, 3));
   await board.half('A').click({ trial: true });
   const finger = await centreOf(board.half('A'));
@@ -176,7 +178,7 @@ test('ten quick taps are ten points, and those after set point land on nothing',
   await tapTenTimes();
   await board.expectScore(22, 3);
 
-  await tapTenTimes();
+  await runWithPausedClock(page, tapTenTimes);
   await expect(board.setSummary).toContainText('Set 1 to Harbour City, 25–3');
   await board.undo();
   await board.expectScore(24, 3);
@@ -189,10 +191,7 @@ test('one tap starts the next set, and Undo goes back across its start', async (
   await board.play('A');
   await expect(board.setSummary).toContainText('Next to serve: Northside');
   await board.button('Start set 2').click({ trial: true });
-  // The clock stands still, so that this is a double tap on a slow machine too.
-  await page.clock.pauseAt(Date.now() + 60_000);
-  await board.button('Start set 2').dblclick({ delay: 100 });
-  await page.clock.resume();
+  await runWithPausedClock(page, () => board.button('Start set 2').dblclick({ delay: 100 }));
   await board.expectServer('B', 1);
   await board.expectRotation('A', [1, 2, 3, 4, 5, 6]);
   await expect(board.undoButton).toContainText('Set 2 starts');

@@ -1,4 +1,4 @@
-import { signIn } from './support/account';
+import { signInThroughProvider } from './support/account';
 import { button, openTab } from './support/shell';
 import { expect, expectAccessible, test } from './support/test';
 
@@ -9,7 +9,7 @@ test("signing out of a shared device also ends the provider's session", async ({
 }) => {
   const hasProviderSession = async () =>
     (await context.cookies()).some(({ name }) => name === '_session');
-  await signIn(page, account.login);
+  await signInThroughProvider(page, account.login);
   await openTab(page, 'Settings');
   await button(page, 'Sign out').click();
   await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
@@ -40,7 +40,7 @@ test('a provider that fails is not reported as a refusal', async ({ page }) => {
 test('a used callback explains itself and leads back to the app', async ({ page, account }) => {
   const [callback] = await Promise.all([
     page.waitForRequest(/\/auth\/callback\?/),
-    signIn(page, account.login),
+    signInThroughProvider(page, account.login),
   ]);
   await page.goto(callback.url());
   await expect(page.getByText('This sign-in has expired or was already used')).toBeVisible();

@@ -6,6 +6,7 @@ import { Scoreboard } from './support/scoreboard';
 import { button } from './support/shell';
 import { expect, expectAccessible, test } from './support/test';
 import { Organizer } from './support/tournament';
+import { PLAY_DATE } from './support/tournamentEditor';
 
 const TO_THREE = { ...PRESETS.beachSingleSet, pointsPerSet: 3 };
 
@@ -14,7 +15,7 @@ async function prepare(page, account, teamCount) {
   const settings = {
     stage: { matchFormat: TO_THREE },
     options: { thirdPlace: true },
-    startDate: new Date().toISOString().slice(0, 10),
+    startDate: PLAY_DATE,
   };
   const slug = await publishTournament(
     account.api,
@@ -101,7 +102,7 @@ test('a whole tournament on two courts ends with one ranking everywhere', async 
 
   await page.context().setOffline(false);
   const ranking = [1, 2, 3, 4, 5, 5, 5, 5].map((place, index) => `${place} T${index + 1}`);
-  expect(await organizer.finalRanking()).toEqual(ranking);
+  await expect.poll(() => organizer.finalRanking()).toEqual(ranking);
   const lines = ranking.map((line) => new RegExp(`^${line.replace(' ', ' ?')}`));
   for (const shown of [first, second, spectator, tv]) {
     const places = shown.getByRole('group', { name: 'Final ranking' }).getByRole('listitem');

@@ -33,6 +33,8 @@ test('on a phone, taps move a match, and Undo takes the move back', async ({ pag
 test('on a phone, a finger holds a match and drags it', async ({ page, account }) => {
   const organizer = await openTournament({ page, account }, organize('roundRobin', 8, ONE_DAY));
   await organizer.fromMenu('Times and courts');
+  await expect(organizer.switch('Lock the schedule')).toBeVisible();
+  await organizer.fixture(1).tap({ trial: true });
   const [start, end] = [
     await getCentre(organizer.fixture(1)),
     await getCentre(organizer.fixture(4)),

@@ -1,17 +1,13 @@
-import { signIn } from './support/account';
-
 import { expect, expectAccessible, test } from './support/test';
-import { KNOCKOUT, Organizer, TEAMS } from './support/tournament';
+import { openTournament, organizeDay, TEAMS } from './support/tournament';
 
-let organizer: Organizer;
+// In a knockout of four, Dunes meet Sandpipers in match 1, and Breakers meet High Tide in match 2.
 
-test.beforeEach(async ({ page, account }) => {
-  await signIn(page, account.login);
-  organizer = new Organizer(page);
-});
-
-test('a result can be changed until a match that depends on it has begun', async ({ page }) => {
-  await organizer.create(KNOCKOUT);
+test('a result can be changed until a match that depends on it has begun', async ({
+  page,
+  account,
+}) => {
+  const organizer = await openTournament({ page, account }, organizeDay('singleElim', 4));
   await organizer.typeResult(1);
   await (await organizer.reveal(3)).click();
   await expect(organizer.dialog).toContainText('Waiting for the result of match 2.');
@@ -31,8 +27,8 @@ test('a result can be changed until a match that depends on it has begun', async
   await expectAccessible(page);
 });
 
-test('an impossible result is refused, and an odd one is queried', async ({ page }) => {
-  await organizer.create({ format: 'Round-robin', teams: 3 });
+test('an impossible result is refused, and an odd one is queried', async ({ page, account }) => {
+  const organizer = await openTournament({ page, account }, organizeDay('roundRobin', 3));
   await organizer.fillResult(1, '18');
   await organizer.button('Save').click();
   await expect(organizer.dialog).toContainText('Fill this in.');
@@ -52,8 +48,8 @@ test('an impossible result is refused, and an odd one is queried', async ({ page
   await expectAccessible(page);
 });
 
-test('a default is still a default after a restart', async ({ page }) => {
-  await organizer.create(KNOCKOUT);
+test('a default is still a default after a restart', async ({ page, account }) => {
+  const organizer = await openTournament({ page, account }, organizeDay('singleElim', 4));
   await organizer.openOptions(1);
   await organizer.finishWith('Win by default: Sandpipers');
   await page.reload();
@@ -66,14 +62,15 @@ for (const [choice, final] of [
   ['Award the match: Sandpipers', /Sandpipers Winner of match 2$/],
   ['Void the match', null],
 ] as const) {
-  test(`a match with no winner waits for the organizer: ${choice}`, async ({ page }) => {
-    const id = await organizer.create(KNOCKOUT);
+  test(`a match with no winner waits for the organizer: ${choice}`, async ({ page, account }) => {
+    const driver = organizeDay('singleElim', 4);
+    const organizer = await openTournament({ page, account }, driver);
     const board = await organizer.start(1, { A: 'Dunes', B: 'Sandpipers' });
     await board.play('A');
     await board.fromMenu('Abandon match');
     await board.confirm('Abandon');
     await expect(page).toHaveURL(/\/result$/);
-    await page.goto(`/app/tournament/${id}`);
+    await page.goto(`/app/tournament/${driver.tournament.id}`);
 
     await organizer.button('No winner · Match 1').click();
     await organizer.choose(choice);
@@ -84,8 +81,11 @@ for (const [choice, final] of [
   });
 }
 
-test('when a team withdraws from double elimination, its opponents advance on both sides', async () => {
-  await organizer.create({ format: 'Double elimination', teams: 4 });
+test('when a team withdraws from double elimination, its opponents advance on both sides', async ({
+  page,
+  account,
+}) => {
+  const organizer = await openTournament({ page, account }, organizeDay('doubleElim', 4));
   await organizer.withdraw('Sandpipers');
   await expect(organizer.fixture(1)).toHaveAccessibleName(/By default Dunes 2 Sandpipers 0$/);
   await organizer.typeResult(2);
@@ -97,8 +97,9 @@ test('when a team withdraws from double elimination, its opponents advance on bo
 
 test('Swiss pairs different, active teams after a result, a withdrawal and a restart', async ({
   page,
+  account,
 }) => {
-  await organizer.create({ format: 'Swiss', teams: 5 });
+  const organizer = await openTournament({ page, account }, organizeDay('swiss', 5));
   await organizer.typeResult(1);
   await organizer.typeResult(2);
   await organizer.withdraw('Dunes');
@@ -114,9 +115,12 @@ test('Swiss pairs different, active teams after a result, a withdrawal and a res
   expect(paired.sort()).toEqual(TEAMS.slice(1, 5).sort());
 });
 
-test('a day that runs late is shifted, moved to a free court and filtered', async ({ page }) => {
-  await organizer.create({ ...KNOCKOUT, courts: 3 });
-  await organizer.typeResult(1);
+test('a day that runs late is shifted, moved to a free court and filtered', async ({
+  page,
+  account,
+}) => {
+  const driver = organizeDay('singleElim', 4, { courts: 3 });
+  const organizer = await openTournament({ page, account }, driver, 1);
   await organizer.fromMenu('Running late');
   await organizer.field('Minutes late').fill('20');
   await expect(organizer.dialog).toContainText('Match 2: 09:00 → 09:20');

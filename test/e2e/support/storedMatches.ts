@@ -14,10 +14,15 @@ export async function storageWith(logs: readonly MatchLog[]) {
   return Object.fromEntries(storage.values);
 }
 
-/** Gives a browser that has not run the app yet this storage. */
-export async function fillStorage(page: Page, values: Record<string, string>) {
+/** Opens an empty page on the app's origin, which gives access to the app's storage. */
+export async function openBlankPage(page: Page) {
   await page.route('/blank', (route) => route.fulfill(BLANK_PAGE), { times: 1 });
   await page.goto('/blank');
+}
+
+/** Gives a browser that has not run the app yet this storage. */
+export async function fillStorage(page: Page, values: Record<string, string>) {
+  await openBlankPage(page);
   await page.evaluate((stored) => void Object.assign(localStorage, stored), values);
 }
 

@@ -15,6 +15,13 @@ const NO_CONNECTION = /^Failed to load resource: net::ERR_|^WebSocket connection
 const refusedWith = (status: number) =>
   new RegExp(`^Failed to load resource: .* status of ${status}`);
 
+/**
+ * NetInfo listens for `change` on `navigator.connection`. Chromium fires that event on `setOffline`,
+ * but its headless shell does not.
+ */
+const CONNECTION_CHANGE_SCRIPT = `for (const type of ['online', 'offline'])
+  addEventListener(type, () => navigator.connection.dispatchEvent(new Event('change')));`;
+
 interface BrowserErrors {
   watch(context: BrowserContext): void;
   /** For a test that goes offline, or blocks requests or sockets. */
@@ -34,6 +41,11 @@ interface Fixtures {
 }
 
 export const test = base.extend<Fixtures>({
+  context: async ({ context }, provide) => {
+    await context.addInitScript(CONNECTION_CHANGE_SCRIPT);
+    await provide(context);
+  },
+
   browserErrors: [
     async ({ context }, provide) => {
       const seen: string[] = [];
@@ -67,6 +79,7 @@ export const test = base.extend<Fixtures>({
     await provide(async (options) => {
       const context = await browser.newContext(options);
       opened.push(context);
+      await context.addInitScript(CONNECTION_CHANGE_SCRIPT);
       browserErrors.watch(context);
       return context.newPage();
     });
@@ -84,7 +97,8 @@ export async function logInAtProvider(page: Page, login: string) {
 
 /** Fails on any serious or critical violation that axe-core finds on the page as it stands. */
 export async function expectAccessible(page: Page) {
-  await page.evaluate(axe.source);
+  const isAxeLoaded = await page.evaluate(() => 'axe' in window);
+  if (!isAxeLoaded) await page.evaluate(axe.source);
   const { violations } = await page.evaluate<axe.AxeResults>(
     'axe.run({ iframes: false, preload: false, resultTypes: ["violations"] })',
   );

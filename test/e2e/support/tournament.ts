@@ -1,16 +1,48 @@
 import { expect, type Page } from '@playwright/test';
 import type { Sides } from '@/core/match/sides';
+import type { TournamentFormat } from '@/core/schemas/tournament';
 import { uploadTournament } from '@/test/support/playedTournament';
 import type { SignedIn } from '@/test/support/signIn';
-import type { TournamentDriver } from '@/test/support/tournaments';
+import {
+  createBadge,
+  organize,
+  type DraftSettings,
+  type TournamentDriver,
+} from '@/test/support/tournaments';
 import { signIn } from './account';
 import { Scoreboard } from './scoreboard';
-import { TournamentEditor, type Plan } from './tournamentEditor';
+import { PLAY_DATE, TEAMS, TournamentEditor, type Plan } from './tournamentEditor';
 
 export { TEAMS, type Plan } from './tournamentEditor';
 
 /** Dunes meet Sandpipers in match 1, Breakers meet High Tide in match 2, and match 3 is the final. */
 export const KNOCKOUT = { format: 'Single elimination', teams: 4 };
+
+/** The tournament that `TournamentEditor.plan` creates for the first `teamCount` of TEAMS. */
+export const organizeDay = (
+  format: TournamentFormat,
+  teamCount: number,
+  settings?: DraftSettings,
+) =>
+  organize(format, teamCount, {
+    teams: TEAMS.slice(0, teamCount).map((name) => createBadge(name)),
+    timeZone: 'Europe/London',
+    startDate: PLAY_DATE,
+    dayCount: 1,
+    ...settings,
+  });
+
+/** Runs in the browser. Scrolls the list around `item` down, or from its end back to the top. */
+async function scrollListFurther(item: Element) {
+  let list = item.parentElement;
+  while (list && getComputedStyle(list).overflowY !== 'auto') list = list.parentElement;
+  if (!list) return;
+  const isAtEnd = list.scrollTop + list.clientHeight >= list.scrollHeight - 1;
+  list.scrollTop = isAtEnd ? 0 : list.scrollTop + 400;
+  // The scroll event fires in the first frame, and the list renders its items before the second.
+  await new Promise(requestAnimationFrame);
+  await new Promise(requestAnimationFrame);
+}
 
 /** The tournament screens as an organizer uses them. A fixture goes by its match number. */
 export class Organizer extends TournamentEditor {
@@ -27,20 +59,15 @@ export class Organizer extends TournamentEditor {
   /** The list holds only the cards near the screen, so this scrolls down it as a user would. */
   async reveal(number: number) {
     const card = this.fixture(number);
-    const any = this.button(/^Match \d+ /).first();
-    await expect(any).toBeVisible();
-    for (let top = 0; !(await card.isVisible()); top += 400) {
-      const reached = await any.evaluate(async (element, offset) => {
-        let list = element.parentElement;
-        while (list && getComputedStyle(list).overflowY !== 'auto') list = list.parentElement;
-        if (!list) return false;
-        list.scrollTop = offset;
-        await new Promise((resolve) => setTimeout(resolve, 100));
-        return offset < list.scrollHeight + 4000;
-      }, top);
-      if (!reached) break;
-    }
-    await expect(card).toBeVisible();
+    const anyCard = this.button(/^Match \d+ /).first();
+    const scrollToCard = async () => {
+      await anyCard.waitFor();
+      if (await card.isVisible()) return true;
+      await anyCard.evaluate(scrollListFurther);
+      return false;
+    };
+    const options = { message: `card of match ${number}`, intervals: [100], timeout: 60_000 };
+    await expect.poll(scrollToCard, options).toBe(true);
     return card;
   }
 
@@ -127,14 +154,15 @@ export class Organizer extends TournamentEditor {
   async finalRanking() {
     await this.tab('Standings');
     await expect(this.page.getByRole('heading', { name: 'Final ranking' })).toBeVisible();
-    const rows = await this.page.getByRole('group', { name: /^Place \d+: / }).all();
-    const read = await Promise.all(
-      rows.map(async (row) => ({
-        top: (await row.boundingBox())?.y ?? 0,
-        label: (await row.getAttribute('aria-label')) ?? '',
-      })),
-    );
-    return read
+    const rows = await this.page
+      .getByRole('group', { name: /^Place \d+: / })
+      .evaluateAll((elements) =>
+        elements.map((row) => ({
+          top: row.getBoundingClientRect().top,
+          label: row.ariaLabel ?? '',
+        })),
+      );
+    return rows
       .sort((a, b) => a.top - b.top)
       .map(({ label }) => label.replace(/^Place (\d+):/, '$1'));
   }
