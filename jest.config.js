@@ -11,6 +11,8 @@ const UNTRANSPILED = [
   'yocto-queue',
 ];
 
+const PLATFORMS = ['ios', 'android'];
+
 const SOURCE_FILES = '\\.[jt]sx?$';
 
 const BABEL_OPTIONS = {
@@ -34,5 +36,10 @@ function projectFor(platform) {
   };
 }
 
-// The first test of a cold run waits for Babel to compile the whole app.
-module.exports = { projects: ['ios', 'android'].map(projectFor), testTimeout: 600_000 };
+module.exports = {
+  projects: PLATFORMS.map(projectFor),
+  // In a cold run, a further worker would only compile the same files again.
+  maxWorkers: PLATFORMS.length,
+  // The first test of a cold run waits for Babel to compile the whole app.
+  testTimeout: 600_000,
+};
