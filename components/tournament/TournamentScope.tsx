@@ -39,9 +39,11 @@ export function TournamentScope({ id, pass, children }: Props) {
     showOptions: (fixtureId: string, step: FixtureStep = 'options') =>
       setSheet({ fixtureId, step }),
   };
+  // Courts and the tournament are shortened like teams, in tiles and titles.
+  const named = [...listTeams(resolved.tournament), ...resolved.tournament.courts, resolved.tournament];
   return (
     <ScopeContext value={scope}>
-      <TeamNamesProvider teams={listTeams(resolved.tournament)}>
+      <TeamNamesProvider teams={named}>
         {children}
         {fixture && (
           <FixtureSheet fixture={fixture} step={sheet.step} onClose={() => setSheet(undefined)} />

@@ -13,7 +13,10 @@ type Props = Pick<ComponentProps<typeof NameText>, 'role' | 'colour'> & {
   lines?: number;
 };
 
-/** A title that takes smaller type before names in it are shortened. Its parent gives it its width. */
+/**
+ * A long title takes smaller type, then a second line, and then the names in it are shortened.
+ * Its parent gives it its width.
+ */
 export function FittedTitle({ title, large, lines = 1, ...rest }: Props) {
   const [width, setWidth] = useState(Infinity);
   const fontScale = useFontScale();
@@ -29,7 +32,7 @@ export function FittedTitle({ title, large, lines = 1, ...rest }: Props) {
       isSentence
       width={width}
       variant={variant}
-      numberOfLines={lines}
+      numberOfLines={fontSize === SMALLEST ? Math.max(lines, 2) : lines}
       allowFontScaling={false}
       // A screen that lies behind another has no width.
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width || width)}

@@ -28,6 +28,7 @@ function Box({ box: { fixture, x, y }, sizes, onPick }: BoxProps) {
     <FixtureTile
       fixture={fixture}
       title={getFixtureTitle(t, fixture)}
+      width={sizes.boxWidth}
       onPress={onPick && (() => onPick(fixture.id))}
       style={[styles.absolute, { left: x, top: y, width: sizes.boxWidth, height: sizes.boxHeight }]}
     />

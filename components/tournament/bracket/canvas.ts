@@ -1,21 +1,30 @@
 import { SPACE } from '@/constants/layout';
 import type { Planning } from '@/core/schemas/calendar';
-import { layoutBracket } from '@/core/tournament/view/bracket';
+import { countBracketColumns, getFillingBoxWidth, layoutBracket } from '@/core/tournament/view/bracket';
 import type { TournamentView } from '@/core/tournament/view/types';
 
-/** Two rounds fit side by side on a phone. */
-const sizesFor = (screenWidth: number, hasDuty: boolean) => ({
-  boxWidth: Math.min(230, Math.max(167, (screenWidth - SPACE.xl) / 2 - SPACE.lg)),
-  boxHeight: hasDuty ? 108 : 88,
-  columnGap: SPACE.xl,
-  rowGap: SPACE.md,
-});
+const COLUMN_GAP = SPACE.xl;
+const BOX_WIDTH = { min: 167, maxWhenScrolling: 230, max: 480 };
+
+/** The boxes fill a screen that has room for every round. Otherwise at least two rounds fit. */
+function getBoxWidth({ fixtures }: TournamentView, screenWidth: number) {
+  const width = screenWidth - 2 * SPACE.lg;
+  const fillingWidth = getFillingBoxWidth(width, countBracketColumns(fixtures), COLUMN_GAP);
+  if (fillingWidth >= BOX_WIDTH.min) return Math.min(BOX_WIDTH.max, fillingWidth);
+  const twoRoundsWidth = getFillingBoxWidth(width, 2, COLUMN_GAP);
+  return Math.min(BOX_WIDTH.maxWhenScrolling, Math.max(BOX_WIDTH.min, twoRoundsWidth));
+}
 
 export const TITLE_HEIGHT = 32;
 
 /** The sections one below the other, each round with the place of its first fixture. */
 export function canvasOf(view: TournamentView, screenWidth: number, { hasDuty }: Planning) {
-  const sizes = sizesFor(screenWidth, hasDuty);
+  const sizes = {
+    boxWidth: getBoxWidth(view, screenWidth),
+    boxHeight: hasDuty ? 108 : 88,
+    columnGap: COLUMN_GAP,
+    rowGap: SPACE.md,
+  };
   let height = 0;
   const sections = layoutBracket(view, sizes).map((section) => {
     const top = height + TITLE_HEIGHT;

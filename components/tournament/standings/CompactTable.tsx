@@ -1,11 +1,12 @@
 import { StyleSheet, View } from 'react-native';
-import { Divider, Row, SectionTitle, Text } from '@/components/ui';
+import { Divider, NameText, Row, SectionTitle, Text } from '@/components/ui';
 import { getDestination } from '@/core/tournament/view/queries';
 import type { GroupTable } from '@/core/tournament/view/types';
+import { useContentWidth } from '@/lib/hooks/useContentWidth';
 import { getStageName } from '@/lib/i18n/tournamentWords';
 import { useWords } from '@/lib/i18n/useWords';
 import { ColumnHeadings, LineFigures } from './Figures';
-import { useColumns } from './useColumns';
+import { getColumnsWidth, useColumns } from './useColumns';
 import { useTableTitle } from './useTableTitle';
 
 const MAX_LINES = 20;
@@ -18,6 +19,7 @@ export function CompactTable({ table }: { table: GroupTable }) {
   const columns = useColumns(table, TABLE_WIDTH).filter(
     ({ name }) => name !== 'points' || table.kind === 'heat',
   );
+  const nameWidth = useContentWidth() - getColumnsWidth(columns) - SPACE.sm;
   return (
     <View>
       <SectionTitle title={useTableTitle(table)} />
@@ -27,27 +29,27 @@ export function CompactTable({ table }: { table: GroupTable }) {
         </Text>
         <ColumnHeadings columns={columns} />
       </Row>
-      {table.lines.slice(0, MAX_LINES).map((line) => (
+      {table.lines.slice(0, MAX_LINES).map((line) => {
+        const destination = getStageName(t, getDestination(table, line));
+        return (
         <View key={line.team.id}>
           <Divider />
           <Row style={styles.row}>
-            <Row grow gap="xs">
-              <Text variant="label" numberOfLines={1}>
+            <View style={styles.team}>
+              <NameText variant="label" width={nameWidth} numberOfLines={2}>
                 {line.team.name}
-              </Text>
-              <Text variant="caption" tone="muted" numberOfLines={1} style={styles.destination}>
-                {getStageName(t, getDestination(table, line))}
-              </Text>
-            </Row>
+              </NameText>
+              {!!destination && <Text variant="caption" tone="muted">{destination}</Text>}
+            </View>
             <LineFigures table={table} line={line} columns={columns} />
           </Row>
         </View>
-      ))}
+      );})}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   row: { minHeight: 36 },
-  destination: { flexShrink: 0, maxWidth: '40%' },
+  team: { flex: 1 },
 });

@@ -1,8 +1,9 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { Row, Sheet, Text } from '@/components/ui';
+import { NameText, Row, Sheet, Text } from '@/components/ui';
 import { SPACE } from '@/constants/layout';
 import { buildCrossTable, type CrossTableEntry } from '@/core/tournament/view/tableResults';
 import type { GroupTable } from '@/core/tournament/view/types';
+import { useContentWidth } from '@/lib/hooks/useContentWidth';
 import { pairingText } from '@/lib/i18n/text';
 import { useWords } from '@/lib/i18n/useWords';
 import { usePalette } from '@/lib/theme/usePalette';
@@ -12,6 +13,9 @@ import { VERDICT_LOOKS } from './RecentForm';
 import { useTableTitle } from './useTableTitle';
 
 const LINE_HEIGHT = 21;
+const NUMBER_WIDTH = 18;
+/** The share of the width that the column of names takes. */
+const NAMES_SHARE = 0.38;
 
 const getScoreText = ({ score }: CrossTableEntry) => score?.join('–') ?? '·';
 
@@ -21,6 +25,7 @@ export function CrossTableSheet({ table, onClose }: { table: GroupTable; onClose
   const palette = usePalette();
   const rows = buildCrossTable(table, useScope().view.fixtures);
   const legCount = Math.max(...rows.flatMap(({ cells }) => cells.map((entries) => entries.length)));
+  const namesWidth = useContentWidth() * NAMES_SHARE;
   const rowStyle = [
     styles.row,
     { height: Math.max(2, legCount) * LINE_HEIGHT + SPACE.xs, borderColor: palette.line },
@@ -29,15 +34,15 @@ export function CrossTableSheet({ table, onClose }: { table: GroupTable; onClose
   return (
     <Sheet open onClose={onClose} title={t('dashboard.crossTable')} subtitle={useTableTitle(table)}>
       <View style={styles.table}>
-        <View style={styles.names}>
+        <View style={[styles.names, { width: namesWidth }]}>
           {rows.map(({ team }, index) => (
             <Row key={team.id} style={rowStyle}>
               <Text variant="label" tone="muted" tabular style={styles.number} {...TILE_TEXT}>
                 {index + 1}
               </Text>
-              <Text variant="label" grow {...TILE_TEXT} numberOfLines={2}>
+              <NameText variant="label" grow width={namesWidth - NUMBER_WIDTH - SPACE.sm} {...TILE_TEXT} numberOfLines={2}>
                 {team.name}
-              </Text>
+              </NameText>
             </Row>
           ))}
         </View>
@@ -91,8 +96,8 @@ const HEADER_HEIGHT = 28;
 
 const styles = StyleSheet.create({
   table: { flexDirection: 'row' },
-  names: { width: '38%', paddingTop: HEADER_HEIGHT },
-  number: { minWidth: 18 },
+  names: { paddingTop: HEADER_HEIGHT },
+  number: { minWidth: NUMBER_WIDTH },
   results: { flexGrow: 1, flexDirection: 'column' },
   header: { flexDirection: 'row', height: HEADER_HEIGHT },
   row: { flexDirection: 'row', borderTopWidth: 1 },

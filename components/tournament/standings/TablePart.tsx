@@ -63,6 +63,7 @@ export function TablePart({ table, from, to, width, onPick, onOpenSheet }: Props
             key={index}
             table={table}
             columns={columns}
+            width={width}
             line={row}
             form={formByTeamId?.get(row.team.id)}
             isLast={isLast}

@@ -1,15 +1,22 @@
 import { StyleSheet } from 'react-native';
-import { Row, TeamMark, Text, Touchable } from '@/components/ui';
+import { MARK_INSET, NameText, Row, TeamMark, Text, Touchable } from '@/components/ui';
 import { SPACE } from '@/constants/layout';
 import { getDestination, goesThrough } from '@/core/tournament/view/queries';
 import type { GroupTable, MatchVerdict, SideView, TableLine } from '@/core/tournament/view/types';
 import { dotted } from '@/lib/i18n/text';
 import { getLineNote, getSideName, getStageName } from '@/lib/i18n/tournamentWords';
 import { useWords } from '@/lib/i18n/useWords';
+import { useFontScale } from '@/lib/theme/fontScale';
 import { CardSlice } from './CardSlice';
 import { ColumnHeadings, LineFigures } from './Figures';
 import { RecentForm } from './RecentForm';
-import type { Columns } from './useColumns';
+import { getColumnsWidth, type Columns } from './useColumns';
+
+const PLACE_WIDTH = 20;
+/** A row's padding and borders, and the gap after the place. */
+const ROW_INSET = SPACE.sm + SPACE.md + 2 + SPACE.sm;
+/** With less room beside the figures, the name takes a line of its own. */
+const MIN_NAME_WIDTH = 80;
 
 /** Not spoken, since each row names its own figures. */
 export function TableHead({ columns }: { columns: Columns }) {
@@ -39,13 +46,14 @@ export function PendingRow({ side, isLast }: { side: SideView; isLast: boolean }
 type Props = {
   table: GroupTable;
   columns: Columns;
+  width: number;
   line: TableLine;
   form: MatchVerdict[] | undefined;
   isLast: boolean;
   onPick: (id: string) => void;
 };
 
-export function TableRow({ table, columns, line, form, isLast, onPick }: Props) {
+export function TableRow({ table, columns, width, line, form, isLast, onPick }: Props) {
   const { t } = useWords();
   const { team, place } = line;
   const deductions = table.deductions.filter(({ teamId }) => teamId === team.id);
@@ -54,10 +62,14 @@ export function TableRow({ table, columns, line, form, isLast, onPick }: Props) 
     getLineNote(t, line),
     ...deductions.map(({ points, reason }) => `−${points}: ${reason}`),
   );
+  const fontScale = useFontScale();
+  const lineWidth = width - ROW_INSET - PLACE_WIDTH * fontScale - MARK_INSET;
+  const widthBesideFigures = lineWidth - getColumnsWidth(columns);
+  const hasOwnLine = widthBesideFigures < MIN_NAME_WIDTH * fontScale;
 
   return (
     <CardSlice last={isLast} style={styles.line}>
-      <Touchable onPress={() => onPick(team.id)} style={styles.team}>
+      <Touchable onPress={() => onPick(team.id)} style={[styles.team, hasOwnLine ? styles.ownLine : styles.beside]}>
         <Text
           variant="score"
           tone={goesThrough(table, line) ? 'fine' : 'muted'}
@@ -67,9 +79,9 @@ export function TableRow({ table, columns, line, form, isLast, onPick }: Props) 
           {place}
         </Text>
         <TeamMark colour={team.colour} />
-        <Text variant="strong" grow numberOfLines={2} style={styles.name}>
+        <NameText variant="strong" grow width={hasOwnLine ? lineWidth : widthBesideFigures} numberOfLines={2} style={styles.name}>
           {team.name}
-        </Text>
+        </NameText>
       </Touchable>
       <LineFigures table={table} line={line} columns={columns} />
       {(!!note || form) && (
@@ -90,10 +102,13 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     alignContent: 'center',
+    justifyContent: 'flex-end',
     minHeight: 40,
   },
-  team: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
-  place: { minWidth: 20, fontSize: 18 },
+  team: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
+ beside: { flex: 1 },
+ ownLine: { width: '100%' },
+  place: { minWidth: PLACE_WIDTH, fontSize: 18 },
   heading: { fontSize: 12 },
   name: { fontSize: 14 },
   indented: { paddingLeft: 41 },

@@ -39,3 +39,5 @@ export function useColumns(table: GroupTable, tableWidth: number) {
 }
 
 export type Columns = ReturnType<typeof useColumns>;
+
+export const getColumnsWidth = (columns: Columns) => sum(columns.map(({ width }) => width));

@@ -22,6 +22,9 @@ export function shortenName(name: string, names: readonly string[], box: TextBox
   );
 }
 
+/** A text that is too long by itself does not reduce its names to less than this, in ems. */
+const MIN_WIDTH_IN_TEXT = 5;
+
 const escapeRegExp = (text: string) => text.replace(/[\\^$.*+?()[\]{}|]/g, '\\$&');
 
 /** Applies `shortenName` to the elements of `names` in `text`, until the whole text fits `box`. */
@@ -34,8 +37,9 @@ export function shortenNamesInText(text: string, names: readonly string[], box: 
   const pattern = new RegExp(found.map(escapeRegExp).join('|'), 'g');
   let width = Math.max(...found.map((name) => estimateWidth(name, box.typeface)));
   let shortened = text;
-  while (width > 0 && !fitsBox(shortened, box)) {
-    const nameBox = { ...box, width: --width, lineCount: 1 };
+  while (width > MIN_WIDTH_IN_TEXT && !fitsBox(shortened, box)) {
+    width = Math.max(MIN_WIDTH_IN_TEXT, width - 1);
+    const nameBox = { ...box, width, lineCount: 1 };
     shortened = text.replace(pattern, (name) => shortenName(name, names, nameBox));
   }
   return shortened;

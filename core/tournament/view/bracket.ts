@@ -94,6 +94,20 @@ function getSectionName(first: FixtureView): SectionName {
   return getSectionIndex(first) === 1 ? { kind: 'main' } : first.name;
 }
 
+/** The number of rounds in the longest section of the brackets of `fixtures`. */
+export function countBracketColumns(fixtures: FixtureView[]) {
+  const sections = groupBy(
+    fixtures.filter(({ isInBracket }) => isInBracket),
+    (fixture) => `${fixture.stageId}/${getSectionIndex(fixture)}`,
+  );
+  const counts = [...sections.values()].map((section) => new Set(section.map(({ round }) => round)).size);
+  return Math.max(0, ...counts);
+}
+
+/** The box width at which `columnCount` columns fill `width`. */
+export const getFillingBoxWidth = (width: number, columnCount: number, columnGap: number) =>
+  Math.floor((width + columnGap) / columnCount) - columnGap;
+
 /**
  * The brackets of `divisions` as plain geometry, for the app, the web and the PDF alike.
  * Empty if there is none.

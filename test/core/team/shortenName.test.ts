@@ -180,6 +180,10 @@ describe('shortenNamesInText', () => {
     expect(shortenNamesInText('Technical timeout', CLUB, createLine(3))).toBe('Technical timeout');
   });
 
+  it('keeps a name readable in a text that cannot fit', () => {
+    expect(shortenNamesInText(`Technical timeout, ${JUNIORS_2}`, CLUB, createLine(8))).toBe('Technical timeout, Juniors 2');
+  });
+
   it('takes the longer of two names that begin alike', () => {
     const names = [JUNIORS_1, `${JUNIORS_1}1`];
     expect(shortenNamesInText(`Point: ${JUNIORS_1}1`, names, createLine(11))).toBe(
