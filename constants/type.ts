@@ -22,9 +22,6 @@ export const MAX_FONT_SCALE = 2;
 export const MAX_HEADER_FONT_SCALE = 1.3;
 export const MAX_FOOTER_FONT_SCALE = 1.4;
 
-/** An ordinary capital of the display face, as a share of its font size. */
-export const CAPITAL_WIDTH = 0.56;
-
 export type TextVariant = keyof typeof TYPE;
 
 /** The font size and line height of `variant`, multiplied by `scale`. */

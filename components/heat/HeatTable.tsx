@@ -1,8 +1,13 @@
 import { StyleSheet } from 'react-native';
-import { Card, Row, TeamMark, Text } from '@/components/ui';
+import { Card, CARD_INSET, MARK_INSET, NameText, Row, TeamMark, Text } from '@/components/ui';
 import { SPACE } from '@/constants/layout';
 import { heatRanking, type HeatState } from '@/core/heat/heat';
+import { useContentWidth } from '@/lib/hooks/useContentWidth';
 import { useWords } from '@/lib/i18n/useWords';
+import { useFontScale } from '@/lib/theme/fontScale';
+
+const POINTS_WIDTH = 48;
+const PLACE_AND_RUN_WIDTH = 26;
 
 /** The ranking: tight while it shares the screen with the board, roomy once the heat is over. */
 export function HeatTable({ state }: { state: HeatState }) {
@@ -11,6 +16,10 @@ export function HeatTable({ state }: { state: HeatState }) {
   const hasRuns = state.ending !== 'typed';
   const fit = isFinal ? { numberOfLines: 2 } : { numberOfLines: 1, allowFontScaling: false };
   const heading = { role: 'columnheader', variant: 'caption', tone: 'muted', ...fit } as const;
+  const fontScale = useFontScale();
+  const figuresWidth =
+    POINTS_WIDTH + 3 * SPACE.sm + PLACE_AND_RUN_WIDTH * (isFinal ? fontScale : 1);
+  const nameWidth = useContentWidth() - CARD_INSET - MARK_INSET - figuresWidth;
   return (
     <Card
       role="table"
@@ -39,9 +48,9 @@ export function HeatTable({ state }: { state: HeatState }) {
               {index + 1}
             </Text>
             <TeamMark colour={team.colour} />
-            <Text variant={isFinal ? 'strong' : 'label'} grow {...fit}>
+            <NameText variant={isFinal ? 'strong' : 'label'} grow width={nameWidth} {...fit}>
               {team.name}
-            </Text>
+            </NameText>
           </Row>
           {hasRuns && (
             <Text role="cell" variant="caption" tone="muted" tabular {...fit}>
@@ -74,5 +83,5 @@ const styles = StyleSheet.create({
   },
   final: { gap: SPACE.lg },
   place: { flexShrink: 0 },
-  points: { minWidth: 48, textAlign: 'right' },
+  points: { minWidth: POINTS_WIDTH, textAlign: 'right' },
 });

@@ -1,20 +1,16 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { Badge, Column, Row, Segmented, TeamMark, Text } from '@/components/ui';
-import { SPACE } from '@/constants/layout';
+import { Badge, Column, MARK_INSET, NameText, Row, Segmented, TeamMark } from '@/components/ui';
+import { MAX_WIDTH, SPACE } from '@/constants/layout';
 import { needsNewLineup } from '@/core/match/lineup';
 import { SIDES, type Side } from '@/core/match/sides';
+import { useContentWidth } from '@/lib/hooks/useContentWidth';
 import { useWords } from '@/lib/i18n/useWords';
 import { TeamLineup } from './TeamLineup';
 import type { OpeningDraft } from './openingDraft';
 
-const LONGEST_NAME = 20;
-
-/** Leaves room in a tab for the count after it. */
-function shortened(name: string) {
-  const letters = [...name];
-  return letters.length > LONGEST_NAME ? `${letters.slice(0, LONGEST_NAME - 1).join('')}…` : name;
-}
+/** The badge with the count of players, and its gap, at the largest text size. */
+const COUNT_WIDTH = 72;
 
 type Props = {
   draft: OpeningDraft;
@@ -32,7 +28,7 @@ export function LineupEditor({ draft, showsBothTeams }: Props) {
   if (format.scoreOnly) return null;
   const options = SIDES.map((side) => {
     const placed = draft.opening.lineups[side].positions.length;
-    const label = `${shortened(teams[side].name)} ${placed}/${format.playersOnCourt}`;
+    const label = `${teams[side].name} ${placed}/${format.playersOnCourt}`;
     return { value: side, label };
   });
   return (
@@ -67,12 +63,20 @@ export function LineupEditor({ draft, showsBothTeams }: Props) {
 function TeamHeading({ draft, side }: { draft: OpeningDraft; side: Side }) {
   const { teams, format } = draft.state;
   const playerCount = draft.opening.lineups[side].positions.length;
+  const columnWidth = (useContentWidth(MAX_WIDTH.screen) - SPACE.xxl) / 2;
   return (
     <Row>
       <TeamMark colour={teams[side].colour} />
-      <Text role="heading" aria-level={2} variant="heading" grow numberOfLines={2}>
+      <NameText
+        role="heading"
+        aria-level={2}
+        variant="heading"
+        grow
+        width={columnWidth - MARK_INSET - COUNT_WIDTH}
+        numberOfLines={2}
+      >
         {teams[side].name}
-      </Text>
+      </NameText>
       <Badge
         label={`${playerCount}/${format.playersOnCourt}`}
         tone={playerCount < format.playersOnCourt ? 'accent' : 'fine'}

@@ -1,4 +1,4 @@
-import { Field, Segmented } from '@/components/ui';
+import { Field, Segmented, TeamNamesProvider } from '@/components/ui';
 import { SIDES, type Side } from '@/core/match/sides';
 import type { Names } from '@/lib/i18n/matchWords';
 
@@ -8,7 +8,9 @@ export function SideChoice({ teams, ...choice }: Props) {
   const options = SIDES.map((side) => ({ value: side, label: teams[side].name }));
   return (
     <Field label={choice.label}>
-      <Segmented {...choice} options={options} />
+      <TeamNamesProvider teams={[teams.A, teams.B]}>
+        <Segmented {...choice} options={options} />
+      </TeamNamesProvider>
     </Field>
   );
 }

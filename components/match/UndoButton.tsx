@@ -1,5 +1,13 @@
 import { StyleSheet, View } from 'react-native';
-import { Badge, confirm, Icon, Text, Touchable, type TouchableProps } from '@/components/ui';
+import {
+  Badge,
+  confirm,
+  Icon,
+  Text,
+  Touchable,
+  useNameShortener,
+  type TouchableProps,
+} from '@/components/ui';
 import { RADIUS, SPACE } from '@/constants/layout';
 import { replayHeat } from '@/core/heat/replay';
 import { findMatchOrHeat } from '@/core/log/applyAction';
@@ -7,6 +15,7 @@ import { isLateChange } from '@/core/log/lateChange';
 import { nextUndo } from '@/core/log/undo';
 import { replay } from '@/core/match/replay';
 import type { MatchEvent, MatchLog } from '@/core/schemas/event';
+import { useContentWidth } from '@/lib/hooks/useContentWidth';
 import { useIsNarrow } from '@/lib/hooks/useIsNarrow';
 import { eventText, eventTypeText } from '@/lib/i18n/eventWords';
 import { formatDateTime } from '@/lib/i18n/format';
@@ -88,11 +97,15 @@ export function UndoButton({ log, onPress, lockedReason, ...rest }: Props) {
 
 type ViewProps = CommonProps & UndoDescription & Pick<TouchableProps, 'repeatable'>;
 
+const ACTION_TEXT = { variant: 'caption', numberOfLines: 1, maxFontSizeMultiplier: 1 } as const;
+
 /** Names what it would take back, and counts the undos that are left. */
 export function UndoButtonView({ action, available, grow, ...rest }: ViewProps) {
   const { t } = useWords();
   const palette = usePalette();
   const isNarrow = useIsNarrow();
+  const width = useContentWidth() - 2 * SPACE.sm;
+  const shortenNames = useNameShortener({ ...ACTION_TEXT, width, isSentence: true });
   const counted = `${t('eventType.undo')} (${available})`;
   return (
     <Touchable
@@ -108,8 +121,8 @@ export function UndoButtonView({ action, available, grow, ...rest }: ViewProps) 
         <Badge label={String(available)} tone="accent" maxFontSizeMultiplier={1} />
       </View>
       {action && (
-        <Text variant="caption" tone="muted" numberOfLines={1} maxFontSizeMultiplier={1} centred>
-          {action}
+        <Text {...ACTION_TEXT} tone="muted" centred>
+          {shortenNames(action)}
         </Text>
       )}
     </Touchable>

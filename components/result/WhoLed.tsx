@@ -2,7 +2,7 @@ import { getContrast } from 'color2k';
 import { useState } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
-import { Card, Row, SectionTitle, Segmented, Text } from '@/components/ui';
+import { Card, NameText, Row, SectionTitle, Segmented, Text } from '@/components/ui';
 import { SPACE, TOUCH } from '@/constants/layout';
 import { leadChart } from '@/core/match/leadChart';
 import type { SetRecord } from '@/core/match/setRecord';
@@ -39,10 +39,15 @@ export function WhoLed({ teams, sets }: { teams: Sides<TeamBadge>; sets: SetReco
   const visible = (colour: string) =>
     getContrast(colour, palette.card) < FAINT ? palette.muted : colour;
   const caption = (side: Side) => (
-    <Row>
-      <Text variant="label" grow numberOfLines={1} maxFontSizeMultiplier={1.4}>
+    <Row wrap style={styles.caption}>
+      <NameText
+        variant="label"
+        width={width - MARGINS}
+        maxFontSizeMultiplier={1.4}
+        style={styles.name}
+      >
         {teams[side].name}
-      </Text>
+      </NameText>
       <Text variant="caption" tone="muted" maxFontSizeMultiplier={1.4}>
         {t(biggest[side] ? 'result.biggestLead' : 'result.neverLed', { lead: biggest[side] })}
       </Text>
@@ -81,4 +86,8 @@ export function WhoLed({ teams, sets }: { teams: Sides<TeamBadge>; sets: SetReco
   );
 }
 
-const styles = StyleSheet.create({ tabs: { flexGrow: 1, flexDirection: 'column' } });
+const styles = StyleSheet.create({
+  caption: { rowGap: 0 },
+  name: { flexGrow: 1 },
+  tabs: { flexGrow: 1, flexDirection: 'column' },
+});

@@ -40,7 +40,11 @@ export function TournamentScope({ id, pass, children }: Props) {
       setSheet({ fixtureId, step }),
   };
   // Courts and the tournament are shortened like teams, in tiles and titles.
-  const named = [...listTeams(resolved.tournament), ...resolved.tournament.courts, resolved.tournament];
+  const named = [
+    ...listTeams(resolved.tournament),
+    ...resolved.tournament.courts,
+    resolved.tournament,
+  ];
   return (
     <ScopeContext value={scope}>
       <TeamNamesProvider teams={named}>

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { use, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { SPACE } from '@/constants/layout';
 import { getMainScore, type Scores } from '@/core/log/mainScore';
@@ -9,6 +9,7 @@ import { Badge } from './Badge';
 import { Card } from './Card';
 import { Row } from './Row';
 import { TeamLine } from './TeamLine';
+import { TeamNamesContext, TeamNamesProvider } from './TeamNames';
 import { Text } from './Text';
 import type { TouchableProps } from './Touchable';
 
@@ -29,6 +30,16 @@ type Props = Pick<TouchableProps, 'onPress'> & {
 export function ScoreCard({ summary, sides = [], header, children, ...rest }: Props) {
   const isTextVeryLarge = useIsTextVeryLarge();
   const winner = summary?.ranking?.[0];
+  const teams = summary?.teams ?? sides;
+  const hasProvidedNames = use(TeamNamesContext).length > 0;
+  const lines = teams.map(({ name, colour }, index) => {
+    const muted = !colour || (winner !== undefined && winner !== index);
+    return (
+      <TeamLine key={index} name={name} colour={colour} muted={muted}>
+        {summary && <Score summary={summary} index={index} muted={muted} />}
+      </TeamLine>
+    );
+  });
   return (
     <Card {...rest} style={styles.card}>
       {!!header && (
@@ -36,14 +47,7 @@ export function ScoreCard({ summary, sides = [], header, children, ...rest }: Pr
           {header}
         </Row>
       )}
-      {(summary?.teams ?? sides).map(({ name, colour }, index) => {
-        const muted = !colour || (winner !== undefined && winner !== index);
-        return (
-          <TeamLine key={index} name={name} colour={colour} muted={muted}>
-            {summary && <Score summary={summary} index={index} muted={muted} />}
-          </TeamLine>
-        );
-      })}
+      {hasProvidedNames ? lines : <TeamNamesProvider teams={teams}>{lines}</TeamNamesProvider>}
       {summary?.inConflict && <ConflictMark />}
       {children}
     </Card>

@@ -71,7 +71,7 @@ export function estimateWidth(text: string, typeface: Typeface) {
 }
 
 /** Splits `text` where a line may break: after spaces and hyphens. */
-const splitAtBreaks = (text: string) => text.match(/[^ -]+[ -]*|[ -]+/g) ?? [];
+const splitAtBreaks = (text: string) => text.match(/[^ \n-]+[ \n-]*|[ \n-]+/g) ?? [];
 
 export const estimateWidestWord = (text: string, typeface: Typeface) =>
   Math.max(0, ...splitAtBreaks(text).map((word) => estimateWidth(word.trimEnd(), typeface)));

@@ -3,9 +3,10 @@ import { StyleSheet, View } from 'react-native';
 import { UploadBlockerBanner } from '@/components/account/UploadBlockerNotice';
 import { useUploadBlocker } from '@/components/account/useUploadBlocker';
 import { SPACE, TOUCH } from '@/constants/layout';
+import { ContentWidthContext } from '@/lib/hooks/useContentWidth';
 import { BoardConflictBanner } from './BoardConflictBanner';
 import { BoardScreen } from './BoardScreen';
-import { TABLE_SIZES, useFit } from './fit';
+import { TABLE_SIZES, useBoardWidth, useFit } from './fit';
 
 type Part = 'header' | 'status' | 'court' | 'left' | 'right';
 type ControlsPart = 'leftControls' | 'rightControls' | 'controls';
@@ -20,6 +21,9 @@ type Props = Record<Part | ControlsPart, ReactNode> & {
   children?: ReactNode;
 };
 
+/** Flex factors, beside parts that have a factor of 1. */
+const FLEX = { middle: 1.8, uprightCourt: 1.15 };
+
 /** Where the parts of a scoreboard stand, upright or sideways. */
 export function BoardFrame({ id, table, ...parts }: Props) {
   const { sideways, gap, edge, control, hasSpareLine } = useFit();
@@ -29,6 +33,14 @@ export function BoardFrame({ id, table, ...parts }: Props) {
   const hasOneControlRow = sideways || !!table;
   // The header's outer buttons reach past it, and must not lie over a half or off the screen.
   const headerInset = { paddingHorizontal: Math.max(0, SPACE.md - (sideways ? gap : edge)) };
+  const boardWidth = useBoardWidth();
+  const middleWidth = ((boardWidth - 2 * gap) * FLEX.middle) / (FLEX.middle + 2);
+  const uprightStatusWidth = table ? (boardWidth - gap) / (FLEX.uprightCourt + 1) : boardWidth;
+  const controls = (
+    <ContentWidthContext value={hasOneControlRow ? middleWidth : boardWidth}>
+      {parts.controls}
+    </ContentWidthContext>
+  );
 
   const renderTeam = (half: ReactNode, bench: ReactNode) => (
     <View style={[styles.fill, { gap }]}>
@@ -48,19 +60,21 @@ export function BoardFrame({ id, table, ...parts }: Props) {
           <View style={[sideways && styles.lowHeader, headerInset]}>{parts.header}</View>
           <View style={[sideways && styles.fill, { gap }]}>
             {blocker && <UploadBlockerBanner blocker={blocker} />}
-            <BoardConflictBanner id={id} compactContent={hasSpareLine ? undefined : parts.status}>
-              {table ? (
-                <View style={sideways ? [styles.fill, { gap }] : [row, styles.uprightTable]}>
-                  <View style={!sideways && styles.uprightCourt}>{parts.court}</View>
-                  <View style={styles.fill}>{parts.status}</View>
-                </View>
-              ) : (
-                <>
-                  {parts.status}
-                  {(hasSpareLine || !blocker) && parts.court}
-                </>
-              )}
-            </BoardConflictBanner>
+            <ContentWidthContext value={sideways ? middleWidth : uprightStatusWidth}>
+              <BoardConflictBanner id={id} compactContent={hasSpareLine ? undefined : parts.status}>
+                {table ? (
+                  <View style={sideways ? [styles.fill, { gap }] : [row, styles.uprightTable]}>
+                    <View style={!sideways && styles.uprightCourt}>{parts.court}</View>
+                    <View style={styles.fill}>{parts.status}</View>
+                  </View>
+                ) : (
+                  <>
+                    {parts.status}
+                    {(hasSpareLine || !blocker) && parts.court}
+                  </>
+                )}
+              </BoardConflictBanner>
+            </ContentWidthContext>
           </View>
         </View>
         {sideways ? (
@@ -75,10 +89,10 @@ export function BoardFrame({ id, table, ...parts }: Props) {
       <View style={{ gap }}>
         <View style={controlRow}>
           <View style={[row, styles.fill]}>{parts.leftControls}</View>
-          {hasOneControlRow && <View style={[row, styles.middle]}>{parts.controls}</View>}
+          {hasOneControlRow && <View style={[row, styles.middle]}>{controls}</View>}
           <View style={[row, styles.fill]}>{parts.rightControls}</View>
         </View>
-        {!hasOneControlRow && <View style={controlRow}>{parts.controls}</View>}
+        {!hasOneControlRow && <View style={controlRow}>{controls}</View>}
         {parts.shield}
       </View>
       {parts.children}
@@ -89,8 +103,8 @@ export function BoardFrame({ id, table, ...parts }: Props) {
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   row: { flexDirection: 'row' },
-  middle: { flex: 1.8 },
+  middle: { flex: FLEX.middle },
   uprightTable: { minHeight: 252 },
-  uprightCourt: { flex: 1.15 },
+  uprightCourt: { flex: FLEX.uprightCourt },
   lowHeader: { height: TOUCH, justifyContent: 'center' },
 });

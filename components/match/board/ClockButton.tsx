@@ -11,6 +11,8 @@ import type { Desk } from '../desk';
 import { ONE_LINE } from './fit';
 import { useCountdown } from './useCountdown';
 
+export const CLOCK_WIDTH = 92;
+
 type Props = Pick<Desk, 'match' | 'press' | 'open'> & { clock: Clock; scale: number };
 
 /** The playing time left. A tap pauses or restarts it, and at zero offers to end play. */
@@ -85,7 +87,7 @@ function ClockFace({ label, icon, seconds, scale, isHighlighted, onPress }: Face
     <Touchable
       aria-label={icon && dotted(label, clockText(seconds))}
       onPress={onPress}
-      style={[styles.button, { backgroundColor, minWidth: 92 * scale }]}
+      style={[styles.button, { backgroundColor, minWidth: CLOCK_WIDTH * scale }]}
     >
       <Row gap="xs">
         {icon && <Icon name={icon} size={16 * scale} colour={colour} />}

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/ui';
+import { ContentWidthContext, useContentWidth } from '@/lib/hooks/useContentWidth';
 import { useWords } from '@/lib/i18n/useWords';
 import { Cards } from '../Cards';
 import { getDisabledReason } from '../getDisabledReason';
@@ -14,10 +15,13 @@ export function CommonControls() {
   const { open } = useScoreboard();
   const { left } = useBoardLayout();
   const { gap } = useFit();
+  const undoWidth = (useContentWidth() - gap) / 2;
   return (
     <>
       <View style={styles.share}>
-        <UndoControl />
+        <ContentWidthContext value={undoWidth}>
+          <UndoControl />
+        </ContentWidthContext>
       </View>
       <View style={[styles.share, styles.pair, { gap }]}>
         <Control

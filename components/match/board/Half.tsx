@@ -2,15 +2,15 @@ import { getContrast } from 'color2k';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { css, useReducedMotion } from 'react-native-reanimated';
-import { Text, Touchable } from '@/components/ui';
+import { NameText, Text, Touchable } from '@/components/ui';
 import { inkOn } from '@/constants/colours';
 import { RADIUS, SPACE } from '@/constants/layout';
-import { CAPITAL_WIDTH, TYPE } from '@/constants/type';
-import { widestWord } from '@/lib/i18n/text';
+import { TYPE } from '@/constants/type';
+import { findFontSize } from '@/core/text/textLayout';
 import { useWords } from '@/lib/i18n/useWords';
 import { usePalette } from '@/lib/theme/usePalette';
 import { ONE_LINE } from './fit';
-import { ServeTag, SetDots, StakeTag } from './HalfMarks';
+import { DOT_PITCH, ServeTag, SetDots, StakeTag } from './HalfMarks';
 
 type Room = { width: number; height: number };
 
@@ -39,12 +39,17 @@ const MARK_ROW_HEIGHT = 44;
 /** A digit's height and width, as shares of its font size. */
 const DIGIT = { height: 0.76, width: 0.62 };
 
+/** A long name shrinks to this share of its usual size before it is shortened. */
+const MIN_NAME_SCALE = 0.75;
+const PADDING = 6;
+
 /** The dots for sets are the smallest mark, so they grow faster than the others. */
 const getDotScale = (scale: number) => scale * scale;
 
 function typeSizes(
   { width, height }: Room,
   name: string,
+  nameWidth: number,
   points: number,
   scale: number,
   isWide: boolean,
@@ -59,10 +64,13 @@ function typeSizes(
       );
   const digits = Math.max(2, String(points).length);
   const fitting = Math.min((height - 2 * margin) / DIGIT.height, width / digits / DIGIT.width);
-  const unbroken = (width - SPACE.lg) / CAPITAL_WIDTH / widestWord(name);
   return {
     nameLines,
-    nameSize: Math.max(15, Math.min(unbroken, name.length > 24 ? usualName * 0.75 : usualName)),
+    nameSize: findFontSize(
+      name,
+      { typeface: 'display', width: nameWidth, lineCount: nameLines },
+      { min: Math.max(15, usualName * MIN_NAME_SCALE), max: usualName },
+    ),
     figureSize: Math.max(56, fitting),
   };
 }
@@ -89,7 +97,19 @@ export function Half(props: Props) {
   const ink = inkOn(colour);
   const isWide = props.scale !== undefined && room.width > room.height;
   const markStyle = isWide ? styles.row : styles.stack;
-  const { nameLines, nameSize, figureSize } = typeSizes(room, name, points, scale, isWide);
+  const dotsWidth = (setsToWin ?? 0) * DOT_PITCH * getDotScale(scale);
+  const rowInset = 2 * (SPACE.sm + SPACE.xs) + SPACE.lg + dotsWidth;
+  const nameWidth = room.width
+    ? room.width - 2 * (PADDING + 1) - (isWide ? rowInset : 0)
+    : Infinity;
+  const { nameLines, nameSize, figureSize } = typeSizes(
+    room,
+    name,
+    nameWidth,
+    points,
+    scale,
+    isWide,
+  );
   const borderColor = getContrast(colour, palette.background) < 1.35 ? palette.muted : colour;
   const sets = setsToWin && t('match.setsWon', { sets: setsWon });
   const spoken = [`${action}, ${name}`, part, String(points), stake, serve, sets].filter(Boolean);
@@ -104,7 +124,8 @@ export function Half(props: Props) {
       style={[styles.half, nameLines > 1 && styles.tall, { backgroundColor: colour, borderColor }]}
     >
       <View style={markStyle}>
-        <Text
+        <NameText
+          width={nameWidth}
           variant="title"
           colour={ink}
           centred
@@ -113,7 +134,7 @@ export function Half(props: Props) {
           style={[isWide ? styles.nameInRow : styles.name, { fontSize: nameSize }]}
         >
           {name}
-        </Text>
+        </NameText>
         {part && (
           <Text variant="label" colour={ink} {...ONE_LINE}>
             {part}
@@ -152,7 +173,7 @@ const styles = StyleSheet.create({
   half: {
     flex: 1,
     justifyContent: 'space-between',
-    padding: 6,
+    padding: PADDING,
     borderWidth: 1,
     borderRadius: RADIUS.card,
     overflow: 'hidden',

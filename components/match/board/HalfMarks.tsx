@@ -57,6 +57,10 @@ export function StakeTag({ label, scale }: Scaled & { label: string }) {
   );
 }
 
+const DOT_SIZE = 11;
+/** A dot and its gap, at a scale of 1. */
+export const DOT_PITCH = DOT_SIZE + SPACE.xs;
+
 export function SetDots({
   won,
   needed,
@@ -64,7 +68,7 @@ export function SetDots({
   scale,
 }: Scaled & { won: number; needed: number; colour: string }) {
   const ink = inkOn(colour);
-  const size = { width: 11 * scale, height: 11 * scale, borderWidth: 1.5 * scale };
+  const size = { width: DOT_SIZE * scale, height: DOT_SIZE * scale, borderWidth: 1.5 * scale };
   return (
     <Row style={{ gap: SPACE.xs * scale }}>
       {Array.from({ length: needed }, (_, index) => (

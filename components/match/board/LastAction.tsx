@@ -1,12 +1,18 @@
 import { StyleSheet } from 'react-native';
-import { TeamMark, Text } from '@/components/ui';
+import { getFullTextProps, MARK_INSET, TeamMark, Text, useNameShortener } from '@/components/ui';
+import { SPACE } from '@/constants/layout';
 import { scaleType } from '@/constants/type';
 import type { Match } from '@/core/match/replay';
 import { scoreText } from '@/core/match/sides';
 import { entryText, teamNamedBy } from '@/lib/i18n/matchWords';
 import { useWords } from '@/lib/i18n/useWords';
+import { useFontScale } from '@/lib/theme/fontScale';
 import { useMatchSelector } from '../ScoreboardContext';
 import { MatchValue } from './MatchValue';
+
+/** The width of a score such as "24–24". */
+const SCORE_WIDTH = 48;
+const MAX_SCORE_FONT_SCALE = 1.3;
 
 const findLastEntry = ({ history }: Match) => history.findLast(({ mark }) => mark !== 'struck');
 
@@ -22,13 +28,33 @@ function selectColour(match: Match) {
 }
 
 /** The last entry of the history, as the items of a row. */
-export function LastAction({ scale }: { scale: number }) {
+export function LastAction({ width, scale }: { width: number; scale: number }) {
   const { t } = useWords();
+  const textProps = {
+    variant: 'caption',
+    tone: 'muted',
+    grow: true,
+    numberOfLines: 2,
+    maxFontSizeMultiplier: 1.2,
+    style: scaleType('caption', scale),
+  } as const;
+  const scoreWidth = SCORE_WIDTH * scale * Math.min(useFontScale(), MAX_SCORE_FONT_SCALE);
+  const shortenNames = useNameShortener({
+    ...textProps,
+    isSentence: true,
+    width: width - MARK_INSET - scoreWidth - SPACE.sm,
+  });
 
-  function selectText(match: Match) {
+  function selectFullText(match: Match) {
     const entry = findLastEntry(match);
     return entry && entryText(t, match.state.teams, entry);
   }
+  const selectText = (match: Match) => shortenNames(selectFullText(match) ?? '');
+  // Undefined while no name is shortened, so that a point then renders only `MatchValue`.
+  const fullText = useMatchSelector((match) => {
+    const text = selectFullText(match);
+    return text && shortenNames(text) !== text ? text : undefined;
+  });
 
   return (
     <>
@@ -36,19 +62,12 @@ export function LastAction({ scale }: { scale: number }) {
       <Text
         variant="strong"
         tabular
-        maxFontSizeMultiplier={1.3}
+        maxFontSizeMultiplier={MAX_SCORE_FONT_SCALE}
         style={[styles.score, scaleType('strong', scale)]}
       >
         <MatchValue select={selectScore} />
       </Text>
-      <Text
-        variant="caption"
-        tone="muted"
-        grow
-        numberOfLines={2}
-        maxFontSizeMultiplier={1.2}
-        style={scaleType('caption', scale)}
-      >
+      <Text {...textProps} {...(fullText && getFullTextProps(fullText))}>
         <MatchValue select={selectText} />
       </Text>
     </>

@@ -3,12 +3,13 @@ import { UploadBlockerBanner } from '@/components/account/UploadBlockerNotice';
 import { useUploadBlocker } from '@/components/account/useUploadBlocker';
 import { SPACE } from '@/constants/layout';
 import type { Side } from '@/core/match/sides';
+import { ContentWidthContext } from '@/lib/hooks/useContentWidth';
 import { useMatchSelector, useScoreboard } from '../ScoreboardContext';
 import { BoardConflictBanner } from './BoardConflictBanner';
 import { useBoardLayout, type BoardLayoutProps } from './boardLayout';
 import { BoardScreen } from './BoardScreen';
 import { SwapControl, UndoControl } from './CommonControls';
-import { useFit } from './fit';
+import { useBoardWidth, useFit } from './fit';
 import { StartSetButton } from './IntervalControls';
 import { MatchHeader } from './MatchHeader';
 import { StatusRow } from './StatusRow';
@@ -19,6 +20,8 @@ import { TeamHalf } from './TeamHalf';
 const BASE_WINDOW_SIZE = 430;
 const MAX_SCALE = 1.8;
 const MAX_STATUS_SCALE = 1.6;
+/** The flex factor of the status row and of Undo, beside parts that have a factor of 1. */
+const WIDE_FLEX = 1.4;
 
 /** A scoreboard without players, whose two numbers fill the screen. */
 export function ScoreOnlyBoard({ onPoint, shield, children }: BoardLayoutProps) {
@@ -33,6 +36,9 @@ export function ScoreOnlyBoard({ onPoint, shield, children }: BoardLayoutProps) 
     useMatchSelector(({ state }) => state.format.timeoutsPerSet > 0) && !inInterval;
   const row = [styles.row, { gap }];
   const controlRow = [row, { height: control }];
+  const boardWidth = useBoardWidth();
+  const getWideWidth = (siblingCount: number) =>
+    ((boardWidth - siblingCount * gap) * WIDE_FLEX) / (WIDE_FLEX + siblingCount);
 
   const renderTimeout = (side: Side) => <TimeoutControl side={side} scale={statusScale} />;
   return (
@@ -47,7 +53,9 @@ export function ScoreOnlyBoard({ onPoint, shield, children }: BoardLayoutProps) 
           <MatchHeader />
         </View>
         <View style={sideways && styles.wide}>
-          <StatusRow scale={statusScale} />
+          <ContentWidthContext value={getWideWidth(sideways ? 1 : 0)}>
+            <StatusRow scale={statusScale} />
+          </ContentWidthContext>
         </View>
       </View>
       {blocker && <UploadBlockerBanner blocker={blocker} />}
@@ -67,7 +75,9 @@ export function ScoreOnlyBoard({ onPoint, shield, children }: BoardLayoutProps) 
         <View style={controlRow}>
           {hasTimeouts && sideways && renderTimeout(left)}
           <View style={styles.wide}>
-            <UndoControl />
+            <ContentWidthContext value={getWideWidth(hasTimeouts && sideways ? 3 : 1)}>
+              <UndoControl />
+            </ContentWidthContext>
           </View>
           <View style={[styles.row, styles.fill]}>
             {inInterval ? <StartSetButton /> : <SwapControl />}
@@ -83,7 +93,7 @@ export function ScoreOnlyBoard({ onPoint, shield, children }: BoardLayoutProps) 
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  wide: { flex: 1.4 },
+  wide: { flex: WIDE_FLEX },
   row: { flexDirection: 'row' },
   centred: { alignItems: 'center' },
 });

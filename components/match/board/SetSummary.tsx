@@ -1,10 +1,11 @@
 import { StyleSheet } from 'react-native';
-import { Card, Row, Text } from '@/components/ui';
+import { Card, CARD_INSET, NameText, Row, Text } from '@/components/ui';
 import { SPACE } from '@/constants/layout';
 import { likelyOpening } from '@/core/match/lineup';
 import { setRecords } from '@/core/match/setRecord';
 import { needsToss } from '@/core/match/setRules';
 import type { Side } from '@/core/match/sides';
+import { useContentWidth } from '@/lib/hooks/useContentWidth';
 import { formatDuration } from '@/lib/i18n/format';
 import { effectText } from '@/lib/i18n/matchWords';
 import { dotted } from '@/lib/i18n/text';
@@ -19,6 +20,7 @@ const TWO_LINES = { centred: true, numberOfLines: 2, maxFontSizeMultiplier: 1 };
 export function SetSummary() {
   const { t } = useWords();
   const match = useWholeMatch();
+  const width = useContentWidth() - CARD_INSET;
   const { state } = match;
   const { set, teams } = state;
   const last = setRecords(match).at(-1);
@@ -52,7 +54,7 @@ export function SetSummary() {
     <Card role="group" aria-label={t('match.interval.summary')} style={styles.card}>
       {last && (
         <>
-          <Text variant="heading" {...TWO_LINES}>
+          <NameText isSentence variant="heading" width={width} {...TWO_LINES}>
             {effectText(
               t,
               teams,
@@ -60,7 +62,7 @@ export function SetSummary() {
                 ? { ...last, kind: 'setWon', team: last.winner }
                 : { ...last, kind: 'setDrawn' },
             )}
-          </Text>
+          </NameText>
           {tally(t('match.timeouts'), last.timeouts)}
           {state.format.subsPerSet !== null &&
             tally(
@@ -70,9 +72,9 @@ export function SetSummary() {
           {exceptional.length > 0 && tally(t('match.exceptionalSubstitutions'), exceptional)}
         </>
       )}
-      <Text variant="label" tone="accent" {...TWO_LINES}>
+      <NameText isSentence variant="label" tone="accent" width={width} {...TWO_LINES}>
         {dotted(owed || (!!last?.durationMs && formatDuration(t, last.durationMs)), next)}
-      </Text>
+      </NameText>
     </Card>
   );
 }

@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { Card, Icon, Text, Touchable } from '@/components/ui';
+import { Card, Icon, NameText, Text, Touchable } from '@/components/ui';
 import { SPACE, TOUCH } from '@/constants/layout';
 import { scaleType } from '@/constants/type';
 import { awaitedReplacement } from '@/core/match/eligibility';
@@ -18,6 +18,10 @@ import { LastAction } from './LastAction';
 
 /** Characters, beyond which a prompt needs smaller type to fit a small phone. */
 const LONG_PROMPT = 34;
+const PADDING = { left: SPACE.md, right: 40 };
+/** What the prompt's icon and countdown take of the line, with their gaps. */
+const ICON_WIDTH = 28;
+const COUNTDOWN_WIDTH = 60;
 
 function getPromptText(t: Translate, match: Match) {
   const pause = currentPause(match);
@@ -31,6 +35,7 @@ function getPromptText(t: Translate, match: Match) {
 }
 
 type Props = {
+  width: number;
   scale: number;
   /** Omits the prompt's icon, to leave room for the clock. */
   isCompact: boolean;
@@ -42,7 +47,7 @@ type Props = {
  * The last action, or in amber what must happen before the next rally. It keeps its place and
  * size, so a prompt never moves a control and never needs dismissing. It opens the history.
  */
-export function StatusLine({ scale, isCompact, isHistoryHeading }: Props) {
+export function StatusLine({ width, scale, isCompact, isHistoryHeading }: Props) {
   const { t } = useWords();
   const { accentFill, onAccent } = usePalette();
   const { open } = useScoreboard();
@@ -54,6 +59,9 @@ export function StatusLine({ scale, isCompact, isHistoryHeading }: Props) {
       : getPromptText(t, match),
   );
   const promptVariant = isCompact || prompt.length > LONG_PROMPT ? 'label' : 'strong';
+  const innerWidth = width - PADDING.left - PADDING.right - 2;
+  const promptWidth =
+    innerWidth - (isCompact ? 0 : ICON_WIDTH) - (pause ? COUNTDOWN_WIDTH * scale : 0);
 
   return (
     <Card
@@ -71,7 +79,9 @@ export function StatusLine({ scale, isCompact, isHistoryHeading }: Props) {
           {!isCompact && (
             <Icon name={pause ? 'timer-outline' : 'megaphone-outline'} colour={onAccent} />
           )}
-          <Text
+          <NameText
+            isSentence
+            width={promptWidth}
             variant={promptVariant}
             style={scaleType(promptVariant, scale)}
             colour={onAccent}
@@ -80,7 +90,7 @@ export function StatusLine({ scale, isCompact, isHistoryHeading }: Props) {
             allowFontScaling={false}
           >
             {prompt}
-          </Text>
+          </NameText>
           {pause && (
             <Countdown
               since={pause.since}
@@ -96,7 +106,7 @@ export function StatusLine({ scale, isCompact, isHistoryHeading }: Props) {
           {t('match.history.title')}
         </Text>
       )}
-      {!prompt && !isHistoryHeading && <LastAction scale={scale} />}
+      {!prompt && !isHistoryHeading && <LastAction width={innerWidth} scale={scale} />}
       <Touchable
         aria-label={t('match.history.title')}
         onPress={() => open({ kind: 'history' })}
@@ -112,8 +122,8 @@ const styles = StyleSheet.create({
   line: {
     flexDirection: 'row',
     alignItems: 'center',
-    paddingLeft: SPACE.md,
-    paddingRight: 40,
+    paddingLeft: PADDING.left,
+    paddingRight: PADDING.right,
     paddingVertical: 0,
   },
   whole: {

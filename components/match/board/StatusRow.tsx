@@ -1,7 +1,8 @@
 import { Column, Row } from '@/components/ui';
 import { getClock } from '@/core/match/clock';
+import { useContentWidth } from '@/lib/hooks/useContentWidth';
 import { useMatchSelector, useScoreboard, useWholeMatch } from '../ScoreboardContext';
-import { ClockButton } from './ClockButton';
+import { CLOCK_WIDTH, ClockButton } from './ClockButton';
 import { useFit } from './fit';
 import { StatusLine } from './StatusLine';
 
@@ -11,10 +12,16 @@ type Props = { scale?: number; isHistoryHeading?: boolean };
 export function StatusRow({ scale = 1, isHistoryHeading }: Props) {
   const { gap } = useFit();
   const hasClock = useMatchSelector((match) => !!getClock(match));
+  const lineWidth = useContentWidth() - (hasClock ? CLOCK_WIDTH * scale + gap : 0);
   return (
     <Row style={{ gap, alignItems: 'stretch' }}>
       <Column grow>
-        <StatusLine scale={scale} isCompact={hasClock} isHistoryHeading={isHistoryHeading} />
+        <StatusLine
+          width={lineWidth}
+          scale={scale}
+          isCompact={hasClock}
+          isHistoryHeading={isHistoryHeading}
+        />
       </Column>
       {hasClock && <MatchClock scale={scale} />}
     </Row>

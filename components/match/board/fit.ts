@@ -1,4 +1,5 @@
 import { useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACE, TOUCH } from '@/constants/layout';
 
 /**
@@ -35,4 +36,11 @@ export function useFit() {
   const minTable = sideways ? MIN_TABLE_SIDEWAYS : MIN_TABLE_UPRIGHT;
   const hasTable = width >= minTable.width && height >= minTable.height;
   return { sideways, hasTable, gap, edge, control, disc, hasSpareLine: height >= 440 };
+}
+
+/** The width inside the margins of `BoardScreen`. */
+export function useBoardWidth() {
+  const { edge } = useFit();
+  const { left, right } = useSafeAreaInsets();
+  return useWindowDimensions().width - Math.max(left, edge) - Math.max(right, edge);
 }

@@ -1,12 +1,23 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Badge, Icon, TeamMark, Text, Touchable } from '@/components/ui';
+import {
+  Badge,
+  getFullTextProps,
+  Icon,
+  MARK_INSET,
+  NameText,
+  TeamMark,
+  Text,
+  Touchable,
+  useNameShortener,
+} from '@/components/ui';
 import { SPACE, TOUCH } from '@/constants/layout';
 import type { SkippedEvent } from '@/core/log/violation';
 import { isCorrectable } from '@/core/match/corrections/edits';
 import type { HistoryEntry } from '@/core/match/replay';
 import { scoreText } from '@/core/match/sides';
 import type { MatchState } from '@/core/match/state';
+import { useContentWidth } from '@/lib/hooks/useContentWidth';
 import { eventText } from '@/lib/i18n/eventWords';
 import {
   consequenceTexts,
@@ -17,7 +28,7 @@ import {
 } from '@/lib/i18n/matchWords';
 import { useWords } from '@/lib/i18n/useWords';
 import { createThemedStyles } from '@/lib/theme/createThemedStyles';
-import { useIsTextVeryLarge } from '@/lib/theme/fontScale';
+import { useFontScale, useIsTextVeryLarge } from '@/lib/theme/fontScale';
 import { Cards } from '../Cards';
 import type { OpenSheet } from '../desk';
 
@@ -62,6 +73,11 @@ export function SkippedLine({ teams, event, violation }: SkippedEvent & { teams:
   );
 }
 
+const SCORE_WIDTH = 52;
+/** A sanction's card and the pencil, and a badge in a compact line, with their gaps. */
+const ICONS_WIDTH = 48;
+const BADGE_WIDTH = 110;
+
 type LineProps = {
   colour?: string;
   score: string;
@@ -82,6 +98,12 @@ function Line({ colour, score, text, notes, mark, isCompact, onPress, children }
   );
   const textProps = isCompact && { numberOfLines: 2, maxFontSizeMultiplier: 1 };
   const isStacked = useIsTextVeryLarge() && !isCompact;
+  const fontScale = useFontScale();
+  const scoreWidth = isStacked ? 0 : SCORE_WIDTH * fontScale + SPACE.sm;
+  const badgeWidth = isCompact && badge ? BADGE_WIDTH : 0;
+  const width = useContentWidth() - MARK_INSET - scoreWidth - ICONS_WIDTH - badgeWidth;
+  const shortenNames = useNameShortener({ ...textProps, width, isSentence: true });
+  const shortText = shortenNames(text);
   const style = [styles.line, isCompact && styles.compact];
   const scoreLabel = (
     <Text variant="strong" tabular style={styles.score}>
@@ -96,15 +118,16 @@ function Line({ colour, score, text, notes, mark, isCompact, onPress, children }
         {isStacked && scoreLabel}
         <Text
           {...textProps}
+          {...(shortText !== text && getFullTextProps(text))}
           tone={isCounted ? 'text' : 'muted'}
           style={!isCounted && styles.struck}
         >
-          {text}
+          {shortText}
         </Text>
         {notes.length > 0 && (
-          <Text variant="caption" tone="accent">
+          <NameText isSentence variant="caption" tone="accent" width={width}>
             {notes.join('\n')}
-          </Text>
+          </NameText>
         )}
         {!isCompact && badge && <View style={styles.mark}>{badge}</View>}
       </View>
@@ -136,7 +159,7 @@ const useStyles = createThemedStyles((palette) => ({
     borderColor: palette.line,
   },
   compact: { height: TOUCH, paddingVertical: 0, borderBottomWidth: 0 },
-  score: { minWidth: 52, flexShrink: 0 },
+  score: { minWidth: SCORE_WIDTH, flexShrink: 0 },
   description: { flex: 1, gap: 2 },
   struck: { textDecorationLine: 'line-through' },
   mark: { alignItems: 'flex-start' },

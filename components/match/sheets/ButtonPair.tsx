@@ -1,15 +1,20 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Column, ControlRow } from '@/components/ui';
+import { SPACE } from '@/constants/layout';
+import { ContentWidthContext, useContentWidth } from '@/lib/hooks/useContentWidth';
 import { useIsTextEnlarged } from '@/lib/theme/fontScale';
 
 /** A sheet's two buttons. They are equally wide, unless enlarged text needs their natural widths. */
 export function ButtonPair({ children: [first, second] }: { children: [ReactNode, ReactNode] }) {
   const style = useIsTextEnlarged() ? styles.naturalWidth : styles.equalWidth;
+  const buttonWidth = (useContentWidth() - SPACE.sm) / 2;
   return (
     <ControlRow style={styles.pair}>
-      <Column style={style}>{first}</Column>
-      <Column style={style}>{second}</Column>
+      <ContentWidthContext value={buttonWidth}>
+        <Column style={style}>{first}</Column>
+        <Column style={style}>{second}</Column>
+      </ContentWidthContext>
     </ControlRow>
   );
 }

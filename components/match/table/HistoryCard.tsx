@@ -1,7 +1,8 @@
 import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Card } from '@/components/ui';
+import { Card, CARD_INSET } from '@/components/ui';
 import { SPACE, TOUCH } from '@/constants/layout';
+import { ContentWidthContext, useContentWidth } from '@/lib/hooks/useContentWidth';
 import { useWords } from '@/lib/i18n/useWords';
 import { StatusRow } from '../board/StatusRow';
 import { EntryLine } from '../history/HistoryLine';
@@ -14,6 +15,7 @@ const MemoizedEntryLine = memo(EntryLine);
 export function HistoryCard() {
   const { t } = useWords();
   const [rowCount, setRowCount] = useState(0);
+  const rowWidth = useContentWidth() - CARD_INSET;
   return (
     <Card role="region" aria-label={t('match.history.title')} style={styles.card}>
       <StatusRow isHistoryHeading />
@@ -21,7 +23,9 @@ export function HistoryCard() {
         style={styles.space}
         onLayout={({ nativeEvent }) => setRowCount(Math.floor(nativeEvent.layout.height / TOUCH))}
       >
-        <View style={styles.rows}>{rowCount > 0 && <NewestEntries count={rowCount} />}</View>
+        <ContentWidthContext value={rowWidth}>
+          <View style={styles.rows}>{rowCount > 0 && <NewestEntries count={rowCount} />}</View>
+        </ContentWidthContext>
       </View>
     </Card>
   );

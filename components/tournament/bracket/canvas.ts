@@ -1,6 +1,10 @@
 import { SPACE } from '@/constants/layout';
 import type { Planning } from '@/core/schemas/calendar';
-import { countBracketColumns, getFillingBoxWidth, layoutBracket } from '@/core/tournament/view/bracket';
+import {
+  countBracketColumns,
+  getFillingBoxWidth,
+  layoutBracket,
+} from '@/core/tournament/view/bracket';
 import type { TournamentView } from '@/core/tournament/view/types';
 
 const COLUMN_GAP = SPACE.xl;

@@ -17,7 +17,8 @@ function CourtTile({ court, width }: { court: Court; width: number }) {
   const { live, next } = getCourtStatus(useScope().view.fixtures, court.number);
   const fixture = live ?? next;
   const title = getCourtLabel(t, court);
-  if (fixture) return <FixtureTile fixture={fixture} title={title} width={width} style={styles.tile} />;
+  if (fixture)
+    return <FixtureTile fixture={fixture} title={title} width={width} style={styles.tile} />;
   return (
     <Card style={[styles.tile, styles.free]}>
       <NameText variant="caption" tone="muted" width={width - 2 * (SPACE.md + 1)} numberOfLines={2}>

@@ -38,10 +38,8 @@ export function CellView({
   const { t, language } = useWords();
   const palette = usePalette();
   const { tournament } = useScope();
-  const frame = [
-    styles.cell,
-    { left, top, width: layout.columnWidth - CELL_GAP, height: layout.slotHeight - CELL_GAP },
-  ];
+  const width = layout.columnWidth - CELL_GAP;
+  const frame = [styles.cell, { left, top, width, height: layout.slotHeight - CELL_GAP }];
 
   if (cell.kind === 'fixture') {
     return (
@@ -50,6 +48,7 @@ export function CellView({
         highlight={highlight}
         isFilteredOut={!isMoveInProgress && !highlight && !matchesFilter(cell.fixture)}
         onPress={() => onPress(cell)}
+        width={width}
         style={frame}
       />
     );

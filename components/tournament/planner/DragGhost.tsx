@@ -22,7 +22,12 @@ export function DragGhost({ fixture, pointer, layout }: Props) {
   });
   return (
     <Animated.View aria-hidden style={[styles.ghost, { width, height }, position]}>
-      <PlannerTile style={StyleSheet.absoluteFill} fixture={fixture} highlight="accent" />
+      <PlannerTile
+        width={width}
+        style={StyleSheet.absoluteFill}
+        fixture={fixture}
+        highlight="accent"
+      />
     </Animated.View>
   );
 }

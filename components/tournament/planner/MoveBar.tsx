@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { Button, Card, Column, ControlRow, Text, useAnnouncement } from '@/components/ui';
+import { Button, Card, Column, ControlRow, NameText, Text, useAnnouncement } from '@/components/ui';
 import { SPACE } from '@/constants/layout';
 import { getFixtureStage } from '@/core/tournament/matchSetup';
 import type { PlannerCell } from '@/core/tournament/planner/grid';
@@ -13,6 +13,8 @@ import { TILE_TEXT } from '../fixture/DutyLine';
 import { useScope } from '../scope';
 import { isCustomStage } from './plan';
 import type { Moves } from './useMoves';
+
+const MIN_TEXTS_WIDTH = 220;
 
 /** Names the fixture that is being moved, and its target and clashes during a drag. */
 export function MoveBar({ fixture, moves }: { fixture: FixtureView; moves: Moves }) {
@@ -33,9 +35,9 @@ export function MoveBar({ fixture, moves }: { fixture: FixtureView; moves: Moves
     <FontScaleLimit max={TILE_TEXT.maxFontSizeMultiplier}>
       <Card style={styles.bar}>
         <Column gap="xs" style={styles.texts}>
-          <Text variant="strong" numberOfLines={1}>
+          <NameText isSentence variant="strong" width={MIN_TEXTS_WIDTH} numberOfLines={2}>
             {dotted(getFixtureTitle(t, fixture), getSidesText(t, fixture))}
-          </Text>
+          </NameText>
           <Text
             role="status"
             variant="caption"
@@ -75,7 +77,7 @@ const styles = StyleSheet.create({
     marginVertical: SPACE.sm,
     paddingHorizontal: SPACE.md,
   },
-  texts: { flexGrow: 100, flexShrink: 1, flexBasis: 220 },
+  texts: { flexGrow: 100, flexShrink: 1, flexBasis: MIN_TEXTS_WIDTH },
   // Two lines high at all times, so that the grid keeps its size during a drag.
   status: { minHeight: 36 },
   buttons: { flexGrow: 1 },

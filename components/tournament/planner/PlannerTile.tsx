@@ -1,5 +1,5 @@
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { Card, Icon, Row, Text } from '@/components/ui';
+import { Card, Icon, NameText, Row, Text } from '@/components/ui';
 import type { Tone } from '@/constants/colours';
 import { getDivisionColour } from '@/constants/divisionColours';
 import { RADIUS, SPACE } from '@/constants/layout';
@@ -26,6 +26,9 @@ import { useFixtureWords } from '../fixture/useFixtureWords';
 import { useScope } from '../scope';
 import { useClashes } from '../useClashes';
 
+/** A score of two digits at the largest text size, with its gap. */
+const SCORE_WIDTH = 30;
+
 type Props = {
   fixture: FixtureView;
   /** The tone of the outline that marks a selection or a drop target. */
@@ -33,10 +36,12 @@ type Props = {
   /** For a fixture outside the filter: the tile shows only that its slot is taken. */
   isFilteredOut?: boolean;
   onPress?: () => void;
+  /** The width that `style` gives the tile. */
+  width: number;
   style: StyleProp<ViewStyle>;
 };
 
-export function PlannerTile({ fixture, highlight, isFilteredOut, onPress, style }: Props) {
+export function PlannerTile({ fixture, highlight, isFilteredOut, onPress, width, style }: Props) {
   const { t } = useWords();
   const palette = usePalette();
   const { divisions } = useScope().view;
@@ -50,6 +55,8 @@ export function PlannerTile({ fixture, highlight, isFilteredOut, onPress, style 
   const divisionColour = getDivisionColour(
     divisions.findIndex(({ id }) => id === fixture.divisionId),
   );
+  const innerWidth = width - SPACE.md - SPACE.sm - 2;
+  const nameWidth = innerWidth - (score ? SCORE_WIDTH : 0);
   // It starts with the visible text in its order, so that voice control finds the tile (WCAG 2.5.3).
   const label = dotted(
     getFixtureTitle(t, fixture),
@@ -106,9 +113,16 @@ export function PlannerTile({ fixture, highlight, isFilteredOut, onPress, style 
           const tone = !colour || (isSettled(fixture) && index !== winnerIndex) ? 'muted' : 'text';
           return (
             <Row key={index}>
-              <Text variant="label" tone={tone} grow style={styles.team} {...TILE_TEXT}>
+              <NameText
+                variant="label"
+                tone={tone}
+                grow
+                width={nameWidth}
+                style={styles.team}
+                {...TILE_TEXT}
+              >
                 {name}
-              </Text>
+              </NameText>
               {score && (
                 <Text variant="score" tone={tone} style={styles.score} {...TILE_TEXT}>
                   {score[index]}
@@ -117,7 +131,7 @@ export function PlannerTile({ fixture, highlight, isFilteredOut, onPress, style 
             </Row>
           );
         })}
-      {!isFilteredOut && <DutyLine compact fixture={fixture} />}
+      {!isFilteredOut && <DutyLine fixture={fixture} tileWidth={innerWidth} />}
     </Card>
   );
 }

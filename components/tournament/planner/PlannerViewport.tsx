@@ -2,7 +2,7 @@ import { useDeferredValue, useEffect, useEffectEvent, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
-import { Text } from '@/components/ui';
+import { NameText } from '@/components/ui';
 import { findFixtureCell, type PlannerCell } from '@/core/tournament/planner/grid';
 import type { FixtureView } from '@/core/tournament/view/types';
 import type { Size } from '@/lib/hooks/useMeasuredSize';
@@ -104,8 +104,10 @@ export function PlannerViewport({
           <View style={{ width: layout.width }}>
             <View style={styles.header}>
               {grid.courts.map((court, index) => (
-                <Text
+                <NameText
                   key={court.id}
+                  isSentence
+                  width={layout.columnWidth - CELL_GAP}
                   variant="section"
                   tone="muted"
                   style={[
@@ -115,7 +117,7 @@ export function PlannerViewport({
                   {...TILE_TEXT}
                 >
                   {dotted(getCourtLabel(t, court), court.isClosed && t('dashboard.court.closed'))}
-                </Text>
+                </NameText>
               ))}
               <Animated.View
                 style={[styles.corner, { backgroundColor: background }, stickyStyle]}

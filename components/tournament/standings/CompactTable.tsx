@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { Divider, NameText, Row, SectionTitle, Text } from '@/components/ui';
+import { SPACE } from '@/constants/layout';
 import { getDestination } from '@/core/tournament/view/queries';
 import type { GroupTable } from '@/core/tournament/view/types';
 import { useContentWidth } from '@/lib/hooks/useContentWidth';
@@ -32,19 +33,24 @@ export function CompactTable({ table }: { table: GroupTable }) {
       {table.lines.slice(0, MAX_LINES).map((line) => {
         const destination = getStageName(t, getDestination(table, line));
         return (
-        <View key={line.team.id}>
-          <Divider />
-          <Row style={styles.row}>
-            <View style={styles.team}>
-              <NameText variant="label" width={nameWidth} numberOfLines={2}>
-                {line.team.name}
-              </NameText>
-              {!!destination && <Text variant="caption" tone="muted">{destination}</Text>}
-            </View>
-            <LineFigures table={table} line={line} columns={columns} />
-          </Row>
-        </View>
-      );})}
+          <View key={line.team.id}>
+            <Divider />
+            <Row style={styles.row}>
+              <View style={styles.team}>
+                <NameText variant="label" width={nameWidth} numberOfLines={2}>
+                  {line.team.name}
+                </NameText>
+                {!!destination && (
+                  <Text variant="caption" tone="muted">
+                    {destination}
+                  </Text>
+                )}
+              </View>
+              <LineFigures table={table} line={line} columns={columns} />
+            </Row>
+          </View>
+        );
+      })}
     </View>
   );
 }

@@ -40,7 +40,13 @@ export function CrossTableSheet({ table, onClose }: { table: GroupTable; onClose
               <Text variant="label" tone="muted" tabular style={styles.number} {...TILE_TEXT}>
                 {index + 1}
               </Text>
-              <NameText variant="label" grow width={namesWidth - NUMBER_WIDTH - SPACE.sm} {...TILE_TEXT} numberOfLines={2}>
+              <NameText
+                variant="label"
+                grow
+                width={namesWidth - NUMBER_WIDTH - SPACE.sm}
+                {...TILE_TEXT}
+                numberOfLines={2}
+              >
                 {team.name}
               </NameText>
             </Row>

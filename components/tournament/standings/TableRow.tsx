@@ -69,7 +69,10 @@ export function TableRow({ table, columns, width, line, form, isLast, onPick }: 
 
   return (
     <CardSlice last={isLast} style={styles.line}>
-      <Touchable onPress={() => onPick(team.id)} style={[styles.team, hasOwnLine ? styles.ownLine : styles.beside]}>
+      <Touchable
+        onPress={() => onPick(team.id)}
+        style={[styles.team, hasOwnLine ? styles.ownLine : styles.beside]}
+      >
         <Text
           variant="score"
           tone={goesThrough(table, line) ? 'fine' : 'muted'}
@@ -79,7 +82,13 @@ export function TableRow({ table, columns, width, line, form, isLast, onPick }: 
           {place}
         </Text>
         <TeamMark colour={team.colour} />
-        <NameText variant="strong" grow width={hasOwnLine ? lineWidth : widthBesideFigures} numberOfLines={2} style={styles.name}>
+        <NameText
+          variant="strong"
+          grow
+          width={hasOwnLine ? lineWidth : widthBesideFigures}
+          numberOfLines={2}
+          style={styles.name}
+        >
           {team.name}
         </NameText>
       </Touchable>
@@ -106,8 +115,8 @@ const styles = StyleSheet.create({
     minHeight: 40,
   },
   team: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
- beside: { flex: 1 },
- ownLine: { width: '100%' },
+  beside: { flex: 1 },
+  ownLine: { width: '100%' },
   place: { minWidth: PLACE_WIDTH, fontSize: 18 },
   heading: { fontSize: 12 },
   name: { fontSize: 14 },

@@ -100,7 +100,9 @@ export function countBracketColumns(fixtures: FixtureView[]) {
     fixtures.filter(({ isInBracket }) => isInBracket),
     (fixture) => `${fixture.stageId}/${getSectionIndex(fixture)}`,
   );
-  const counts = [...sections.values()].map((section) => new Set(section.map(({ round }) => round)).size);
+  const counts = [...sections.values()].map(
+    (section) => new Set(section.map(({ round }) => round)).size,
+  );
   return Math.max(0, ...counts);
 }
 

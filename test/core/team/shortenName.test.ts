@@ -181,7 +181,9 @@ describe('shortenNamesInText', () => {
   });
 
   it('keeps a name readable in a text that cannot fit', () => {
-    expect(shortenNamesInText(`Technical timeout, ${JUNIORS_2}`, CLUB, createLine(8))).toBe('Technical timeout, Juniors 2');
+    expect(shortenNamesInText(`Technical timeout, ${JUNIORS_2}`, CLUB, createLine(8))).toBe(
+      'Technical timeout, Juniors 2',
+    );
   });
 
   it('takes the longer of two names that begin alike', () => {
