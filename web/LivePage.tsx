@@ -1,8 +1,9 @@
 import { useEffect, useMemo, useState } from 'react';
+import type { ScheduleRange } from '@/core/public/types';
 import { createTranslator, type Language, type Message } from '@/lib/i18n/translate';
-import { feedPath, viewAt, type Address } from './address';
+import { formatQuery, toSelection, viewAt, type Address } from './address';
 import { useLive, type Snapshot } from './hooks/useLive';
-import { ClockContext, PageContext, queryOf, type Page, type PageOptions } from './pageContext';
+import { ClockContext, PageContext, type Page, type PageOptions } from './pageContext';
 import { Overlay } from './screens/Overlay';
 import { Tv } from './screens/Tv';
 import { Site } from './Site';
@@ -23,8 +24,13 @@ const QUARTER_HOUR_MS = 15 * 60_000;
 
 export function LivePage({ address, data }: { address: Address; data: PageData }) {
   const { language, strings } = data;
-  const live = useLive(feedPath(address), data);
   const [options, setOptions] = useState(data.options);
+  const [range, setRange] = useState<ScheduleRange>({});
+  const selection = useMemo(
+    () => ({ ...toSelection(address, options), ...range }),
+    [address, options, range],
+  );
+  const live = useLive(address.kind === 'tournament' ? { ...address, selection } : address, data);
   const now = Math.floor(live.serverTime / QUARTER_HOUR_MS) * QUARTER_HOUR_MS;
   const page = useMemo(
     (): Page => ({
@@ -35,11 +41,14 @@ export function LivePage({ address, data }: { address: Address; data: PageData }
       options,
       choose(name, value) {
         const chosen = { ...options, [name]: value };
-        history.replaceState(null, '', location.pathname + queryOf(chosen));
+        history.replaceState(null, '', location.pathname + formatQuery(chosen));
         setOptions(chosen);
+        setRange({});
       },
+      selection,
+      chooseRange: setRange,
     }),
-    [language, strings, address.slug, now, options],
+    [language, strings, address.slug, now, options, selection],
   );
 
   const view = viewAt(address, live.view);
@@ -52,7 +61,7 @@ export function LivePage({ address, data }: { address: Address; data: PageData }
   return (
     <PageContext value={page}>
       <ClockContext value={live.clockOffset}>
-        <Layout view={view} stale={live.stale} />
+        <Layout view={view} stale={live.stale} isLoading={live.isLoading} />
       </ClockContext>
     </PageContext>
   );

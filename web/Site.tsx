@@ -7,7 +7,7 @@ import { StaleSign } from './ui/StaleSign';
 import { Unavailable } from './ui/Unavailable';
 
 /** The layout for a phone or a laptop. */
-export function Site({ view, stale }: LayoutProps) {
+export function Site({ view, stale, isLoading }: LayoutProps) {
   const { t } = usePage();
   return (
     <div className="site">
@@ -15,7 +15,9 @@ export function Site({ view, stale }: LayoutProps) {
         <StaleSign stale={stale} />
         {!view && !stale && <Unavailable />}
         {view?.details.kind === 'match' && <MatchPage state={view.state} details={view.details} />}
-        {view?.details.kind === 'tournament' && <TournamentPage tournament={view.details} />}
+        {view?.details.kind === 'tournament' && (
+          <TournamentPage details={view.details} isLoading={isLoading} />
+        )}
       </main>
       <footer className="caption">
         <Ball />

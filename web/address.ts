@@ -1,5 +1,6 @@
 import type { Screen } from '@/core/public/addresses';
-import type { Details, PublicView } from '@/core/public/types';
+import { TABS } from '@/core/public/excerpt';
+import type { Details, PublicView, Selection } from '@/core/public/types';
 import type { Part } from '@/core/public/view';
 
 export interface Topic extends Part {
@@ -25,11 +26,31 @@ export function addressOf(path: string): Address {
   return { slug, matchId, kind: root === 't' && !matchId ? 'tournament' : 'match', layout };
 }
 
-export function feedPath({ slug, court, matchId }: Topic): string {
-  if (court !== undefined) return `/live/${slug}/court/${court}`;
-  return matchId ? `/live/${slug}/match/${matchId}` : `/live/${slug}`;
+/** Returns the query string of the parameters that have a value, with its `?`. */
+export function formatQuery(parameters: Record<string, string | number | undefined>): string {
+  const entries = Object.entries(parameters)
+    .map(([name, value = '']) => [name, String(value)])
+    .filter(([, value]) => value);
+  return entries.length > 0 ? `?${new URLSearchParams(entries)}` : '';
 }
 
+/** `since` is the version of the view that the client already has. */
+export function feedPath({ slug, court, matchId, selection }: Topic, since?: string): string {
+  const { panel, division, team, date, start, count }: Partial<Selection> = selection ?? {};
+  const query = formatQuery({ panel, division, team, date, start, count, since });
+  if (court !== undefined) return `/live/${slug}/court/${court}${query}`;
+  return matchId ? `/live/${slug}/match/${matchId}${query}` : `/live/${slug}${query}`;
+}
+
+/** The selection that the address of a tournament's page or venue screen stands for. */
+export const toSelection = (
+  { layout }: Address,
+  { division, team, tab }: Partial<Record<'division' | 'team' | 'tab', string>>,
+): Selection =>
+  layout === 'page'
+    ? { panel: TABS.find((name) => name === tab) ?? 'schedule', division, team }
+    : { panel: 'venue', division };
+
 /** A tournament's slug opens nothing under `/m`, nor a match's under `/t`. */
-export const viewAt = ({ kind }: Address, view: PublicView | null) =>
+export const viewAt = <V extends PublicView>({ kind }: Address, view: V | null) =>
   view?.details.kind === kind ? view : null;

@@ -1,4 +1,5 @@
 import { createContext, useContext } from 'react';
+import type { ScheduleRange, Selection } from '@/core/public/types';
 import type { Language, Translate } from '@/lib/i18n/translate';
 
 export const OPTION_NAMES = ['division', 'team', 'tab', 'mirror', 'position'] as const;
@@ -15,6 +16,9 @@ export interface Page {
   options: PageOptions;
   /** An empty value takes the option out of the address. */
   choose: (name: keyof PageOptions, value: string) => void;
+  /** On a tournament's page or venue screen: `options` and the chosen range of the schedule. */
+  selection: Selection;
+  chooseRange: (range: ScheduleRange) => void;
 }
 
 export const PageContext = createContext<Page | null>(null);
@@ -26,11 +30,6 @@ export function usePage(): Page {
   const page = useContext(PageContext);
   if (!page) throw new Error('usePage needs a LivePage above it');
   return page;
-}
-
-export function queryOf(options: PageOptions): string {
-  const chosen = Object.entries(options).filter(([, value]) => value);
-  return chosen.length > 0 ? `?${new URLSearchParams(chosen)}` : '';
 }
 
 export const isMirrored = ({ mirror }: PageOptions) =>

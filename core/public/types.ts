@@ -5,7 +5,15 @@ import type { MatchState } from '@/core/match/state';
 import type { MatchFormat } from '@/core/schemas/format';
 import type { TeamBadge } from '@/core/schemas/team';
 import type { Court, Tournament } from '@/core/schemas/tournament';
-import type { DivisionView, FixtureView, TournamentView } from '@/core/tournament/view/types';
+import type { CrossTableEntry } from '@/core/tournament/view/tableResults';
+import type { TeamOutlook } from '@/core/tournament/view/teamSchedule';
+import type {
+  DivisionView,
+  FixtureView,
+  GroupTable,
+  MatchVerdict,
+  TournamentView,
+} from '@/core/tournament/view/types';
 import type { PublicDraft } from './draft';
 import type { PublicStatistics } from './statistics';
 
@@ -84,6 +92,71 @@ export interface PublicTournament extends TournamentHeading, TournamentView {
   kind: 'tournament';
 }
 
+export type Tab = 'schedule' | 'standings' | 'bracket';
+
+export interface ScheduleRange {
+  /** yyyy-MM-dd. If it has no match, the next date with one to play is shown, or else the last. */
+  date?: string;
+  /** The index of the first fixture shown. Defaults to that of the first unsettled one. */
+  start?: number;
+  count?: number;
+}
+
+/** What a reader has chosen to see of a tournament. `division` and `team` are ids. */
+export interface Selection extends ScheduleRange {
+  panel: Tab | 'venue';
+  division?: string;
+  team?: string;
+}
+
+/** The fixtures from index `start` to before `end`, in a list of `total`. */
+export interface ScheduleWindow {
+  /** Empty for a team's schedule, which lists every date. */
+  dates: string[];
+  date: string | null;
+  start: number;
+  end: number;
+  total: number;
+}
+
+export interface CourtFixture {
+  court: number;
+  /** The match in play, or else the next, or else the last. */
+  fixture: FixtureView | null;
+}
+
+export interface FollowedTeam {
+  /** Its live or next fixture, or why it has none. */
+  next: FixtureView | TeamOutlook;
+  duty: FixtureView | null;
+}
+
+export interface Standing {
+  table: GroupTable;
+  formByTeamId: Record<string, MatchVerdict[]>;
+  /** By row, column and leg. Rows and columns follow `table.lines`. */
+  crossTable: Omit<CrossTableEntry, 'fixture'>[][][] | null;
+}
+
+/** What a page shows of a tournament for one selection. `divisions` and their teams are complete. */
+export interface TournamentExcerpt extends Omit<PublicTournament, 'fixtures' | 'tables'> {
+  selection: Selection;
+  hasFixtures: boolean;
+  courtFixtures: CourtFixture[];
+  /** The time of the next match. Null while one is in play. */
+  resumesAt: string | null;
+  followed: FollowedTeam | null;
+  tabs: Tab[];
+  /** Those of the panel: the schedule's window, the bracket, or the venue screen's coming matches. */
+  fixtures: FixtureView[];
+  /** Set on the schedule tab, which also replaces a tab without content. */
+  schedule?: ScheduleWindow;
+  /** Set on the standings tab. */
+  standings?: Standing[];
+  /** Set on the venue screen: the most that a court's card will have to hold. */
+  tallestCard?: { sideCount: number; hasDuty: boolean };
+}
+
 export interface PublicCourt extends Pick<TournamentView, 'divisions'> {
   kind: 'court';
   tournament: TournamentHeading;
@@ -93,10 +166,15 @@ export interface PublicCourt extends Pick<TournamentView, 'divisions'> {
   next: FixtureView | null;
 }
 
-export type Details = PublicMatch | PublicTournament | PublicCourt;
+export type Details = PublicMatch | PublicTournament | TournamentExcerpt | PublicCourt;
 
 export interface PublicView {
   /** Null before the start, and for a whole tournament. */
   state: Board | null;
   details: Details;
+}
+
+export interface VersionedView extends PublicView {
+  /** A hash of the view, so it is the same in every server process and after a restart. */
+  version: string;
 }

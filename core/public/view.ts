@@ -5,17 +5,26 @@ import { listTeams } from '@/core/tournament/record';
 import { getCourtStatus, isContest } from '@/core/tournament/view/queries';
 import type { TournamentView } from '@/core/tournament/view/types';
 import { toPublicDraft } from './draft';
-import type { Details, Play, PublicView } from './types';
+import { selectExcerpt } from './excerpt';
+import type {
+  Details,
+  Play,
+  PublicTournament,
+  PublicView,
+  Selection,
+  TournamentHeading,
+} from './types';
 
 /** What a slug stands for. */
 export type Subject =
   | { kind: 'match'; record: MatchRecord }
   | { kind: 'tournament'; record: Tournament; view: TournamentView };
 
-/** One court or one match of a tournament. With neither, the whole subject. */
+/** One court, one match or one excerpt of a tournament. With none, the whole subject. */
 export interface Part {
   court?: number;
   matchId?: string;
+  selection?: Selection;
 }
 
 function onCourt({ fixtures }: TournamentView, court: number) {
@@ -39,6 +48,31 @@ export const getPublicTeamName = (subject: Subject, team: Pick<TeamBadge, 'id' |
     listTeams(subject.record).find(({ id }) => id === team.id)?.name) ||
   team.name;
 
+const getHeading = ({ name, discipline, timeZone, courts }: Tournament): TournamentHeading => ({
+  name,
+  discipline,
+  timeZone,
+  courts: courts.map(({ number, name, address, isClosed }) => ({
+    number,
+    name,
+    address,
+    isClosed,
+  })),
+});
+
+export function toPublicTournament(record: Tournament, view: TournamentView): PublicTournament {
+  const { status, progress, divisions, fixtures, tables } = view;
+  return {
+    kind: 'tournament',
+    ...getHeading(record),
+    status,
+    progress,
+    divisions,
+    fixtures,
+    tables,
+  };
+}
+
 function detailsOf(subject: Subject, part: Part, play: Omit<Play, 'board'>): Details | undefined {
   if (subject.kind === 'match') {
     if (part.court !== undefined || part.matchId) return undefined;
@@ -46,15 +80,8 @@ function detailsOf(subject: Subject, part: Part, play: Omit<Play, 'board'>): Det
     return { kind: 'match', court: subject.record.court, draft, partOf: null, ...play };
   }
   const { record, view } = subject;
-  const { name, discipline, timeZone } = record;
-  const courts = record.courts.map(({ number, name, address, isClosed }) => ({
-    number,
-    name,
-    address,
-    isClosed,
-  }));
-  const { status, progress, fixtures, tables, divisions } = view;
-  const tournament = { name, discipline, timeZone, courts };
+  const { divisions } = view;
+  const tournament = getHeading(record);
 
   if (part.matchId) {
     const fixture = fixtureOf(view, part.matchId);
@@ -68,10 +95,11 @@ function detailsOf(subject: Subject, part: Part, play: Omit<Play, 'board'>): Det
     );
   }
   if (part.court !== undefined) {
-    const court = courts.find(({ number }) => number === part.court);
+    const court = tournament.courts.find(({ number }) => number === part.court);
     return court && { kind: 'court', tournament, court, divisions, ...onCourt(view, court.number) };
   }
-  return { kind: 'tournament', ...tournament, status, progress, divisions, fixtures, tables };
+  const whole = toPublicTournament(record, view);
+  return part.selection ? selectExcerpt(whole, part.selection) : whole;
 }
 
 /**

@@ -1,12 +1,14 @@
-import { randomUUID } from 'node:crypto';
+import { createHash } from 'node:crypto';
 import type { Duplex } from 'node:stream';
 import { dequal } from 'dequal';
+import type { JSONPatchDocument } from 'immutable-json-patch';
 import type { WebSocket } from 'ws';
 import { toPublicEvent } from '@/core/public/event';
 import type { LiveMessage } from '@/core/public/messages';
-import type { PublicView } from '@/core/public/types';
+import type { PublicView, VersionedView } from '@/core/public/types';
 import type { MatchEvent } from '@/core/schemas/event';
 import { createDetailsPatch } from './patch';
+import { PatchHistory } from './patchHistory';
 
 /** What may wait unsent for one spectator, besides a whole view: about sixty points. */
 const MAX_BACKLOG_BYTES = 128 * 1024;
@@ -14,6 +16,7 @@ const MAX_BACKLOG_BYTES = 128 * 1024;
 const MAX_EVENTS_AT_ONCE = 10;
 /** A longer patch would cost a phone more than the whole view. */
 const MAX_PATCH_LENGTH = 2000;
+const VERSION_LENGTH = 16;
 const AS_TEXT = { binary: false };
 
 export interface Spectator {
@@ -24,6 +27,14 @@ export interface Spectator {
 const encode = (message: LiveMessage) => Buffer.from(JSON.stringify(message));
 const clock = () => encode({ type: 'clock', now: Date.now() });
 
+const encodePatch = ({ state, version }: VersionedView, patch: JSONPatchDocument) =>
+  encode({ type: 'state', state, patch, version });
+
+function addVersion(view: PublicView): VersionedView {
+  const hash = createHash('sha1').update(JSON.stringify(view)).digest('base64url');
+  return { ...view, version: hash.slice(0, VERSION_LENGTH) };
+}
+
 /** Corked, so that the messages cost one system call together. */
 function send({ socket, connection }: Spectator, messages: Buffer[]) {
   connection.cork();
@@ -33,10 +44,10 @@ function send({ socket, connection }: Spectator, messages: Buffer[]) {
 
 /** One public view and the sockets that follow it. Each message is serialized once for them all. */
 export class Channel {
-  view: PublicView | null = null;
-  /** Changes with the view. */
-  version = randomUUID();
-
+  private view: PublicView | null = null;
+  /** Undefined until a client reads the view. Until then a change needs no hash and no patch. */
+  private sentView?: VersionedView | null;
+  private readonly patchHistory = new PatchHistory();
   private readonly spectators = new Set<Spectator>();
   private encoded?: Buffer;
   private largestSnapshot = 0;
@@ -46,16 +57,31 @@ export class Channel {
     return this.spectators.size > 0;
   }
 
-  /** The message that a newcomer or a poll gets. */
+  getView(): VersionedView | null {
+    this.sentView ??= this.view && addVersion(this.view);
+    return this.sentView;
+  }
+
+  /** The message with the whole view. */
   snapshot(): Buffer {
-    this.encoded ??= encode(this.view ? { type: 'state', ...this.view } : { type: 'unavailable' });
+    const view = this.getView();
+    this.encoded ??= encode(view ? { type: 'state', ...view } : { type: 'unavailable' });
     this.largestSnapshot = Math.max(this.largestSnapshot, this.encoded.length);
     return this.encoded;
   }
 
-  join(spectator: Spectator) {
+  /** The message with what changed after the view `version`, or null if that version is unknown. */
+  encodeChangesSince(version?: string): Buffer | null {
+    const view = this.getView();
+    if (!view || !version) return null;
+    const patch = version === view.version ? [] : this.patchHistory.getPatchSince(version);
+    return patch && encodePatch(view, patch);
+  }
+
+  /** `since` is the version of the view that the spectator already has. */
+  join(spectator: Spectator, since?: string) {
     this.spectators.add(spectator);
-    send(spectator, [this.snapshot(), clock()]);
+    send(spectator, [this.encodeChangesSince(since) ?? this.snapshot(), clock()]);
   }
 
   leave(spectator: Spectator) {
@@ -64,17 +90,19 @@ export class Channel {
 
   /** Tells everyone of the new events and of the view that they led to. */
   show(view: PublicView | null, events: readonly MatchEvent[]) {
-    const before = this.view;
+    const { view: previous, sentView } = this;
+    this.view = view;
+    if (sentView === undefined) return;
     const latestEvents = view ? events.slice(-MAX_EVENTS_AT_ONCE) : [];
     const publicEvents = latestEvents.flatMap((event) => toPublicEvent(event) ?? []);
-    if (publicEvents.length === 0 && dequal(before, view)) return;
-    this.view = view;
-    this.version = randomUUID();
+    if (publicEvents.length === 0 && dequal(previous, view)) return;
+    this.sentView = view && addVersion(view);
     this.encoded = undefined;
+    const update = this.recordPatch(sentView, this.sentView);
     if (!this.isWatched) return;
     this.broadcast([
       ...publicEvents.map((event) => encode({ type: 'event', event })),
-      before && view ? this.encodeUpdate(before, view) : this.snapshot(),
+      update ?? this.snapshot(),
     ]);
   }
 
@@ -86,11 +114,15 @@ export class Channel {
     for (const { socket } of this.spectators) socket.terminate();
   }
 
-  private encodeUpdate(previous: PublicView, { state, details }: PublicView): Buffer {
-    const patch = createDetailsPatch(previous.details, details);
-    return patch.length > MAX_PATCH_LENGTH
-      ? this.snapshot()
-      : encode({ type: 'state', state, patch });
+  /** Returns the message that patches `previous` to `next`, or null if a client needs the whole view. */
+  private recordPatch(previous: VersionedView | null, next: VersionedView | null): Buffer | null {
+    const patch = previous && next && createDetailsPatch(previous.details, next.details);
+    if (!patch || patch.length > MAX_PATCH_LENGTH) {
+      this.patchHistory.clear();
+      return null;
+    }
+    this.patchHistory.add(previous.version, patch);
+    return encodePatch(next, patch);
   }
 
   private broadcast(messages: Buffer[]) {

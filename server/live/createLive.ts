@@ -1,9 +1,9 @@
 import type { IncomingMessage } from 'node:http';
 import type { Duplex } from 'node:stream';
 import { WebSocketServer, type WebSocket } from 'ws';
-import { addressOf } from '@/web/address';
 import type { Context } from '../context';
 import { publicRoutes } from '../pages/routes';
+import { parseFeedRequest } from './feedRequest';
 import { createRooms } from './rooms';
 
 const POLICY_VIOLATION = 1008;
@@ -24,8 +24,8 @@ export function createLive(context: Context) {
 
   function admit(socket: WebSocket, { url = '', socket: connection }: IncomingMessage) {
     socket.on('error', drop).on('message', refuse);
-    const topic = addressOf(url.replace(/\?.*/, ''));
-    rooms.admit(topic, { socket, connection }).catch(() => socket.terminate());
+    const { topic, since } = parseFeedRequest(url);
+    rooms.admit(topic, { socket, connection }, since).catch(() => socket.terminate());
   }
 
   return {

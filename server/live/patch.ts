@@ -1,27 +1,39 @@
-import { compare, getValueByPointer } from 'fast-json-patch';
-import type { JSONPatchDocument } from 'immutable-json-patch';
+import { appendToJSONPointer, type JSONPatchDocument } from 'immutable-json-patch';
 import type { Details } from '@/core/public/types';
 import type { FixtureView } from '@/core/tournament/view/types';
 
+const isRecord = (value: unknown): value is Record<string, unknown> =>
+  typeof value === 'object' && value !== null && !Array.isArray(value);
+
 /**
- * Returns the RFC 6902 patch from the JSON of `previous` to the JSON of `next`. JSON omits an
- * `undefined` property while `compare` treats it as present, so operations on one are corrected.
- * Serializing first would lose the shared references that let `compare` skip unchanged fixtures.
+ * Returns the RFC 6902 patch from the JSON of `previous` to the JSON of `next`. As in JSON, an
+ * `undefined` property counts as absent. A value that both share by reference is not visited.
  */
 export function createJsonPatch(previous: object, next: object): JSONPatchDocument {
-  const wasDefined = (path: string) => getValueByPointer(previous, path) !== undefined;
-  return compare(previous, next).flatMap((operation): JSONPatchDocument => {
-    switch (operation.op) {
-      case 'add':
-        return [operation];
-      case 'replace':
-        return [wasDefined(operation.path) ? operation : { ...operation, op: 'add' }];
-      case 'remove':
-        return wasDefined(operation.path) ? [operation] : [];
-      default:
-        throw new Error(`Unexpected JSON Patch operation: ${operation.op}`);
-    }
-  });
+  const patch: JSONPatchDocument = [];
+
+  function compareMember(parentPath: string, key: string | number, from: unknown, to: unknown) {
+    if (from === to) return;
+    const path = appendToJSONPointer(parentPath, key);
+    if (to === undefined) patch.push({ op: 'remove', path });
+    else if (from === undefined) patch.push({ op: 'add', path, value: to });
+    else compareValues(path, from, to);
+  }
+
+  function compareValues(path: string, from: unknown, to: unknown) {
+    if (Array.isArray(from) && Array.isArray(to)) {
+      // Surplus items are removed from the end, so that no index shifts.
+      for (let index = from.length - 1; index >= to.length; index--)
+        compareMember(path, index, from[index], undefined);
+      to.forEach((item, index) => compareMember(path, index, from[index], item));
+    } else if (isRecord(from) && isRecord(to)) {
+      for (const key in to) compareMember(path, key, from[key], to[key]);
+      for (const key in from) if (!(key in to)) compareMember(path, key, from[key], undefined);
+    } else patch.push({ op: 'replace', path, value: to });
+  }
+
+  compareValues('', previous, next);
+  return patch;
 }
 
 /**

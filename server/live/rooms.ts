@@ -1,5 +1,7 @@
 import { LRUCache } from 'lru-cache';
+import { isLargeTournament, pinSelection } from '@/core/public/excerpt';
 import { HEARTBEAT_MS } from '@/core/public/messages';
+import { toPublicTournament } from '@/core/public/view';
 import { feedPath, type Topic } from '@/web/address';
 import type { Context } from '../context';
 import { createOutageFailure } from '../failure';
@@ -12,6 +14,8 @@ const IDLE_MS = 30_000;
 /** In events and fixtures, of about a kilobyte each. */
 const IDLE_CAPACITY = 100_000;
 const LEAST_WEIGHT = 20;
+/** The teams, the courts' fixtures and one page of the schedule. */
+const EXCERPT_WEIGHT = 200;
 /** The size of a point, which has a weight of 1. */
 const EVENT_SIZE = 250;
 const MAX_TOTAL_WEIGHT = MAX_SHOWN_LOG_SIZE / EVENT_SIZE;
@@ -28,8 +32,11 @@ interface Place {
 function weightOf({ room, channel }: Place) {
   const { subject } = room.source;
   const fixtures = subject?.kind === 'tournament' ? subject.view.fixtures.length : 0;
-  const logSize = room.channels.get(channel)?.shown?.logSize ?? 0;
-  return LEAST_WEIGHT + Math.ceil(fixtures / room.channels.size + logSize / EVENT_SIZE);
+  const showing = room.channels.get(channel);
+  const logSize = showing?.shown?.logSize ?? 0;
+  const selection = showing?.part.selection;
+  const ownWeight = selection ? EXCERPT_WEIGHT + (selection.count ?? 0) : LEAST_WEIGHT;
+  return ownWeight + Math.ceil(fixtures / room.channels.size + logSize / EVENT_SIZE);
 }
 
 export type Rooms = ReturnType<typeof createRooms>;
@@ -92,11 +99,15 @@ export function createRooms(context: Context) {
     callback: (place: Place, releaseChannel: () => void) => T,
   ): Promise<T> {
     if (isFeedDown()) throw createOutageFailure();
-    const { slug, court, matchId } = topic;
+    const { slug, court, matchId, selection } = topic;
     const path = feedPath(topic);
     const room = rooms.get(slug) ?? newRoom(slug);
     const isNew = !places.has(path);
-    const entry = places.get(path) ?? { slug, room, channel: room.open({ court, matchId }) };
+    const entry = places.get(path) ?? {
+      slug,
+      room,
+      channel: room.open({ court, matchId, selection }),
+    };
     places.set(path, entry);
     await room.current;
     const isRegistered = () => places.get(path) === entry;
@@ -108,6 +119,21 @@ export function createRooms(context: Context) {
     releaseChannel();
     if (isNew) evictOverBudget();
     return result;
+  }
+
+  const getSubject = (slug: string) =>
+    withChannel({ slug }, ({ room: { source } }) => ({
+      subject: source.subject,
+      recordVersion: source.tournamentVersion,
+    }));
+
+  /** Pins the selection of a large tournament, and drops that of anything that is sent whole. */
+  async function resolveTopic({ selection, ...topic }: Topic): Promise<Topic> {
+    if (!selection) return topic;
+    const { subject } = await getSubject(topic.slug);
+    if (subject?.kind !== 'tournament' || !isLargeTournament(subject.view)) return topic;
+    const tournament = toPublicTournament(subject.record, subject.view);
+    return { ...topic, selection: pinSelection(tournament, selection, Date.now()) };
   }
 
   /** A heartbeat asserts that the view is current, so without the feed the sockets are closed. */
@@ -125,19 +151,16 @@ export function createRooms(context: Context) {
   }, SWEEP_MS);
 
   return {
-    channelOf: (topic: Topic) => withChannel(topic, ({ channel }) => channel),
+    channelOf: async (topic: Topic) =>
+      withChannel(await resolveTopic(topic), ({ channel }) => channel),
 
-    getSubject: (slug: string) =>
-      withChannel({ slug }, ({ room: { source } }) => ({
-        subject: source.subject,
-        recordVersion: source.tournamentVersion,
-      })),
+    getSubject,
 
-    admit: (topic: Topic, spectator: Spectator) =>
-      withChannel(topic, ({ channel }, releaseChannel) => {
+    admit: async (topic: Topic, spectator: Spectator, since?: string) =>
+      withChannel(await resolveTopic(topic), ({ channel }, releaseChannel) => {
         const { socket } = spectator;
         if (socket.readyState !== socket.OPEN) return;
-        channel.join(spectator);
+        channel.join(spectator, since);
         socket.on('close', () => {
           channel.leave(spectator);
           releaseChannel();

@@ -37,7 +37,7 @@ export function createCalendarRoutes(
     });
     response.type('ics');
     // Keyed by content, because most changes of the view are points, which leave the feed as it is.
-    sendCached(response, JSON.stringify(calendarData), () =>
+    await sendCached(response, JSON.stringify(calendarData), () =>
       Buffer.from(ical(calendarData).toString()),
     );
   });

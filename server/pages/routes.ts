@@ -3,9 +3,10 @@ import { toString as drawQrCode } from 'qrcode';
 import { qrCodePath, tournamentPath } from '@/core/public/addresses';
 import { CLOCK_HEADER } from '@/core/public/messages';
 import { pickLanguage } from '@/lib/i18n/languages';
-import { addressOf, viewAt } from '@/web/address';
+import { addressOf, toSelection, viewAt } from '@/web/address';
 import { OPTION_NAMES, type PageOptions } from '@/web/pageContext';
 import type { Context } from '../context';
+import { parseFeedRequest } from '../live/feedRequest';
 import type { Rooms } from '../live/rooms';
 import { createCalendarRoutes } from './calendarRoutes';
 import { ASSETS, renderPage } from './Document';
@@ -35,11 +36,15 @@ export function publicRoutes(context: Context, rooms: Rooms) {
   router.use(signInPageRoutes(context));
   router.use(createCalendarRoutes(context, rooms, send));
 
-  router.get(/^\/live\//i, async ({ path }, response) => {
-    const channel = await rooms.channelOf(addressOf(path));
-    response.status(channel.view ? 200 : 404).type('json');
+  router.get(/^\/live\//i, async ({ url }, response) => {
+    const { topic, since } = parseFeedRequest(url);
+    const channel = await rooms.channelOf(topic);
+    const view = channel.getView();
+    response.status(view ? 200 : 404).type('json');
     response.set(CLOCK_HEADER, String(Date.now()));
-    send(response, channel.version, () => channel.snapshot());
+    const changes = channel.encodeChangesSince(since);
+    if (changes) response.set('Cache-Control', 'no-cache').send(changes);
+    else await send(response, view?.version ?? 'unavailable', () => channel.snapshot());
   });
 
   // It holds only the address that it was asked with, so it gives nothing away.
@@ -51,14 +56,22 @@ export function publicRoutes(context: Context, rooms: Rooms) {
 
   router.get(/^\/[mt]\//i, async (request, response) => {
     const address = addressOf(request.path);
-    // Even with the database down it is a page, which shows no error on air and recovers by itself.
-    const channel = await rooms.channelOf(address).catch(() => undefined);
-    const view = viewAt(address, channel?.view ?? null);
-    const language = pickLanguage(request.acceptsLanguages());
     const options = optionsIn(request);
+    const selection = address.kind === 'tournament' ? toSelection(address, options) : undefined;
+    // Even with the database down it is a page, which shows no error on air and recovers by itself.
+    const channel = await rooms.channelOf({ ...address, selection }).catch(() => undefined);
+    const view = viewAt(address, channel?.getView() ?? null);
+    const language = pickLanguage(request.acceptsLanguages());
     if (!view) response.status(channel ? 404 : 503);
     response.type('html').vary('Accept-Language');
-    send(response, JSON.stringify([channel?.version, request.path, language, options]), () =>
+    const key = JSON.stringify([
+      response.statusCode,
+      view?.version,
+      request.path,
+      language,
+      options,
+    ]);
+    await send(response, key, () =>
       renderPage(new URL(request.path, settings.PUBLIC_URL), {
         view,
         stale: !channel,

@@ -85,7 +85,7 @@ test('with sockets blocked it polls, and says when even that fails', async ({
   browserErrors.allowOffline();
   const { scorer, slug } = await publishMatch(account.api, start());
   await page.routeWebSocket(/live/, (socket) => socket.close());
-  await Promise.all([page.waitForResponse(`/live/${slug}`), page.goto(`/m/${slug}`)]);
+  await Promise.all([page.waitForResponse(`/live/${slug}?since=*`), page.goto(`/m/${slug}`)]);
   await scorer.send((table) => table.play('A').timeout('B'));
   await expectScore(page, 1, 0);
   await expect(page.getByRole('timer')).toContainText('Timeout, Northside');

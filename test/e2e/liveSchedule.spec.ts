@@ -1,6 +1,8 @@
 import { addDaysToDate } from '@/core/tournament/clock';
+import { organizeLargeTournament } from '@/test/support/largeTournament';
 import { publishTournament, startFixture } from '@/test/support/published';
 import { createRedrawEdit, organize } from '@/test/support/tournaments';
+import { recordTraffic } from '@/test/support/traffic';
 import { putRecord } from '@/test/support/uploads';
 import { organizeWeekend } from '@/test/support/weekend';
 import { getStableToday } from './support/clock';
@@ -101,4 +103,28 @@ test('the page offers the followed team’s calendar by webcal', async ({
     'href',
     `webcal://${new URL(baseURL).host}/t/${slug}/team/${id}/calendar.ics?lang=en`,
   );
+});
+
+test('a 4,950-match page loads in 300 KB, and fetches the rest on demand', async ({
+  page,
+  account,
+}) => {
+  const driver = organizeLargeTournament();
+  const slug = await publishTournament(account.api, driver.tournament);
+  const traffic = await recordTraffic(page);
+  await page.goto(`/t/${slug}`);
+  const cards = page.getByRole('tabpanel').getByRole('link');
+  await finishMatch(account.api, driver, 1);
+  await expect(cards.first()).toContainText('21–0');
+  await page.evaluate(() => document.fonts.ready);
+  expect(traffic.httpBytes).toBeGreaterThan(100_000);
+  expect(traffic.httpBytes + traffic.socketBytes).toBeLessThan(300_000);
+  expect(traffic.socketBytes).toBeLessThan(10_000);
+
+  await page.getByLabel('Follow a team').selectOption('Volleyball Club 100');
+  await expect(page.getByRole('group', { name: 'Next match' })).toBeVisible();
+  await page.getByRole('button', { name: 'Show more' }).click();
+  await expect(cards).toHaveCount(98);
+  await page.getByRole('button', { name: 'Show earlier matches' }).click();
+  await expect(cards).toHaveCount(99);
 });

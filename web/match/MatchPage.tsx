@@ -3,7 +3,8 @@ import { tournamentPath } from '@/core/public/addresses';
 import type { Board, MatchBoard, PublicMatch } from '@/core/public/types';
 import { teamOn } from '../board';
 import { getDutyText } from '@/lib/i18n/divisionWords';
-import { queryOf, usePage } from '../pageContext';
+import { formatQuery } from '../address';
+import { usePage } from '../pageContext';
 import { FixtureTeams } from '../tournament/FixtureTeams';
 import { FixtureNote } from '../tournament/FixtureNote';
 import { Countdown } from '../ui/Countdown';
@@ -28,7 +29,7 @@ export function MatchPage({ state, details }: { state: Board | null; details: Pu
   return (
     <>
       {details.partOf && (
-        <a className="back" href={tournamentPath(slug) + queryOf(options)}>
+        <a className="back" href={tournamentPath(slug) + formatQuery(options)}>
           {details.partOf.tournament.name}
         </a>
       )}

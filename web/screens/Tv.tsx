@@ -27,7 +27,7 @@ export function Tv({ view, stale }: LayoutProps) {
 function Programme({ view }: { view: PublicView }) {
   const { t } = usePage();
   const { state, details } = view;
-  if (details.kind === 'tournament') return <Venue tournament={details} />;
+  if (details.kind === 'tournament') return <Venue details={details} />;
   return (
     <>
       <h1 className="spoken">{pageHeading(t, view)}</h1>

@@ -1,32 +1,25 @@
 import { qrCodePath } from '@/core/public/addresses';
-import type { PublicTournament } from '@/core/public/types';
-import { isUnplayed, isSettled } from '@/core/tournament/view/queries';
+import type { PublicTournament, TournamentExcerpt } from '@/core/public/types';
 import { getDivisionName, getDutyText } from '@/lib/i18n/divisionWords';
 import { dotted } from '@/lib/i18n/text';
 import { getCourtName, listShownTeams } from '@/lib/i18n/tournamentWords';
 import { usePage } from '../pageContext';
-import { CourtCards, listShownCourts } from '../tournament/CourtCards';
-import { showsDuty } from '../tournament/FixtureCard';
+import { CourtCards } from '../tournament/CourtCards';
 import { Rankings } from '../tournament/Ranking';
-import { useSelectedDivision } from '../tournament/useSelection';
+import { useExcerpt, useSelectedDivision } from '../tournament/useSelection';
 import { EmptyNote } from '../ui/EmptyNote';
 import { Header } from '../ui/Header';
 import { Section } from '../ui/Section';
 import { Time } from '../ui/Time';
 
-/** A row with a duty line is taller. */
-const COMING_MATCH_COUNT = { plain: 5, withDuty: 3 };
 /** The room for the courts in rem, and what one card needs in em. */
 const ROOM = { width: 68, height: 41 };
 const CARD = { width: 17, heading: 3.9, line: 2.1, duty: 1.4 };
 
 /** The number of columns in which every court fits with the largest type. */
-function getCourtGrid(tournament: PublicTournament) {
-  const { fixtures } = tournament;
-  const courts = listShownCourts(tournament);
-  const dutyHeight = fixtures.some(showsDuty) ? CARD.duty : 0;
-  const heats = fixtures.filter((fixture) => fixture.kind === 'heat' && !isSettled(fixture));
-  const lines = Math.max(2, ...heats.map(({ sides }) => sides.length));
+function getCourtGrid({ courtFixtures: courts, tallestCard }: TournamentExcerpt) {
+  const dutyHeight = tallestCard?.hasDuty ? CARD.duty : 0;
+  const lines = tallestCard?.sideCount ?? 2;
   const sizes = courts.map((_, index) => {
     const rows = Math.ceil(courts.length / (index + 1));
     const height = rows * (CARD.heading + lines * CARD.line + dutyHeight);
@@ -39,18 +32,16 @@ function getCourtGrid(tournament: PublicTournament) {
   };
 }
 
-export function Venue({ tournament }: { tournament: PublicTournament }) {
+export function Venue({ details }: { details: PublicTournament | TournamentExcerpt }) {
   const { t, slug } = usePage();
-  const { narrowed } = useSelectedDivision(tournament);
-  const { fixtures, divisions, timeZone } = narrowed;
-  const coming = fixtures
-    .filter((fixture) => fixture.time && isUnplayed(fixture))
-    .slice(0, COMING_MATCH_COUNT[fixtures.some(showsDuty) ? 'withDuty' : 'plain']);
+  const tournament = useExcerpt(details);
+  const narrowed = useSelectedDivision(tournament);
+  const { fixtures: coming, divisions, timeZone } = narrowed;
   return (
     <div className="venue">
       <div className="stack">
         <Header view={{ state: null, details: tournament }} />
-        {fixtures.length === 0 ? (
+        {!tournament.hasFixtures ? (
           <EmptyNote title={t('spectator.noSchedule')} message={t('spectator.noScheduleText')} />
         ) : narrowed.status === 'finished' ? (
           <Rankings divisions={divisions} />

@@ -8,6 +8,12 @@
     grid-template-columns: minmax(300px, 1fr) 2fr;
   }
 }
+/* The content of the previous selection fades, unless the next one arrives at once. */
+.tournament[aria-busy='true'] .section,
+.tournament[aria-busy='true'] .more {
+  opacity: 0.4;
+  transition: opacity 0.2s 0.15s;
+}
 /* On a phone, more than two courts slide sideways, so that the schedule stays within reach. */
 @media (max-width: 799px) {
   .courts {

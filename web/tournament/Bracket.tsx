@@ -1,10 +1,13 @@
-import { layoutBracket, type BracketSection } from '@/core/tournament/view/bracket';
+import { showsDuty } from '@/core/public/excerpt';
+import { layoutBracket } from '@/core/tournament/view/bracket';
 import type { FixtureView, TournamentView } from '@/core/tournament/view/types';
 import { getRoundPath } from '@/lib/i18n/divisionWords';
 import { getFixtureTitle, getRoundName } from '@/lib/i18n/tournamentWords';
 import { usePage } from '../pageContext';
 import { Section } from '../ui/Section';
-import { FixtureCard, showsDuty } from './FixtureCard';
+import { FixtureCard } from './FixtureCard';
+
+type BracketView = Pick<TournamentView, 'divisions' | 'fixtures'>;
 
 const SIZES = { boxWidth: 212, boxHeight: 100, columnGap: 24, rowGap: 12 };
 
@@ -14,12 +17,10 @@ const getBoxHeight = (fixtures: FixtureView[]) =>
   SIZES.boxHeight +
   (fixtures.some((fixture) => fixture.isInBracket && showsDuty(fixture)) ? DUTY_LINE_HEIGHT : 0);
 
-export const layoutPageBracket = (view: TournamentView) =>
-  layoutBracket(view, { ...SIZES, boxHeight: getBoxHeight(view.fixtures) });
-
-export function Bracket({ sections, view }: { sections: BracketSection[]; view: TournamentView }) {
+export function Bracket({ view }: { view: BracketView }) {
   const { t } = usePage();
   const boxHeight = getBoxHeight(view.fixtures);
+  const sections = layoutBracket(view, { ...SIZES, boxHeight });
   return sections.map(({ key, width, height, columns, boxes, lines, ...label }) => (
     <Section key={key} title={getRoundPath(t, view.divisions, label)}>
       <div className="bracket">

@@ -1,12 +1,12 @@
 import { getCalendarPath } from '@/core/public/addresses';
-import type { PublicTournament } from '@/core/public/types';
+import type { TournamentExcerpt } from '@/core/public/types';
 import { useIsHydrated } from '../hooks/useIsHydrated';
 import { usePage } from '../pageContext';
 import { Section } from '../ui/Section';
 import { useFollowedTeam } from './useSelection';
 
 /** Offers the calendar feed of the followed team, or else of the whole tournament. */
-export function CalendarLinks({ tournament }: { tournament: PublicTournament }) {
+export function CalendarLinks({ tournament }: { tournament: TournamentExcerpt }) {
   const { t, slug, language } = usePage();
   const isHydrated = useIsHydrated();
   const team = useFollowedTeam(tournament);

@@ -1,11 +1,11 @@
 import { useState } from 'react';
-import { buildCrossTable } from '@/core/tournament/view/tableResults';
-import type { FixtureView, GroupTable } from '@/core/tournament/view/types';
+import type { Standing } from '@/core/public/types';
+import type { GroupTable } from '@/core/tournament/view/types';
 import { usePage } from '../pageContext';
 
 interface Props {
   table: GroupTable;
-  fixtures: FixtureView[];
+  crossTable: NonNullable<Standing['crossTable']>;
 }
 
 export function CrossTableToggle(props: Props) {
@@ -22,16 +22,15 @@ export function CrossTableToggle(props: Props) {
 }
 
 /** Every result of `table`, from the side of the row's team. The columns are numbered like the rows. */
-function CrossTable({ table, fixtures }: Props) {
+function CrossTable({ table, crossTable }: Props) {
   const { t } = usePage();
-  const rows = buildCrossTable(table, fixtures);
   return (
     <div className="cross" role="region" aria-label={t('dashboard.crossTable')} tabIndex={0}>
       <table>
         <thead>
           <tr>
             <th>{t('tournament.column.team')}</th>
-            {rows.map(({ team }, index) => (
+            {table.lines.map(({ team }, index) => (
               <th key={team.id}>
                 <abbr title={team.name}>{index + 1}</abbr>
               </th>
@@ -39,15 +38,15 @@ function CrossTable({ table, fixtures }: Props) {
           </tr>
         </thead>
         <tbody>
-          {rows.map(({ team, cells }, rowIndex) => (
+          {table.lines.map(({ team }, rowIndex) => (
             <tr key={team.id}>
               <th scope="row">
                 <span className="muted">{rowIndex + 1}</span> {team.name}
               </th>
-              {cells.map((entries, columnIndex) => (
+              {crossTable[rowIndex]?.map((entries, columnIndex) => (
                 <td key={columnIndex} data-diagonal={columnIndex === rowIndex}>
-                  {entries.map(({ fixture, score, verdict }) => (
-                    <p key={fixture.id} data-verdict={verdict ?? 'draw'}>
+                  {entries.map(({ score, verdict }, legIndex) => (
+                    <p key={legIndex} data-verdict={verdict ?? 'draw'}>
                       {score?.join('–') ?? '·'}
                     </p>
                   ))}

@@ -1,10 +1,12 @@
-import type { CSSProperties, ReactNode } from 'react';
+import { memo, type CSSProperties, type ReactNode } from 'react';
 import { fixturePath } from '@/core/public/addresses';
-import { isContest, isSettled, listKnownTeams } from '@/core/tournament/view/queries';
+import { showsDuty } from '@/core/public/excerpt';
+import { isContest, listKnownTeams } from '@/core/tournament/view/queries';
 import { isDutyOf } from '@/core/tournament/view/teamSchedule';
 import type { FixtureView } from '@/core/tournament/view/types';
 import { getDutyText } from '@/lib/i18n/divisionWords';
-import { queryOf, usePage } from '../pageContext';
+import { formatQuery } from '../address';
+import { usePage } from '../pageContext';
 import { FixtureNote } from './FixtureNote';
 import { FixtureTeams } from './FixtureTeams';
 
@@ -15,15 +17,16 @@ interface Props {
   style?: CSSProperties;
 }
 
-export const showsDuty = (fixture: FixtureView) => fixture.duty !== null && !isSettled(fixture);
-
-export function FixtureCard({ fixture, children, style }: Props) {
+/** Memoized, because a patch keeps the identity of every fixture that it does not change. */
+export const FixtureCard = memo(function FixtureCard({ fixture, children, style }: Props) {
   const { t, slug, options } = usePage();
   return (
     <a
       className="card fixture"
       style={style}
-      href={isContest(fixture) ? fixturePath(slug, fixture.matchId) + queryOf(options) : undefined}
+      href={
+        isContest(fixture) ? fixturePath(slug, fixture.matchId) + formatQuery(options) : undefined
+      }
       data-followed={listKnownTeams(fixture.sides).some(({ id }) => id === options.team)}
     >
       <p className="caption">
@@ -37,4 +40,4 @@ export function FixtureCard({ fixture, children, style }: Props) {
       )}
     </a>
   );
-}
+});

@@ -1,5 +1,5 @@
-import { useState } from 'react';
-import type { PublicTournament } from '@/core/public/types';
+import { extendScheduleWindow } from '@/core/public/scheduleWindow';
+import type { ScheduleWindow, TournamentExcerpt } from '@/core/public/types';
 import { groupBy } from '@/core/tournament/lists';
 import { isSettled, isUnplaced } from '@/core/tournament/view/queries';
 import type { FixtureView } from '@/core/tournament/view/types';
@@ -12,27 +12,39 @@ import { Section } from '../ui/Section';
 import { Time } from '../ui/Time';
 import { FixtureCard } from './FixtureCard';
 
-const PAGE_SIZE = 72;
-
 interface Props {
-  tournament: PublicTournament;
-  fixtures: FixtureView[];
+  tournament: TournamentExcerpt;
+  schedule: ScheduleWindow;
+}
+
+const EXTEND_LABELS = { earlier: 'spectator.showEarlier', later: 'spectator.showMore' } as const;
+
+function ExtendButton({
+  schedule,
+  direction,
+}: {
+  schedule: ScheduleWindow;
+  direction: 'earlier' | 'later';
+}) {
+  const { t, chooseRange } = usePage();
+  return (
+    <button
+      className="card more"
+      onClick={({ currentTarget }) => {
+        const { range, isRestarted } = extendScheduleWindow(schedule, direction);
+        chooseRange(range);
+        if (isRestarted) currentTarget.parentElement?.scrollIntoView();
+      }}
+    >
+      {t(EXTEND_LABELS[direction])}
+    </button>
+  );
 }
 
 /** A long list opens at its first unsettled fixture, and grows in both directions. */
-export function FixtureList({ tournament, fixtures }: Props) {
+export function FixtureList({ tournament, schedule }: Props) {
   const { t, language } = usePage();
-  const { timeZone, courts, divisions } = tournament;
-  const [range, setRange] = useState(() => ({
-    start: fixtures.findIndex((fixture) => !isSettled(fixture)),
-    length: PAGE_SIZE,
-  }));
-  // Clamped on every render, because a redraw can shorten `fixtures`.
-  const start = Math.max(0, Math.min(range.start, fixtures.length - PAGE_SIZE));
-  const shown = fixtures.slice(start, start + range.length);
-  const extendRange = (earlierCount: number, laterCount: number) =>
-    setRange({ start: start - earlierCount, length: earlierCount + range.length + laterCount });
-
+  const { timeZone, courts, divisions, fixtures: shown } = tournament;
   const slots = [...groupBy(shown, ({ time }) => time)].filter(([time]) => time);
   const untimedSections = [
     { title: t('fixture.noTime'), members: shown.filter(isUnplaced) },
@@ -61,14 +73,10 @@ export function FixtureList({ tournament, fixtures }: Props) {
     </div>
   );
 
-  if (fixtures.length === 0) return <p className="card muted">{t('spectator.noNextMatch')}</p>;
+  if (shown.length === 0) return <p className="card muted">{t('spectator.noNextMatch')}</p>;
   return (
     <>
-      {start > 0 && (
-        <button className="card more" onClick={() => extendRange(Math.min(start, PAGE_SIZE), 0)}>
-          {t('spectator.showEarlier')}
-        </button>
-      )}
+      {schedule.start > 0 && <ExtendButton schedule={schedule} direction="earlier" />}
       {slots.map(([time, members], index) => (
         <div key={time} className="section">
           <h2 className="display">
@@ -86,11 +94,7 @@ export function FixtureList({ tournament, fixtures }: Props) {
           {renderCards(members)}
         </Section>
       ))}
-      {start + range.length < fixtures.length && (
-        <button className="card more" onClick={() => extendRange(0, PAGE_SIZE)}>
-          {t('spectator.showMore')}
-        </button>
-      )}
+      {schedule.end < schedule.total && <ExtendButton schedule={schedule} direction="later" />}
     </>
   );
 }

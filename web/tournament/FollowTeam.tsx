@@ -1,7 +1,7 @@
-import type { PublicTournament } from '@/core/public/types';
-import { isInPlay, findNextFixture } from '@/core/tournament/view/queries';
-import { findNextDuty, getTeamOutlook } from '@/core/tournament/view/teamSchedule';
-import type { FixtureView, TeamView } from '@/core/tournament/view/types';
+import { memo } from 'react';
+import type { FollowedTeam, TournamentExcerpt } from '@/core/public/types';
+import { isInPlay } from '@/core/tournament/view/queries';
+import type { FixtureView } from '@/core/tournament/view/types';
 import { sortByName } from '@/lib/i18n/text';
 import { getCourtName } from '@/lib/i18n/tournamentWords';
 import { usePage } from '../pageContext';
@@ -11,33 +11,30 @@ import { Time } from '../ui/Time';
 import { FixtureCard } from './FixtureCard';
 import { useFollowedTeam } from './useSelection';
 
-interface Props {
-  tournament: PublicTournament;
-}
-
-export function FollowTeam({ tournament }: Props) {
+export const TeamPicker = memo(function TeamPicker({
+  divisions,
+}: Pick<TournamentExcerpt, 'divisions'>) {
   const { t, language, choose } = usePage();
-  const team = useFollowedTeam(tournament);
-  const teams = tournament.divisions.flatMap((division) => division.teams);
+  const team = useFollowedTeam({ divisions });
+  const teams = divisions.flatMap((division) => division.teams);
   return (
-    <>
-      <Picker
-        label={t('spectator.followTeam')}
-        options={[{ id: '', name: t('spectator.allTeams') }, ...sortByName(language, teams)]}
-        value={team?.id ?? ''}
-        onChange={(id) => choose('team', id)}
-      />
-      {team && tournament.status !== 'finished' && (
-        <NextFixtures tournament={tournament} team={team} />
-      )}
-    </>
+    <Picker
+      label={t('spectator.followTeam')}
+      options={[{ id: '', name: t('spectator.allTeams') }, ...sortByName(language, teams)]}
+      value={team?.id ?? ''}
+      onChange={(id) => choose('team', id)}
+    />
   );
+});
+
+interface NextFixturesProps {
+  tournament: TournamentExcerpt;
+  followed: FollowedTeam;
 }
 
-function NextFixtures({ tournament, team }: Props & { team: TeamView }) {
+export function NextFixtures({ tournament, followed: { next, duty } }: NextFixturesProps) {
   const { t } = usePage();
-  const next = findNextFixture(tournament.fixtures, team.id);
-  const duty = findNextDuty(tournament.fixtures, team.id);
+  const hasNext = typeof next !== 'string';
   const renderCard = (fixture: FixtureView) => (
     <FixtureCard fixture={fixture}>
       <b className="display court">
@@ -50,12 +47,12 @@ function NextFixtures({ tournament, team }: Props & { team: TeamView }) {
     <>
       <Section
         className="next"
-        title={t(next && isInPlay(next) ? 'spectator.playingNow' : 'spectator.nextMatch')}
+        title={t(hasNext && isInPlay(next) ? 'spectator.playingNow' : 'spectator.nextMatch')}
       >
-        {next ? (
+        {hasNext ? (
           renderCard(next)
         ) : (
-          <p className="card muted">{t(`spectator.outlook.${getTeamOutlook(tournament, team)}`)}</p>
+          <p className="card muted">{t(`spectator.outlook.${next}`)}</p>
         )}
       </Section>
       {duty && <Section title={t('spectator.nextDuty')}>{renderCard(duty)}</Section>}

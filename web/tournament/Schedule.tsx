@@ -1,53 +1,26 @@
-import { useState } from 'react';
-import type { PublicTournament } from '@/core/public/types';
-import { getDayInZone } from '@/core/tournament/clock';
-import { findOpeningDate, groupByDate } from '@/core/tournament/view/playDates';
-import { filterFixtures, isUnplaced } from '@/core/tournament/view/queries';
-import { listTeamSchedule } from '@/core/tournament/view/teamSchedule';
+import type { ScheduleWindow, TournamentExcerpt } from '@/core/public/types';
 import { formatDay } from '@/lib/i18n/format';
 import { usePage } from '../pageContext';
 import { Picker } from '../ui/Picker';
 import { FixtureList } from './FixtureList';
-import { useFollowedTeam } from './useSelection';
 
 interface Props {
-  tournament: PublicTournament;
+  tournament: TournamentExcerpt;
+  schedule: ScheduleWindow;
 }
 
 /** Every date of the followed team, or else one date at a time. */
-export function Schedule({ tournament }: Props) {
-  const team = useFollowedTeam(tournament);
-  return team ? (
-    <FixtureList
-      tournament={tournament}
-      fixtures={listTeamSchedule(tournament.fixtures, team.id)}
-    />
-  ) : (
-    <DateSchedule tournament={tournament} />
-  );
-}
-
-function DateSchedule({ tournament }: Props) {
-  const { now } = usePage();
-  const [selectedDate, setSelectedDate] = useState('');
-  const getDate = (time: string) => getDayInZone(time, tournament.timeZone);
-  const groups = groupByDate(filterFixtures(tournament.fixtures), getDate);
-  const dates = groups.flatMap(({ date }) => date ?? []);
-  const shownDate = dates.includes(selectedDate)
-    ? selectedDate
-    : findOpeningDate(groups, getDate(new Date(now).toISOString()));
-  const isLastDate = !shownDate || shownDate === dates[dates.length - 1];
-  // Fixtures without a time follow every date if they are still to be played, else the last date.
-  const fixtures = groups.flatMap((group) => {
-    if (group.date) return group.date === shownDate ? group.fixtures : [];
-    return isLastDate ? group.fixtures : group.fixtures.filter(isUnplaced);
-  });
+export function Schedule({ tournament, schedule }: Props) {
+  const { selection, chooseRange } = usePage();
+  const { dates } = schedule;
+  // The picker shows the chosen date while its fixtures are still loading.
+  const chosenDate = dates.find((date) => date === selection.date) ?? schedule.date;
   return (
     <>
-      {shownDate && dates.length > 1 && (
-        <DatePicker dates={dates} value={shownDate} onChange={setSelectedDate} />
+      {chosenDate && dates.length > 1 && (
+        <DatePicker dates={dates} value={chosenDate} onChange={(date) => chooseRange({ date })} />
       )}
-      <FixtureList key={shownDate} tournament={tournament} fixtures={fixtures} />
+      <FixtureList tournament={tournament} schedule={schedule} />
     </>
   );
 }

@@ -1,7 +1,8 @@
+import { memo } from 'react';
+import type { Standing } from '@/core/public/types';
 import { goesThrough } from '@/core/tournament/view/queries';
 import { getLineFigures } from '@/core/tournament/standings/tableFigures';
-import { getRecentForm, hasCrossTable } from '@/core/tournament/view/tableResults';
-import type { GroupTable, TournamentView } from '@/core/tournament/view/types';
+import type { DivisionView } from '@/core/tournament/view/types';
 import { getQualifiedLineNote, getTablePath } from '@/lib/i18n/divisionWords';
 import { dotted } from '@/lib/i18n/text';
 import { getStageName } from '@/lib/i18n/tournamentWords';
@@ -11,18 +12,17 @@ import { Swatch } from '../ui/TeamRow';
 import { CrossTableToggle } from './CrossTable';
 import { RecentForm } from './RecentForm';
 
-export function Standings({ view }: { view: TournamentView }) {
-  return view.tables.map((table) => (
-    <Table key={`${table.stageId}/${table.group}`} table={table} view={view} />
-  ));
+interface Props {
+  standing: Standing;
+  divisions: DivisionView[];
 }
 
-function Table({ table, view }: { table: GroupTable; view: TournamentView }) {
+export const StandingsTable = memo(function StandingsTable({ standing, divisions }: Props) {
   const { t, options } = usePage();
+  const { table, formByTeamId, crossTable } = standing;
   const { columns } = table;
-  const formByTeam = getRecentForm(table, view.fixtures);
   return (
-    <Section title={getTablePath(t, view.divisions, table)}>
+    <Section title={getTablePath(t, divisions, table)}>
       <div className="card flush">
         <table className={columns.length > 3 ? 'standings wide' : 'standings'}>
           <thead>
@@ -47,7 +47,7 @@ function Table({ table, view }: { table: GroupTable; view: TournamentView }) {
                     <Swatch colour={line.team.colour} />
                     <div className="grow">
                       {line.team.name}
-                      <RecentForm verdicts={formByTeam.get(line.team.id)} />
+                      <RecentForm verdicts={formByTeamId[line.team.id]} />
                       <p className="caption">{getQualifiedLineNote(t, table, line)}</p>
                     </div>
                   </div>
@@ -59,7 +59,7 @@ function Table({ table, view }: { table: GroupTable; view: TournamentView }) {
             ))}
           </tbody>
         </table>
-        {hasCrossTable(table) && <CrossTableToggle table={table} fixtures={view.fixtures} />}
+        {crossTable && <CrossTableToggle table={table} crossTable={crossTable} />}
       </div>
       {table.advancing > 0 && (
         <p className="caption legend">
@@ -69,4 +69,4 @@ function Table({ table, view }: { table: GroupTable; view: TournamentView }) {
       )}
     </Section>
   );
-}
+});

@@ -1,4 +1,4 @@
-import type { PublicTournament } from '@/core/public/types';
+import type { PublicTournament, TournamentExcerpt } from '@/core/public/types';
 import { getStatusName } from '@/lib/i18n/tournamentWords';
 import { usePage } from '../pageContext';
 import { EmptyNote } from '../ui/EmptyNote';
@@ -6,33 +6,37 @@ import { Header } from '../ui/Header';
 import { Picker } from '../ui/Picker';
 import { Section } from '../ui/Section';
 import { Tabs } from '../ui/Tabs';
-import { Bracket, layoutPageBracket } from './Bracket';
+import { Bracket } from './Bracket';
 import { CalendarLinks } from './CalendarLinks';
 import { CourtCards, useCourtsTitle } from './CourtCards';
-import { FollowTeam } from './FollowTeam';
+import { NextFixtures, TeamPicker } from './FollowTeam';
 import { Rankings } from './Ranking';
 import { Schedule } from './Schedule';
-import { Standings } from './Standings';
-import { useSelectedDivision } from './useSelection';
+import { StandingsTable } from './Standings';
+import { useExcerpt, useScheduleRollover, useSelectedDivision } from './useSelection';
 
 interface Props {
-  tournament: PublicTournament;
+  details: PublicTournament | TournamentExcerpt;
+  isLoading: boolean;
 }
 
-export function TournamentPage({ tournament }: Props) {
-  const { t, choose } = usePage();
-  const { status, fixtures, divisions } = tournament;
-  const { division, narrowed } = useSelectedDivision(tournament);
+export function TournamentPage({ details, isLoading }: Props) {
+  const { t, options, choose } = usePage();
+  const tournament = useExcerpt(details);
+  const { status, hasFixtures, divisions, followed } = tournament;
+  const division = divisions.find(({ id }) => id === options.division);
+  const narrowed = useSelectedDivision(tournament);
+  useScheduleRollover(tournament.timeZone);
   const courtsTitle = useCourtsTitle(narrowed);
   return (
     <>
       <Header view={{ state: null, details: tournament }}>
         <span className={`badge ${status}`}>{getStatusName(t, status)}</span>
       </Header>
-      {fixtures.length === 0 ? (
+      {!hasFixtures ? (
         <EmptyNote title={t('spectator.noSchedule')} message={t('spectator.noScheduleText')} />
       ) : (
-        <div className="columns tournament">
+        <div className="columns tournament" aria-busy={isLoading}>
           <div className="stack">
             {divisions.length > 1 && (
               <Picker
@@ -42,7 +46,10 @@ export function TournamentPage({ tournament }: Props) {
                 onChange={(id) => choose('division', id)}
               />
             )}
-            <FollowTeam tournament={narrowed} />
+            <TeamPicker divisions={narrowed.divisions} />
+            {followed && narrowed.status !== 'finished' && (
+              <NextFixtures tournament={narrowed} followed={followed} />
+            )}
             <Rankings divisions={narrowed.divisions} />
             {narrowed.status !== 'finished' && (
               <Section title={courtsTitle}>
@@ -62,21 +69,22 @@ export function TournamentPage({ tournament }: Props) {
   );
 }
 
-function Results({ tournament }: Props) {
+function Results({ tournament }: { tournament: TournamentExcerpt }) {
   const { t, options, choose } = usePage();
-  const sections = layoutPageBracket(tournament);
-  const panels = {
-    schedule: <Schedule key={`${options.division}/${options.team}`} tournament={tournament} />,
-    standings: tournament.tables.length > 0 && <Standings view={tournament} />,
-    bracket: sections.length > 0 && <Bracket sections={sections} view={tournament} />,
-  };
-  const tabs = (['schedule', 'standings', 'bracket'] as const)
-    .filter((key) => panels[key])
-    .map((key) => ({ key, label: t(`tournament.${key}`) }));
+  const { schedule, standings, divisions } = tournament;
+  const tabs = tournament.tabs.map((key) => ({ key, label: t(`tournament.${key}`) }));
   const chosen = tabs.find(({ key }) => key === options.tab)?.key ?? 'schedule';
   return (
     <Tabs tabs={tabs} chosen={chosen} onChoose={(key) => choose('tab', key)}>
-      {panels[chosen]}
+      {schedule && <Schedule tournament={tournament} schedule={schedule} />}
+      {standings?.map((standing) => (
+        <StandingsTable
+          key={`${standing.table.stageId}/${standing.table.group}`}
+          standing={standing}
+          divisions={divisions}
+        />
+      ))}
+      {!schedule && !standings && <Bracket view={tournament} />}
     </Tabs>
   );
 }

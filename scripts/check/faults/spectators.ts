@@ -4,7 +4,7 @@ import WebSocket from 'ws';
 import { summarize } from '@/core/log/summary';
 import { fixturePath } from '@/core/public/addresses';
 import { publicPlay } from '@/core/public/play';
-import type { PublicView } from '@/core/public/types';
+import type { PublicView, VersionedView } from '@/core/public/types';
 import { publicView } from '@/core/public/view';
 import type { MatchLog } from '@/core/schemas/event';
 import type { Tournament } from '@/core/schemas/tournament';
@@ -41,7 +41,7 @@ export function connectSpectator(
     maxReconnectionDelay: 2000,
   });
   rig.afterwards(() => socket.close());
-  let receivedView: PublicView | null = null;
+  let receivedView: VersionedView | null = null;
   socket.onmessage = ({ data }) => {
     receivedView = applyLiveMessage(receivedView, JSON.parse(String(data)));
   };

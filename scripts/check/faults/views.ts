@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
 import { dequal } from 'dequal';
-import { compare } from 'fast-json-patch';
 import { summarize } from '@/core/log/summary';
 import type { MatchLog } from '@/core/schemas/event';
 import { matchDownloadSchema } from '@/core/schemas/sync';
+import { createJsonPatch } from '@/server/live/patch';
 import { accepted, type Api } from '@/test/support/api';
 import type { Device } from '@/test/support/device';
 
@@ -11,7 +11,7 @@ const asJson = (value: object): object => JSON.parse(JSON.stringify(value));
 
 /** Names the first difference only, since a view runs to hundreds of events. */
 export function assertSame(view: string, actual: object, expected: object) {
-  const [first, ...more] = compare(asJson(actual), asJson(expected));
+  const [first, ...more] = createJsonPatch(asJson(actual), asJson(expected));
   const mend = JSON.stringify(first)?.slice(0, 200);
   assert.ok(!first, `${view} differs: it needs ${mend} and ${more.length} more changes`);
 }

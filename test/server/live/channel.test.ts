@@ -1,5 +1,5 @@
 import { PassThrough } from 'node:stream';
-import { expect, test, vi } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import { publicPlay } from '@/core/public/play';
 import { publicView } from '@/core/public/view';
 import { Channel } from '@/server/live/channel';
@@ -47,4 +47,26 @@ test('a view that has not changed is not sent, and silence is broken by the cloc
 
   channel.beatIfSilentFor(0);
   expect(JSON.parse(sockets[0].send.mock.lastCall[0]).type).toBe('clock');
+});
+
+test('a version is forgotten 30 seconds after it was replaced', () => {
+  vi.useFakeTimers();
+  onTestFinished(() => vi.useRealTimers());
+  const table = start();
+  const { channel } = watchedChannel(table);
+  const { version } = channel.getView();
+  channel.show(viewOf(table.play('A')), []);
+  expect(channel.encodeChangesSince(version)).not.toBeNull();
+
+  vi.advanceTimersByTime(30_001);
+  expect(channel.encodeChangesSince(version)).toBeNull();
+});
+
+test('no patch spans a time when the view was unavailable', () => {
+  const table = start();
+  const { channel } = watchedChannel(table);
+  const { version } = channel.getView();
+  for (const view of [viewOf(table.play('A')), null, viewOf(table.play('AB'))])
+    channel.show(view, []);
+  expect(channel.encodeChangesSince(version)).toBeNull();
 });

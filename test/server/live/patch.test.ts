@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { applyPatch } from 'fast-json-patch';
+import { existsIn, immutableJSONPatch, parseJSONPointer } from 'immutable-json-patch';
 import { expect, test } from 'vitest';
 import { NO_PLAY } from '@/core/public/play';
 import { publicView } from '@/core/public/view';
@@ -7,6 +7,14 @@ import { createDetailsPatch, createJsonPatch } from '@/server/live/patch';
 import { createRedrawEdit, organize } from '@/test/support/tournaments';
 
 const roundTripJson = (value) => JSON.parse(JSON.stringify(value));
+
+/** Applies `patch` as RFC 6902 requires: only `add` may name a path that does not exist. */
+const applyStrictly = (document, patch) =>
+  patch.reduce((current, operation) => {
+    if (operation.op !== 'add')
+      expect(existsIn(current, parseJSONPointer(operation.path))).toBe(true);
+    return immutableJSONPatch(current, [operation]);
+  }, roundTripJson(document));
 
 /** Few distinct keys, so that two documents have many paths in common. */
 const { document } = fc.letrec((tie) => ({
@@ -36,11 +44,9 @@ test('a property that was undefined is not removed', () => {
 });
 
 test('a validated patch turns the previous JSON into the next, whichever keys are undefined', () => {
-  const validateOperations = true;
   const property = fc.property(document, document, (previous, next) => {
     const patch = roundTripJson(createJsonPatch(previous, next));
-    const { newDocument } = applyPatch(roundTripJson(previous), patch, validateOperations);
-    expect(newDocument).toStrictEqual(roundTripJson(next));
+    expect(applyStrictly(previous, patch)).toStrictEqual(roundTripJson(next));
   });
   fc.assert(property, { numRuns: 1000 });
 });
@@ -74,5 +80,5 @@ test.each([
   const previous = getDetails(driver);
   const next = getDetails(applyChange(driver));
   const patch = roundTripJson(createDetailsPatch(previous, next));
-  expect(applyPatch(roundTripJson(previous), patch).newDocument).toStrictEqual(roundTripJson(next));
+  expect(applyStrictly(previous, patch)).toStrictEqual(roundTripJson(next));
 });

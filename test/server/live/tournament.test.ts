@@ -28,9 +28,10 @@ test('a point sends that match’s update and nothing else', async () => {
       type: 'state',
       state: null,
       patch: [
-        { op: 'replace', path: '/fixtures/2/score/lastEventAt', value: expect.any(String) },
         { op: 'replace', path: '/fixtures/2/score/sets/0/0', value: 1 },
+        { op: 'replace', path: '/fixtures/2/score/lastEventAt', value: expect.any(String) },
       ],
+      version: expect.any(String),
     },
   ]);
 });
