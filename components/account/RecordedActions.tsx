@@ -6,6 +6,7 @@ import type { MatchLog } from '@/core/schemas/event';
 import { eventText, eventTypeText } from '@/lib/i18n/eventWords';
 import { formatTime } from '@/lib/i18n/format';
 import { useWords } from '@/lib/i18n/useWords';
+import { useIsTextVeryLarge } from '@/lib/theme/fontScale';
 
 const SHOWN_AT_FIRST = 4;
 
@@ -13,6 +14,7 @@ const SHOWN_AT_FIRST = 4;
 export function RecordedActions({ log, events }: { log: MatchLog; events: MatchLog }) {
   const { t, language } = useWords();
   const [shown, setShown] = useState(SHOWN_AT_FIRST);
+  const isStacked = useIsTextVeryLarge();
   const teams = replay(log).match?.state.teams;
   const count = events.length - shown;
 
@@ -22,8 +24,8 @@ export function RecordedActions({ log, events }: { log: MatchLog; events: MatchL
         .slice(-shown)
         .reverse()
         .map((event) => (
-          <Row key={event.id}>
-            <Text grow numberOfLines={2}>
+          <Row key={event.id} stacked={isStacked}>
+            <Text grow={!isStacked}>
               {teams ? eventText(t, teams, event) : eventTypeText(t, event)}
             </Text>
             <Text variant="caption" tone="muted" tabular>

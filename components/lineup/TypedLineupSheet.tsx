@@ -2,10 +2,12 @@ import { useFormState } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { Button, FieldError, FormNumber, Row, Sheet } from '@/components/ui';
 import { FONTS } from '@/constants/type';
+import { POSITION_NAMES } from '@/core/match/court';
 import type { MatchFormat } from '@/core/schemas/format';
 import { matchShirtsSchema } from '@/core/team/shirtNumbers';
 import { useSchemaForm } from '@/lib/hooks/useSchemaForm';
 import { useWords } from '@/lib/i18n/useWords';
+import { useIsTextVeryLarge } from '@/lib/theme/fontScale';
 import type { Positions } from './draft';
 import { getPositionName, getPositionRows } from './positionGrid';
 
@@ -20,6 +22,7 @@ type Props = {
 /** One number field for each position, laid out as on a coach's lineup sheet. */
 export function TypedLineupSheet({ format, teamName, positions, onChange, onClose }: Props) {
   const { t } = useWords();
+  const isTextVeryLarge = useIsTextVeryLarge();
   const { control, handleSubmit, setFocus } = useSchemaForm(matchShirtsSchema, {
     shirts: [...positions],
   });
@@ -33,13 +36,16 @@ export function TypedLineupSheet({ format, teamName, positions, onChange, onClos
 
   function renderField(index: number) {
     const isLast = index === positions.length - 1;
+    const positionName = getPositionName(t, format, index);
+    const shortName = String(format.rotates ? POSITION_NAMES[index] : index + 1);
     return (
       <FormNumber
         key={index}
         control={control}
         name={`shirts.${index}`}
         deps="shirts"
-        label={getPositionName(t, format, index)}
+        label={isTextVeryLarge ? shortName : positionName}
+        aria-label={positionName}
         grow
         hideError
         maxLength={2}
@@ -70,5 +76,5 @@ export function TypedLineupSheet({ format, teamName, positions, onChange, onClos
 }
 
 const styles = StyleSheet.create({
-  number: { height: 56, fontFamily: FONTS.display, fontSize: 28, textAlign: 'center' },
+  number: { minHeight: 56, fontFamily: FONTS.display, fontSize: 28, textAlign: 'center' },
 });

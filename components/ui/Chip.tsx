@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { RADIUS, SPACE } from '@/constants/layout';
 import { useContentWidth } from '@/lib/hooks/useContentWidth';
+import { useIsTextEnlarged } from '@/lib/theme/fontScale';
 import { usePalette } from '@/lib/theme/usePalette';
 import { Icon, type IconName } from './Icon';
 import { NameText } from './NameText';
@@ -23,6 +24,7 @@ export function Chip({ label, icon, leading, selected, role, ...rest }: Props) {
   const ink = selected ? palette.onAccent : palette.text;
   const ground = selected ? palette.accentFill : palette.raised;
   const labelWidth = useContentWidth() - 2 * SPACE.lg - ICON_SIZE - SPACE.xs;
+  const wraps = useIsTextEnlarged();
   const spokenRole = role ?? (selected === undefined ? 'button' : 'checkbox');
   return (
     <Touchable
@@ -34,7 +36,13 @@ export function Chip({ label, icon, leading, selected, role, ...rest }: Props) {
       <Row gap="xs" style={[styles.chip, { backgroundColor: ground }]}>
         {leading}
         {icon && <Icon name={icon} size={ICON_SIZE} colour={ink} />}
-        <NameText isSentence width={labelWidth} variant="label" colour={ink} numberOfLines={1}>
+        <NameText
+          isSentence
+          width={labelWidth}
+          variant="label"
+          colour={ink}
+          numberOfLines={wraps ? undefined : 1}
+        >
           {label}
         </NameText>
       </Row>
@@ -43,11 +51,12 @@ export function Chip({ label, icon, leading, selected, role, ...rest }: Props) {
 }
 
 const styles = StyleSheet.create({
-  target: { justifyContent: 'center', flexShrink: 1, maxWidth: '100%' },
+  target: { justifyContent: 'center', flexShrink: 1, maxWidth: '100%', paddingVertical: SPACE.xs },
   chip: {
     minHeight: 40,
     justifyContent: 'center',
     paddingHorizontal: SPACE.lg,
-    borderRadius: RADIUS.pill,
+    paddingVertical: 2,
+    borderRadius: RADIUS.sheet,
   },
 });

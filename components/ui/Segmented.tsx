@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { RADIUS, SPACE } from '@/constants/layout';
 import { useContentWidth } from '@/lib/hooks/useContentWidth';
+import { useIsTextEnlarged } from '@/lib/theme/fontScale';
 import { usePalette } from '@/lib/theme/usePalette';
 import type { ChoiceProps } from './ChoiceList';
 import { NameText } from './NameText';
@@ -15,14 +16,17 @@ type Props<Value> = ChoiceProps<Value> & {
 
 export function Segmented<Value>({ label, options, value, onChange, tabs }: Props<Value>) {
   const palette = usePalette();
-  const labelWidth = (useContentWidth() - 2 * SPACE.xs) / options.length - 2 * SEGMENT_PADDING;
+  // With enlarged text, a segment that does not fit moves to the next line and may fill it.
+  const wraps = useIsTextEnlarged();
+  const labelWidth =
+    (useContentWidth() - 2 * SPACE.xs) / (wraps ? 1 : options.length) - 2 * SEGMENT_PADDING;
   // A long team name must not squeeze its neighbour into broken words.
-  const floor = options.length <= 3 && ({ minWidth: `${75 / options.length}%` } as const);
+  const floor = !wraps && options.length <= 3 && ({ minWidth: `${75 / options.length}%` } as const);
   return (
     <View
       role={tabs ? 'tablist' : 'radiogroup'}
       aria-label={label}
-      style={[styles.track, { backgroundColor: palette.raised }]}
+      style={[styles.track, wraps && styles.wrapping, { backgroundColor: palette.raised }]}
     >
       {options.map((option, index) => {
         const chosen = option.value === value;
@@ -43,8 +47,7 @@ export function Segmented<Value>({ label, options, value, onChange, tabs }: Prop
                 variant="strong"
                 colour={chosen ? palette.onAccent : palette.muted}
                 centred
-                numberOfLines={2}
-                maxFontSizeMultiplier={1.3}
+                numberOfLines={wraps ? undefined : 2}
                 style={styles.label}
               >
                 {option.short ?? option.label}
@@ -59,6 +62,7 @@ export function Segmented<Value>({ label, options, value, onChange, tabs }: Prop
 
 const styles = StyleSheet.create({
   track: { flexDirection: 'row', paddingHorizontal: SPACE.xs, borderRadius: RADIUS.control },
+  wrapping: { flexWrap: 'wrap' },
   target: { flexGrow: 1, flexShrink: 1, paddingVertical: SPACE.xs },
   segment: {
     flexGrow: 1,

@@ -16,7 +16,7 @@ export const sortByName = <T extends { name: string }>(language: Language, items
 export function matchesSearch(query: string, ...texts: string[]) {
   const searched = fold(texts.join(' '));
   return fold(query)
-    .split(/\s+/)
+    .split(/[\s/]+/)
     .every((word) => searched.includes(word));
 }
 

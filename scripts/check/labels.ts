@@ -10,7 +10,7 @@ import {
   workersOption,
 } from '@/scripts/screenshots/options';
 import { EMPTY_VISITS, VISITS } from '@/scripts/screenshots/scenes';
-import { setTextSize } from '@/scripts/screenshots/visit';
+import { getTextSize, setTextSize } from '@/scripts/screenshots/visit';
 import { walkScenes } from '@/scripts/screenshots/walk';
 import { findLabelFaults } from './labels/findLabelFaults';
 import { createTypedNameRule } from './labels/typedNames';
@@ -36,8 +36,10 @@ async function main() {
   let faultCount = 0;
 
   async function checkScene(page: Page, scene: string, language: string) {
-    for (const textSize of options.text) {
-      await setTextSize(page, textSize);
+    // Starting with the size that the previous scene left saves one render of the whole page.
+    const startsAtEnd = (await getTextSize(page)) === options.text.at(-1);
+    for (const textSize of startsAtEnd ? options.text.toReversed() : options.text) {
+      if ((await getTextSize(page)) !== textSize) await setTextSize(page, textSize);
       const faults = (await findLabelFaults(page)).filter((fault) => !isPermitted(fault));
       viewCount++;
       faultCount += faults.length;

@@ -91,14 +91,19 @@ export async function settle(page: Page) {
 
 /** Emulates the browser's text size setting, which is the default font size of the root element. */
 export async function setTextSize(page: Page, percent: number) {
-  await page.evaluate((fontSize) => {
+  await page.evaluate((textSize) => {
     const sheet = new CSSStyleSheet();
-    sheet.replaceSync(`:where(html) { font-size: ${fontSize} }`);
+    sheet.replaceSync(`:where(html) { font-size: ${textSize}% }`);
     document.adoptedStyleSheets = [sheet];
+    document.documentElement.dataset.textSize = String(textSize);
     visualViewport?.dispatchEvent(new Event('resize'));
-  }, `${percent}%`);
+  }, percent);
   await settle(page);
 }
+
+/** The last `percent` given to `setTextSize` since the page loaded. */
+export const getTextSize = (page: Page) =>
+  page.evaluate(() => Number(document.documentElement.dataset.textSize ?? 100));
 
 /** Walks a browser that has not run the app yet through a visit, pausing at each scene. */
 export async function* scenesOf({ by, to, scenes }: Visit, stage: Stage) {

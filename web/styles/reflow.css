@@ -12,6 +12,7 @@
 }
 .site .header,
 .site .cards .fixture > .caption,
+.site .cards .team,
 .site .ranked .team,
 .history > li,
 .sets > .team {
@@ -26,8 +27,26 @@
 .site .cards .caption > .grow {
   flex-basis: 7rem;
 }
+/* The margin is on the first item, so that a second one that wraps starts at the left edge. */
+.site .header > :not(:last-child),
+.site .cards .fixture > .caption > :not(:last-child) {
+  margin-right: 10px;
+}
+.site .header > * + *,
+.site .cards .fixture > .caption > * + * {
+  margin-left: 0;
+}
+.site .cards .team {
+  justify-content: flex-end;
+}
+.site .cards .team .name {
+  flex-basis: 7.5rem;
+}
+.site .empty .display {
+  font-size: min(2em, 10vw);
+}
 .site .ranked .name {
-  flex-basis: 6rem;
+  flex-basis: 5.5rem;
 }
 .history .grow {
   flex-basis: 8rem;
@@ -48,11 +67,12 @@
   min-width: 16rem;
 }
 .site .wide .team,
+.site .totals .team,
 .site .players th:first-child {
   max-width: calc(100vw - 62px);
 }
 .totals th:first-child {
-  min-width: 5rem;
+  word-break: normal;
 }
 .calendar a {
   word-break: break-word;

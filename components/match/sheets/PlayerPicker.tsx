@@ -5,8 +5,10 @@ import type { Side } from '@/core/match/sides';
 import type { MatchState } from '@/core/match/state';
 import { namedPerson } from '@/lib/i18n/playerWords';
 import { useWords } from '@/lib/i18n/useWords';
-import { ONE_LINE } from '../board/fit';
+import { useFontScale } from '@/lib/theme/fontScale';
 import { playerName } from '../board/shown';
+
+const MAX_COLUMN_COUNT = 6;
 
 type Props = {
   label: string;
@@ -27,6 +29,7 @@ function inTwoLines(name: string) {
 /** Shirt numbers to choose from, with those in the rotation in the team's colour. */
 export function PlayerPicker({ label, state, side, players, value, onChange, whyNot }: Props) {
   const { t } = useWords();
+  const columnCount = Math.floor(MAX_COLUMN_COUNT / Math.max(1, useFontScale()));
   const team = state.teams[side];
   const { slots, liberos } = state.courts[side];
   const choices = players.map((player) => ({ player, reason: whyNot?.(player) }));
@@ -44,7 +47,7 @@ export function PlayerPicker({ label, state, side, players, value, onChange, why
             aria-label={liberos.includes(player) ? undefined : namedPerson(t, team, player)}
             disabledReason={reason}
             onPress={() => onChange(player)}
-            style={styles.choice}
+            style={[styles.choice, { width: `${99.9 / columnCount}%` }]}
           >
             <PlayerDisc
               number={player}
@@ -59,7 +62,7 @@ export function PlayerPicker({ label, state, side, players, value, onChange, why
                 variant="caption"
                 tone="muted"
                 centred
-                {...ONE_LINE}
+                numberOfLines={1}
                 style={styles.name}
               >
                 {line}
@@ -79,6 +82,6 @@ export function PlayerPicker({ label, state, side, players, value, onChange, why
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACE.xs },
-  choice: { width: '16.66%', alignItems: 'center', padding: 2, gap: 1 },
+  choice: { alignItems: 'center', padding: 2, gap: 1 },
   name: { alignSelf: 'stretch', fontSize: 11, lineHeight: 14 },
 });

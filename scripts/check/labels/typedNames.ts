@@ -5,8 +5,8 @@ import { WORD, type LabelFault } from './detector';
 const listWords = (texts: string[]) =>
   new Set(texts.flatMap((text) => fold(text).match(WORD) ?? []));
 
-/** An address or a file name: it has no spaces, and may break or end anywhere. */
-const IDENTIFIER = /^https?:\S+$|^\S+\.pdf$/;
+/** A URL, an e-mail address or a file name: it has no spaces, and may break or end anywhere. */
+const IDENTIFIER = /^https?:\S+$|^\S+@\S+$|^\S+\.pdf$/;
 
 /**
  * Labels are ours to fit, whereas a name has any length that a user types. Returns a predicate for

@@ -3,6 +3,7 @@ import { RADIUS, TOUCH } from '@/constants/layout';
 import { getWeekdayName, WEEKDAYS } from '@/lib/i18n/editorWords';
 import { useWords } from '@/lib/i18n/useWords';
 import { createThemedStyles } from '@/lib/theme/createThemedStyles';
+import { useIsTextVeryLarge } from '@/lib/theme/fontScale';
 import { toggleItem } from '../listEdits';
 
 type Props = { value: number[]; onChange: (weekdays: number[]) => void };
@@ -10,6 +11,7 @@ type Props = { value: number[]; onChange: (weekdays: number[]) => void };
 export function WeekdayChoice({ value, onChange }: Props) {
   const { language } = useWords();
   const styles = useStyles();
+  const isTextVeryLarge = useIsTextVeryLarge();
 
   function renderWeekday(weekday: number) {
     const isSelected = value.includes(weekday);
@@ -20,14 +22,13 @@ export function WeekdayChoice({ value, onChange }: Props) {
         aria-checked={isSelected}
         aria-label={getWeekdayName(language, weekday, 'long')}
         onPress={() => onChange(toggleItem(value, weekday).sort())}
-        style={[styles.weekday, isSelected && styles.selected]}
+        style={[
+          styles.weekday,
+          isTextVeryLarge && styles.wideWeekday,
+          isSelected && styles.selected,
+        ]}
       >
-        <Text
-          variant="label"
-          numberOfLines={1}
-          maxFontSizeMultiplier={1.3}
-          style={isSelected && styles.selectedText}
-        >
+        <Text variant="label" style={isSelected && styles.selectedText}>
           {getWeekdayName(language, weekday, 'short')}
         </Text>
       </Touchable>
@@ -53,6 +54,7 @@ const useStyles = createThemedStyles((palette) => ({
     borderRadius: RADIUS.control,
     backgroundColor: palette.raised,
   },
+  wideWeekday: { flexBasis: '24%', maxWidth: '24%' },
   selected: { backgroundColor: palette.accentFill },
   selectedText: { color: palette.onAccent },
 }));
