@@ -73,6 +73,7 @@ function findKeyWord(words: Word[], wordCounts: WordCounts, prefersLast: boolean
   const minCount = Math.min(...candidates.map(getCount));
   candidates = preferWords(candidates, (word) => getCount(word) === minCount);
   candidates = preferWords(candidates, ({ prefix }) => prefix !== '-');
+  candidates = preferWords(candidates, ({ text }) => text !== text.toLowerCase());
   // The teams of one club share their first words, and differ towards the end.
   return candidates.at(prefersLast || minCount > 1 ? -1 : 0);
 }

@@ -58,7 +58,21 @@ function arrange<F extends FixtureView>(fixtures: F[]): Node<F>[] {
   return nodes;
 }
 
-function layoutSection<F extends FixtureView>(fixtures: F[], sizes: BracketSizes) {
+const listTreeFixtures = <F>({ fixture, feeders }: Node<F>): F[] => [
+  ...feeders.flatMap(listTreeFixtures),
+  fixture,
+];
+
+/** The connected trees of `fixtures`, from top to bottom. `fixtures` come by round. */
+export function listTrees<F extends FixtureView>(fixtures: F[]) {
+  const nodes = arrange(fixtures);
+  const feeders = new Set(nodes.flatMap((node) => node.feeders));
+  return nodes
+    .filter((node) => !feeders.has(node))
+    .map((root) => ({ rowCount: root.span, fixtures: listTreeFixtures(root) }));
+}
+
+export function layoutSection<F extends FixtureView>(fixtures: F[], sizes: BracketSizes) {
   const { boxWidth, boxHeight, columnGap, rowGap } = sizes;
   const nodes = arrange(fixtures);
   const names = new Map(fixtures.map(({ round, name }) => [round, name]));
@@ -110,14 +124,13 @@ export function countBracketColumns(fixtures: FixtureView[]) {
 export const getFillingBoxWidth = (width: number, columnCount: number, columnGap: number) =>
   Math.floor((width + columnGap) / columnCount) - columnGap;
 
-/**
- * The brackets of `divisions` as plain geometry, for the app, the web and the PDF alike.
- * Empty if there is none.
- */
-export function layoutBracket<F extends FixtureView>(
-  { divisions, fixtures }: { divisions: Pick<DivisionView, 'stageIds'>[]; fixtures: F[] },
-  sizes: BracketSizes,
-): BracketSection<F>[] {
+type BracketSource<F> = { divisions: Pick<DivisionView, 'stageIds'>[]; fixtures: F[] };
+
+/** The sections of the brackets of `divisions`, each with its fixtures by round. */
+export function listBracketSections<F extends FixtureView>({
+  divisions,
+  fixtures,
+}: BracketSource<F>) {
   const drawn = fixtures
     .filter(({ isInBracket }) => isInBracket)
     .sort((a, b) => getSectionIndex(a) - getSectionIndex(b) || a.round - b.round);
@@ -135,6 +148,19 @@ export function layoutBracket<F extends FixtureView>(
         stageLabel,
         name: getSectionName(first),
       };
-      return { ...heading, ...layoutSection(sectionFixtures, sizes) };
+      return { heading, fixtures: sectionFixtures };
     });
 }
+
+/**
+ * The brackets of `source` as plain geometry, for the app, the web and the PDF alike.
+ * Empty if there is none.
+ */
+export const layoutBracket = <F extends FixtureView>(
+  source: BracketSource<F>,
+  sizes: BracketSizes,
+): BracketSection<F>[] =>
+  listBracketSections(source).map(({ heading, fixtures }) => ({
+    ...heading,
+    ...layoutSection(fixtures, sizes),
+  }));

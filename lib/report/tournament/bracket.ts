@@ -1,81 +1,167 @@
+import { shortenName } from '@/core/team/shortNames/shortenName';
+import { fitsBox, type TextBox } from '@/core/text/textLayout';
 import {
-  layoutBracket,
-  type BracketSection,
-  type BracketSizes,
+  countBracketColumns,
+  getFillingBoxWidth,
+  layoutSection,
+  listBracketSections,
 } from '@/core/tournament/view/bracket';
-import { groupBy } from '@/core/tournament/lists';
-import type { TournamentView } from '@/core/tournament/view/types';
+import { splitBracketSection } from '@/core/tournament/view/bracketParts';
+import { getPlayedWinnerIndex } from '@/core/tournament/view/queries';
+import type { FixtureView, TournamentView } from '@/core/tournament/view/types';
 import { getRoundPath } from '@/lib/i18n/divisionWords';
-import { getFixtureTitle, getRoundName } from '@/lib/i18n/tournamentWords';
+import { dotted } from '@/lib/i18n/text';
+import { getFixtureTitle, getRoundName, listShownTeams } from '@/lib/i18n/tournamentWords';
 import type { Translate } from '@/lib/i18n/translate';
 import { html } from '../html';
 import { TEXT_WIDTH } from '../paper';
-import { section } from '../parts';
-import { contestants } from './schedule';
+import { boldIf, section } from '../parts';
+import { BOLD_WIDTH_FACTOR } from '../scoreSheet/textLayout';
 
-const TITLE_HEIGHT = 14;
-const ROWS_A_PAGE = 16;
-const COLUMNS_A_PAGE = { fewest: 3, most: 6 };
+const SIZES = { boxHeight: 43, columnGap: 16, rowGap: 7 };
+/** Two lines, for the name of a round above a narrow column. */
+const TITLE_HEIGHT = 24;
+const NAME_FONT_SIZE = 11;
+/** What a box's padding and borders, and the sets won, take of its width. */
+const NAME_INSET = 23;
+const MIN_COLUMN_COUNT = 3;
 
-function sizesFor(columns: number): BracketSizes {
-  const columnGap = 16;
-  const boxWidth = Math.floor((TEXT_WIDTH + columnGap) / columns) - columnGap;
-  return { boxWidth, boxHeight: 43, columnGap, rowGap: 7 };
+/** A section within these limits is printed in one piece, unless that would shorten a name. */
+const WHOLE_LIMITS = { maxColumnCount: 6, maxRowCount: 16 };
+const PART_LIMITS = { maxColumnCount: 4, maxRowCount: 16 };
+
+/** A piece of a bracket that fits one page. `number` is undefined for a whole section. */
+interface Part {
+  title: string;
+  number: number | undefined;
+  fixtures: FixtureView[];
 }
 
-/** A bracket larger than a page is cut into page-sized tiles, and so stays readable at any size. */
-function tiles(t: Translate, part: BracketSection, columns: number, title: string) {
-  const { boxWidth, boxHeight, columnGap, rowGap } = sizesFor(columns);
-  const [across, down] = [columns * (boxWidth + columnGap), ROWS_A_PAGE * (boxHeight + rowGap)];
-  const byTile = groupBy(
-    part.boxes,
-    ({ x, y }) => `${Math.floor(x / across)} ${Math.floor(y / down)}`,
-  );
-  const lines = part.lines.map(({ path }) => path).join('');
+/** What the boxes of all parts need to know. */
+interface BracketContext {
+  t: Translate;
+  teamNames: string[];
+  partNumbersById: Map<string, number | undefined>;
+  /** By the id of a fixture, the fixture that its winner plays next. */
+  nextFixturesById: Map<string, FixtureView>;
+}
 
-  return [...byTile.values()].map((boxes) => {
-    const left = Math.min(...boxes.map(({ x }) => x));
-    const top = Math.min(...boxes.map(({ y }) => y));
-    const width = Math.max(...boxes.map(({ x }) => x)) + boxWidth - left;
-    const height = Math.max(...boxes.map(({ y }) => y)) + boxHeight - top;
-    const at = (x: number, y: number) => `left:${x - left}px;top:${y}px;width:${boxWidth}px`;
+function getBoxWidth(fixtures: FixtureView[]) {
+  const columnCount = Math.max(MIN_COLUMN_COUNT, countBracketColumns(fixtures));
+  return getFillingBoxWidth(TEXT_WIDTH, columnCount, SIZES.columnGap);
+}
 
-    const titles = part.columns
-      .filter(({ x }) => x >= left && x < left + width)
-      .map(({ x, name }) => html`<small style="${at(x, 0)}">${getRoundName(t, name)}</small>`);
-    const drawn = boxes.map(({ fixture, x, y }) => {
-      const sides = contestants(t, fixture).map(
-        (name, index) =>
-          html`<p><span class="grow">${name}</span>${fixture.score?.setsWon[index]}</p>`,
-      );
-      return html`<div class="box" style="${at(x, y - top + TITLE_HEIGHT)};height:${boxHeight}px">
-        <small>${getFixtureTitle(t, fixture)}</small>${sides}
-      </div>`;
-    });
-    return html`<div class="whole spaced">
-      <h3>${title}</h3>
-      <div class="tile" style="height:${height + TITLE_HEIGHT}px">
-        <svg
-          style="bottom:0"
-          width="${width}"
-          height="${height}"
-          viewBox="${left} ${top} ${width} ${height}"
-        >
-          <path d="${lines}" fill="none" stroke="#000" />
-        </svg>
-        ${titles}${drawn}
-      </div>
-    </div>`;
+const getNameBox = (boxWidth: number): TextBox => ({
+  typeface: 'print',
+  width: (boxWidth - NAME_INSET) / NAME_FONT_SIZE / BOLD_WIDTH_FACTOR,
+  lineCount: 1,
+});
+
+function splitSection(t: Translate, fixtures: FixtureView[]) {
+  const nameBox = getNameBox(getBoxWidth(fixtures));
+  const fitsOnePage =
+    splitBracketSection(fixtures, WHOLE_LIMITS).length === 1 &&
+    fixtures.every((fixture) =>
+      listShownTeams(t, fixture).every(({ name }) => fitsBox(name, nameBox)),
+    );
+  return fitsOnePage ? [fixtures] : splitBracketSection(fixtures, PART_LIMITS);
+}
+
+/** Parts are numbered through the whole document. */
+function listParts(t: Translate, view: TournamentView): Part[] {
+  let partCount = 0;
+  return listBracketSections(view).flatMap(({ heading, fixtures }) => {
+    const title = getRoundPath(t, view.divisions, heading);
+    const parts = splitSection(t, fixtures);
+    return parts.map((part) => ({
+      title,
+      number: parts.length > 1 ? ++partCount : undefined,
+      fixtures: part,
+    }));
   });
 }
 
+const getPartName = (t: Translate, numbers: number[]) =>
+  t('report.bracketPart', { number: numbers.join(', ') });
+
+/** "Part 1 → Match 17 … → Match 25 · Part 3", with a reference only to other parts. */
+function renderBoxTitle(
+  { t, partNumbersById, nextFixturesById }: BracketContext,
+  fixture: FixtureView,
+) {
+  const ownNumber = partNumbersById.get(fixture.id);
+  function describeOtherParts(ids: string[]) {
+    const numbers = ids
+      .flatMap((id) => partNumbersById.get(id) ?? [])
+      .filter((number) => number !== ownNumber);
+    return !!ownNumber && numbers.length > 0 && getPartName(t, [...new Set(numbers)]);
+  }
+  const next = nextFixturesById.get(fixture.id);
+  const source = describeOtherParts(fixture.feeders);
+  const destination = next && describeOtherParts([next.id]);
+  return html`<p>
+    <small>${source && html`<b>${source} →</b> `}${getFixtureTitle(t, fixture)}</small>
+    ${destination && html`<small><b>→ ${dotted(destination, getFixtureTitle(t, next))}</b></small>`}
+  </p>`;
+}
+
+const renderTeams = ({ t, teamNames }: BracketContext, fixture: FixtureView, nameBox: TextBox) =>
+  listShownTeams(t, fixture).map(({ name }, index) => {
+    const label = boldIf(
+      index === getPlayedWinnerIndex(fixture),
+      shortenName(name, teamNames, nameBox),
+    );
+    return html`<p>
+      <span class="grow"><span>${label}</span></span
+      >${fixture.score?.setsWon[index]}
+    </p>`;
+  });
+
+function renderPart(context: BracketContext, { title, number, fixtures }: Part) {
+  const { t } = context;
+  const boxWidth = getBoxWidth(fixtures);
+  const { width, height, columns, boxes, lines } = layoutSection(fixtures, { ...SIZES, boxWidth });
+  const roundNames = columns.map(
+    ({ x, name }) =>
+      html`<small style="left:${x}px;bottom:${height + 2}px;width:${boxWidth}px"
+        >${getRoundName(t, name)}</small
+      >`,
+  );
+  const drawnBoxes = boxes.map(
+    ({ fixture, x, y }) =>
+      html`<div
+        class="box"
+        style="left:${x}px;top:${y + TITLE_HEIGHT}px;width:${boxWidth}px;height:${SIZES.boxHeight}px"
+      >
+        ${renderBoxTitle(context, fixture)}${renderTeams(context, fixture, getNameBox(boxWidth))}
+      </div>`,
+  );
+  return html`<div class="whole spaced">
+    <h3>${dotted(title, !!number && getPartName(t, [number]))}</h3>
+    <div class="tile" style="height:${height + TITLE_HEIGHT}px">
+      <svg style="bottom:0" width="${width}" height="${height}">
+        <path d="${lines.map(({ path }) => path).join('')}" fill="none" stroke="#000" />
+      </svg>
+      ${roundNames}${drawnBoxes}
+    </div>
+  </div>`;
+}
+
+/** A large bracket is split into parts, because a phone prints a document in one orientation. */
 export function bracketSection(t: Translate, view: TournamentView) {
-  const { fewest, most } = COLUMNS_A_PAGE;
-  const rounds = layoutBracket(view, sizesFor(most)).map((part) => part.columns.length);
-  const columns = Math.min(most, Math.max(fewest, ...rounds));
-  const parts = layoutBracket(view, sizesFor(columns));
+  const parts = listParts(t, view);
+  const context: BracketContext = {
+    t,
+    teamNames: view.divisions.flatMap(({ teams }) => teams.map(({ name }) => name)),
+    partNumbersById: new Map(
+      parts.flatMap(({ number, fixtures }) => fixtures.map(({ id }) => [id, number])),
+    ),
+    nextFixturesById: new Map(
+      view.fixtures.flatMap((fixture) => fixture.feeders.map((id) => [id, fixture])),
+    ),
+  };
   return section(
     t('tournament.bracket'),
-    parts.flatMap((part) => tiles(t, part, columns, getRoundPath(t, view.divisions, part))),
+    parts.map((part) => renderPart(context, part)),
   );
 }

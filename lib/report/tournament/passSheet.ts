@@ -1,5 +1,6 @@
 import type { Pass } from '@/core/schemas/pass';
 import type { Tournament } from '@/core/schemas/tournament';
+import { shortenName } from '@/core/team/shortNames/shortenName';
 import { passLink } from '@/lib/account/passLink';
 import { formatDateTime } from '@/lib/i18n/format';
 import { getTargetDivisionName, getTargetName } from '@/lib/i18n/passWords';
@@ -12,6 +13,8 @@ import { PASS_STYLES } from './styles';
 
 /** A longer name is set smaller, so that six cards always fit on a page. */
 const MAX_LARGE_TITLE_LENGTH = 16;
+/** The room of `h1.long`, which is bold. */
+const LONG_TITLE_BOX = { typeface: 'print', width: 19, lineCount: 2 } as const;
 
 /** A card for each of `passes`, six to a page, to be cut out along the dashes. */
 export function passSheet(
@@ -22,8 +25,9 @@ export function passSheet(
 ) {
   const { t, language } = wording;
   const { name, windows, timeZone } = tournament;
+  const titles = passes.map((pass) => getTargetName(t, tournament, pass));
   const cards = passes.map((pass) => {
-    const title = getTargetName(t, tournament, pass);
+    const title = shortenName(getTargetName(t, tournament, pass), titles, LONG_TITLE_BOX);
     const time = formatDateTime(language, pass.expiresAt, timeZone);
     return html`<div class="pass whole">
       <p class="brand">${dotted(t('common.appName'), t(`pass.kind.${pass.kind}`))}</p>

@@ -28,25 +28,23 @@ export const TOURNAMENT_STYLES = html`<style>
   }
   .tile {
     position: relative;
-    overflow: hidden;
   }
   .tile > * {
     position: absolute;
   }
-  .tile small,
   .box .grow {
-    display: block;
     overflow: hidden;
     text-overflow: ellipsis;
-    white-space: nowrap;
   }
   .box {
+    white-space: nowrap;
     padding: 1px 5px;
     border: 1px solid;
     border-radius: 4px;
   }
   .box p {
     display: flex;
+    justify-content: space-between;
     gap: 4px;
   }
 </style>`;

@@ -44,10 +44,32 @@ it('prints a final ranking for each division', async () => {
   expect(text).toMatch(/Men · Final ranking.*Women · Final ranking/i);
 });
 
-it('cuts a bracket larger than a page into tiles that hold every match once', async () => {
-  const { text } = await printer.print(reportOf(organize('doubleElim', 64)));
-  const drawn = [...text.matchAll(/Match (\d+)/g)].map(([, number]) => Number(number));
+it('splits a bracket larger than a page into parts that hold every match once and whole', async () => {
+  const pages = await printer.printPages(reportOf(organize('doubleElim', 64)));
+  const box = /Match (\d+)(?: → Part \d+ · Match \d+)?(?: (?:T|\w+ of match )\d+){2}/g;
+  const drawn = pages
+    .flatMap((text) => [...text.matchAll(box)])
+    .map(([, number]) => Number(number));
   expect(drawn.sort((a, b) => a - b)).toEqual(range(127).map((index) => index + 1));
+});
+
+it('names the part and the match in which a winner continues', async () => {
+  const { text } = await printer.print(reportOf(organize('singleElim', 64)));
+  expect(text).toContain('Match 49 → Part 3 · Match 57');
+  expect(text).toContain('Part 1 → Match 57 Winner of match 49 Winner of match 50');
+});
+
+it('prints a bracket in one piece if all its names fit', () => {
+  expect(reportOf(organize('singleElim', 32).playOut()).html).not.toContain('Part 1');
+});
+
+it('cuts no name in the bracket of a 13-team double elimination', async () => {
+  const teams = createBadges(13, 'Volleyball Club Friedrichshafen Juniors ');
+  const report = reportOf(organize('doubleElim', 13, { teams }));
+  const { text } = await printer.print(report);
+  expect(await printer.listOverflowing(report, '.box .grow > span, .box small')).toEqual([]);
+  expect(text).toContain('VC Friedrichshafen Juniors 5 VC Friedrichshafen Juniors 12');
+  expect(text).toContain('Match 21 Winner of match 15 Winner of match 16');
 });
 
 it('carries the public QR code only while there is a link', async () => {
