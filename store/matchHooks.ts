@@ -84,6 +84,13 @@ export function useMatchLog(id: string): OpenedLog {
   return { status: 'needsConnection', retry: () => setFailure(undefined) };
 }
 
+/** Returns the open log of match `id` only while `predicate` holds, so other events render nothing. */
+export const useMatchLogIf = (id: string, predicate: (log: MatchLog) => boolean) =>
+  useStore(useStores().matches.logs, ({ all }) => {
+    const log = all.get(id)?.events;
+    return log && predicate(log) ? log : undefined;
+  });
+
 /** For the screen that scores a match: a cold start returns to it, and lists behind it stay still. */
 export function useMatchOnScreen(id: string) {
   const { matches } = useStores();

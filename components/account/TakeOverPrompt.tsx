@@ -5,17 +5,17 @@ import { isLogCorrection } from '@/core/log/log';
 import { summarize } from '@/core/log/summary';
 import { formatTime } from '@/lib/i18n/format';
 import { useWords } from '@/lib/i18n/useWords';
-import { useMatchLog } from '@/store/matchHooks';
+import { useMatchLogIf } from '@/store/matchHooks';
 import { useDevice } from '@/store/useDevice';
 
 /** Covers a live match whose last action came from another device, and shows its running score. */
 export function TakeOverPrompt({ id }: { id: string }) {
   const { t, language } = useWords();
-  const { log = [] } = useMatchLog(id);
   const { deviceId } = useDevice();
+  const log = useMatchLogIf(id, (events) => events.at(-1)?.deviceId !== deviceId) ?? [];
   const [takenOverAt, setTakenOverAt] = useState<string>();
   const last = log.at(-1);
-  if (!last || last.deviceId === deviceId || last.id === takenOverAt) return null;
+  if (!last || last.id === takenOverAt) return null;
 
   // Around a conflict both devices have been scoring, and its banner has said so.
   const summary = summarize(log);

@@ -1,7 +1,10 @@
 import type { ReactNode } from 'react';
 import { ConflictBanner } from '@/components/account/ConflictBanner';
 import { useConflictNotice } from '@/components/account/useConflictNotice';
-import { useMatchLog } from '@/store/matchHooks';
+import { findOverruledChoice, openConflict } from '@/core/log/conflict';
+import type { MatchLog } from '@/core/schemas/event';
+import { useMatchLogIf } from '@/store/matchHooks';
+import { useDevice } from '@/store/useDevice';
 
 type Props = {
   id: string;
@@ -12,7 +15,10 @@ type Props = {
 };
 
 export function BoardConflictBanner({ id, children, compactContent }: Props) {
-  const { log = [] } = useMatchLog(id);
+  const { deviceId } = useDevice();
+  const hasConflict = (log: MatchLog) =>
+    !!(openConflict(log) ?? findOverruledChoice(log, deviceId));
+  const log = useMatchLogIf(id, hasConflict) ?? [];
   const isShown = useConflictNotice(log) !== null;
   return (
     <>

@@ -111,6 +111,7 @@ export function Half(props: Props) {
     isWide,
   );
   const borderColor = getContrast(colour, palette.background) < 1.35 ? palette.muted : colour;
+  const pop = points % 2 === 0 ? motion.evenPop : motion.oddPop;
   const sets = setsToWin && t('match.setsWon', { sets: setsWon });
   const spoken = [`${action}, ${name}`, part, String(points), stake, serve, sets].filter(Boolean);
 
@@ -146,9 +147,8 @@ export function Half(props: Props) {
       </View>
       <View style={[styles.centre, room.width === 0 && styles.unmeasured]}>
         <Animated.Text
-          key={points}
           allowFontScaling={false}
-          style={[styles.points, { color: ink, fontSize: figureSize }, !isStill && motion.pop]}
+          style={[styles.points, { color: ink, fontSize: figureSize }, !isStill && pop]}
         >
           {points}
         </Animated.Text>
@@ -161,11 +161,15 @@ export function Half(props: Props) {
   );
 }
 
+const ENLARGED = { transform: [{ scale: 1.12 }] };
+const POP_TIMING = { animationDuration: 160, animationTimingFunction: 'ease-out' } as const;
+
+/** An animation restarts when its keyframes change, so two equivalent ones alternate. */
 const motion = css.create({
-  pop: {
-    animationName: css.keyframes({ from: { transform: [{ scale: 1.12 }] } }),
-    animationDuration: 160,
-    animationTimingFunction: 'ease-out',
+  evenPop: { ...POP_TIMING, animationName: css.keyframes({ from: ENLARGED }) },
+  oddPop: {
+    ...POP_TIMING,
+    animationName: css.keyframes({ from: ENLARGED, to: { transform: [{ scale: 1 }] } }),
   },
 });
 
