@@ -5,7 +5,7 @@ import type { MatchEvent } from '@/core/schemas/event';
 import { Failure } from '../failure';
 import { Followers } from './followers';
 import { startListener } from './listener';
-import type { StoredMatch } from './matchLogs';
+import type { StoredMatch } from './storedMatch';
 
 export const CHANNEL = 'rallybook';
 

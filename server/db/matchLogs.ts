@@ -4,7 +4,6 @@ import { mergeEvents } from '@/core/log/log';
 import { isPlayOnlyChange } from '@/core/log/playOnlyChange';
 import { summarize } from '@/core/log/summary';
 import type { MatchEvent, MatchLog } from '@/core/schemas/event';
-import type { MatchEntry } from '@/core/schemas/sync';
 import type { Caller } from '../auth/callers';
 import { Failure } from '../failure';
 import { MAX_CACHED_LOG_SIZE, MB, measureEvents } from '../memoryBudget';
@@ -13,22 +12,12 @@ import { toMatchEntry } from './matches';
 import { hasKey, KEY_PLACEHOLDERS, type RecordKey } from './queryHelpers';
 import { checkLogLimits, checkLogQuota } from './quotas';
 import { matches } from './schema';
+import type { StoredMatch } from './storedMatch';
 import type { Storage } from './write';
 
 /** Three times the size of a five-set match. */
 const LARGE_LOG_SIZE = 0.3 * MB;
 const MAX_WAITING_LARGE_LOGS = 4;
-
-export interface StoredMatch extends MatchEntry {
-  ownerId: string;
-  /** Of two copies of one match, the newer has the higher number. */
-  change: number;
-  log: MatchLog;
-  /** When its latest events arrived, by the server's clock. */
-  storedAt: string | null;
-  /** By `measureEvents`. */
-  size: number;
-}
 
 export type MatchLogs = ReturnType<typeof createMatchLogs>;
 

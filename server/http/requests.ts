@@ -1,7 +1,8 @@
 import type { Request, RequestHandler, Response } from 'express';
 import * as z from 'zod';
 import { idSchema } from '@/core/schemas/common';
-import { prepareCallerLookup, type Caller } from '../auth/callers';
+import { prepareCallerLookup } from '../auth/callerLookup';
+import type { Caller } from '../auth/callers';
 import type { Context } from '../context';
 import { parseInput } from '../validation';
 

@@ -2,7 +2,7 @@ import { dequal } from 'dequal';
 import { NO_PLAY, publicPlay, type TeamNameLookup } from '@/core/public/play';
 import type { Play } from '@/core/public/types';
 import type { MatchLog } from '@/core/schemas/event';
-import type { StoredMatch } from '../db/matchLogs';
+import type { StoredMatch } from '../db/storedMatch';
 
 const UPLOADS_COMPARED = 10;
 

@@ -8,7 +8,7 @@ import type { Queries } from '../db/database';
 import type { Change } from '../db/feed';
 import type { Following } from '../db/followers';
 import { inTournament, readMatches } from '../db/matches';
-import type { StoredMatch } from '../db/matchLogs';
+import type { StoredMatch } from '../db/storedMatch';
 import type { RecordKey } from '../db/queryHelpers';
 import { matches, tournaments } from '../db/schema';
 import { readTournament } from '../db/tournaments';

@@ -7,7 +7,7 @@ import { approvalSchema } from '@/core/schemas/scoreSheet';
 import { canReopen } from '@/core/scoreSheet/approvals';
 import type { Caller, PassCaller } from '../auth/callers';
 import type { Queries } from '../db/database';
-import type { StoredMatch } from '../db/matchLogs';
+import type { StoredMatch } from '../db/storedMatch';
 import { insertPassClosings, wasClosedByPass } from '../db/passClosings';
 import { Failure } from '../failure';
 

@@ -6,7 +6,7 @@ import type { Caller } from '../auth/callers';
 import type { Context } from '../context';
 import { readEvents } from '../db/events';
 import { toMatchEntry } from '../db/matches';
-import type { StoredMatch } from '../db/matchLogs';
+import type { StoredMatch } from '../db/storedMatch';
 import { hasKey } from '../db/queryHelpers';
 import { checkLogLimits } from '../db/quotas';
 import { matches } from '../db/schema';

@@ -2,7 +2,7 @@ import type { IncomingMessage } from 'node:http';
 import type { Duplex } from 'node:stream';
 import { WebSocketServer, type WebSocket } from 'ws';
 import { MAX_PAYLOAD_LENGTH } from '@/core/schemas/event';
-import { prepareCallerLookup } from '../auth/callers';
+import { prepareCallerLookup } from '../auth/callerLookup';
 import type { Context } from '../context';
 import { serveDevice, type Device } from './device';
 
