@@ -58,8 +58,10 @@ export function createMatchStore(
       events = next.value;
     }
     const refusal =
-      checkPassAccess(repository, log, { passes: passes.state.getState().passes, deviceId }) ??
-      checkResultLock(repository, log, events);
+      checkPassAccess(repository, log, events, {
+        passes: passes.state.getState().passes,
+        deviceId,
+      }) ?? checkResultLock(repository, log, events);
     if (refusal) return err(refusal);
     const { id, tournamentId } = log.record;
     if (tournamentId) await repository.saveSeenSummary(tournamentId, id);

@@ -1,6 +1,11 @@
 import { summarize } from '@/core/log/summary';
+import type { MatchLog } from '@/core/schemas/event';
 import type { Pass } from '@/core/schemas/pass';
-import { createPassCoverage, isReportedElsewhere } from '@/core/tournament/passCoverage';
+import {
+  createPassCoverage,
+  isReportedElsewhere,
+  overridesOthersResult,
+} from '@/core/tournament/passCoverage';
 import type { TournamentViolation } from '@/core/tournament/violation';
 import type { StoredLog } from '@/lib/storage/packedLog';
 import type { OwnerRepository } from '@/lib/storage/repository';
@@ -20,12 +25,13 @@ export function listCoveringPasses(
 }
 
 /**
- * Returns a violation if `repository` is a pass's, and `holder` may not extend `log`. A match that
- * has begun here can go on after its pass has ceased to cover it, so that no point is lost.
+ * Returns a violation if `repository` is a pass's, and `holder` may not extend `log` to `nextEvents`.
+ * A match that has begun here can go on after its pass has ceased to cover it, so no point is lost.
  */
 export function checkPassAccess(
   repository: OwnerRepository,
   log: StoredLog,
+  nextEvents: MatchLog,
   holder: { passes: readonly Pass[]; deviceId: string },
 ): TournamentViolation | null {
   const { id, tournamentId } = log.record;
@@ -34,5 +40,8 @@ export function checkPassAccess(
   const covering = listCoveringPasses(repository, holder.passes, id);
   if (covering.length === 0) return summarize(log.events) ? null : { code: 'notCovered' };
   const isReadOnly = covering.every((pass) => isReportedElsewhere(pass, summary, holder.deviceId));
-  return isReadOnly ? { code: 'reportedElsewhere' } : null;
+  const isOverriding =
+    covering.every(({ kind }) => kind === 'team') &&
+    overridesOthersResult(nextEvents, holder.deviceId);
+  return isReadOnly || isOverriding ? { code: 'reportedElsewhere' } : null;
 }

@@ -56,9 +56,10 @@ export function createPassStore(owners: Owners, sync: SyncStore, dependencies: D
     return {
       onAnswer: recordAnswer,
       listSecrets: () => listUsable().map(({ secret }) => secret),
-      findCoveringSecret(matchId) {
+      listCoveringSecrets(matchId) {
         const repository = owners.inRole(getPassRole(tournamentId));
-        return repository && listCoveringPasses(repository, listUsable(), matchId)[0]?.secret;
+        if (!repository) return [];
+        return listCoveringPasses(repository, listUsable(), matchId).map(({ secret }) => secret);
       },
     };
   }
@@ -73,7 +74,7 @@ export function createPassStore(owners: Owners, sync: SyncStore, dependencies: D
       owner: role,
       fromScratch,
       createApi: (api) => createPassApi(api, passSet),
-      covers: ({ id }) => passSet.findCoveringSecret(id) !== undefined,
+      covers: ({ id }) => passSet.listCoveringSecrets(id).length > 0,
     });
     await toResult(mergeCopies(tournamentId));
   }

@@ -5,6 +5,19 @@ import { idSchema, instantSchema, sideSchema } from './common';
 export const MAX_PAYLOAD_LENGTH = 48_000;
 const MAX_PAYLOAD_DEPTH = 12;
 
+export const MAX_EVENTS_PER_MATCH = 10_000;
+/** The base64 of 16 bytes for each event of the longest log. */
+const MAX_COVERS_LENGTH = 4 * Math.ceil((MAX_EVENTS_PER_MATCH * 16) / 3);
+
+/** A closing signature's `covers` grows with the log, so it has a limit of its own. */
+export function fitsPayloadLimit(payload: { covers?: unknown }) {
+  const coversLength = typeof payload.covers === 'string' ? payload.covers.length : 0;
+  return (
+    coversLength <= MAX_COVERS_LENGTH &&
+    JSON.stringify(payload).length - coversLength <= MAX_PAYLOAD_LENGTH
+  );
+}
+
 const isShallow = (value: unknown, depth: number): boolean =>
   typeof value !== 'object' ||
   value === null ||
@@ -13,8 +26,7 @@ const isShallow = (value: unknown, depth: number): boolean =>
 const payloadSchema = z
   .record(z.string(), z.unknown())
   .refine(
-    (payload) =>
-      isShallow(payload, MAX_PAYLOAD_DEPTH) && JSON.stringify(payload).length <= MAX_PAYLOAD_LENGTH,
+    (payload) => isShallow(payload, MAX_PAYLOAD_DEPTH) && fitsPayloadLimit(payload),
     `A payload holds at most ${MAX_PAYLOAD_LENGTH} characters, ${MAX_PAYLOAD_DEPTH} levels deep`,
   );
 

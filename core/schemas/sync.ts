@@ -9,7 +9,6 @@ import { teamSchema } from './team';
 import { tournamentSchema } from './tournament';
 
 export const MAX_EVENTS_PER_PUSH = 1000;
-export const MAX_EVENTS_PER_MATCH = 10_000;
 
 export const entitySchema = z.enum(['team', 'match', 'tournament', 'ruleSet']);
 

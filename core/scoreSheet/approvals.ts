@@ -6,7 +6,7 @@ import type { MatchViolation } from '@/core/log/violation';
 import { replay, type Match } from '@/core/match/replay';
 import { setScores } from '@/core/match/state';
 import { err, ok, type Result } from '@/core/result';
-import { MAX_PAYLOAD_LENGTH, type MatchEvent, type MatchLog } from '@/core/schemas/event';
+import { fitsPayloadLimit, type MatchEvent, type MatchLog } from '@/core/schemas/event';
 import { approvalSchema, type Approval, type Signature } from '@/core/schemas/scoreSheet';
 
 export type ApprovalEntry = Approval & { event: MatchEvent };
@@ -45,8 +45,7 @@ function completeSignature(match: Match, signature: Signature): Result<Signature
   }
   if (!closesMatch(signature) || !signature.strokes) return ok(signature);
   const closing = { ...signature, covers: packIds(partitionByClosure(match.log).covered) };
-  const fitsEvent = JSON.stringify(closing).length <= MAX_PAYLOAD_LENGTH;
-  return fitsEvent ? ok(closing) : err({ code: 'tooLongToClose' });
+  return fitsPayloadLimit(closing) ? ok(closing) : err({ code: 'tooLongToClose' });
 }
 
 /** Returns the payload with which `approval` is appended to `log`, if the rules allow it. */

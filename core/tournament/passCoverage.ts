@@ -1,3 +1,8 @@
+import { dequal } from 'dequal';
+import { contestedSeqs } from '@/core/log/conflict';
+import { getResultFields } from '@/core/log/resultFields';
+import { summarize } from '@/core/log/summary';
+import type { MatchLog } from '@/core/schemas/event';
 import type { Fixture } from '@/core/schemas/fixture';
 import type { MatchSummary } from '@/core/schemas/match';
 import type { PassTarget } from '@/core/schemas/pass';
@@ -83,3 +88,19 @@ export const isReportedElsewhere = (
   deviceId: string,
 ) =>
   kind === 'team' && !!summary?.ending && !summary.inConflict && summary.lastDeviceId !== deviceId;
+
+/**
+ * Whether `log` has settled a conflict against a result that the other devices had entered, which
+ * a team pass on `deviceId` may not do.
+ */
+export function overridesOthersResult(log: MatchLog, deviceId: string): boolean {
+  const contested = contestedSeqs(log);
+  if (contested.size === 0) return false;
+  const firstContestedSeq = Math.min(...contested);
+  const othersLog = log.filter(
+    (event) => event.deviceId !== deviceId || event.seq < firstContestedSeq,
+  );
+  const othersResult = getResultFields(summarize(othersLog));
+  const summary = summarize(log);
+  return !!othersResult && !summary?.inConflict && !dequal(getResultFields(summary), othersResult);
+}

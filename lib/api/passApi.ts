@@ -1,3 +1,4 @@
+import type { Team } from '@/core/schemas/team';
 import { AppError, hasErrorCode } from '@/lib/errors';
 import type { CallerApi, ReceivedChanges, SocketHandlers, SyncApi, SyncSocket } from './syncApi';
 
@@ -5,21 +6,25 @@ import type { CallerApi, ReceivedChanges, SocketHandlers, SyncApi, SyncSocket } 
 export interface PassSet {
   /** Those to make calls with. */
   listSecrets: () => string[];
-  findCoveringSecret: (matchId: string) => string | undefined;
+  listCoveringSecrets: (matchId: string) => string[];
   /** Reports whether the server still takes `secret`. */
   onAnswer: (secret: string, isAccepted: boolean) => void;
 }
 
-/** Of each record, the highest version. The redacted copy of a match has version 0. */
+/** Of each record, the last with the highest version. The redacted copy of a match has version 0. */
 function mergeEntries<T extends { record: { id: string }; version: number }>(entries: T[]) {
   const sorted = [...entries].sort((a, b) => a.version - b.version);
   return [...new Map(sorted.map((entry) => [entry.record.id, entry])).values()];
 }
 
+/** Sorts the copy that has licences last, because a team pass reads its opponents without them. */
+const compareBySize = (a: { record: Team }, b: { record: Team }) =>
+  JSON.stringify(a.record).length - JSON.stringify(b.record).length;
+
 const mergePages = (a: ReceivedChanges, b: ReceivedChanges): ReceivedChanges => ({
   ...a,
   cursor: Math.min(a.cursor, b.cursor),
-  teams: mergeEntries([...a.teams, ...b.teams]),
+  teams: mergeEntries([...a.teams, ...b.teams].sort(compareBySize)),
   tournaments: mergeEntries([...a.tournaments, ...b.tournaments]),
   matches: mergeEntries([...a.matches, ...b.matches]),
   skippedIds: [...a.skippedIds, ...b.skippedIds],
@@ -42,7 +47,7 @@ function connectAll(api: SyncApi, passes: PassSet, handlers: SocketHandlers): Sy
     sockets.set(secret, socket);
   }
   return {
-    send: (event) => sockets.get(passes.findCoveringSecret(event.matchId))?.send(event),
+    send: (event) => sockets.get(passes.listCoveringSecrets(event.matchId)[0])?.send(event),
     close: () => sockets.forEach((socket) => socket.close()),
   };
 }
@@ -64,12 +69,20 @@ export function createPassApi(api: SyncApi, passes: PassSet): CallerApi {
     }
   }
 
-  function callOnMatch<T>(matchId: string, call: (caller: CallerApi) => Promise<T>): Promise<T> {
-    const secret = passes.findCoveringSecret(matchId);
+  /** Tries each covering pass in turn, because what is forbidden to one can be allowed to another. */
+  function callOnMatch<T>(
+    matchId: string,
+    call: (caller: CallerApi) => Promise<T>,
+    forbiddenSecrets: string[] = [],
+  ): Promise<T> {
+    const findSecret = () =>
+      passes.listCoveringSecrets(matchId).find((secret) => !forbiddenSecrets.includes(secret));
+    const secret = findSecret();
     return callAs(secret, call).catch((error: unknown) => {
-      const hasSamePass = passes.findCoveringSecret(matchId) === secret;
-      if (hasSamePass || !hasErrorCode(error, 'unauthorized')) throw error;
-      return callOnMatch(matchId, call);
+      if (secret && hasErrorCode(error, 'forbidden'))
+        return callOnMatch(matchId, call, [...forbiddenSecrets, secret]);
+      if (findSecret() === secret || !hasErrorCode(error, 'unauthorized')) throw error;
+      return callOnMatch(matchId, call, forbiddenSecrets);
     });
   }
 

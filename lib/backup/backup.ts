@@ -1,9 +1,9 @@
 import * as z from 'zod';
 import { err, ok, type Result } from '@/core/result';
-import { matchEventSchema } from '@/core/schemas/event';
+import { MAX_EVENTS_PER_MATCH, matchEventSchema } from '@/core/schemas/event';
 import { matchRecordSchema } from '@/core/schemas/match';
 import { ruleSetSchema, type RuleSet } from '@/core/schemas/ruleSet';
-import { MAX_EVENTS_PER_MATCH, type RecordRef } from '@/core/schemas/sync';
+import type { RecordRef } from '@/core/schemas/sync';
 import { teamSchema, type Team } from '@/core/schemas/team';
 import {
   importMatch,

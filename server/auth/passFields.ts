@@ -57,6 +57,14 @@ export const redactTeam = (team: Team): Team => ({
   ),
 });
 
+/** A team pass covers a whole season, so it would otherwise read the licences of the whole league. */
+export const omitLicences = ({ staff, players, ...team }: Team): Team => ({
+  ...team,
+  staff:
+    staff && Object.fromEntries(Object.entries(staff).filter(([key]) => key.endsWith('.name'))),
+  players: players.map((player) => pickFields(player, ['id', 'number', 'name', 'role'])),
+});
+
 const redactSummary = (summary: MatchSummary): MatchSummary => ({
   ...pickFields(summary, ['kind', 'discipline', 'teams', 'status', 'ending', 'ranking']),
   ...pickFields(summary, ['sets', 'setsWon', 'setsToWin', 'fixedSets', 'serving', 'inConflict']),

@@ -6,6 +6,7 @@ import { buildCounterCte } from './changeNumbers';
 import type { Queries } from './database';
 import { hasKey, KEY_PLACEHOLDERS, type RecordKey } from './queryHelpers';
 import { events, matches } from './schema';
+import type { ReportedResult } from './storedMatch';
 import { notify } from './write';
 
 const { ownerId, matchId, change, ...ownColumns } = getTableColumns(events);
@@ -28,6 +29,7 @@ interface Insertion {
   expected: number;
   added: readonly MatchEvent[];
   summary: MatchSummary | null;
+  reportedResult: ReportedResult | null;
   storedAt: string;
   logSize: number;
   payload: string;
@@ -45,6 +47,7 @@ export function prepareEventInsert(db: Queries) {
       .set({
         change: sql`(select change from ${counter})`,
         summary: sql`${sql.placeholder('summary')}`,
+        reportedResult: sql`${sql.placeholder('reportedResult')}`,
         logSize: sql`${sql.placeholder('logSize')}`,
         storedAt: sql`${sql.placeholder('storedAt')}`,
       })
@@ -65,12 +68,13 @@ export function prepareEventInsert(db: Queries) {
     .from(match)
     .prepare('insert_events');
 
-  return async (matchKey: RecordKey, { added, summary, ...rest }: Insertion) => {
+  return async (matchKey: RecordKey, { added, summary, reportedResult, ...rest }: Insertion) => {
     const [row] = await statement.execute({
       ...matchKey,
       ...rest,
       ...columnArrays(ownColumns, added),
       summary: summary && JSON.stringify(summary),
+      reportedResult: reportedResult && JSON.stringify(reportedResult),
     });
     return row?.change;
   };

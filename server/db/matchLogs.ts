@@ -5,6 +5,7 @@ import { isPlayOnlyChange } from '@/core/log/playOnlyChange';
 import { summarize } from '@/core/log/summary';
 import type { MatchEvent, MatchLog } from '@/core/schemas/event';
 import type { Caller } from '../auth/callers';
+import { updateReportedResult } from '../auth/reportedResult';
 import { Failure } from '../failure';
 import { MAX_CACHED_LOG_SIZE, MB, measureEvents } from '../memoryBudget';
 import { prepareEventInsert, readEvents } from './events';
@@ -74,7 +75,7 @@ export function createMatchLogs({ db, feed }: Storage) {
     let base = lastSeen(key) ?? EMPTY_BASE;
     const [row] = await selectMatch.execute({ ...key });
     if (!row) return remember(key, undefined);
-    const { ownerId, change, storedAt, summary } = row;
+    const { ownerId, change, storedAt, summary, reportedResult } = row;
     let added = change === base.change ? [] : await readEvents(db, key, base.change, change);
     // If the match was deleted and created again, the cached events are no longer stored.
     if (base !== EMPTY_BASE && base.log.length + added.length !== summary?.eventCount) {
@@ -86,24 +87,27 @@ export function createMatchLogs({ db, feed }: Storage) {
       ownerId,
       change,
       storedAt,
+      reportedResult,
       log: mergeEvents(base.log, compacted(added, base.log)),
       size: base.size + measureEvents(added),
     });
   }
 
   /** Adds events that `before` lacks. Stores nothing, and gives nothing, if that copy is out of date. */
-  async function append(before: StoredMatch, added: readonly MatchEvent[], { kind }: Caller) {
+  async function append(before: StoredMatch, added: readonly MatchEvent[], caller: Caller) {
     const log = mergeEvents(before.log, compacted(added, before.log));
     const size = before.size + measureEvents(added);
-    checkLogLimits(kind, log.length, size);
+    checkLogLimits(caller.kind, log.length, size);
     await checkLogQuota(db, before.ownerId, before.size, size);
-    const derived = { summary: summarize(log), storedAt: new Date().toISOString() };
+    const summary = summarize(log);
+    const reportedResult = updateReportedResult(caller, before.reportedResult, summary);
+    const derived = { summary, reportedResult, storedAt: new Date().toISOString() };
     const key = { ownerId: before.ownerId, id: before.record.id };
     const notice = {
       kind: 'match',
       ...key,
       tournamentId: before.record.tournamentId,
-      isPlayOnly: isPlayOnlyChange(before.summary, derived.summary),
+      isPlayOnly: isPlayOnlyChange(before.summary, summary),
     } as const;
     return feed.announce(
       notice,

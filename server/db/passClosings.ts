@@ -1,23 +1,31 @@
 import { and, eq } from 'drizzle-orm';
 import type { MatchEvent } from '@/core/schemas/event';
+import { getTargetKey, type PassTarget } from '@/core/schemas/pass';
 import type { Queries } from './database';
 import { passClosings } from './schema';
 
-type PassKey = { ownerId: string; passId: string };
+type PassKey = { ownerId: string; target: PassTarget };
 
 export const insertPassClosings = (
   db: Queries,
-  { ownerId, passId }: PassKey,
+  { ownerId, target }: PassKey,
   closings: readonly MatchEvent[],
 ) =>
   db
     .insert(passClosings)
-    .values(closings.map(({ id, matchId }) => ({ ownerId, matchId, eventId: id, passId })))
+    .values(
+      closings.map(({ id, matchId }) => ({
+        ownerId,
+        matchId,
+        eventId: id,
+        target: getTargetKey(target),
+      })),
+    )
     .onConflictDoNothing();
 
-export async function wasClosedByPass(
+export async function wasClosedByTarget(
   db: Queries,
-  { ownerId, passId }: PassKey,
+  { ownerId, target }: PassKey,
   closing: MatchEvent,
 ) {
   const rowCount = await db.$count(
@@ -26,7 +34,7 @@ export async function wasClosedByPass(
       eq(passClosings.ownerId, ownerId),
       eq(passClosings.matchId, closing.matchId),
       eq(passClosings.eventId, closing.id),
-      eq(passClosings.passId, passId),
+      eq(passClosings.target, getTargetKey(target)),
     ),
   );
   return rowCount > 0;

@@ -1,5 +1,6 @@
 import { eq, sum } from 'drizzle-orm';
-import { MAX_EVENTS_PER_MATCH, type Entity } from '@/core/schemas/sync';
+import { MAX_EVENTS_PER_MATCH } from '@/core/schemas/event';
+import type { Entity } from '@/core/schemas/sync';
 import type { Caller } from '../auth/callers';
 import { Failure } from '../failure';
 import { MB } from '../memoryBudget';

@@ -1,5 +1,13 @@
+import type { ResultFields } from '@/core/log/resultFields';
 import type { MatchLog } from '@/core/schemas/event';
 import type { MatchEntry } from '@/core/schemas/sync';
+
+/** A match's latest result outside a conflict, and who sent the events that led to it. */
+export interface ReportedResult {
+  /** By `getTargetKey`. Null for the owner's account. */
+  passTarget: string | null;
+  result: ResultFields;
+}
 
 export interface StoredMatch extends MatchEntry {
   ownerId: string;
@@ -10,4 +18,5 @@ export interface StoredMatch extends MatchEntry {
   storedAt: string | null;
   /** By `measureEvents`. */
   size: number;
+  reportedResult: ReportedResult | null;
 }

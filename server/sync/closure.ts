@@ -8,10 +8,10 @@ import { canReopen } from '@/core/scoreSheet/approvals';
 import type { Caller, PassCaller } from '../auth/callers';
 import type { Queries } from '../db/database';
 import type { StoredMatch } from '../db/storedMatch';
-import { insertPassClosings, wasClosedByPass } from '../db/passClosings';
+import { insertPassClosings, wasClosedByTarget } from '../db/passClosings';
 import { Failure } from '../failure';
 
-/** A pass can read every device id in the log, so it must also be the pass that sent `closing`. */
+/** A pass can read every device id in the log, so a pass of its target must also have sent `closing`. */
 async function assertPassMayReopen(
   db: Queries,
   pass: PassCaller,
@@ -20,7 +20,7 @@ async function assertPassMayReopen(
 ) {
   const isAllowed =
     canReopen(closing, { isOwner: false, deviceId: event.deviceId }) &&
-    (await wasClosedByPass(db, pass, closing));
+    (await wasClosedByTarget(db, pass, closing));
   if (!isAllowed) {
     throw new Failure(
       'forbidden',

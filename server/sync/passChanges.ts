@@ -1,18 +1,22 @@
 import { and, eq, inArray } from 'drizzle-orm';
 import { entryFor, matchForPass, readPassSnapshot } from '../auth/access';
 import type { PassCaller } from '../auth/callers';
-import { redactTeam, redactTournament } from '../auth/passFields';
+import { omitLicences, redactTeam, redactTournament } from '../auth/passFields';
 import type { Context } from '../context';
 import type { Queries } from '../db/database';
 import { teams } from '../db/schema';
 import { readTeams } from '../db/teams';
 import { noChanges, type ChangesPage } from './changes';
 
-async function readRosters(db: Queries, ownerId: string, teamIds: string[]) {
+async function readRosters(db: Queries, { ownerId, target }: PassCaller, teamIds: string[]) {
   if (teamIds.length === 0) return [];
   const where = and(eq(teams.ownerId, ownerId), inArray(teams.id, [...new Set(teamIds)]));
   const entries = await readTeams(db, where);
-  return entries.map(({ record, version }) => ({ record: redactTeam(record), version }));
+  return entries.map(({ record, version }) => {
+    const team = redactTeam(record);
+    const isOpponent = target.kind === 'team' && team.id !== target.teamId;
+    return { record: isOpponent ? omitLicences(team) : team, version };
+  });
 }
 
 /** One page: the pass's tournament, its matches' entries, and the teams of the covered matches. */
@@ -43,6 +47,6 @@ export async function passChanges(
     matches: [...new Set([...changed, ...affectedMatches])].map(({ entry }) =>
       matchForPass(pass.target, coverage, entry),
     ),
-    teams: await readRosters(context.db, pass.ownerId, teamIds),
+    teams: await readRosters(context.db, pass, teamIds),
   };
 }

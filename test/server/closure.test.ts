@@ -1,7 +1,7 @@
 import { expect } from 'vitest';
 import { RESET } from '@/core/log/applyAction';
 import { summarize } from '@/core/log/summary';
-import { accepted } from '@/test/support/api';
+import { accepted, apiAt } from '@/test/support/api';
 import { closeMatch, reopenMatch } from '@/test/support/scoreSheets';
 import { Table } from '@/test/support/table';
 import { pushEvents, putRecord } from '@/test/support/uploads';
@@ -52,6 +52,22 @@ test('a pass reopens on the device that closed the match', async ({ club }) => {
   await accepted(pushEvents(club.pass.api, reopenMatch(closed).log));
   expect((await downloadMatch(club)).summary.isClosed).toBeUndefined();
 });
+
+test.for([
+  ['the pass that replaced it', 200, 1],
+  ['a desk pass', 403, 'desk'],
+])(
+  'reopening what a revoked court pass closed, %s gets %i',
+  async ([, status, target], { server, club }) => {
+    const { closed } = await uploadClosedMatch(club, club.pass.api);
+    const passesPath = `/tournaments/${club.tournament.id}/passes`;
+    await accepted(club.api('DELETE', `${passesPath}/1`));
+    const { secret } = await accepted(club.api('PUT', `${passesPath}/${target}`));
+    expect((await pushEvents(apiAt(server.url, secret), reopenMatch(closed).log)).status).toBe(
+      status,
+    );
+  },
+);
 
 test('a pass cannot reopen on another device', async ({ club }) => {
   const { closed } = await uploadClosedMatch(club, club.pass.api);

@@ -1,9 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect } from 'vitest';
+import { RESET } from '@/core/log/applyAction';
+import { openConflict, settleConflict } from '@/core/log/conflict';
 import { accepted, apiAt } from '@/test/support/api';
 import { CALLS, rowsOf } from '@/test/support/calls';
+import { savedTeam } from '@/test/support/club';
 import { startFixture } from '@/test/support/published';
 import { greetedSocket } from '@/test/support/syncSocket';
+import { Table } from '@/test/support/table';
 import { describeSides, editDraft, organize } from '@/test/support/tournaments';
 import { blankMatchRecord, pushEvents, putRecord } from '@/test/support/uploads';
 import { test } from './fixtures';
@@ -71,9 +75,104 @@ describe('a team pass', () => {
     expect((await socket.sendEvent(second)).error.code).toBe('forbidden');
   });
 
+  test('reads the licences of its own saved team, and not of its opponent', async ({
+    server,
+    club,
+  }) => {
+    const league = organize('roundRobin', 3, { startDate: '2099-06-06' });
+    await accepted(putRecord(club.api, 'tournaments', league.tournament));
+    for (const entrant of league.division.teams) {
+      const team = savedTeam(entrant);
+      const players = [{ ...team.players[0], licence: `${team.name} player licence` }];
+      const staff = { 'coach.name': 'Ana Li', 'coach.licence': `${team.name} coach licence` };
+      await accepted(putRecord(club.api, 'teams', { ...team, players, staff }));
+    }
+    const { teams } = await pullChanges(
+      await issuePass(server, club, league.team('T1').id, league.tournament),
+    );
+    expect(teams.map(({ record }) => record.staff['coach.name'])).toEqual(Array(3).fill('Ana Li'));
+    expect(
+      JSON.stringify(teams)
+        .match(/T\d \w+ licence/g)
+        .sort(),
+    ).toEqual(['T1 coach licence', 'T1 player licence']);
+  });
+
   test('is not made for a team outside the tournament', async ({ club }) => {
     const path = `/tournaments/${club.tournament.id}/passes/${randomUUID()}`;
     expect((await club.api('PUT', path)).status).toBe(404);
+  });
+});
+
+describe('a result that a captain reported', () => {
+  const UNDO = { type: 'undo' };
+  const DEFAULT_BY_A = { type: 'result', payload: { kind: 'default', loser: 'A' } };
+
+  const getSummary = async (club) =>
+    (await accepted(club.api('GET', `/matches/${club.onCourt1.record.id}`))).summary;
+
+  /** T1's captain reports a win over T4. */
+  async function reportResult(server, club) {
+    const reporter = await issueTeamPass(server, club, 'T1');
+    const finished = club.onCourt1.table.winSets('AA');
+    await accepted(pushEvents(reporter.api, finished.log));
+    return { reporter, finished, opponent: await issueTeamPass(server, club, 'T4') };
+  }
+
+  /** T4's captain uploads the opposite result, entered before the first one arrived. */
+  async function raiseConflict(server, club) {
+    const { finished, opponent } = await reportResult(server, club);
+    const offline = new Table(club.onCourt1.table.log).press(DEFAULT_BY_A);
+    const { body } = await pushEvents(opponent.api, offline.log);
+    const merged = new Table(body.merged, offline.deviceId);
+    const keepDevice = ({ deviceId }) =>
+      pushEvents(
+        opponent.api,
+        merged.press(settleConflict(openConflict(merged.log), [deviceId])).log.slice(-1),
+      );
+    return { finished, offline, keepDevice };
+  }
+
+  test.for([
+    ['an Undo', UNDO],
+    ['another result', DEFAULT_BY_A],
+    ['a reset', RESET],
+  ])(
+    'refuses %s from the opponent, even with the reporter’s device id',
+    async ([, action], { server, club }) => {
+      const { finished, opponent } = await reportResult(server, club);
+      expect((await pushEvents(opponent.api, finished.press(action).log)).status).toBe(403);
+      expect(await getSummary(club)).toMatchObject({ ending: 'played', setsWon: [2, 0] });
+    },
+  );
+
+  test('can be changed by that captain', async ({ server, club }) => {
+    const { finished, reporter } = await reportResult(server, club);
+    await accepted(pushEvents(reporter.api, finished.press(UNDO).log));
+    expect((await getSummary(club)).status).toBe('live');
+  });
+
+  test('is no longer that captain’s once the desk has changed it', async ({ server, club }) => {
+    const { finished, reporter } = await reportResult(server, club);
+    const changed = finished.press(DEFAULT_BY_A);
+    await accepted(pushEvents((await issuePass(server, club, 'desk')).api, changed.log));
+    expect((await pushEvents(reporter.api, changed.press(UNDO).log)).status).toBe(403);
+  });
+
+  test('is in conflict with one that the opponent entered offline', async ({ server, club }) => {
+    await raiseConflict(server, club);
+    expect((await getSummary(club)).inConflict).toBe(true);
+  });
+
+  test('cannot be dropped by the opponent in that conflict', async ({ server, club }) => {
+    const { offline, keepDevice } = await raiseConflict(server, club);
+    expect((await keepDevice(offline)).status).toBe(403);
+  });
+
+  test('can be accepted by the opponent in that conflict', async ({ server, club }) => {
+    const { finished, keepDevice } = await raiseConflict(server, club);
+    await accepted(keepDevice(finished));
+    expect(await getSummary(club)).toMatchObject({ inConflict: false, setsWon: [2, 0] });
   });
 });
 

@@ -1,4 +1,5 @@
 import { beforeEach, expect, test } from 'vitest';
+import { openConflict, settleConflict } from '@/core/log/conflict';
 import { createSetupWithoutPlay } from '@/core/tournament/matchSetup';
 import { MAX_HELD_PASSES } from '@/store/passStore';
 import { done } from '@/test/support/device';
@@ -111,6 +112,22 @@ test('only the captain who reported a result can change it', async () => {
   const undoResult = (device) => device.matches.press(matchId, { type: 'undo' });
   expect((await undoResult(opponent)).error).toEqual({ code: 'reportedElsewhere' });
   expect((await undoResult(captain)).ok).toBe(true);
+});
+
+test.each([
+  ['own', false],
+  ['other', true],
+])('in a conflict of two results, a captain keeps the %s one: %s', async (kept, isAllowed) => {
+  const { matchId } = cup.match(1);
+  const oppositeResult = { type: 'result', payload: { kind: 'default', loser: 'A' } };
+  await apart([captain], async () => {
+    await done(reportDefault(organizer, cup, 1));
+    await done(reportDefault(captain, cup, 1));
+    await done(captain.matches.press(matchId, oppositeResult));
+  });
+  const { deviceId } = (kept === 'own' ? captain : organizer).device.state.getState();
+  const choice = settleConflict(openConflict(await captain.log(matchId)), [deviceId]);
+  expect((await captain.matches.press(matchId, choice)).ok).toBe(isAllowed);
 });
 
 test('a dispute made offline reaches the organizer, who settles it', async () => {

@@ -15,6 +15,7 @@ import {
 import { sideSchema } from '@/core/schemas/common';
 import type { MatchEvent } from '@/core/schemas/event';
 import type { MatchRecord, MatchSummary } from '@/core/schemas/match';
+import type { ReportedResult } from '../storedMatch';
 import { owner } from './accounts';
 import {
   changeIndex,
@@ -43,6 +44,8 @@ export const matches = pgTable(
     >(),
     /** Derived from the events, in the statement that stores them. */
     summary: json().$type<MatchSummary>(),
+    /** Kept through a conflict, during which `summary` has only the last agreed score. */
+    reportedResult: json().$type<ReportedResult>(),
     /** When its latest events arrived, by the server's clock. */
     storedAt: instant(),
     /** The size of its events, which counts towards the quotas. */

@@ -1,14 +1,15 @@
 import { foreignKey, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import { matches } from './matches';
 
-/** Which pass sent a closing signature. No other pass may reopen that match. */
+/** The target of the pass that sent a closing signature. No other target's pass may reopen that match. */
 export const passClosings = pgTable(
   'pass_closings',
   {
     ownerId: uuid().notNull(),
     matchId: uuid().notNull(),
     eventId: uuid().notNull(),
-    passId: text().notNull(),
+    /** By `getTargetKey`, so that it also holds for a pass that replaces a revoked one. */
+    target: text().notNull(),
   },
   (closing) => [
     primaryKey({ columns: [closing.ownerId, closing.matchId, closing.eventId] }),

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { RESET } from '@/core/log/applyAction';
@@ -5,7 +6,7 @@ import { openConflict } from '@/core/log/conflict';
 import { mergeEvents } from '@/core/log/log';
 import { summarize } from '@/core/log/summary';
 import { replay } from '@/core/match/replay';
-import { matchEventSchema } from '@/core/schemas/event';
+import { matchEventSchema, MAX_EVENTS_PER_MATCH } from '@/core/schemas/event';
 import {
   closeMatch,
   createFullRecord,
@@ -26,6 +27,32 @@ const openOnOtherDevice = (table, eventCount = table.log.length) =>
 const merge = (table, other) => new Table(mergeEvents(table.log, other.log), table.deviceId);
 
 describe('closing', () => {
+  it('covers the longest log that the server stores, in a valid event', () => {
+    const { log, deviceId } = start('beachSingleSet').play('AB');
+    const [matchStart, ...rally] = log;
+    const points = Array.from({ length: MAX_EVENTS_PER_MATCH - 4 }, (_, index) => ({
+      ...rally[index % 2],
+      id: randomUUID(),
+      seq: index + 2,
+      createdAt: new Date(Date.parse(matchStart.createdAt) + index + 1).toISOString(),
+    }));
+    const longMatch = closeMatch(new Table([matchStart, ...points], deviceId).play('AA'));
+    expect(matchEventSchema.safeParse(longMatch.log.at(-1)).success).toBe(true);
+    expect(summarize(longMatch.log)).toMatchObject({
+      isClosed: true,
+      sets: [[5000, 4998]],
+      eventCount: MAX_EVENTS_PER_MATCH,
+    });
+  });
+
+  it('has no room for more ids than that', () => {
+    const event = closed.log.at(-1);
+    const covers = Buffer.alloc(16 * (MAX_EVENTS_PER_MATCH + 1)).toString('base64');
+    expect(
+      matchEventSchema.safeParse({ ...event, payload: { ...event.payload, covers } }).success,
+    ).toBe(false);
+  });
+
   it('is the first referee’s final signature', () => {
     expect(summarize(closed.log)).toMatchObject({ isClosed: true, sets: [[21, 19]] });
   });
