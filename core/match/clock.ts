@@ -1,28 +1,11 @@
-import type { MatchViolation } from '@/core/log/violation';
-import { err, ok, type Result } from '@/core/result';
+import { hasActiveClock } from './clockPause';
 import type { Match } from './replay';
-import { updated, type MatchState } from './state';
 
 export interface Clock {
   /** The time that was left at `runningSince`, or is left while the clock is paused. */
   remainingMs: number;
   /** The `createdAt` of the event that last started the clock. Null while it is paused. */
   runningSince: string | null;
-}
-
-const hasActiveClock = ({ format, phase, nextRallyDecides, nextRallyDecidesMatch }: MatchState) => {
-  if (!format.timeLimit || phase === 'over' || nextRallyDecidesMatch) return false;
-  return format.timeLimit.scope === 'match' || (phase === 'playing' && !nextRallyDecides);
-};
-
-export function setClockPaused(
-  state: MatchState,
-  isPaused: boolean,
-): Result<MatchState, MatchViolation> {
-  if (!hasActiveClock(state)) return err({ code: 'noClock' });
-  if (state.isClockPaused === isPaused)
-    return err({ code: isPaused ? 'clockPaused' : 'clockRunning' });
-  return ok(updated(state, { isClockPaused: isPaused }));
 }
 
 /**

@@ -2,7 +2,7 @@ import type { MatchViolation } from '@/core/log/violation';
 import { err, ok, type Result } from '@/core/result';
 import type { Action } from '@/core/schemas/action';
 import type { Correction } from '@/core/schemas/correction';
-import { setClockPaused } from './clock';
+import { setClockPaused } from './clockPause';
 import { endSetOnTime } from './endings';
 import { forfeitIfIncomplete, forfeitSet } from './forfeits';
 import { changeLength } from './lengthChange';
