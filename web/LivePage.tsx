@@ -3,10 +3,12 @@ import type { ScheduleRange } from '@/core/public/types';
 import { createTranslator, type Language, type Message } from '@/lib/i18n/translate';
 import { formatQuery, toSelection, viewAt, type Address } from './address';
 import { useLive, type Snapshot } from './hooks/useLive';
+import { useNames } from './hooks/useNames';
 import { ClockContext, PageContext, type Page, type PageOptions } from './pageContext';
 import { Overlay } from './screens/Overlay';
 import { Tv } from './screens/Tv';
 import { Site } from './Site';
+import { NamesContext } from './ui/Name';
 import { pageTitle } from './words';
 
 /** What the server rendered the page from, and hands to the browser with it. */
@@ -52,6 +54,7 @@ export function LivePage({ address, data }: { address: Address; data: PageData }
   );
 
   const view = viewAt(address, live.view);
+  const names = useNames(view);
   const title = pageTitle(page.t, view);
   useEffect(() => {
     document.title = title;
@@ -61,7 +64,9 @@ export function LivePage({ address, data }: { address: Address; data: PageData }
   return (
     <PageContext value={page}>
       <ClockContext value={live.clockOffset}>
-        <Layout view={view} stale={live.stale} isLoading={live.isLoading} />
+        <NamesContext value={names}>
+          <Layout view={view} stale={live.stale} isLoading={live.isLoading} />
+        </NamesContext>
       </ClockContext>
     </PageContext>
   );

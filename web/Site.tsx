@@ -8,9 +8,10 @@ import { Unavailable } from './ui/Unavailable';
 
 /** The layout for a phone or a laptop. */
 export function Site({ view, stale, isLoading }: LayoutProps) {
-  const { t } = usePage();
+  const { t, options } = usePage();
+  const showsBracket = view?.details.kind === 'tournament' && options.tab === 'bracket';
   return (
-    <div className="site">
+    <div className="site" data-bracket={showsBracket}>
       <main>
         <StaleSign stale={stale} />
         {!view && !stale && <Unavailable />}

@@ -27,11 +27,3 @@ export const dotted = (...parts: (string | false | null | undefined)[]) =>
 /** Lakeside – Old Town */
 export const pairingText = (teams: readonly { name: string }[]) =>
   teams.map(({ name }) => name).join(' – ');
-
-const WIDE_LETTERS = /[mwæœßжмфшщыю]/gi;
-
-/** Roughly how many ordinary capitals this text is wide, once it is in capitals itself. */
-export const widthInCapitals = (text: string) =>
-  text.length + (text.match(WIDE_LETTERS)?.length ?? 0) / 2;
-
-export const widestWord = (text: string) => Math.max(...text.split(/[\s-]/).map(widthInCapitals));

@@ -1,7 +1,7 @@
 import type { PublicDraft } from '@/core/public/draft';
 import { usePage } from '../pageContext';
-import { fitted } from '../ui/fit';
-import { painted, TeamRow } from '../ui/TeamRow';
+import { UpcomingTeams } from '../screens/UpcomingTeams';
+import { TeamRow } from '../ui/TeamRow';
 import { Time } from '../ui/Time';
 
 type Props = { draft: PublicDraft };
@@ -26,13 +26,7 @@ export function PlannedMatchTv({ draft: { teams, scheduledAt, timeZone } }: Prop
       <h2>
         {t('spectator.nextMatch')} <Time time={scheduledAt} timeZone={timeZone} />
       </h2>
-      <ul>
-        {teams.map(({ name, colour }, index) => (
-          <li key={index} className="panel" style={painted(colour)}>
-            <span style={fitted(name, 10, 3)}>{name}</span>
-          </li>
-        ))}
-      </ul>
+      <UpcomingTeams teams={teams} />
     </div>
   );
 }

@@ -5,7 +5,7 @@ import { personText } from '@/lib/i18n/matchWords';
 import { teamsFrom } from '../board';
 import { usePage } from '../pageContext';
 import { Ball } from '../ui/Ball';
-import { fitted } from '../ui/fit';
+import { Name } from '../ui/Name';
 import { painted } from '../ui/TeamRow';
 
 export function ScoreHalves({ board }: { board: MatchBoard }) {
@@ -17,7 +17,9 @@ export function ScoreHalves({ board }: { board: MatchBoard }) {
       {teamsFrom(board, 'A').map(({ side, name, colour, figure, setsWon, ...team }) => (
         <div key={side} className="half" style={painted(colour)} role="group" aria-label={name}>
           <p className="display name">
-            <span style={fitted(name, 11, 2.5)}>{name}</span>
+            <Name typeface="display" width={6.8} lineCount={3} minSize={0.7}>
+              {name}
+            </Name>
           </p>
           <p className="dots" role="img" aria-label={t('spectator.setsWon', { sets: setsWon })}>
             {range(getMaxSetsWon(board)).map((set) => (

@@ -7,11 +7,14 @@ import { useCourtBoard } from '../hooks/useCourtBoard';
 import { usePage } from '../pageContext';
 import { Rankings } from '../tournament/Ranking';
 import { EmptyNote } from '../ui/EmptyNote';
-import { painted } from '../ui/TeamRow';
 import { Time } from '../ui/Time';
 import { scoreLine } from '../words';
-import { fitted } from '../ui/fit';
+import { Ticker } from './Ticker';
 import { TvBoard } from './TvBoard';
+import { UpcomingTeams } from './UpcomingTeams';
+
+/** The width inside a TV's padding, in rem. */
+const TV_WIDTH = 96;
 
 export function CourtTv({ board, details }: { board: Board | null; details: PublicCourt }) {
   const { t } = usePage();
@@ -19,56 +22,42 @@ export function CourtTv({ board, details }: { board: Board | null; details: Publ
   const showsRankings = !next && divisions.some(({ ranking }) => ranking);
   const shown = useCourtBoard(board, next !== null || showsRankings);
   const fixture = shown ? details.fixture : next;
+  const fixtureText =
+    fixture &&
+    dotted(
+      getFixtureTitle(t, fixture),
+      getRoundPath(t, divisions, fixture),
+      !shown && getDutyText(t, fixture),
+    );
+  const nextItem = next && {
+    label: t('spectator.nextMatch'),
+    text: pairingText(listShownTeams(t, next)),
+  };
+  const lastItem = board && { label: t('spectator.lastMatch'), text: scoreLine(board) };
   return (
     <>
       {shown && <TvBoard board={shown} />}
       {!shown && next && <NextMatch fixture={next} timeZone={tournament.timeZone} />}
-      {!shown && showsRankings && <Rankings divisions={divisions} />}
+      {!shown && showsRankings && <Rankings width={TV_WIDTH} divisions={divisions} />}
       {!shown && !next && !showsRankings && (
         <EmptyNote title={tournament.name} message={t('spectator.noNextMatch')} />
       )}
-      <div className="ticker">
-        <p className="name">
-          <b className="display">{getCourtLabel(t, court)}</b>{' '}
-          {fixture
-            ? dotted(
-                getFixtureTitle(t, fixture),
-                getRoundPath(t, divisions, fixture),
-                !shown && getDutyText(t, fixture),
-              )
-            : tournament.name}
-        </p>
-        {shown && next && (
-          <p className="name">
-            <b className="display">{t('spectator.nextMatch')}</b>{' '}
-            {pairingText(listShownTeams(t, next))}
-          </p>
-        )}
-        {!shown && board && (
-          <p className="name">
-            <b className="display">{t('spectator.lastMatch')}</b> {scoreLine(board)}
-          </p>
-        )}
-      </div>
+      <Ticker
+        first={{ label: getCourtLabel(t, court), text: fixtureText ?? tournament.name }}
+        second={shown ? nextItem : lastItem}
+      />
     </>
   );
 }
 
 function NextMatch({ fixture, timeZone }: { fixture: FixtureView; timeZone: string }) {
   const { t } = usePage();
-  const teams = listShownTeams(t, fixture);
   return (
     <div className="upcoming display" role="group" aria-label={t('spectator.nextMatch')}>
       <h2>
         {t('spectator.nextMatch')} <Time time={fixture.time} timeZone={timeZone} />
       </h2>
-      <ul data-heat={teams.length > 2}>
-        {teams.map(({ name, colour }, index) => (
-          <li key={index} className="panel" style={painted(colour)}>
-            <span style={teams.length > 2 ? fitted(name, 24) : fitted(name, 10, 3)}>{name}</span>
-          </li>
-        ))}
-      </ul>
+      <UpcomingTeams teams={listShownTeams(t, fixture)} />
     </div>
   );
 }

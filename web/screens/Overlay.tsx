@@ -11,7 +11,7 @@ import { MatchClock } from '../ui/MatchClock';
 import { painted } from '../ui/TeamRow';
 import { Time } from '../ui/Time';
 import { pageTitle, getPhaseText } from '../words';
-import { fitted } from '../ui/fit';
+import { Name } from '../ui/Name';
 
 /** The layout for streaming software. With nothing to show it is blank, and a stale score fades. */
 export function Overlay({ view, stale }: LayoutProps) {
@@ -40,7 +40,7 @@ function CourtBar({ board, details }: { board: Board | null; details: PublicCour
         {t('spectator.nextMatch')} <Time time={next.time} timeZone={tournament.timeZone} />
       </p>
       {listShownTeams(t, next).map((team, index) => (
-        <Team key={index} team={team} />
+        <Team key={index} team={team} teamCount={next.sides.length} />
       ))}
     </div>
   );
@@ -51,7 +51,11 @@ function Bar({ board }: { board: Board }) {
   return (
     <div className="bar">
       {board.pairs.map((pair, index) => (
-        <Team key={index} team={{ ...pair, serves: pair.role === 'challengers' }}>
+        <Team
+          key={index}
+          team={{ ...pair, serves: pair.role === 'challengers' }}
+          teamCount={board.pairs.length}
+        >
           <p className="figure">{pair.points}</p>
         </Team>
       ))}
@@ -87,17 +91,32 @@ function MatchBar({ board }: { board: MatchBoard }) {
   );
 }
 
+/** In ems: the bar, the most that a name takes, and a team's padding, serve mark and points. */
+const WIDTH = { bar: 49, name: 10, besideName: 5.2 };
+
+const getNameWidth = (teamCount: number) =>
+  Math.min(WIDTH.name, WIDTH.bar / teamCount - WIDTH.besideName);
+
 interface TeamProps {
   team: { name: string; colour?: string; serves?: boolean };
+  /** How many teams share the bar. */
+  teamCount?: number;
   children?: ReactNode;
 }
 
-function Team({ team: { name, colour, serves }, children }: TeamProps) {
+function Team({ team: { name, colour, serves }, teamCount = 2, children }: TeamProps) {
   return (
     <div className="side" role="group" aria-label={name}>
       <p className="label" style={painted(colour)}>
         {serves !== undefined && <span className="serve">{serves && <ServeMark />}</span>}
-        <span style={fitted(name, 16)}>{name}</span>
+        <Name
+          typeface="display"
+          width={getNameWidth(teamCount)}
+          lineCount={teamCount > 2 ? 2 : 1}
+          minSize={0.7}
+        >
+          {name}
+        </Name>
       </p>
       {children}
     </div>

@@ -8,7 +8,10 @@ import { MatchClock } from '../ui/MatchClock';
 import { Section } from '../ui/Section';
 import { painted } from '../ui/TeamRow';
 import { getPhaseText } from '../words';
-import { fitted } from '../ui/fit';
+import { Name, RowWidthContext } from '../ui/Name';
+
+/** In ems, beside the place. */
+const HEAT_ROW_WIDTH = 17.5;
 
 export function TvBoard({ board }: { board: Board }) {
   const { t, options } = usePage();
@@ -16,7 +19,9 @@ export function TvBoard({ board }: { board: Board }) {
   if (board.kind === 'heat')
     return (
       <Section className="heat" title={phase}>
-        <HeatList board={board} />
+        <RowWidthContext value={HEAT_ROW_WIDTH}>
+          <HeatList board={board} />
+        </RowWidthContext>
       </Section>
     );
 
@@ -26,7 +31,9 @@ export function TvBoard({ board }: { board: Board }) {
       <Panel board={board} team={left} />
       <div className="middle">
         <p className="phase">
-          <span style={fitted(phase, 8, 2)}>{phase}</span>
+          <Name isSentence typeface="display" width={4.5} lineCount={3} minSize={0.45}>
+            {phase}
+          </Name>
         </p>
         {!board.ending && (
           <p className="tally">
@@ -55,7 +62,9 @@ function Panel({ board, team }: { board: MatchBoard; team: BoardTeam }) {
     <div className="panel" style={painted(team.colour)} role="group" aria-label={name}>
       <h2>
         {team.serves && <ServeMark />}
-        <span style={fitted(name, 13, 1.25)}>{name}</span>
+        <Name typeface="display" width={7} lineCount={2} minSize={0.7}>
+          {name}
+        </Name>
       </h2>
       <p className="figure" data-long={team.figure > 99}>
         {team.figure}

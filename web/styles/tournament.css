@@ -163,6 +163,28 @@
     margin: 0;
     padding: 0 0 8px;
   }
+
+  /* A bracket takes the whole width. Of the side column only the pickers stay, in a row above it. */
+  .site[data-bracket='true'] {
+    max-width: none;
+  }
+
+  [data-bracket='true'] .tournament {
+    grid-template-columns: 1fr;
+  }
+
+  [data-bracket='true'] .tournament > :first-child {
+    flex-direction: row;
+  }
+
+  [data-bracket='true'] .tournament > :first-child > .picker {
+    width: 24rem;
+    margin: 0 16px 0 0;
+  }
+
+  [data-bracket='true'] .tournament > :first-child > :not(.picker) {
+    display: none;
+  }
 }
 .rounds {
   display: grid;

@@ -50,15 +50,12 @@
 }
 .pairing {
   display: flex;
+  flex-wrap: wrap;
   font-size: 0.9em;
 }
 .pairing b + b::before {
   content: '–';
   margin: 0 0.3em;
-}
-.pairing b {
-  flex: 1 1 0;
-  max-width: max-content;
 }
 .venue .coming .caption {
   white-space: normal;

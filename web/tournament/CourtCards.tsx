@@ -1,10 +1,11 @@
-import { memo } from 'react';
+import { memo, useContext } from 'react';
 import type { CourtFixture, TournamentExcerpt } from '@/core/public/types';
 import { getDayInZone } from '@/core/tournament/clock';
 import { isUnplayed } from '@/core/tournament/view/queries';
 import { getDivisionName, getRoundPath } from '@/lib/i18n/divisionWords';
 import { getCourtName } from '@/lib/i18n/tournamentWords';
 import { usePage } from '../pageContext';
+import { Name, RowWidthContext } from '../ui/Name';
 import { Time } from '../ui/Time';
 import { FixtureCard } from './FixtureCard';
 import { useToday } from './useSelection';
@@ -31,6 +32,9 @@ export function CourtCards({ tournament }: { tournament: TournamentExcerpt }) {
   ));
 }
 
+/** On a TV, the rest of a card's first line is for the round and the live mark. */
+const COURT_NAME_SHARE = 0.48;
+
 type CourtCardProps = CourtFixture & Pick<TournamentExcerpt, 'courts' | 'divisions' | 'timeZone'>;
 
 const CourtCard = memo(function CourtCard({
@@ -41,7 +45,12 @@ const CourtCard = memo(function CourtCard({
   timeZone,
 }: CourtCardProps) {
   const { t } = usePage();
-  const name = <b className="court">{getCourtName(t, courts, court)}</b>;
+  const nameWidth = useContext(RowWidthContext) * COURT_NAME_SHARE;
+  const name = (
+    <b className="court">
+      <Name width={nameWidth}>{getCourtName(t, courts, court)}</Name>
+    </b>
+  );
   const divisionName = fixture && getDivisionName(divisions, fixture.divisionId);
   return fixture ? (
     <FixtureCard fixture={fixture}>

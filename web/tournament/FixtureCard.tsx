@@ -1,4 +1,4 @@
-import { memo, type CSSProperties, type ReactNode } from 'react';
+import { memo, useContext, type CSSProperties, type ReactNode } from 'react';
 import { fixturePath } from '@/core/public/addresses';
 import { showsDuty } from '@/core/public/excerpt';
 import { isContest, listKnownTeams } from '@/core/tournament/view/queries';
@@ -7,6 +7,7 @@ import type { FixtureView } from '@/core/tournament/view/types';
 import { getDutyText } from '@/lib/i18n/divisionWords';
 import { formatQuery } from '../address';
 import { usePage } from '../pageContext';
+import { Name, RowWidthContext } from '../ui/Name';
 import { FixtureNote } from './FixtureNote';
 import { FixtureTeams } from './FixtureTeams';
 
@@ -20,6 +21,7 @@ interface Props {
 /** Memoized, because a patch keeps the identity of every fixture that it does not change. */
 export const FixtureCard = memo(function FixtureCard({ fixture, children, style }: Props) {
   const { t, slug, options } = usePage();
+  const rowWidth = useContext(RowWidthContext);
   return (
     <a
       className="card fixture"
@@ -35,7 +37,9 @@ export const FixtureCard = memo(function FixtureCard({ fixture, children, style 
       <FixtureTeams fixture={fixture} />
       {showsDuty(fixture) && (
         <p className="caption name duty" data-followed={isDutyOf(fixture, options.team)}>
-          {getDutyText(t, fixture)}
+          <Name isSentence width={rowWidth}>
+            {getDutyText(t, fixture)}
+          </Name>
         </p>
       )}
     </a>

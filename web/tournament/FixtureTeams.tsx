@@ -6,6 +6,9 @@ import { usePage } from '../pageContext';
 import { ServeMark } from '../ui/Ball';
 import { TeamRow } from '../ui/TeamRow';
 
+/** In ems. A live score also has the serve mark and the sets won. */
+const SCORE_WIDTH = { final: 3, live: 5.7 };
+
 /** One row per side of `fixture`, with its score. The rows of a heat are sorted by rank. */
 export function FixtureTeams({ fixture }: { fixture: FixtureView }) {
   const { t } = usePage();
@@ -22,7 +25,12 @@ export function FixtureTeams({ fixture }: { fixture: FixtureView }) {
   if (isHeat) rows.sort((a, b) => a.rank - b.rank || b.total - a.total);
 
   return rows.map(({ team, index, rank, sets, total }) => (
-    <TeamRow key={index} team={team} muted={rank > 0}>
+    <TeamRow
+      key={index}
+      team={team}
+      muted={rank > 0}
+      trailingWidth={live ? SCORE_WIDTH.live : score ? SCORE_WIDTH.final : 0}
+    >
       {score?.serving === index && <ServeMark />}
       {live && !isHeat && (
         <span
