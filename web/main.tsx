@@ -1,4 +1,3 @@
-import './polyfills';
 import { hydrateRoot } from 'react-dom/client';
 import { addressOf } from './address';
 import { LivePage, type PageData } from './LivePage';

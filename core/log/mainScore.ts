@@ -8,6 +8,6 @@ export const selectMatchScore = <T>(isLive: boolean, points: T, setsWon: T): T =
 
 /** Returns one number per team: points in a live match or any heat, otherwise sets won. */
 export function getMainScore({ kind, status, teams, sets, setsWon }: Scores): number[] {
-  const points = sets.at(-1) ?? teams.map(() => 0);
+  const points = sets[sets.length - 1] ?? teams.map(() => 0);
   return kind === 'match' ? selectMatchScore(status === 'live', points, setsWon) : points;
 }

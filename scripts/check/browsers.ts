@@ -38,12 +38,6 @@ const isOptional = (feature: string) => OPTIONAL_FEATURES.some((name) => feature
 
 const isOwnCode = (file: string) => /\.tsx?$/.test(file) && !file.startsWith('node_modules/');
 
-/** The polyfill of `javascript.builtins.Array.findLast` is `core-js/modules/es.array.find-last`. */
-function getPolyfillFile(feature: string): string {
-  const name = feature.replace('javascript.builtins', 'es').replace(/([a-z])([A-Z])/g, '$1-$2');
-  return `node_modules/core-js/modules/${name.toLowerCase()}.js`;
-}
-
 function checkBuild({ directory, browsers }: Build): string | null {
   const scripts = listBuiltFiles(directory, /\.js$/);
   const sources = scripts.flatMap(listSourceFiles);
@@ -52,9 +46,7 @@ function checkBuild({ directory, browsers }: Build): string | null {
   const cssUses = listBuiltFiles(directory, /\.css$/).flatMap((file) =>
     listCssFeatures(readFileSync(file, 'utf8')).map((feature) => ({ feature, file })),
   );
-  const requiredUses = [...apiUses, ...cssUses].filter(
-    ({ feature }) => !isOptional(feature) && !sources.includes(getPolyfillFile(feature)),
-  );
+  const requiredUses = [...apiUses, ...cssUses].filter(({ feature }) => !isOptional(feature));
 
   const problems = new Set<string>();
   for (const browser of browsers) {

@@ -16,7 +16,7 @@ interface Props extends Pick<PublicStatistics, 'sets'> {
 export function LeadChart({ sets, teams }: Props) {
   const { t } = usePage();
   const [picked, setPicked] = useState<number>();
-  const shown = sets.find(({ set }) => set === picked) ?? sets.at(-1);
+  const shown = sets.find(({ set }) => set === picked) ?? sets[sets.length - 1];
   if (!shown) return null;
 
   const { viewBox, axis, bars, biggest } = leadChart(shown.leads);

@@ -47,7 +47,7 @@ function truncateWord(word: Word, maxLength: number) {
   const cuts = [...isVowel.keys()].filter(
     (index) => index >= MIN_STEM_LENGTH && isVowel[index] && !isVowel[index - 1],
   );
-  const length = cuts.findLast((cut) => cut <= maxLength) ?? cuts[0] ?? maxLength;
+  const length = cuts.filter((cut) => cut <= maxLength).pop() ?? cuts[0] ?? maxLength;
   return pickShorter(word, `${joinLetters(word, 0, length)}.`);
 }
 

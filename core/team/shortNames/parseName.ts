@@ -75,7 +75,7 @@ function findKeyWord(words: Word[], wordCounts: WordCounts, prefersLast: boolean
   candidates = preferWords(candidates, ({ prefix }) => prefix !== '-');
   candidates = preferWords(candidates, ({ text }) => text !== text.toLowerCase());
   // The teams of one club share their first words, and differ towards the end.
-  return candidates.at(prefersLast || minCount > 1 ? -1 : 0);
+  return candidates[prefersLast || minCount > 1 ? candidates.length - 1 : 0];
 }
 
 function parsePart(text: string, wordCounts: WordCounts, isPlayer: boolean) {
@@ -89,7 +89,7 @@ function parsePart(text: string, wordCounts: WordCounts, isPlayer: boolean) {
   // A player's surname comes last, and so does the town in "1. VC Wiesbaden".
   const keyWord = findKeyWord(words, wordCounts, isPlayer || /^\d/.test(text));
   if (keyWord) keyWord.role = 'key';
-  return { words, suffix: gaps.at(-1) ?? '' };
+  return { words, suffix: gaps[words.length] ?? '' };
 }
 
 /** Splits `name` into the players of a pair, and those into words. */
