@@ -2,6 +2,7 @@ export const FONTS = {
   regular: 'Inter_400Regular',
   strong: 'Inter_600SemiBold',
   display: 'RobotoCondensed_800ExtraBold_Italic',
+  icons: 'ionicons',
 } as const;
 
 export const TYPE = {

@@ -27,19 +27,44 @@
       #root {
         display: flex;
       }
-      #root:empty::after {
-        content: '';
-        width: 28px;
-        height: 28px;
-        margin: auto;
-        border: 4px solid #ffc53d;
-        border-left-color: transparent;
-        border-radius: 50%;
-        animation: turn 1s linear infinite;
+      /* The app removes the splash screen once its first screen is rendered. */
+      #splash {
+        position: fixed;
+        inset: 0;
+        display: grid;
+        place-content: center;
+        justify-items: center;
+        gap: 28px;
+        color: #855b00;
+        background: #f5f5f1;
       }
-      @keyframes turn {
+      #splash div {
+        width: 160px;
+        overflow: hidden;
+        border-radius: 3px;
+        background: #d9dad3;
+      }
+      #splash div::after {
+        content: '';
+        display: block;
+        width: 40%;
+        height: 5px;
+        border-radius: 3px;
+        background: currentColor;
+        animation: slide 0.9s ease-in-out infinite alternate;
+      }
+      @keyframes slide {
         to {
-          rotate: 1turn;
+          transform: translateX(150%);
+        }
+      }
+      @media (prefers-color-scheme: dark) {
+        #splash {
+          color: #ffc53d;
+          background: #15171c;
+        }
+        #splash div {
+          background: #39404d;
         }
       }
       /* A stray pull must not reload a match, nor two quick points zoom it. */
@@ -57,5 +82,17 @@
   </head>
   <body>
     <div id="root"></div>
+    <div id="splash" role="progressbar" aria-label="Rallybook">
+      <svg viewBox="0 0 24 24" width="96" height="96">
+        <path
+          d="M12 2a10 10 0 1 0 0 20 10 10 0 0 0 0-20M12 12Q10.6 6.4 14.59 2.34M12 12Q17.55 13.59 19.07 19.07M12 12Q7.85 16.01 2.34 14.59"
+          fill="none"
+          stroke="currentColor"
+          stroke-width="1.8"
+          stroke-linecap="round"
+        />
+      </svg>
+      <div></div>
+    </div>
   </body>
 </html>

@@ -33,11 +33,12 @@ export const useSettings = create<Settings>()(
 export const resolveLanguage = (choice: Settings['language'], deviceLocales: Locale[]) =>
   choice === 'system' ? pickLanguage(deviceLocales.map((locale) => locale.languageTag)) : choice;
 
-/** Reads the stored settings and loads their language. A failed download leaves the fallback. */
+export const loadChosenLanguage = () =>
+  loadLanguage(resolveLanguage(useSettings.getState().language, getLocales()));
+
 export async function loadSettings() {
   await useSettings.persist.rehydrate();
-  const { language } = useSettings.getState();
-  await loadLanguage(resolveLanguage(language, getLocales())).catch(console.warn);
+  await loadChosenLanguage();
 }
 
 /** Applies at once. The outcome is that of storing it. */

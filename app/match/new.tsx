@@ -1,9 +1,12 @@
 import { useLocalSearchParams } from 'expo-router';
-import { BlankSetup } from '@/components/setup/BlankSetup';
-import { FixtureSetup } from '@/components/setup/FixtureSetup';
+import { Deferred } from '@/components/shell/Deferred';
 
 export default function NewMatchRoute() {
   const { tournament, fixture } = useLocalSearchParams<{ tournament?: string; fixture?: string }>();
-  if (!tournament || !fixture) return <BlankSetup />;
-  return <FixtureSetup tournamentId={tournament} fixtureId={fixture} />;
+  if (!tournament || !fixture) return <Deferred>{({ BlankSetup }) => <BlankSetup />}</Deferred>;
+  return (
+    <Deferred>
+      {({ FixtureSetup }) => <FixtureSetup tournamentId={tournament} fixtureId={fixture} />}
+    </Deferred>
+  );
 }

@@ -1,6 +1,6 @@
 import { getCalendars } from 'expo-localization';
 import { useState } from 'react';
-import { TournamentEditor } from '@/components/tournament/editor/TournamentEditor';
+import { Deferred } from '@/components/shell/Deferred';
 import { GuestOffer } from '@/components/tournament/GuestOffer';
 import { createTournament } from '@/core/tournament/defaults';
 import { useWords } from '@/lib/i18n/useWords';
@@ -19,5 +19,5 @@ export default function NewTournamentRoute() {
     }),
   );
   if (!account) return <GuestOffer title={t('editor.new')} />;
-  return <TournamentEditor tournament={blank} />;
+  return <Deferred>{({ TournamentEditor }) => <TournamentEditor tournament={blank} />}</Deferred>;
 }

@@ -1,11 +1,13 @@
 import { router, type ErrorBoundaryProps } from 'expo-router';
-import type { PropsWithChildren } from 'react';
+import { useEffect, type PropsWithChildren } from 'react';
 import { Button, EmptyState, Screen, Text } from '@/components/ui';
 import { useWords } from '@/lib/i18n/useWords';
+import { hideSplashScreen } from '@/lib/splashScreen';
 import { Preferences } from './Preferences';
 
 function Crash({ error, retry, children }: PropsWithChildren<ErrorBoundaryProps>) {
   const { t } = useWords();
+  useEffect(() => hideSplashScreen(), []);
   return (
     <Screen>
       <EmptyState icon="bandage-outline" title={t('crash.title')} message={t('crash.message')}>

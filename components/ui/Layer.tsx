@@ -1,6 +1,13 @@
-import { useEffect, useId, type ReactNode } from 'react';
-import { Keyboard, Modal, Platform, Pressable, StyleSheet } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useEffect, useId, type ComponentType, type ReactNode } from 'react';
+import {
+  Keyboard,
+  Modal,
+  Platform,
+  Pressable,
+  StyleSheet,
+  View,
+  type ViewProps,
+} from 'react-native';
 import { SCRIM } from '@/constants/colours';
 import { MAX_FONT_SCALE } from '@/constants/type';
 import { FontScaleLimit } from '@/lib/theme/fontScale';
@@ -13,18 +20,24 @@ type Props = {
   onClose: () => void;
   /** Called instead of `onClose` for Android's Back button and the Escape key. */
   onBack?: () => void;
+  /** A modal that holds gestures needs a `GestureHandlerRootView` of its own. */
+  Root?: ComponentType<ViewProps>;
   children: ReactNode;
 };
 
 /** Dims and covers its parent. A tap on it, or VoiceOver's escape gesture, closes what it holds. */
-export function Scrim({ onClose, children }: Pick<Props, 'onClose' | 'children'>) {
+export function Scrim({
+  onClose,
+  Root = View,
+  children,
+}: Pick<Props, 'onClose' | 'Root' | 'children'>) {
   useEffect(() => {
     // The keyboard of a field underneath would stay, and hide what has opened.
     if (Platform.OS !== 'web') Keyboard.dismiss();
   }, []);
 
   return (
-    <GestureHandlerRootView
+    <Root
       accessibilityViewIsModal
       onAccessibilityEscape={onClose}
       style={[StyleSheet.absoluteFill, styles.scrim]}
@@ -37,12 +50,12 @@ export function Scrim({ onClose, children }: Pick<Props, 'onClose' | 'children'>
       />
       {children}
       <DoubleTapGuard />
-    </GestureHandlerRootView>
+    </Root>
   );
 }
 
 /** A dialog over the dimmed app. It holds the focus; Back, Escape and a tap outside close it. */
-export function Layer({ label, covered, onClose, onBack = onClose, children }: Props) {
+export function Layer({ label, covered, onClose, onBack = onClose, Root, children }: Props) {
   const id = useId();
   if (!useTurn(id)) return null;
   return (
@@ -57,7 +70,9 @@ export function Layer({ label, covered, onClose, onBack = onClose, children }: P
     >
       <LayerBelow value={id}>
         <FontScaleLimit max={MAX_FONT_SCALE}>
-          <Scrim onClose={onClose}>{children}</Scrim>
+          <Scrim onClose={onClose} Root={Root}>
+            {children}
+          </Scrim>
         </FontScaleLimit>
       </LayerBelow>
     </Modal>

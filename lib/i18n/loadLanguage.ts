@@ -9,6 +9,7 @@ export const FALLBACK_WORDS = createWords('en', en);
 
 const CATALOGUE_IMPORTS = {
   de: () => import('./de.json'),
+  en: async () => ({ default: en }),
   es: () => import('./es.json'),
   fr: () => import('./fr.json'),
   it: () => import('./it.json'),
@@ -18,13 +19,15 @@ const CATALOGUE_IMPORTS = {
   tr: () => import('./tr.json'),
 };
 
+export const importCatalogue = (language: Language) => CATALOGUE_IMPORTS[language]();
+
 export const useLoadedLanguages = create<Partial<Record<Language, Words>>>(() => ({
   en: FALLBACK_WORDS,
 }));
 
 /** Adds `language` to `useLoadedLanguages`. In a browser it rejects if the download fails. */
 export async function loadLanguage(language: Language) {
-  if (language === 'en' || useLoadedLanguages.getState()[language]) return;
-  const catalogue = await CATALOGUE_IMPORTS[language]();
+  if (useLoadedLanguages.getState()[language]) return;
+  const catalogue = await importCatalogue(language);
   useLoadedLanguages.setState({ [language]: createWords(language, catalogue.default) });
 }

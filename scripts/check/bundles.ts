@@ -1,4 +1,5 @@
 import { listBuiltFiles, listSourceFiles } from './buildOutput';
+import { checkFirstLoad } from './firstLoad';
 import { runChecks } from './runChecks';
 
 /** `entry` shows that the source map's paths are read rightly: without it, nothing would be found. */
@@ -19,4 +20,7 @@ function checkBuild({ folder, entry }: { folder: string; entry: string }) {
   return strays.length > 0 ? `it holds ${strays.join(', ')}` : null;
 }
 
-void runChecks(Object.entries(BUILDS).map(([name, build]) => [name, () => checkBuild(build)]));
+void runChecks([
+  ...Object.entries(BUILDS).map(([name, build]) => [name, () => checkBuild(build)] as const),
+  ["the web export's first load", checkFirstLoad],
+]);

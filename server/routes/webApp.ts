@@ -1,4 +1,5 @@
-import express, { Router } from 'express';
+import { Router } from 'express';
+import serveCompressed from 'express-static-gzip';
 
 /** Expo puts a hash of the content in the name of every bundle and asset. */
 const HASHED_NAME = /[.-][0-9a-f]{32}[.@][\w.]+$/;
@@ -7,14 +8,19 @@ const HASHED_NAME = /[.-][0-9a-f]{32}[.@][\w.]+$/;
 export const webAppRoutes = (root: string) =>
   Router()
     .use(
-      express.static(root, {
-        setHeaders(response, file) {
-          // By default it would cover /app/ but not /app.
-          if (file.endsWith('serviceWorker.js')) response.set('Service-Worker-Allowed', '/app');
-          response.set(
-            'Cache-Control',
-            HASHED_NAME.test(file) ? 'public, max-age=31536000, immutable' : 'no-cache',
-          );
+      serveCompressed(root, {
+        enableBrotli: true,
+        orderPreference: ['br'],
+        serveStatic: {
+          setHeaders(response, file) {
+            // By default it would cover /app/ but not /app.
+            if (file.endsWith('serviceWorker.js'))
+              response.setHeader('Service-Worker-Allowed', '/app');
+            response.setHeader(
+              'Cache-Control',
+              HASHED_NAME.test(file) ? 'public, max-age=31536000, immutable' : 'no-cache',
+            );
+          },
         },
       }),
     )

@@ -1,6 +1,6 @@
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import { WithLog } from '@/components/match/WithLog';
-import { ResultScreen } from '@/components/result/ResultScreen';
+import { Deferred } from '@/components/shell/Deferred';
 import { replay } from '@/core/match/replay';
 
 export default function ResultRoute() {
@@ -10,7 +10,11 @@ export default function ResultRoute() {
       {(log) => {
         const { match } = replay(log);
         if (match?.state.phase !== 'over') return <Redirect href={`/match/${id}`} />;
-        return <ResultScreen key={id} id={id} match={match} />;
+        return (
+          <Deferred>
+            {({ ResultScreen }) => <ResultScreen key={id} id={id} match={match} />}
+          </Deferred>
+        );
       }}
     </WithLog>
   );

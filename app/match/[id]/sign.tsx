@@ -1,5 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
-import { SignScreen } from '@/components/scoreSheet/SignScreen';
+import { Deferred } from '@/components/shell/Deferred';
 import { WithMatch } from '@/components/scoreSheet/WithMatch';
 import { NotFound } from '@/components/ui';
 import { signingRoleSchema } from '@/core/schemas/scoreSheet';
@@ -8,5 +8,9 @@ export default function SignRoute() {
   const params = useLocalSearchParams<{ id: string }>();
   const role = signingRoleSchema.safeParse(params).data;
   if (!role) return <NotFound />;
-  return <WithMatch id={params.id}>{(props) => <SignScreen {...props} {...role} />}</WithMatch>;
+  return (
+    <WithMatch id={params.id}>
+      {(props) => <Deferred>{({ SignScreen }) => <SignScreen {...props} {...role} />}</Deferred>}
+    </WithMatch>
+  );
 }

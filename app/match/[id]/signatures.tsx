@@ -1,8 +1,12 @@
 import { useLocalSearchParams } from 'expo-router';
-import { SignaturesScreen } from '@/components/scoreSheet/SignaturesScreen';
+import { Deferred } from '@/components/shell/Deferred';
 import { WithMatch } from '@/components/scoreSheet/WithMatch';
 
 export default function SignaturesRoute() {
   const { id } = useLocalSearchParams<{ id: string }>();
-  return <WithMatch id={id}>{(props) => <SignaturesScreen {...props} />}</WithMatch>;
+  return (
+    <WithMatch id={id}>
+      {(props) => <Deferred>{({ SignaturesScreen }) => <SignaturesScreen {...props} />}</Deferred>}
+    </WithMatch>
+  );
 }

@@ -1,5 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
-import { PassSheetScreen } from '@/components/report/PassSheetScreen';
+import { Deferred } from '@/components/shell/Deferred';
 import { NotFound } from '@/components/ui';
 import { PASS_KINDS } from '@/core/schemas/pass';
 import { useTournamentItem } from '@/store/tournamentHooks';
@@ -8,5 +8,11 @@ export default function PassSheetRoute() {
   const { id, kind } = useLocalSearchParams<{ id: string; kind?: string }>();
   const item = useTournamentItem(id);
   const passKind = PASS_KINDS.find((other) => other === kind) ?? 'court';
-  return item ? <PassSheetScreen tournament={item.record} kind={passKind} /> : <NotFound />;
+  return item ? (
+    <Deferred>
+      {({ PassSheetScreen }) => <PassSheetScreen tournament={item.record} kind={passKind} />}
+    </Deferred>
+  ) : (
+    <NotFound />
+  );
 }

@@ -1,12 +1,12 @@
 import { useLocalSearchParams } from 'expo-router';
-import { TournamentReportScreen } from '@/components/report/TournamentReportScreen';
+import { Deferred } from '@/components/shell/Deferred';
 import { TournamentScope } from '@/components/tournament/TournamentScope';
 
 export default function TournamentReportRoute() {
   const { id } = useLocalSearchParams<{ id: string }>();
   return (
     <TournamentScope id={id}>
-      <TournamentReportScreen />
+      <Deferred>{({ TournamentReportScreen }) => <TournamentReportScreen />}</Deferred>
     </TournamentScope>
   );
 }

@@ -1,5 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
-import { TournamentEditor } from '@/components/tournament/editor/TournamentEditor';
+import { Deferred } from '@/components/shell/Deferred';
 import { NotFound } from '@/components/ui';
 import { useIsByPass, useTournamentItem } from '@/store/tournamentHooks';
 
@@ -7,5 +7,9 @@ export default function EditTournamentRoute() {
   const { id } = useLocalSearchParams<{ id: string }>();
   const item = useTournamentItem(id);
   const byPass = useIsByPass(id);
-  return item && !byPass ? <TournamentEditor tournament={item.record} /> : <NotFound />;
+  return item && !byPass ? (
+    <Deferred>{({ TournamentEditor }) => <TournamentEditor tournament={item.record} />}</Deferred>
+  ) : (
+    <NotFound />
+  );
 }

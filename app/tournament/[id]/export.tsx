@@ -1,10 +1,10 @@
-import { CsvExportScreen } from '@/components/report/CsvExportScreen';
+import { Deferred } from '@/components/shell/Deferred';
 import { OrganizerRoute } from '@/components/tournament/OrganizerRoute';
 
 export default function ExportRoute() {
   return (
     <OrganizerRoute>
-      <CsvExportScreen />
+      <Deferred>{({ CsvExportScreen }) => <CsvExportScreen />}</Deferred>
     </OrganizerRoute>
   );
 }

@@ -1,10 +1,10 @@
-import { PassesScreen } from '@/components/pass/PassesScreen';
+import { Deferred } from '@/components/shell/Deferred';
 import { OrganizerRoute } from '@/components/tournament/OrganizerRoute';
 
 export default function PassesRoute() {
   return (
     <OrganizerRoute>
-      <PassesScreen />
+      <Deferred>{({ PassesScreen }) => <PassesScreen />}</Deferred>
     </OrganizerRoute>
   );
 }

@@ -1,10 +1,10 @@
 import { OrganizerRoute } from '@/components/tournament/OrganizerRoute';
-import { PlannerScreen } from '@/components/tournament/planner/PlannerScreen';
+import { Deferred } from '@/components/shell/Deferred';
 
 export default function PreviewRoute() {
   return (
     <OrganizerRoute>
-      <PlannerScreen />
+      <Deferred>{({ PlannerScreen }) => <PlannerScreen />}</Deferred>
     </OrganizerRoute>
   );
 }

@@ -1,10 +1,10 @@
 import { OrganizerRoute } from '@/components/tournament/OrganizerRoute';
-import { EntrantsScreen } from '@/components/tournament/teams/EntrantsScreen';
+import { Deferred } from '@/components/shell/Deferred';
 
 export default function EntrantsRoute() {
   return (
     <OrganizerRoute>
-      <EntrantsScreen />
+      <Deferred>{({ EntrantsScreen }) => <EntrantsScreen />}</Deferred>
     </OrganizerRoute>
   );
 }

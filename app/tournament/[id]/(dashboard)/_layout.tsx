@@ -1,10 +1,10 @@
 import { OrganizerRoute } from '@/components/tournament/OrganizerRoute';
-import { Dashboard } from '@/components/tournament/dashboard/Dashboard';
+import { Deferred } from '@/components/shell/Deferred';
 
 export default function DashboardLayout() {
   return (
     <OrganizerRoute>
-      <Dashboard />
+      <Deferred>{({ Dashboard }) => <Dashboard />}</Deferred>
     </OrganizerRoute>
   );
 }

@@ -1,1 +1,5 @@
-export { Bracket as default } from '@/components/tournament/bracket/Bracket';
+import { Deferred } from '@/components/shell/Deferred';
+
+export default function BracketRoute() {
+  return <Deferred>{({ Bracket }) => <Bracket />}</Deferred>;
+}

@@ -1,1 +1,5 @@
-export { Schedule as default } from '@/components/tournament/dashboard/Schedule';
+import { Deferred } from '@/components/shell/Deferred';
+
+export default function ScheduleRoute() {
+  return <Deferred>{({ Schedule }) => <Schedule />}</Deferred>;
+}

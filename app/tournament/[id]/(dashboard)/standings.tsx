@@ -1,1 +1,5 @@
-export { Standings as default } from '@/components/tournament/standings/Standings';
+import { Deferred } from '@/components/shell/Deferred';
+
+export default function StandingsRoute() {
+  return <Deferred>{({ Standings }) => <Standings />}</Deferred>;
+}
