@@ -5,6 +5,7 @@ import { MAX_WIDTH, SPACE } from '@/constants/layout';
 import { needsNewLineup } from '@/core/match/lineup';
 import { SIDES, type Side } from '@/core/match/sides';
 import { useContentWidth } from '@/lib/hooks/useContentWidth';
+import { dotted } from '@/lib/i18n/text';
 import { useWords } from '@/lib/i18n/useWords';
 import { TeamLineup } from './TeamLineup';
 import type { OpeningDraft } from './openingDraft';
@@ -28,7 +29,7 @@ export function LineupEditor({ draft, showsBothTeams }: Props) {
   if (format.scoreOnly) return null;
   const options = SIDES.map((side) => {
     const placed = draft.opening.lineups[side].positions.length;
-    const label = `${teams[side].name} ${placed}/${format.playersOnCourt}`;
+    const label = dotted(teams[side].name, `${placed}/${format.playersOnCourt}`);
     return { value: side, label };
   });
   return (

@@ -89,7 +89,7 @@ test.describe('the lineup screen between sets', () => {
   test('opens on the gap that a disqualified starter leaves, with the reason', async ({ page }) => {
     await boardAt(page, start().winSets('A').card('disqualification', 'B', 3));
     await button(page, 'Start set 2').click();
-    await expect(page.getByRole('tab', { name: 'Northside 5/6', selected: true })).toBeVisible();
+    await expect(page.getByRole('tab', { name: 'Northside · 5/6', selected: true })).toBeVisible();
     await expect(page.getByText('No. 3 is disqualified.')).toBeVisible();
     await new Lineup(page).expectPositions([1, 2, null, 4, 5, 6]);
   });

@@ -22,12 +22,10 @@ import {
 import { useWords } from '@/lib/i18n/useWords';
 import { usePalette } from '@/lib/theme/usePalette';
 import { DutyLine, TILE_TEXT } from '../fixture/DutyLine';
+import { getScoreWidth } from '../fixture/scoreWidth';
 import { useFixtureWords } from '../fixture/useFixtureWords';
 import { useScope } from '../scope';
 import { useClashes } from '../useClashes';
-
-/** A score of two digits at the largest text size, with its gap. */
-const SCORE_WIDTH = 30;
 
 type Props = {
   fixture: FixtureView;
@@ -56,7 +54,7 @@ export function PlannerTile({ fixture, highlight, isFilteredOut, onPress, width,
     divisions.findIndex(({ id }) => id === fixture.divisionId),
   );
   const innerWidth = width - SPACE.md - SPACE.sm - 2;
-  const nameWidth = innerWidth - (score ? SCORE_WIDTH : 0);
+  const nameWidth = innerWidth - getScoreWidth(score);
   // It starts with the visible text in its order, so that voice control finds the tile (WCAG 2.5.3).
   const label = dotted(
     getFixtureTitle(t, fixture),

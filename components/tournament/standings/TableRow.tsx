@@ -94,7 +94,7 @@ export function TableRow({ table, columns, width, line, form, isLast, onPick }: 
       </Touchable>
       <LineFigures table={table} line={line} columns={columns} />
       {(!!note || form) && (
-        <Row style={[styles.indented, styles.note]}>
+        <Row style={[styles.indented, styles.note, !hasOwnLine && styles.raised]}>
           {form && <RecentForm verdicts={form} />}
           <Text variant="caption" tone="muted" grow>
             {note}
@@ -121,5 +121,6 @@ const styles = StyleSheet.create({
   heading: { fontSize: 12 },
   name: { fontSize: 14 },
   indented: { paddingLeft: 41 },
-  note: { width: '100%', marginTop: -SPACE.sm, paddingBottom: SPACE.sm },
+  note: { width: '100%', paddingBottom: SPACE.sm },
+  raised: { marginTop: -SPACE.sm },
 });

@@ -1,7 +1,10 @@
 import { SHORT_WORD_LENGTH, type NamePart, type Word, type WordRole } from './parseName';
 
 /** The most letters that a word of each role keeps: 1 leaves its initial, and 0 drops it. */
-export type Level = Record<Exclude<WordRole, 'number'>, number>;
+export type Level = Record<Exclude<WordRole, 'number'>, number> & {
+  /** Writes "A / B" as "A/B". */
+  isTight?: boolean;
+};
 
 const ALL = Infinity;
 
@@ -13,19 +16,19 @@ export const LEVELS: Level[] = [
   { key: ALL, other: 7, generic: 1, connector: 0 },
   { key: ALL, other: 4, generic: 1, connector: 0 },
   { key: ALL, other: 1, generic: 1, connector: 0 }, // VCF Juniors 1
+  { key: ALL, other: 1, generic: 1, connector: 0, isTight: true },
   { key: 12, other: 1, generic: 1, connector: 0 },
   { key: 9, other: 1, generic: 1, connector: 0 },
   { key: 9, other: 0, generic: 0, connector: 0 }, // Juniors 1
   { key: 7, other: 1, generic: 1, connector: 0 },
   { key: 7, other: 0, generic: 0, connector: 0 },
-  { key: 4, other: 1, generic: 1, connector: 0 },
-  { key: 4, other: 0, generic: 0, connector: 0 }, // Jun. 1
-  { key: 1, other: 1, generic: 1, connector: 0 },
-  { key: 1, other: 0, generic: 0, connector: 0 }, // J. 1
+  { key: 7, other: 0, generic: 0, connector: 0, isTight: true },
+  { key: 4, other: 1, generic: 1, connector: 0, isTight: true },
+  { key: 4, other: 0, generic: 0, connector: 0, isTight: true }, // Jun. 1
+  { key: 1, other: 1, generic: 1, connector: 0, isTight: true },
+  { key: 1, other: 0, generic: 0, connector: 0, isTight: true }, // J. 1
 ];
 
-/** From this limit for key words on, "A / B" becomes "A/B". */
-const TIGHT_KEY_LENGTH = 4;
 const MIN_STEM_LENGTH = 3;
 const VOWEL = /[aeiouyà-æè-ïò-öø-ýąęıİœаеёиоуыэюяьъ]/i;
 
@@ -118,10 +121,11 @@ function abbreviatePart({ words, suffix }: NamePart, level: Level, rivals: Word[
 
 /** `rivals` holds the words of each other name that would otherwise give the same text. */
 export function abbreviateName(parts: NamePart[], level: Level, rivals: Word[][] = []) {
-  const isTight = level.key <= TIGHT_KEY_LENGTH;
   return parts
     .map((part) => {
-      const separator = isTight ? part.separator.replace(/ ?([/&+]) ?/, '$1') : part.separator;
+      const separator = level.isTight
+        ? part.separator.replace(/ ?([/&+]) ?/, '$1')
+        : part.separator;
       return abbreviatePart(part, level, rivals) + separator;
     })
     .join('');

@@ -77,6 +77,10 @@ describe('shortenName', () => {
     expect(shortenAll([name], 11)).toEqual([expected]);
   });
 
+  it('removes the spaces between two players before it abbreviates one', () => {
+    expect(shortenAll(['Alder / Brandt'], 6.5)).toEqual(['Alder/Brandt']);
+  });
+
   it.each(['III', 'U18', 'U-18', '2nd', '2024/25', 'B'])('keeps "%s" at every width', (number) => {
     const results = listResults(`Turnverein ${number} Unterpfaffenhofen`);
     expect(results.length).toBeGreaterThan(2);
