@@ -1,3 +1,5 @@
+import { start } from '@/test/support/table';
+import { boardAt } from './support/boards';
 import { expect, test } from './support/test';
 
 const VIEWPORTS = {
@@ -18,3 +20,15 @@ for (const [cause, viewport] of Object.entries(VIEWPORTS)) {
     await expect(startButton).toBeInViewport({ ratio: 1 });
   });
 }
+
+test('dragging the header of a full-height sheet down closes it', async ({ page }) => {
+  const board = await boardAt(page, start().play('A'));
+  const history = await board.openHistory();
+
+  await history.getByRole('heading', { name: 'History' }).hover();
+  await page.mouse.down();
+  await page.mouse.move(100, 500, { steps: 20 });
+  await page.mouse.up();
+
+  await expect(history).toBeHidden();
+});
