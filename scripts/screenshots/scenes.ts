@@ -338,6 +338,15 @@ export const VISITS: Visit[] = [
     'interval-snow': [],
     'interval-toss': [tap('lineup.start', { set: 3 })],
   }),
+  visit('referee', ({ tiedGroupId }) => `/app/tournament/${tiedGroupId}`, {
+    'unattached-match': ['dashboard.matter.unattached'],
+    'tie-order': [CLOSE, 'tournament.standings', 'dashboard.tie.title'],
+    'entrant-move': [CLOSE, MORE, 'dashboard.teams', secondTeam, 'entrant.move'],
+  }),
+  visit('referee', ({ unattachedMatchId }) => `/app/match/${unattachedMatchId}`, {
+    'upload-blocker-banner': [],
+    'upload-blocker': ['unsent.redrawn.title'],
+  }),
   visit('referee', ({ finished }) => `/app/tournament/${finished.id}`, {
     'schedule-finished': [],
     ranking: ['tournament.standings'],

@@ -23,6 +23,7 @@ import { pushEvents, putRecord, uploadMatch } from '@/test/support/uploads';
 import { uploadLeague } from './league';
 import { begin, DEVICE_ID, endingAt, intoThirdSet, playOn } from './matches';
 import type { Names } from './names';
+import { uploadTiedGroup } from './tiedGroup';
 
 export const TIME_ZONE = 'Europe/London';
 
@@ -168,6 +169,12 @@ export async function createWorld(url: string, names: Names) {
   const custom = organize('custom', names.teams.length, settingsFor(names)).tournament;
   await accepted(putRecord(referee.api, 'tournaments', createDraft('swiss', 0)));
   const matches = await refereeMatches(referee.api, names);
+  const tiedGroupId = await uploadTiedGroup(referee.api, settingsFor(names));
+  const unattachedMatchId = await upload(
+    referee.api,
+    begin('indoor', names.teams).play('AAB').log,
+    { tournamentId: tiedGroupId, fixtureId: randomUUID() },
+  );
   const signedIn = await storageOf(url, newcomer);
 
   return {
@@ -181,6 +188,8 @@ export async function createWorld(url: string, names: Names) {
       id: knockout.tournament.id,
       slug: await publish(referee.api, `/tournaments/${knockout.tournament.id}`),
     },
+    tiedGroupId,
+    unattachedMatchId,
     leagueId: await uploadLeague(referee.api, settingsFor(names)),
     custom: { id: custom.id, slug: await publishTournament(referee.api, custom) },
     storage: {

@@ -60,5 +60,6 @@ test('numbers, capitals and order follow the language', () => {
 test('search ignores case, accents and the order of words', () => {
   expect(matchesSearch(' lodz  ISIK', 'Işık', 'Łódź')).toBe(true);
   expect(matchesSearch('орел', 'Орёл')).toBe(true);
+  expect(matchesSearch('alder/brandt', 'Alder / Brandt')).toBe(true);
   expect(matchesSearch('lodz zenit', 'Işık', 'Łódź')).toBe(false);
 });
