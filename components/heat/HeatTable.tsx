@@ -4,7 +4,7 @@ import { SPACE } from '@/constants/layout';
 import { heatRanking, type HeatState } from '@/core/heat/heat';
 import { useContentWidth } from '@/lib/hooks/useContentWidth';
 import { useWords } from '@/lib/i18n/useWords';
-import { useFontScale } from '@/lib/theme/fontScale';
+import { useFontScale, useIsTextVeryLarge } from '@/lib/theme/fontScale';
 
 const POINTS_WIDTH = 48;
 const PLACE_AND_RUN_WIDTH = 26;
@@ -17,6 +17,7 @@ export function HeatTable({ state }: { state: HeatState }) {
   const fit = isFinal ? { numberOfLines: 2 } : { numberOfLines: 1, allowFontScaling: false };
   const heading = { role: 'columnheader', variant: 'caption', tone: 'muted', ...fit } as const;
   const fontScale = useFontScale();
+  const wrapsHeadings = useIsTextVeryLarge() && isFinal;
   const figuresWidth =
     POINTS_WIDTH + 3 * SPACE.sm + PLACE_AND_RUN_WIDTH * (isFinal ? fontScale : 1);
   const nameWidth = useContentWidth() - CARD_INSET - MARK_INSET - figuresWidth;
@@ -26,11 +27,15 @@ export function HeatTable({ state }: { state: HeatState }) {
       aria-label={t('tournament.standings')}
       style={isFinal ? styles.final : styles.tight}
     >
-      <Row role="row">
-        <Text {...heading} grow>
+      <Row role="row" wrap={wrapsHeadings} style={styles.headings}>
+        <Text {...heading} grow style={wrapsHeadings && styles.fullWidth}>
           {t('heat.pair')}
         </Text>
-        {hasRuns && <Text {...heading}>{t('stats.longestRun')}</Text>}
+        {hasRuns && (
+          <Text {...heading} grow={wrapsHeadings} style={styles.run}>
+            {t('stats.longestRun')}
+          </Text>
+        )}
         <Text {...heading} style={styles.points}>
           {t('tournament.column.points')}
         </Text>
@@ -82,6 +87,9 @@ const styles = StyleSheet.create({
     paddingVertical: 2,
   },
   final: { gap: SPACE.lg },
+  headings: { rowGap: 0 },
+  fullWidth: { minWidth: '100%' },
+  run: { textAlign: 'right' },
   place: { flexShrink: 0 },
   points: { minWidth: POINTS_WIDTH, textAlign: 'right' },
 });

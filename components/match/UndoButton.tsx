@@ -5,7 +5,7 @@ import {
   Icon,
   Text,
   Touchable,
-  useNameShortener,
+  useSentenceFitter,
   type TouchableProps,
 } from '@/components/ui';
 import { RADIUS, SPACE } from '@/constants/layout';
@@ -98,6 +98,11 @@ export function UndoButton({ log, onPress, lockedReason, ...rest }: Props) {
 type ViewProps = CommonProps & UndoDescription & Pick<TouchableProps, 'repeatable'>;
 
 const ACTION_TEXT = { variant: 'caption', numberOfLines: 1, maxFontSizeMultiplier: 1 } as const;
+const SMALL_ACTION_TEXT = {
+  ...ACTION_TEXT,
+  numberOfLines: 2,
+  style: { fontSize: 11, lineHeight: 12 },
+};
 
 /** Names what it would take back, and counts the undos that are left. */
 export function UndoButtonView({ action, available, grow, ...rest }: ViewProps) {
@@ -105,7 +110,8 @@ export function UndoButtonView({ action, available, grow, ...rest }: ViewProps) 
   const palette = usePalette();
   const isNarrow = useIsNarrow();
   const width = useContentWidth() - 2 * SPACE.sm;
-  const shortenNames = useNameShortener({ ...ACTION_TEXT, width, isSentence: true });
+  const fitSentence = useSentenceFitter({ ...ACTION_TEXT, width }, { ...SMALL_ACTION_TEXT, width });
+  const fitted = action ? fitSentence(action) : null;
   const counted = `${t('eventType.undo')} (${available})`;
   return (
     <Touchable
@@ -120,9 +126,9 @@ export function UndoButtonView({ action, available, grow, ...rest }: ViewProps) 
         </Text>
         <Badge label={String(available)} tone="accent" maxFontSizeMultiplier={1} />
       </View>
-      {action && (
-        <Text {...ACTION_TEXT} tone="muted" centred>
-          {shortenNames(action)}
+      {fitted && (
+        <Text {...(fitted.isSmall ? SMALL_ACTION_TEXT : ACTION_TEXT)} tone="muted" centred>
+          {fitted.text}
         </Text>
       )}
     </Touchable>

@@ -2,7 +2,9 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Tone } from '@/constants/colours';
 import { SPACE, TOUCH } from '@/constants/layout';
-import { useIsTextVeryLarge } from '@/lib/theme/fontScale';
+import { TYPE } from '@/constants/type';
+import { estimateWidestWord } from '@/core/text/textLayout';
+import { useFontScale, useIsTextVeryLarge } from '@/lib/theme/fontScale';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
@@ -15,20 +17,29 @@ export type ListRowProps = Omit<TouchableProps, 'children' | 'style'> & {
   leading?: ReactNode;
   /** A row that can be pressed ends in a chevron unless this is given; null leaves it bare. */
   trailing?: ReactNode;
-  /** With very large text, moves a wide `trailing` below the text unless both fit on one line. */
-  wrapsTrailing?: boolean;
 };
 
+const getWidestWordWidth = (title: string, subtitle = '') =>
+  Math.max(
+    estimateWidestWord(title, 'body') * TYPE.strong.fontSize,
+    estimateWidestWord(subtitle.replaceAll('\n', ' '), 'body') * TYPE.caption.fontSize,
+  );
+
 export function ListRow(props: ListRowProps) {
-  const { title, subtitle, icon, tone, leading, trailing, wrapsTrailing, ...rest } = props;
+  const { title, subtitle, icon, tone, leading, trailing, ...rest } = props;
   const isTextVeryLarge = useIsTextVeryLarge();
-  const wraps = wrapsTrailing && isTextVeryLarge;
-  const rowStyle = [styles.row, isTextVeryLarge && styles.tightRow, wraps && styles.wrappingRow];
+  const fontScale = useFontScale();
+  // With very large text the row wraps if `leading` and `trailing` leave no room for the widest word.
+  const rowStyle = [styles.row, isTextVeryLarge && styles.wrappingRow];
+  const wordsStyle = [
+    styles.words,
+    isTextVeryLarge && { flexBasis: getWidestWordWidth(title, subtitle) * fontScale },
+  ];
   const content = (
     <>
       {leading}
       {icon && !isTextVeryLarge && <Icon name={icon} size={22} tone={tone ?? 'muted'} />}
-      <View style={[styles.words, !wraps && styles.remainingWidth]}>
+      <View style={wordsStyle}>
         <Text variant="strong" tone={tone}>
           {title}
         </Text>
@@ -58,8 +69,6 @@ const styles = StyleSheet.create({
     minHeight: TOUCH,
     paddingVertical: SPACE.xs,
   },
-  tightRow: { gap: 6 },
-  wrappingRow: { flexWrap: 'wrap' },
-  words: { flexGrow: 1, flexShrink: 1, gap: 2, paddingVertical: SPACE.xs },
-  remainingWidth: { flexBasis: 0 },
+  wrappingRow: { flexWrap: 'wrap', columnGap: 6, rowGap: 0 },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: 0, gap: 2, paddingVertical: SPACE.xs },
 });

@@ -30,7 +30,6 @@ export function SwitchRow({ label, hint, value, busy, onChange, ...rest }: Props
       title={label}
       subtitle={hint}
       onPress={() => onChange(!value)}
-      wrapsTrailing
       trailing={
         <View style={[styles.track, value && styles.on, track]}>
           {busy ? (

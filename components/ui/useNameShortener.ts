@@ -2,7 +2,7 @@ import { use, type ComponentProps } from 'react';
 import { StyleSheet, type TextStyle } from 'react-native';
 import { FONTS, MAX_FONT_SCALE, TYPE } from '@/constants/type';
 import { shortenName, shortenNamesInText } from '@/core/team/shortNames/shortenName';
-import type { TextBox } from '@/core/text/textLayout';
+import { fitsBox, type TextBox } from '@/core/text/textLayout';
 import { useFontScale } from '@/lib/theme/fontScale';
 import { TeamNamesContext } from './TeamNames';
 import type { Text } from './Text';
@@ -17,22 +17,42 @@ export type NameTextOptions = Omit<ComponentProps<typeof Text>, 'children'> & {
 /** The mean width of a character in ems, by which letter spacing is converted to a font size. */
 const MEAN_CHARACTER_WIDTH = 0.5;
 
-/** Returns a function that shortens a name to fit a `Text` with these props. */
-export function useNameShortener(options: NameTextOptions) {
-  const { width, isSentence, variant = 'body', style, numberOfLines = Infinity } = options;
+function useTextBox(options: NameTextOptions): TextBox {
+  const { width, variant = 'body', style, numberOfLines = Infinity } = options;
   const { maxFontSizeMultiplier, allowFontScaling = true } = options;
-  const names = use(TeamNamesContext);
   const fontScale = useFontScale();
   const type = TYPE[variant];
   const { fontSize, letterSpacing = 0 } = StyleSheet.flatten<TextStyle>([type, style]);
   const emWidth = (fontSize ?? type.fontSize) + letterSpacing / MEAN_CHARACTER_WIDTH;
   const scale = allowFontScaling ? Math.min(fontScale, maxFontSizeMultiplier ?? MAX_FONT_SCALE) : 1;
-  const box: TextBox = {
+  return {
     typeface: type.fontFamily === FONTS.display ? 'display' : 'body',
     width: width / scale / emWidth,
     lineCount: numberOfLines,
   };
-  return (text: string) => (isSentence ? shortenNamesInText : shortenName)(text, names, box);
+}
+
+/** Returns a function that shortens a name to fit a `Text` with these props. */
+export function useNameShortener(options: NameTextOptions) {
+  const names = use(TeamNamesContext);
+  const box = useTextBox(options);
+  const shorten = options.isSentence ? shortenNamesInText : shortenName;
+  return (text: string) => shorten(text, names, box);
+}
+
+/**
+ * Returns a function that shortens the names in a sentence to fit a `Text` with the `regular`
+ * props. If that is not enough, it fits the sentence to the `small` props and sets `isSmall`.
+ */
+export function useSentenceFitter(regular: NameTextOptions, small: NameTextOptions) {
+  const names = use(TeamNamesContext);
+  const regularBox = useTextBox(regular);
+  const smallBox = useTextBox(small);
+  return (sentence: string) => {
+    const text = shortenNamesInText(sentence, names, regularBox);
+    if (fitsBox(text, regularBox)) return { text, isSmall: false };
+    return { text: shortenNamesInText(sentence, names, smallBox), isSmall: true };
+  };
 }
 
 /** Gives screen readers `fullText`. A browser ignores the label of an element that has no role. */

@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { getFullTextProps, MARK_INSET, TeamMark, Text, useNameShortener } from '@/components/ui';
+import { getFullTextProps, MARK_INSET, TeamMark, Text, useSentenceFitter } from '@/components/ui';
 import { SPACE } from '@/constants/layout';
 import { scaleType } from '@/constants/type';
 import type { Match } from '@/core/match/replay';
@@ -38,22 +38,30 @@ export function LastAction({ width, scale }: { width: number; scale: number }) {
     maxFontSizeMultiplier: 1.2,
     style: scaleType('caption', scale),
   } as const;
-  const scoreWidth = SCORE_WIDTH * scale * Math.min(useFontScale(), MAX_SCORE_FONT_SCALE);
-  const shortenNames = useNameShortener({
+  const smallTextProps = {
     ...textProps,
-    isSentence: true,
-    width: width - MARK_INSET - scoreWidth - SPACE.sm,
-  });
+    numberOfLines: 3,
+    maxFontSizeMultiplier: 1,
+    style: { fontSize: 11 * scale, lineHeight: 13 * scale },
+  };
+  const scoreWidth = SCORE_WIDTH * scale * Math.min(useFontScale(), MAX_SCORE_FONT_SCALE);
+  const textWidth = width - MARK_INSET - scoreWidth - SPACE.sm;
+  const fitSentence = useSentenceFitter(
+    { ...textProps, width: textWidth },
+    { ...smallTextProps, width: textWidth },
+  );
 
   function selectFullText(match: Match) {
     const entry = findLastEntry(match);
     return entry && entryText(t, match.state.teams, entry);
   }
-  const selectText = (match: Match) => shortenNames(selectFullText(match) ?? '');
+  const selectFitted = (match: Match) => fitSentence(selectFullText(match) ?? '');
+  const selectText = (match: Match) => selectFitted(match).text;
+  const isSmall = useMatchSelector((match) => selectFitted(match).isSmall);
   // Undefined while no name is shortened, so that a point then renders only `MatchValue`.
   const fullText = useMatchSelector((match) => {
     const text = selectFullText(match);
-    return text && shortenNames(text) !== text ? text : undefined;
+    return text && fitSentence(text).text !== text ? text : undefined;
   });
 
   return (
@@ -67,7 +75,10 @@ export function LastAction({ width, scale }: { width: number; scale: number }) {
       >
         <MatchValue select={selectScore} />
       </Text>
-      <Text {...textProps} {...(fullText && getFullTextProps(fullText))}>
+      <Text
+        {...(isSmall ? smallTextProps : textProps)}
+        {...(fullText && getFullTextProps(fullText))}
+      >
         <MatchValue select={selectText} />
       </Text>
     </>
