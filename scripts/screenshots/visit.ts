@@ -67,10 +67,11 @@ export const openSecondTab: Step = async ({ page, t }) => {
 };
 
 export const emulateIosSafari: Step = async ({ page }) => {
-  await page.addInitScript(
+  const initScript = await page.addInitScript(
     'Object.defineProperties(navigator, { standalone: { value: false }, maxTouchPoints: { value: 5 } })',
   );
   await page.reload();
+  await initScript.dispose();
 };
 
 /** Resolves once nothing is loading and the page has stopped changing. */
@@ -105,7 +106,7 @@ export async function setTextSize(page: Page, percent: number) {
 export const getTextSize = (page: Page) =>
   page.evaluate(() => Number(document.documentElement.dataset.textSize ?? 100));
 
-/** Walks a browser that has not run the app yet through a visit, pausing at each scene. */
+/** Replaces the page's storage and walks it through a visit, pausing at each scene. */
 export async function* scenesOf({ by, to, scenes }: Visit, stage: Stage) {
   const { page, world } = stage;
   await fillStorage(page, world.storage[by]);

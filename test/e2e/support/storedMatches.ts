@@ -20,10 +20,13 @@ export async function openBlankPage(page: Page) {
   await page.goto('/blank');
 }
 
-/** Gives a browser that has not run the app yet this storage. */
+/** Leaves the app, and replaces the browser's storage with `values`. */
 export async function fillStorage(page: Page, values: Record<string, string>) {
   await openBlankPage(page);
-  await page.evaluate((stored) => void Object.assign(localStorage, stored), values);
+  await page.evaluate((stored) => {
+    localStorage.clear();
+    Object.assign(localStorage, stored);
+  }, values);
 }
 
 /** Launches the app into a match that stands as in this log, which holds no undo or correction. */
