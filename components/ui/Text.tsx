@@ -5,7 +5,7 @@ import { TYPE, type TextVariant } from '@/constants/type';
 import { capitals } from '@/lib/i18n/text';
 import { useWords } from '@/lib/i18n/useWords';
 import { createThemedStyles } from '@/lib/theme/createThemedStyles';
-import { useScaledTextProps } from '@/lib/theme/fontScale';
+import { useIsTextVeryLarge, useScaledTextProps } from '@/lib/theme/fontScale';
 
 const UPPERCASE_VARIANTS: TextVariant[] = ['display', 'title', 'section'];
 
@@ -46,8 +46,10 @@ export function Text({
     ],
     rest,
   );
+  // Without it Android ignores soft hyphens, and breaks a wide word at any letter.
+  const hyphenation = useIsTextVeryLarge() ? 'normal' : undefined;
   return (
-    <NativeText {...rest} {...scaledProps}>
+    <NativeText android_hyphenationFrequency={hyphenation} {...rest} {...scaledProps}>
       {UPPERCASE_VARIANTS.includes(variant)
         ? Children.map(children, (part) =>
             typeof part === 'string' ? capitals(language, part) : part,
