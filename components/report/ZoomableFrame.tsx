@@ -2,6 +2,7 @@ import { useState, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IconButton, Row } from '@/components/ui';
 import { SPACE } from '@/constants/layout';
+import { useMeasuredSize } from '@/lib/hooks/useMeasuredSize';
 import { useWords } from '@/lib/i18n/useWords';
 import type { Report } from '@/lib/report/parts';
 
@@ -13,11 +14,11 @@ type Props = { title: string; report: Report; frameRef: Ref<HTMLIFrameElement> }
 /** A browser's preview. At zoom level 0 a page is as wide as the view; above it the frame scrolls. */
 export function ZoomableFrame({ title, report: { html, paper }, frameRef }: Props) {
   const { t } = useWords();
-  const [viewSize, setViewSize] = useState<{ width: number; height: number }>(paper.pixels);
+  const { ref, size: viewSize = paper.pixels, onLayout } = useMeasuredSize();
   const [zoomLevel, setZoomLevel] = useState(0);
-  const scale = (viewSize.width / paper.pixels.width || 1) * ZOOM_FACTOR ** zoomLevel;
+  const scale = (viewSize.width / paper.pixels.width) * ZOOM_FACTOR ** zoomLevel;
   return (
-    <View style={styles.view} onLayout={(event) => setViewSize(event.nativeEvent.layout)}>
+    <View ref={ref} style={styles.view} onLayout={onLayout}>
       <iframe
         ref={frameRef}
         title={title}

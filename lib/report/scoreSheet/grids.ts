@@ -18,7 +18,8 @@ export function renderServiceRounds(
   const renderRound = (round: number) => {
     const box = boxes.find((candidate) => candidate.round === round);
     const content: Content = round === crossedRound ? 'X' : circleIf(box?.isFinal, box?.points);
-    return html`<i><small>${round + 1}</small>${content}</i>`;
+    const roundNumber = html`<small>${round + 1}</small>`;
+    return content === undefined ? roundNumber : html`<i>${roundNumber}${content}</i>`;
   };
   return html`<div class="rounds" style="${getGridStyle(size)}">${rounds.map(renderRound)}</div>`;
 }

@@ -16,6 +16,9 @@ export const SHEET_STYLES = html`<style>
     break-before: page;
   }
   @media screen {
+    .page {
+      content-visibility: auto;
+    }
     .page + .page {
       margin-top: 40px;
     }
@@ -127,8 +130,12 @@ export const SHEET_STYLES = html`<style>
     grid-auto-flow: column;
     grid-auto-columns: minmax(0, 1fr);
   }
-  i {
+  .rounds > i,
+  .won,
+  .penalty {
     position: relative;
+  }
+  i {
     font-style: normal;
     white-space: nowrap;
   }
@@ -137,15 +144,21 @@ export const SHEET_STYLES = html`<style>
     font-weight: 700;
   }
   .rounds small {
+    color: #777;
+    font-size: 4.5px;
+    text-align: right;
+  }
+  .rounds > i > small {
     position: absolute;
     top: 0;
     right: 0;
-    color: #777;
-    font-size: 4.5px;
   }
+  .rounds > small,
   .points {
     border: solid #aaa;
     border-width: 0 1px 1px 0;
+  }
+  .points {
     color: #666;
   }
   .points > i {

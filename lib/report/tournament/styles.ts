@@ -54,6 +54,11 @@ export const ORDER_OF_PLAY_STYLES = html`<style>
     break-before: page;
   }
   @media screen {
+    .order,
+    .schedule {
+      content-visibility: auto;
+      contain-intrinsic-height: auto 600px;
+    }
     .order + .order {
       margin-top: 48px;
     }
