@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { Button, Card, Column, Row, SectionTitle, Sheet, Text } from '@/components/ui';
 import {
   ENTRY_FIELDS,
@@ -12,6 +12,9 @@ import { ColumnPicker } from './ColumnPicker';
 import { ImportSource } from './ImportSource';
 import { SkippedRows } from './SkippedRows';
 import { useImportTable } from './useImportTable';
+
+/** The rows that fill a tall sheet. A deferred render adds the rest. */
+const INITIAL_ROW_COUNT = 16;
 
 type Props = {
   initialText?: string;
@@ -36,6 +39,7 @@ export function EntryListSheet(props: Props) {
   const mapping = ignoreDivisions ? { ...table.mapping, division: undefined } : table.mapping;
   const result = readEntries({ ...table, mapping }, existingEntries);
   const count = result.items.length;
+  const rowCount = useDeferredValue(Math.max(count, INITIAL_ROW_COUNT), INITIAL_ROW_COUNT);
   const limitMessage = count > maxCount && t('paste.tooManyTeams', { limit: maxCount });
 
   function addEntries() {
@@ -72,7 +76,7 @@ export function EntryListSheet(props: Props) {
         <>
           <SectionTitle title={t('paste.preview')} />
           <Card role="list">
-            {result.items.map((entry, index) => (
+            {result.items.slice(0, rowCount).map((entry, index) => (
               <EntryRow key={index} entry={entry} />
             ))}
           </Card>

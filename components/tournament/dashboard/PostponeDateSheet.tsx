@@ -1,18 +1,15 @@
 import { useState } from 'react';
-import { Button, DateTimeField, Segmented, Select, Sheet } from '@/components/ui';
+import { Button, DateTimeField, Segmented, Select } from '@/components/ui';
 import { dateSchema } from '@/core/schemas/calendar';
 import type { TournamentEdit } from '@/core/schemas/tournamentCommand';
 import { addDaysToDate } from '@/core/tournament/clock';
 import { useWords } from '@/lib/i18n/useWords';
-import { PreviewResult, useEditPreview } from '../edits/PreviewResult';
-import { useScope } from '../scope';
-import { useTournamentEdit } from '../useTournamentEdit';
+import { EditSheet } from '../edits/EditSheet';
 import { useUpcomingDate } from './useUpcomingDate';
 
 /** Moves a date's unplayed matches to the same times on another date, or to no date yet. */
 export function PostponeDateSheet({ onClose }: { onClose: () => void }) {
   const { t } = useWords();
-  const { applyEdits } = useTournamentEdit(useScope().tournament.id);
   const { date, selectProps } = useUpcomingDate();
   const [hasNewDate, setHasNewDate] = useState(true);
   const [typedDate, setTypedDate] = useState<string>();
@@ -21,26 +18,20 @@ export function PostponeDateSheet({ onClose }: { onClose: () => void }) {
     hasNewDate && !dateSchema.safeParse(newDate).success ? t('field.invalid') : undefined;
   const edit: TournamentEdit | null =
     date && !dateError ? { type: 'postponeDate', date, toDate: hasNewDate ? newDate : null } : null;
-  const preview = useEditPreview(edit);
-
-  async function postponeDate() {
-    if (!edit || (await applyEdits([edit]))) onClose();
-  }
 
   return (
-    <Sheet
-      open
-      tall
-      onClose={onClose}
+    <EditSheet
       title={t('dashboard.postponeDate')}
-      footer={
+      edit={edit}
+      renderFooter={(saveEdit) => (
         <Button
           variant="primary"
           label={t('fixture.postpone')}
           disabledReason={dateError}
-          onPress={postponeDate}
+          onPress={saveEdit}
         />
-      }
+      )}
+      onClose={onClose}
     >
       <Select {...selectProps} />
       <Segmented
@@ -62,7 +53,6 @@ export function PostponeDateSheet({ onClose }: { onClose: () => void }) {
           onChange={setTypedDate}
         />
       )}
-      <PreviewResult result={preview} />
-    </Sheet>
+    </EditSheet>
   );
 }

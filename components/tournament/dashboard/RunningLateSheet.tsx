@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 import * as z from 'zod';
-import { Button, ControlRow, FormNumber, Segmented, Select, Sheet } from '@/components/ui';
+import { Button, ControlRow, FormNumber, Segmented, Select } from '@/components/ui';
 import { MAX_DELAY_MINUTES } from '@/core/schemas/calendar';
 import type { TournamentEdit } from '@/core/schemas/tournamentCommand';
 import { listOpenCourts } from '@/core/tournament/record';
@@ -9,9 +9,8 @@ import { useSchemaForm } from '@/lib/hooks/useSchemaForm';
 import { formatTime } from '@/lib/i18n/format';
 import { getCourtLabel } from '@/lib/i18n/tournamentWords';
 import { useWords } from '@/lib/i18n/useWords';
-import { PreviewResult, useEditPreview } from '../edits/PreviewResult';
+import { EditSheet } from '../edits/EditSheet';
 import { useScope } from '../scope';
-import { useTournamentEdit } from '../useTournamentEdit';
 import { useUpcomingDate } from './useUpcomingDate';
 
 const SHIFT = { min: 0, max: MAX_DELAY_MINUTES, step: 5 };
@@ -22,10 +21,10 @@ const schema = z.object({ minutes: z.int().min(SHIFT.min).max(SHIFT.max) });
 export function RunningLateSheet({ onClose }: { onClose: () => void }) {
   const { t, language } = useWords();
   const { tournament } = useScope();
-  const { applyEdits } = useTournamentEdit(tournament.id);
   const { date, fixtures, selectProps } = useUpcomingDate();
   const { control, handleSubmit } = useSchemaForm(schema, { minutes: 15 });
   const { isSubmitting } = useFormState({ control });
+  const typedMinutes = useWatch({ control, name: 'minutes' });
   const [isEarly, setIsEarly] = useState(false);
   const [selectedCourtId, setSelectedCourtId] = useState<string>();
   const [selectedStart, setSelectedStart] = useState<string>();
@@ -38,33 +37,25 @@ export function RunningLateSheet({ onClose }: { onClose: () => void }) {
   const starts = [...new Set(onCourt.flatMap(({ time }) => time ?? []))];
   // Without `from`, the command also shifts a match that another device has moved earlier.
   const from = starts.slice(1).find((start) => start === selectedStart);
-  const minutes = schema.safeParse(useWatch({ control })).data?.minutes;
+  const minutes = schema.shape.minutes.safeParse(typedMinutes).data;
   const edit: TournamentEdit | null =
     date && minutes
       ? { type: 'runLate', date, minutes: isEarly ? -minutes : minutes, from, courtId: court?.id }
       : null;
-  const preview = useEditPreview(edit);
-
-  const shiftSchedule = handleSubmit(async () => {
-    if (!edit || (await applyEdits([edit]))) onClose();
-  });
 
   return (
-    <Sheet
-      open
-      tall
-      onClose={onClose}
+    <EditSheet
       title={t('dashboard.late')}
-      footer={
+      edit={edit}
+      renderFooter={(saveEdit, changes) => (
         <Button
           variant="primary"
-          label={t('dashboard.shift', {
-            count: preview?.ok ? preview.value.changes.moved.length : 0,
-          })}
+          label={t('dashboard.shift', { count: changes?.moved.length ?? 0 })}
           busy={isSubmitting}
-          onPress={shiftSchedule}
+          onPress={handleSubmit(saveEdit)}
         />
-      }
+      )}
+      onClose={onClose}
     >
       <Segmented
         label={t('dashboard.direction.label')}
@@ -107,7 +98,6 @@ export function RunningLateSheet({ onClose }: { onClose: () => void }) {
           />
         )}
       </ControlRow>
-      <PreviewResult result={preview} />
-    </Sheet>
+    </EditSheet>
   );
 }

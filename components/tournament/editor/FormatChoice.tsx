@@ -1,8 +1,7 @@
-import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Card, Divider, Icon, Row, Text, Touchable } from '@/components/ui';
 import { SPACE } from '@/constants/layout';
-import type { Division } from '@/core/schemas/tournament';
+import type { Division, TournamentFormat } from '@/core/schemas/tournament';
 import { checkDivision } from '@/core/tournament/commands/draw';
 import type { FormatCard } from '@/core/tournament/templates/card';
 import type { TournamentResult } from '@/core/tournament/violation';
@@ -12,32 +11,34 @@ import { useWords } from '@/lib/i18n/useWords';
 import { useIsTextVeryLarge } from '@/lib/theme/fontScale';
 import { usePalette } from '@/lib/theme/usePalette';
 import { FormatFigures } from './FormatFigures';
+import { FormatOptions } from './FormatOptions';
+import { StageList } from './stages/StageList';
 import { useDraft } from './useDraft';
 
 type Props = {
-  /** With the format and the options of this card. */
-  division: Division;
+  format: TournamentFormat;
+  /** The division with the options of this card. */
+  cardDivision: Division;
   /** Undefined until it is built. */
   card: TournamentResult<FormatCard> | undefined;
   isChosen: boolean;
-  onChoose: () => void;
-  /** Shown once it is chosen. */
-  children: ReactNode;
+  onChoose: (format: TournamentFormat) => void;
 };
 
 /** One that does not fit can still be chosen, since other options may make it fit. */
-export function FormatChoice({ division, card, isChosen, onChoose, children }: Props) {
+export function FormatChoice({ format, cardDivision, card, isChosen, onChoose }: Props) {
   const { t } = useWords();
   const palette = usePalette();
   const { draft } = useDraft();
   const isTextVeryLarge = useIsTextVeryLarge();
+  const division = { ...cardDivision, format };
   const violation = card?.ok === false ? card.error : checkDivision(draft, division);
   return (
     <Card style={isChosen && { borderColor: palette.accent }}>
       <Touchable
         role="radio"
         aria-checked={isChosen}
-        onPress={isChosen ? undefined : onChoose}
+        onPress={isChosen ? undefined : () => onChoose(format)}
         style={styles.choice}
       >
         <Row>
@@ -46,7 +47,7 @@ export function FormatChoice({ division, card, isChosen, onChoose, children }: P
             tone={violation ? 'muted' : 'text'}
             grow
           >
-            {getFormatName(t, division.format)}
+            {getFormatName(t, format)}
           </Text>
           <Icon
             name={isChosen ? 'checkmark-circle' : 'ellipse-outline'}
@@ -65,8 +66,13 @@ export function FormatChoice({ division, card, isChosen, onChoose, children }: P
           <FormatFigures card={card?.ok ? card.value : undefined} />
         )}
       </Touchable>
-      {isChosen && <Divider />}
-      {isChosen && children}
+      {isChosen && (
+        <>
+          <Divider />
+          <FormatOptions />
+          <StageList />
+        </>
+      )}
     </Card>
   );
 }

@@ -10,8 +10,6 @@ import { createFormatEdit } from '@/core/tournament/draft/formats';
 import { findDivision } from '@/core/tournament/record';
 import { useWords } from '@/lib/i18n/useWords';
 import { FormatChoice } from './FormatChoice';
-import { FormatOptions } from './FormatOptions';
-import { StageList } from './stages/StageList';
 import { useDraft } from './useDraft';
 import { useTrialCards, type Trial } from './useTrialCards';
 
@@ -49,14 +47,12 @@ export function FormatStep() {
       {TOURNAMENT_FORMATS.map((format) => (
         <FormatChoice
           key={format}
-          division={{ ...getDivisionOrFirst(createTrial(format).draft, division.id), format }}
+          format={format}
+          cardDivision={getDivisionOrFirst(createTrial(format).draft, division.id)}
           card={getCard(format)}
           isChosen={format === division.format}
-          onChoose={() => chooseFormat(format)}
-        >
-          <FormatOptions />
-          <StageList />
-        </FormatChoice>
+          onChoose={chooseFormat}
+        />
       ))}
     </Column>
   );
