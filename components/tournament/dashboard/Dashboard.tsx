@@ -1,8 +1,7 @@
-import { router } from 'expo-router';
 import { Tabs } from 'expo-router/js-tabs';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Screen, Segmented } from '@/components/ui';
+import { Screen } from '@/components/ui';
 import { SPACE } from '@/constants/layout';
 import { getFinishTime } from '@/core/tournament/view/queries';
 import { useIsWide } from '@/lib/hooks/useIsWide';
@@ -12,35 +11,18 @@ import { useWords } from '@/lib/i18n/useWords';
 import { useScope } from '../scope';
 import { sizeText } from '../sizeText';
 import { DashboardActions } from './DashboardActions';
+import { DashboardTabs } from './DashboardTabs';
 import { PairRoundButton } from './PairRoundButton';
 import { useSwissStatuses } from './useSwissStatuses';
-
-const TABS = [
-  { route: 'index', path: '', text: 'tournament.schedule' },
-  { route: 'standings', path: '/standings', text: 'tournament.standings' },
-  { route: 'bracket', path: '/bracket', text: 'tournament.bracket' },
-] as const;
 
 export function Dashboard() {
   const { t, language } = useWords();
   const { tournament, view, divisionId } = useScope();
   const isWide = useIsWide();
-  const [activeRoute, setActiveRoute] = useState<string>();
+  const [activeRoute, setActiveRoute] = useState('index');
   const finishTime = isWide && view.status !== 'finished' && getFinishTime(view.fixtures);
   const due = useSwissStatuses().find(
     ({ division, roundToPair }) => roundToPair && (!divisionId || division.id === divisionId),
-  );
-
-  const tabs = (
-    <View style={isWide ? styles.tabsInHeader : [styles.inset, styles.tabs]}>
-      <Segmented
-        tabs
-        label={tournament.name}
-        options={TABS.map(({ path, text }) => ({ value: path, label: t(text) }))}
-        value={TABS.find(({ route }) => route === activeRoute)?.path ?? ''}
-        onChange={(path) => router.navigate(`/tournament/${tournament.id}${path}`)}
-      />
-    </View>
   );
 
   return (
@@ -52,7 +34,7 @@ export function Dashboard() {
       )}
       actions={
         <>
-          {isWide && tabs}
+          {isWide && <DashboardTabs activeRoute={activeRoute} style={styles.tabsInHeader} />}
           <DashboardActions id={tournament.id} />
         </>
       }
@@ -67,7 +49,15 @@ export function Dashboard() {
           backBehavior="none"
           screenOptions={{ headerShown: false, tabBarPosition: 'top', sceneStyle: styles.inset }}
           screenListeners={({ route }) => ({ focus: () => setActiveRoute(route.name) })}
-          tabBar={() => !isWide && tabs}
+          // It reads `state`, so that a change of `activeRoute` does not render the navigator again.
+          tabBar={({ state }) =>
+            !isWide && (
+              <DashboardTabs
+                activeRoute={state.routes[state.index]?.name}
+                style={[styles.inset, styles.tabs]}
+              />
+            )
+          }
         />
       </View>
     </Screen>
