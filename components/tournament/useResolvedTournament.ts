@@ -1,4 +1,4 @@
-import { shallow } from 'zustand/shallow';
+import { dequal } from 'dequal';
 import type { MatchSummary } from '@/core/schemas/match';
 import type { Tournament } from '@/core/schemas/tournament';
 import { resolveTournament } from '@/core/tournament/view/resolve';
@@ -9,22 +9,32 @@ type Summaries = ReadonlyMap<string, MatchSummary>;
 
 const latest = new WeakMap<Tournament, { summaries: Summaries; view: TournamentView }>();
 
-/** Every screen in the stack asks again after each point, so they share one answer. */
-export function viewOf(tournament: Tournament, summaries: Summaries) {
-  const known = latest.get(tournament);
-  if (known && shallow(known.summaries, summaries)) return known.view;
-  const view = resolveTournament(tournament, (matchId) => summaries.get(matchId));
-  latest.set(tournament, { summaries, view });
-  return view;
+/**
+ * Every screen in the stack asks again after each point, so they share one answer. Summaries are
+ * compared by value, because a sync replaces those that it uploaded with equal ones.
+ */
+function resolveShared(tournament: Tournament, summaries: Summaries) {
+  const cached = latest.get(tournament);
+  if (cached && dequal(cached.summaries, summaries)) return cached;
+  const resolved = {
+    summaries,
+    view: resolveTournament(tournament, (matchId) => summaries.get(matchId)),
+  };
+  latest.set(tournament, resolved);
+  return resolved;
 }
+
+export const viewOf = (tournament: Tournament, summaries: Summaries) =>
+  resolveShared(tournament, summaries).view;
 
 /** A stored tournament with all that its results imply, or undefined if there is none. */
 export function useResolvedTournament(id: string | null | undefined) {
   const item = useTournamentItem(id);
-  const summaries = useTournamentSummaries(id);
+  const storedSummaries = useTournamentSummaries(id);
   if (!item) return undefined;
   const { record: tournament, publication } = item;
-  return { tournament, view: viewOf(tournament, summaries), summaries, publication };
+  const { view, summaries } = resolveShared(tournament, storedSummaries);
+  return { tournament, view, summaries, publication };
 }
 
 export type ResolvedTournament = NonNullable<ReturnType<typeof useResolvedTournament>>;
