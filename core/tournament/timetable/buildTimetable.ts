@@ -11,7 +11,7 @@ import { OccupiedSlots } from './occupiedSlots';
 import { getDuration, getPeriod, getUnavailableSlots, listSlotHolders } from './periods';
 import { assignTask } from './positions';
 import type { CourtTimeline, Participant, Task, Timetable } from './types';
-import { getPlayDate, listStartRanges, type StartRange } from './windows';
+import { getPlayDate, listStartRanges, mergeStartRanges, type StartRange } from './windows';
 
 const getCommonDivisor = (a: number, b: number): number =>
   b === 0 ? Math.abs(a) : getCommonDivisor(b, a % b);
@@ -122,6 +122,7 @@ export function buildTimetable(tournament: Tournament, view: TournamentView): Ti
   const timetable: Timetable = {
     tasks,
     courts,
+    ranges: mergeStartRanges(courts.flatMap(({ ranges }) => ranges)),
     rest,
     tick: [...matchMinutes, ...courtDelayMinutes].reduce(getCommonDivisor) * millisecondsInMinute,
     shortestDuration: Math.min(...matchMinutes) * millisecondsInMinute,

@@ -3,7 +3,7 @@ import type { CourtTimeline, Dependency, Position, Task, Timetable } from './typ
 
 export const getEnd = ({ position, duration }: Task) => (position?.start ?? Infinity) + duration;
 
-const findRange = ({ ranges }: CourtTimeline, start: number) =>
+const findRange = ({ ranges }: CourtTimeline | Timetable, start: number) =>
   ranges[findFirstIndex(ranges, ({ last }) => last >= start)];
 
 export const isInWindow = ({ court, start }: Position) =>
@@ -94,11 +94,15 @@ export function findStart(timetable: Timetable, task: Task, from: number): numbe
   for (const { releasedAt } of task.participants) start = Math.max(start, releasedAt);
   while (start < Infinity) {
     const participantsStart = findParticipantsStart(timetable, task, start);
+    const lowerBound = Math.max(
+      participantsStart,
+      findRange(timetable, participantsStart)?.first ?? Infinity,
+    );
     start = Infinity;
     for (const court of task.courts) {
       if (court.firstFreeStart >= start) continue;
       start = Math.min(start, findCourtStart(timetable, court, participantsStart, task.duration));
-      if (start === participantsStart) break;
+      if (start === lowerBound) break;
     }
     if (start === Infinity || canParticipantsPlay(timetable, task, start)) break;
     start += 1;

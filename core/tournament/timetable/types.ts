@@ -60,6 +60,8 @@ export interface Timetable {
   /** In dependency order. */
   tasks: Task[];
   courts: CourtTimeline[];
+  /** When a match can start on at least one of `courts`. */
+  ranges: StartRange[];
   /** A start is a multiple of this after the first start of its range. */
   tick: number;
   shortestDuration: number;

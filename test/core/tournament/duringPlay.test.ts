@@ -1,6 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { PRESETS } from '@/core/match/presets';
 import { checkTransition } from '@/core/tournament/commands/checkTransition';
+import { hasChanges } from '@/core/tournament/commands/previewEdits';
 import { RANKING_PRESETS } from '@/core/tournament/standings/presets';
 import { filterFixtures, isWalkover } from '@/core/tournament/view/queries';
 import { listUnattachedMatches } from '@/core/tournament/view/unattachedMatches';
@@ -358,5 +359,19 @@ describe('a match scored for a fixture that has since gone', () => {
     const { organizer, listMatches, matchId } = scoreApart();
     organizer.edit({ type: 'dismissMatch', matchId });
     expect(listMatches()).toEqual([]);
+  });
+});
+
+describe('hasChanges', () => {
+  const driver = organize('roundRobin', 4).win('T1');
+  const teamId = driver.team('T1').id;
+
+  it('is false for a renamed team', () => {
+    const { changes } = driver.preview({ type: 'editTeam', teamId, fields: { name: 'Dunes' } });
+    expect(hasChanges(changes)).toBe(false);
+  });
+
+  it('is true for a withdrawal', () => {
+    expect(hasChanges(driver.preview({ type: 'withdrawTeam', teamId }).changes)).toBe(true);
   });
 });
