@@ -22,7 +22,7 @@ function Item({ item, width }: { item: TickerItem; width: number }) {
           {item.label}
         </Name>
       </b>{' '}
-      <Name isSentence width={width - getLabelWidth(item)} minSize={0.7}>
+      <Name isSentence width={width - getLabelWidth(item)} minSize={0.8}>
         {item.text}
       </Name>
     </p>

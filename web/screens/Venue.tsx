@@ -17,6 +17,8 @@ import { Time } from '../ui/Time';
 /** The room for the courts in rem, and what one card needs in em. */
 const ROOM = { width: 68, height: 41 };
 const CARD = { width: 17, inset: 2.2, heading: 3.9, line: 2.1, duty: 1.4 };
+/** In ems of the heading. */
+const HEADING_WIDTH = 15.2;
 /** A line of a coming match, and the dash between two names, in ems. A heat takes a second line. */
 const COMING = { width: 17, dash: 1.2, maxNamesPerLine: 3 };
 
@@ -66,7 +68,7 @@ export function Venue({ details }: { details: PublicTournament | TournamentExcer
   return (
     <div className="venue">
       <div className="stack">
-        <Header view={{ state: null, details: tournament }} />
+        <Header view={{ state: null, details: tournament }} lineWidth={HEADING_WIDTH} />
         {!tournament.hasFixtures ? (
           <EmptyNote title={t('spectator.noSchedule')} message={t('spectator.noScheduleText')} />
         ) : narrowed.status === 'finished' ? (

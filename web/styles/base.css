@@ -134,7 +134,7 @@ time {
 .header .display {
   font-size: clamp(1.44rem, 4vw, 2.1rem);
 }
-.header h1 span {
+.header h1 > :first-child {
   display: block;
   overflow: inherit;
   text-overflow: inherit;

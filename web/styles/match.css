@@ -88,9 +88,6 @@
   display: grid;
   gap: 8px;
 }
-.sets .name {
-  white-space: nowrap;
-}
 .sets .team > :not(:last-child) {
   margin-right: min(0.55em, 1.6vw);
 }

@@ -45,14 +45,14 @@
 .site .empty .display {
   font-size: min(2em, 10vw);
 }
-.site .ranked .name {
-  flex-basis: 5.5rem;
+.site .ranked .name,
+.sets .name {
+  flex-basis: auto;
+  width: min-content;
+  max-width: calc(100% - 1em);
 }
 .history .grow {
   flex-basis: 8rem;
-}
-.sets .name {
-  flex-basis: 4rem;
 }
 .sets .team .team {
   flex-wrap: wrap;

@@ -25,9 +25,9 @@ export function Name(props: Props) {
   const { children: text, width, lineCount = 1, minSize = 1, typeface = 'body' } = props;
   const names = useContext(NamesContext);
   const box = { typeface, width, lineCount };
-  const size = findFontSize(text, box, { min: minSize, max: 1 });
   const shorten = props.isSentence ? shortenNamesInText : shortenName;
-  const shortened = shorten(text, names, { ...box, width: width / size });
+  const shortened = shorten(text, names, { ...box, width: width / minSize });
+  const size = findFontSize(shortened, box, { min: minSize, max: 1 });
   const isShortened = shortened !== text;
   return (
     <>

@@ -108,8 +108,8 @@ function abbreviatePart({ words, suffix }: NamePart, level: Level, rivals: Word[
       gap += form.text;
       continue;
     }
-    const endsCompoundWord = text.endsWith('-') && gap !== '-';
-    if (initials.length === 0 || /[^ -]/.test(gap) || endsCompoundWord) {
+    const isInCompoundWord = text.endsWith('-');
+    if (initials.length === 0 || /[^ -]/.test(gap) || isInCompoundWord) {
       text += joinInitials(initials) + gap;
       initials = [];
     }

@@ -81,6 +81,10 @@ describe('shortenName', () => {
     expect(shortenAll(['Alder / Brandt'], 6.5)).toEqual(['Alder/Brandt']);
   });
 
+  it('forms no acronym from the end of a compound word', () => {
+    expect(shortenAll(['Geschwister-Scholl-Schule'], 9)).toEqual(['Geschwister-S.-S.']);
+  });
+
   it.each(['III', 'U18', 'U-18', '2nd', '2024/25', 'B'])('keeps "%s" at every width', (number) => {
     const results = listResults(`Turnverein ${number} Unterpfaffenhofen`);
     expect(results.length).toBeGreaterThan(2);
