@@ -45,7 +45,7 @@ async function walkVisit(session: Session, page: Page, visit: Visit, language: L
  */
 async function runWorker(session: Session, queue: Visit[], language: Language) {
   const { browser, baseURL, viewport } = session;
-  await using page = await browser.newPage({
+  await using context = await browser.newContext({
     baseURL,
     viewport,
     locale: language,
@@ -53,6 +53,7 @@ async function runWorker(session: Session, queue: Visit[], language: Language) {
     reducedMotion: 'reduce',
     serviceWorkers: 'block',
   });
+  const page = await context.newPage();
   const errors: Error[] = [];
   for (let visit = queue.shift(); visit; visit = queue.shift()) {
     await walkVisit(session, page, visit, language).catch((error: Error) => errors.push(error));
