@@ -1,4 +1,5 @@
 import { fold } from '@/core/team/fold';
+import { estimateWidth } from '@/core/text/textLayout';
 import { collator } from './intl';
 import type { Language } from './translate';
 
@@ -23,6 +24,13 @@ export function matchesSearch(query: string, ...texts: string[]) {
 /** Indoor · Set 3 · Court 1, leaving out what is empty. */
 export const dotted = (...parts: (string | false | null | undefined)[]) =>
   parts.filter(Boolean).join(' · ');
+
+/** Removes parts from the end of a `dotted` text until it fits `maxWidth` ems, or one part is left. */
+export function dropTrailingParts(text: string, maxWidth: number) {
+  const parts = text.split(' · ');
+  while (parts.length > 1 && estimateWidth(dotted(...parts), 'body') > maxWidth) parts.pop();
+  return dotted(...parts);
+}
 
 /** Lakeside – Old Town */
 export const pairingText = (teams: readonly { name: string }[]) =>

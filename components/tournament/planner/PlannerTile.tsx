@@ -3,6 +3,7 @@ import { Card, Icon, NameText, Row, Text } from '@/components/ui';
 import type { Tone } from '@/constants/colours';
 import { getDivisionColour } from '@/constants/divisionColours';
 import { RADIUS, SPACE } from '@/constants/layout';
+import { estimateWidth } from '@/core/text/textLayout';
 import {
   getPlayedWinnerIndex,
   isDisputed,
@@ -12,7 +13,7 @@ import {
 } from '@/core/tournament/view/queries';
 import { getDisplayedScore } from '@/core/tournament/view/score';
 import type { FixtureView } from '@/core/tournament/view/types';
-import { dotted, pairingText } from '@/lib/i18n/text';
+import { dotted, dropTrailingParts, pairingText } from '@/lib/i18n/text';
 import {
   getClashText,
   getFixtureTitle,
@@ -20,12 +21,18 @@ import {
   getStateName,
 } from '@/lib/i18n/tournamentWords';
 import { useWords } from '@/lib/i18n/useWords';
+import { useFontScale } from '@/lib/theme/fontScale';
 import { usePalette } from '@/lib/theme/usePalette';
 import { DutyLine, TILE_TEXT } from '../fixture/DutyLine';
 import { getScoreWidth } from '../fixture/scoreWidth';
 import { useFixtureWords } from '../fixture/useFixtureWords';
 import { useScope } from '../scope';
 import { useClashes } from '../useClashes';
+
+const CAPTION_FONT_SIZE = 12;
+/** The caption's icons, with their gaps. */
+const WARNING_WIDTH = 18;
+const STATE_MARK_WIDTH = 16;
 
 type Props = {
   fixture: FixtureView;
@@ -55,6 +62,12 @@ export function PlannerTile({ fixture, highlight, isFilteredOut, onPress, width,
   );
   const innerWidth = width - SPACE.md - SPACE.sm - 2;
   const nameWidth = innerWidth - getScoreWidth(score);
+  const captionEm = CAPTION_FONT_SIZE * Math.min(useFontScale(), TILE_TEXT.maxFontSizeMultiplier);
+  const iconsWidth = (clashes.length > 0 ? WARNING_WIDTH : 0) + (stateName ? STATE_MARK_WIDTH : 0);
+  const caption = dropTrailingParts(
+    dotted(String(fixture.number), getRoundPath(fixture)),
+    (innerWidth - iconsWidth) / captionEm - estimateWidth(stateName || '', 'body'),
+  );
   // It starts with the visible text in its order, so that voice control finds the tile (WCAG 2.5.3).
   const label = dotted(
     getFixtureTitle(t, fixture),
@@ -92,7 +105,7 @@ export function PlannerTile({ fixture, highlight, isFilteredOut, onPress, width,
       <Row gap="xs">
         {clashes.length > 0 && <Icon name="warning" size={14} tone="live" />}
         <Text variant="caption" tone="muted" grow style={styles.caption} {...TILE_TEXT}>
-          {dotted(String(fixture.number), getRoundPath(fixture))}
+          {caption}
         </Text>
         {isInPlay(fixture) && <Icon name="ellipse" size={8} tone="live" />}
         {!!stateName && (
@@ -145,7 +158,7 @@ const styles = StyleSheet.create({
   },
   filteredOut: { backgroundColor: 'transparent' },
   divisionMark: { position: 'absolute', top: 0, bottom: 0, left: 0, width: 4 },
-  caption: { fontSize: 12, lineHeight: 16 },
+  caption: { fontSize: CAPTION_FONT_SIZE, lineHeight: 16 },
   state: { flexShrink: 0, maxWidth: '65%' },
   team: { lineHeight: 20 },
   score: { fontSize: 17, lineHeight: 20, paddingRight: 2 },

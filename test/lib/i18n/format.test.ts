@@ -7,7 +7,7 @@ import {
   formatRecentDay,
   formatTime,
 } from '@/lib/i18n/format';
-import { capitals, matchesSearch, sortByName } from '@/lib/i18n/text';
+import { capitals, dropTrailingParts, matchesSearch, sortByName } from '@/lib/i18n/text';
 import { translatorFor } from '@/lib/i18n/catalogues';
 
 const t = translatorFor('en');
@@ -62,4 +62,12 @@ test('search ignores case, accents and the order of words', () => {
   expect(matchesSearch('орел', 'Орёл')).toBe(true);
   expect(matchesSearch('alder/brandt', 'Alder / Brandt')).toBe(true);
   expect(matchesSearch('lodz zenit', 'Işık', 'Łódź')).toBe(false);
+});
+
+test.each([
+  [20, '13 · Women · Semi-final'],
+  [8, '13 · Women'],
+  [0, '13'],
+])('drops whole parts of a dotted text to fit %d ems', (maxWidth, expected) => {
+  expect(dropTrailingParts('13 · Women · Semi-final', maxWidth)).toBe(expected);
 });
