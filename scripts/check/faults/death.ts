@@ -5,6 +5,8 @@ import type { Stored } from './phone';
 interface Fate {
   /** Each key that is written or removed is two steps: just before it lands, and just after. */
   atStep: number;
+  /** Only the keys that contain this text count as steps. */
+  keyFilter: string;
   msAfterFirstTap: number;
 }
 
@@ -14,31 +16,32 @@ export interface Remains {
   /** Of both teams together. */
   points: number;
   stored: Stored;
-  inWrite: boolean;
+  /** The key whose write the kill hit, if any. */
+  interruptedKey?: string;
 }
 
 /** It is text, because tsx puts helpers into functions that a page does not have. */
-const script = ({ atStep, msAfterFirstTap }: Fate) => `{
+const script = ({ atStep, keyFilter, msAfterFirstTap }: Fate) => `{
   let steps = 0;
   let isDead = false;
   window.pointsShown = () => [...document.querySelectorAll('[aria-label^="Point, "]')]
     .reduce((sum, half) => sum + Number(/\\d+/.exec(half.ariaLabel)), 0);
   window.remains = new Promise((resolve) => {
-    window.die = (inWrite = false) => {
+    window.die = (interruptedKey) => {
       isDead = true;
-      resolve({ path: location.pathname, points: pointsShown(), stored: { ...localStorage }, inWrite });
+      resolve({ path: location.pathname, points: pointsShown(), stored: { ...localStorage }, interruptedKey });
     };
   });
-  const step = () => {
-    if (steps++ === ${atStep}) die(true);
+  const step = (key) => {
+    if (key.includes('${keyFilter}') && steps++ === ${atStep}) die(key);
     if (isDead) throw new Error('The app is dead');
   };
   for (const name of ['setItem', 'removeItem']) {
     const write = Storage.prototype[name];
     Storage.prototype[name] = function (...values) {
-      step();
+      step(values[0]);
       write.apply(this, values);
-      step();
+      step(values[0]);
     };
   }
   addEventListener('pointerup', () => setTimeout(die, ${msAfterFirstTap}), { once: true, capture: true });

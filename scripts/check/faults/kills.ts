@@ -15,6 +15,8 @@ import { assertOnDevice, assertOnServer, assertSame, matchIdIn } from './views';
 /** A match is abandoned after this many events, since its start and end take the most writes. */
 const MATCH_LENGTH = 8;
 
+const LOG_KEY_PART = '/log/';
+
 type Move = 'matchStart' | 'A' | 'B' | 'result';
 
 const moveOf = ({ type, team }: MatchEvent) => (type === 'point' ? team : type);
@@ -59,7 +61,7 @@ async function killAgainAndAgain(rig: Rig, session?: SignedIn) {
   const finished: MatchLog[] = [];
   let log: MatchLog = [];
   let path = '/app/';
-  let killsInWrites = 0;
+  let logWriteKillCount = 0;
 
   for (let kill = 0; kill < (rig.short ? 6 : 100); kill++) {
     const page = await lastPage.context().newPage();
@@ -67,7 +69,8 @@ async function killAgainAndAgain(rig: Rig, session?: SignedIn) {
     // An account's event is written again when the server has it.
     const maxSteps = (moves.length + 1) * (session ? 4 : 2) + 2;
     const fate = {
-      // Each move takes at least two steps, so the first kill always hits a write.
+      // Each move writes the log, so the first kill hits such a write for every seed and timing.
+      keyFilter: kill === 0 ? LOG_KEY_PART : '',
       atStep: rig.below(kill === 0 ? moves.length * 2 : maxSteps),
       msAfterFirstTap: kill % 3 === 2 ? rig.below(300) : PATIENCE_MS,
     };
@@ -76,7 +79,7 @@ async function killAgainAndAgain(rig: Rig, session?: SignedIn) {
       assert.equal(await page.evaluate('pointsShown()'), pointsIn(before));
       for (const move of moves) await make(page, move);
     });
-    if (remains.inWrite) killsInWrites++;
+    if (remains.interruptedKey?.includes(LOG_KEY_PART)) logWriteKillCount++;
 
     const device = await readStorage(remains.stored);
     const { unreadableCount, matchToResume } = device.device.state.getState();
@@ -94,7 +97,7 @@ async function killAgainAndAgain(rig: Rig, session?: SignedIn) {
     else path = matchToResume === id ? '/app/' : `/app/match/${id}`;
   }
 
-  assert.ok(killsInWrites > 0, 'No kill came in the middle of a write');
+  assert.ok(logWriteKillCount > 0, 'No kill hit the write of a match log');
   if (!session) return;
   await lastPage.goto('/app/');
   for (const each of [...finished, log].filter(({ length }) => length > 0)) {
