@@ -44,6 +44,8 @@ async function joinCourt(volunteer, link) {
 
 /** Two taps. On the board that it gives, team A is the better seed. */
 async function startNext(volunteer) {
+  // The next match's card offers Start once the other court's result has arrived.
+  await expect(button(volunteer, /^Match \d .*Start /).first()).toBeVisible();
   await button(volunteer, 'Start next match').click();
   await button(volunteer, 'Start').click();
   const halves = button(volunteer, /^Point, T\d\. /);

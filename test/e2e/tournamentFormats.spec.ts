@@ -1,8 +1,8 @@
 import { signIn } from './support/account';
+import { downloadTournament, uploadWinsBySeed } from './support/serverTournament';
 import { expect, test } from './support/test';
 import { Organizer } from './support/tournament';
 
-// The team listed first wins every match.
 const FORMATS = [
   { format: 'Round-robin', teams: 3, matches: 3, places: [1, 2, 3] },
   { format: 'Groups', teams: 4, matches: 2, places: [1, 2, 3, 4] },
@@ -33,7 +33,7 @@ async function expectFinished(places) {
 }
 
 for (const { format, teams, matches, places } of FORMATS) {
-  test(`${format} goes from the editor to a winner`, async () => {
+  test(`${format} goes from the editor to a winner`, async ({ page, account: { api } }) => {
     await organizer.fillDetails();
     await organizer.fillDraw({ format, teams });
     await expect(organizer.formatCard(format)).toHaveAccessibleName(
@@ -41,7 +41,12 @@ for (const { format, teams, matches, places } of FORMATS) {
     );
     await organizer.generate();
     await organizer.openDashboard();
-    await typeResults(1, matches);
+
+    const driver = await downloadTournament(api);
+    for (let number = 1; number < matches; number++)
+      await uploadWinsBySeed(api, driver, [driver.match(number)], '21-15 21-18');
+    await expect(page.getByRole('main')).toContainText(`${matches - 1} of ${matches} played`);
+    await organizer.typeResult(matches);
     await expectFinished(places);
   });
 }

@@ -1,7 +1,7 @@
 /** Opens each sheet that no flow in the other test files opens. */
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from '@jest/globals';
-import { screen } from 'expo-router/testing-library';
+import { screen, within } from 'expo-router/testing-library';
 import { mergeEvents } from '@/core/log/log';
 import { newTeam } from '@/test/support/device';
 import { startHeatOf } from '@/test/support/heats';
@@ -55,14 +55,32 @@ describe('on the scoreboard', () => {
     expect(getTopSheet().getByText('Bring on')).toBeOnTheScreen();
   });
 
-  it('offers the choices of a conflict', async () => {
+  it.each([
+    { choice: 'Keep this device’s', A: 3, B: 0 },
+    { choice: 'Keep the other’s', A: 1, B: 1 },
+  ])('previews and applies $choice in a conflict', async ({ choice, A, B }) => {
     const agreed = start().play('A');
     const otherDevice = new Table(agreed.log, randomUUID());
-    await openScoreboard(
-      new Table(mergeEvents(agreed.play('AA').log, otherDevice.play('B').log), agreed.deviceId),
-    );
+    const log = mergeEvents(agreed.play('AA').log, otherDevice.play('B').log);
+    await openScoreboard(new Table(log, agreed.deviceId));
     await tapInOrder(/Scored on two devices/);
-    expect(getTopSheet().getByText('Keep both')).toBeOnTheScreen();
+    const card = screen.root.find(
+      (view) => view.type === 'View' && view.props.role === 'group' && within(view).queryByText(choice),
+    );
+    expect(card).toHaveTextContent(new RegExp(`Harbour City${A}Northside${B}`));
+
+    await tapInOrder(choice);
+
+    expect(screen.getByLabelText(new RegExp(`^Point, Harbour City\\. ${A}\\.`))).toBeOnTheScreen();
+    expect(screen.getByLabelText(new RegExp(`^Point, Northside\\. ${B}\\.`))).toBeOnTheScreen();
+  });
+
+  it('gives a point in the next set for a second delay in the interval', async () => {
+    await openScoreboard(start().winSets('A'));
+    await tapInOrder('Sanction', 'Delay', 'Record');
+    await tapInOrder('Sanction', 'Delay', 'Record');
+    await tapInOrder('Start set 2');
+    expect(screen.getByLabelText(/^Point, Northside\. 1\./)).toBeOnTheScreen();
   });
 
   it('takes the totals of a heat', async () => {
