@@ -1,5 +1,6 @@
 import { signInAt } from '@/test/support/signIn';
 import { followSignIn, signIn, signInThroughProvider } from './support/account';
+import { goOffline, goOnline } from './support/offline';
 import { Scoreboard } from './support/scoreboard';
 import { startQuickMatch } from './support/setup';
 import { button, createTeam, openTab } from './support/shell';
@@ -62,7 +63,7 @@ test('a refused sign-in leaves a guest with a message', async ({ page }) => {
   await expect(page.getByText('You are a guest')).toBeVisible();
 });
 
-test('signing in says why it is disabled', async ({ page, context, browserErrors }) => {
+test('signing in says why it is disabled', async ({ page, browserErrors }) => {
   browserErrors.allowOffline();
   await page.route('/auth/provider', (route) => route.abort());
   await page.goto('/app/sign-in');
@@ -72,7 +73,7 @@ test('signing in says why it is disabled', async ({ page, context, browserErrors
   await button(page, 'Try again').click();
   await expect(button(page, /^Continue with/)).toBeEnabled();
 
-  await context.setOffline(true);
+  await goOffline(page);
   await expect(page.getByRole('alert')).toContainText('needs a connection');
   await expect(button(page, 'Sign in')).toBeDisabled();
 });
@@ -100,7 +101,6 @@ test('an ended session pauses sync and keeps the queue', async ({
 
 test('unsent points outlive a sign-out, and go up under their own account only', async ({
   page,
-  context,
   account,
   browserErrors,
   baseURL,
@@ -110,13 +110,13 @@ test('unsent points outlive a sign-out, and go up under their own account only',
   browserErrors.allowStatus(401);
   const other = await signInAt(baseURL);
   await signInThroughProvider(page, account.login);
-  await context.setOffline(true);
+  await goOffline(page);
   await scoreAndGoHome(page, 'AAA');
   await openTab(page, 'Settings');
   await confirmIn(page, 'Sign out');
   await button(page, 'Only I use it').click();
   await expect(page.getByText('You are a guest')).toBeVisible();
-  await context.setOffline(false);
+  await goOnline(page);
 
   await signInThroughProvider(page, other.login);
   await expect(page.getByText('No matches yet')).toBeVisible();

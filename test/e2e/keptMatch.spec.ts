@@ -1,5 +1,6 @@
 import { signIn } from './support/account';
 import { quickBoard } from './support/boards';
+import { goOffline, goOnline } from './support/offline';
 import { expect, test } from './support/test';
 
 test('scoring goes on when a match with unsent points is deleted elsewhere', async ({
@@ -13,10 +14,10 @@ test('scoring goes on when a match with unsent points is deleted elsewhere', asy
   const board = await quickBoard(page);
   const deletedUrl = page.url();
 
-  await page.context().setOffline(true);
+  await goOffline(page);
   await board.play('AAB');
   await account.api('DELETE', `/matches/${deletedUrl.split('/').at(-1)}`);
-  await page.context().setOffline(false);
+  await goOnline(page);
 
   await expect(page).not.toHaveURL(deletedUrl);
   await board.play('A');

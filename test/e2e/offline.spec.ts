@@ -1,7 +1,6 @@
+import { DEFERRED_CHUNK } from './support/offline';
 import { button, openTab } from './support/shell';
 import { expect, test } from './support/test';
-
-const DEFERRED_CHUNK = /deferredModules-\w+\.js$/;
 
 test('without a service worker, screens and languages work offline after the preload', async ({
   page,

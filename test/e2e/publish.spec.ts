@@ -1,6 +1,7 @@
 import { organize } from '@/test/support/tournaments';
 import { putRecord } from '@/test/support/uploads';
 import { followSignIn, scanQrCode, signIn } from './support/account';
+import { goOffline } from './support/offline';
 import { Scoreboard } from './support/scoreboard';
 import { startQuickMatch } from './support/setup';
 import { button } from './support/shell';
@@ -95,13 +96,12 @@ test('on a slow link, closing the page shows progress and hides the names switch
 
 test('offline, publishing is disabled with the reason', async ({
   page,
-  context,
   account,
   browserErrors,
 }) => {
   browserErrors.allowOffline();
   await signIn(page, account.login);
-  await context.setOffline(true);
+  await goOffline(page);
   await startQuickMatch(page);
   await button(page, 'Publish').click();
   await expect(page.getByRole('dialog')).toContainText('Publishing needs a connection');

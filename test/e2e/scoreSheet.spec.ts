@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import { start } from '@/test/support/table';
+import { goOffline } from './support/offline';
 import { Scoreboard } from './support/scoreboard';
 import { reportPreview } from './support/setup';
 import { button, stockDevice } from './support/shell';
@@ -33,7 +34,7 @@ test('a guest fills in the score sheet offline, has it signed and closed, and re
   await stockDevice(page, [log]);
   await page.goto(`/app/match/${matchId}`);
   await button(page, 'Take over').click();
-  await page.context().setOffline(true);
+  await goOffline(page);
   const board = new Scoreboard(page, TEAMS);
 
   await test.step('details', async () => {

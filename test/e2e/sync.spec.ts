@@ -1,4 +1,5 @@
 import { signIn } from './support/account';
+import { goOffline, goOnline } from './support/offline';
 import { Scoreboard } from './support/scoreboard';
 import { startQuickMatch } from './support/setup';
 import { button, createTeam, openTab } from './support/shell';
@@ -17,7 +18,6 @@ const test = base.extend({
   },
 });
 
-const setOffline = ({ page }, offline) => page.context().setOffline(offline);
 const matchPath = ({ page }) => `/matches/${page.url().split('/').at(-1)}`;
 
 /** The phone scores the first point, and the tablet takes the match over. */
@@ -35,13 +35,13 @@ test('acceptance 11: four points scored offline go up when the connection return
   phone,
   account,
 }) => {
-  await setOffline(phone, true);
+  await goOffline(phone.page);
   await startQuickMatch(phone.page);
   await phone.play('AABA');
   const badge = phone.page.getByRole('status', { name: /pending$/ });
   await expect(badge).toHaveAccessibleName('4 events pending');
 
-  await setOffline(phone, false);
+  await goOnline(phone.page);
   await expect(badge).toBeHidden();
   const path = matchPath(phone);
   await phone.button(/^Back$/).click();
@@ -76,15 +76,15 @@ test('a scorer whose choice is overruled on another device is told', async ({
   browserErrors.allowStatus(409);
   const both = [phone, tablet];
   await openOnBoth(phone, tablet);
-  for (const device of both) await setOffline(device, true);
+  for (const device of both) await goOffline(device.page);
   await phone.play('A');
   await tablet.play('B');
-  for (const device of both) await setOffline(device, false);
+  for (const device of both) await goOnline(device.page);
   for (const device of both) await device.button('Scored on two devices').click();
 
-  for (const device of both) await setOffline(device, true);
+  for (const device of both) await goOffline(device.page);
   for (const device of both) await device.confirm('Keep this device’s');
-  for (const device of both) await setOffline(device, false);
+  for (const device of both) await goOnline(device.page);
 
   await phone.button('Your choice was overruled').click();
   await phone.confirm('Accept');
@@ -93,33 +93,33 @@ test('a scorer whose choice is overruled on another device is told', async ({
 });
 
 test('two devices score offline, see the banner, and end alike', async ({
-    phone,
-    tablet,
-    browserErrors,
-  }) => {
-    browserErrors.allowStatus(409);
-    const both = [phone, tablet];
-    await openOnBoth(phone, tablet);
-    for (const device of both) await setOffline(device, true);
-    await phone.play('AA');
-    await tablet.play('B');
-    for (const device of both) await setOffline(device, false);
+  phone,
+  tablet,
+  browserErrors,
+}) => {
+  browserErrors.allowStatus(409);
+  const both = [phone, tablet];
+  await openOnBoth(phone, tablet);
+  for (const device of both) await goOffline(device.page);
+  await phone.play('AA');
+  await tablet.play('B');
+  for (const device of both) await goOnline(device.page);
 
-    for (const device of both) await expect(device.button('Scored on two devices')).toBeVisible();
-    await phone.button('Scored on two devices').click();
-    await expect(phone.sheet()).toContainText(
-      /this device.*Point, Team A.*the other device.*Point, Team B/i,
-    );
-    await expectAccessible(phone.page);
-    await expect(phone.page.getByRole('group').filter({ has: phone.button('Keep both') })).toContainText(
-      'Team A3Team B1',
-    );
-    await button(phone.page, 'Keep both').click();
-    for (const device of both) {
-      await expect(device.button('Scored on two devices')).toBeHidden();
-      await device.expectScore(3, 1);
-    }
-  });
+  for (const device of both) await expect(device.button('Scored on two devices')).toBeVisible();
+  await phone.button('Scored on two devices').click();
+  await expect(phone.sheet()).toContainText(
+    /this device.*Point, Team A.*the other device.*Point, Team B/i,
+  );
+  await expectAccessible(phone.page);
+  await expect(
+    phone.page.getByRole('group').filter({ has: phone.button('Keep both') }),
+  ).toContainText('Team A3Team B1');
+  await button(phone.page, 'Keep both').click();
+  for (const device of both) {
+    await expect(device.button('Scored on two devices')).toBeHidden();
+    await device.expectScore(3, 1);
+  }
+});
 
 test('a deleted match does not come back from a device that was offline', async ({
   phone,
@@ -131,12 +131,12 @@ test('a deleted match does not come back from a device that was offline', async 
   await openOnBoth(phone, tablet);
   const path = matchPath(phone);
   await tablet.button(/^Back$/).click();
-  await setOffline(tablet, true);
+  await goOffline(tablet.page);
   await phone.fromMenu('Delete match');
   await button(phone.page, 'Delete').click();
   await expect.poll(async () => (await account.api('GET', path)).status).toBe(410);
 
-  await setOffline(tablet, false);
+  await goOnline(tablet.page);
   for (const { page } of [tablet, phone]) {
     await expect(page.getByText('No matches yet')).toBeVisible();
     await page.reload();

@@ -1,5 +1,6 @@
 import { accepted } from '@/test/support/api';
 import { signIn } from './support/account';
+import { goOffline, goOnline } from './support/offline';
 import { Scoreboard } from './support/scoreboard';
 import { startQuickMatch } from './support/setup';
 import { button, createTeam, openTab } from './support/shell';
@@ -19,7 +20,6 @@ test('with a hanging server, the scoreboard counts the pending points', async ({
 
 test("a device follows its account's deletion, and keeps the unsent match", async ({
   page,
-  context,
   account,
   browserErrors,
 }) => {
@@ -28,12 +28,12 @@ test("a device follows its account's deletion, and keeps the unsent match", asyn
   await signIn(page, account.login);
   await createTeam(page, 'Lakeside');
   await openTab(page, 'Home');
-  await context.setOffline(true);
+  await goOffline(page);
   await startQuickMatch(page);
   await new Scoreboard(page).play('AAB');
   await button(page, 'Back').click();
   await accepted(account.api('DELETE', '/account'));
-  await context.setOffline(false);
+  await goOnline(page);
 
   await expect(page.getByRole('alert')).toContainText('1 match that was not uploaded stays');
   await expectAccessible(page);

@@ -2,6 +2,7 @@ import { PRESETS } from '@/core/match/presets';
 import { publishTournament } from '@/test/support/published';
 import { organize } from '@/test/support/tournaments';
 import { scanQrCode, signIn } from './support/account';
+import { goOffline, goOnline } from './support/offline';
 import { Scoreboard } from './support/scoreboard';
 import { button } from './support/shell';
 import { expect, expectAccessible, test } from './support/test';
@@ -85,24 +86,24 @@ test('a whole tournament on two courts ends with one ranking everywhere', async 
   await opener.play('ABA');
   await expect(tv.locator('.figure')).toHaveText(['2', '1']);
   await expect(organizer.fixture(1).first()).toContainText(/Live.*T1\d?2T8\d?1/);
-  await page.context().setOffline(true);
+  await goOffline(page);
   await finish(opener, 'A');
 
   await second.waitForFunction(() => navigator.serviceWorker.controller);
-  await second.context().setOffline(true);
+  await goOffline(second);
   const withoutSignal = await startNext(second);
   await withoutSignal.play('AA');
   await second.reload();
   await withoutSignal.expectScore(2, 0);
   await finish(withoutSignal, 'A');
   await expect(second.getByRole('status', { name: '3 events pending' })).toBeVisible();
-  await second.context().setOffline(false);
+  await goOnline(second);
 
   for (let slot = 2; slot <= 4; slot++) {
     for (const volunteer of [first, second]) await finish(await startNext(volunteer));
   }
 
-  await page.context().setOffline(false);
+  await goOnline(page);
   const ranking = [1, 2, 3, 4, 5, 5, 5, 5].map((place, index) => `${place} T${index + 1}`);
   await expect.poll(() => organizer.finalRanking()).toEqual(ranking);
   const lines = ranking.map((line) => new RegExp(`^${line.replace(' ', ' ?')}`));

@@ -5,6 +5,7 @@ import { organize } from '@/test/support/tournaments';
 import { putRecord } from '@/test/support/uploads';
 import { signIn } from './support/account';
 
+import { goOffline, goOnline } from './support/offline';
 import { expect, expectAccessible, test } from './support/test';
 import { KNOCKOUT, Organizer } from './support/tournament';
 
@@ -48,24 +49,23 @@ test('a scored match shows live on its court, flows on, and is taken back by Und
 });
 
 test('a tournament is made and finished offline, and reaches another device later', async ({
-  context,
+  page,
   account,
   anotherDevice,
 }) => {
-  await context.setOffline(true);
+  await goOffline(page);
   await organizer.create(KNOCKOUT);
   for (const number of [1, 2, 3]) await organizer.typeResult(number);
   const ranking = ['1 Dunes', '2 Breakers', '3 High Tide', '3 Sandpipers'];
   await expect.poll(() => organizer.finalRanking()).toEqual(ranking);
 
-  await context.setOffline(false);
+  await goOnline(page);
   const desk = await openElsewhere(await anotherDevice(), account.login);
   await expect.poll(() => desk.finalRanking()).toEqual(ranking);
 });
 
 test('a result for the wrong teams advances nobody until the organizer decides', async ({
   page,
-  context,
   account,
   anotherDevice,
 }) => {
@@ -75,10 +75,10 @@ test('a result for the wrong teams advances nobody until the organizer decides',
   const desk = await openElsewhere(await anotherDevice(), account.login);
   await expect(await desk.reveal(3)).toContainText('Start');
 
-  await context.setOffline(true);
+  await goOffline(page);
   await organizer.typeResult(3);
   await desk.typeResult(1, '15-21 18-21');
-  await context.setOffline(false);
+  await goOnline(page);
 
   await organizer.button('Wrong teams · Match 3').click();
   await expect(page.getByText('See the final ranking')).toHaveCount(0);
@@ -88,7 +88,7 @@ test('a result for the wrong teams advances nobody until the organizer decides',
 });
 
 test('two results for one fixture advance nobody until one is chosen', async ({
-  context,
+  page,
   account,
   anotherDevice,
   browserErrors,
@@ -96,10 +96,10 @@ test('two results for one fixture advance nobody until one is chosen', async ({
   browserErrors.allowStatus(409);
   await organizer.create(KNOCKOUT);
   const desk = await openElsewhere(await anotherDevice(), account.login);
-  await context.setOffline(true);
+  await goOffline(page);
   await organizer.typeResult(1);
   await desk.typeResult(1, '15-21 18-21');
-  await context.setOffline(false);
+  await goOnline(page);
 
   await organizer.button('Scores differ · Match 1').click();
   await expect(await desk.reveal(3)).toContainText('Winner of match 1');
@@ -131,7 +131,6 @@ test('a result goes to the right team in a match that was recorded the other way
 
 test('a move to a court that another device has closed is reported until dismissed', async ({
   page,
-  context,
   account,
   browserErrors,
 }) => {
@@ -139,12 +138,12 @@ test('a move to a court that another device has closed is reported until dismiss
   const driver = organize('singleElim', 4, { courts: 3 });
   await uploadTournament(account.api, driver);
   await organizer.button(/^Harbour Open/).click();
-  await context.setOffline(true);
+  await goOffline(page);
   await organizer.openOptions(2);
   await organizer.finishWith('Court 3');
   driver.edit({ type: 'closeCourt', courtId: driver.court(3).id });
   await accepted(putRecord(account.api, 'tournaments', driver.tournament, 1));
-  await context.setOffline(false);
+  await goOnline(page);
 
   const notice = page.getByText('Moving a match (Match 2): That court has been closed or removed.');
   await expect(notice).toBeVisible();
@@ -154,17 +153,17 @@ test('a move to a court that another device has closed is reported until dismiss
 });
 
 test('a result typed offline for a match that was redrawn can be attached', async ({
-  context,
+  page,
   account,
 }) => {
   const driver = organize('singleElim', 4);
   await uploadTournament(account.api, driver);
   await organizer.button(/^Harbour Open/).click();
-  await context.setOffline(true);
+  await goOffline(page);
   await organizer.typeResult(1);
   driver.edit({ type: 'setFormat', divisionId: driver.division.id, format: 'roundRobin' });
   await accepted(putRecord(account.api, 'tournaments', driver.tournament, 1));
-  await context.setOffline(false);
+  await goOnline(page);
 
   await organizer.button('Scored, but not in the schedule · 1').click();
   await organizer.finishWith('Count as match');

@@ -65,7 +65,8 @@ describe('on the scoreboard', () => {
     await openScoreboard(new Table(log, agreed.deviceId));
     await tapInOrder(/Scored on two devices/);
     const card = screen.root.find(
-      (view) => view.type === 'View' && view.props.role === 'group' && within(view).queryByText(choice),
+      (view) =>
+        view.type === 'View' && view.props.role === 'group' && within(view).queryByText(choice),
     );
     expect(card).toHaveTextContent(new RegExp(`Harbour City${A}Northside${B}`));
 
