@@ -1,3 +1,4 @@
+import { settle } from '@/scripts/screenshots/visit';
 import { setupFor, start, Table } from '@/test/support/table';
 import { Scoreboard } from './support/scoreboard';
 import { startQuickMatch } from './support/setup';
@@ -49,13 +50,17 @@ test('a search scrolls All matches back to the first result', async ({ page }) =
   const logs = Array.from({ length: 20 }, (_, index) => wonBy(`Dunes ${index + 1}`));
   await stockDevice(page, logs);
   await button(page, 'All matches').click();
-  await button(page, 'Delete match: Dunes 20 – Northside').hover();
+  const firstLabel = await button(page, /^Delete match/)
+    .first()
+    .getAttribute('aria-label');
+  await button(page, firstLabel).hover();
   await page.mouse.wheel(0, 5000);
-  await expect(button(page, 'Delete match: Dunes 1 – Northside')).toBeInViewport();
+  await expect(button(page, firstLabel)).not.toBeInViewport();
+  await settle(page);
 
   await page.getByRole('searchbox').fill('dunes');
 
-  await expect(button(page, 'Delete match: Dunes 20 – Northside')).toBeInViewport();
+  await expect(button(page, firstLabel)).toBeInViewport();
 });
 
 test('a cold start returns to the match on screen, unless a link leads elsewhere', async ({
@@ -102,11 +107,14 @@ test('a screen that crashes shows a way back and loses nothing', async ({
 }) => {
   browserErrors.allow(/Broken on purpose/);
   await stockDevice(page, [start().play('AAB').log]);
-  // Only the search needs this, so only the list of all matches fails.
-  await page.evaluate(
-    `String.prototype.normalize = () => { throw new Error('Broken on purpose') }; 0`,
-  );
   await button(page, 'All matches').click();
+  // The search normalizes its query while the screen renders.
+  await page.evaluate(`const { normalize } = String.prototype;
+    String.prototype.normalize = function (form) {
+      if (this.includes('crash')) throw new Error('Broken on purpose');
+      return normalize.call(this, form);
+    }; 0`);
+  await page.getByRole('searchbox').fill('crash');
   await expect(page.getByText('Something went wrong')).toBeVisible();
 
   await button(page, 'Go to Home').click();
