@@ -126,7 +126,9 @@ function findInputFaults(input: HTMLInputElement): LabelFault[] {
 function isVisuallyHidden(element: Element | null): boolean {
   if (!element) return false;
   const isCollapsed =
-    element.getBoundingClientRect().height <= 1 && getComputedStyle(element).overflowY === 'hidden';
+    element instanceof HTMLElement &&
+    element.offsetHeight <= 1 &&
+    getComputedStyle(element).overflowY === 'hidden';
   return isCollapsed || isVisuallyHidden(element.parentElement);
 }
 
