@@ -32,7 +32,7 @@ export function openDatabase(url: string, connections: number) {
   return drizzle(pool, DRIZZLE_OPTIONS);
 }
 
-export const hasQueriesInHand = ({ $client: pool }: Database) => pool.idleCount < pool.totalCount;
+export const hasActiveQueries = ({ $client: pool }: Database) => pool.idleCount < pool.totalCount;
 
 /** Unlike `db.transaction`, it never hands a connection in an unknown state back to the pool. */
 export async function transaction<T>(db: Database, work: (tx: Queries) => Promise<T>): Promise<T> {

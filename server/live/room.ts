@@ -2,7 +2,7 @@ import { setImmediate as endOfTurn, setTimeout as sleep } from 'node:timers/prom
 import { findMissingEvents } from '@/core/log/log';
 import { getPublicTeamName, matchShown, publicView, type Part } from '@/core/public/view';
 import type { Context } from '../context';
-import { hasQueriesInHand } from '../db/database';
+import { hasActiveQueries } from '../db/database';
 import { Channel } from './channel';
 import { NO_MATCH, showMatch, type ShownMatch } from './shownMatch';
 import { Source, type Copies } from './source';
@@ -51,21 +51,33 @@ export class Room {
   /**
    * Storing a point takes several queries, and each would wait behind a broadcast to a large crowd.
    * So they go first, for at most the time that a broadcast takes, and their points go out together.
+   * Without this wait, a point takes almost twice as long in the `spectatorsTournament` benchmark.
    */
-  private async giveWay() {
+  private async waitForQueries() {
     const until = performance.now() + Math.min(this.lastUpdateMs, MAX_WAIT_MS);
     await endOfTurn();
-    while (hasQueriesInHand(this.context.db) && performance.now() < until) await sleep(1);
+    while (hasActiveQueries(this.context.db) && performance.now() < until) await sleep(1);
   }
 
   private async update() {
-    await this.giveWay();
+    await this.waitForQueries();
     this.isUpdateWaiting = false;
     const { fresh, all } = await this.source.catchUp();
     const began = performance.now();
-    const due = [...this.channels].filter(([, { shown }]) => all || fresh.size > 0 || !shown);
-    await Promise.all(due.map(([channel, showing]) => this.redraw(channel, showing, fresh, all)));
+    await this.redrawChannels(fresh, all);
     this.lastUpdateMs = performance.now() - began;
+  }
+
+  private async redrawChannels(fresh: Copies, all: boolean) {
+    const due = [...this.channels].filter(([, { shown }]) => all || fresh.size > 0 || !shown);
+    const excerpts = due.filter(([, { part }]) => part.selection);
+    const others = due.filter(([, { part }]) => !part.selection);
+    await Promise.all(others.map(([channel, showing]) => this.redraw(channel, showing, fresh, all)));
+    // Each excerpt scans the whole tournament, so the event loop gets a turn after each.
+    for (const [channel, showing] of excerpts) {
+      await this.redraw(channel, showing, fresh, all);
+      await endOfTurn();
+    }
   }
 
   private async redraw(channel: Channel, showing: Showing, fresh: Copies, all: boolean) {
