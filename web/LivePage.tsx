@@ -54,7 +54,7 @@ export function LivePage({ address, data }: { address: Address; data: PageData }
   );
 
   const view = viewAt(address, live.view);
-  const names = useNames(view);
+  const names = useNames(page.t, view);
   const title = pageTitle(page.t, view);
   useEffect(() => {
     document.title = title;

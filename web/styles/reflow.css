@@ -14,6 +14,7 @@
 .site .cards .fixture > .caption,
 .site .cards .team,
 .site .ranked .team,
+.chart .team,
 .history > li,
 .sets > .team {
   flex-wrap: wrap;
@@ -36,7 +37,8 @@
 .site .cards .fixture > .caption > * + * {
   margin-left: 0;
 }
-.site .cards .team {
+.site .cards .team,
+.site .ranked .team {
   justify-content: flex-end;
 }
 .site .cards .team .name {
@@ -46,10 +48,11 @@
   font-size: min(2em, 10vw);
 }
 .site .ranked .name,
+.chart .name,
 .sets .name {
   flex-basis: auto;
   width: min-content;
-  max-width: calc(100% - 1em);
+  max-width: calc(100% - 1.5em);
 }
 .history .grow {
   flex-basis: 8rem;

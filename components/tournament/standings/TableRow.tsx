@@ -6,7 +6,7 @@ import type { GroupTable, MatchVerdict, SideView, TableLine } from '@/core/tourn
 import { dotted } from '@/lib/i18n/text';
 import { getLineNote, getSideName, getStageName } from '@/lib/i18n/tournamentWords';
 import { useWords } from '@/lib/i18n/useWords';
-import { useFontScale } from '@/lib/theme/fontScale';
+import { useFontScale, useIsTextVeryLarge } from '@/lib/theme/fontScale';
 import { CardSlice } from './CardSlice';
 import { ColumnHeadings, LineFigures } from './Figures';
 import { RecentForm } from './RecentForm';
@@ -21,9 +21,15 @@ const MIN_NAME_WIDTH = 80;
 /** Not spoken, since each row names its own figures. */
 export function TableHead({ columns }: { columns: Columns }) {
   const { t } = useWords();
+  const isTextVeryLarge = useIsTextVeryLarge();
   return (
     <CardSlice first aria-hidden style={styles.line}>
-      <Text variant="label" tone="muted" grow style={[styles.indented, styles.heading]}>
+      <Text
+        variant="label"
+        tone="muted"
+        grow
+        style={[!isTextVeryLarge && styles.indented, styles.heading]}
+      >
         {t('tournament.columnShort.team')}
       </Text>
       <ColumnHeadings columns={columns} />
