@@ -6,6 +6,7 @@ import { NameText } from '@/components/ui';
 import { findFixtureCell, type PlannerCell } from '@/core/tournament/planner/grid';
 import type { FixtureView } from '@/core/tournament/view/types';
 import type { Size } from '@/lib/hooks/useMeasuredSize';
+import { useStableCallback } from '@/lib/hooks/useStableCallback';
 import { dotted } from '@/lib/i18n/text';
 import { getCourtLabel } from '@/lib/i18n/tournamentWords';
 import { useWords } from '@/lib/i18n/useWords';
@@ -55,7 +56,7 @@ export function PlannerViewport({
   const [initialOffset] = useState(() => getOffsetToReveal(revealedId, ORIGIN) ?? ORIGIN);
   const scroll = usePlannerScroll(initialOffset);
   const { offsetX, horizontalProps, verticalProps, roundedOffset } = scroll;
-  const { setContainer, isPressSuppressed, ...drag } = usePlannerDrag({
+  const { containerRef, isPressSuppressed, ...drag } = usePlannerDrag({
     layout,
     viewport,
     scroll,
@@ -79,11 +80,12 @@ export function PlannerViewport({
   });
   useEffect(() => revealFixture(revealedId), [revealedId, viewport.width]);
 
-  function handlePress(cell: PlannerCell) {
+  // Stable, so that the start and the end of a move do not render every tile again.
+  const handlePress = useStableCallback((cell: PlannerCell) => {
     if (isPressSuppressed()) return;
     if (movingFixture) void finishMove(cell);
     else if (cell.kind === 'fixture') onSelect(cell.fixture);
-  }
+  });
 
   function getHighlight(cell: PlannerCell) {
     if (cell === hoveredCell) return hoveredClashTexts.length > 0 ? 'live' : 'fine';
@@ -94,7 +96,7 @@ export function PlannerViewport({
 
   return (
     <GestureDetector gesture={drag.gesture} touchAction="manipulation">
-      <View ref={setContainer} collapsable={false} style={styles.fill}>
+      <View ref={containerRef} collapsable={false} style={styles.fill}>
         <Animated.ScrollView
           {...horizontalProps}
           horizontal

@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { Platform, type View } from 'react-native';
 import { Gesture, PointerType, type PanGesture } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
@@ -39,7 +39,7 @@ interface Options {
 export function usePlannerDrag({ layout, viewport, scroll, moves }: Options) {
   const [isDragging, setIsDragging] = useState(false);
   const [dragEnd, setDragEnd] = useState<DragEnd>();
-  const [container, setContainer] = useState<View | null>(null);
+  const containerRef = useRef<View>(null);
   const origin = useSharedValue<Point>({ x: 0, y: 0 });
   const pointer = useSharedValue<Point>({ x: 0, y: 0 });
   // It is cleared after a timeout, because a browser follows the end of a drag with a click.
@@ -95,11 +95,12 @@ export function usePlannerDrag({ layout, viewport, scroll, moves }: Options) {
 
   // A browser turns a moving finger into a scroll, which cancels the gesture, unless that is prevented.
   useEffect(() => {
+    const container = containerRef.current;
     if (Platform.OS !== 'web' || !(container instanceof HTMLElement)) return;
     const preventScroll = (event: TouchEvent) => isActive.get() && event.preventDefault();
     container.addEventListener('touchmove', preventScroll, { passive: false });
     return () => container.removeEventListener('touchmove', preventScroll);
-  }, [container, isActive]);
+  }, [isActive]);
 
   const addHandlers = (pan: PanGesture, isMouseOnly: boolean) =>
     pan
@@ -133,5 +134,5 @@ export function usePlannerDrag({ layout, viewport, scroll, moves }: Options) {
     ),
   );
 
-  return { gesture, setContainer, isDragging, pointer, isPressSuppressed: () => isActive.get() };
+  return { gesture, containerRef, isDragging, pointer, isPressSuppressed: () => isActive.get() };
 }
