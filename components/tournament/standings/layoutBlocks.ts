@@ -1,7 +1,7 @@
 import { groupBy, range } from '@/core/tournament/lists';
 
 /** The list measures each item in turn, so a screenful opens sooner as two or three than as rows. */
-const ROWS_PER_PART = 7;
+const ROWS_PER_PART = 6;
 
 /** A block beside another is rendered whole, since their parts would differ in height. */
 const MAX_ROWS_SIDE_BY_SIDE = 32;
