@@ -18,6 +18,7 @@ test.beforeEach(({ page }) => page.goto('/app'));
 for (const colorScheme of ['light', 'dark'] as const) {
   test(`Home lists a match in progress first, in the ${colorScheme} theme`, async ({ page }) => {
     await page.emulateMedia({ colorScheme });
+    await settle(page);
     await expect(page.getByText('No matches yet')).toBeVisible();
     await expectAccessible(page);
 

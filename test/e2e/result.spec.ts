@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { settle } from '@/scripts/screenshots/visit';
 import { accepted } from '@/test/support/api';
 import { leagueMatch } from '@/test/support/reports';
 import { start, type Table } from '@/test/support/table';
@@ -50,6 +51,7 @@ test('Results shows the statistics and history, and keeps the remarks', async ({
   await expect(page.getByText('Biggest lead: 2')).toHaveCount(2);
   for (const colorScheme of ['dark', 'light'] as const) {
     await page.emulateMedia({ colorScheme });
+    await settle(page);
     await expectAccessible(page);
   }
 

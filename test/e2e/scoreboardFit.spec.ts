@@ -64,6 +64,7 @@ for (const [moment, { log }] of Object.entries(MOMENTS)) {
     await expect(page.getByRole('button', { name: /^Undo/ })).toBeVisible();
     for (const colorScheme of ['dark', 'light']) {
       await page.emulateMedia({ colorScheme });
+      await settle(page);
       await expectAccessible(page);
     }
     for (const screen of SCREENS) {
