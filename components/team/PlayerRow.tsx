@@ -14,7 +14,7 @@ import type { Player } from '@/core/schemas/team';
 import type { EditedTeam } from '@/core/team/editedTeam';
 import { assignRole } from '@/core/team/roles';
 import { useWords } from '@/lib/i18n/useWords';
-import { useFontScale, useIsTextVeryLarge } from '@/lib/theme/fontScale';
+import { useIsTextVeryLarge } from '@/lib/theme/fontScale';
 import { RoleButton } from './RoleButton';
 
 export function PlayerRow({
@@ -31,7 +31,6 @@ export function PlayerRow({
   const path = `players.${index}` as const;
   const role = useWatch({ control, name: `${path}.role` });
   const errors = useFormState({ control }).errors.players?.[index];
-  const fontScale = useFontScale();
   const isStacked = useIsTextVeryLarge();
   const row = { row: index + 1 };
 
@@ -69,7 +68,8 @@ export function PlayerRow({
           enterKeyHint="next"
           submitBehavior="submit"
           onSubmitEditing={() => setFocus(`${path}.name`)}
-          width={NUMBER_WIDTH}
+          width={TWO_DIGITS_WIDTH}
+          minWidth={NUMBER_WIDTH}
           style={styles.digits}
         />
         {isStacked ? <Column grow /> : nameField}
@@ -86,11 +86,7 @@ export function PlayerRow({
       <FieldError message={errors?.number?.message} fieldLabel={t('team.numberOf', row)} />
       <FieldError message={errors?.name?.message} fieldLabel={t('team.nameOf', row)} />
       {showLicence && (
-        <View
-          style={
-            !isStacked && [styles.licence, { marginLeft: NUMBER_WIDTH * fontScale + SPACE.xs }]
-          }
-        >
+        <View style={!isStacked && styles.licence}>
           <Controller
             control={control}
             name={`${path}.licence`}
@@ -115,14 +111,17 @@ export function PlayerRow({
 }
 
 const NUMBER_WIDTH = 56;
+/** Scaled with the text, it exceeds `NUMBER_WIDTH` only in the stacked layout. */
+const TWO_DIGITS_WIDTH = 37;
 
 const styles = StyleSheet.create({
   stacked: { marginBottom: SPACE.lg },
   // Spans the name field and the role button above it.
   licence: {
+    marginLeft: NUMBER_WIDTH + SPACE.xs,
     marginRight: TOUCH - SPACE.md,
     marginBottom: SPACE.sm,
   },
-  digits: { textAlign: 'center' },
+  digits: { paddingLeft: 0, paddingRight: 0, textAlign: 'center' },
   remove: { marginLeft: -SPACE.xs, marginRight: -SPACE.md },
 });

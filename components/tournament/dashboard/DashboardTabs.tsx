@@ -1,7 +1,9 @@
 import { router } from 'expo-router';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { Segmented } from '@/components/ui';
+import { MAX_HEADER_FONT_SCALE } from '@/constants/type';
 import { useWords } from '@/lib/i18n/useWords';
+import { FontScaleLimit } from '@/lib/theme/fontScale';
 import { useScope } from '../scope';
 
 const TABS = [
@@ -17,13 +19,15 @@ export function DashboardTabs({ activeRoute, style }: Props) {
   const { id, name } = useScope().tournament;
   return (
     <View style={style}>
-      <Segmented
-        tabs
-        label={name}
-        options={TABS.map(({ path, text }) => ({ value: path, label: t(text) }))}
-        value={TABS.find(({ route }) => route === activeRoute)?.path ?? ''}
-        onChange={(path) => router.navigate(`/tournament/${id}${path}`)}
-      />
+      <FontScaleLimit max={MAX_HEADER_FONT_SCALE}>
+        <Segmented
+          tabs
+          label={name}
+          options={TABS.map(({ path, text }) => ({ value: path, label: t(text) }))}
+          value={TABS.find(({ route }) => route === activeRoute)?.path ?? ''}
+          onChange={(path) => router.navigate(`/tournament/${id}${path}`)}
+        />
+      </FontScaleLimit>
     </View>
   );
 }

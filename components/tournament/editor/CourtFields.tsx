@@ -1,9 +1,10 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { Button, ControlRow, Field, NumberField } from '@/components/ui';
+import { Button, Column, ControlRow, NumberField } from '@/components/ui';
 import { MAX_COURTS } from '@/core/schemas/calendar';
 import { setCourtCount } from '@/core/tournament/draft/courts';
 import { useWords } from '@/lib/i18n/useWords';
+import { useIsTextEnlarged } from '@/lib/theme/fontScale';
 import { useStores } from '@/store/StoresProvider';
 import { CourtsSheet } from './CourtsSheet';
 import { useDraftField } from './form';
@@ -14,6 +15,7 @@ export function CourtFields() {
   const { newId } = useStores();
   const { opened } = useDraft();
   const [isEditing, setIsEditing] = useState(false);
+  const isTextEnlarged = useIsTextEnlarged();
   const courtCount = useDraftField('courtCount', (draft, count) =>
     setCourtCount(draft, opened, { count, newId }),
   );
@@ -27,17 +29,20 @@ export function CourtFields() {
           label={t('editor.courts')}
           stepper={{ min: 1, max: MAX_COURTS }}
         />
-        <Field grow hideLabel label={t('editor.court.edit')}>
+        <Column grow style={isTextEnlarged && styles.fullWidth}>
           <Button
             variant="quiet"
             label={t('editor.court.edit')}
             onPress={() => setIsEditing(true)}
           />
-        </Field>
+        </Column>
       </ControlRow>
       {isEditing && <CourtsSheet onClose={() => setIsEditing(false)} />}
     </>
   );
 }
 
-const styles = StyleSheet.create({ row: { alignItems: 'flex-end' } });
+const styles = StyleSheet.create({
+  row: { alignItems: 'flex-end' },
+  fullWidth: { minWidth: '100%' },
+});
