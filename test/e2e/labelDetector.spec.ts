@@ -32,6 +32,7 @@ const CASES = {
   ],
   'a tall value': ['<input value="88" style="height: 10px">', ['clipped: 88']],
   'nothing for a wrap at a space or a hyphen': ['<p style="width: 6ch">Saved play-offs</p>', []],
+  'nothing for a wrap at a soft hyphen': ['<p style="width: 8ch">Auf&shy;schläge</p>', []],
   'nothing for text that scrolls into view': [
     '<p style="width: 8ch; overflow: auto; white-space: nowrap">Saved team</p>',
     [],

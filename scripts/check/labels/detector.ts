@@ -16,6 +16,7 @@ const TOLERANCE_PX = 1;
 /** A glyph box includes the font's leading, so this share of its height may overflow at each edge. */
 const LEADING_RATIO = 0.2;
 export const WORD = /[\p{L}\p{M}\p{N}]+/gu;
+const SOFT_HYPHEN = '\u00AD';
 const NON_TEXT_INPUT_TYPES = ['checkbox', 'radio', 'file'];
 
 const isScrollable = (overflow: string) => overflow === 'auto' || overflow === 'scroll';
@@ -67,7 +68,8 @@ function measureWords(element: Element): MeasuredWord[] {
   return textNodes.flatMap((node) =>
     [...node.data.matchAll(WORD)].map(({ 0: word, index }) => {
       const range = new Range();
-      range.setStart(node, index);
+      // Chromium adds the hyphen of the previous line to a range that starts after a soft hyphen.
+      range.setStart(node, node.data[index - 1] === SOFT_HYPHEN ? index + 1 : index);
       range.setEnd(node, index + word.length);
       return { word, rects: [...range.getClientRects()].filter(({ width }) => width > 0) };
     }),
