@@ -16,15 +16,15 @@ export type FeedUpdate =
 
 /**
  * Follows `topic` by socket, and by polling while there is none. Each request names the version of
- * the latest view, so the server sends only what changed since. `initialView` is undefined if the
- * caller has no view of `topic` yet. Returns the function that stops following.
+ * the latest view, so the server sends only what changed since. With `isLoading`, `initialView` is
+ * the excerpt of another selection. Returns the function that stops following.
  */
 export function followFeed(
   topic: Topic,
-  initialView: VersionedView | null | undefined,
+  { view: initialView, isLoading }: { view: VersionedView | null; isLoading: boolean },
   onUpdate: (update: FeedUpdate) => void,
 ): () => void {
-  let latestView = initialView ?? null;
+  let latestView = initialView;
   /** What the socket's patches apply to. A poll can overtake it while the socket connects. */
   let socketView = latestView;
   let pollRequest: AbortController | undefined;
@@ -34,6 +34,7 @@ export function followFeed(
 
   /** An excerpt holds its selection as the server pinned it, which later requests must repeat. */
   function getPath(view: VersionedView | null) {
+    if (isLoading && view === initialView) return feedPath(topic, view?.version);
     const { selection } = view && 'selection' in view.details ? view.details : topic;
     return feedPath({ ...topic, selection }, view?.version);
   }
@@ -85,7 +86,7 @@ export function followFeed(
   }
 
   // Until the socket's first message, since a proxy may let it open and then pass nothing.
-  startPolling({ isImmediate: initialView === undefined });
+  startPolling({ isImmediate: isLoading });
   const socket = new ReconnectingSocket(getSocketUrl, [], {
     // Randomized, so that all spectators do not reconnect in the same instant.
     minReconnectionDelay: 1000 + Math.random() * 2000,

@@ -53,6 +53,8 @@ export class Channel {
   private largestSnapshot = 0;
   private spokeAt = Date.now();
 
+  constructor(private readonly listSiblings: () => Channel[] = () => []) {}
+
   get isWatched() {
     return this.spectators.size > 0;
   }
@@ -70,18 +72,26 @@ export class Channel {
     return this.encoded;
   }
 
-  /** The message with what changed after the view `version`, or null if that version is unknown. */
+  /**
+   * The message with what changed after the view `version`, or null if that version is unknown. It
+   * may be a version of a sibling, as when a reader turns from one excerpt to another.
+   */
   encodeChangesSince(version?: string): Buffer | null {
     const view = this.getView();
     if (!view || !version) return null;
-    const patch = version === view.version ? [] : this.patchHistory.getPatchSince(version);
-    return patch && encodePatch(view, patch);
+    for (const channel of [this, ...this.listSiblings()]) {
+      const patch = channel.createPatch(version, view);
+      if (patch) return patch.length > MAX_PATCH_LENGTH ? null : encodePatch(view, patch);
+    }
+    return null;
   }
 
   /** `since` is the version of the view that the spectator already has. */
   join(spectator: Spectator, since?: string) {
     this.spectators.add(spectator);
-    send(spectator, [this.encodeChangesSince(since) ?? this.snapshot(), clock()]);
+    const message = this.encodeChangesSince(since) ?? this.snapshot();
+    this.largestSnapshot = Math.max(this.largestSnapshot, message.length);
+    send(spectator, [message, clock()]);
   }
 
   leave(spectator: Spectator) {
@@ -112,6 +122,14 @@ export class Channel {
 
   dropSpectators() {
     for (const { socket } of this.spectators) socket.terminate();
+  }
+
+  /** Returns the patch from this channel's view `version` to `target`, or null if it has no such view. */
+  private createPatch(version: string, target: PublicView): JSONPatchDocument | null {
+    const { sentView } = this;
+    if (!sentView) return null;
+    const missed = version === sentView.version ? [] : this.patchHistory.getPatchSince(version);
+    return missed && [...missed, ...createDetailsPatch(sentView.details, target.details)];
   }
 
   /** Returns the message that patches `previous` to `next`, or null if a client needs the whole view. */

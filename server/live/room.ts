@@ -34,10 +34,14 @@ export class Room {
   }
 
   open(part: Part): Channel {
-    const channel = new Channel();
+    const channel = new Channel(() => (part.selection ? this.listExcerptChannels() : []));
     this.channels.set(channel, { part });
     this.queueUpdate();
     return channel;
+  }
+
+  private listExcerptChannels() {
+    return [...this.channels].flatMap(([channel, { part }]) => (part.selection ? channel : []));
   }
 
   /** All that happens during one update goes into the next, so a busy hall never builds a backlog. */
@@ -72,7 +76,9 @@ export class Room {
     const due = [...this.channels].filter(([, { shown }]) => all || fresh.size > 0 || !shown);
     const excerpts = due.filter(([, { part }]) => part.selection);
     const others = due.filter(([, { part }]) => !part.selection);
-    await Promise.all(others.map(([channel, showing]) => this.redraw(channel, showing, fresh, all)));
+    await Promise.all(
+      others.map(([channel, showing]) => this.redraw(channel, showing, fresh, all)),
+    );
     // Each excerpt scans the whole tournament, so the event loop gets a turn after each.
     for (const [channel, showing] of excerpts) {
       await this.redraw(channel, showing, fresh, all);

@@ -50,7 +50,7 @@ export function useLive(requestedTopic: Topic, { view, stale, serverTime }: Snap
     setTopic(requestedTopic);
 
   const isLoading = live.topic !== topic;
-  const getKnownView = useEffectEvent(() => (isLoading ? undefined : live.view));
+  const getKnownView = useEffectEvent(() => ({ view: live.view, isLoading }));
   useEffect(
     () =>
       followFeed(topic, getKnownView(), (update) => {
