@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
-import { Deferred } from '@/components/shell/Deferred';
 import { WithLog } from '@/components/match/WithLog';
+import { Deferred } from '@/components/shell/Deferred';
 import { useDraftRecord } from '@/store/draftHooks';
 
 export default function MatchRoute() {
@@ -9,10 +9,10 @@ export default function MatchRoute() {
   if (draftRecord)
     return <Deferred>{({ DraftSetup }) => <DraftSetup key={id} record={draftRecord} />}</Deferred>;
   return (
-    <WithLog id={id}>
-      {(log) => (
-        <Deferred>{({ MatchScreen }) => <MatchScreen key={id} id={id} log={log} />}</Deferred>
+    <Deferred>
+      {({ MatchScreen }) => (
+        <WithLog id={id}>{(log) => <MatchScreen key={id} id={id} log={log} />}</WithLog>
       )}
-    </WithLog>
+    </Deferred>
   );
 }
