@@ -18,18 +18,16 @@ requestPersistentStorage();
 // Removes inactive tabs from layout and from the focus order, as is the default on phones.
 if (Platform.OS === 'web') enableScreens();
 
+// Started before the stores open, to overlap with that. A failed download must not block the launch.
+const assetsLoading = Promise.allSettled([loadFonts(), isAppOnDevice() && loadDeferredModules()]);
+
 export const ErrorBoundary = RootCrashScreen;
 
 export default function RootLayout() {
   const [isReady, setIsReady] = useState(false);
 
   useEffect(() => {
-    // A download that fails must not keep a referee from the match.
-    void Promise.allSettled([
-      loadFonts(),
-      loadSettings(),
-      isAppOnDevice() && loadDeferredModules(),
-    ]).then(() => setIsReady(true));
+    void Promise.allSettled([assetsLoading, loadSettings()]).then(() => setIsReady(true));
   }, []);
 
   return (

@@ -154,7 +154,7 @@ export function createPassStore(owners: Owners, sync: SyncStore, dependencies: D
         }
         recordAnswer(secret, true);
         await replacePasses(removed, [pass]);
-        await sync.syncNow();
+        await sync.waitForRound();
       }),
 
     /** Unsent points stay on the device for the tournament's next pass. */

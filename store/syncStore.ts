@@ -104,6 +104,8 @@ export function createSyncStore(owners: Owners, { server, now }: Dependencies) {
     stopEngine,
     syncNow,
     sendChanges,
+    /** Resolves once the requests that are already due have ended. It adds no pull. */
+    waitForRound: () => Promise.all([...engines.values()].map((engine) => engine.waitForRound())),
 
     async begin(
       role: Role,

@@ -153,6 +153,7 @@ export function createSyncEngine(
 
   return {
     syncNow,
+    waitForRound: run,
     stop: () => enter('stopped'),
     download: (matchId: string) => request(download(context, matchId).run),
 

@@ -10,7 +10,7 @@ import { listBuiltFiles } from '@/scripts/check/buildOutput';
 type Range = [number, number];
 
 /** Every character of the nine languages, and of names in most other European ones. */
-export const TEXT_RANGES: Range[] = [
+const TEXT_RANGES: Range[] = [
   [0x0000, 0x017f], // Basic Latin, Latin-1 and Latin Extended-A
   [0x0400, 0x045f], // Cyrillic
   [0x2000, 0x202f], // Spaces, dashes and quotation marks
@@ -49,7 +49,7 @@ const listCharacters = ([first, last]: Range) =>
 
 const formatRange = (range: Range) => `U+${range.map((end) => end.toString(16)).join('-')}`;
 
-/** Writes the subset of the exported font `family`, and returns the HTML and CSS that load it. */
+/** Writes the subset of the exported font `family`, and returns the font's `@font-face` rules. */
 async function writeSubset(exportDirectory: string, family: string) {
   const [fontPath] = listBuiltFiles(exportDirectory, new RegExp(`${family}\\.\\w+\\.ttf$`, 'i'));
   if (!fontPath) throw new Error(`${exportDirectory} has no font file for ${family}`);
@@ -67,23 +67,19 @@ async function writeSubset(exportDirectory: string, family: string) {
   const getUrl = (path: string) => `/app/${relative(exportDirectory, path).replaceAll(sep, '/')}`;
   const declareFace = (path: string, faceRanges: Range[]) =>
     `@font-face{font-family:${family};font-display:swap;src:url(${getUrl(path)});unicode-range:${faceRanges.map(formatRange).join()}}`;
-  return {
-    link: `<link rel="preload" as="font" href="${getUrl(subsetPath)}" crossorigin>`,
-    // The later face has priority. The whole font is fetched only for a character outside `ranges`.
-    css: declareFace(fontPath, [WHOLE_FONT_RANGE]) + declareFace(subsetPath, ranges),
-  };
+  // The later face has priority. The whole font is fetched only for a character outside `ranges`.
+  return declareFace(fontPath, [WHOLE_FONT_RANGE]) + declareFace(subsetPath, ranges);
 }
 
-/** Adds a small WOFF2 subset of each font to the web export, and declares them in its HTML. */
+/**
+ * Adds a small WOFF2 subset of each font to the web export, and declares them in its HTML. They are
+ * not preloaded: the script gets the connection first, and they download while it runs.
+ */
 export async function addFontSubsets(exportDirectory: string) {
-  const subsets = await Promise.all(
+  const rules = await Promise.all(
     Object.values(FONTS).map((family) => writeSubset(exportDirectory, family)),
   );
-  const links = subsets.map(({ link }) => link).join('');
-  const style = `<style id="fonts">${subsets.map(({ css }) => css).join('')}</style>`;
+  const style = `<style id="fonts">${rules.join('')}</style>`;
   const htmlPath = join(exportDirectory, 'index.html');
-  writeFileSync(
-    htmlPath,
-    readFileSync(htmlPath, 'utf8').replace('</head>', `${links}${style}</head>`),
-  );
+  writeFileSync(htmlPath, readFileSync(htmlPath, 'utf8').replace('</head>', `${style}</head>`));
 }
