@@ -31,11 +31,15 @@ export function usePreload() {
 
   useEffect(() => {
     if (isJoiningPass) return;
+    let isCancelled = false;
     let timer = setTimeout(run, START_DELAY_MS);
     async function run() {
       const isComplete = await preload().catch(() => false);
-      if (!isComplete) timer = setTimeout(run, RETRY_DELAY_MS);
+      if (!isComplete && !isCancelled) timer = setTimeout(run, RETRY_DELAY_MS);
     }
-    return () => clearTimeout(timer);
+    return () => {
+      isCancelled = true;
+      clearTimeout(timer);
+    };
   }, [isJoiningPass]);
 }

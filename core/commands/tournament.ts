@@ -18,8 +18,9 @@ import type { RecordModel } from './model';
 const recordSchema = tournamentEntrySchema.shape.record;
 
 /** Parses a tournament of stored format 1, and outputs it in the current format. */
-export const migratedTournamentSchema: z.ZodType<Tournament> =
-  format1TournamentSchema.transform(migrateTournament);
+export const migratedTournamentSchema: z.ZodType<Tournament> = z.lazy(() =>
+  format1TournamentSchema.transform(migrateTournament),
+);
 
 /** Replaces the whole record, provided that nobody else has changed it. */
 const replaceCommandSchema = z.object({
@@ -30,7 +31,7 @@ const replaceCommandSchema = z.object({
   discards: z.array(idSchema),
 });
 
-const commandSchema = z.union([tournamentCommandSchema, replaceCommandSchema]);
+const commandSchema = z.lazy(() => z.union([tournamentCommandSchema, replaceCommandSchema]));
 
 const violationSchema = z.custom<TournamentViolation>(
   (value) => z.object({ code: z.string() }).safeParse(value).success,

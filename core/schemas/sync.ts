@@ -50,7 +50,8 @@ export const teamEntrySchema = z.object({ record: teamSchema, version: countSche
 
 export const tournamentEntrySchema = z.object({
   // An old phone may not know a zone that the server accepted, and must sync all the same.
-  record: tournamentSchema.extend({ timeZone: z.string() }),
+  // Lazy, so that a device without a tournament does not build its schemas at launch.
+  record: z.lazy(() => tournamentSchema.extend({ timeZone: z.string() })),
   version: countSchema,
   publication: publicationSchema,
 });
