@@ -3,6 +3,7 @@ import {
   Badge,
   confirm,
   Icon,
+  joinDistinct,
   Text,
   Touchable,
   useSentenceFitter,
@@ -116,7 +117,7 @@ export function UndoButtonView({ action, available, grow, ...rest }: ViewProps) 
   return (
     <Touchable
       {...rest}
-      aria-label={action ? `${counted}: ${action}` : counted}
+      aria-label={action && fitted ? `${counted}: ${joinDistinct(fitted.text, action)}` : counted}
       style={[styles.button, { backgroundColor: palette.raised }, grow && styles.grow]}
     >
       <View style={styles.line}>

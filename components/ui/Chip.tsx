@@ -5,9 +5,10 @@ import { useContentWidth } from '@/lib/hooks/useContentWidth';
 import { useIsTextEnlarged } from '@/lib/theme/fontScale';
 import { usePalette } from '@/lib/theme/usePalette';
 import { Icon, type IconName } from './Icon';
-import { NameText } from './NameText';
 import { Row } from './Row';
+import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
+import { joinDistinct, useNameShortener } from './useNameShortener';
 
 const ICON_SIZE = 16;
 
@@ -26,9 +27,16 @@ export function Chip({ label, icon, leading, selected, role, ...rest }: Props) {
   const labelWidth = useContentWidth() - 2 * SPACE.lg - ICON_SIZE - SPACE.xs;
   const wraps = useIsTextEnlarged();
   const spokenRole = role ?? (selected === undefined ? 'button' : 'checkbox');
+  const labelProps = { variant: 'label', numberOfLines: wraps ? undefined : 1 } as const;
+  const shortenNames = useNameShortener({ ...labelProps, width: labelWidth, isSentence: true });
+  const shownLabel = shortenNames(label);
+  const spokenLabel = rest['aria-label'];
   return (
     <Touchable
       {...rest}
+      aria-label={
+        shownLabel === label ? spokenLabel : joinDistinct(spokenLabel ?? label, shownLabel)
+      }
       role={spokenRole}
       aria-checked={spokenRole === 'button' ? undefined : selected}
       style={styles.target}
@@ -36,15 +44,9 @@ export function Chip({ label, icon, leading, selected, role, ...rest }: Props) {
       <Row gap="xs" style={[styles.chip, { backgroundColor: ground }]}>
         {leading}
         {icon && <Icon name={icon} size={ICON_SIZE} colour={ink} />}
-        <NameText
-          isSentence
-          width={labelWidth}
-          variant="label"
-          colour={ink}
-          numberOfLines={wraps ? undefined : 1}
-        >
-          {label}
-        </NameText>
+        <Text {...labelProps} colour={ink}>
+          {shownLabel}
+        </Text>
       </Row>
     </Touchable>
   );

@@ -44,4 +44,9 @@ export { Touchable, type TouchableProps } from './Touchable';
 export { useAnnouncement } from './useAnnouncement';
 export { useFieldBinding, type FieldBinding } from './useFieldBinding';
 export { confirmDiscard, useLeaveGuard } from './useLeaveGuard';
-export { getFullTextProps, useNameShortener, useSentenceFitter } from './useNameShortener';
+export {
+  getFullTextProps,
+  joinDistinct,
+  useNameShortener,
+  useSentenceFitter,
+} from './useNameShortener';

@@ -57,4 +57,10 @@ export function useSentenceFitter(regular: NameTextOptions, small: NameTextOptio
 
 /** Gives screen readers `fullText`. A browser ignores the label of an element that has no role. */
 export const getFullTextProps = (fullText: string) =>
-  ({ role: 'group', 'aria-label': fullText }) as const;
+  ({ role: 'note', 'aria-label': fullText }) as const;
+
+/**
+ * Joins the distinct `texts` for a control's label. Besides a full name, the label must hold the
+ * shortened one that is shown, so that voice control finds it (WCAG 2.5.3).
+ */
+export const joinDistinct = (...texts: string[]) => [...new Set(texts)].join(', ');

@@ -53,6 +53,11 @@
   margin-right: 0.6rem;
   font-size: 0.8em;
 }
+/* The pairs of a heat get equal shares of the bar, or less if they need less. */
+.bar:not(.duel) .side {
+  flex: 1 1 0;
+  max-width: max-content;
+}
 .duel {
   display: grid;
   grid-template-columns: 1fr auto 1fr;

@@ -2,7 +2,7 @@ import { getContrast } from 'color2k';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { css, useReducedMotion } from 'react-native-reanimated';
-import { NameText, Text, Touchable } from '@/components/ui';
+import { joinDistinct, Text, Touchable, useNameShortener } from '@/components/ui';
 import { inkOn } from '@/constants/colours';
 import { RADIUS, SPACE } from '@/constants/layout';
 import { TYPE } from '@/constants/type';
@@ -110,10 +110,25 @@ export function Half(props: Props) {
     scale,
     isWide,
   );
+  const nameProps = {
+    variant: 'title' as const,
+    numberOfLines: nameLines,
+    allowFontScaling: false,
+    style: [isWide ? styles.nameInRow : styles.name, { fontSize: nameSize }],
+  };
+  const shortenName = useNameShortener({ ...nameProps, width: nameWidth });
+  const shownName = shortenName(name);
   const borderColor = getContrast(colour, palette.background) < 1.35 ? palette.muted : colour;
   const pop = points % 2 === 0 ? motion.evenPop : motion.oddPop;
   const sets = setsToWin && t('match.setsWon', { sets: setsWon });
-  const spoken = [`${action}, ${name}`, part, String(points), stake, serve, sets].filter(Boolean);
+  const spoken = [
+    `${action}, ${joinDistinct(name, shownName)}`,
+    part,
+    String(points),
+    stake,
+    serve,
+    sets,
+  ].filter(Boolean);
 
   return (
     <Touchable
@@ -125,17 +140,9 @@ export function Half(props: Props) {
       style={[styles.half, nameLines > 1 && styles.tall, { backgroundColor: colour, borderColor }]}
     >
       <View style={markStyle}>
-        <NameText
-          width={nameWidth}
-          variant="title"
-          colour={ink}
-          centred
-          numberOfLines={nameLines}
-          allowFontScaling={false}
-          style={[isWide ? styles.nameInRow : styles.name, { fontSize: nameSize }]}
-        >
-          {name}
-        </NameText>
+        <Text {...nameProps} colour={ink} centred>
+          {shownName}
+        </Text>
         {part && (
           <Text variant="label" colour={ink} {...ONE_LINE}>
             {part}

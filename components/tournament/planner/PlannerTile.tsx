@@ -1,5 +1,5 @@
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { Card, Icon, NameText, Row, Text } from '@/components/ui';
+import { Card, Icon, Row, Text, useNameShortener } from '@/components/ui';
 import type { Tone } from '@/constants/colours';
 import { getDivisionColour } from '@/constants/divisionColours';
 import { RADIUS, SPACE } from '@/constants/layout';
@@ -23,7 +23,7 @@ import {
 import { useWords } from '@/lib/i18n/useWords';
 import { useFontScale } from '@/lib/theme/fontScale';
 import { usePalette } from '@/lib/theme/usePalette';
-import { DutyLine, TILE_TEXT } from '../fixture/DutyLine';
+import { DutyLine, getTileDutyProps, TILE_TEXT } from '../fixture/DutyLine';
 import { getScoreWidth } from '../fixture/scoreWidth';
 import { useFixtureWords } from '../fixture/useFixtureWords';
 import { useScope } from '../scope';
@@ -61,7 +61,10 @@ export function PlannerTile({ fixture, highlight, isFilteredOut, onPress, width,
     divisions.findIndex(({ id }) => id === fixture.divisionId),
   );
   const innerWidth = width - SPACE.md - SPACE.sm - 2;
-  const nameWidth = innerWidth - getScoreWidth(score);
+  const nameProps = { ...TILE_TEXT, variant: 'label' as const, style: styles.team };
+  const shortenName = useNameShortener({ ...nameProps, width: innerWidth - getScoreWidth(score) });
+  const shortenDutyName = useNameShortener(getTileDutyProps(innerWidth));
+  const dutyName = fixture.duty && getSideName(t, fixture.duty);
   const captionEm = CAPTION_FONT_SIZE * Math.min(useFontScale(), TILE_TEXT.maxFontSizeMultiplier);
   const iconsWidth = (clashes.length > 0 ? WARNING_WIDTH : 0) + (stateName ? STATE_MARK_WIDTH : 0);
   const caption = dropTrailingParts(
@@ -71,14 +74,17 @@ export function PlannerTile({ fixture, highlight, isFilteredOut, onPress, width,
   // It starts with the visible text in its order, so that voice control finds the tile (WCAG 2.5.3).
   const label = dotted(
     getFixtureTitle(t, fixture),
-    getRoundPath(fixture),
+    ...caption.split(' · ').slice(1),
     stateName,
     pairingText(
-      teams.map(({ name }, index) => ({ name: score ? `${name} ${score[index]}` : name })),
+      teams.map(({ name }, index) => ({
+        name: score ? `${shortenName(name)} ${score[index]}` : shortenName(name),
+      })),
     ),
-    fixture.duty
-      ? `${getSideName(t, fixture.duty)} (${t('fixture.dutyTeam')})`
-      : getDutyText(fixture),
+    dutyName ? `${shortenDutyName(dutyName)} (${t('fixture.dutyTeam')})` : getDutyText(fixture),
+    ...teams.map(({ name }) => shortenName(name) !== name && name),
+    dutyName && shortenDutyName(dutyName) !== dutyName && getDutyText(fixture),
+    !caption.endsWith(getRoundPath(fixture)) && getRoundPath(fixture),
     when(fixture),
     where(fixture),
     ...clashes.map((clash) => getClashText(t, clash)),
@@ -124,16 +130,9 @@ export function PlannerTile({ fixture, highlight, isFilteredOut, onPress, width,
           const tone = !colour || (isSettled(fixture) && index !== winnerIndex) ? 'muted' : 'text';
           return (
             <Row key={index}>
-              <NameText
-                variant="label"
-                tone={tone}
-                grow
-                width={nameWidth}
-                style={styles.team}
-                {...TILE_TEXT}
-              >
-                {name}
-              </NameText>
+              <Text {...nameProps} tone={tone} grow>
+                {shortenName(name)}
+              </Text>
               {score && (
                 <Text variant="score" tone={tone} style={styles.score} {...TILE_TEXT}>
                   {score[index]}
