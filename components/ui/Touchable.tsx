@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import {
   Platform,
   Pressable,
@@ -15,6 +15,7 @@ import { toast } from './overlays';
 import { getWebPressProps } from './webPressProps';
 
 export type TouchableProps = Omit<PressableProps, 'style' | 'disabled' | 'onPress' | 'children'> & {
+  ref?: Ref<View>;
   onPress?: () => unknown;
   /** Disables the control. A tap on it then shows this text in a toast. */
   disabledReason?: string | false | null;

@@ -1,5 +1,4 @@
 import { getContrast } from 'color2k';
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { css, useReducedMotion } from 'react-native-reanimated';
 import { joinDistinct, Text, Touchable, useNameShortener } from '@/components/ui';
@@ -7,12 +6,13 @@ import { inkOn } from '@/constants/colours';
 import { RADIUS, SPACE } from '@/constants/layout';
 import { TYPE } from '@/constants/type';
 import { findFontSize } from '@/core/text/textLayout';
+import { useMeasuredSize, type Size } from '@/lib/hooks/useMeasuredSize';
 import { useWords } from '@/lib/i18n/useWords';
 import { usePalette } from '@/lib/theme/usePalette';
 import { ONE_LINE } from './fit';
 import { DOT_PITCH, ServeTag, SetDots, StakeTag } from './HalfMarks';
 
-type Room = { width: number; height: number };
+const UNMEASURED: Size = { width: 0, height: 0 };
 
 type Props = {
   /** What a tap records, to be spoken. */
@@ -47,7 +47,7 @@ const PADDING = 6;
 const getDotScale = (scale: number) => scale * scale;
 
 function typeSizes(
-  { width, height }: Room,
+  { width, height }: Size,
   name: string,
   nameWidth: number,
   points: number,
@@ -93,7 +93,7 @@ export function Half(props: Props) {
   const { t } = useWords();
   const palette = usePalette();
   const isStill = useReducedMotion();
-  const [room, setRoom] = useState<Room>({ width: 0, height: 0 });
+  const { ref, size: room = UNMEASURED, onLayout } = useMeasuredSize();
   const ink = inkOn(colour);
   const isWide = props.scale !== undefined && room.width > room.height;
   const markStyle = isWide ? styles.row : styles.stack;
@@ -132,7 +132,8 @@ export function Half(props: Props) {
 
   return (
     <Touchable
-      onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout)}
+      ref={ref}
+      onLayout={onLayout}
       repeatable
       pressOnTouchEnd
       aria-label={`${spoken.join('. ')}.`}
