@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 import { Button, EmptyState, Loading, Screen } from '@/components/ui';
 import { Dialog } from '@/components/ui/Dialog';
 import { Layer } from '@/components/ui/Layer';
@@ -33,7 +33,9 @@ export function Deferred({ children }: { children: (modules: DeferredModules) =>
 export function DeferredSheet(props: OpenSheetProps) {
   const { t } = useWords();
   const { modules, hasFailed, retry } = useDeferredModules();
-  if (modules) return <modules.OpenSheet {...props} />;
+  // A browser's closing modal moves the focus back, which would blur the sheet's `autoFocus` field.
+  const hasLoadingLayerClosed = useDeferredValue(!!modules);
+  if (modules) return hasLoadingLayerClosed && <modules.OpenSheet {...props} />;
   const close = () => props.onClose?.();
   return hasFailed ? (
     <Dialog

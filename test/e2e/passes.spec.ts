@@ -2,6 +2,7 @@ import { PRESETS } from '@/core/match/presets';
 import { accepted, apiAt } from '@/test/support/api';
 import { organize } from '@/test/support/tournaments';
 import { putRecord } from '@/test/support/uploads';
+import { DEFERRED_CHUNK } from './support/offline';
 import { button } from './support/shell';
 import { expect, expectAccessible, test } from './support/test';
 import { openStoredTournament, Organizer } from './support/tournament';
@@ -63,6 +64,20 @@ test('a captain disputes a result, and the desk corrects it', async ({
   await page.goto('/app');
   await button(page, /^Team pass · T1/).click();
   await expect(home.button(/^Match \d /)).toHaveCount(3);
+});
+
+test('a result form that opens during the download takes the focus', async ({ page, account }) => {
+  const heldRoutes = [];
+  await page.route(DEFERRED_CHUNK, (route) => void heldRoutes.push(route));
+  const desk = await openPass(page, account, await storeRoundRobin(account), 'desk');
+  await desk.button('Type in the next result').click();
+  await expect(desk.dialog.getByRole('progressbar')).toBeVisible();
+  await expect.poll(() => heldRoutes.length).toBe(1);
+
+  await heldRoutes[0].continue();
+
+  await desk.button('Save').click({ trial: true });
+  await expect(desk.field('Set 1, T1')).toBeFocused();
 });
 
 test('a volunteer cancels a wrong start, and is told of a cleared match', async ({
