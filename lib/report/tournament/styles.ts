@@ -59,6 +59,10 @@ export const ORDER_OF_PLAY_STYLES = html`<style>
       content-visibility: auto;
       contain-intrinsic-height: auto 600px;
     }
+    .whole.spaced {
+      content-visibility: auto;
+      contain-intrinsic-height: auto 120px;
+    }
     .order + .order {
       margin-top: 48px;
     }
