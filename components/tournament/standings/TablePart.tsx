@@ -29,7 +29,7 @@ export function TablePart({ table, from, to, width, onPick, onOpenSheet }: Props
   const title = useTableTitle(table);
   const columns = useColumns(table, width);
   const rows = [...table.lines, ...table.pending];
-  const formByTeamId = getRecentForm(table, view.fixtures);
+  const formByTeamId = tournament.season && getRecentForm(table, view.fixtures);
 
   return (
     <>
@@ -65,7 +65,7 @@ export function TablePart({ table, from, to, width, onPick, onOpenSheet }: Props
             columns={columns}
             width={width}
             line={row}
-            form={formByTeamId.get(row.team.id)}
+            form={formByTeamId?.get(row.team.id)}
             isLast={isLast}
             onPick={onPick}
           />
