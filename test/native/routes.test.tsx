@@ -52,7 +52,7 @@ const ROUTE_CASES: Record<string, RouteCase> = {
   'report/tournament/[id]': ['tournament', 'By court'],
   'sign-in': ['empty', /^Do more with an account$/i],
   'team/[id]': ['team', 'Team name'],
-  'tournament/[id]/(dashboard)/bracket': ['tournament', 'Winner of match 13'],
+  'tournament/[id]/(dashboard)/bracket': ['tournament', 'SEMI-FINAL'],
   'tournament/[id]/(dashboard)/index': ['tournament', /^Match 1 · Court 1/],
   'tournament/[id]/(dashboard)/standings': ['tournament', /Top 2 advance/],
   'tournament/[id]/edit': ['tournament', 'Tournament name'],
