@@ -1,4 +1,5 @@
 import { beforeEach, expect, it } from '@jest/globals';
+import { screen, within } from 'expo-router/testing-library';
 import { forceQuit, launch, pause, shown, tap, type } from './user';
 
 beforeEach(async () => {
@@ -26,6 +27,6 @@ it('keeps an edited lineup after a force quit', async () => {
 it('starts the next set with an edited lineup', async () => {
   await tap('Start set 2');
   await pause();
-  const [position] = await shown('Position VI:');
-  expect(position).toHaveTextContent('VI1');
+  const court = within(screen.getByLabelText('On court, Team A'));
+  expect(court.getByRole('button', { name: 'Position VI:' })).toHaveTextContent('VI1');
 });
