@@ -2,7 +2,12 @@ import type { MatchViolation } from '@/core/log/violation';
 import { err, ok, type Result } from '@/core/result';
 import { updated, type MatchState } from './state';
 
-export const hasActiveClock = ({ format, phase, nextRallyDecides, nextRallyDecidesMatch }: MatchState) => {
+export const hasActiveClock = ({
+  format,
+  phase,
+  nextRallyDecides,
+  nextRallyDecidesMatch,
+}: MatchState) => {
   if (!format.timeLimit || phase === 'over' || nextRallyDecidesMatch) return false;
   return format.timeLimit.scope === 'match' || (phase === 'playing' && !nextRallyDecides);
 };

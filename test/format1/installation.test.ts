@@ -1,14 +1,9 @@
-import { cpSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
-import { drizzle } from 'drizzle-orm/node-postgres';
-import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import { afterEach, beforeEach, expect, onTestFinished, test } from 'vitest';
 import { resolveTournament } from '@/core/tournament/view/resolve';
-import journal from '@/server/db/migrations/meta/_journal.json';
 import { apiAt } from '@/test/support/api';
 import { createTestDatabase } from '@/test/support/database';
 import { done, openDevice, realApi } from '@/test/support/device';
+import { applyMigrations } from '@/test/support/migrations';
 import { startTestServer } from '@/test/support/server';
 import { describeView } from './describeView';
 import sample from './installation.json';
@@ -17,19 +12,6 @@ import sample from './installation.json';
 // 1–1 on the server. Offline, the phones scored them on to 3–1 and 1–4, and the organizer ran late.
 
 let database, server;
-
-async function applyFirstMigration(url) {
-  const directory = mkdtempSync(join(tmpdir(), 'rallybook-'));
-  cpSync('server/db/migrations', directory, { recursive: true });
-  writeFileSync(
-    join(directory, 'meta/_journal.json'),
-    JSON.stringify({ ...journal, entries: journal.entries.slice(0, 1) }),
-  );
-  const db = drizzle(url);
-  await migrate(db, { migrationsFolder: directory });
-  await db.$client.end();
-  rmSync(directory, { recursive: true });
-}
 
 async function openPhone(values, online = true) {
   const phone = await openDevice({
@@ -50,7 +32,7 @@ const listTournamentNames = (phone) =>
 
 beforeEach(async () => {
   database = await createTestDatabase();
-  await applyFirstMigration(database.url);
+  await applyMigrations(database.url, 1);
   for (const [table, rows] of Object.entries(sample.tables)) {
     await database.query(
       `insert into ${table} select * from json_populate_recordset(null::${table}, $1)`,
