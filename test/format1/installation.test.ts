@@ -3,7 +3,7 @@ import { resolveTournament } from '@/core/tournament/view/resolve';
 import { apiAt } from '@/test/support/api';
 import { createTestDatabase } from '@/test/support/database';
 import { done, openDevice, realApi } from '@/test/support/device';
-import { applyMigrations } from '@/test/support/migrations';
+import { applyMigrations, insertRows } from '@/test/support/migrations';
 import { startTestServer } from '@/test/support/server';
 import { describeView } from './describeView';
 import sample from './installation.json';
@@ -33,12 +33,7 @@ const listTournamentNames = (phone) =>
 beforeEach(async () => {
   database = await createTestDatabase();
   await applyMigrations(database.url, 1);
-  for (const [table, rows] of Object.entries(sample.tables)) {
-    await database.query(
-      `insert into ${table} select * from json_populate_recordset(null::${table}, $1)`,
-      [JSON.stringify(rows)],
-    );
-  }
+  await insertRows(database, sample.tables);
   await database.query(`update sessions set expires_at = now() + interval '1 day'`);
   server = await startTestServer({ database });
 });

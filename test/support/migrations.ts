@@ -4,6 +4,7 @@ import { join } from 'node:path';
 import { drizzle } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import journal from '@/server/db/migrations/meta/_journal.json';
+import type { TestDatabase } from './database';
 
 /** Gives the database at `url` the schema of a release that had `migrationCount` migrations. */
 export async function applyMigrations(url: string, migrationCount: number) {
@@ -17,4 +18,13 @@ export async function applyMigrations(url: string, migrationCount: number) {
   await migrate(db, { migrationsFolder: directory });
   await db.$client.end();
   rmSync(directory, { recursive: true });
+}
+
+export async function insertRows(database: TestDatabase, rowsByTable: Record<string, object[]>) {
+  for (const [table, rows] of Object.entries(rowsByTable)) {
+    await database.query(
+      `insert into ${table} select * from json_populate_recordset(null::${table}, $1)`,
+      [JSON.stringify(rows)],
+    );
+  }
 }
