@@ -9,7 +9,7 @@ import { version } from './package.json';
 
 const IDENTIFIER = 'app.rallybook';
 /** Both stores want a higher one with every upload. */
-const BUILD_NUMBER = 2;
+const BUILD_NUMBER = 3;
 const CHARCOAL = '#15171C';
 
 /** A phone hands an app only HTTPS links, and only those of a host that vouches for it. */
