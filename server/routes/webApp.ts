@@ -7,7 +7,9 @@ const HASHED_NAME = /[.-][0-9a-f]{32}[.@][\w.]+$/;
 /** The app's web export. Any address in it that names no file is a screen. */
 export const webAppRoutes = (root: string) =>
   Router()
-    .use(
+    .get(
+      // With a parameter, Express rejects a malformed path with the API's usual error.
+      '/{*path}',
       serveCompressed(root, {
         enableBrotli: true,
         orderPreference: ['br'],
