@@ -1,5 +1,5 @@
 import { useState, type ReactNode, type Ref } from 'react';
-import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { Platform, StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import { SPACE } from '@/constants/layout';
 import { useScaledTextProps } from '@/lib/theme/fontScale';
 import { usePalette } from '@/lib/theme/usePalette';
@@ -15,6 +15,19 @@ export type TextFieldProps = FieldProps &
     trailing?: ReactNode;
   };
 
+/**
+ * `selectTextOnFocus` for the web. react-native-web selects only after a timeout, which on a busy
+ * device also selects a character that was typed in the meantime, so the next one replaces it.
+ */
+function selectFocusedInput() {
+  const input = document.activeElement;
+  if (!(input instanceof HTMLInputElement)) return;
+  input.select();
+  // Safari places the caret after the focus event.
+  const timer = setTimeout(() => document.activeElement === input && input.select());
+  input.addEventListener('input', () => clearTimeout(timer), { once: true });
+}
+
 export function TextField({
   label,
   hideLabel,
@@ -28,6 +41,7 @@ export function TextField({
   trailing,
   onChange,
   onBlur,
+  selectTextOnFocus,
   style,
   ...input
 }: TextFieldProps) {
@@ -57,7 +71,11 @@ export function TextField({
           placeholderTextColor={palette.muted}
           {...input}
           onChangeText={onChange}
-          onFocus={() => setFocused(true)}
+          selectTextOnFocus={selectTextOnFocus && Platform.OS !== 'web'}
+          onFocus={() => {
+            setFocused(true);
+            if (selectTextOnFocus && Platform.OS === 'web') selectFocusedInput();
+          }}
           onBlur={(event) => {
             setFocused(false);
             onBlur?.(event);

@@ -172,6 +172,26 @@ test('a team without a roster plays and substitutes with typed shirt numbers', a
   await board.expectRotation('A', [14, 3, 31, 8, 17, 99]);
 });
 
+test('a number field keeps a digit that is typed just after it gets the focus', async ({
+  page,
+}) => {
+  await page.goto('/app/match/new');
+  await button(page, 'Lineups and toss').click();
+  await button(page, 'Type shirt numbers').click();
+  await expect(page.getByRole('textbox', { name: 'Position I', exact: true })).toBeFocused();
+  const field = page.getByRole('textbox', { name: 'Position III' });
+
+  // In one task, so that the digit arrives before any timer that the focus starts.
+  await field.evaluate((input) => {
+    input.focus();
+    document.execCommand('insertText', false, '2');
+    return new Promise((resolve) => setTimeout(resolve));
+  });
+  await page.keyboard.type('7');
+
+  await expect(field).toHaveValue('27');
+});
+
 test('Quick match offers the last rules after a restart, and they can change in play', async ({
   page,
 }) => {
