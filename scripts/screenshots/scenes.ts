@@ -96,7 +96,11 @@ export const VISITS: Visit[] = [
     settings: [BACK, 'tabs.settings'],
     'delete-account': ['account.delete'],
     teams: ['common.cancel', 'tabs.teams'],
-    team: [firstTeam],
+    team: [
+      // With large text, the team can be below the rows that the list renders.
+      ({ page, world }) => page.getByRole('searchbox').fill(world.names.teams[0]?.name ?? ''),
+      firstTeam,
+    ],
     'team-number': [
       ({ page, t }) => page.getByLabel(t('team.numberOf', { row: 1 }), { exact: true }).fill('88'),
     ],
